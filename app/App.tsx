@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { ServicesContext, type Services } from '@/services';
+
+export function App({ services }: { services: Services }): ReactElement {
+  return <ServicesContext value={services} />;
+}

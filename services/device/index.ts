@@ -1,0 +1,27 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { modelName } from 'expo-device';
+
+import type { Services } from '../types';
+import { createCrashReporter } from './crashReporter';
+import { DatePicker } from './DatePicker';
+import { filePicker } from './filePicker';
+import { createPushGateway } from './pushGateway';
+import { sharing } from './sharing';
+import { tokenStorage } from './tokenStorage';
+import { createWebSocketClass } from './webSocket';
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiUrl: apiUrl.replace(/\/+$/, ''),
+    deviceName: modelName ?? undefined,
+    fetch: (request) => fetch(request),
+    createWebSocketClass,
+    tokenStorage,
+    pushGateway: createPushGateway(),
+    crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    filePicker,
+    sharing,
+    DatePicker,
+    SheetTextInput: BottomSheetTextInput,
+  };
+}

@@ -1,0 +1,91 @@
+import type { ComponentType } from 'react';
+import type { TextInputProps } from 'react-native';
+
+export type Unsubscribe = () => void;
+
+export interface TokenStorage {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export type PushPermissionStatus = 'granted' | 'denied' | 'undetermined';
+
+export interface PushMessage {
+  /** A message replaces a displayed message that has the same `id`. */
+  id: string;
+  title: string;
+  body: string;
+  /** The `etal://` deep link that a tap opens. */
+  url: string;
+}
+
+export interface PushGateway {
+  getPermissionStatus(): Promise<PushPermissionStatus>;
+  /** Requests the notification permission and resolves with the resulting status. */
+  register(): Promise<PushPermissionStatus>;
+  /** Displays `message` as a system notification. */
+  display(message: PushMessage): Promise<void>;
+  /** Removes all of the app's displayed notifications. */
+  dismissAll(): Promise<void>;
+  /** Calls `listener` for each notification delivered while the app runs. */
+  onReceive(listener: (message: PushMessage) => void): Unsubscribe;
+  /** Calls `listener` for each tapped notification, including the one that launched the app. */
+  onTap(listener: (message: PushMessage) => void): Unsubscribe;
+}
+
+export interface CrashReporter {
+  captureException(error: unknown): void;
+}
+
+export interface FileContent {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+export interface PickedFile {
+  name: string;
+  mimeType: string;
+  /** In bytes. Check it against the upload limit before `readBytes` loads the file into memory. */
+  size: number;
+  readBytes(): Promise<Uint8Array<ArrayBuffer>>;
+}
+
+/** Each method resolves with null when the user cancels. */
+export interface FilePicker {
+  pickDocument(mimeTypes?: string[]): Promise<PickedFile | null>;
+  pickImage(): Promise<PickedFile | null>;
+}
+
+export interface Sharing {
+  shareLink(link: { url: string; title: string }): Promise<void>;
+  /** Opens the system share sheet, from which the file can also be saved. */
+  shareFile(file: FileContent): Promise<void>;
+}
+
+/** Dates are `YYYY-MM-DD` strings. */
+export interface DatePickerProps {
+  value: string;
+  minimumDate?: string;
+  maximumDate?: string;
+  onChange(date: string): void;
+  onDismiss(): void;
+}
+
+/** The platform dependencies that an entry point passes to `<App>`. */
+export interface Services {
+  /** Origin of the API, without a trailing slash. */
+  apiUrl: string;
+  deviceName: string | undefined;
+  fetch(request: Request): Promise<Response>;
+  /** Returns a WebSocket class whose handshake is authenticated with `token`. */
+  createWebSocketClass(token: string): new (url: string) => WebSocket;
+  tokenStorage: TokenStorage;
+  pushGateway: PushGateway;
+  crashReporter: CrashReporter;
+  filePicker: FilePicker;
+  sharing: Sharing;
+  DatePicker: ComponentType<DatePickerProps>;
+  SheetTextInput: ComponentType<TextInputProps>;
+}
