@@ -1,0 +1,106 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const accessibilityPlugin = require('eslint-plugin-react-native-a11y');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const TOOLING_FILES = ['dev/**', 'scripts/**', '*.config.{js,ts}'];
+const NON_PRODUCTION_DIRECTORIES = ['dev', 'test', 'e2e', 'scripts', 'server'];
+
+/** Highest layer first. A directory may import from its own layer and the layers below it. */
+const LAYERS = [
+  ['app'],
+  ['components'],
+  ['api', 'realtime', 'stores'],
+  ['services'],
+  ['ui', 'utils'],
+];
+
+const layerZones = LAYERS.slice(1).map((directories, index) => ({
+  target: directories,
+  from: LAYERS.slice(0, index + 1).flat(),
+  message: 'Imports point one way: app, components, api/realtime/stores, services, ui/utils.',
+}));
+
+const productionZone = {
+  target: '.',
+  from: NON_PRODUCTION_DIRECTORIES,
+  message: 'Production code must not import development, test or server code.',
+};
+
+module.exports = defineConfig([
+  globalIgnores([
+    'server/',
+    '**/dist/',
+    '**/.expo/',
+    'api/generated/',
+    '**/*.generated.ts',
+    'test-results/',
+  ]),
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      // TypeScript reports these, without parsing every imported package a second time.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/ban-ts-comment': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      'no-warning-comments': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, ...TOOLING_FILES],
+    plugins: { 'react-native-a11y': accessibilityPlugin },
+    rules: {
+      ...accessibilityPlugin.configs.all.rules,
+      // A hint is only for a control whose label does not already say what it does.
+      'react-native-a11y/has-accessibility-hint': 'off',
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [...layerZones, productionZone] },
+      ],
+      'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXText[value=/[A-Za-z]{2}/]',
+          message: 'User-visible text belongs in locales/.',
+        },
+        {
+          selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
+          message: 'Only dev/ may branch on the browser. Pass a service to <App> instead.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['e2e/**'],
+    rules: {
+      // Playwright fixtures receive a `use` callback and must destructure their first parameter.
+      'react-hooks/rules-of-hooks': 'off',
+      'no-empty-pattern': 'off',
+    },
+  },
+]);
