@@ -1,0 +1,19 @@
+import type { FileContent, Sharing } from '@/services';
+
+/** Records shared links and downloads shared files. */
+export class BrowserSharing implements Sharing {
+  readonly sharedLinks: { url: string; title: string }[] = [];
+
+  async shareLink(link: { url: string; title: string }): Promise<void> {
+    this.sharedLinks.push(link);
+    console.info(`Shared "${link.title}": ${link.url}`);
+  }
+
+  async shareFile(file: FileContent): Promise<void> {
+    const anchor = document.createElement('a');
+    anchor.href = URL.createObjectURL(new Blob([file.bytes], { type: file.mimeType }));
+    anchor.download = file.name;
+    anchor.click();
+    URL.revokeObjectURL(anchor.href);
+  }
+}
