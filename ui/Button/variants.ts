@@ -1,0 +1,35 @@
+import type { Theme } from '@/ui/theme';
+
+export type ButtonVariant =
+  'primary' | 'secondary' | 'tonal' | 'outlined' | 'amber' | 'destructive' | 'text';
+
+interface ButtonColors {
+  background: string;
+  border?: string;
+  label: string;
+  icon: string;
+}
+
+export function getButtonColors({ colors, hues }: Theme, variant: ButtonVariant): ButtonColors {
+  switch (variant) {
+    case 'primary':
+      return { background: colors.primary, label: colors.onPrimary, icon: colors.onPrimary };
+    case 'secondary':
+      return { background: colors.fill, label: colors.text, icon: colors.accent };
+    case 'tonal':
+      return { background: colors.control, label: colors.text, icon: colors.accent };
+    case 'outlined':
+      return {
+        background: 'transparent',
+        border: colors.border,
+        label: colors.textSecondary,
+        icon: colors.accent,
+      };
+    case 'amber':
+      return { background: hues.amber.fill, label: hues.amber.text, icon: hues.amber.icon };
+    case 'destructive':
+      return { background: hues.red.control, label: hues.red.label, icon: hues.red.icon };
+    case 'text':
+      return { background: 'transparent', label: colors.textSecondary, icon: colors.accent };
+  }
+}

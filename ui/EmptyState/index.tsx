@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconAvatar } from '@/ui/Avatar';
+import { Button, type ButtonProps } from '@/ui/Button';
+import type { IconName } from '@/ui/Icon';
+import { Column } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+import { type Hue, spacing } from '@/ui/theme';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+  hue?: Hue;
+}
+
+export function EmptyState({ icon, title, message, action, hue }: EmptyStateProps): ReactElement {
+  return (
+    <Column align="center" justify="center" gap="gutter" style={styles.container}>
+      <IconAvatar icon={icon} hue={hue} size={88} />
+      <Column gap="sm" style={styles.copy}>
+        <Text variant="heading" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text tone="secondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </Column>
+      {action && <Button size="small" style={styles.action} {...action} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: 2 * spacing.gutter },
+  copy: { width: '100%', maxWidth: 310 },
+  action: { minWidth: 150 },
+});

@@ -1,0 +1,102 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Column, Row } from '@/ui/Layout';
+import { PressableScale } from '@/ui/PressableScale';
+import { Text } from '@/ui/Text';
+import { type Hue, sizes, spacing } from '@/ui/theme';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  /** Usually an `Avatar` or an `IconAvatar`. */
+  leading?: ReactNode;
+  /** Follows the title on its line, such as a small `Chip`. */
+  titleAccessory?: ReactNode;
+  /** Content that is part of the row's button, such as a time or a `Badge`. */
+  trailing?: ReactNode;
+  /** Controls of their own, rendered outside the row's button. */
+  actions?: ReactNode;
+  /** Shows the subtitle in the main text color, as for an unread item. */
+  emphasized?: boolean;
+  titleLines?: number;
+  subtitleLines?: number;
+  /** Removes the vertical padding, for use inside a `Card`. */
+  compact?: boolean;
+  hue?: Hue;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  /** Defaults to the title and the subtitle. */
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  titleAccessory,
+  trailing,
+  actions,
+  emphasized = false,
+  titleLines = 2,
+  subtitleLines = 2,
+  compact = false,
+  hue,
+  onPress,
+  onLongPress,
+  accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
+}: ListRowProps): ReactElement {
+  const contentStyle = [styles.content, !compact && styles.padded];
+  const content = (
+    <>
+      {leading}
+      <Column grow gap="none">
+        <Row gap="sm">
+          <Text variant="rowTitle" hue={hue} numberOfLines={titleLines}>
+            {title}
+          </Text>
+          {titleAccessory ? <View>{titleAccessory}</View> : null}
+        </Row>
+        {subtitle ? (
+          <Text
+            variant="secondary"
+            hue={hue}
+            tone={emphasized ? 'default' : 'secondary'}
+            numberOfLines={subtitleLines}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {trailing}
+    </>
+  );
+  return (
+    <Row gap="sm">
+      {onPress ? (
+        <PressableScale
+          accessibilityLabel={accessibilityLabel}
+          onPress={onPress}
+          onLongPress={onLongPress}
+          style={contentStyle}
+        >
+          {content}
+        </PressableScale>
+      ) : (
+        <View style={contentStyle}>{content}</View>
+      )}
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  padded: { paddingVertical: spacing.md },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Button, type ButtonProps } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Icon, type IconName } from '@/ui/Icon';
+import { Column, Row } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+import { type Hue, useTheme } from '@/ui/theme';
+
+interface NoticeProps {
+  icon: IconName;
+  title?: string;
+  /** Text, which may contain `Strong`. */
+  children?: ReactNode;
+  hue?: Hue;
+  variant?: 'filled' | 'outlined';
+  action?: ButtonProps;
+}
+
+export function Notice({
+  icon,
+  title,
+  children,
+  hue = 'mint',
+  variant = 'filled',
+  action,
+}: NoticeProps): ReactElement {
+  const { hues } = useTheme();
+  return (
+    <Card variant={variant} hue={hue}>
+      <Row role={hue === 'red' ? 'alert' : undefined} align={children ? 'flex-start' : 'center'}>
+        <Icon name={icon} size={title ? 26 : 22} color={hues[hue].icon} />
+        <Column grow gap="xs">
+          {title ? (
+            <Text variant="cardTitle" hue={hue}>
+              {title}
+            </Text>
+          ) : null}
+          {children ? <Text hue={hue}>{children}</Text> : null}
+        </Column>
+      </Row>
+      {action && (
+        <Button size="small" variant={hue === 'amber' ? 'amber' : 'primary'} {...action} />
+      )}
+    </Card>
+  );
+}

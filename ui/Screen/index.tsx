@@ -1,0 +1,238 @@
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import {
+  RefreshControl,
+  ScrollView,
+  type ScrollViewInstance,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from '@/ui/Text';
+import { COMPACT_FONT_SCALE, createStyles, spacing, useTheme } from '@/ui/theme';
+
+import { ScreenFooter } from './ScreenFooter';
+import {
+  ScreenHeader,
+  type ScreenHeaderProps,
+  ScreenTitle,
+  type ScreenTitleProps,
+} from './ScreenHeader';
+
+export { ScreenFooter, ScreenTitle };
+
+/** Space between the caret and the footer, enough for a field's counter or error. */
+const CARET_CLEARANCE = 64;
+
+export interface ScreenProps extends ScreenHeaderProps, ScreenTitleProps {
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Returns the `contentContainerStyle` of a list: the gutter and the bottom safe area. */
+export function useListContentStyle(): ViewStyle {
+  const insets = useSafeAreaInsets();
+  return {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: insets.bottom + spacing.gutter,
+  };
+}
+
+function ScreenFrame({
+  children,
+  ...headerProps
+}: ScreenHeaderProps & { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.frame,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <ScreenHeader {...headerProps} />
+      {children}
+    </View>
+  );
+}
+
+interface FixedScreenProps extends ScreenProps {
+  /** Controls that stay above the content, such as a `SegmentedControl`. */
+  toolbar?: ReactNode;
+  /** Gives `children` the gutter. A list takes `useListContentStyle` instead. */
+  padded?: boolean;
+  /** Shrinks the content and lifts the footer while the keyboard is open. */
+  avoidsKeyboard?: boolean;
+}
+
+/**
+ * A screen that does not scroll by itself, usually around a list. Without a back or close button,
+ * as on a tab, the title shares the top row with `actions`.
+ */
+export function Screen({
+  title,
+  overline,
+  subtitle,
+  toolbar,
+  padded = false,
+  avoidsKeyboard = false,
+  footer,
+  children,
+  ...headerProps
+}: FixedScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasInlineTitle = Boolean(title) && !headerProps.onBack && !headerProps.onClose;
+  const stackedTitle = hasInlineTitle ? undefined : title;
+  const inlineTitle = (
+    <Text
+      variant="title"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+    >
+      {title}
+    </Text>
+  );
+  const body = (
+    <>
+      <View style={[styles.fill, padded && styles.gutter]}>{children}</View>
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+    </>
+  );
+  return (
+    <ScreenFrame
+      {...headerProps}
+      headerContent={hasInlineTitle ? inlineTitle : headerProps.headerContent}
+    >
+      {stackedTitle || toolbar ? (
+        <View style={styles.toolbar}>
+          <ScreenTitle title={stackedTitle} overline={overline} subtitle={subtitle} />
+          {toolbar}
+        </View>
+      ) : null}
+      {avoidsKeyboard ? (
+        <KeyboardAvoidingView
+          behavior="padding"
+          automaticOffset
+          keyboardVerticalOffset={footer ? -insets.bottom : 0}
+          style={styles.fill}
+        >
+          {body}
+        </KeyboardAvoidingView>
+      ) : (
+        body
+      )}
+    </ScreenFrame>
+  );
+}
+
+interface ScrollScreenProps extends ScreenProps {
+  /** Enables pull to refresh. */
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+  scrollRef?: Ref<ScrollViewInstance>;
+}
+
+/** A screen whose title and `children` scroll below the top row. */
+export function ScrollScreen({
+  title,
+  overline,
+  subtitle,
+  footer,
+  onRefresh,
+  isRefreshing = false,
+  scrollRef,
+  children,
+  ...headerProps
+}: ScrollScreenProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const contentStyle = useListContentStyle();
+  return (
+    <ScreenFrame {...headerProps}>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[contentStyle, styles.content]}
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={onRefresh}
+              tintColor={colors.accent}
+              colors={[colors.accent]}
+              progressBackgroundColor={colors.control}
+            />
+          )
+        }
+      >
+        <ScreenTitle title={title} overline={overline} subtitle={subtitle} />
+        {children}
+      </ScrollView>
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+    </ScreenFrame>
+  );
+}
+
+interface FormScreenProps extends ScreenProps {
+  /** The scroll position returns to the top when this changes, as between wizard steps. */
+  contentKey?: string | number;
+}
+
+/** A scrolling screen that keeps the focused field and the footer above the keyboard. */
+export function FormScreen({
+  title,
+  overline,
+  subtitle,
+  footer,
+  contentKey,
+  children,
+  ...headerProps
+}: FormScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const contentStyle = useListContentStyle();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <ScreenFrame {...headerProps}>
+      <KeyboardAwareScrollView
+        key={contentKey}
+        bottomOffset={Math.max(footerHeight - insets.bottom, 0) + CARET_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[contentStyle, styles.content, styles.formContent]}
+      >
+        <ScreenTitle title={title} overline={overline} subtitle={subtitle} />
+        {children}
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </ScreenFooter>
+        </KeyboardStickyView>
+      ) : null}
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  gutter: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  toolbar: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  content: { flexGrow: 1, gap: spacing.lg },
+  formContent: { gap: spacing.gutter },
+}));

@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Badge, useBadgeLabel } from '@/ui/Badge';
+import { PressableScale } from '@/ui/PressableScale';
+import { Text } from '@/ui/Text';
+import {
+  COMPACT_FONT_SCALE,
+  createStyles,
+  playLightHaptic,
+  radii,
+  sizes,
+  spacing,
+} from '@/ui/theme';
+
+interface SegmentOption<Value extends string> {
+  value: Value;
+  label: string;
+  badgeCount?: number;
+}
+
+interface SegmentProps {
+  label: string;
+  badgeCount?: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function Segment({ label, badgeCount = 0, isSelected, onPress }: SegmentProps): ReactElement {
+  const styles = useStyles();
+  const accessibilityLabel = useBadgeLabel(label, badgeCount);
+  return (
+    <PressableScale
+      role="tab"
+      accessibilityLabel={accessibilityLabel}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.segment}
+    >
+      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+        <Text
+          variant="smallButton"
+          tone={isSelected ? 'default' : 'secondary'}
+          weight={isSelected ? 'semibold' : 'medium'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {label}
+        </Text>
+      </View>
+      <Badge count={badgeCount} style={styles.badge} />
+    </PressableScale>
+  );
+}
+
+interface SegmentedControlProps<Value extends string> {
+  accessibilityLabel: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={accessibilityLabel} style={styles.track}>
+      {options.map((option) => (
+        <Segment
+          key={option.value}
+          label={option.label}
+          badgeCount={option.badgeCount}
+          isSelected={option.value === value}
+          onPress={() => {
+            playLightHaptic();
+            onChange(option.value);
+          }}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.control,
+  },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget + spacing.xxs,
+    paddingVertical: spacing.xs,
+  },
+  pill: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  selectedPill: { backgroundColor: colors.page },
+  badge: { position: 'absolute', top: -spacing.xs, right: 0 },
+}));

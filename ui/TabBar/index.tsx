@@ -1,0 +1,149 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Badge, useBadgeLabel } from '@/ui/Badge';
+import { Icon, type IconName } from '@/ui/Icon';
+import { PressableScale } from '@/ui/PressableScale';
+import { Text } from '@/ui/Text';
+import {
+  COMPACT_FONT_SCALE,
+  createStyles,
+  playLightHaptic,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+} from '@/ui/theme';
+
+export interface TabBarItem {
+  key: string;
+  label: string;
+  icon: IconName;
+  selectedIcon?: IconName;
+  badgeCount?: number;
+}
+
+interface TabProps {
+  item: TabBarItem;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function Tab({ item, isSelected, onPress }: TabProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { label, icon, selectedIcon = icon, badgeCount = 0 } = item;
+  const accessibilityLabel = useBadgeLabel(label, badgeCount);
+  return (
+    <PressableScale
+      role="tab"
+      accessibilityLabel={accessibilityLabel}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View style={styles.iconArea}>
+        {isSelected && <View style={styles.selectedPill} />}
+        <View>
+          <Icon
+            name={isSelected ? selectedIcon : icon}
+            color={isSelected ? colors.text : colors.accent}
+          />
+        </View>
+        <Badge count={badgeCount} style={styles.badge} />
+      </View>
+      <Text
+        variant="caption"
+        tone={isSelected ? 'default' : 'secondary'}
+        weight={isSelected ? 'bold' : 'medium'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </PressableScale>
+  );
+}
+
+interface TabBarProps {
+  items: readonly TabBarItem[];
+  selectedKey: string;
+  onSelect: (key: string) => void;
+  /** The round button between the two halves of `items`. */
+  action: { label: string; onPress: () => void };
+}
+
+export function TabBar({ items, selectedKey, onSelect, action }: TabBarProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const middleIndex = Math.ceil(items.length / 2);
+  const tabs = items.map((item) => (
+    <Tab
+      key={item.key}
+      item={item}
+      isSelected={item.key === selectedKey}
+      onPress={() => {
+        playLightHaptic();
+        onSelect(item.key);
+      }}
+    />
+  ));
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+    >
+      <View style={styles.half}>{tabs.slice(0, middleIndex)}</View>
+      <PressableScale
+        accessibilityLabel={action.label}
+        onPress={action.onPress}
+        style={styles.action}
+      >
+        <Icon name="add" color={colors.onPrimary} />
+      </PressableScale>
+      <View style={styles.half}>{tabs.slice(middleIndex)}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.xxs,
+    paddingTop: 8,
+    paddingHorizontal: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  half: { flex: 1, flexDirection: 'row' },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    gap: spacing.xxs,
+  },
+  iconArea: { width: 52, height: 32, alignItems: 'center', justifyContent: 'center' },
+  selectedPill: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.pill,
+    backgroundColor: colors.selected,
+  },
+  badge: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
+  label: { fontSize: 11 },
+  action: {
+    width: 50,
+    height: 50,
+    borderRadius: radii.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primary,
+  },
+}));

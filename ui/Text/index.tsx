@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+
+import { fontFamilies, type Hue, type Theme, typography, useTheme } from '@/ui/theme';
+
+type TextVariant = keyof typeof typography;
+type TextTone = 'default' | 'secondary' | 'danger' | 'onPrimary';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** Defaults to `secondary` for the `secondary`, `caption` and `label` variants. */
+  tone?: TextTone;
+  /** The hue of the background, when it is not mint. */
+  hue?: Hue;
+  weight?: keyof typeof fontFamilies;
+  align?: 'left' | 'center' | 'right';
+  /** Fills the free width of a row and wraps inside it. */
+  grow?: boolean;
+}
+
+const SECONDARY_VARIANTS: readonly TextVariant[] = ['secondary', 'caption', 'label'];
+const HEADING_VARIANTS: readonly TextVariant[] = ['hero', 'title', 'name', 'heading'];
+const MAX_FONT_SCALE = 2;
+/** At 200%, one long word of a heading is wider than a phone. */
+const MAX_HEADING_FONT_SCALE = 1.4;
+
+function getTextColor({ colors, hues }: Theme, tone: TextTone, hue: Hue): string {
+  const colorByTone = {
+    default: hues[hue].text,
+    secondary: hues[hue].label,
+    danger: colors.danger,
+    onPrimary: colors.onPrimary,
+  };
+  return colorByTone[tone];
+}
+
+export function Text({
+  variant = 'body',
+  tone = SECONDARY_VARIANTS.includes(variant) ? 'secondary' : 'default',
+  hue = 'mint',
+  weight,
+  align,
+  grow = false,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const theme = useTheme();
+  const isHeading = HEADING_VARIANTS.includes(variant);
+  return (
+    <NativeText
+      role={isHeading ? 'heading' : undefined}
+      maxFontSizeMultiplier={isHeading ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        typography[variant],
+        grow ? styles.grow : styles.shrink,
+        { color: getTextColor(theme, tone, hue), textAlign: align },
+        weight && { fontFamily: fontFamilies[weight] },
+        style,
+      ]}
+    />
+  );
+}
+
+/** Emphasis inside a `Text`, whose size and color it inherits. */
+export function Strong({ children }: { children?: ReactNode }): ReactElement {
+  return <NativeText style={styles.strong}>{children}</NativeText>;
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  strong: { fontFamily: fontFamilies.semibold },
+});
