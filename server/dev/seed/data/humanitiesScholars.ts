@@ -1,0 +1,148 @@
+import type { SeedResearcher } from './types.ts';
+
+export const humanitiesScholars: SeedResearcher[] = [
+  {
+    key: 'sofia',
+    email: 'sofia@example.org',
+    displayName: 'Sofia Ruiz',
+    careerStage: 'early_career',
+    affiliation: 'Universidad de Valdeolmo',
+    joinedDaysAgo: 174,
+    bio: 'Historian of medieval Iberian monasteries and the documents that they kept, copied and sometimes forged. I like working with people who can see things in parchment that I cannot.',
+    fields: ['History', 'Medieval history'],
+    methods: ['Palaeography', 'Archival research', 'Diplomatics', 'Codicology', 'Prosopography'],
+    instruments: ['Book scanner'],
+    skills: ['Medieval Latin', 'Old Castilian'],
+    capabilities: ['Access to diocesan archives'],
+    education: [
+      {
+        degree: 'PhD in Medieval History',
+        institution: 'Universidad de Valdeolmo',
+        startYear: 2014,
+        endYear: 2019,
+      },
+    ],
+    publications: [
+      {
+        title: 'Forging a founder: three charters from a mountain abbey',
+        venue: 'Iberian Medieval Papers',
+        year: 2025,
+        doi: '10.5555/sofia.2025.001',
+      },
+      {
+        title: 'Women as witnesses in rural land sales, 1150–1250',
+        venue: 'Iberian Medieval Papers',
+        year: 2022,
+        doi: '10.5555/sofia.2022.002',
+      },
+      {
+        title: 'Reused parchment in parish bindings',
+        venue: 'The Manuscript Gazette',
+        year: 2020,
+        doi: '10.5555/sofia.2020.003',
+      },
+    ],
+    showsEmailDomain: true,
+  },
+  {
+    key: 'eleni',
+    email: 'eleni@example.edu',
+    displayName: 'Ελένη Μαυρίδου',
+    careerStage: 'postdoc',
+    affiliation: 'Thalassa Institute of Archaeology',
+    joinedDaysAgo: 144,
+    bio: 'Eleni Mavridou. I follow Bronze Age cooking pots from clay bed to rubbish pit.',
+    fields: ['Archaeology', 'Ancient history'],
+    methods: ['Ceramic analysis', 'Petrography', 'Archaeological excavation', 'Photogrammetry'],
+    instruments: ['Polarising microscope', '3D scanner'],
+    skills: ['Sampling permits'],
+    capabilities: ['Reference collection of 600 thin sections'],
+    education: [
+      {
+        degree: 'PhD in Archaeology',
+        institution: 'Thalassa Institute of Archaeology',
+        startYear: 2017,
+        endYear: 2022,
+      },
+    ],
+    publications: [
+      {
+        title: 'Imported pots, local recipes: kitchens of an island harbour',
+        venue: 'Aegean Material Culture',
+        year: 2025,
+        doi: '10.5555/eleni.2025.001',
+      },
+    ],
+  },
+  {
+    key: 'marta',
+    email: 'marta@example.org',
+    displayName: 'Marta Kovács',
+    careerStage: 'early_career',
+    affiliation: 'Tiszamente University',
+    joinedDaysAgo: 138,
+    bio: 'Linguist recording village dialects and building corpora that their speakers can use.',
+    fields: ['Linguistics', 'Digital humanities'],
+    methods: [
+      'Corpus linguistics',
+      'Acoustic phonetics',
+      'Language documentation',
+      'Text encoding',
+      'Oral history',
+    ],
+    instruments: ['Sound booth', 'Audio recorder'],
+    skills: ['Forced alignment'],
+    capabilities: ['Recording booth'],
+    education: [
+      {
+        degree: 'PhD in Linguistics',
+        institution: 'Tiszamente University',
+        startYear: 2014,
+        endYear: 2019,
+      },
+    ],
+    publications: [
+      {
+        title: 'Vowel length across three generations of one village',
+        venue: 'Dialect Studies',
+        year: 2024,
+        doi: '10.5555/marta.2024.001',
+      },
+    ],
+  },
+  {
+    key: 'beatrice',
+    email: 'beatrice@example.org',
+    displayName: 'Beatrice Lombardi',
+    careerStage: 'independent',
+    joinedDaysAgo: 150,
+    bio: 'Retired archivist and active musicologist. I read difficult hands and trace chant fragments back to their books.',
+    fields: ['Medieval history', 'Musicology', 'Book history'],
+    methods: ['Palaeography', 'Codicology', 'Transcription', 'Textual criticism', 'Music analysis'],
+    instruments: ['Microfilm reader'],
+    skills: ['Latin', 'Early musical notation'],
+    capabilities: ['Visits to archives in northern Italy'],
+    education: [
+      {
+        degree: 'Diploma in Archival Studies',
+        institution: 'Scuola di Montefiorito',
+        startYear: 1984,
+        endYear: 1986,
+      },
+    ],
+    publications: [
+      {
+        title: 'Eleven leaves of a lost antiphoner',
+        venue: 'The Manuscript Gazette',
+        year: 2023,
+        doi: '10.5555/beatrice.2023.001',
+      },
+      {
+        title: 'A notary who copied music',
+        venue: 'The Manuscript Gazette',
+        year: 2015,
+        doi: '10.5555/beatrice.2015.002',
+      },
+    ],
+  },
+];

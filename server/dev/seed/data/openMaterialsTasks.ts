@@ -1,0 +1,288 @@
+import type { SeedTask } from './types.ts';
+
+export const openMaterialsTasks: SeedTask[] = [
+  {
+    key: 'impedance-protocol',
+    owner: 'maya',
+    status: 'open',
+    type: 'methods_review',
+    title: 'Check our impedance protocol for solid electrolyte pellets',
+    objective:
+      'Pellets from one batch give conductivities that differ by a factor of three. I would like someone to go through our pressing, contacting and fitting procedure before we blame the material.',
+    deliverables: 'An annotated protocol and a short list of control measurements.',
+    fields: ['Electrochemistry', 'Materials chemistry'],
+    techniques: ['Electrochemical impedance spectroscopy'],
+    instruments: ['Potentiostat'],
+    daysAgo: 48,
+    startInDays: -44,
+    dueInDays: -3,
+    openTo: ['acknowledgement', 'skill_exchange'],
+    workMode: 'remote',
+    country: 'GB',
+    proposals: [
+      {
+        proposer: 'hiro',
+        daysAgo: 46,
+        estimatedInDays: -20,
+        approach:
+          'A postdoc in my group had the same scatter and traced it to the gold contacts. We can compare your procedure with ours step by step and refit three spectra.',
+        terms: 'An acknowledgement is enough.',
+        outcome: 'accepted',
+        decidedDaysAgo: 43,
+      },
+      {
+        proposer: 'tomasz',
+        daysAgo: 45,
+        estimatedInDays: -15,
+        approach:
+          'Send me the raw spectra and I will check them for drift and lead inductance first, then look at the circuit that you fit.',
+        terms: 'Happy to trade for a diffraction run.',
+        outcome: 'auto_declined',
+      },
+    ],
+    collaboration: {
+      milestones: [
+        { title: 'Share protocol and spectra', dueInDays: -40, isDone: true },
+        { title: 'Refit three spectra', dueInDays: -28, isDone: false },
+      ],
+      messages: [
+        {
+          sender: 'maya',
+          daysAgo: 42,
+          body: 'The protocol and nine spectra are ready. Pellet 4 is the odd one.',
+        },
+        {
+          sender: 'hiro',
+          daysAgo: 31,
+          body: 'I am sorry, Maya. My postdoc is leaving early and I cannot do this properly alone.',
+        },
+        {
+          sender: 'maya',
+          daysAgo: 30.8,
+          body: 'Understood, and thank you for telling me so soon.',
+        },
+      ],
+      cancellation: {
+        researcher: 'hiro',
+        daysAgo: 30,
+        reason: 'The group member with the right experience has moved to another institute.',
+      },
+    },
+  },
+  {
+    key: 'mine-sediments',
+    owner: 'mateo',
+    status: 'open',
+    type: 'instrument_run',
+    title: 'Mineral phases in 20 river sediments below a mine',
+    objective:
+      'Arsenic in the water triples every dry season. Whether it sits in jarosite or on iron oxides changes the advice that we give the village. The samples are dried, sieved and cleared for export.',
+    deliverables: 'Quantitative mineralogy for each sample, with detection limits.',
+    fields: ['Geochemistry', 'Mineralogy and petrology'],
+    techniques: ['X-ray diffraction', 'Rietveld refinement'],
+    instruments: ['Diffractometer'],
+    daysAgo: 11,
+    startInDays: 7,
+    dueInDays: 60,
+    openTo: ['coauthorship', 'instrument_time'],
+    workMode: 'samples_by_post',
+    country: 'PE',
+    proposals: [
+      {
+        proposer: 'maya',
+        daysAgo: 8,
+        estimatedInDays: 40,
+        approach:
+          'I would spike each sediment with corundum so that we can estimate the poorly crystalline iron phases, then scan with a detector setting that suppresses iron fluorescence.',
+        terms: 'Co-authorship, and ICP analysis of four of my oxides.',
+        outcome: 'pending',
+      },
+      {
+        proposer: 'aditi',
+        daysAgo: 6,
+        estimatedInDays: 50,
+        approach:
+          'I can run all twenty over two weekends and identify the major phases. I would need a little longer for the quantitative fits.',
+        terms: 'Co-authorship, with return postage covered.',
+        outcome: 'pending',
+      },
+    ],
+  },
+  {
+    key: 'membrane-scale',
+    owner: 'leila',
+    status: 'open',
+    type: 'instrument_run',
+    title: 'What is the scale on our desalination membranes?',
+    objective:
+      'After eight months in the field, the last element in each vessel carries a deposit that acid does not remove. We need to know what it is before choosing an antiscalant.',
+    deliverables: 'Images, element maps and phase identification for six coupons.',
+    fields: ['Environmental engineering'],
+    techniques: [
+      'Scanning electron microscopy',
+      'Energy-dispersive X-ray spectroscopy',
+      'X-ray diffraction',
+    ],
+    instruments: ['Scanning electron microscope'],
+    daysAgo: 24,
+    startInDays: 2,
+    dueInDays: 35,
+    openTo: ['paid_work', 'acknowledgement'],
+    workMode: 'samples_by_post',
+    country: 'JO',
+    proposals: [
+      {
+        proposer: 'maya',
+        daysAgo: 22,
+        estimatedInDays: 15,
+        approach:
+          'I can scrape the deposit from each coupon and identify any crystalline phases by diffraction. I cannot provide the element maps.',
+        terms: 'An acknowledgement and postage.',
+        outcome: 'declined',
+        decidedDaysAgo: 19,
+      },
+      {
+        proposer: 'tomasz',
+        daysAgo: 17,
+        estimatedInDays: 20,
+        approach:
+          'I will image the surface and a freeze-fractured edge of each coupon and map silicon, calcium, barium and sulphur across the layer.',
+        terms: 'Our standard academic rate for two days of SEM time.',
+        outcome: 'pending',
+      },
+    ],
+  },
+  {
+    key: 'biochar-surface',
+    owner: 'wanjiru',
+    status: 'open',
+    type: 'instrument_run',
+    title: 'Surface area and pore sizes of nine biochars',
+    objective:
+      'We made biochar from maize cobs, coffee husks and bagasse at three temperatures. The field results differ sharply and I want to see whether porosity explains them.',
+    deliverables: 'Isotherms, surface areas and pore size distributions.',
+    fields: ['Soil science', 'Agronomy'],
+    techniques: ['Gas sorption analysis', 'Thermogravimetric analysis'],
+    instruments: ['Gas sorption analyser'],
+    daysAgo: 3,
+    startInDays: 10,
+    dueInDays: 55,
+    openTo: ['coauthorship', 'acknowledgement'],
+    workMode: 'samples_by_post',
+    country: 'KE',
+    proposals: [
+      {
+        proposer: 'aditi',
+        daysAgo: 2,
+        estimatedInDays: 30,
+        approach:
+          'Nitrogen struggles to enter the smallest pores of biochar, so I would measure carbon dioxide isotherms as well. Half a gram of each is enough.',
+        terms: 'Co-authorship on the resulting paper.',
+        outcome: 'pending',
+      },
+    ],
+    invitations: [{ invitee: 'aditi', daysAgo: 2.9 }],
+  },
+  {
+    key: 'fatigue-model',
+    owner: 'yusuf',
+    status: 'open',
+    type: 'statistical_analysis',
+    title: 'Fatigue-life model with run-outs and build-plate effects',
+    objective:
+      'I have 96 printed steel specimens from eight builds. Nineteen never failed, and specimens from one build resemble each other. A reviewer says that my straight line through the failures will not do.',
+    deliverables:
+      'A fitted model with prediction intervals, the code, and a paragraph for the reply.',
+    fields: ['Mechanical engineering', 'Statistics'],
+    techniques: ['Survival analysis', 'Mixed models', 'Reliability analysis'],
+    instruments: [],
+    daysAgo: 8,
+    startInDays: 4,
+    dueInDays: 42,
+    openTo: ['coauthorship', 'paid_work'],
+    workMode: 'remote',
+    country: 'TR',
+    proposals: [
+      {
+        proposer: 'kwame',
+        daysAgo: 7,
+        estimatedInDays: 25,
+        approach:
+          'The run-outs are censored observations, so I would fit an accelerated failure time model with a random effect for build and check it by leaving out one build at a time.',
+        terms: 'Co-authorship, with the code published alongside the paper.',
+        outcome: 'pending',
+      },
+      {
+        proposer: 'oksana',
+        daysAgo: 4,
+        estimatedInDays: 30,
+        approach:
+          'I handle upper limits in flare data with Bayesian censored regression, and the same model fits your run-outs. You would get a documented notebook.',
+        terms: 'I would like a machined filter holder in exchange.',
+        outcome: 'pending',
+      },
+    ],
+  },
+  {
+    key: 'particle-images',
+    owner: 'linh',
+    status: 'open',
+    type: 'coauthor',
+    title: 'Labelled micrographs wanted for a segmentation benchmark',
+    objective:
+      'Segmentation models are mostly tested on cells. I am assembling a benchmark of powders, fibres and fracture surfaces, and need partners who can share images and say where one particle ends and the next begins.',
+    deliverables: 'At least 30 images under an open licence, ten of them outlined.',
+    fields: ['Machine learning', 'Materials science'],
+    techniques: ['Image segmentation', 'Electron microscopy', 'Data annotation'],
+    instruments: ['Scanning electron microscope'],
+    daysAgo: 15,
+    startInDays: 5,
+    dueInDays: 90,
+    openTo: ['coauthorship'],
+    workMode: 'remote',
+    similarIdeaTaps: [
+      { researcher: 'yusuf', daysAgo: 12 },
+      { researcher: 'minjun', daysAgo: 9 },
+    ],
+  },
+  {
+    key: 'membrane-raman',
+    owner: 'hiro',
+    status: 'open',
+    type: 'instrument_run',
+    title: 'Raman strain maps of freestanding oxide membranes',
+    objective:
+      'We have eight titanate membranes, 20 to 80 nm thick, draped over holes in silicon. We want to know how strain varies from rim to centre before we section them.',
+    deliverables: 'Maps with 1 µm steps and fitted peak positions.',
+    fields: ['Materials science', 'Condensed matter physics'],
+    techniques: ['Raman spectroscopy'],
+    instruments: ['Raman spectrometer'],
+    daysAgo: 18,
+    startInDays: 3,
+    dueInDays: 40,
+    openTo: ['coauthorship', 'instrument_time'],
+    workMode: 'samples_by_post',
+    country: 'JP',
+    proposals: [
+      {
+        proposer: 'maya',
+        daysAgo: 16,
+        estimatedInDays: 20,
+        approach:
+          'I can map all eight at 532 nm with low power and use the silicon line as an internal reference for every spectrum.',
+        terms: 'An afternoon of SEM time in exchange.',
+        outcome: 'withdrawn',
+        decidedDaysAgo: 14,
+      },
+      {
+        proposer: 'camille',
+        daysAgo: 11,
+        estimatedInDays: 25,
+        approach:
+          'I would begin with a power series on one membrane to rule out laser heating, then map the rest overnight on our motorised stage.',
+        terms: 'Co-authorship if the maps become a figure.',
+        outcome: 'pending',
+      },
+    ],
+  },
+];

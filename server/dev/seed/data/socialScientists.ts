@@ -1,0 +1,95 @@
+import type { SeedResearcher } from './types.ts';
+
+export const socialScientists: SeedResearcher[] = [
+  {
+    key: 'farid',
+    email: 'farid@example.edu',
+    displayName: 'Farid Rahman',
+    careerStage: 'early_career',
+    affiliation: 'Meghna School of Economics',
+    joinedDaysAgo: 146,
+    bio: 'Development economist studying how floods change where people work and live.',
+    fields: ['Economics', 'Development studies'],
+    methods: [
+      'Difference-in-differences',
+      'Causal inference',
+      'Panel data analysis',
+      'Survey design',
+      'Stata',
+    ],
+    instruments: [],
+    skills: ['Household panel design'],
+    capabilities: ['Phone survey team'],
+    education: [
+      {
+        degree: 'PhD in Economics',
+        institution: 'Westmarch University',
+        startYear: 2015,
+        endYear: 2021,
+      },
+    ],
+    publications: [
+      {
+        title: 'Early flood warnings and the sale of livestock',
+        venue: 'Development Evidence',
+        year: 2025,
+        doi: '10.5555/farid.2025.001',
+      },
+    ],
+  },
+  {
+    key: 'grace',
+    email: 'grace@example.edu',
+    displayName: 'Grace Whitfield',
+    careerStage: 'lab_head',
+    affiliation: 'University of Port Ellery',
+    joinedDaysAgo: 154,
+    bio: 'Sociologist of care work. I help quantitative teams add interviews that do more than illustrate their tables.',
+    fields: ['Sociology', 'Health services research'],
+    methods: ['Interviews', 'Thematic analysis', 'Ethnography', 'Focus groups', 'Mixed methods'],
+    instruments: ['Audio recorder'],
+    skills: ['Interview guides', 'Coder training'],
+    capabilities: ['Second coding of transcripts'],
+    education: [
+      {
+        degree: 'PhD in Sociology',
+        institution: 'University of Port Ellery',
+        startYear: 2003,
+        endYear: 2007,
+      },
+    ],
+    publications: [
+      {
+        title: 'The unpaid minutes between home care visits',
+        venue: 'Work and Care',
+        year: 2024,
+        doi: '10.5555/grace.2024.001',
+      },
+      {
+        title: 'What disagreement between coders is good for',
+        venue: 'Qualitative Craft',
+        year: 2020,
+        doi: '10.5555/grace.2020.002',
+      },
+    ],
+    showsEmailDomain: true,
+  },
+  {
+    key: 'isaac',
+    email: 'isaac@example.edu',
+    displayName: 'Isaac Tremblay',
+    careerStage: 'phd',
+    affiliation: 'Université du Lac-Brumeux',
+    joinedDaysAgo: 90,
+    bio: 'I study how bilingual readers move their eyes, and preregister everything.',
+    fields: ['Psychology', 'Cognitive science'],
+    methods: ['Eye tracking', 'Behavioural experiments', 'Preregistration', 'Mixed models', 'R'],
+    instruments: ['Eye tracker'],
+    skills: ['Online experiments'],
+    capabilities: ['French–English participant pool'],
+    education: [
+      { degree: 'PhD in Psychology', institution: 'Université du Lac-Brumeux', startYear: 2024 },
+    ],
+    publications: [],
+  },
+];
