@@ -1,0 +1,28 @@
+import { Hono, type MiddlewareHandler } from 'hono';
+import { requestId } from 'hono/request-id';
+import type { Context } from './context.ts';
+import { ApiError } from './errors.ts';
+import type { Environment } from './http/environment.ts';
+import { sendErrorResponse } from './http/errorResponses.ts';
+import { logRequest } from './http/requestLog.ts';
+import { buildOpenApiDocument } from './openapi.ts';
+import { createApiRouter } from './routes.ts';
+
+/** `entryMiddleware` runs before every route. The production entry passes none. */
+export function createApp(context: Context, entryMiddleware: MiddlewareHandler[] = []): Hono<Environment> {
+  const app = new Hono<Environment>();
+  let openApiDocument: object | undefined;
+
+  app.use(async (c, next) => {
+    c.set('context', context);
+    c.header('Cache-Control', 'no-store');
+    c.header('X-Content-Type-Options', 'nosniff');
+    await next();
+  });
+  app.use(requestId(), logRequest, ...entryMiddleware);
+  app.get('/openapi.json', (c) => c.json((openApiDocument ??= buildOpenApiDocument())));
+  app.route('/', createApiRouter());
+  app.notFound((c) => sendErrorResponse(new ApiError('not_found', 'This page does not exist'), c));
+  app.onError(sendErrorResponse);
+  return app;
+}

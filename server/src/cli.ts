@@ -1,0 +1,33 @@
+import { Command } from 'commander';
+import { databaseUrlSchema } from './config.ts';
+import type { Context } from './context.ts';
+import { createPool } from './db/database.ts';
+import { migrateDatabase } from './db/migrate.ts';
+import { runDailyJobs } from './jobs/scheduledJobs.ts';
+import { createLogger } from './logger.ts';
+import { createProductionContext } from './productionContext.ts';
+
+async function runWithContext(command: (context: Context) => Promise<void>): Promise<void> {
+  const { context, pool } = createProductionContext();
+  await command(context).finally(() => pool.end());
+}
+
+async function runMigrations(): Promise<void> {
+  const databaseUrl = databaseUrlSchema.safeParse(process.env.DATABASE_URL);
+  if (!databaseUrl.success) {
+    throw new Error('DATABASE_URL is missing or invalid, expected a postgres:// URL');
+  }
+  const pool = createPool({ DATABASE_URL: databaseUrl.data, DATABASE_POOL_SIZE: 1 }, createLogger('warn'));
+  await migrateDatabase(pool).finally(() => pool.end());
+}
+
+const program = new Command('npm run cli --');
+
+program.command('migrate').description('apply pending migrations and load the tag vocabulary').action(runMigrations);
+
+program
+  .command('run-daily-jobs')
+  .description('run every daily job now')
+  .action(() => runWithContext(runDailyJobs));
+
+await program.parseAsync().catch((error: Error) => program.error(error.message));

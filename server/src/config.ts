@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+const portSchema = z.coerce.number().int().min(0).max(65_535);
+
+export const databaseUrlSchema = z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL');
+
+const configSchema = z.object({
+  DATABASE_URL: databaseUrlSchema,
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@'),
+  AUTH_SECRET: z.string().min(32),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+  TRUSTED_PROXY_COUNT: z.string().regex(/^\d+$/, 'expected a whole number').transform(Number),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: portSchema.default(3000),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  ATTACHMENT_TOTAL_MB: z.coerce.number().int().min(0).default(10_000),
+});
+
+export type Config = z.infer<typeof configSchema>;
+
+/** Throws an error that names every missing or invalid variable. */
+export function parseConfig(environment: Record<string, string | undefined>): Config {
+  const result = configSchema.safeParse(environment);
+  if (!result.success) {
+    throw new Error(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+}

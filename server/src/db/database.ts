@@ -1,0 +1,46 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { Pool, type PoolClient } from 'pg';
+import type { Logger } from 'pino';
+import type { Config } from '../config.ts';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export type Database = NodePgDatabase & { $client: Pool | PoolClient };
+
+export function createPool(config: Pick<Config, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>, logger: Logger): Pool {
+  const pool = new Pool({
+    connectionString: config.DATABASE_URL,
+    max: config.DATABASE_POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // An "error" event without a listener ends the process. The pool repeats the event of an idle
+  // client, so only the client's listener logs it.
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ error }, 'database connection lost'));
+  });
+  pool.on('error', () => undefined);
+  return pool;
+}
+
+export function createDatabase(client: Pool | PoolClient): Database {
+  return drizzle({ client, casing: 'snake_case' });
+}
+
+/** Caches the result of `prepare` per `Database`, so that a hot query's SQL is built once. */
+export function cachePreparedQuery<Query>(prepare: (db: Database) => Query): (db: Database) => Query {
+  const queries = new WeakMap<Database, Query>();
+  return (db) => {
+    const query = queries.get(db) ?? prepare(db);
+    queries.set(db, query);
+    return query;
+  };
+}
+
+/** Returns the row of a statement that always yields one, such as INSERT … RETURNING. */
+export function getFirstRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) {
+    throw new Error('query returned 0 rows, expected at least 1');
+  }
+  return row;
+}

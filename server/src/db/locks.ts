@@ -1,0 +1,42 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Context } from '../context.ts';
+import { ApiError, createNotFoundError } from '../errors.ts';
+import { tasks, users, type TaskRow, type UserRow } from './schema/index.ts';
+
+// Lock order, which prevents deadlocks: users by id, then tasks, then a proposal, collaboration or
+// conversation, then tags by id.
+
+/** Locks every user that the transaction depends on. Call it once, before any other lock. */
+export function lockUsers(context: Context, userIds: string[]): Promise<UserRow[]> {
+  return context.db
+    .select()
+    .from(users)
+    .where(sql`${users.id} = any(${sql.param(userIds)})`)
+    .orderBy(users.id)
+    .for('no key update');
+}
+
+/**
+ * Locks the acting user with `otherUserIds` and returns the acting user. Refuses an actor who was
+ * deleted or suspended after the request was authenticated.
+ */
+export async function lockActor(context: Context, actorId: string, otherUserIds: string[] = []): Promise<UserRow> {
+  const lockedUsers = await lockUsers(context, [actorId, ...otherUserIds]);
+  const actor = lockedUsers.find((user) => user.id === actorId);
+  if (!actor || actor.deletedAt) {
+    throw new ApiError('unauthenticated', 'Sign in to continue', { detail: `user ${actorId} is deleted` });
+  }
+  if (actor.suspendedAt) {
+    throw new ApiError('account_suspended', 'Your account is suspended', { detail: `user ${actorId} is suspended` });
+  }
+  return actor;
+}
+
+/** Locks a task without checking its visibility. */
+export async function lockTask(context: Context, taskId: string): Promise<TaskRow> {
+  const [task] = await context.db.select().from(tasks).where(eq(tasks.id, taskId)).for('no key update');
+  if (!task) {
+    throw createNotFoundError('task', taskId);
+  }
+  return task;
+}

@@ -1,0 +1,52 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { z } from 'zod';
+import { createFieldError } from '../errors.ts';
+
+export interface PageRequest {
+  cursor?: string;
+  limit: number;
+}
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** An instant inside a cursor. PostgreSQL has no year 0000. */
+export const cursorInstantSchema = z.iso.datetime().refine((instant) => !instant.startsWith('0000'));
+
+const timeCursorSchema = z.tuple([cursorInstantSchema, z.guid()]);
+
+export function decodeCursor<Position>(cursor: string, schema: z.ZodType<Position>): Position {
+  try {
+    return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw createFieldError('cursor', 'This list has changed. Refresh it to continue.');
+  }
+}
+
+/**
+ * Builds a page from a query that was limited to `limit + 1` rows; the extra row shows that another
+ * page exists. `getPosition` returns the JSON value that `decodeCursor` will yield.
+ */
+export function buildPage<Row, Item>(
+  rows: Row[],
+  limit: number,
+  getPosition: (row: Row) => unknown,
+  buildItem: (row: Row) => Item,
+): Page<Item> {
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map((row) => buildItem(row)),
+    nextCursor: lastRow === undefined ? null : Buffer.from(JSON.stringify(getPosition(lastRow))).toString('base64url'),
+  };
+}
+
+/** Selects the rows after `cursor` in a list ordered by `time` and `id`, both descending. */
+export function isAfterTimeCursor(cursor: string | undefined, time: SQLWrapper, id: SQLWrapper): SQL | undefined {
+  if (cursor === undefined) {
+    return undefined;
+  }
+  const [cursorTime, cursorId] = decodeCursor(cursor, timeCursorSchema);
+  return sql`(${time}, ${id}) < (${cursorTime}::timestamptz, ${cursorId}::uuid)`;
+}

@@ -1,0 +1,26 @@
+import { customType, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn } from './columns.ts';
+import { conversations, messages } from './conversations.ts';
+import { userIdColumn } from './users.ts';
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+export const attachments = pgTable(
+  'attachments',
+  {
+    id: idColumn(),
+    conversationId: uuid().notNull().references(() => conversations.id),
+    uploaderId: userIdColumn(),
+    /** Null between the upload and the message that carries it. */
+    messageId: uuid().unique('attachments_message_id_key').references(() => messages.id),
+    fileName: text().notNull(),
+    mediaType: text().notNull(),
+    byteCount: integer().notNull(),
+    content: bytea().notNull(),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [
+    index('attachments_conversation_id_index').on(table.conversationId, table.createdAt, table.id),
+    index('attachments_uploader_id_index').on(table.uploaderId),
+  ],
+);

@@ -1,0 +1,78 @@
+import { sql } from 'drizzle-orm';
+import { boolean, check, date, index, integer, pgEnum, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn, moderationColumns } from './columns.ts';
+import { conversations } from './conversations.ts';
+import { proposals } from './proposals.ts';
+import { taskIdColumn } from './tasks.ts';
+import { userIdColumn, users } from './users.ts';
+
+export const collaborationStatus = pgEnum('collaboration_status', ['active', 'completed', 'cancelled']);
+
+export const collaborations = pgTable(
+  'collaborations',
+  {
+    id: idColumn(),
+    taskId: taskIdColumn().notNull(),
+    proposalId: uuid().notNull().unique('collaborations_proposal_id_key').references(() => proposals.id),
+    ownerId: userIdColumn(),
+    collaboratorId: userIdColumn(),
+    conversationId: uuid().notNull().unique('collaborations_conversation_id_key').references(() => conversations.id),
+    status: collaborationStatus().notNull().default('active'),
+    // The agreement, frozen when the proposal was accepted.
+    title: text().notNull(),
+    deliverables: text().notNull(),
+    approach: text().notNull(),
+    terms: text().notNull(),
+    dueDate: date().notNull(),
+    createdAt: instantColumn().notNull(),
+    ownerConfirmedAt: instantColumn(),
+    collaboratorConfirmedAt: instantColumn(),
+    completedAt: instantColumn(),
+    cancelledAt: instantColumn(),
+    cancelledById: uuid().references(() => users.id),
+    cancellationReason: text(),
+  },
+  (table) => [
+    uniqueIndex('collaborations_one_active_key').on(table.taskId).where(sql`status = 'active'`),
+    index('collaborations_task_id_index').on(table.taskId),
+    index('collaborations_owner_id_index').on(table.ownerId),
+    index('collaborations_collaborator_id_index').on(table.collaboratorId),
+  ],
+);
+
+export const milestones = pgTable(
+  'milestones',
+  {
+    id: idColumn(),
+    collaborationId: uuid().notNull().references(() => collaborations.id),
+    title: text().notNull(),
+    dueDate: date(),
+    done: boolean().notNull().default(false),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [index('milestones_collaboration_id_index').on(table.collaborationId)],
+);
+
+export const reviews = pgTable(
+  'reviews',
+  {
+    id: idColumn(),
+    collaborationId: uuid().notNull().references(() => collaborations.id),
+    /** Null once the author has deleted their account. */
+    authorId: uuid().references(() => users.id),
+    subjectId: userIdColumn(),
+    rating: integer().notNull(),
+    comment: text().notNull(),
+    submittedAt: instantColumn().notNull(),
+    releasedAt: instantColumn(),
+    ...moderationColumns(),
+  },
+  (table) => [
+    unique('reviews_collaboration_id_subject_id_key').on(table.collaborationId, table.subjectId),
+    index('reviews_subject_id_index').on(table.subjectId, table.releasedAt, table.id),
+    index('reviews_author_id_index').on(table.authorId),
+    check('reviews_rating_check', sql`rating between 1 and 5`),
+  ],
+);
+
+export type CollaborationRow = typeof collaborations.$inferSelect;

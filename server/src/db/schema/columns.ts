@@ -1,0 +1,26 @@
+import { sql } from 'drizzle-orm';
+import { integer, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+/* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle infers the column types. */
+
+export const idColumn = () => uuid().primaryKey().defaultRandom();
+
+/** Has the millisecond precision of a JavaScript Date, so that a cursor compares exactly. */
+export const instantColumn = () => timestamp({ withTimezone: true, precision: 3 });
+
+export const counterColumn = () => integer().notNull().default(0);
+
+export const tagIdsColumn = () =>
+  integer()
+    .array()
+    .notNull()
+    .default(sql`'{}'`);
+
+export const textListColumn = () =>
+  text()
+    .array()
+    .notNull()
+    .default(sql`'{}'`);
+
+/** The columns of content that a moderator can hide. The author is shown `hiddenReason`. */
+export const moderationColumns = () => ({ hiddenAt: instantColumn(), hiddenReason: text() });

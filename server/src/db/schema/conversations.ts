@@ -1,0 +1,54 @@
+import { index, integer, pgEnum, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { counterColumn, idColumn, instantColumn, moderationColumns } from './columns.ts';
+import { taskIdColumn } from './tasks.ts';
+import { userIdColumn } from './users.ts';
+
+export const conversationKind = pgEnum('conversation_kind', ['direct', 'collaboration', 'similar_idea']);
+
+export const conversations = pgTable('conversations', {
+  id: idColumn(),
+  kind: conversationKind().notNull(),
+  taskId: taskIdColumn(),
+  lastSequence: counterColumn(),
+  createdAt: instantColumn().notNull(),
+});
+
+/** A conversation has two rows here, one for each member. */
+export const conversationMembers = pgTable(
+  'conversation_members',
+  {
+    conversationId: uuid().notNull().references(() => conversations.id),
+    userId: userIdColumn(),
+    otherUserId: userIdColumn(),
+    lastReadSequence: counterColumn(),
+    unreadCount: counterColumn(),
+    /** The conversation's creation time until it has a message. */
+    lastMessageAt: instantColumn().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.conversationId, table.userId] }),
+    index('conversation_members_user_id_index').on(table.userId, table.lastMessageAt, table.conversationId),
+  ],
+);
+
+export const messages = pgTable(
+  'messages',
+  {
+    id: idColumn(),
+    conversationId: uuid().notNull().references(() => conversations.id),
+    senderId: userIdColumn(),
+    clientId: uuid().notNull(),
+    sequence: integer().notNull(),
+    body: text().notNull(),
+    sentAt: instantColumn().notNull(),
+    ...moderationColumns(),
+    /** Set, and `body` erased, when the sender deletes their account. */
+    deletedAt: instantColumn(),
+  },
+  (table) => [
+    unique('messages_conversation_id_sequence_key').on(table.conversationId, table.sequence),
+    unique('messages_sender_id_client_id_key').on(table.senderId, table.clientId),
+  ],
+);
+
+export type ConversationKind = (typeof conversationKind.enumValues)[number];

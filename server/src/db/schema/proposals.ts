@@ -1,0 +1,34 @@
+import { sql } from 'drizzle-orm';
+import { date, index, integer, pgEnum, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn, moderationColumns } from './columns.ts';
+import { taskIdColumn } from './tasks.ts';
+import { userIdColumn } from './users.ts';
+
+export const proposalStatus = pgEnum('proposal_status', ['pending', 'accepted', 'declined', 'withdrawn']);
+
+/** Only "owner" prevents the proposer from proposing again. */
+export const declineCause = pgEnum('decline_cause', ['owner', 'other_accepted', 'task_closed']);
+
+export const proposals = pgTable(
+  'proposals',
+  {
+    id: idColumn(),
+    taskId: taskIdColumn().notNull(),
+    proposerId: userIdColumn(),
+    approach: text().notNull(),
+    terms: text().notNull().default(''),
+    estimatedDate: date().notNull(),
+    status: proposalStatus().notNull().default('pending'),
+    declineCause: declineCause(),
+    version: integer().notNull().default(1),
+    createdAt: instantColumn().notNull(),
+    ...moderationColumns(),
+  },
+  (table) => [
+    uniqueIndex('proposals_one_pending_key').on(table.taskId, table.proposerId).where(sql`status = 'pending'`),
+    index('proposals_task_id_index').on(table.taskId, table.createdAt, table.id),
+    index('proposals_proposer_id_index').on(table.proposerId, table.createdAt, table.id),
+  ],
+);
+
+export type ProposalRow = typeof proposals.$inferSelect;

@@ -1,0 +1,26 @@
+import { boolean, index, integer, pgEnum, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { counterColumn, textListColumn } from './columns.ts';
+
+export const tagKind = pgEnum('tag_kind', ['field', 'method', 'instrument']);
+
+export const tags = pgTable(
+  'tags',
+  {
+    id: integer().primaryKey().generatedAlwaysAsIdentity(),
+    kind: tagKind().notNull(),
+    label: text().notNull(),
+    aliases: textListColumn(),
+    /** `key` and `aliasKeys` are `label` and `aliases` folded by `foldTagKey`. */
+    key: text().notNull(),
+    aliasKeys: textListColumn(),
+    isCustom: boolean().notNull(),
+    /** The number of listed users who have the tag. */
+    userCount: counterColumn(),
+  },
+  (table) => [
+    unique('tags_kind_key_key').on(table.kind, table.key),
+    index('tags_alias_keys_index').using('gin', table.aliasKeys),
+  ],
+);
+
+export type TagKind = (typeof tagKind.enumValues)[number];

@@ -1,0 +1,58 @@
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { counterColumn, idColumn, instantColumn, moderationColumns, tagIdsColumn, textListColumn } from './columns.ts';
+
+export const careerStage = pgEnum('career_stage', ['phd', 'postdoc', 'early_career', 'lab_head', 'independent', 'other']);
+
+/** A deleted user keeps a row with `deletedAt` and no personal data, so that references hold. */
+export const users = pgTable(
+  'users',
+  {
+    id: idColumn(),
+    email: text(),
+    /** The domain shown as a badge; null unless the user opted in. */
+    emailDomain: text(),
+    displayName: text().notNull().default(''),
+    careerStage: careerStage(),
+    affiliation: text(),
+    bio: text().notNull().default(''),
+    orcid: text(),
+    fieldIds: tagIdsColumn(),
+    methodIds: tagIdsColumn(),
+    instrumentIds: tagIdsColumn(),
+    tagIds: integer().array().notNull().generatedAlwaysAs(sql`field_ids || method_ids || instrument_ids`),
+    skills: textListColumn(),
+    capabilities: textListColumn(),
+    /** `ratingSum` and `reviewCount` cover released reviews that are not hidden. */
+    ratingSum: counterColumn(),
+    reviewCount: counterColumn(),
+    completedCount: counterColumn(),
+    publicationCount: counterColumn(),
+    followerCount: counterColumn(),
+    followingCount: counterColumn(),
+    isModerator: boolean().notNull().default(false),
+    createdAt: instantColumn().notNull(),
+    profileCompletedAt: instantColumn(),
+    ...moderationColumns(),
+    suspendedAt: instantColumn(),
+    suspensionReason: text(),
+    deletedAt: instantColumn(),
+    isListed: boolean()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`profile_completed_at is not null and hidden_at is null and suspended_at is null and deleted_at is null`,
+      ),
+  },
+  (table) => [
+    // Partial, so that PostgreSQL does not treat email as a key column: updating a key column
+    // blocks every insert that references the user.
+    uniqueIndex('users_email_key').on(table.email).where(sql`email is not null`),
+    index('users_unlisted_index').on(table.id).where(sql`not is_listed`),
+    index('users_tag_ids_index').using('gin', table.tagIds.op('gin__int_ops')).where(sql`is_listed`),
+  ],
+);
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the column type.
+export const userIdColumn = () => uuid().notNull().references(() => users.id);
+
+export type UserRow = typeof users.$inferSelect;

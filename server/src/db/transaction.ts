@@ -1,0 +1,29 @@
+import { Pool, type PoolClient } from 'pg';
+import type { Context } from '../context.ts';
+import { createDatabase, type Database } from './database.ts';
+
+const databasesByClient = new WeakMap<PoolClient, Database>();
+
+/**
+ * Runs `callback` with a context whose `db` is inside a transaction. If `context` is already inside
+ * one, `callback` joins it. Name the callback's parameter `context` too, so that the outer context
+ * cannot be used by mistake.
+ */
+export async function runTransaction<Result>(
+  context: Context,
+  callback: (context: Context) => Promise<Result>,
+): Promise<Result> {
+  const pool = context.db.$client;
+  if (!(pool instanceof Pool)) {
+    return callback(context);
+  }
+  // Drizzle never releases a client that it checked out itself if BEGIN fails.
+  const client = await pool.connect();
+  const db = databasesByClient.get(client) ?? createDatabase(client);
+  databasesByClient.set(client, db);
+  try {
+    return await db.transaction(() => callback({ ...context, db }));
+  } finally {
+    client.release();
+  }
+}

@@ -1,0 +1,76 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { blocks, messages, proposals, questions, reviews, tasks, users } from './schema/index.ts';
+
+// What a viewer may see. Every read filters with these conditions and repeats none of them.
+
+/** A literal user id, a column or a placeholder. */
+export type UserIdExpression = string | SQLWrapper;
+
+// Drizzle drops the table name from the top-level columns of a select-list expression, which makes
+// a correlated subquery compare the wrong columns. It leaves nested expressions alone.
+function wrapCondition(condition: SQL): SQL<boolean> {
+  return sql<boolean>`(${condition})`;
+}
+
+/** Neither user has blocked the other. */
+export function isUnblocked(viewerId: UserIdExpression, userId: UserIdExpression): SQL<boolean> {
+  return wrapCondition(sql`
+    not exists (select from ${blocks} where ${blocks.blockerId} = ${viewerId} and ${blocks.blockedId} = ${userId})
+    and not exists (select from ${blocks} where ${blocks.blockedId} = ${viewerId} and ${blocks.blockerId} = ${userId})`);
+}
+
+/** The user has a complete profile and is not hidden, suspended, deleted or blocked. */
+export function isUserListed(viewerId: UserIdExpression, userId: UserIdExpression): SQL<boolean> {
+  // Unlisted users are few, so excluding them is cheaper than joining the listed ones.
+  return wrapCondition(sql`
+    not exists (select from ${users} unlisted where unlisted.id = ${userId} and not unlisted.is_listed)
+    and ${isUnblocked(viewerId, userId)}`);
+}
+
+export function isUserVisible(viewerId: UserIdExpression, userId: UserIdExpression): SQL<boolean> {
+  return wrapCondition(sql`${userId}::uuid = ${viewerId} or ${isUserListed(viewerId, userId)}`);
+}
+
+/** The task may appear in the feed, in search and on a profile. Its status is not considered. */
+export function isTaskListed(viewerId: UserIdExpression): SQL<boolean> {
+  return wrapCondition(sql`
+    ${tasks.hiddenAt} is null and ${tasks.deletedAt} is null and ${isUserListed(viewerId, tasks.ownerId)}`);
+}
+
+/** An owner can also open their hidden task, to read the reason. */
+export function isTaskVisible(viewerId: UserIdExpression): SQL<boolean> {
+  return wrapCondition(sql`${tasks.ownerId} = ${viewerId} or ${isTaskListed(viewerId)}`);
+}
+
+/** Only the proposer and the task's owner can read a proposal. The query must join `tasks`. */
+export function isProposalVisible(viewerId: UserIdExpression): SQL<boolean> {
+  return wrapCondition(sql`
+    ${proposals.proposerId} = ${viewerId}
+    or (${tasks.ownerId} = ${viewerId} and ${proposals.hiddenAt} is null and ${isUserListed(viewerId, proposals.proposerId)})`);
+}
+
+/** A question is private to the asker and the owner until answered. The query must join `tasks`. */
+export function isQuestionVisible(viewerId: UserIdExpression): SQL<boolean> {
+  return wrapCondition(sql`
+    ${isTaskVisible(viewerId)} and (
+      ${questions.askerId} = ${viewerId}
+      or (
+        ${questions.hiddenAt} is null and ${isUserListed(viewerId, questions.askerId)}
+        and (${questions.answeredAt} is not null or ${tasks.ownerId} = ${viewerId})
+      )
+    )`);
+}
+
+/** The review appears on its subject's profile and counts in the average. A block changes neither. */
+export function isReviewPublic(): SQL<boolean> {
+  return wrapCondition(sql`${reviews.releasedAt} is not null and ${reviews.hiddenAt} is null`);
+}
+
+export function isReviewVisible(viewerId: UserIdExpression): SQL<boolean> {
+  return wrapCondition(sql`${reviews.authorId} is not distinct from ${viewerId} or ${isReviewPublic()}`);
+}
+
+/** A member of the conversation may read the text and attachment; otherwise they see a placeholder. */
+export function isMessageContentVisible(): SQL<boolean> {
+  return wrapCondition(sql`${messages.hiddenAt} is null and ${messages.deletedAt} is null`);
+}

@@ -1,0 +1,43 @@
+import type { MiddlewareHandler } from 'hono';
+import { ApiError } from '../errors.ts';
+import { authenticateToken } from '../modules/auth/sessions.ts';
+import type { Viewer } from '../modules/auth/viewer.ts';
+import type { Environment } from './environment.ts';
+
+/**
+ * Each level requires more than the one before it:
+ * - public: nothing;
+ * - session: a valid session, even of a suspended user;
+ * - unsuspended: not suspended, though the profile may be incomplete;
+ * - member: a complete profile;
+ * - moderator: the moderator role.
+ */
+export type AccessLevel = 'public' | 'session' | 'unsuspended' | 'member' | 'moderator';
+
+function assertAccess(viewer: Viewer, level: AccessLevel): void {
+  if (level === 'session') {
+    return;
+  }
+  if (viewer.isSuspended) {
+    throw new ApiError('account_suspended', 'Your account is suspended');
+  }
+  if (level !== 'unsuspended' && !viewer.isProfileComplete) {
+    throw new ApiError('profile_incomplete', 'Add your name and a field to continue');
+  }
+  if (level === 'moderator' && !viewer.isModerator) {
+    throw new ApiError('forbidden', 'Only Etal staff can do this');
+  }
+}
+
+export function requireAccess(level: Exclude<AccessLevel, 'public'>): MiddlewareHandler<Environment> {
+  return async (c, next) => {
+    const token = c.req.header('authorization')?.match(/^Bearer (\S+)$/i)?.[1];
+    const viewer = token ? await authenticateToken(c.var.context, token) : undefined;
+    if (!viewer) {
+      throw new ApiError('unauthenticated', 'Sign in to continue');
+    }
+    assertAccess(viewer, level);
+    c.set('viewer', viewer);
+    await next();
+  };
+}

@@ -1,0 +1,42 @@
+import { HTTPException } from 'hono/http-exception';
+import type { ZodError } from 'zod';
+import { ApiError } from '../errors.ts';
+import type { RequestContext } from './environment.ts';
+
+const MAX_FIELD_ERROR_COUNT = 50;
+
+/** Keys each error by its dotted path, such as `title` or `fields.2`. */
+export function createValidationError(error: ZodError): ApiError {
+  const fieldErrors: Record<string, string> = {};
+  for (const issue of error.issues.slice(0, MAX_FIELD_ERROR_COUNT)) {
+    fieldErrors[issue.path.join('.') || 'body'] ??= issue.message;
+  }
+  return new ApiError('invalid_input', error.issues[0]?.message ?? 'Check what you entered', {
+    detail: `invalid properties: ${Object.keys(fieldErrors).join(', ')}`,
+    fieldErrors,
+  });
+}
+
+export function convertToApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (error instanceof HTTPException && error.status === 415) {
+    return new ApiError('unsupported_media_type', 'The request has an unsupported Content-Type');
+  }
+  if (error instanceof HTTPException && error.status === 400) {
+    return new ApiError('malformed_request', 'The request body could not be read');
+  }
+  return new ApiError('internal_error', 'Something went wrong on our side. Try again.', { cause: error });
+}
+
+export function sendErrorResponse(error: Error, c: RequestContext): Response {
+  const { code, status, userMessage, fieldErrors, retryAfterSeconds, cause } = convertToApiError(error);
+  if (status >= 500) {
+    c.var.context.logger.error({ error: cause ?? error, requestId: c.var.requestId }, 'request failed');
+  }
+  if (retryAfterSeconds !== undefined) {
+    c.header('Retry-After', String(retryAfterSeconds));
+  }
+  return c.json({ code, message: userMessage, fieldErrors }, status);
+}

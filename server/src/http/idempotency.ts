@@ -1,0 +1,48 @@
+import { z } from '@hono/zod-openapi';
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../context.ts';
+import { getFirstRow } from '../db/database.ts';
+import { idempotencyKeys } from '../db/schema/index.ts';
+import { runTransaction } from '../db/transaction.ts';
+import { ApiError } from '../errors.ts';
+import { computeKeyedHash } from '../utils/hash.ts';
+import type { RequestContext } from './environment.ts';
+
+export const idempotencyHeadersSchema = z.object({
+  'idempotency-key': z.string().min(1).max(200).optional(),
+});
+
+/**
+ * Runs `create` once per Idempotency-Key and returns its result, normally the new resource's id. A
+ * repeated request gets the stored result. The key commits with what `create` wrote, and a
+ * concurrent repeat waits on the key's row.
+ */
+export async function createOnce(c: RequestContext, create: (context: Context) => Promise<string>): Promise<string> {
+  const key = c.req.header('idempotency-key');
+  if (key === undefined) {
+    return runTransaction(c.var.context, create);
+  }
+  const userId = c.var.viewer.id;
+  const body = Buffer.from(await c.req.arrayBuffer()).toString('base64');
+  const requestHash = computeKeyedHash(c.var.context.config, 'request', c.req.path, body);
+  const isKeyRow = and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key));
+
+  return runTransaction(c.var.context, async (context) => {
+    const { rowCount } = await context.db
+      .insert(idempotencyKeys)
+      .values({ userId, key, requestHash, result: '', createdAt: context.clock.now() })
+      .onConflictDoNothing();
+    if (rowCount === 1) {
+      const result = await create(context);
+      await context.db.update(idempotencyKeys).set({ result }).where(isKeyRow);
+      return result;
+    }
+    const stored = getFirstRow(await context.db.select().from(idempotencyKeys).where(isKeyRow));
+    if (stored.requestHash !== requestHash) {
+      throw new ApiError('idempotency_key_reused', 'Your earlier attempt went through, without these last changes', {
+        detail: `Idempotency-Key ${key} was used with a different request`,
+      });
+    }
+    return stored.result;
+  });
+}

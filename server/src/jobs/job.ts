@@ -1,0 +1,25 @@
+import type { Context } from '../context.ts';
+
+export const DAILY_CRON = '0 3 * * *';
+
+/**
+ * A job has no payload: it finds its due rows in the database. It must be idempotent and safe to
+ * run in several processes at once, and it then catches up after downtime by itself.
+ */
+export interface ScheduledJob {
+  name: string;
+  /** A cron expression in UTC. */
+  cron: string;
+  run(context: Context): Promise<void>;
+}
+
+/** Calls `processItem` for every item, even if some fail, and then throws the failures. */
+export async function processEach<Item>(items: Item[], processItem: (item: Item) => Promise<void>): Promise<void> {
+  const errors: unknown[] = [];
+  for (const item of items) {
+    await processItem(item).catch((error: unknown) => errors.push(error));
+  }
+  if (errors.length > 0) {
+    throw new AggregateError(errors, `${errors.length} of ${items.length} items failed`);
+  }
+}

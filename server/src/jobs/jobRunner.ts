@@ -1,0 +1,31 @@
+import { PgBoss } from 'pg-boss';
+import type { Context } from '../context.ts';
+import { runJob, SCHEDULED_JOBS } from './scheduledJobs.ts';
+
+const POLLING_INTERVAL_SECONDS = 10;
+
+export interface JobRunner {
+  stop(): Promise<void>;
+}
+
+/** Runs the scheduled jobs. pg-boss gives each run to one process and retries a failed run. */
+export async function startJobRunner(context: Context): Promise<JobRunner> {
+  const boss = new PgBoss({ connectionString: context.config.DATABASE_URL, max: 2 });
+  boss.on('error', (error) => context.logger.error({ error }, 'job runner failed'));
+  await boss.start();
+
+  for (const job of SCHEDULED_JOBS) {
+    await boss.createQueue(job.name, {
+      policy: 'stately',
+      retryLimit: 5,
+      retryDelay: 15,
+      retryBackoff: true,
+      heartbeatSeconds: 30,
+    });
+    await boss.schedule(job.name, job.cron);
+    await boss.work(job.name, { pollingIntervalSeconds: POLLING_INTERVAL_SECONDS }, () => runJob(context, job));
+    // Catches up on whatever fell due while no process was running.
+    await boss.send(job.name);
+  }
+  return { stop: () => boss.stop() };
+}

@@ -1,0 +1,22 @@
+import { lt } from 'drizzle-orm';
+import type { Context } from '../context.ts';
+import { idempotencyKeys, rateLimits } from '../db/schema/index.ts';
+import { addMilliseconds, DAY_MS } from '../utils/time.ts';
+import { DAILY_CRON, type ScheduledJob } from './job.ts';
+
+// A draft keeps its key, and a user may retry it days later.
+const IDEMPOTENCY_KEY_LIFETIME_MS = 7 * DAY_MS;
+
+async function purgeIdempotencyKeys({ db, clock }: Context): Promise<void> {
+  const cutoff = addMilliseconds(clock.now(), -IDEMPOTENCY_KEY_LIFETIME_MS);
+  await db.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, cutoff));
+}
+
+async function purgeRateLimits({ db, clock }: Context): Promise<void> {
+  await db.delete(rateLimits).where(lt(rateLimits.expire, clock.now().getTime()));
+}
+
+export const requestJobs: ScheduledJob[] = [
+  { name: 'purge-idempotency-keys', cron: DAILY_CRON, run: purgeIdempotencyKeys },
+  { name: 'purge-rate-limits', cron: DAILY_CRON, run: purgeRateLimits },
+];

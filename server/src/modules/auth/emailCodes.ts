@@ -1,0 +1,93 @@
+import { randomInt } from 'node:crypto';
+import { and, eq, gt } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { consumeRateLimit, refundRateLimit, type RateLimitName } from '../../db/rateLimits.ts';
+import { emailCodes } from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { ApiError, createFieldError } from '../../errors.ts';
+import { renderEmail } from '../../mail/renderEmail.ts';
+import { computeKeyedHash } from '../../utils/hash.ts';
+import { addMilliseconds, MINUTE_MS } from '../../utils/time.ts';
+
+const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+
+type Purpose = typeof emailCodes.$inferSelect.purpose;
+
+const HEADINGS: Record<Purpose, string> = {
+  sign_in: 'Your code to sign in to Etal',
+  change_email: 'Your code to use this address on Etal',
+  delete_account: 'Your code to delete your Etal account',
+};
+
+export interface CodeTarget {
+  email: string;
+  purpose: Purpose;
+  clientAddress: string;
+}
+
+export function hashEmail(context: Context, email: string): string {
+  return computeKeyedHash(context.config, 'email', email);
+}
+
+function hashCode(context: Context, { email, purpose }: CodeTarget, code: string): string {
+  return computeKeyedHash(context.config, 'code', purpose, email, code);
+}
+
+/** Earlier codes stay valid, so that a stranger cannot cancel them by requesting another. */
+export async function sendEmailCode(context: Context, target: CodeTarget): Promise<void> {
+  const { email, purpose, clientAddress } = target;
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+
+  await runTransaction(context, async (context) => {
+    await consumeRateLimit(context, 'codesPerEmailAndIp', `${email} ${clientAddress}`);
+    await consumeRateLimit(context, 'codesPerIp', clientAddress);
+    await context.db.insert(emailCodes).values({
+      emailHash: hashEmail(context, email),
+      purpose,
+      codeHash: hashCode(context, target, code),
+      expiresAt: addMilliseconds(context.clock.now(), CODE_LIFETIME_MS),
+    });
+  });
+
+  const message = renderEmail(email, {
+    subject: `${code} is your Etal code`,
+    heading: HEADINGS[purpose],
+    code,
+    paragraphs: ['It works once, for 10 minutes. If you didn’t ask for it, you can ignore this email.'],
+  });
+  await context.mailer.send(message).catch((cause: unknown) => {
+    throw new ApiError('unavailable', 'We couldn’t send the email. Try again in a moment.', { cause });
+  });
+}
+
+/**
+ * Accepts `code` and invalidates every code of that email and purpose, or throws a 422. Call it
+ * outside a transaction: a rollback would undo the count of wrong attempts.
+ */
+export async function consumeEmailCode(context: Context, target: CodeTarget, code: string): Promise<void> {
+  const { email, purpose, clientAddress } = target;
+  const attemptLimits: [RateLimitName, string][] = [
+    ['attemptsPerEmailAndIp', `${email} ${clientAddress}`],
+    ['dailyAttemptsPerEmailAndIp', `${email} ${clientAddress}`],
+    ['dailyAttemptsPerEmail', email],
+  ];
+  // The attempt is counted before the comparison, so that parallel guesses cannot exceed the limit.
+  for (const [name, subject] of attemptLimits) {
+    await consumeRateLimit(context, name, subject);
+  }
+
+  const isForTarget = and(eq(emailCodes.emailHash, hashEmail(context, email)), eq(emailCodes.purpose, purpose));
+  const { rowCount } = await context.db
+    .delete(emailCodes)
+    .where(
+      and(isForTarget, eq(emailCodes.codeHash, hashCode(context, target, code)), gt(emailCodes.expiresAt, context.clock.now())),
+    );
+  if (!rowCount) {
+    throw createFieldError('code', 'That code is wrong or has expired');
+  }
+
+  await context.db.delete(emailCodes).where(isForTarget);
+  for (const [name, subject] of attemptLimits) {
+    await refundRateLimit(context, name, subject);
+  }
+}

@@ -1,0 +1,24 @@
+import { z } from '@hono/zod-openapi';
+import { createTextSchema } from '../../http/schemas.ts';
+import { meSchema } from '../users/schemas.ts';
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, 'Use at most 254 characters')
+  .check(z.email({ pattern: z.regexes.html5Email, message: 'Enter a valid email address' }))
+  .regex(/@.+\./, 'Enter a valid email address');
+
+export const codeSchema = z.string().trim().regex(/^\d{6}$/, 'Enter the six digits from the email');
+
+export const codeRequestSchema = z.object({ email: emailSchema }).openapi('CodeRequest');
+
+export const signInRequestSchema = z
+  .object({ email: emailSchema, code: codeSchema, deviceName: createTextSchema(0, 200).optional() })
+  .openapi('SignInRequest');
+
+export const signInResultSchema = z.object({ token: z.string(), user: meSchema }).openapi('SignInResult');
+
+export type SignInRequest = z.infer<typeof signInRequestSchema>;
+export type SignInResult = z.infer<typeof signInResultSchema>;

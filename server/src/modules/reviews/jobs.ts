@@ -1,0 +1,3 @@
+import type { ScheduledJob } from '../../jobs/job.ts';
+
+export const reviewsJobs: ScheduledJob[] = [];

@@ -1,0 +1,32 @@
+import { readFile } from 'node:fs/promises';
+import { sql } from 'drizzle-orm';
+import type { Database } from '../../db/database.ts';
+import { tagKind, tags, type TagKind } from '../../db/schema/index.ts';
+import { foldTagKey } from './foldTagKey.ts';
+
+/** Returns the aliases of each label of a kind. */
+export async function readVocabulary(kind: TagKind): Promise<Record<string, string[]>> {
+  const fileUrl = new URL(`../../../data/tags/${kind}s.json`, import.meta.url);
+  return JSON.parse(await readFile(fileUrl, 'utf8')) as Record<string, string[]>;
+}
+
+/** Inserts or updates the tags of the data files. A tag keeps its id, so reloading is idempotent. */
+export async function loadVocabulary(db: Database): Promise<void> {
+  for (const kind of tagKind.enumValues) {
+    const rows = Object.entries(await readVocabulary(kind)).map(([label, aliases]) => ({
+      kind,
+      label,
+      aliases,
+      key: foldTagKey(label),
+      aliasKeys: aliases.map(foldTagKey),
+      isCustom: false,
+    }));
+    await db
+      .insert(tags)
+      .values(rows)
+      .onConflictDoUpdate({
+        target: [tags.kind, tags.key],
+        set: { label: sql`excluded.label`, aliases: sql`excluded.aliases`, aliasKeys: sql`excluded.alias_keys`, isCustom: false },
+      });
+  }
+}
