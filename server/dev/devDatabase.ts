@@ -1,6 +1,7 @@
 import { Client, escapeIdentifier } from 'pg';
 
-export const DEV_DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/etal_dev';
+export const DEV_DATABASE_URL =
+  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/etal_dev';
 
 const INVALID_CATALOG_NAME = '3D000';
 
@@ -33,7 +34,9 @@ export async function createDevDatabaseIfMissing(): Promise<void> {
     if ((error as { code?: string }).code !== INVALID_CATALOG_NAME) {
       throw error;
     }
-    await runMaintenanceStatement(`create database ${escapeIdentifier(getDatabaseName(DEV_DATABASE_URL))}`);
+    await runMaintenanceStatement(
+      `create database ${escapeIdentifier(getDatabaseName(DEV_DATABASE_URL))}`,
+    );
   }
 }
 

@@ -1,6 +1,10 @@
 import { migrateDatabase } from '../src/db/migrate.ts';
 import { startJobRunner } from '../src/jobs/jobRunner.ts';
-import { createDevDatabaseIfMissing, describeConnectionError, DEV_DATABASE_URL } from './devDatabase.ts';
+import {
+  createDevDatabaseIfMissing,
+  describeConnectionError,
+  DEV_DATABASE_URL,
+} from './devDatabase.ts';
 import { createDevContext, startDevServer } from './startDevServer.ts';
 
 await createDevDatabaseIfMissing().catch((error: Error) => {

@@ -27,7 +27,13 @@ export interface DevServer {
 
 /** The caller ends `pool`. */
 export function createDevContext(options: DevServerOptions): { context: Context; pool: Pool } {
-  const { databaseUrl, port = 0, clock = systemClock, mailer = new LoggingMailer(), logger = createLogger('error') } = options;
+  const {
+    databaseUrl,
+    port = 0,
+    clock = systemClock,
+    mailer = new LoggingMailer(),
+    logger = createLogger('error'),
+  } = options;
   const config = parseConfig({
     DATABASE_URL: databaseUrl,
     SMTP_URL: 'smtp://localhost',

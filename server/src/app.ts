@@ -9,7 +9,10 @@ import { buildOpenApiDocument } from './openapi.ts';
 import { createApiRouter } from './routes.ts';
 
 /** `entryMiddleware` runs before every route. The production entry passes none. */
-export function createApp(context: Context, entryMiddleware: MiddlewareHandler[] = []): Hono<Environment> {
+export function createApp(
+  context: Context,
+  entryMiddleware: MiddlewareHandler[] = [],
+): Hono<Environment> {
   const app = new Hono<Environment>();
   let openApiDocument: object | undefined;
 

@@ -17,13 +17,19 @@ async function runMigrations(): Promise<void> {
   if (!databaseUrl.success) {
     throw new Error('DATABASE_URL is missing or invalid, expected a postgres:// URL');
   }
-  const pool = createPool({ DATABASE_URL: databaseUrl.data, DATABASE_POOL_SIZE: 1 }, createLogger('warn'));
+  const pool = createPool(
+    { DATABASE_URL: databaseUrl.data, DATABASE_POOL_SIZE: 1 },
+    createLogger('warn'),
+  );
   await migrateDatabase(pool).finally(() => pool.end());
 }
 
 const program = new Command('npm run cli --');
 
-program.command('migrate').description('apply pending migrations and load the tag vocabulary').action(runMigrations);
+program
+  .command('migrate')
+  .description('apply pending migrations and load the tag vocabulary')
+  .action(runMigrations);
 
 program
   .command('run-daily-jobs')

@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 
-export const databaseUrlSchema = z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL');
+export const databaseUrlSchema = z
+  .string()
+  .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL');
 
 const configSchema = z.object({
   DATABASE_URL: databaseUrlSchema,

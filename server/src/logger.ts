@@ -10,7 +10,11 @@ function serializeError(error: unknown): object {
     return { ...serializeError(error.cause), query: error.query };
   }
   if (error instanceof AggregateError) {
-    return { type: error.name, message: error.message, errors: error.errors.slice(0, 3).map(serializeError) };
+    return {
+      type: error.name,
+      message: error.message,
+      errors: error.errors.slice(0, 3).map(serializeError),
+    };
   }
   if (!(error instanceof Error)) {
     return { type: typeof error };

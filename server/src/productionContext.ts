@@ -11,5 +11,8 @@ export function createProductionContext(): { context: Context; pool: Pool } {
   const logger = createLogger(config.LOG_LEVEL);
   const pool = createPool(config, logger);
   const mailer = createSmtpMailer(config);
-  return { context: { config, db: createDatabase(pool), clock: systemClock, mailer, logger }, pool };
+  return {
+    context: { config, db: createDatabase(pool), clock: systemClock, mailer, logger },
+    pool,
+  };
 }

@@ -14,9 +14,16 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export async function startServer(context: Context, entryMiddleware?: MiddlewareHandler[]): Promise<RunningServer> {
+export async function startServer(
+  context: Context,
+  entryMiddleware?: MiddlewareHandler[],
+): Promise<RunningServer> {
   const app = createApp(context, entryMiddleware);
-  const server = serve({ fetch: app.fetch, hostname: context.config.HOST, port: context.config.PORT }) as Server;
+  const server = serve({
+    fetch: app.fetch,
+    hostname: context.config.HOST,
+    port: context.config.PORT,
+  }) as Server;
   await once(server, 'listening');
 
   return {

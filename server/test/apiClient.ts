@@ -5,7 +5,11 @@ export interface ApiResponse {
   body: any;
 }
 
-type SendRequest = (path: string, body?: unknown, headers?: Record<string, string>) => Promise<ApiResponse>;
+type SendRequest = (
+  path: string,
+  body?: unknown,
+  headers?: Record<string, string>,
+) => Promise<ApiResponse>;
 
 export type ApiClient = Record<'get' | 'post' | 'put' | 'patch' | 'delete', SendRequest>;
 
@@ -24,7 +28,11 @@ export function createApiClient(baseUrl: string, token?: string): ApiClient {
         body: body instanceof Uint8Array ? body : JSON.stringify(body),
       });
       const isJson = response.headers.get('content-type')?.startsWith('application/json');
-      return { status: response.status, headers: response.headers, body: await (isJson ? response.json() : response.text()) };
+      return {
+        status: response.status,
+        headers: response.headers,
+        body: await (isJson ? response.json() : response.text()),
+      };
     };
   return {
     get: bindMethod('GET'),

@@ -1,14 +1,21 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { escapeIdentifier } from 'pg';
-import { describeConnectionError, getDatabaseName, getDatabaseUrl, runMaintenanceStatement } from '../dev/devDatabase.ts';
+import {
+  describeConnectionError,
+  getDatabaseName,
+  getDatabaseUrl,
+  runMaintenanceStatement,
+} from '../dev/devDatabase.ts';
 import { createDevContext } from '../dev/startDevServer.ts';
 import type { Context } from '../src/context.ts';
 import { migrateDatabase } from '../src/db/migrate.ts';
 
 async function createDatabaseFrom(templateName: string): Promise<string> {
   const name = `etal_test_${randomBytes(6).toString('hex')}`;
-  await runMaintenanceStatement(`create database ${name} template ${escapeIdentifier(templateName)}`);
+  await runMaintenanceStatement(
+    `create database ${name} template ${escapeIdentifier(templateName)}`,
+  );
   return getDatabaseUrl(name);
 }
 
@@ -33,7 +40,9 @@ export function cloneDatabase(templateUrl: string): Promise<string> {
 }
 
 export function dropDatabase(databaseUrl: string): Promise<void> {
-  return runMaintenanceStatement(`drop database if exists ${escapeIdentifier(getDatabaseName(databaseUrl))} with (force)`);
+  return runMaintenanceStatement(
+    `drop database if exists ${escapeIdentifier(getDatabaseName(databaseUrl))} with (force)`,
+  );
 }
 
 /** Deletes everything but the vocabulary. One statement, so that foreign keys are checked last. */

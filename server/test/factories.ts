@@ -3,8 +3,16 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../src/context.ts';
 import { getFirstRow } from '../src/db/database.ts';
 import {
-  blocks, collaborations, connections, proposals, tasks, users,
-  type CollaborationRow, type ProposalRow, type TaskRow, type UserRow,
+  blocks,
+  collaborations,
+  connections,
+  proposals,
+  tasks,
+  users,
+  type CollaborationRow,
+  type ProposalRow,
+  type TaskRow,
+  type UserRow,
 } from '../src/db/schema/index.ts';
 import { createSession } from '../src/modules/auth/sessions.ts';
 import { createConversation } from '../src/modules/conversations/createConversation.ts';
@@ -16,9 +24,17 @@ import { addMilliseconds, DAY_MS, formatUtcDate } from '../src/utils/time.ts';
 
 export type TestUser = UserRow & { email: string; token: string };
 
-type UserOverrides = Partial<typeof users.$inferInsert> & { fields?: string[]; methods?: string[]; instruments?: string[] };
+type UserOverrides = Partial<typeof users.$inferInsert> & {
+  fields?: string[];
+  methods?: string[];
+  instruments?: string[];
+};
 
-type TaskOverrides = Partial<typeof tasks.$inferInsert> & { fields?: string[]; techniques?: string[]; instruments?: string[] };
+type TaskOverrides = Partial<typeof tasks.$inferInsert> & {
+  fields?: string[];
+  techniques?: string[];
+  instruments?: string[];
+};
 
 /** Returns the date `dayCount` days after the clock's, as YYYY-MM-DD. */
 export function getFutureDate(context: Context, dayCount: number): string {
@@ -26,8 +42,16 @@ export function getFutureDate(context: Context, dayCount: number): string {
 }
 
 /** Creates a user with a complete profile and a session. */
-export async function createUser(context: Context, overrides: UserOverrides = {}): Promise<TestUser> {
-  const { fields = ['Materials chemistry'], methods = [], instruments = [], ...columns } = overrides;
+export async function createUser(
+  context: Context,
+  overrides: UserOverrides = {},
+): Promise<TestUser> {
+  const {
+    fields = ['Materials chemistry'],
+    methods = [],
+    instruments = [],
+    ...columns
+  } = overrides;
   const email = columns.email ?? `${randomUUID()}@example.org`;
   const user = getFirstRow(
     await context.db
@@ -48,8 +72,17 @@ export async function createUser(context: Context, overrides: UserOverrides = {}
   return { ...user, email, token: await createSession(context, user.id) };
 }
 
-export async function createTask(context: Context, owner: { id: string }, overrides: TaskOverrides = {}): Promise<TaskRow> {
-  const { fields = ['Materials chemistry'], techniques = [], instruments = [], ...columns } = overrides;
+export async function createTask(
+  context: Context,
+  owner: { id: string },
+  overrides: TaskOverrides = {},
+): Promise<TaskRow> {
+  const {
+    fields = ['Materials chemistry'],
+    techniques = [],
+    instruments = [],
+    ...columns
+  } = overrides;
   return getFirstRow(
     await context.db
       .insert(tasks)
@@ -83,7 +116,8 @@ export async function createProposal(
       .values({
         taskId: task.id,
         proposerId: proposer.id,
-        approach: 'I can measure all of the samples next week and send the fitted patterns the day after.',
+        approach:
+          'I can measure all of the samples next week and send the fitted patterns the day after.',
         terms: 'An acknowledgement in the paper.',
         estimatedDate: getFutureDate(context, 21),
         createdAt: context.clock.now(),
@@ -92,7 +126,10 @@ export async function createProposal(
       .returning(),
   );
   if (proposal.status === 'pending' || proposal.status === 'accepted') {
-    await context.db.update(tasks).set({ proposalCount: sql`${tasks.proposalCount} + 1` }).where(eq(tasks.id, task.id));
+    await context.db
+      .update(tasks)
+      .set({ proposalCount: sql`${tasks.proposalCount} + 1` })
+      .where(eq(tasks.id, task.id));
   }
   return proposal;
 }
@@ -133,15 +170,31 @@ export async function createCollaboration(
 }
 
 /** Creates an accepted connection and returns its id. */
-export async function createConnection(context: Context, requester: { id: string }, addressee: { id: string }): Promise<string> {
+export async function createConnection(
+  context: Context,
+  requester: { id: string },
+  addressee: { id: string },
+): Promise<string> {
   const now = context.clock.now();
   const rows = await context.db
     .insert(connections)
-    .values({ requesterId: requester.id, addresseeId: addressee.id, status: 'accepted', createdAt: now, respondedAt: now })
+    .values({
+      requesterId: requester.id,
+      addresseeId: addressee.id,
+      status: 'accepted',
+      createdAt: now,
+      respondedAt: now,
+    })
     .returning();
   return getFirstRow(rows).id;
 }
 
-export async function createBlock(context: Context, blocker: { id: string }, blocked: { id: string }): Promise<void> {
-  await context.db.insert(blocks).values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: context.clock.now() });
+export async function createBlock(
+  context: Context,
+  blocker: { id: string },
+  blocked: { id: string },
+): Promise<void> {
+  await context.db
+    .insert(blocks)
+    .values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: context.clock.now() });
 }

@@ -7,7 +7,10 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 
 export type Database = NodePgDatabase & { $client: Pool | PoolClient };
 
-export function createPool(config: Pick<Config, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>, logger: Logger): Pool {
+export function createPool(
+  config: Pick<Config, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>,
+  logger: Logger,
+): Pool {
   const pool = new Pool({
     connectionString: config.DATABASE_URL,
     max: config.DATABASE_POOL_SIZE,
@@ -27,7 +30,9 @@ export function createDatabase(client: Pool | PoolClient): Database {
 }
 
 /** Caches the result of `prepare` per `Database`, so that a hot query's SQL is built once. */
-export function cachePreparedQuery<Query>(prepare: (db: Database) => Query): (db: Database) => Query {
+export function cachePreparedQuery<Query>(
+  prepare: (db: Database) => Query,
+): (db: Database) => Query {
   const queries = new WeakMap<Database, Query>();
   return (db) => {
     const query = queries.get(db) ?? prepare(db);

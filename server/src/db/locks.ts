@@ -20,21 +20,33 @@ export function lockUsers(context: Context, userIds: string[]): Promise<UserRow[
  * Locks the acting user with `otherUserIds` and returns the acting user. Refuses an actor who was
  * deleted or suspended after the request was authenticated.
  */
-export async function lockActor(context: Context, actorId: string, otherUserIds: string[] = []): Promise<UserRow> {
+export async function lockActor(
+  context: Context,
+  actorId: string,
+  otherUserIds: string[] = [],
+): Promise<UserRow> {
   const lockedUsers = await lockUsers(context, [actorId, ...otherUserIds]);
   const actor = lockedUsers.find((user) => user.id === actorId);
   if (!actor || actor.deletedAt) {
-    throw new ApiError('unauthenticated', 'Sign in to continue', { detail: `user ${actorId} is deleted` });
+    throw new ApiError('unauthenticated', 'Sign in to continue', {
+      detail: `user ${actorId} is deleted`,
+    });
   }
   if (actor.suspendedAt) {
-    throw new ApiError('account_suspended', 'Your account is suspended', { detail: `user ${actorId} is suspended` });
+    throw new ApiError('account_suspended', 'Your account is suspended', {
+      detail: `user ${actorId} is suspended`,
+    });
   }
   return actor;
 }
 
 /** Locks a task without checking its visibility. */
 export async function lockTask(context: Context, taskId: string): Promise<TaskRow> {
-  const [task] = await context.db.select().from(tasks).where(eq(tasks.id, taskId)).for('no key update');
+  const [task] = await context.db
+    .select()
+    .from(tasks)
+    .where(eq(tasks.id, taskId))
+    .for('no key update');
   if (!task) {
     throw createNotFoundError('task', taskId);
   }

@@ -13,7 +13,9 @@ export interface Page<Item> {
 }
 
 /** An instant inside a cursor. PostgreSQL has no year 0000. */
-export const cursorInstantSchema = z.iso.datetime().refine((instant) => !instant.startsWith('0000'));
+export const cursorInstantSchema = z.iso
+  .datetime()
+  .refine((instant) => !instant.startsWith('0000'));
 
 const timeCursorSchema = z.tuple([cursorInstantSchema, z.guid()]);
 
@@ -38,12 +40,19 @@ export function buildPage<Row, Item>(
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map((row) => buildItem(row)),
-    nextCursor: lastRow === undefined ? null : Buffer.from(JSON.stringify(getPosition(lastRow))).toString('base64url'),
+    nextCursor:
+      lastRow === undefined
+        ? null
+        : Buffer.from(JSON.stringify(getPosition(lastRow))).toString('base64url'),
   };
 }
 
 /** Selects the rows after `cursor` in a list ordered by `time` and `id`, both descending. */
-export function isAfterTimeCursor(cursor: string | undefined, time: SQLWrapper, id: SQLWrapper): SQL | undefined {
+export function isAfterTimeCursor(
+  cursor: string | undefined,
+  time: SQLWrapper,
+  id: SQLWrapper,
+): SQL | undefined {
   if (cursor === undefined) {
     return undefined;
   }

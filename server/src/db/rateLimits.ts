@@ -15,11 +15,19 @@ const RATE_LIMITS = {
   dailyAttemptsPerEmail: { points: 100, windowMs: DAY_MS, message: TOO_MANY_ATTEMPTS },
   tasks: { points: 30, windowMs: DAY_MS, message: 'You can post up to 30 tasks a day' },
   proposals: { points: 100, windowMs: DAY_MS, message: 'You can send up to 100 proposals a day' },
-  connectionRequests: { points: 100, windowMs: DAY_MS, message: 'You can send up to 100 connection requests a day' },
+  connectionRequests: {
+    points: 100,
+    windowMs: DAY_MS,
+    message: 'You can send up to 100 connection requests a day',
+  },
   invitations: { points: 50, windowMs: DAY_MS, message: 'You can send up to 50 invitations a day' },
   questions: { points: 20, windowMs: DAY_MS, message: 'You can ask up to 20 questions a day' },
   reports: { points: 50, windowMs: DAY_MS, message: 'You can send up to 50 reports a day' },
-  messages: { points: 600, windowMs: MINUTE_MS, message: 'You can send up to 600 messages a minute' },
+  messages: {
+    points: 600,
+    windowMs: MINUTE_MS,
+    message: 'You can send up to 600 messages a minute',
+  },
 };
 
 export type RateLimitName = keyof typeof RATE_LIMITS;
@@ -41,7 +49,11 @@ function createLimiter(context: Context, name: RateLimitName): RateLimiterPostgr
  * Counts one use by `subject` and throws a 429 past the limit. Inside a transaction, a rollback
  * undoes the count. `subject` is stored hashed, since it can be an email or IP address.
  */
-export async function consumeRateLimit(context: Context, name: RateLimitName, subject: string): Promise<void> {
+export async function consumeRateLimit(
+  context: Context,
+  name: RateLimitName,
+  subject: string,
+): Promise<void> {
   try {
     await createLimiter(context, name).consume(computeKeyedHash(context.config, name, subject));
   } catch (error) {
@@ -55,6 +67,10 @@ export async function consumeRateLimit(context: Context, name: RateLimitName, su
   }
 }
 
-export async function refundRateLimit(context: Context, name: RateLimitName, subject: string): Promise<void> {
+export async function refundRateLimit(
+  context: Context,
+  name: RateLimitName,
+  subject: string,
+): Promise<void> {
   await createLimiter(context, name).reward(computeKeyedHash(context.config, name, subject));
 }

@@ -67,7 +67,9 @@ export function isReviewPublic(): SQL<boolean> {
 }
 
 export function isReviewVisible(viewerId: UserIdExpression): SQL<boolean> {
-  return wrapCondition(sql`${reviews.authorId} is not distinct from ${viewerId} or ${isReviewPublic()}`);
+  return wrapCondition(
+    sql`${reviews.authorId} is not distinct from ${viewerId} or ${isReviewPublic()}`,
+  );
 }
 
 /** A member of the conversation may read the text and attachment; otherwise they see a placeholder. */

@@ -29,7 +29,9 @@ function assertAccess(viewer: Viewer, level: AccessLevel): void {
   }
 }
 
-export function requireAccess(level: Exclude<AccessLevel, 'public'>): MiddlewareHandler<Environment> {
+export function requireAccess(
+  level: Exclude<AccessLevel, 'public'>,
+): MiddlewareHandler<Environment> {
   return async (c, next) => {
     const token = c.req.header('authorization')?.match(/^Bearer (\S+)$/i)?.[1];
     const viewer = token ? await authenticateToken(c.var.context, token) : undefined;

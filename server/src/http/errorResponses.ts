@@ -27,13 +27,19 @@ export function convertToApiError(error: unknown): ApiError {
   if (error instanceof HTTPException && error.status === 400) {
     return new ApiError('malformed_request', 'The request body could not be read');
   }
-  return new ApiError('internal_error', 'Something went wrong on our side. Try again.', { cause: error });
+  return new ApiError('internal_error', 'Something went wrong on our side. Try again.', {
+    cause: error,
+  });
 }
 
 export function sendErrorResponse(error: Error, c: RequestContext): Response {
-  const { code, status, userMessage, fieldErrors, retryAfterSeconds, cause } = convertToApiError(error);
+  const { code, status, userMessage, fieldErrors, retryAfterSeconds, cause } =
+    convertToApiError(error);
   if (status >= 500) {
-    c.var.context.logger.error({ error: cause ?? error, requestId: c.var.requestId }, 'request failed');
+    c.var.context.logger.error(
+      { error: cause ?? error, requestId: c.var.requestId },
+      'request failed',
+    );
   }
   if (retryAfterSeconds !== undefined) {
     c.header('Retry-After', String(retryAfterSeconds));

@@ -17,7 +17,10 @@ export const idempotencyHeadersSchema = z.object({
  * repeated request gets the stored result. The key commits with what `create` wrote, and a
  * concurrent repeat waits on the key's row.
  */
-export async function createOnce(c: RequestContext, create: (context: Context) => Promise<string>): Promise<string> {
+export async function createOnce(
+  c: RequestContext,
+  create: (context: Context) => Promise<string>,
+): Promise<string> {
   const key = c.req.header('idempotency-key');
   if (key === undefined) {
     return runTransaction(c.var.context, create);
@@ -39,9 +42,13 @@ export async function createOnce(c: RequestContext, create: (context: Context) =
     }
     const stored = getFirstRow(await context.db.select().from(idempotencyKeys).where(isKeyRow));
     if (stored.requestHash !== requestHash) {
-      throw new ApiError('idempotency_key_reused', 'Your earlier attempt went through, without these last changes', {
-        detail: `Idempotency-Key ${key} was used with a different request`,
-      });
+      throw new ApiError(
+        'idempotency_key_reused',
+        'Your earlier attempt went through, without these last changes',
+        {
+          detail: `Idempotency-Key ${key} was used with a different request`,
+        },
+      );
     }
     return stored.result;
   });

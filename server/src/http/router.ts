@@ -39,25 +39,37 @@ export function createRouter(): OpenAPIHono<Environment> {
   });
 }
 
-export function describeJson<Schema extends z.ZodType>(schema: Schema, description: string): JsonContent<Schema> {
+export function describeJson<Schema extends z.ZodType>(
+  schema: Schema,
+  description: string,
+): JsonContent<Schema> {
   return { description, content: { 'application/json': { schema } } };
 }
 
-export function describeJsonBody<Schema extends z.ZodType>(schema: Schema): Omit<JsonContent<Schema>, 'description'> & { required: true } {
+export function describeJsonBody<Schema extends z.ZodType>(
+  schema: Schema,
+): Omit<JsonContent<Schema>, 'description'> & { required: true } {
   return { required: true, content: { 'application/json': { schema } } };
 }
 
-export function limitBodySize({ maxBytes, userMessage }: BodySizeLimit = DEFAULT_BODY_SIZE_LIMIT): MiddlewareHandler {
+export function limitBodySize({
+  maxBytes,
+  userMessage,
+}: BodySizeLimit = DEFAULT_BODY_SIZE_LIMIT): MiddlewareHandler {
   return bodyLimit({
     maxSize: maxBytes,
     onError: () => {
-      throw new ApiError('payload_too_large', userMessage, { detail: `request body exceeds ${maxBytes} bytes` });
+      throw new ApiError('payload_too_large', userMessage, {
+        detail: `request body exceeds ${maxBytes} bytes`,
+      });
     },
   });
 }
 
 /** Adds to a route its access check, its body size limit and the error response. */
-export function defineRoute<const Definition extends RouteDefinition>(definition: Definition): Definition {
+export function defineRoute<const Definition extends RouteDefinition>(
+  definition: Definition,
+): Definition {
   const { access, bodySizeLimit, ...route } = definition;
   const guardedRoute: RouteConfig = {
     ...route,

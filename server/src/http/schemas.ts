@@ -27,7 +27,10 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
       (text) => [...text].length >= minLength,
       minLength === 1 ? 'Fill this in' : `Use at least ${minLength} characters`,
     )
-    .refine((text) => [...text].length <= maxLength, `Use at most ${maxLength.toLocaleString('en')} characters`)
+    .refine(
+      (text) => [...text].length <= maxLength,
+      `Use at most ${maxLength.toLocaleString('en')} characters`,
+    )
     .openapi({ minLength, maxLength });
 }
 

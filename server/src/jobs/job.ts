@@ -14,7 +14,10 @@ export interface ScheduledJob {
 }
 
 /** Calls `processItem` for every item, even if some fail, and then throws the failures. */
-export async function processEach<Item>(items: Item[], processItem: (item: Item) => Promise<void>): Promise<void> {
+export async function processEach<Item>(
+  items: Item[],
+  processItem: (item: Item) => Promise<void>,
+): Promise<void> {
   const errors: unknown[] = [];
   for (const item of items) {
     await processItem(item).catch((error: unknown) => errors.push(error));

@@ -23,7 +23,9 @@ export async function startJobRunner(context: Context): Promise<JobRunner> {
       heartbeatSeconds: 30,
     });
     await boss.schedule(job.name, job.cron);
-    await boss.work(job.name, { pollingIntervalSeconds: POLLING_INTERVAL_SECONDS }, () => runJob(context, job));
+    await boss.work(job.name, { pollingIntervalSeconds: POLLING_INTERVAL_SECONDS }, () =>
+      runJob(context, job),
+    );
     // Catches up on whatever fell due while no process was running.
     await boss.send(job.name);
   }

@@ -11,15 +11,15 @@ import { DAILY_CRON, processEach, type ScheduledJob } from './job.ts';
 import { requestJobs } from './requestJobs.ts';
 
 export const SCHEDULED_JOBS: ScheduledJob[] = [
-...accountJobs,
-...attachmentsJobs,
-...authJobs,
-...collaborationsJobs,
-...moderationJobs,
-...notificationsJobs,
-...reviewsJobs,
-...tasksJobs,
-...requestJobs,
+  ...accountJobs,
+  ...attachmentsJobs,
+  ...authJobs,
+  ...collaborationsJobs,
+  ...moderationJobs,
+  ...notificationsJobs,
+  ...reviewsJobs,
+  ...tasksJobs,
+  ...requestJobs,
 ];
 
 export async function runDailyJobs(context: Context): Promise<void> {

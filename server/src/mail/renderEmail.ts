@@ -26,20 +26,38 @@ const STYLES = {
   heading: 'margin:10px 0;font-size:28px;line-height:1.15',
   code: 'padding:20px;border-radius:20px;background:#ddf9f2;font-size:34px;font-weight:700;letter-spacing:8px;text-align:center',
   item: 'display:block;margin:10px 0;padding:16px;border:1px solid #b3ecde;border-radius:20px;background:#f2fbf9;color:#16433c;text-decoration:none',
-  action: 'display:block;margin:20px 0;padding:16px;border-radius:29px;background:#16433c;color:#f9fefd;font-weight:700;text-align:center;text-decoration:none',
+  action:
+    'display:block;margin:20px 0;padding:16px;border-radius:29px;background:#16433c;color:#f9fefd;font-weight:700;text-align:center;text-decoration:none',
   secondary: 'display:block;color:#027864;font-size:14px',
 };
 
-function renderText({ heading, paragraphs, code, items = [], action, footerLinks = [] }: EmailContent): string {
+function renderText({
+  heading,
+  paragraphs,
+  code,
+  items = [],
+  action,
+  footerLinks = [],
+}: EmailContent): string {
   const links = [...items, ...(action ? [action] : []), ...footerLinks].map((link) =>
     [link.label, link.description, link.url].filter(Boolean).join('\n'),
   );
   return [heading, code, ...paragraphs, ...links].filter(Boolean).join('\n\n');
 }
 
-function renderHtml({ heading, paragraphs, code, items = [], action, footerLinks = [] }: EmailContent): string {
+function renderHtml({
+  heading,
+  paragraphs,
+  code,
+  items = [],
+  action,
+  footerLinks = [],
+}: EmailContent): string {
   const itemElements = items.map(
-    (item) => html`<a href="${item.url}" style="${STYLES.item}"><b>${item.label}</b><span style="${STYLES.secondary}">${item.description}</span></a>`,
+    (item) =>
+      html`<a href="${item.url}" style="${STYLES.item}"
+        ><b>${item.label}</b><span style="${STYLES.secondary}">${item.description}</span></a
+      >`,
   );
   return html`<!doctype html>
     <html lang="en">

@@ -4,7 +4,15 @@ import type { Context } from '../context.ts';
 export const EVENT_CHANNEL = 'etal_events';
 
 /** The kinds of resource that a client refetches when told that one has changed. */
-export const CHANGED_RESOURCES = ['task', 'proposal', 'collaboration', 'conversation', 'connection', 'notification', 'user'] as const;
+export const CHANGED_RESOURCES = [
+  'task',
+  'proposal',
+  'collaboration',
+  'conversation',
+  'connection',
+  'notification',
+  'user',
+] as const;
 
 /** Events carry ids only, because a NOTIFY payload is limited to 8,000 bytes. */
 export type ServerEvent = { userIds: string[] } & (

@@ -9,10 +9,14 @@ export const attachments = pgTable(
   'attachments',
   {
     id: idColumn(),
-    conversationId: uuid().notNull().references(() => conversations.id),
+    conversationId: uuid()
+      .notNull()
+      .references(() => conversations.id),
     uploaderId: userIdColumn(),
     /** Null between the upload and the message that carries it. */
-    messageId: uuid().unique('attachments_message_id_key').references(() => messages.id),
+    messageId: uuid()
+      .unique('attachments_message_id_key')
+      .references(() => messages.id),
     fileName: text().notNull(),
     mediaType: text().notNull(),
     byteCount: integer().notNull(),

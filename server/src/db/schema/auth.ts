@@ -2,7 +2,11 @@ import { index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn } from './columns.ts';
 import { userIdColumn } from './users.ts';
 
-export const emailCodePurpose = pgEnum('email_code_purpose', ['sign_in', 'change_email', 'delete_account']);
+export const emailCodePurpose = pgEnum('email_code_purpose', [
+  'sign_in',
+  'change_email',
+  'delete_account',
+]);
 
 export const emailCodes = pgTable(
   'email_codes',

@@ -1,22 +1,44 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, date, index, integer, pgEnum, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, moderationColumns } from './columns.ts';
 import { conversations } from './conversations.ts';
 import { proposals } from './proposals.ts';
 import { taskIdColumn } from './tasks.ts';
 import { userIdColumn, users } from './users.ts';
 
-export const collaborationStatus = pgEnum('collaboration_status', ['active', 'completed', 'cancelled']);
+export const collaborationStatus = pgEnum('collaboration_status', [
+  'active',
+  'completed',
+  'cancelled',
+]);
 
 export const collaborations = pgTable(
   'collaborations',
   {
     id: idColumn(),
     taskId: taskIdColumn().notNull(),
-    proposalId: uuid().notNull().unique('collaborations_proposal_id_key').references(() => proposals.id),
+    proposalId: uuid()
+      .notNull()
+      .unique('collaborations_proposal_id_key')
+      .references(() => proposals.id),
     ownerId: userIdColumn(),
     collaboratorId: userIdColumn(),
-    conversationId: uuid().notNull().unique('collaborations_conversation_id_key').references(() => conversations.id),
+    conversationId: uuid()
+      .notNull()
+      .unique('collaborations_conversation_id_key')
+      .references(() => conversations.id),
     status: collaborationStatus().notNull().default('active'),
     // The agreement, frozen when the proposal was accepted.
     title: text().notNull(),
@@ -33,7 +55,9 @@ export const collaborations = pgTable(
     cancellationReason: text(),
   },
   (table) => [
-    uniqueIndex('collaborations_one_active_key').on(table.taskId).where(sql`status = 'active'`),
+    uniqueIndex('collaborations_one_active_key')
+      .on(table.taskId)
+      .where(sql`status = 'active'`),
     index('collaborations_task_id_index').on(table.taskId),
     index('collaborations_owner_id_index').on(table.ownerId),
     index('collaborations_collaborator_id_index').on(table.collaboratorId),
@@ -44,7 +68,9 @@ export const milestones = pgTable(
   'milestones',
   {
     id: idColumn(),
-    collaborationId: uuid().notNull().references(() => collaborations.id),
+    collaborationId: uuid()
+      .notNull()
+      .references(() => collaborations.id),
     title: text().notNull(),
     dueDate: date(),
     done: boolean().notNull().default(false),
@@ -57,7 +83,9 @@ export const reviews = pgTable(
   'reviews',
   {
     id: idColumn(),
-    collaborationId: uuid().notNull().references(() => collaborations.id),
+    collaborationId: uuid()
+      .notNull()
+      .references(() => collaborations.id),
     /** Null once the author has deleted their account. */
     authorId: uuid().references(() => users.id),
     subjectId: userIdColumn(),

@@ -1,9 +1,22 @@
-import { index, integer, pgEnum, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { counterColumn, idColumn, instantColumn, moderationColumns } from './columns.ts';
 import { taskIdColumn } from './tasks.ts';
 import { userIdColumn } from './users.ts';
 
-export const conversationKind = pgEnum('conversation_kind', ['direct', 'collaboration', 'similar_idea']);
+export const conversationKind = pgEnum('conversation_kind', [
+  'direct',
+  'collaboration',
+  'similar_idea',
+]);
 
 export const conversations = pgTable('conversations', {
   id: idColumn(),
@@ -17,7 +30,9 @@ export const conversations = pgTable('conversations', {
 export const conversationMembers = pgTable(
   'conversation_members',
   {
-    conversationId: uuid().notNull().references(() => conversations.id),
+    conversationId: uuid()
+      .notNull()
+      .references(() => conversations.id),
     userId: userIdColumn(),
     otherUserId: userIdColumn(),
     lastReadSequence: counterColumn(),
@@ -27,7 +42,11 @@ export const conversationMembers = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.conversationId, table.userId] }),
-    index('conversation_members_user_id_index').on(table.userId, table.lastMessageAt, table.conversationId),
+    index('conversation_members_user_id_index').on(
+      table.userId,
+      table.lastMessageAt,
+      table.conversationId,
+    ),
   ],
 );
 
@@ -35,7 +54,9 @@ export const messages = pgTable(
   'messages',
   {
     id: idColumn(),
-    conversationId: uuid().notNull().references(() => conversations.id),
+    conversationId: uuid()
+      .notNull()
+      .references(() => conversations.id),
     senderId: userIdColumn(),
     clientId: uuid().notNull(),
     sequence: integer().notNull(),

@@ -2,9 +2,23 @@ import { index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn } from './columns.ts';
 import { userIdColumn, users } from './users.ts';
 
-export const reportTargetType = pgEnum('report_target_type', ['task', 'user', 'message', 'proposal', 'review', 'question']);
+export const reportTargetType = pgEnum('report_target_type', [
+  'task',
+  'user',
+  'message',
+  'proposal',
+  'review',
+  'question',
+]);
 
-export const reportReason = pgEnum('report_reason', ['spam', 'harassment', 'impersonation', 'authorship_for_sale', 'personal_data', 'other']);
+export const reportReason = pgEnum('report_reason', [
+  'spam',
+  'harassment',
+  'impersonation',
+  'authorship_for_sale',
+  'personal_data',
+  'other',
+]);
 
 export const reportStatus = pgEnum('report_status', ['open', 'resolved']);
 
@@ -27,7 +41,13 @@ export const reports = pgTable(
   (table) => [index('reports_target_index').on(table.targetType, table.targetId)],
 );
 
-export const moderationActionType = pgEnum('moderation_action_type', ['dismiss', 'hide', 'restore', 'suspend', 'reinstate']);
+export const moderationActionType = pgEnum('moderation_action_type', [
+  'dismiss',
+  'hide',
+  'restore',
+  'suspend',
+  'reinstate',
+]);
 
 /** The audit log. */
 export const moderationActions = pgTable('moderation_actions', {

@@ -25,7 +25,10 @@ export const connections = pgTable(
     respondedAt: instantColumn(),
   },
   (table) => [
-    uniqueIndex('connections_pair_key').on(sql`least(requester_id, addressee_id)`, sql`greatest(requester_id, addressee_id)`),
+    uniqueIndex('connections_pair_key').on(
+      sql`least(requester_id, addressee_id)`,
+      sql`greatest(requester_id, addressee_id)`,
+    ),
     index('connections_requester_id_index').on(table.requesterId),
     index('connections_addressee_id_index').on(table.addresseeId),
   ],

@@ -60,9 +60,13 @@ export const notifications = pgTable(
     emailDueAt: instantColumn(),
   },
   (table) => [
-    uniqueIndex('notifications_unread_key').on(table.userId, table.type, table.refId).where(sql`not read`),
+    uniqueIndex('notifications_unread_key')
+      .on(table.userId, table.type, table.refId)
+      .where(sql`not read`),
     index('notifications_user_id_index').on(table.userId, table.createdAt, table.id),
-    index('notifications_email_due_at_index').on(table.emailDueAt).where(sql`not read and email_due_at is not null`),
+    index('notifications_email_due_at_index')
+      .on(table.emailDueAt)
+      .where(sql`not read and email_due_at is not null`),
   ],
 );
 

@@ -4,7 +4,12 @@ import { idColumn, instantColumn, moderationColumns } from './columns.ts';
 import { taskIdColumn } from './tasks.ts';
 import { userIdColumn } from './users.ts';
 
-export const proposalStatus = pgEnum('proposal_status', ['pending', 'accepted', 'declined', 'withdrawn']);
+export const proposalStatus = pgEnum('proposal_status', [
+  'pending',
+  'accepted',
+  'declined',
+  'withdrawn',
+]);
 
 /** Only "owner" prevents the proposer from proposing again. */
 export const declineCause = pgEnum('decline_cause', ['owner', 'other_accepted', 'task_closed']);
@@ -25,7 +30,9 @@ export const proposals = pgTable(
     ...moderationColumns(),
   },
   (table) => [
-    uniqueIndex('proposals_one_pending_key').on(table.taskId, table.proposerId).where(sql`status = 'pending'`),
+    uniqueIndex('proposals_one_pending_key')
+      .on(table.taskId, table.proposerId)
+      .where(sql`status = 'pending'`),
     index('proposals_task_id_index').on(table.taskId, table.createdAt, table.id),
     index('proposals_proposer_id_index').on(table.proposerId, table.createdAt, table.id),
   ],

@@ -17,7 +17,9 @@ export const questions = pgTable(
     ...moderationColumns(),
   },
   (table) => [
-    uniqueIndex('questions_one_unanswered_key').on(table.taskId, table.askerId).where(sql`answered_at is null`),
+    uniqueIndex('questions_one_unanswered_key')
+      .on(table.taskId, table.askerId)
+      .where(sql`answered_at is null`),
     index('questions_task_id_index').on(table.taskId, table.createdAt, table.id),
     index('questions_asker_id_index').on(table.askerId),
   ],

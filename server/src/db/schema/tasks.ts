@@ -1,14 +1,32 @@
 import { sql } from 'drizzle-orm';
 import { date, index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { counterColumn, idColumn, instantColumn, moderationColumns, tagIdsColumn } from './columns.ts';
+import {
+  counterColumn,
+  idColumn,
+  instantColumn,
+  moderationColumns,
+  tagIdsColumn,
+} from './columns.ts';
 import { userIdColumn } from './users.ts';
 
-export const taskType = pgEnum('task_type', ['instrument_run', 'methods_review', 'statistical_analysis', 'coauthor', 'other']);
+export const taskType = pgEnum('task_type', [
+  'instrument_run',
+  'methods_review',
+  'statistical_analysis',
+  'coauthor',
+  'other',
+]);
 
 /** Drafts live on the device, so no stored task has the status "draft". */
 export const taskStatus = pgEnum('task_status', ['open', 'in_progress', 'completed', 'closed']);
 
-export const taskOffer = pgEnum('task_offer', ['coauthorship', 'acknowledgement', 'instrument_time', 'skill_exchange', 'paid_work']);
+export const taskOffer = pgEnum('task_offer', [
+  'coauthorship',
+  'acknowledgement',
+  'instrument_time',
+  'skill_exchange',
+  'paid_work',
+]);
 
 export const workMode = pgEnum('work_mode', ['remote', 'samples_by_post', 'on_site']);
 
@@ -24,10 +42,16 @@ export const tasks = pgTable(
     fieldIds: tagIdsColumn(),
     techniqueIds: tagIdsColumn(),
     instrumentIds: tagIdsColumn(),
-    tagIds: integer().array().notNull().generatedAlwaysAs(sql`field_ids || technique_ids || instrument_ids`),
+    tagIds: integer()
+      .array()
+      .notNull()
+      .generatedAlwaysAs(sql`field_ids || technique_ids || instrument_ids`),
     startDate: date().notNull(),
     dueDate: date().notNull(),
-    openTo: taskOffer().array().notNull().default(sql`'{}'`),
+    openTo: taskOffer()
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
     workMode: workMode(),
     /** An ISO 3166-1 alpha-2 code. */
     country: text(),
@@ -43,8 +67,12 @@ export const tasks = pgTable(
   },
   (table) => [
     index('tasks_owner_id_index').on(table.ownerId, table.createdAt, table.id),
-    index('tasks_open_created_at_index').on(table.createdAt, table.id).where(sql`status = 'open'`),
-    index('tasks_open_tag_ids_index').using('gin', table.tagIds.op('gin__int_ops')).where(sql`status = 'open'`),
+    index('tasks_open_created_at_index')
+      .on(table.createdAt, table.id)
+      .where(sql`status = 'open'`),
+    index('tasks_open_tag_ids_index')
+      .using('gin', table.tagIds.op('gin__int_ops'))
+      .where(sql`status = 'open'`),
   ],
 );
 
@@ -53,7 +81,11 @@ export const taskIdColumn = () => uuid().references(() => tasks.id);
 
 export const savedTasks = pgTable(
   'saved_tasks',
-  { userId: userIdColumn(), taskId: taskIdColumn().notNull(), createdAt: instantColumn().notNull() },
+  {
+    userId: userIdColumn(),
+    taskId: taskIdColumn().notNull(),
+    createdAt: instantColumn().notNull(),
+  },
   (table) => [primaryKey({ columns: [table.userId, table.taskId] })],
 );
 

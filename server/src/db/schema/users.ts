@@ -1,8 +1,31 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { counterColumn, idColumn, instantColumn, moderationColumns, tagIdsColumn, textListColumn } from './columns.ts';
+import {
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {
+  counterColumn,
+  idColumn,
+  instantColumn,
+  moderationColumns,
+  tagIdsColumn,
+  textListColumn,
+} from './columns.ts';
 
-export const careerStage = pgEnum('career_stage', ['phd', 'postdoc', 'early_career', 'lab_head', 'independent', 'other']);
+export const careerStage = pgEnum('career_stage', [
+  'phd',
+  'postdoc',
+  'early_career',
+  'lab_head',
+  'independent',
+  'other',
+]);
 
 /** A deleted user keeps a row with `deletedAt` and no personal data, so that references hold. */
 export const users = pgTable(
@@ -20,7 +43,10 @@ export const users = pgTable(
     fieldIds: tagIdsColumn(),
     methodIds: tagIdsColumn(),
     instrumentIds: tagIdsColumn(),
-    tagIds: integer().array().notNull().generatedAlwaysAs(sql`field_ids || method_ids || instrument_ids`),
+    tagIds: integer()
+      .array()
+      .notNull()
+      .generatedAlwaysAs(sql`field_ids || method_ids || instrument_ids`),
     skills: textListColumn(),
     capabilities: textListColumn(),
     /** `ratingSum` and `reviewCount` cover released reviews that are not hidden. */
@@ -46,13 +72,22 @@ export const users = pgTable(
   (table) => [
     // Partial, so that PostgreSQL does not treat email as a key column: updating a key column
     // blocks every insert that references the user.
-    uniqueIndex('users_email_key').on(table.email).where(sql`email is not null`),
-    index('users_unlisted_index').on(table.id).where(sql`not is_listed`),
-    index('users_tag_ids_index').using('gin', table.tagIds.op('gin__int_ops')).where(sql`is_listed`),
+    uniqueIndex('users_email_key')
+      .on(table.email)
+      .where(sql`email is not null`),
+    index('users_unlisted_index')
+      .on(table.id)
+      .where(sql`not is_listed`),
+    index('users_tag_ids_index')
+      .using('gin', table.tagIds.op('gin__int_ops'))
+      .where(sql`is_listed`),
   ],
 );
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the column type.
-export const userIdColumn = () => uuid().notNull().references(() => users.id);
+export const userIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id);
 
 export type UserRow = typeof users.$inferSelect;

@@ -53,10 +53,14 @@ export async function sendEmailCode(context: Context, target: CodeTarget): Promi
     subject: `${code} is your Etal code`,
     heading: HEADINGS[purpose],
     code,
-    paragraphs: ['It works once, for 10 minutes. If you didn’t ask for it, you can ignore this email.'],
+    paragraphs: [
+      'It works once, for 10 minutes. If you didn’t ask for it, you can ignore this email.',
+    ],
   });
   await context.mailer.send(message).catch((cause: unknown) => {
-    throw new ApiError('unavailable', 'We couldn’t send the email. Try again in a moment.', { cause });
+    throw new ApiError('unavailable', 'We couldn’t send the email. Try again in a moment.', {
+      cause,
+    });
   });
 }
 
@@ -64,7 +68,11 @@ export async function sendEmailCode(context: Context, target: CodeTarget): Promi
  * Accepts `code` and invalidates every code of that email and purpose, or throws a 422. Call it
  * outside a transaction: a rollback would undo the count of wrong attempts.
  */
-export async function consumeEmailCode(context: Context, target: CodeTarget, code: string): Promise<void> {
+export async function consumeEmailCode(
+  context: Context,
+  target: CodeTarget,
+  code: string,
+): Promise<void> {
   const { email, purpose, clientAddress } = target;
   const attemptLimits: [RateLimitName, string][] = [
     ['attemptsPerEmailAndIp', `${email} ${clientAddress}`],
@@ -76,11 +84,18 @@ export async function consumeEmailCode(context: Context, target: CodeTarget, cod
     await consumeRateLimit(context, name, subject);
   }
 
-  const isForTarget = and(eq(emailCodes.emailHash, hashEmail(context, email)), eq(emailCodes.purpose, purpose));
+  const isForTarget = and(
+    eq(emailCodes.emailHash, hashEmail(context, email)),
+    eq(emailCodes.purpose, purpose),
+  );
   const { rowCount } = await context.db
     .delete(emailCodes)
     .where(
-      and(isForTarget, eq(emailCodes.codeHash, hashCode(context, target, code)), gt(emailCodes.expiresAt, context.clock.now())),
+      and(
+        isForTarget,
+        eq(emailCodes.codeHash, hashCode(context, target, code)),
+        gt(emailCodes.expiresAt, context.clock.now()),
+      ),
     );
   if (!rowCount) {
     throw createFieldError('code', 'That code is wrong or has expired');

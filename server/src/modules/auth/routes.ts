@@ -15,11 +15,17 @@ authRouter.openapi(
     path: '/auth/code',
     access: 'public',
     request: { body: describeJsonBody(codeRequestSchema) },
-    responses: { 204: { description: 'The code was sent, whether or not the address has an account' } },
+    responses: {
+      204: { description: 'The code was sent, whether or not the address has an account' },
+    },
   }),
   async (c) => {
     const { email } = c.req.valid('json');
-    await sendEmailCode(c.var.context, { email, purpose: 'sign_in', clientAddress: getClientAddress(c) });
+    await sendEmailCode(c.var.context, {
+      email,
+      purpose: 'sign_in',
+      clientAddress: getClientAddress(c),
+    });
     return c.body(null, 204);
   },
 );

@@ -10,7 +10,10 @@ export const emailSchema = z
   .check(z.email({ pattern: z.regexes.html5Email, message: 'Enter a valid email address' }))
   .regex(/@.+\./, 'Enter a valid email address');
 
-export const codeSchema = z.string().trim().regex(/^\d{6}$/, 'Enter the six digits from the email');
+export const codeSchema = z
+  .string()
+  .trim()
+  .regex(/^\d{6}$/, 'Enter the six digits from the email');
 
 export const codeRequestSchema = z.object({ email: emailSchema }).openapi('CodeRequest');
 
@@ -18,7 +21,9 @@ export const signInRequestSchema = z
   .object({ email: emailSchema, code: codeSchema, deviceName: createTextSchema(0, 200).optional() })
   .openapi('SignInRequest');
 
-export const signInResultSchema = z.object({ token: z.string(), user: meSchema }).openapi('SignInResult');
+export const signInResultSchema = z
+  .object({ token: z.string(), user: meSchema })
+  .openapi('SignInResult');
 
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 export type SignInResult = z.infer<typeof signInResultSchema>;

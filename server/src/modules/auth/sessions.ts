@@ -18,12 +18,22 @@ export function hashSessionToken(token: string): string {
 }
 
 /** Returns the session's token, which is stored only as a hash. */
-export async function createSession(context: Context, userId: string, deviceName?: string): Promise<string> {
+export async function createSession(
+  context: Context,
+  userId: string,
+  deviceName?: string,
+): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   const now = context.clock.now();
   await context.db
     .insert(sessions)
-    .values({ userId, tokenHash: hashSessionToken(token), deviceName, createdAt: now, lastUsedAt: now });
+    .values({
+      userId,
+      tokenHash: hashSessionToken(token),
+      deviceName,
+      createdAt: now,
+      lastUsedAt: now,
+    });
   return token;
 }
 
@@ -45,7 +55,10 @@ const getSessionQuery = cachePreparedQuery((db) =>
 );
 
 /** Returns undefined if `token` is unknown or expired. */
-export async function authenticateToken(context: Context, token: string): Promise<Viewer | undefined> {
+export async function authenticateToken(
+  context: Context,
+  token: string,
+): Promise<Viewer | undefined> {
   const [row] = await getSessionQuery(context.db).execute({ tokenHash: hashSessionToken(token) });
   if (!row) {
     return undefined;
@@ -57,13 +70,20 @@ export async function authenticateToken(context: Context, token: string): Promis
     return undefined;
   }
   if (idleMs >= LAST_USED_RESOLUTION_MS) {
-    await context.db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, viewer.sessionId));
+    await context.db
+      .update(sessions)
+      .set({ lastUsedAt: now })
+      .where(eq(sessions.id, viewer.sessionId));
   }
   return viewer;
 }
 
 /** Ends one session of the user, or all of them if `sessionId` is absent, and closes their sockets. */
-export function revokeSessions(context: Context, userId: string, sessionId?: string): Promise<void> {
+export function revokeSessions(
+  context: Context,
+  userId: string,
+  sessionId?: string,
+): Promise<void> {
   return runTransaction(context, async (context) => {
     await context.db
       .delete(sessions)

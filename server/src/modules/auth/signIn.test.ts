@@ -127,15 +127,18 @@ test('requestSignInCode returns 429 on the sixth request, whatever the client ad
   expect(statuses).toEqual([204, 204, 204, 204, 204, 429]);
 });
 
-test.each(['', 'ada', 'ada@example', 'ada@example.org, eve@example.org', 'ada@example.org\r\nBcc: x'])(
-  'requestSignInCode returns 422 naming the email when it is %j',
-  async (email) => {
-    const response = await postCodeRequest(email);
+test.each([
+  '',
+  'ada',
+  'ada@example',
+  'ada@example.org, eve@example.org',
+  'ada@example.org\r\nBcc: x',
+])('requestSignInCode returns 422 naming the email when it is %j', async (email) => {
+  const response = await postCodeRequest(email);
 
-    expect(response.status).toBe(422);
-    expect(response.body.fieldErrors).toEqual({ email: 'Enter a valid email address' });
-  },
-);
+  expect(response.status).toBe(422);
+  expect(response.body.fieldErrors).toEqual({ email: 'Enter a valid email address' });
+});
 
 test('requestSignInCode returns 503 when the email cannot be sent', async () => {
   server.mailer.isFailing = true;

@@ -19,7 +19,11 @@ export interface NewNotification {
  * Stores a notification for each user, in the caller's transaction. It collapses into an unread one
  * with the same `type` and `refId`. Deleted users and users blocked with the actor get none.
  */
-export async function notifyUsers(context: Context, userIds: string[], notification: NewNotification): Promise<void> {
+export async function notifyUsers(
+  context: Context,
+  userIds: string[],
+  notification: NewNotification,
+): Promise<void> {
   if (userIds.length === 0) {
     return;
   }
@@ -41,6 +45,10 @@ export async function notifyUsers(context: Context, userIds: string[], notificat
 
   await publishEvents(
     context,
-    rows.map((row) => ({ type: 'notification.new', userIds: [row.userId], notificationId: row.id })),
+    rows.map((row) => ({
+      type: 'notification.new',
+      userIds: [row.userId],
+      notificationId: row.id,
+    })),
   );
 }

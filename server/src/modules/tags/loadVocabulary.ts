@@ -26,7 +26,12 @@ export async function loadVocabulary(db: Database): Promise<void> {
       .values(rows)
       .onConflictDoUpdate({
         target: [tags.kind, tags.key],
-        set: { label: sql`excluded.label`, aliases: sql`excluded.aliases`, aliasKeys: sql`excluded.alias_keys`, isCustom: false },
+        set: {
+          label: sql`excluded.label`,
+          aliases: sql`excluded.aliases`,
+          aliasKeys: sql`excluded.alias_keys`,
+          isCustom: false,
+        },
       });
   }
 }

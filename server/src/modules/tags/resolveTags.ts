@@ -13,14 +13,21 @@ async function selectTagsByKey(context: Context, kind: TagKind, keys: string[]):
   return context.db
     .select()
     .from(tags)
-    .where(and(eq(tags.kind, kind), or(inArray(tags.key, keys), arrayOverlaps(tags.aliasKeys, keys))));
+    .where(
+      and(eq(tags.kind, kind), or(inArray(tags.key, keys), arrayOverlaps(tags.aliasKeys, keys))),
+    );
 }
 
 /**
  * Returns, for each label, the id of the tag that has it as its label or alias, or undefined if
  * there is none. Throws a 422 for `fieldName` if a label is an alias of several tags.
  */
-export async function findTagIds(context: Context, kind: TagKind, labels: string[], fieldName: string): Promise<(number | undefined)[]> {
+export async function findTagIds(
+  context: Context,
+  kind: TagKind,
+  labels: string[],
+  fieldName: string,
+): Promise<(number | undefined)[]> {
   const candidates = await selectTagsByKey(context, kind, labels.map(foldTagKey));
   return labels.map((label) => {
     const key = foldTagKey(label);
@@ -29,7 +36,10 @@ export async function findTagIds(context: Context, kind: TagKind, labels: string
     }
     const matches = candidates.filter((tag) => tag.key === key || tag.aliasKeys.includes(key));
     if (matches.length > 1) {
-      const meanings = matches.map((tag) => tag.label).sort().join(' or ');
+      const meanings = matches
+        .map((tag) => tag.label)
+        .sort()
+        .join(' or ');
       throw createFieldError(fieldName, `“${label}” can mean ${meanings}. Choose one.`);
     }
     return matches[0]?.id;
@@ -37,11 +47,21 @@ export async function findTagIds(context: Context, kind: TagKind, labels: string
 }
 
 /** Returns the distinct tag ids of `labels`, in order. An unknown label becomes a custom tag. */
-export async function resolveTags(context: Context, kind: TagKind, labels: string[], fieldName: string): Promise<number[]> {
+export async function resolveTags(
+  context: Context,
+  kind: TagKind,
+  labels: string[],
+  fieldName: string,
+): Promise<number[]> {
   let tagIds = await findTagIds(context, kind, labels, fieldName);
   const customTags = labels
     .filter((_, index) => tagIds[index] === undefined)
-    .map((label) => ({ kind, label: label.replace(/\s+/g, ' '), key: foldTagKey(label), isCustom: true }))
+    .map((label) => ({
+      kind,
+      label: label.replace(/\s+/g, ' '),
+      key: foldTagKey(label),
+      isCustom: true,
+    }))
     // Concurrent transactions insert in the same order, so that they cannot deadlock.
     .sort((first, second) => Buffer.compare(Buffer.from(first.key), Buffer.from(second.key)));
   if (customTags.length > 0) {

@@ -8,7 +8,11 @@ function getCountedTagIds(user: UserRow | undefined): number[] {
 }
 
 /** Keeps `tags.userCount` equal to the number of listed users with each tag. */
-export async function adjustTagUserCounts(context: Context, before: UserRow | undefined, after: UserRow): Promise<void> {
+export async function adjustTagUserCounts(
+  context: Context,
+  before: UserRow | undefined,
+  after: UserRow,
+): Promise<void> {
   const previousIds = getCountedTagIds(before);
   const currentIds = getCountedTagIds(after);
   const addedIds = currentIds.filter((tagId) => !previousIds.includes(tagId));
@@ -17,16 +21,29 @@ export async function adjustTagUserCounts(context: Context, before: UserRow | un
     return;
   }
   const isChanged = inArray(tags.id, changedIds);
-  await context.db.select({ id: tags.id }).from(tags).where(isChanged).orderBy(tags.id).for('no key update');
+  await context.db
+    .select({ id: tags.id })
+    .from(tags)
+    .where(isChanged)
+    .orderBy(tags.id)
+    .for('no key update');
   await context.db
     .update(tags)
-    .set({ userCount: sql`${tags.userCount} + case when ${inArray(tags.id, addedIds)} then 1 else -1 end` })
+    .set({
+      userCount: sql`${tags.userCount} + case when ${inArray(tags.id, addedIds)} then 1 else -1 end`,
+    })
     .where(isChanged);
 }
 
 /** Updates a locked user. Every change to a user's tags or to whether they are listed goes here. */
-export async function updateUser(context: Context, user: UserRow, changes: Partial<typeof users.$inferInsert>): Promise<UserRow> {
-  const updatedUser = getFirstRow(await context.db.update(users).set(changes).where(eq(users.id, user.id)).returning());
+export async function updateUser(
+  context: Context,
+  user: UserRow,
+  changes: Partial<typeof users.$inferInsert>,
+): Promise<UserRow> {
+  const updatedUser = getFirstRow(
+    await context.db.update(users).set(changes).where(eq(users.id, user.id)).returning(),
+  );
   await adjustTagUserCounts(context, user, updatedUser);
   return updatedUser;
 }

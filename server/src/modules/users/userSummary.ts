@@ -18,7 +18,9 @@ export const userSummaryShape = {
 export const userSummarySchema = z.object(userSummaryShape).openapi('UserSummary');
 
 /** The other party of a conversation, collaboration or review. A deleted user has no id. */
-export const participantSchema = z.object({ ...userSummaryShape, id: idSchema.nullable() }).openapi('Participant');
+export const participantSchema = z
+  .object({ ...userSummaryShape, id: idSchema.nullable() })
+  .openapi('Participant');
 
 export type UserSummary = z.infer<typeof userSummarySchema>;
 export type Participant = z.infer<typeof participantSchema>;
