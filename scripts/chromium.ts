@@ -1,0 +1,22 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import type { LaunchOptions } from '@playwright/test';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Selects the system's Chromium: `CHROMIUM_PATH` if it is set, otherwise the first on `PATH`. */
+export function getChromiumLaunchOptions(): LaunchOptions {
+  const executablePath = process.env.CHROMIUM_PATH ?? findChromiumOnPath();
+  if (!executablePath) {
+    throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is not set`);
+  }
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}
+
+function findChromiumOnPath(): string | undefined {
+  return (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+    .find((candidatePath) => existsSync(candidatePath));
+}
