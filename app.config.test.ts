@@ -5,7 +5,11 @@ import getAppConfig from './app.config';
 const context = { config: { name: 'Etal' } } as ConfigContext;
 
 function setEnvironment(nodeEnv: 'development' | 'production', apiUrl: string | undefined) {
-  jest.replaceProperty(process, 'env', { ...process.env, NODE_ENV: nodeEnv, EXPO_PUBLIC_API_URL: apiUrl });
+  jest.replaceProperty(process, 'env', {
+    ...process.env,
+    NODE_ENV: nodeEnv,
+    EXPO_PUBLIC_API_URL: apiUrl,
+  });
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -9,7 +9,9 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export function getChromiumLaunchOptions(): LaunchOptions {
   const executablePath = process.env.CHROMIUM_PATH ?? findChromiumOnPath();
   if (!executablePath) {
-    throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is not set`);
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is not set`,
+    );
   }
   return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
 }

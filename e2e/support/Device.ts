@@ -21,11 +21,17 @@ export class Device {
     private readonly networkProxy: NetworkProxy,
   ) {}
 
-  static async create(browser: Browser, serverUrl: string, options: DeviceOptions): Promise<Device> {
+  static async create(
+    browser: Browser,
+    serverUrl: string,
+    options: DeviceOptions,
+  ): Promise<Device> {
     const networkProxy = new NetworkProxy(new URL(serverUrl));
     const apiUrl = await networkProxy.start();
     const appUrl = new URL(process.env.E2E_APP_URL ?? '').origin;
-    const localStorage = [{ name: PUSH_PERMISSION_STORAGE_KEY, value: options.pushPermission ?? 'undetermined' }];
+    const localStorage = [
+      { name: PUSH_PERMISSION_STORAGE_KEY, value: options.pushPermission ?? 'undetermined' },
+    ];
     if (options.user) localStorage.push({ name: TOKEN_STORAGE_KEY, value: options.user.token });
 
     const context = await browser.newContext({
@@ -96,7 +102,9 @@ export class Device {
 
   /** Navigators keep earlier screens and other tabs in the DOM, marked `aria-hidden` or `inert`. */
   private restrictToCurrentScreen(locator: Locator): Locator {
-    return locator.and(this.page.locator(':not([aria-hidden="true"] *, [inert] *)')).filter({ visible: true });
+    return locator
+      .and(this.page.locator(':not([aria-hidden="true"] *, [inert] *)'))
+      .filter({ visible: true });
   }
 
   private async setOnline(isOnline: boolean): Promise<void> {
@@ -105,7 +113,9 @@ export class Device {
       ({ offlineKey, isOffline }) => {
         localStorage.setItem(offlineKey, String(isOffline));
         // NetInfo listens to the Network Information API, which TypeScript's DOM types omit.
-        (navigator as Navigator & { connection: EventTarget }).connection.dispatchEvent(new Event('change'));
+        (navigator as Navigator & { connection: EventTarget }).connection.dispatchEvent(
+          new Event('change'),
+        );
       },
       { offlineKey: OFFLINE_STORAGE_KEY, isOffline: !isOnline },
     );
@@ -118,5 +128,7 @@ export class Device {
  */
 function configureWindow({ apiUrl, offlineKey }: { apiUrl: string; offlineKey: string }): void {
   window.etalApiUrl = apiUrl;
-  Object.defineProperty(navigator, 'onLine', { get: () => localStorage.getItem(offlineKey) !== 'true' });
+  Object.defineProperty(navigator, 'onLine', {
+    get: () => localStorage.getItem(offlineKey) !== 'true',
+  });
 }

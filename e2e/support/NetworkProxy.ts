@@ -5,7 +5,9 @@ import { listenOnFreePort } from './listenOnFreePort';
 
 /** A TCP proxy between one device and the API. Disconnecting it affects HTTP and WebSockets alike. */
 export class NetworkProxy {
-  private readonly server = createServer({ noDelay: true }, (socket) => this.forwardConnection(socket));
+  private readonly server = createServer({ noDelay: true }, (socket) =>
+    this.forwardConnection(socket),
+  );
   private readonly openSockets = new Set<Socket>();
   private isConnected = true;
 
@@ -31,7 +33,11 @@ export class NetworkProxy {
       socket.destroy();
       return;
     }
-    const upstream = connect({ host: this.targetUrl.hostname, port: Number(this.targetUrl.port), noDelay: true });
+    const upstream = connect({
+      host: this.targetUrl.hostname,
+      port: Number(this.targetUrl.port),
+      noDelay: true,
+    });
     this.openSockets.add(socket);
     pipeline(socket, upstream, socket, () => this.openSockets.delete(socket));
   }

@@ -10,7 +10,9 @@ export function createApiClient(baseUrl: string, token: string): ApiClient {
   client.use({
     async onResponse({ request, response }) {
       if (response.ok) return;
-      throw new Error(`${request.method} ${request.url} returned ${response.status}: ${await response.text()}`);
+      throw new Error(
+        `${request.method} ${request.url} returned ${response.status}: ${await response.text()}`,
+      );
     },
   });
   return client;

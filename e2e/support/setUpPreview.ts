@@ -15,10 +15,14 @@ export default async function setUpPreview(): Promise<(() => Promise<void>) | un
   if (process.env.E2E_APP_URL) return undefined;
 
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'etal-preview-'));
-  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory], {
-    cwd: DEV_DIRECTORY,
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  execFileSync(
+    'npx',
+    ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
+    {
+      cwd: DEV_DIRECTORY,
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
 
   const server = createServer(sirv(outputDirectory, { single: true }));
   process.env.E2E_APP_URL = await listenOnFreePort(server);

@@ -20,9 +20,14 @@ const EXPECTED_IOS_PERMISSIONS = ['NSPhotoLibraryUsageDescription'];
 /** Generates the iOS and Android projects in `projectDirectory` and checks their permissions. */
 export function checkNativeProjects(projectDirectory: string): void {
   for (const input of PREBUILD_INPUTS) {
-    cpSync(path.join(REPOSITORY_ROOT, input), path.join(projectDirectory, input), { recursive: true });
+    cpSync(path.join(REPOSITORY_ROOT, input), path.join(projectDirectory, input), {
+      recursive: true,
+    });
   }
-  symlinkSync(path.join(REPOSITORY_ROOT, 'node_modules'), path.join(projectDirectory, 'node_modules'));
+  symlinkSync(
+    path.join(REPOSITORY_ROOT, 'node_modules'),
+    path.join(projectDirectory, 'node_modules'),
+  );
   runCommand('npx', ['expo', 'prebuild', '--no-install'], projectDirectory);
 
   assert.deepEqual(readAndroidPermissions(projectDirectory), EXPECTED_ANDROID_PERMISSIONS);
@@ -34,13 +39,17 @@ export function checkNativeProjects(projectDirectory: string): void {
 function readAndroidPermissions(projectDirectory: string): string[] {
   const manifestPaths = [
     path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml'),
-    ...globSync(path.join(REPOSITORY_ROOT, 'node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml')),
+    ...globSync(
+      path.join(REPOSITORY_ROOT, 'node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml'),
+    ),
   ];
   const requestedNames = new Set<string>();
   const removedNames = new Set<string>();
   for (const manifestPath of manifestPaths) {
     const manifest = readFileSync(manifestPath, 'utf8');
-    for (const [element, name = ''] of manifest.matchAll(/<uses-permission[^>]*?name="[\w.]*?(\w+)"[^>]*>/g)) {
+    for (const [element, name = ''] of manifest.matchAll(
+      /<uses-permission[^>]*?name="[\w.]*?(\w+)"[^>]*>/g,
+    )) {
       (element.includes('tools:node="remove"') ? removedNames : requestedNames).add(name);
     }
   }

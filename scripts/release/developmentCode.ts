@@ -1,5 +1,6 @@
 const DEVELOPMENT_PATH_PATTERN = /(^|\/)(bench|dev|e2e|test)\/|\.test\./;
-const DEVELOPMENT_IDENTIFIER_PATTERN = /\bFake[A-Z]\w+|\bTestClock\b|\bseedCommunity\b|\betalPreview\b/;
+const DEVELOPMENT_IDENTIFIER_PATTERN =
+  /\bFake[A-Z]\w+|\bTestClock\b|\bseedCommunity\b|\betalPreview\b/;
 
 export interface SourceFile {
   /** Relative to the package root, with forward slashes. */
@@ -12,7 +13,10 @@ export function assertNoDevelopmentCode(artifactName: string, sourceFiles: Sourc
   if (sourceFiles.length === 0) throw new Error(`${artifactName} has no source files to check`);
 
   const developmentPaths = sourceFiles
-    .filter(({ path, content }) => DEVELOPMENT_PATH_PATTERN.test(path) || DEVELOPMENT_IDENTIFIER_PATTERN.test(content))
+    .filter(
+      ({ path, content }) =>
+        DEVELOPMENT_PATH_PATTERN.test(path) || DEVELOPMENT_IDENTIFIER_PATTERN.test(content),
+    )
     .map(({ path }) => path);
   if (developmentPaths.length > 0) {
     throw new Error(`${artifactName} includes development code: ${developmentPaths.join(', ')}`);

@@ -4,7 +4,11 @@ import path from 'node:path';
 export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 
 /** Returns the command's standard output, and throws if it exits with a non-zero status. */
-export function runCommand(command: string, commandArguments: string[], cwd = REPOSITORY_ROOT): string {
+export function runCommand(
+  command: string,
+  commandArguments: string[],
+  cwd = REPOSITORY_ROOT,
+): string {
   return execFileSync(command, commandArguments, {
     cwd,
     encoding: 'utf8',

@@ -9,7 +9,10 @@ const IDLE_DURATION_MS = 500;
 const MAX_FRAME_COUNT = 4;
 
 /** Returns a function that resolves once the app has rendered and its requests have finished. */
-export function createIdleWaiter(page: Page, isIgnored: (request: Request) => boolean): () => Promise<void> {
+export function createIdleWaiter(
+  page: Page,
+  isIgnored: (request: Request) => boolean,
+): () => Promise<void> {
   const pendingRequests = new Set<Request>();
   let lastActivityTime = 0;
   const finishRequest = (request: Request): void => {

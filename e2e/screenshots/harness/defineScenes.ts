@@ -12,7 +12,7 @@ interface SceneStart extends Pick<DeviceOptions, 'user' | 'pushPermission'> {
   steps?: SceneSteps;
 }
 
-type SceneSetup = (fixtures: Pick<Fixtures, 'server' | 'apiAs'>) => Promise<SceneStart>;
+export type SceneSetup = (fixtures: Pick<Fixtures, 'server' | 'apiAs'>) => Promise<SceneStart>;
 type SceneSteps = (device: Device) => Promise<void>;
 
 export interface Scene {

@@ -24,7 +24,9 @@ export async function writeContactSheets(startTime: Date): Promise<string[]> {
     const sheetDirectory = path.join(OUTPUT_DIRECTORY, area, 'sheets');
     await rm(sheetDirectory, { recursive: true, force: true });
     for (let index = 0; index < fileStems.length; index += COLUMN_COUNT) {
-      const columns = await Promise.all(fileStems.slice(index, index + COLUMN_COUNT).map(renderColumn));
+      const columns = await Promise.all(
+        fileStems.slice(index, index + COLUMN_COUNT).map(renderColumn),
+      );
       const sheetPath = path.join(sheetDirectory, `${index / COLUMN_COUNT + 1}.png`);
       await page.setContent(`<!doctype html><style>${SHEET_STYLE}</style>${columns.join('')}`);
       await page.locator('body').screenshot({ path: sheetPath });
@@ -50,7 +52,10 @@ async function renderColumn(fileStem: string): Promise<string> {
   const width = fileStem.split('.').at(-1);
   const images = await Promise.all(
     COLOR_SCHEMES.map(async (colorScheme) => {
-      const data = await readFile(path.join(OUTPUT_DIRECTORY, `${fileStem}.${colorScheme}.png`), 'base64');
+      const data = await readFile(
+        path.join(OUTPUT_DIRECTORY, `${fileStem}.${colorScheme}.png`),
+        'base64',
+      );
       return `<img width="${width}" src="data:image/png;base64,${data}">`;
     }),
   );
