@@ -1,5 +1,6 @@
-import type { ComponentType } from 'react';
-import type { TextInputProps } from 'react-native';
+import type { PlatformComponents } from '@/ui/UiProvider/platformComponents';
+
+export type { DatePickerProps } from '@/ui/UiProvider/platformComponents';
 
 export type Unsubscribe = () => void;
 
@@ -64,17 +65,8 @@ export interface Sharing {
   shareFile(file: FileContent): Promise<void>;
 }
 
-/** Dates are `YYYY-MM-DD` strings. */
-export interface DatePickerProps {
-  value: string;
-  minimumDate?: string;
-  maximumDate?: string;
-  onChange(date: string): void;
-  onDismiss(): void;
-}
-
 /** The platform dependencies that an entry point passes to `<App>`. */
-export interface Services {
+export interface Services extends PlatformComponents {
   /** Origin of the API, without a trailing slash. */
   apiUrl: string;
   deviceName: string | undefined;
@@ -86,6 +78,4 @@ export interface Services {
   crashReporter: CrashReporter;
   filePicker: FilePicker;
   sharing: Sharing;
-  DatePicker: ComponentType<DatePickerProps>;
-  SheetTextInput: ComponentType<TextInputProps>;
 }

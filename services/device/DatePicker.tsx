@@ -1,28 +1,70 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { toDateString, toLocalDate } from '@/utils/dates';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { useTheme } from '@/ui/theme';
+import { getToday, toDateString, toLocalDate } from '@/utils/dates';
 
 import type { DatePickerProps } from '../types';
 
-/** Renders an inline calendar on iOS and opens the system dialog on Android. */
-export function DatePicker({
-  value,
-  minimumDate,
-  maximumDate,
-  onChange,
-  onDismiss,
-}: DatePickerProps): ReactElement {
+function getInitialDate({ value, minimumDate }: DatePickerProps): Date {
+  const date = value ?? getToday();
+  return toLocalDate(minimumDate && date < minimumDate ? minimumDate : date);
+}
+
+/**
+ * The calendar reports no event for a tap on the preselected day, and reports one for each turn of
+ * its month wheel, so the selection is confirmed with a button.
+ */
+function IosDatePicker(props: DatePickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { colorScheme, colors } = useTheme();
+  const [date, setDate] = useState(() => getInitialDate(props));
   return (
-    <DateTimePicker
-      mode="date"
-      display={Platform.OS === 'ios' ? 'inline' : 'default'}
-      value={toLocalDate(value)}
-      minimumDate={minimumDate ? toLocalDate(minimumDate) : undefined}
-      maximumDate={maximumDate ? toLocalDate(maximumDate) : undefined}
-      onValueChange={(_event, date) => onChange(toDateString(date))}
-      onDismiss={onDismiss}
-    />
+    <Card>
+      <DateTimePicker
+        mode="date"
+        display="inline"
+        accessibilityLabel={props.accessibilityLabel}
+        themeVariant={colorScheme}
+        accentColor={colors.accent}
+        value={date}
+        minimumDate={props.minimumDate ? toLocalDate(props.minimumDate) : undefined}
+        onValueChange={(_event, selectedDate) => setDate(selectedDate)}
+      />
+      <Button
+        label={t('actions.done')}
+        variant="secondary"
+        size="small"
+        onPress={() => props.onChange(toDateString(date))}
+      />
+    </Card>
   );
 }
+
+/** The system dialog resets its selection whenever a prop changes, so the element is created once. */
+function AndroidDatePicker(props: DatePickerProps): ReactElement {
+  const [initialProps] = useState(props);
+  const latestProps = useRef(props);
+  useLayoutEffect(() => {
+    latestProps.current = props;
+  });
+
+  return useMemo(
+    () => (
+      <DateTimePicker
+        mode="date"
+        value={getInitialDate(initialProps)}
+        minimumDate={initialProps.minimumDate ? toLocalDate(initialProps.minimumDate) : undefined}
+        onValueChange={(_event, date) => latestProps.current.onChange(toDateString(date))}
+        onDismiss={() => latestProps.current.onDismiss()}
+      />
+    ),
+    [initialProps],
+  );
+}
+
+export const DatePicker = Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { ScreenProps } from '@/app/navigation/types';
+import { WelcomeIllustration } from '@/components/auth/WelcomeIllustration';
+import { useServices } from '@/services';
+import { useSessionStore } from '@/stores/session';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { Column, Row } from '@/ui/Layout';
+import { PressableScale } from '@/ui/PressableScale';
+import { Text } from '@/ui/Text';
+import { sizes, spacing } from '@/ui/theme';
+import { openExternalUrl } from '@/utils/openExternalUrl';
+
+function LegalLink({ label, path }: { label: string; path: string }): ReactElement {
+  const { apiUrl } = useServices();
+  return (
+    <>
+      <Text aria-hidden variant="secondary">·</Text>
+      <PressableScale role="link" accessibilityLabel={label} onPress={() => openExternalUrl(apiUrl + path)} style={styles.link}>
+        <Text variant="secondary" weight="medium">{label}</Text>
+      </PressableScale>
+    </>
+  );
+}
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation('auth');
+  const insets = useSafeAreaInsets();
+  const hasExpired = useSessionStore((state) => state.hasExpired);
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={{ marginTop: insets.top }}
+      contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
+      {hasExpired && <Banner icon="lock" message={t('welcome.sessionExpired')} />}
+      <WelcomeIllustration />
+      <Column style={styles.copy}>
+        <Text variant="hero">
+          {t('welcome.titleStart')}
+          {'\n'}
+          <Text variant="hero" role="none" tone="secondary" weight="displayLight">
+            {t('welcome.titleEnd')}
+          </Text>
+        </Text>
+        <Text variant="lead" tone="secondary">{t('welcome.lead')}</Text>
+      </Column>
+      <Column gap="none">
+        <Button label={t('welcome.continue')} trailingIcon="arrow_forward" onPress={() => navigation.navigate('SignInEmail')} />
+        <Row gap="xs" justify="center" wrap>
+          <Text variant="secondary">{t('welcome.pilot')}</Text>
+          <LegalLink label={t('welcome.terms')} path="/web/terms" />
+          <LegalLink label={t('welcome.privacy')} path="/web/privacy" />
+        </Row>
+      </Column>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.gutter, paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
+  copy: { paddingBottom: spacing.md },
+  link: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+});

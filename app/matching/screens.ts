@@ -1,0 +1,3 @@
+import type { ScreenRegistry } from '@/app/navigation/types';
+
+export const matchingScreens = {} satisfies Partial<ScreenRegistry>;

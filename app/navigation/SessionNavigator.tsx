@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+
+import { useQuery } from '@/api';
+import { MeContext } from '@/api/me';
+import { QueryFallback } from '@/components/common/QueryView';
+import { useSessionStore } from '@/stores/session';
+import { Screen } from '@/ui/Screen';
+import { CardsSkeleton } from '@/ui/Skeleton';
+
+import { NavigationRoot } from './NavigationRoot';
+import { RootNavigator } from './RootNavigator';
+import { getAccountState, type AccountState } from './routes';
+
+function AccountNavigator({ accountState }: { accountState: AccountState }): ReactElement {
+  const [isReady, setIsReady] = useState(false);
+  return (
+    <NavigationRoot onReady={() => setIsReady(true)}>
+      <RootNavigator accountState={accountState} isReady={isReady} />
+    </NavigationRoot>
+  );
+}
+
+/** Shows the screens of the account's state. A change of state unmounts every screen and sheet. */
+export function SessionNavigator(): ReactElement {
+  const userId = useSessionStore((state) => state.userId);
+  const meQuery = useQuery('/me', userId ? {} : null);
+
+  // The user is missing only when the cache was dropped, as after an update of the app.
+  if (userId && !meQuery.data) {
+    return (
+      <Screen padded>
+        <QueryFallback query={meQuery} skeleton={<CardsSkeleton count={3} />} />
+      </Screen>
+    );
+  }
+
+  const accountState = getAccountState(meQuery.data);
+  return (
+    <MeContext value={meQuery.data}>
+      <AccountNavigator key={accountState} accountState={accountState} />
+    </MeContext>
+  );
+}

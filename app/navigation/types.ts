@@ -1,0 +1,89 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { ComponentType } from 'react';
+
+type ReportTarget = {
+  targetType: 'task' | 'user' | 'message' | 'proposal' | 'review' | 'question';
+  targetId: string;
+};
+
+export type TabParamList = {
+  ForYou: undefined;
+  Search: undefined;
+  Messages: undefined;
+  Collaborations: { segment?: 'projects' | 'tasks' | 'proposals' } | undefined;
+};
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  SignInEmail: undefined;
+  SignInCode: { email: string };
+  ProfileSetup: undefined;
+  Suspended: undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  TaskWizard: { repostTaskId?: string } | undefined;
+  Task: { taskId: string };
+  EditTask: { taskId: string };
+  SavedTasks: undefined;
+  Questions: { taskId: string };
+  SuggestedResearchers: { taskId: string };
+
+  /** `proposalId` edits that proposal. `prefillProposalId` copies it into a new one. */
+  ProposalForm: { taskId: string; proposalId?: string; prefillProposalId?: string };
+  Proposals: { taskId: string };
+  Proposal: { proposalId: string };
+  CompareProposals: { taskId: string };
+
+  Conversation: { conversationId: string };
+  ImagePreview: { attachmentId: string; conversationId: string };
+  ConversationFiles: { conversationId: string };
+
+  Collaboration: { collaborationId: string };
+  ReviewForm: { collaborationId: string };
+
+  Notifications: undefined;
+  NotificationSettings: undefined;
+
+  Profile: { userId: string };
+  EditProfile: undefined;
+  ProfileReviews: { userId: string };
+  ProfileTasks: { userId: string };
+  ProfileCollaborations: { userId: string };
+  Publications: { userId: string };
+  PublicationForm: { publicationId?: string } | undefined;
+  ImportPublications: undefined;
+  Network: { segment?: 'connections' | 'requests' | 'followers' | 'following' } | undefined;
+
+  Report: ReportTarget;
+  Staff: undefined;
+  StaffCase: ReportTarget;
+  AuditLog: undefined;
+  BlockedUsers: undefined;
+
+  Settings: undefined;
+  ChangeEmail: undefined;
+  Devices: undefined;
+  DeleteAccount: undefined;
+};
+
+export type StackScreenName = Exclude<keyof RootStackParamList, 'Tabs'>;
+export type ScreenName = StackScreenName | keyof TabParamList;
+
+export type ScreenProps<Name extends ScreenName> = Name extends keyof TabParamList
+  ? CompositeScreenProps<BottomTabScreenProps<TabParamList, Name>, StackScreenProps<RootStackParamList>>
+  : Name extends StackScreenName
+    ? StackScreenProps<RootStackParamList, Name>
+    : never;
+
+export type ScreenRegistry = { [Name in ScreenName]: ComponentType<ScreenProps<Name>> };
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- This namespace types useNavigation.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging.
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,37 @@
+import { loadAsync } from 'expo-font';
+import { useEffect, useState } from 'react';
+
+import { startCacheRevalidation } from '@/api/cache/revalidation';
+import { restoreSession } from '@/api/session';
+import type { Services } from '@/services';
+import { startConnectivityMonitor } from '@/stores/connectivity';
+import { usePreferencesStore } from '@/stores/preferences';
+import { fontAssets } from '@/ui/theme';
+
+import { startDeepLinkListener } from './navigation/linking';
+
+/** A failed step is reported and skipped: the app works with system fonts, or after a new sign-in. */
+async function loadStoredState(services: Services): Promise<void> {
+  const results = await Promise.allSettled([
+    loadAsync(fontAssets),
+    usePreferencesStore.persist.rehydrate(),
+    restoreSession(services),
+  ]);
+  for (const result of results) {
+    if (result.status === 'rejected') services.crashReporter.captureException(result.reason);
+  }
+}
+
+/** Returns true once fonts, preferences, the session and its cache are loaded. */
+export function useStartup(services: Services): boolean {
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  useEffect(() => startConnectivityMonitor(), []);
+  useEffect(() => startCacheRevalidation(), []);
+  useEffect(() => startDeepLinkListener(), []);
+  useEffect(() => {
+    void loadStoredState(services).then(() => setIsLoaded(true));
+  }, [services]);
+
+  return isLoaded;
+}

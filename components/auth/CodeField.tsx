@@ -1,0 +1,66 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
+
+import { Field } from '@/ui/Field';
+import { COMPACT_FONT_SCALE, createStyles, radii, spacing, typography, useTheme } from '@/ui/theme';
+
+export const CODE_LENGTH = 6;
+
+interface CodeFieldProps {
+  label: string;
+  value: string;
+  onChange(code: string): void;
+  error?: string;
+}
+
+/** Six boxes for an emailed code, over one text input that supports autofill and paste. */
+export function CodeField({ label, value, onChange, error }: CodeFieldProps): ReactElement {
+  const styles = useStyles();
+  const { colorScheme, colors } = useTheme();
+  const inputRef = useRef<OtpInputRef>(null);
+
+  // OtpInput is uncontrolled, and would refuse or truncate a pasted code that contains spaces.
+  useEffect(() => inputRef.current?.setValue(value), [value]);
+
+  function handleTextChange(text: string): void {
+    const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    if (code !== value) onChange(code);
+  }
+
+  return (
+    <Field label={label} hidesLabel error={error}>
+        <OtpInput
+          ref={inputRef}
+          numberOfDigits={CODE_LENGTH}
+          focusColor={colors.accent}
+          textProps={{ maxFontSizeMultiplier: COMPACT_FONT_SCALE }}
+          textInputProps={{
+            'aria-label': label,
+            keyboardAppearance: colorScheme,
+            maxLength: undefined,
+            onChangeText: handleTextChange,
+          }}
+          theme={{
+            containerStyle: styles.boxes,
+            pinCodeContainerStyle: { ...styles.box, ...(error ? styles.invalidBox : null) },
+            pinCodeTextStyle: styles.digit,
+          }}
+        />
+    </Field>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  boxes: { gap: spacing.sm },
+  box: {
+    flex: 1,
+    width: 'auto',
+    height: 66,
+    borderRadius: radii.card,
+    borderWidth: 2,
+    borderColor: colors.control,
+    backgroundColor: colors.control,
+  },
+  invalidBox: { borderColor: colors.danger },
+  digit: { ...typography.title, color: colors.text },
+}));

@@ -1,0 +1,4 @@
+/** Returns the count on the Messages tab. */
+export function useUnreadMessageCount(): number {
+  return 0;
+}

@@ -1,0 +1,4 @@
+/** Returns the count on the bell. */
+export function useUnreadNotificationCount(): number {
+  return 0;
+}

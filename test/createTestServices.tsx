@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { TextInput } from 'react-native';
+
+import { FakePushGateway } from '@/dev/fakes/FakePushGateway';
+import type { DatePickerProps, Services, TokenStorage } from '@/services';
+
+import { FAKE_API_URL, type FakeApi } from './FakeApi';
+
+function createTokenStorage(): TokenStorage {
+  let storedToken: string | null = null;
+  return {
+    getToken: async () => storedToken,
+    setToken: async (token) => void (storedToken = token),
+    deleteToken: async () => void (storedToken = null),
+  };
+}
+
+/** A test picks a date with `fireEvent.changeText(screen.getByTestId('date-picker'), date)`. */
+function FakeDatePicker({ onChange }: DatePickerProps): ReactElement {
+  return <TextInput testID="date-picker" onChangeText={onChange} />;
+}
+
+/** A socket that stays in the CONNECTING state. */
+class PendingWebSocket extends EventTarget {
+  readyState = 0;
+  send = jest.fn();
+  close = jest.fn();
+}
+
+export function createTestServices(api: FakeApi, overrides: Partial<Services> = {}): Services {
+  return {
+    apiUrl: FAKE_API_URL,
+    deviceName: 'Test phone',
+    fetch: api.fetch,
+    createWebSocketClass: () => PendingWebSocket as unknown as typeof WebSocket,
+    tokenStorage: createTokenStorage(),
+    pushGateway: new FakePushGateway(),
+    crashReporter: { captureException: (error) => console.error(error) },
+    filePicker: { pickDocument: jest.fn(async () => null), pickImage: jest.fn(async () => null) },
+    sharing: { shareLink: jest.fn(async () => undefined), shareFile: jest.fn(async () => undefined) },
+    DatePicker: FakeDatePicker,
+    SheetTextInput: TextInput,
+    ...overrides,
+  };
+}

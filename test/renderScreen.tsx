@@ -1,0 +1,78 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { render } from '@testing-library/react-native';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import useSWR from 'swr';
+
+import type { Schemas } from '@/api';
+import { createCacheKey } from '@/api/cache/entries';
+import { MeContext } from '@/api/me';
+import { AppProviders } from '@/app/AppProviders';
+import { NavigationRoot } from '@/app/navigation/NavigationRoot';
+import { SCREEN_NAMES_BY_ACCOUNT_STATE } from '@/app/navigation/routes';
+import type { RootStackParamList } from '@/app/navigation/types';
+import type { Services } from '@/services';
+import { useSessionStore } from '@/stores/session';
+
+import { setUpSession, type SessionOptions } from './session';
+
+const Stack = createStackNavigator();
+const TESTED_ROUTE_NAME = 'ScreenUnderTest';
+const OTHER_ROUTE_NAMES = new Set(['Tabs', ...Object.values(SCREEN_NAMES_BY_ACCOUNT_STATE).flat()]);
+
+interface RenderOptions extends SessionOptions {
+  /** Runs after sign-in and before the first render, to fill the cache or a user store. */
+  beforeRender?(): void;
+}
+
+type ParamsOf<Props> = Props extends { route: { params?: infer Params } } ? Params : undefined;
+
+interface RenderedScreen {
+  services: Services;
+  /** The route on top of the stack. It is `Tabs` after the screen has gone back. */
+  getCurrentRoute(): { name: string; params?: object } | undefined;
+}
+
+function EmptyScreen(): null {
+  return null;
+}
+
+/** Follows the cached user without fetching it, and unmounts the screen when its session ends. */
+function MeProvider({ isSignedIn, children }: { isSignedIn: boolean; children: ReactNode }): ReactNode {
+  const { data: me } = useSWR<Schemas['Me']>(createCacheKey('query', '/me', {}), null);
+  const hasSession = useSessionStore((state) => state.userId !== null);
+  if (isSignedIn && !(hasSession && me)) return null;
+  return <MeContext value={me}>{children}</MeContext>;
+}
+
+/** Renders one screen above the tabs, with the app's providers. Every other route is empty. */
+export async function renderScreen<Props>(
+  Screen: ComponentType<Props>,
+  { params, beforeRender, ...sessionOptions }: RenderOptions & { params?: ParamsOf<Props> } = {},
+): Promise<RenderedScreen> {
+  const services = await setUpSession(sessionOptions);
+  const navigationRef = createNavigationContainerRef<RootStackParamList>();
+  const routes = [{ name: 'Tabs' }, { name: TESTED_ROUTE_NAME, params: params as object | undefined }];
+  beforeRender?.();
+
+  await render(
+    <AppProviders services={services}>
+      <MeProvider isSignedIn={sessionOptions.me !== null}>
+        <NavigationRoot ref={navigationRef} initialState={{ routes }}>
+          <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+            {[...OTHER_ROUTE_NAMES].map((name) => (
+              <Stack.Screen key={name} name={name} component={EmptyScreen} />
+            ))}
+            <Stack.Screen name={TESTED_ROUTE_NAME} component={Screen as ComponentType} />
+          </Stack.Navigator>
+        </NavigationRoot>
+      </MeProvider>
+    </AppProviders>,
+  );
+  return { services, getCurrentRoute: () => navigationRef.getCurrentRoute() };
+}
+
+/** Renders a part of a screen with the same providers as `renderScreen`. */
+export function renderComponent(element: ReactElement, options?: RenderOptions): Promise<RenderedScreen> {
+  return renderScreen(() => element, options);
+}
