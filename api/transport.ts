@@ -1,4 +1,8 @@
-import createClient, { createFinalURL, createQuerySerializer, defaultPathSerializer } from 'openapi-fetch';
+import createClient, {
+  createFinalURL,
+  createQuerySerializer,
+  defaultPathSerializer,
+} from 'openapi-fetch';
 
 import type { Services } from '@/services';
 import { useSessionStore } from '@/stores/session';

@@ -21,7 +21,27 @@ import tags from './en/tags.json';
 import tasks from './en/tasks.json';
 import ui from './en/ui.json';
 
-const en = {auth, collaborations, common, feed, matching, messages, moderation, network, notifications, profile, proposals, publications, questions, search, settings, similarIdea, tags, tasks, ui};
+const en = {
+  auth,
+  collaborations,
+  common,
+  feed,
+  matching,
+  messages,
+  moderation,
+  network,
+  notifications,
+  profile,
+  proposals,
+  publications,
+  questions,
+  search,
+  settings,
+  similarIdea,
+  tags,
+  tasks,
+  ui,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

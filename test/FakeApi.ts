@@ -37,20 +37,26 @@ export function createPendingReply(): Promise<never> {
 }
 
 function matchPath(pathTemplate: string, pathname: string): Record<string, string> | undefined {
-  const match = new RegExp(`^${pathTemplate.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`).exec(pathname);
+  const match = new RegExp(`^${pathTemplate.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`).exec(
+    pathname,
+  );
   return match ? { ...match.groups } : undefined;
 }
 
 async function readBody(request: Request): Promise<unknown> {
   const contentType = request.headers.get('Content-Type');
   if (!contentType) return undefined;
-  return contentType === 'application/json' ? request.json() : new Uint8Array(await request.arrayBuffer());
+  return contentType === 'application/json'
+    ? request.json()
+    : new Uint8Array(await request.arrayBuffer());
 }
 
 function toResponse(reply: unknown): Response {
   if (reply instanceof Error) throw reply;
   if (reply instanceof Response) return reply.clone();
-  return reply === undefined ? new Response(null, { status: 204 }) : new Response(JSON.stringify(reply));
+  return reply === undefined
+    ? new Response(null, { status: 204 })
+    : new Response(JSON.stringify(reply));
 }
 
 /** An in-memory API that is typed by the OpenAPI document. A path without a route answers 404. */
@@ -64,7 +70,9 @@ export class FakeApi {
     pathTemplate: Path,
     reply:
       | Reply<ResponseBody<Method, Path>>
-      | ((request: RequestFor<Method, Path>) => Reply<ResponseBody<Method, Path>> | Promise<Reply<ResponseBody<Method, Path>>>),
+      | ((
+          request: RequestFor<Method, Path>,
+        ) => Reply<ResponseBody<Method, Path>> | Promise<Reply<ResponseBody<Method, Path>>>),
   ): this {
     const handle = (typeof reply === 'function' ? reply : () => reply) as Route['handle'];
     this.routes.unshift({ method, pathTemplate, handle });
@@ -72,10 +80,15 @@ export class FakeApi {
   }
 
   hasRoute(method: HttpMethod, pathTemplate: string): boolean {
-    return this.routes.some((route) => route.method === method && route.pathTemplate === pathTemplate);
+    return this.routes.some(
+      (route) => route.method === method && route.pathTemplate === pathTemplate,
+    );
   }
 
-  getRequests<Method extends HttpMethod, Path extends PathFor<Method>>(method: Method, pathTemplate: Path): RequestFor<Method, Path>[] {
+  getRequests<Method extends HttpMethod, Path extends PathFor<Method>>(
+    method: Method,
+    pathTemplate: Path,
+  ): RequestFor<Method, Path>[] {
     return this.requests
       .filter((entry) => entry.method === method && matchPath(pathTemplate, entry.pathname))
       .map(({ request }) => request as RequestFor<Method, Path>);
@@ -90,7 +103,9 @@ export class FakeApi {
   private async respond(request: Request): Promise<Response> {
     const { pathname, searchParams } = new URL(request.url);
     const method = request.method.toLowerCase();
-    const routes = this.routes.filter((route) => route.method === method && matchPath(route.pathTemplate, pathname));
+    const routes = this.routes.filter(
+      (route) => route.method === method && matchPath(route.pathTemplate, pathname),
+    );
     const route = routes.find(({ pathTemplate }) => pathTemplate === pathname) ?? routes[0];
     const recordedRequest = {
       path: matchPath(route?.pathTemplate ?? '', pathname) ?? {},
@@ -99,6 +114,8 @@ export class FakeApi {
       body: await readBody(request),
     };
     this.requests.push({ method, pathname, request: recordedRequest });
-    return route ? toResponse(await route.handle(recordedRequest)) : createErrorResponse(404, { code: 'not_found' });
+    return route
+      ? toResponse(await route.handle(recordedRequest))
+      : createErrorResponse(404, { code: 'not_found' });
   }
 }

@@ -37,7 +37,10 @@ export function createTestServices(api: FakeApi, overrides: Partial<Services> = 
     pushGateway: new FakePushGateway(),
     crashReporter: { captureException: (error) => console.error(error) },
     filePicker: { pickDocument: jest.fn(async () => null), pickImage: jest.fn(async () => null) },
-    sharing: { shareLink: jest.fn(async () => undefined), shareFile: jest.fn(async () => undefined) },
+    sharing: {
+      shareLink: jest.fn(async () => undefined),
+      shareFile: jest.fn(async () => undefined),
+    },
     DatePicker: FakeDatePicker,
     SheetTextInput: TextInput,
     ...overrides,

@@ -38,7 +38,13 @@ function EmptyScreen(): null {
 }
 
 /** Follows the cached user without fetching it, and unmounts the screen when its session ends. */
-function MeProvider({ isSignedIn, children }: { isSignedIn: boolean; children: ReactNode }): ReactNode {
+function MeProvider({
+  isSignedIn,
+  children,
+}: {
+  isSignedIn: boolean;
+  children: ReactNode;
+}): ReactNode {
   const { data: me } = useSWR<Schemas['Me']>(createCacheKey('query', '/me', {}), null);
   const hasSession = useSessionStore((state) => state.userId !== null);
   if (isSignedIn && !(hasSession && me)) return null;
@@ -52,7 +58,10 @@ export async function renderScreen<Props>(
 ): Promise<RenderedScreen> {
   const services = await setUpSession(sessionOptions);
   const navigationRef = createNavigationContainerRef<RootStackParamList>();
-  const routes = [{ name: 'Tabs' }, { name: TESTED_ROUTE_NAME, params: params as object | undefined }];
+  const routes = [
+    { name: 'Tabs' },
+    { name: TESTED_ROUTE_NAME, params: params as object | undefined },
+  ];
   beforeRender?.();
 
   await render(
@@ -73,6 +82,9 @@ export async function renderScreen<Props>(
 }
 
 /** Renders a part of a screen with the same providers as `renderScreen`. */
-export function renderComponent(element: ReactElement, options?: RenderOptions): Promise<RenderedScreen> {
+export function renderComponent(
+  element: ReactElement,
+  options?: RenderOptions,
+): Promise<RenderedScreen> {
   return renderScreen(() => element, options);
 }

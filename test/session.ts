@@ -22,7 +22,11 @@ export interface SessionOptions {
 }
 
 /** Connects the API client to a fake API and signs in. Everything is erased after each test. */
-export async function setUpSession({ api = new FakeApi(), me = createMe(), services: overrides }: SessionOptions = {}): Promise<Services> {
+export async function setUpSession({
+  api = new FakeApi(),
+  me = createMe(),
+  services: overrides,
+}: SessionOptions = {}): Promise<Services> {
   const services = createTestServices(api, overrides);
   await restoreSession(services);
   if (me) {

@@ -8,6 +8,11 @@ const ALLOWED_URL_PATTERN = /^(https?:\/\/|mailto:)/i;
 
 /** Opens a web or mail link outside the app, or shows a toast. Never rejects. */
 export async function openExternalUrl(url: string): Promise<void> {
-  const isOpened = ALLOWED_URL_PATTERN.test(url) && (await openURL(url).then(() => true, () => false));
+  const isOpened =
+    ALLOWED_URL_PATTERN.test(url) &&
+    (await openURL(url).then(
+      () => true,
+      () => false,
+    ));
   if (!isOpened) showToast(t('common:errors.link'), { tone: 'error' });
 }

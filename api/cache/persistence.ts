@@ -98,7 +98,9 @@ export function recordCacheChange(key: string): void {
 
 async function readStoredEntries(userId: string): Promise<StoredEntry[]> {
   try {
-    const stored: StoredCache | null = JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? 'null');
+    const stored: StoredCache | null = JSON.parse(
+      (await AsyncStorage.getItem(STORAGE_KEY)) ?? 'null',
+    );
     return stored?.version === CACHE_VERSION && stored.userId === userId ? stored.entries : [];
   } catch {
     // The server holds everything in the cache, so an unreadable cache is equivalent to none.

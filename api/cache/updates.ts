@@ -53,7 +53,9 @@ export function setQueryData<Path extends QueryPath>(
 
 function findCachedLists<Item>(paths: string[]): { key: string; list: CachedList<Item> }[] {
   return listCacheEntries()
-    .filter(({ kind, pathTemplate, data }) => kind === 'list' && data && paths.includes(pathTemplate))
+    .filter(
+      ({ kind, pathTemplate, data }) => kind === 'list' && data && paths.includes(pathTemplate),
+    )
     .map(({ key, data }) => ({ key, list: data as CachedList<Item> }));
 }
 
@@ -108,7 +110,9 @@ export function patchEntity<Entity extends { id: string | null }>(
       return [name, nextChild];
     });
     if (!hasChanged) return value;
-    return Array.isArray(value) ? properties.map(([, child]) => child) : Object.fromEntries(properties);
+    return Array.isArray(value)
+      ? properties.map(([, child]) => child)
+      : Object.fromEntries(properties);
   }
 
   for (const { key, data } of listCacheEntries()) {

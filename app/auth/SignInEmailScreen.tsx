@@ -29,7 +29,13 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): R
       title={t('email.title')}
       subtitle={t('email.subtitle')}
       offlineMessage={t('offline')}
-      footer={<SubmitButton submission={submission} label={t('email.submit')} trailingIcon="arrow_forward" />}
+      footer={
+        <SubmitButton
+          submission={submission}
+          label={t('email.submit')}
+          trailingIcon="arrow_forward"
+        />
+      }
     >
       <FormTextField
         control={form.control}
@@ -47,7 +53,9 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): R
         enterKeyHint="send"
         onSubmitEditing={submission.submit}
       />
-      <Notice icon="lock" variant="outlined">{t('email.privacy')}</Notice>
+      <Notice icon="lock" variant="outlined">
+        {t('email.privacy')}
+      </Notice>
     </StackFormScreen>
   );
 }

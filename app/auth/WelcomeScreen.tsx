@@ -19,9 +19,18 @@ function LegalLink({ label, path }: { label: string; path: string }): ReactEleme
   const { apiUrl } = useServices();
   return (
     <>
-      <Text aria-hidden variant="secondary">·</Text>
-      <PressableScale role="link" accessibilityLabel={label} onPress={() => openExternalUrl(apiUrl + path)} style={styles.link}>
-        <Text variant="secondary" weight="medium">{label}</Text>
+      <Text aria-hidden variant="secondary">
+        ·
+      </Text>
+      <PressableScale
+        role="link"
+        accessibilityLabel={label}
+        onPress={() => openExternalUrl(apiUrl + path)}
+        style={styles.link}
+      >
+        <Text variant="secondary" weight="medium">
+          {label}
+        </Text>
       </PressableScale>
     </>
   );
@@ -36,7 +45,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
     <ScrollView
       alwaysBounceVertical={false}
       style={{ marginTop: insets.top }}
-      contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: Math.max(insets.bottom, spacing.sm) },
+      ]}
     >
       {hasExpired && <Banner icon="lock" message={t('welcome.sessionExpired')} />}
       <WelcomeIllustration />
@@ -48,10 +60,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             {t('welcome.titleEnd')}
           </Text>
         </Text>
-        <Text variant="lead" tone="secondary">{t('welcome.lead')}</Text>
+        <Text variant="lead" tone="secondary">
+          {t('welcome.lead')}
+        </Text>
       </Column>
       <Column gap="none">
-        <Button label={t('welcome.continue')} trailingIcon="arrow_forward" onPress={() => navigation.navigate('SignInEmail')} />
+        <Button
+          label={t('welcome.continue')}
+          trailingIcon="arrow_forward"
+          onPress={() => navigation.navigate('SignInEmail')}
+        />
         <Row gap="xs" justify="center" wrap>
           <Text variant="secondary">{t('welcome.pilot')}</Text>
           <LegalLink label={t('welcome.terms')} path="/web/terms" />
@@ -63,7 +81,17 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.gutter, paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
+  content: {
+    flexGrow: 1,
+    gap: spacing.gutter,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
   copy: { paddingBottom: spacing.md },
-  link: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  link: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

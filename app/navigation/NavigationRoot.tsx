@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type NavigationContainerProps, type NavigationContainerRef } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerProps,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
 import { useMemo, type ReactElement, type Ref } from 'react';
 
 import { useServices } from '@/services';
@@ -7,7 +12,10 @@ import { UiProvider } from '@/ui/UiProvider';
 
 import type { RootStackParamList } from './types';
 
-interface NavigationRootProps extends Pick<NavigationContainerProps, 'children' | 'initialState' | 'onReady'> {
+interface NavigationRootProps extends Pick<
+  NavigationContainerProps,
+  'children' | 'initialState' | 'onReady'
+> {
   ref?: Ref<NavigationContainerRef<RootStackParamList>>;
 }
 

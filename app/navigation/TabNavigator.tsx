@@ -45,7 +45,10 @@ function AppTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <AppTabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <AppTabBar {...props} />}
+    >
       {TABS.map(({ key }) => (
         <Tab.Screen key={key} name={key} component={getScreenComponent(key)} />
       ))}

@@ -10,18 +10,56 @@ export function getAccountState(me: Schemas['Me'] | undefined): AccountState {
   return me.isProfileComplete ? 'active' : 'profileIncomplete';
 }
 
-export const MODAL_SCREEN_NAMES: StackScreenName[] = ['TaskWizard', 'ProposalForm', 'ImagePreview', 'ReviewForm', 'Report'];
+export const MODAL_SCREEN_NAMES: StackScreenName[] = [
+  'TaskWizard',
+  'ProposalForm',
+  'ImagePreview',
+  'ReviewForm',
+  'Report',
+];
 
 /** The first screen of a state is its initial route, except that `active` starts on the tabs. */
 export const SCREEN_NAMES_BY_ACCOUNT_STATE: Record<AccountState, StackScreenName[]> = {
   signedOut: ['Welcome', 'SignInEmail', 'SignInCode'],
   suspended: ['Suspended', 'DeleteAccount'],
-  profileIncomplete: ['ProfileSetup', 'Publications', 'PublicationForm', 'ImportPublications', 'DeleteAccount'],
+  profileIncomplete: [
+    'ProfileSetup',
+    'Publications',
+    'PublicationForm',
+    'ImportPublications',
+    'DeleteAccount',
+  ],
   active: [
-    'Task', 'EditTask', 'SavedTasks', 'Questions', 'SuggestedResearchers', 'Proposals', 'Proposal', 'CompareProposals',
-    'Conversation', 'ConversationFiles', 'Collaboration', 'Notifications', 'NotificationSettings', 'Profile', 'EditProfile',
-    'ProfileReviews', 'ProfileTasks', 'ProfileCollaborations', 'Publications', 'PublicationForm', 'ImportPublications',
-    'Network', 'Staff', 'StaffCase', 'AuditLog', 'BlockedUsers', 'Settings', 'ChangeEmail', 'Devices', 'DeleteAccount',
+    'Task',
+    'EditTask',
+    'SavedTasks',
+    'Questions',
+    'SuggestedResearchers',
+    'Proposals',
+    'Proposal',
+    'CompareProposals',
+    'Conversation',
+    'ConversationFiles',
+    'Collaboration',
+    'Notifications',
+    'NotificationSettings',
+    'Profile',
+    'EditProfile',
+    'ProfileReviews',
+    'ProfileTasks',
+    'ProfileCollaborations',
+    'Publications',
+    'PublicationForm',
+    'ImportPublications',
+    'Network',
+    'Staff',
+    'StaffCase',
+    'AuditLog',
+    'BlockedUsers',
+    'Settings',
+    'ChangeEmail',
+    'Devices',
+    'DeleteAccount',
     ...MODAL_SCREEN_NAMES,
   ],
 };

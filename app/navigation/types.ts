@@ -73,7 +73,10 @@ export type StackScreenName = Exclude<keyof RootStackParamList, 'Tabs'>;
 export type ScreenName = StackScreenName | keyof TabParamList;
 
 export type ScreenProps<Name extends ScreenName> = Name extends keyof TabParamList
-  ? CompositeScreenProps<BottomTabScreenProps<TabParamList, Name>, StackScreenProps<RootStackParamList>>
+  ? CompositeScreenProps<
+      BottomTabScreenProps<TabParamList, Name>,
+      StackScreenProps<RootStackParamList>
+    >
   : Name extends StackScreenName
     ? StackScreenProps<RootStackParamList, Name>
     : never;

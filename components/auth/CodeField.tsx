@@ -29,23 +29,23 @@ export function CodeField({ label, value, onChange, error }: CodeFieldProps): Re
 
   return (
     <Field label={label} hidesLabel error={error}>
-        <OtpInput
-          ref={inputRef}
-          numberOfDigits={CODE_LENGTH}
-          focusColor={colors.accent}
-          textProps={{ maxFontSizeMultiplier: COMPACT_FONT_SCALE }}
-          textInputProps={{
-            'aria-label': label,
-            keyboardAppearance: colorScheme,
-            maxLength: undefined,
-            onChangeText: handleTextChange,
-          }}
-          theme={{
-            containerStyle: styles.boxes,
-            pinCodeContainerStyle: { ...styles.box, ...(error ? styles.invalidBox : null) },
-            pinCodeTextStyle: styles.digit,
-          }}
-        />
+      <OtpInput
+        ref={inputRef}
+        numberOfDigits={CODE_LENGTH}
+        focusColor={colors.accent}
+        textProps={{ maxFontSizeMultiplier: COMPACT_FONT_SCALE }}
+        textInputProps={{
+          'aria-label': label,
+          keyboardAppearance: colorScheme,
+          maxLength: undefined,
+          onChangeText: handleTextChange,
+        }}
+        theme={{
+          containerStyle: styles.boxes,
+          pinCodeContainerStyle: { ...styles.box, ...(error ? styles.invalidBox : null) },
+          pinCodeTextStyle: styles.digit,
+        }}
+      />
     </Field>
   );
 }

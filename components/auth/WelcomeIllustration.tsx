@@ -56,14 +56,24 @@ export function WelcomeIllustration(): ReactElement {
 
   return (
     <View aria-hidden style={styles.frame} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
-      <LinearGradient colors={colors.heroGradient} start={{ x: 0.2, y: 0 }} end={{ x: 0.8, y: 1 }} style={styles.gradient} />
+      <LinearGradient
+        colors={colors.heroGradient}
+        start={{ x: 0.2, y: 0 }}
+        end={{ x: 0.8, y: 1 }}
+        style={styles.gradient}
+      />
       <View
         style={[styles.artwork, { transform: [{ scale }] }]}
         onLayout={(event) => setArtworkHeight(event.nativeEvent.layout.height)}
       >
         <TaskSample />
         <View style={[styles.card, styles.proposal]}>
-          <ListRow compact title={t('proposal')} subtitle={t('proposerDetails')} leading={<Avatar id="maya" name={t('proposer')} />} />
+          <ListRow
+            compact
+            title={t('proposal')}
+            subtitle={t('proposerDetails')}
+            leading={<Avatar id="maya" name={t('proposer')} />}
+          />
         </View>
         <Row style={styles.similarIdea}>
           <Icon name="lightbulb-fill" size={22} color={hues.amber.icon} />
@@ -77,10 +87,30 @@ export function WelcomeIllustration(): ReactElement {
 }
 
 const useStyles = createStyles(({ colors, hues }) => ({
-  frame: { flex: 1, minHeight: 200, alignItems: 'center', justifyContent: 'center', borderRadius: 36, overflow: 'hidden' },
+  frame: {
+    flex: 1,
+    minHeight: 200,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 36,
+    overflow: 'hidden',
+  },
   gradient: { position: 'absolute', inset: 0 },
-  artwork: { position: 'absolute', width: ARTWORK_WIDTH, gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xl, paddingBottom: spacing.gutter },
-  card: { padding: spacing.lg, borderRadius: radii.card, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.page },
+  artwork: {
+    position: 'absolute',
+    width: ARTWORK_WIDTH,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.gutter,
+  },
+  card: {
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
   task: { transform: [{ rotate: '-3deg' }] },
   proposal: { marginLeft: spacing.xl, transform: [{ rotate: '2deg' }] },
   similarIdea: {

@@ -16,7 +16,8 @@ import { useStaleDataBanner } from './connectionBanners';
 import { QueryFallback } from './QueryView';
 import { useManualRefresh } from './useManualRefresh';
 
-type ForwardedProps = 'renderItem' | 'getItemType' | 'ItemSeparatorComponent' | 'extraData' | 'testID';
+type ForwardedProps =
+  'renderItem' | 'getItemType' | 'ItemSeparatorComponent' | 'extraData' | 'testID';
 
 interface PagedListViewProps<Item, Row> extends Pick<FlashListProps<Row>, ForwardedProps> {
   list: PagedList<Item>;
@@ -42,7 +43,13 @@ function ListFooter({ list }: { list: PagedList<unknown> }): ReactElement | null
   return (
     <Column align="center" style={styles.footer}>
       <Text variant="secondary">{t('states.loadMoreFailed')}</Text>
-      <Button label={t('actions.retry')} icon="refresh" variant="secondary" size="small" onPress={list.loadMore} />
+      <Button
+        label={t('actions.retry')}
+        icon="refresh"
+        variant="secondary"
+        size="small"
+        onPress={list.loadMore}
+      />
     </Column>
   );
 }

@@ -33,7 +33,10 @@ export function PersonRating({ person }: { person: Person }): ReactElement | nul
   return <StarRating rating={person.ratingAvg} count={person.reviewCount} />;
 }
 
-interface PersonRowProps extends Omit<ComponentProps<typeof ListRow>, 'title' | 'leading' | 'onPress'> {
+interface PersonRowProps extends Omit<
+  ComponentProps<typeof ListRow>,
+  'title' | 'leading' | 'onPress'
+> {
   person: Person;
   showsRating?: boolean;
   avatarSize?: number;

@@ -28,7 +28,9 @@ export function QueryScreen<Data>({
 }: QueryScreenProps<Data>): ReactElement {
   if (query.data !== undefined) return children(query.data);
   if (query.error?.isUnavailable) {
-    return <UnavailableScreen modal={modal} title={unavailableTitle} message={unavailableMessage} />;
+    return (
+      <UnavailableScreen modal={modal} title={unavailableTitle} message={unavailableMessage} />
+    );
   }
   return (
     <StackScrollScreen modal={modal}>

@@ -20,7 +20,13 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactEle
   const { isRefreshing, onRefresh } = useManualRefresh(query);
 
   if (query.error?.isUnavailable) {
-    return <EmptyState icon="visibility_off" title={t('states.unavailableTitle')} message={t('states.unavailableMessage')} />;
+    return (
+      <EmptyState
+        icon="visibility_off"
+        title={t('states.unavailableTitle')}
+        message={t('states.unavailableMessage')}
+      />
+    );
   }
   if (!isOnline) {
     return (
@@ -29,12 +35,23 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactEle
         hue="amber"
         title={t('states.offlineTitle')}
         message={t('states.offlineMessage')}
-        action={{ label: t('actions.retry'), icon: 'refresh', onPress: onRefresh, busy: isRefreshing }}
+        action={{
+          label: t('actions.retry'),
+          icon: 'refresh',
+          onPress: onRefresh,
+          busy: isRefreshing,
+        }}
       />
     );
   }
   if (query.error) {
-    return <ErrorState message={getUserMessage(query.error)} onRetry={onRefresh} isRetrying={isRefreshing} />;
+    return (
+      <ErrorState
+        message={getUserMessage(query.error)}
+        onRetry={onRefresh}
+        isRetrying={isRefreshing}
+      />
+    );
   }
   return skeleton;
 }

@@ -32,7 +32,11 @@ function useHeaderProps(
 }
 
 /** `Screen` with the back button and the offline banner, for lists and chat. */
-export function StackScreen({ modal, offlineMessage, ...props }: ComponentProps<typeof Screen> & StackOptions): ReactElement {
+export function StackScreen({
+  modal,
+  offlineMessage,
+  ...props
+}: ComponentProps<typeof Screen> & StackOptions): ReactElement {
   return <Screen {...useHeaderProps(modal, offlineMessage)} {...props} />;
 }
 
@@ -43,7 +47,12 @@ type StackScrollScreenProps = ComponentProps<typeof ScrollScreen> &
   };
 
 /** `ScrollScreen` with the back button and the offline banner, for details. */
-export function StackScrollScreen({ modal, offlineMessage, query, ...props }: StackScrollScreenProps): ReactElement {
+export function StackScrollScreen({
+  modal,
+  offlineMessage,
+  query,
+  ...props
+}: StackScrollScreenProps): ReactElement {
   const headerProps = useHeaderProps(modal, offlineMessage);
   const staleDataBanner = useStaleDataBanner(query);
   const refreshProps = useManualRefresh(query);
@@ -58,7 +67,16 @@ export function StackScrollScreen({ modal, offlineMessage, query, ...props }: St
 }
 
 /** `FormScreen` with the back button and the offline banner. */
-export function StackFormScreen({ modal, offlineMessage, ...props }: ComponentProps<typeof FormScreen> & StackOptions): ReactElement {
+export function StackFormScreen({
+  modal,
+  offlineMessage,
+  ...props
+}: ComponentProps<typeof FormScreen> & StackOptions): ReactElement {
   const { t } = useTranslation();
-  return <FormScreen {...useHeaderProps(modal, offlineMessage ?? t('connection.offlineForm'))} {...props} />;
+  return (
+    <FormScreen
+      {...useHeaderProps(modal, offlineMessage ?? t('connection.offlineForm'))}
+      {...props}
+    />
+  );
 }

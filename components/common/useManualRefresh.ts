@@ -8,7 +8,9 @@ interface ManualRefresh {
 }
 
 /** Tracks a refresh that the user asked for. A background revalidation shows no spinner. */
-export function useManualRefresh(query: Pick<Query<unknown>, 'refresh'> | undefined): ManualRefresh {
+export function useManualRefresh(
+  query: Pick<Query<unknown>, 'refresh'> | undefined,
+): ManualRefresh {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refresh(): Promise<void> {

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { DateField, type DateFieldProps } from '@/ui/DateField';
 
-interface FormDateFieldProps<Values extends FieldValues>
-  extends Omit<DateFieldProps, 'value' | 'onChange' | 'onClear' | 'error'> {
+interface FormDateFieldProps<Values extends FieldValues> extends Omit<
+  DateFieldProps,
+  'value' | 'onChange' | 'onClear' | 'error'
+> {
   control: Control<Values>;
   name: FieldPath<Values>;
   /** Receives a `YYYY-MM-DD` date. Returns the error message, or undefined. */

@@ -5,8 +5,10 @@ import { TextField, type TextFieldProps } from '@/ui/TextField';
 
 import { validateText, type TextLimits } from './validation';
 
-interface FormTextFieldProps<Values extends FieldValues>
-  extends Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'characterLimit' | 'ref'> {
+interface FormTextFieldProps<Values extends FieldValues> extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'onBlur' | 'error' | 'characterLimit' | 'ref'
+> {
   control: Control<Values>;
   name: FieldPath<Values>;
   /** For example `limits.TaskInput.title`. An `optional` field is also valid when blank. */

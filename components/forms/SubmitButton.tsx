@@ -12,14 +12,27 @@ interface SubmitButtonProps extends Omit<ButtonProps, 'onPress' | 'busy'> {
 }
 
 /** Shows the failure of `submission` above the button, which reads "Retry" when a retry can help. */
-export function SubmitButton({ submission, grow, ...buttonProps }: SubmitButtonProps): ReactElement {
+export function SubmitButton({
+  submission,
+  grow,
+  ...buttonProps
+}: SubmitButtonProps): ReactElement {
   const { t } = useTranslation();
   const { submit, isPending, failure } = submission;
-  const retryProps = { label: t('actions.retry'), icon: 'refresh', trailingIcon: undefined } as const;
+  const retryProps = {
+    label: t('actions.retry'),
+    icon: 'refresh',
+    trailingIcon: undefined,
+  } as const;
   return (
     <Column grow={grow}>
       <FieldError message={failure?.message} />
-      <Button {...buttonProps} {...(failure?.canRetry && retryProps)} busy={isPending} onPress={submit} />
+      <Button
+        {...buttonProps}
+        {...(failure?.canRetry && retryProps)}
+        busy={isPending}
+        onPress={submit}
+      />
     </Column>
   );
 }

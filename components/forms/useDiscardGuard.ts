@@ -9,7 +9,9 @@ import { useDialog } from '@/ui/Dialog';
  * Asks before any navigation removes the screen while `form` has unsaved edits. A successful
  * `useSubmit` or a call to `form.reset()` lets the screen go without asking.
  */
-export function useDiscardGuard<Values extends FieldValues>({ subscribe }: UseFormReturn<Values>): void {
+export function useDiscardGuard<Values extends FieldValues>({
+  subscribe,
+}: UseFormReturn<Values>): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dialog = useDialog();

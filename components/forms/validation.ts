@@ -19,7 +19,10 @@ function formatLimit(limit: number): { limit: string } {
   return { limit: limit.toLocaleString('en') };
 }
 
-export function validateText(text: string, { minLength = 0, maxLength = Infinity }: TextLimits): string | undefined {
+export function validateText(
+  text: string,
+  { minLength = 0, maxLength = Infinity }: TextLimits,
+): string | undefined {
   const length = countCharacters(text);
   if (length === 0 && minLength === 1) return t('common:validation.required');
   if (length < minLength) return t('common:validation.minLength', formatLimit(minLength));
@@ -27,7 +30,10 @@ export function validateText(text: string, { minLength = 0, maxLength = Infinity
   return undefined;
 }
 
-export function validateList(items: readonly unknown[], { minItems = 0, maxItems = Infinity }: ListLimits): string | undefined {
+export function validateList(
+  items: readonly unknown[],
+  { minItems = 0, maxItems = Infinity }: ListLimits,
+): string | undefined {
   if (items.length < minItems) return t('common:validation.minItems', formatLimit(minItems));
   if (items.length > maxItems) return t('common:validation.maxItems', formatLimit(maxItems));
   return undefined;

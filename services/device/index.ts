@@ -22,6 +22,7 @@ export function createDeviceServices(apiUrl: string): Services {
     filePicker,
     sharing,
     DatePicker,
-    SheetTextInput: BottomSheetTextInput,
+    // The library types its ref as the TextInput component instead of the instance.
+    SheetTextInput: BottomSheetTextInput as Services['SheetTextInput'],
   };
 }
