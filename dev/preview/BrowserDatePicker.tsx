@@ -16,10 +16,9 @@ export function BrowserDatePicker(props: DatePickerProps): ReactElement {
     <input
       type="date"
       data-testid="date-picker"
-      aria-label="Date picker"
-      defaultValue={props.value}
+      aria-label={props.accessibilityLabel}
+      defaultValue={props.value ?? ''}
       min={props.minimumDate}
-      max={props.maximumDate}
       style={inputStyle}
       onChange={({ target }) => {
         // Like the native pickers, never report an incomplete or out-of-range date.

@@ -29,7 +29,7 @@ export class Device {
     const networkProxy = new NetworkProxy(new URL(serverUrl));
     const apiUrl = await networkProxy.start();
     const appUrl = new URL(process.env.E2E_APP_URL ?? '').origin;
-    const localStorage = [
+    const localStorage: { name: string; value: string }[] = [
       { name: PUSH_PERMISSION_STORAGE_KEY, value: options.pushPermission ?? 'undetermined' },
     ];
     if (options.user) localStorage.push({ name: TOKEN_STORAGE_KEY, value: options.user.token });
