@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/ui/Icon';
 import { PressableScale } from '@/ui/PressableScale';
 import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
-import { DISABLED_OPACITY, radii, sizes, spacing, useTheme } from '@/ui/theme';
+import { DISABLED_OPACITY, radii, sizes, spacing, useIsNarrowScreen, useTheme } from '@/ui/theme';
 
 import { type ButtonVariant, getButtonColors } from './variants';
 
@@ -43,7 +43,9 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = getButtonColors(useTheme(), variant);
-  const iconSize = size === 'large' ? 24 : 22;
+  const isNarrow = useIsNarrowScreen();
+  const hasLargeLabel = size === 'large' && !(grow && isNarrow);
+  const iconSize = hasLargeLabel ? 24 : 20;
   return (
     <PressableScale
       accessibilityLabel={accessibilityLabel}
@@ -65,7 +67,7 @@ export function Button({
         <View style={[styles.content, busy && styles.hidden]}>
           {icon && <Icon name={icon} size={iconSize} color={colors.icon} />}
           <Text
-            variant={size === 'large' ? 'button' : 'smallButton'}
+            variant={hasLargeLabel ? 'button' : 'smallButton'}
             align="center"
             style={{ color: colors.label }}
           >
@@ -94,7 +96,7 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: sizes.button, paddingHorizontal: spacing.gutter },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.card },
-  narrowPadding: { paddingHorizontal: spacing.md },
+  narrowPadding: { paddingHorizontal: spacing.sm },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

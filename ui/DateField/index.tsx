@@ -1,8 +1,9 @@
 import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 
+import { Button } from '@/ui/Button';
 import { Field, FieldBox, type FieldProps } from '@/ui/Field';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
@@ -21,6 +22,16 @@ export interface DateFieldProps extends FieldProps {
   placeholder?: string;
 }
 
+/** The date that a picker highlights when the field is empty. */
+function getDefaultDate(minimumDate: string | undefined): string {
+  const today = dayjs().format('YYYY-MM-DD');
+  return minimumDate && minimumDate > today ? minimumDate : today;
+}
+
+function formatDate(date: string): string {
+  return dayjs(date).format('ddd D MMM YYYY');
+}
+
 export function DateField({
   value,
   onChange,
@@ -34,8 +45,11 @@ export function DateField({
   const [isOpen, setIsOpen] = useState(false);
   const { label, error } = fieldProps;
   const displayText = value
-    ? dayjs(value).format('ddd D MMM YYYY')
+    ? formatDate(value)
     : (placeholder ?? t('chooseDate'));
+  const defaultDate = getDefaultDate(minimumDate);
+  // The iOS calendar reports no change when the user taps the date that it already highlights.
+  const offersDefaultDate = isOpen && !value && Platform.OS === 'ios';
 
   function togglePicker(): void {
     Keyboard.dismiss();
@@ -79,6 +93,7 @@ export function DateField({
           onDismiss={() => setIsOpen(false)}
         />
       )}
+{offersDefaultDate && <Button size="small" variant="secondary" label={t('selectDate', { date: formatDate(defaultDate) })} onPress={() => selectDate(defaultDate)} />}
     </Field>
   );
 }

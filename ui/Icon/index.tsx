@@ -4,7 +4,10 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '@/ui/theme';
 
-import { iconPaths } from './paths.generated';
+import { customPaths } from './customPaths';
+import { iconPaths as materialPaths } from './paths.generated';
+
+const iconPaths = { ...materialPaths, ...customPaths };
 
 export type IconName = keyof typeof iconPaths;
 
@@ -17,6 +20,7 @@ interface IconProps {
 
 /** The paths are drawn for 48 pt; this outline restores their weight at text sizes. */
 const OUTLINE_WIDTH = 12;
+const MAX_OUTLINED_SIZE = 32;
 
 /** Decorative: the enclosing control or the adjacent text carries the accessible name. */
 export function Icon({ name, size = 24, color }: IconProps): ReactElement {
@@ -28,7 +32,7 @@ export function Icon({ name, size = 24, color }: IconProps): ReactElement {
         d={iconPaths[name]}
         fill={fill}
         stroke={fill}
-        strokeWidth={OUTLINE_WIDTH}
+        strokeWidth={size > MAX_OUTLINED_SIZE ? 0 : OUTLINE_WIDTH}
         strokeLinejoin="round"
       />
     </Svg>

@@ -14,7 +14,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/ui/Text';
-import { COMPACT_FONT_SCALE, createStyles, spacing, useTheme } from '@/ui/theme';
+import { COMPACT_FONT_SCALE, createStyles, spacing, useIsNarrowScreen, useTheme } from '@/ui/theme';
 
 import { ScreenFooter } from './ScreenFooter';
 import {
@@ -89,11 +89,12 @@ export function Screen({
 }: FixedScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowScreen();
   const hasInlineTitle = Boolean(title) && !headerProps.onBack && !headerProps.onClose;
   const stackedTitle = hasInlineTitle ? undefined : title;
   const inlineTitle = (
     <Text
-      variant="title"
+      variant={isNarrow ? 'heading' : 'title'}
       numberOfLines={1}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={COMPACT_FONT_SCALE}

@@ -11,6 +11,7 @@ import {
   radii,
   sizes,
   spacing,
+  useIsNarrowScreen,
 } from '@/ui/theme';
 
 interface SegmentOption<Value extends string> {
@@ -28,6 +29,7 @@ interface SegmentProps {
 
 function Segment({ label, badgeCount = 0, isSelected, onPress }: SegmentProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   const accessibilityLabel = useBadgeLabel(label, badgeCount);
   return (
     <PressableScale
@@ -39,7 +41,7 @@ function Segment({ label, badgeCount = 0, isSelected, onPress }: SegmentProps): 
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
         <Text
-          variant="smallButton"
+          variant={isNarrow ? 'chip' : 'smallButton'}
           tone={isSelected ? 'default' : 'secondary'}
           weight={isSelected ? 'semibold' : 'medium'}
           numberOfLines={1}
@@ -101,7 +103,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   pill: {
     flexGrow: 1,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,7 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -77,9 +77,12 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
 
-  useEffect(() => {
+  // Without `dismiss`, a modal that unmounts before its opening animation stays in the portal.
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    return () => modal?.dismiss();
   }, []);
 
   useEffect(() => {
@@ -100,7 +103,7 @@ function OpenSheet({
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
-      accessibilityRole={null}
+      accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top + spacing.gutter}

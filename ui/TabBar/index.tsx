@@ -114,9 +114,8 @@ const useStyles = createStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    gap: spacing.xxs,
     paddingTop: 8,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
@@ -139,8 +138,8 @@ const useStyles = createStyles(({ colors }) => ({
   badge: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
   label: { fontSize: 11 },
   action: {
-    width: 50,
-    height: 50,
+    width: 48,
+    height: 48,
     borderRadius: radii.pill,
     alignItems: 'center',
     justifyContent: 'center',

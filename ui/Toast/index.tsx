@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
@@ -8,6 +9,8 @@ import { Icon, type IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { createStyles, type Hue, sizes, spacing, useTheme } from '@/ui/theme';
 
+const TOAST_ID = 'toast';
+const ANIMATION = { enter: FadeInUp, exit: FadeOutUp };
 const DURATION_MS = 3500;
 const ACTION_DURATION_MS = 7000;
 
@@ -48,7 +51,7 @@ function ToastCard({
           size="small"
           label={action.label}
           onPress={() => {
-            toast.dismiss(message);
+            toast.dismiss(TOAST_ID);
             action.onPress();
           }}
         />
@@ -57,10 +60,10 @@ function ToastCard({
   );
 }
 
-/** Shows and announces `message`. Repeating a visible message replaces its toast. */
+/** Shows and announces `message`. It replaces the visible toast. */
 export function showToast(message: string, options: ToastOptions = {}): void {
   toast.custom(<ToastCard message={message} {...options} />, {
-    id: message,
+    id: TOAST_ID,
     duration: options.action ? ACTION_DURATION_MS : DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(message);
@@ -75,8 +78,7 @@ export function ToastHost(): ReactElement {
       theme={colorScheme}
       position="top-center"
       offset={insets.top + sizes.touchTarget + spacing.gutter}
-      gap={spacing.sm}
-      visibleToasts={2}
+      animation={ANIMATION}
     />
   );
 }

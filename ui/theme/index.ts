@@ -7,7 +7,7 @@ export {
   radii,
   sizes,
   spacing,
-  type Spacing,
+  type Spacing, useIsNarrowScreen,
 } from './metrics';
 export { createStyles, type Theme, ThemeContext, themes, useTheme } from './theme';
 export { fontFamilies, typography } from './typography';

@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 export const spacing = {
   xxs: 2,
   xs: 4,
@@ -19,3 +21,10 @@ export const DISABLED_OPACITY = 0.45;
 
 /** Limits font scaling of text in a shape that cannot grow, such as a badge or a tab. */
 export const COMPACT_FONT_SCALE = 1.2;
+
+const NARROW_SCREEN_WIDTH = 360;
+
+/** Whether single-line text needs a smaller size to fit, as on a 320 pt phone. */
+export function useIsNarrowScreen(): boolean {
+  return useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+}

@@ -1,0 +1,31 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { renderUi } from '@/test/ui/renderUi';
+
+import { TabBar, type TabBarItem } from '.';
+
+const ITEMS: TabBarItem[] = [
+  { key: 'search', label: 'Search', icon: 'search' },
+  { key: 'messages', label: 'Messages', icon: 'forum', badgeCount: 120 },
+];
+
+async function renderTabBar(onSelect = jest.fn()): Promise<void> {
+  await renderUi(<TabBar items={ITEMS} selectedKey="search" onSelect={onSelect} action={{ label: 'Post', onPress: jest.fn() }} />);
+}
+
+test('TabBar marks only the tab of selectedKey as selected', async () => {
+  await renderTabBar();
+  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Search');
+});
+
+test('TabBar caps the badge but names the full count when it exceeds 99', async () => {
+  await renderTabBar();
+  expect(screen.getByRole('tab', { name: 'Messages, 120 unread' })).toHaveTextContent(/99\+/);
+});
+
+test('TabBar calls onSelect when the selected tab is pressed again', async () => {
+  const onSelect = jest.fn();
+  await renderTabBar(onSelect);
+  await userEvent.press(screen.getByRole('tab', { name: 'Search' }));
+  expect(onSelect).toHaveBeenCalledWith('search');
+});
