@@ -22,9 +22,20 @@ const APP_ICONS: AppIcon[] = [
   { fileName: 'icon.png', sizePx: 1024, glyphPercent: 90, background: GRADIENT },
   { fileName: 'adaptive-icon.png', sizePx: 1024, glyphPercent: ADAPTIVE_GLYPH_PERCENT },
   { fileName: 'adaptive-background.png', sizePx: 512, glyphPercent: 0, background: GRADIENT },
-  { fileName: 'monochrome-icon.png', sizePx: 1024, glyphPercent: ADAPTIVE_GLYPH_PERCENT, color: 'black' },
+  {
+    fileName: 'monochrome-icon.png',
+    sizePx: 1024,
+    glyphPercent: ADAPTIVE_GLYPH_PERCENT,
+    color: 'black',
+  },
   { fileName: 'notification-icon.png', sizePx: 96, glyphPercent: 130, color: 'white' },
-  { fileName: 'splash-icon.png', sizePx: 512, glyphPercent: 90, background: GRADIENT, cornerPercent: 28 },
+  {
+    fileName: 'splash-icon.png',
+    sizePx: 512,
+    glyphPercent: 90,
+    background: GRADIENT,
+    cornerPercent: 28,
+  },
 ];
 
 function createIconHtml(icon: AppIcon, glyphSvg: string): string {

@@ -9,8 +9,17 @@ import { Card } from '.';
 async function renderCard(): Promise<{ onCardPress: jest.Mock; onChipPress: jest.Mock }> {
   const onCardPress = jest.fn();
   const onChipPress = jest.fn();
-  const footer = <><Text>Owner</Text><Chip label="Save" onPress={onChipPress} /></>;
-  await renderUi(<Card accessibilityLabel="Open" onPress={onCardPress} footer={footer}><Text>Title</Text></Card>);
+  const footer = (
+    <>
+      <Text>Owner</Text>
+      <Chip label="Save" onPress={onChipPress} />
+    </>
+  );
+  await renderUi(
+    <Card accessibilityLabel="Open" onPress={onCardPress} footer={footer}>
+      <Text>Title</Text>
+    </Card>,
+  );
   return { onCardPress, onChipPress };
 }
 

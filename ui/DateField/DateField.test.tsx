@@ -19,7 +19,9 @@ test('DateField reports the date and closes the picker when a date is picked', a
 test('DateField offers the highlighted date on iOS when it is empty', async () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
   const onChange = jest.fn();
-  await renderUi(<DateField label="Due" value={null} minimumDate="2100-01-01" onChange={onChange} />);
+  await renderUi(
+    <DateField label="Due" value={null} minimumDate="2100-01-01" onChange={onChange} />,
+  );
   await userEvent.press(screen.getByRole('button', { name: 'Due, Choose a date' }));
   await userEvent.press(screen.getByRole('button', { name: 'Choose Fri 1 Jan 2100' }));
   expect(onChange).toHaveBeenCalledWith('2100-01-01');

@@ -44,9 +44,7 @@ export function DateField({
   const { DatePicker } = usePlatformComponents();
   const [isOpen, setIsOpen] = useState(false);
   const { label, error } = fieldProps;
-  const displayText = value
-    ? formatDate(value)
-    : (placeholder ?? t('chooseDate'));
+  const displayText = value ? formatDate(value) : (placeholder ?? t('chooseDate'));
   const defaultDate = getDefaultDate(minimumDate);
   // The iOS calendar reports no change when the user taps the date that it already highlights.
   const offersDefaultDate = isOpen && !value && Platform.OS === 'ios';
@@ -93,7 +91,14 @@ export function DateField({
           onDismiss={() => setIsOpen(false)}
         />
       )}
-{offersDefaultDate && <Button size="small" variant="secondary" label={t('selectDate', { date: formatDate(defaultDate) })} onPress={() => selectDate(defaultDate)} />}
+      {offersDefaultDate && (
+        <Button
+          size="small"
+          variant="secondary"
+          label={t('selectDate', { date: formatDate(defaultDate) })}
+          onPress={() => selectDate(defaultDate)}
+        />
+      )}
     </Field>
   );
 }

@@ -12,7 +12,9 @@ async function openDialog(onConfirm: () => unknown): Promise<jest.Mock> {
   function Trigger(): ReactElement {
     const dialog = useDialog();
     const options = { title: 'Are you sure?', confirmLabel: 'Accept', onConfirm };
-    return <Button label="Open" onPress={() => dialog.confirm(options).then(onSettled, onSettled)} />;
+    return (
+      <Button label="Open" onPress={() => dialog.confirm(options).then(onSettled, onSettled)} />
+    );
   }
   await renderUi(<Trigger />);
   await userEvent.press(screen.getByRole('button', { name: 'Open' }));

@@ -13,7 +13,9 @@ function SheetExample(): ReactElement {
   return (
     <>
       <Button label="Open" onPress={() => setIsOpen(true)} />
-      <Sheet isOpen={isOpen} title="Filters" onClose={() => setIsOpen(false)}><Text>Content</Text></Sheet>
+      <Sheet isOpen={isOpen} title="Filters" onClose={() => setIsOpen(false)}>
+        <Text>Content</Text>
+      </Sheet>
     </>
   );
 }

@@ -10,7 +10,14 @@ const ITEMS: TabBarItem[] = [
 ];
 
 async function renderTabBar(onSelect = jest.fn()): Promise<void> {
-  await renderUi(<TabBar items={ITEMS} selectedKey="search" onSelect={onSelect} action={{ label: 'Post', onPress: jest.fn() }} />);
+  await renderUi(
+    <TabBar
+      items={ITEMS}
+      selectedKey="search"
+      onSelect={onSelect}
+      action={{ label: 'Post', onPress: jest.fn() }}
+    />,
+  );
 }
 
 test('TabBar marks only the tab of selectedKey as selected', async () => {

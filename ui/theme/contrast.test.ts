@@ -4,7 +4,15 @@ import { themes } from './theme';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_ICON_CONTRAST = 3;
-const BUTTON_VARIANTS: ButtonVariant[] = ['primary', 'secondary', 'tonal', 'outlined', 'amber', 'destructive', 'text'];
+const BUTTON_VARIANTS: ButtonVariant[] = [
+  'primary',
+  'secondary',
+  'tonal',
+  'outlined',
+  'amber',
+  'destructive',
+  'text',
+];
 
 /** WCAG 2 relative luminance of a `#rrggbb` color. */
 function getLuminance(color: string): number {
@@ -27,13 +35,20 @@ describe.each(Object.values(themes))('the $colorScheme theme', (theme) => {
   const { colors, hues } = theme;
   const baseBackgrounds = [colors.page, colors.surface, colors.control];
 
-  test.each(['text', 'textSecondary', 'danger'] as const)('%s meets AA on pages, cards and fields', (role) => {
-    expect(getLowestContrast(colors[role], baseBackgrounds)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
-  });
+  test.each(['text', 'textSecondary', 'danger'] as const)(
+    '%s meets AA on pages, cards and fields',
+    (role) => {
+      expect(getLowestContrast(colors[role], baseBackgrounds)).toBeGreaterThanOrEqual(
+        MIN_TEXT_CONTRAST,
+      );
+    },
+  );
 
   test('onPrimary meets AA on primary, accent and danger', () => {
     const backgrounds = [colors.primary, colors.accent, colors.danger];
-    expect(getLowestContrast(colors.onPrimary, backgrounds)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    expect(getLowestContrast(colors.onPrimary, backgrounds)).toBeGreaterThanOrEqual(
+      MIN_TEXT_CONTRAST,
+    );
   });
 
   test.each(BUTTON_VARIANTS)('the label of a %s button meets AA on its background', (variant) => {
@@ -51,7 +66,9 @@ describe.each(Object.values(themes))('the $colorScheme theme', (theme) => {
     });
 
     test('label meets AA on pages, cards and chips', () => {
-      expect(getLowestContrast(hue.label, lightBackgrounds)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+      expect(getLowestContrast(hue.label, lightBackgrounds)).toBeGreaterThanOrEqual(
+        MIN_TEXT_CONTRAST,
+      );
     });
 
     test('icon meets AA for graphics on every background', () => {

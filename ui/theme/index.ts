@@ -7,7 +7,8 @@ export {
   radii,
   sizes,
   spacing,
-  type Spacing, useIsNarrowScreen,
+  type Spacing,
+  useIsNarrowScreen,
 } from './metrics';
 export { createStyles, type Theme, ThemeContext, themes, useTheme } from './theme';
 export { fontFamilies, typography } from './typography';
