@@ -66,6 +66,8 @@ CREATE TABLE "collaborations" (
 	"cancelled_at" timestamp (3) with time zone,
 	"cancelled_by_id" uuid,
 	"cancellation_reason" text,
+	"confirmation_reminder_count" integer DEFAULT 0 NOT NULL,
+	"review_reminder_count" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "collaborations_proposal_id_key" UNIQUE("proposal_id"),
 	CONSTRAINT "collaborations_conversation_id_key" UNIQUE("conversation_id")
 );
@@ -76,6 +78,7 @@ CREATE TABLE "milestones" (
 	"title" text NOT NULL,
 	"due_date" date,
 	"done" boolean DEFAULT false NOT NULL,
+	"position" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -400,9 +403,11 @@ CREATE UNIQUE INDEX "collaborations_one_active_key" ON "collaborations" USING bt
 CREATE INDEX "collaborations_task_id_index" ON "collaborations" USING btree ("task_id");--> statement-breakpoint
 CREATE INDEX "collaborations_owner_id_index" ON "collaborations" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "collaborations_collaborator_id_index" ON "collaborations" USING btree ("collaborator_id");--> statement-breakpoint
+CREATE INDEX "collaborations_completed_at_index" ON "collaborations" USING btree ("completed_at");--> statement-breakpoint
 CREATE INDEX "milestones_collaboration_id_index" ON "milestones" USING btree ("collaboration_id");--> statement-breakpoint
 CREATE INDEX "reviews_subject_id_index" ON "reviews" USING btree ("subject_id","released_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_author_id_index" ON "reviews" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "reviews_unreleased_index" ON "reviews" USING btree ("collaboration_id") WHERE released_at is null;--> statement-breakpoint
 CREATE INDEX "conversation_members_user_id_index" ON "conversation_members" USING btree ("user_id","last_message_at","conversation_id");--> statement-breakpoint
 CREATE INDEX "invitations_user_id_index" ON "invitations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reports_target_index" ON "reports" USING btree ("target_type","target_id");--> statement-breakpoint

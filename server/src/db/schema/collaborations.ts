@@ -12,7 +12,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, moderationColumns } from './columns.ts';
+import { counterColumn, idColumn, instantColumn, moderationColumns } from './columns.ts';
 import { conversations } from './conversations.ts';
 import { proposals } from './proposals.ts';
 import { taskIdColumn } from './tasks.ts';
@@ -53,6 +53,9 @@ export const collaborations = pgTable(
     cancelledAt: instantColumn(),
     cancelledById: uuid().references(() => users.id),
     cancellationReason: text(),
+    /** How many of the scheduled reminders have fallen due and been handled. */
+    confirmationReminderCount: counterColumn(),
+    reviewReminderCount: counterColumn(),
   },
   (table) => [
     uniqueIndex('collaborations_one_active_key')
@@ -61,6 +64,7 @@ export const collaborations = pgTable(
     index('collaborations_task_id_index').on(table.taskId),
     index('collaborations_owner_id_index').on(table.ownerId),
     index('collaborations_collaborator_id_index').on(table.collaboratorId),
+    index('collaborations_completed_at_index').on(table.completedAt),
   ],
 );
 
@@ -74,6 +78,7 @@ export const milestones = pgTable(
     title: text().notNull(),
     dueDate: date(),
     done: boolean().notNull().default(false),
+    position: integer().notNull().default(0),
     createdAt: instantColumn().notNull(),
   },
   (table) => [index('milestones_collaboration_id_index').on(table.collaborationId)],
@@ -99,8 +104,13 @@ export const reviews = pgTable(
     unique('reviews_collaboration_id_subject_id_key').on(table.collaborationId, table.subjectId),
     index('reviews_subject_id_index').on(table.subjectId, table.releasedAt, table.id),
     index('reviews_author_id_index').on(table.authorId),
+    index('reviews_unreleased_index')
+      .on(table.collaborationId)
+      .where(sql`released_at is null`),
     check('reviews_rating_check', sql`rating between 1 and 5`),
   ],
 );
 
 export type CollaborationRow = typeof collaborations.$inferSelect;
+export type MilestoneRow = typeof milestones.$inferSelect;
+export type ReviewRow = typeof reviews.$inferSelect;

@@ -1,0 +1,97 @@
+import { eq, inArray, sql } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { tasks, users, type CollaborationRow } from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { publishEvents } from '../../realtime/events.ts';
+import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { assertActionAllowed } from './collaborationActions.ts';
+import { lockCollaborationAsMember, updateLockedCollaboration } from './lockCollaboration.ts';
+import {
+  CONFIRMATION_COLUMN_BY_ROLE,
+  getMemberIds,
+  getMemberRole,
+  getPartnerId,
+  hasConfirmed,
+  publishCollaborationChange,
+  publishMemberChanges,
+} from './members.ts';
+
+async function setConfirmation(
+  context: Context,
+  collaboration: CollaborationRow,
+  memberId: string,
+  confirmedAt: Date | null,
+): Promise<void> {
+  await updateLockedCollaboration(context, collaboration.id, {
+    [CONFIRMATION_COLUMN_BY_ROLE[getMemberRole(collaboration, memberId)]]: confirmedAt,
+    confirmationReminderCount: 0,
+  });
+  await publishCollaborationChange(context, collaboration);
+}
+
+async function completeLockedCollaboration(
+  context: Context,
+  collaboration: CollaborationRow,
+  completedAt: Date,
+): Promise<void> {
+  const memberIds = getMemberIds(collaboration);
+  await updateLockedCollaboration(context, collaboration.id, { status: 'completed', completedAt });
+  await context.db
+    .update(tasks)
+    .set({ status: 'completed' })
+    .where(eq(tasks.id, collaboration.taskId));
+  await context.db
+    .update(users)
+    .set({ completedCount: sql`${users.completedCount} + 1` })
+    .where(inArray(users.id, memberIds));
+  await publishEvents(context, [
+    { type: 'resource.changed', resource: 'task', id: collaboration.taskId, userIds: memberIds },
+  ]);
+  await publishMemberChanges(context, collaboration);
+}
+
+/** Records the viewer's confirmation; the second one completes the work. A repeat changes nothing. */
+export function confirmCompletion(
+  context: Context,
+  viewer: { id: string },
+  collaborationId: string,
+): Promise<void> {
+  return runTransaction(context, async (context) => {
+    const state = await lockCollaborationAsMember(context, viewer.id, collaborationId);
+    const { collaboration, now } = state;
+    if (hasConfirmed(collaboration, viewer.id) && collaboration.status !== 'cancelled') {
+      return;
+    }
+    assertActionAllowed(state, 'confirm');
+    await setConfirmation(context, collaboration, viewer.id, now);
+
+    const partnerId = getPartnerId(collaboration, viewer.id);
+    const isComplete = hasConfirmed(collaboration, partnerId);
+    if (isComplete) {
+      await completeLockedCollaboration(context, collaboration, now);
+    }
+    await notifyUsers(context, [partnerId], {
+      type: isComplete ? 'collaboration_completed' : 'confirmation_needed',
+      refId: collaboration.id,
+      taskId: collaboration.taskId,
+      actorId: viewer.id,
+    });
+  });
+}
+
+/** A repeat changes nothing. */
+export function withdrawConfirmation(
+  context: Context,
+  viewer: { id: string },
+  collaborationId: string,
+): Promise<void> {
+  return runTransaction(context, async (context) => {
+    const state = await lockCollaborationAsMember(context, viewer.id, collaborationId);
+    const { collaboration } = state;
+    if (!hasConfirmed(collaboration, viewer.id)) {
+      return;
+    }
+    assertActionAllowed(state, 'withdraw_confirmation');
+    await setConfirmation(context, collaboration, viewer.id, null);
+  });
+}

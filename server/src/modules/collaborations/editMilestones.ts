@@ -1,0 +1,91 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { getFirstRow } from '../../db/database.ts';
+import { milestones } from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { ApiError } from '../../errors.ts';
+import { assertActionAllowed } from './collaborationActions.ts';
+import type { CollaborationRecord } from './collaborationRecords.ts';
+import { getMilestone } from './getMilestones.ts';
+import { lockCollaborationAsMember } from './lockCollaboration.ts';
+import { publishCollaborationChange } from './members.ts';
+import {
+  MAX_MILESTONE_COUNT,
+  type Milestone,
+  type MilestoneChanges,
+  type NewMilestone,
+} from './schemas.ts';
+
+/** Runs `edit` in a transaction that holds the collaboration's lock, and publishes the change. */
+function runMilestoneEdit<Result>(
+  context: Context,
+  viewerId: string,
+  collaborationId: string,
+  edit: (context: Context, record: CollaborationRecord) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(context, async (context) => {
+    const record = await lockCollaborationAsMember(context, viewerId, collaborationId);
+    assertActionAllowed(record, 'edit_milestones');
+    await publishCollaborationChange(context, record.collaboration);
+    return edit(context, record);
+  });
+}
+
+/** Returns the id of the new milestone. */
+export function createMilestone(
+  context: Context,
+  viewer: { id: string },
+  collaborationId: string,
+  { title, dueDate, done, position }: NewMilestone,
+): Promise<string> {
+  return runMilestoneEdit(context, viewer.id, collaborationId, async (context, record) => {
+    if (record.milestoneCount >= MAX_MILESTONE_COUNT) {
+      throw new ApiError(
+        'invalid_input',
+        `A collaboration can have at most ${MAX_MILESTONE_COUNT} milestones`,
+        { detail: `collaboration ${collaborationId} has ${record.milestoneCount} milestones` },
+      );
+    }
+    const endPosition = sql`(
+      select coalesce(max(${milestones.position}) + 1, 0) from ${milestones}
+      where ${milestones.collaborationId} = ${collaborationId})`;
+    const rows = await context.db
+      .insert(milestones)
+      .values({
+        collaborationId,
+        title,
+        dueDate,
+        done,
+        position: position ?? endPosition,
+        createdAt: record.now,
+      })
+      .returning({ id: milestones.id });
+    return getFirstRow(rows).id;
+  });
+}
+
+export async function updateMilestone(
+  context: Context,
+  viewer: { id: string },
+  milestoneId: string,
+  changes: MilestoneChanges,
+): Promise<Milestone> {
+  const { collaborationId } = await getMilestone(context, viewer.id, milestoneId);
+  return runMilestoneEdit(context, viewer.id, collaborationId, async (context) => {
+    if (Object.keys(changes).length > 0) {
+      await context.db.update(milestones).set(changes).where(eq(milestones.id, milestoneId));
+    }
+    return getMilestone(context, viewer.id, milestoneId);
+  });
+}
+
+export async function deleteMilestone(
+  context: Context,
+  viewer: { id: string },
+  milestoneId: string,
+): Promise<void> {
+  const { collaborationId } = await getMilestone(context, viewer.id, milestoneId);
+  await runMilestoneEdit(context, viewer.id, collaborationId, (context) =>
+    context.db.delete(milestones).where(eq(milestones.id, milestoneId)),
+  );
+}

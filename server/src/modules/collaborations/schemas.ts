@@ -1,0 +1,113 @@
+import { z } from '@hono/zod-openapi';
+import { collaborationStatus, taskType } from '../../db/schema/index.ts';
+import { createTextSchema, dateSchema, idSchema, instantSchema } from '../../http/schemas.ts';
+import { reviewSchema } from '../reviews/schemas.ts';
+import { participantSchema } from '../users/userSummary.ts';
+import { COLLABORATION_ACTIONS } from './collaborationActions.ts';
+
+export const MAX_MILESTONE_COUNT = 100;
+
+const memberRoleSchema = z.enum(['owner', 'collaborator']);
+
+export const milestoneSchema = z
+  .object({
+    id: idSchema,
+    collaborationId: idSchema,
+    title: z.string(),
+    dueDate: dateSchema.nullable(),
+    done: z.boolean(),
+    position: z.int(),
+  })
+  .openapi('Milestone');
+
+const milestoneInputShape = {
+  title: createTextSchema(1, 120),
+  dueDate: dateSchema.nullable().optional(),
+  done: z.boolean().optional(),
+};
+
+export const newMilestoneSchema = z
+  .object({
+    ...milestoneInputShape,
+    position: z.int().min(0).max(1_000_000).optional().openapi({
+      description: 'Defaults to the end. Undoing a deletion sends the former position.',
+    }),
+  })
+  .openapi('NewMilestone');
+
+export const milestoneChangesSchema = z
+  .object(milestoneInputShape)
+  .partial()
+  .openapi('MilestoneChanges');
+
+export const cancellationRequestSchema = z
+  .object({ reason: createTextSchema(0, 500).optional() })
+  .openapi('CancellationRequest');
+
+const collaborationSummaryShape = {
+  id: idSchema,
+  taskId: idSchema,
+  title: z.string(),
+  taskType: z.enum(taskType.enumValues),
+  status: z.enum(collaborationStatus.enumValues),
+  viewerRole: memberRoleSchema,
+  partner: participantSchema,
+  dueDate: dateSchema,
+  createdAt: instantSchema,
+  ownerConfirmedAt: instantSchema.nullable(),
+  collaboratorConfirmedAt: instantSchema.nullable(),
+  completedAt: instantSchema.nullable(),
+  cancelledAt: instantSchema.nullable(),
+  conversationId: idSchema,
+  reviewDeadline: instantSchema.nullable(),
+  nextAction: z.enum(['confirm', 'review']).nullable(),
+  allowedActions: z.array(z.enum(COLLABORATION_ACTIONS)),
+};
+
+export const collaborationSummarySchema = z
+  .object({
+    ...collaborationSummaryShape,
+    milestoneCount: z.int(),
+    doneMilestoneCount: z.int(),
+    receivedRating: z.int().nullable().openapi({ description: 'Null until it is released.' }),
+  })
+  .openapi('CollaborationSummary');
+
+export const collaborationSchema = z
+  .object({
+    ...collaborationSummaryShape,
+    proposalId: idSchema,
+    ownerId: idSchema.nullable(),
+    collaboratorId: idSchema.nullable(),
+    deliverables: z.string(),
+    approach: z.string(),
+    terms: z.string(),
+    milestones: z.array(milestoneSchema).max(MAX_MILESTONE_COUNT),
+    cancellation: z.object({ isByViewer: z.boolean(), reason: z.string().nullable() }).nullable(),
+    isTaskVisible: z.boolean(),
+    isPartnerVisible: z.boolean(),
+    isPartnerSuspended: z.boolean(),
+    viewerReview: z.union([reviewSchema, z.null()]),
+    partnerReview: z.union([reviewSchema, z.null()]),
+    partnerReviewStatus: z.enum(['none', 'submitted', 'released', 'removed']),
+  })
+  .openapi('Collaboration');
+
+/** What a profile shows of a completed collaboration. */
+export const publicCollaborationSchema = z
+  .object({
+    id: idSchema,
+    taskId: idSchema.nullable().openapi({ description: 'Null if the viewer cannot open it.' }),
+    title: z.string(),
+    taskType: z.enum(taskType.enumValues),
+    role: memberRoleSchema,
+    completedAt: instantSchema,
+  })
+  .openapi('PublicCollaboration');
+
+export type Milestone = z.infer<typeof milestoneSchema>;
+export type NewMilestone = z.infer<typeof newMilestoneSchema>;
+export type MilestoneChanges = z.infer<typeof milestoneChangesSchema>;
+export type CollaborationSummary = z.infer<typeof collaborationSummarySchema>;
+export type Collaboration = z.infer<typeof collaborationSchema>;
+export type PublicCollaboration = z.infer<typeof publicCollaborationSchema>;
