@@ -1,8 +1,10 @@
-/** Renders assets/glyph.svg to the app's icons. Set CHROMIUM_PATH to use an installed Chromium. */
+/** Renders assets/glyph.svg to the app's icons. */
 import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 import { mint } from '@radix-ui/colors';
+
+import { getChromiumLaunchOptions } from './chromium';
 
 interface AppIcon {
   fileName: string;
@@ -48,7 +50,7 @@ function createIconHtml(icon: AppIcon, glyphSvg: string): string {
 
 async function generateAppIcons(): Promise<void> {
   const glyphSvg = readFileSync('assets/glyph.svg', 'utf8');
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     const page = await browser.newPage();
     for (const icon of APP_ICONS) {
