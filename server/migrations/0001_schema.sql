@@ -423,6 +423,7 @@ CREATE INDEX "education_entries_user_id_index" ON "education_entries" USING btre
 CREATE INDEX "publications_user_id_index" ON "publications" USING btree ("user_id","year","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "proposals_one_pending_key" ON "proposals" USING btree ("task_id","proposer_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "proposals_task_id_index" ON "proposals" USING btree ("task_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "proposals_task_id_proposer_id_index" ON "proposals" USING btree ("task_id","proposer_id");--> statement-breakpoint
 CREATE INDEX "proposals_proposer_id_index" ON "proposals" USING btree ("proposer_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "questions_one_unanswered_key" ON "questions" USING btree ("task_id","asker_id") WHERE answered_at is null;--> statement-breakpoint
 CREATE INDEX "questions_task_id_index" ON "questions" USING btree ("task_id","created_at","id");--> statement-breakpoint

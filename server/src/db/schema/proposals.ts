@@ -34,6 +34,7 @@ export const proposals = pgTable(
       .on(table.taskId, table.proposerId)
       .where(sql`status = 'pending'`),
     index('proposals_task_id_index').on(table.taskId, table.createdAt, table.id),
+    index('proposals_task_id_proposer_id_index').on(table.taskId, table.proposerId),
     index('proposals_proposer_id_index').on(table.proposerId, table.createdAt, table.id),
   ],
 );

@@ -1,3 +1,7 @@
-import type { ScheduledJob } from '../../jobs/job.ts';
+import { DAILY_CRON, type ScheduledJob } from '../../jobs/job.ts';
+import { closeExpiredTasks, remindOverdueTaskOwners } from './overdueTasks.ts';
 
-export const tasksJobs: ScheduledJob[] = [];
+export const tasksJobs: ScheduledJob[] = [
+  { name: 'remind-overdue-task-owners', cron: DAILY_CRON, run: remindOverdueTaskOwners },
+  { name: 'close-expired-tasks', cron: DAILY_CRON, run: closeExpiredTasks },
+];

@@ -1,3 +1,79 @@
-import { createRouter } from '../../http/router.ts';
+import { createOnce, idempotencyHeadersSchema } from '../../http/idempotency.ts';
+import { createRouter, defineRoute, describeJson, describeJsonBody } from '../../http/router.ts';
+import { idParamsSchema } from '../../http/schemas.ts';
+import { closeTask } from './closeTask.ts';
+import { getTask, taskSchema } from './getTask.ts';
+import { taskListsRouter } from './listRoutes.ts';
+import { publishTask } from './publishTask.ts';
+import { createTaskRequestSchema, updateTaskRequestSchema } from './schemas.ts';
+import { updateTask } from './updateTask.ts';
 
 export const tasksRouter = createRouter();
+
+tasksRouter.openapi(
+  defineRoute({
+    operationId: 'publishTask',
+    summary: 'Publish a task',
+    method: 'post',
+    path: '/tasks',
+    access: 'member',
+    request: { headers: idempotencyHeadersSchema, body: describeJsonBody(createTaskRequestSchema) },
+    responses: { 201: describeJson(taskSchema, 'The open task') },
+  }),
+  async (c) => {
+    const { context, viewer } = c.var;
+    const id = await createOnce(c, (context) => publishTask(context, viewer, c.req.valid('json')));
+    return c.json(await getTask(context, viewer, id), 201);
+  },
+);
+
+tasksRouter.openapi(
+  defineRoute({
+    operationId: 'getTask',
+    summary: 'Read a task',
+    method: 'get',
+    path: '/tasks/{id}',
+    access: 'member',
+    request: { params: idParamsSchema },
+    responses: { 200: describeJson(taskSchema, 'The task') },
+  }),
+  async (c) => c.json(await getTask(c.var.context, c.var.viewer, c.req.valid('param').id), 200),
+);
+
+tasksRouter.openapi(
+  defineRoute({
+    operationId: 'updateTask',
+    summary: 'Edit an open task',
+    method: 'patch',
+    path: '/tasks/{id}',
+    access: 'member',
+    request: { params: idParamsSchema, body: describeJsonBody(updateTaskRequestSchema) },
+    responses: { 200: describeJson(taskSchema, 'The edited task') },
+  }),
+  async (c) => {
+    const { context, viewer } = c.var;
+    const { id } = c.req.valid('param');
+    await updateTask(context, viewer, id, c.req.valid('json'));
+    return c.json(await getTask(context, viewer, id), 200);
+  },
+);
+
+tasksRouter.openapi(
+  defineRoute({
+    operationId: 'closeTask',
+    summary: 'Close an open task and decline its pending proposals',
+    method: 'post',
+    path: '/tasks/{id}/close',
+    access: 'member',
+    request: { params: idParamsSchema },
+    responses: { 200: describeJson(taskSchema, 'The closed task') },
+  }),
+  async (c) => {
+    const { context, viewer } = c.var;
+    const { id } = c.req.valid('param');
+    await closeTask(context, viewer, id);
+    return c.json(await getTask(context, viewer, id), 200);
+  },
+);
+
+tasksRouter.route('/', taskListsRouter);

@@ -1,0 +1,178 @@
+import { and, desc, gte, lt, lte, ne, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { tags, tasks } from '../../db/schema/index.ts';
+import { isTaskListed } from '../../db/visibility.ts';
+import { addMilliseconds, HOUR_MS } from '../../utils/time.ts';
+import type { TaskViewer } from '../tasks/taskSummary.ts';
+
+// The feed is ordered by score, then createdAt, then id, all descending. Scoring every open task is
+// too slow, so `rankFeed` reads three disjoint sets and skips the tasks that cannot reach the page.
+
+const TAG_WEIGHTS = { field: 3, method: 2, instrument: 2 };
+const RECENCY_BONUS = 1;
+const RECENCY_WINDOW_MS = 168 * HOUR_MS;
+
+export interface RankedTask {
+  id: string;
+  score: number;
+  createdAt: Date;
+}
+
+export interface FeedRequest {
+  viewer: TaskViewer;
+  /** The instant at which recency is judged. Tasks published after it are left out. */
+  rankedAt: Date;
+  /** The last task of the previous page. */
+  after?: RankedTask;
+  rowCount: number;
+}
+
+function getRecencyCutoff({ rankedAt }: FeedRequest): Date {
+  return addMilliseconds(rankedAt, -RECENCY_WINDOW_MS);
+}
+
+function hasAnyTag(tagIds: number[]): SQL {
+  return sql`${tasks.tagIds} && ${sql.param(tagIds)}::int[]`;
+}
+
+function selectOverlapScore({ viewer }: FeedRequest): SQL<number> {
+  const tagIds = sql`${sql.param(viewer.tagIds)}::int[]`;
+  return sql<number>`(${TAG_WEIGHTS.field} * icount(${tasks.fieldIds} & ${tagIds})
+    + ${TAG_WEIGHTS.method} * icount(${tasks.techniqueIds} & ${tagIds})
+    + ${TAG_WEIGHTS.instrument} * icount(${tasks.instrumentIds} & ${tagIds}))`;
+}
+
+function isCandidate({ viewer, rankedAt }: FeedRequest): SQL | undefined {
+  return and(
+    sql`${tasks.status} = 'open'`,
+    ne(tasks.ownerId, viewer.id),
+    lte(tasks.createdAt, rankedAt),
+    isTaskListed(viewer.id),
+  );
+}
+
+function selectTopScores(
+  context: Context,
+  request: FeedRequest,
+  score: SQL<number>,
+  condition: SQL | undefined,
+): Promise<RankedTask[]> {
+  const { after, rowCount } = request;
+  const isAfterCursor =
+    after &&
+    sql`(${score}, ${tasks.createdAt}, ${tasks.id}) < (${after.score}, ${after.createdAt}, ${after.id})`;
+  return context.db
+    .select({ id: tasks.id, score: score.as('score'), createdAt: tasks.createdAt })
+    .from(tasks)
+    .where(and(isCandidate(request), condition, isAfterCursor))
+    .orderBy(sql`score desc`, desc(tasks.createdAt), desc(tasks.id))
+    .limit(rowCount);
+}
+
+function rankRecentMatches(context: Context, request: FeedRequest): Promise<RankedTask[]> {
+  return selectTopScores(
+    context,
+    request,
+    sql<number>`${selectOverlapScore(request)} + ${RECENCY_BONUS}`,
+    and(gte(tasks.createdAt, getRecencyCutoff(request)), hasAnyTag(request.viewer.tagIds)),
+  );
+}
+
+/**
+ * Returns the viewer's tags without the most common ones whose weights sum to at most `threshold`.
+ * A task whose overlap exceeds `threshold` must have one of the returned tags.
+ */
+async function findRequiredTagIds(
+  context: Context,
+  viewer: TaskViewer,
+  threshold: number,
+): Promise<number[]> {
+  const viewerTags = await context.db
+    .select({ id: tags.id, kind: tags.kind })
+    .from(tags)
+    .where(sql`${tags.id} = any(${sql.param(viewer.tagIds)})`)
+    .orderBy(desc(tags.userCount), tags.id);
+  const requiredTagIds: number[] = [];
+  let skippedWeight = 0;
+  for (const { id, kind } of viewerTags) {
+    if (skippedWeight + TAG_WEIGHTS[kind] <= threshold) {
+      skippedWeight += TAG_WEIGHTS[kind];
+    } else {
+      requiredTagIds.push(id);
+    }
+  }
+  return requiredTagIds;
+}
+
+/** An older task loses a tie with a recent one, so it must score more than `threshold`. */
+async function rankOlderMatches(
+  context: Context,
+  request: FeedRequest,
+  threshold: number,
+): Promise<RankedTask[]> {
+  const requiredTagIds = await findRequiredTagIds(context, request.viewer, threshold);
+  if (requiredTagIds.length === 0) {
+    return [];
+  }
+  const score = selectOverlapScore(request);
+  return selectTopScores(
+    context,
+    request,
+    score,
+    and(
+      lt(tasks.createdAt, getRecencyCutoff(request)),
+      hasAnyTag(requiredTagIds),
+      sql`${score} > ${threshold}`,
+    ),
+  );
+}
+
+async function rankMatches(context: Context, request: FeedRequest): Promise<RankedTask[]> {
+  const recentMatches = await rankRecentMatches(context, request);
+  const threshold = recentMatches[request.rowCount - 1]?.score ?? 0;
+  const olderMatches = await rankOlderMatches(context, request, threshold);
+  // The sort is stable, so equal scores stay newest first.
+  return [...recentMatches, ...olderMatches]
+    .sort((first, second) => second.score - first.score)
+    .slice(0, request.rowCount);
+}
+
+/** Without overlap the score is the recency bonus or 0, so the order by score is newest first. */
+function rankNonMatches(context: Context, request: FeedRequest): Promise<RankedTask[]> {
+  const { viewer, after, rowCount } = request;
+  const isRecent = gte(tasks.createdAt, getRecencyCutoff(request));
+  return context.db
+    .select({
+      id: tasks.id,
+      score: sql<number>`case when ${isRecent} then ${RECENCY_BONUS}::int else 0 end`,
+      createdAt: tasks.createdAt,
+    })
+    .from(tasks)
+    .where(
+      and(
+        isCandidate(request),
+        sql`not ${hasAnyTag(viewer.tagIds)}`,
+        after && sql`(${tasks.createdAt}, ${tasks.id}) < (${after.createdAt}, ${after.id})`,
+      ),
+    )
+    .orderBy(desc(tasks.createdAt), desc(tasks.id))
+    .limit(rowCount);
+}
+
+/** Returns the next `rowCount` tasks of the viewer's feed. */
+export async function rankFeed(context: Context, request: FeedRequest): Promise<RankedTask[]> {
+  // Every tag weighs more than the recency bonus, so all matches precede all other tasks.
+  const isPastMatches = request.after !== undefined && request.after.score <= RECENCY_BONUS;
+  if (isPastMatches) {
+    return rankNonMatches(context, request);
+  }
+  const matches = await rankMatches(context, request);
+  const rowCount = request.rowCount - matches.length;
+  if (rowCount === 0) {
+    return matches;
+  }
+  return [
+    ...matches,
+    ...(await rankNonMatches(context, { ...request, after: undefined, rowCount })),
+  ];
+}

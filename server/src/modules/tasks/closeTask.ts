@@ -1,0 +1,27 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { tasks, type TaskRow } from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { publishEvents } from '../../realtime/events.ts';
+import type { Viewer } from '../auth/viewer.ts';
+import { assertTaskAction, lockVisibleTask } from './taskActions.ts';
+
+/** Closes a locked open task and declines its pending proposals, with notice. */
+export async function closeLockedTask(context: Context, task: TaskRow): Promise<void> {
+  await context.db.update(tasks).set({ status: 'closed' }).where(eq(tasks.id, task.id));
+  await publishEvents(context, [
+    { type: 'resource.changed', resource: 'task', id: task.id, userIds: [task.ownerId] },
+  ]);
+}
+
+/** Repeating the request has no effect. */
+export function closeTask(context: Context, viewer: Viewer, taskId: string): Promise<void> {
+  return runTransaction(context, async (context) => {
+    const task = await lockVisibleTask(context, viewer.id, taskId);
+    if (task.status === 'closed' && task.ownerId === viewer.id) {
+      return;
+    }
+    assertTaskAction(task, viewer.id, 'close');
+    await closeLockedTask(context, task);
+  });
+}

@@ -1,0 +1,48 @@
+import { z } from '@hono/zod-openapi';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { cachePreparedQuery } from '../../db/database.ts';
+import { collaborations, tasks, users } from '../../db/schema/index.ts';
+import { isTaskVisible } from '../../db/visibility.ts';
+import { createNotFoundError } from '../../errors.ts';
+import { idSchema } from '../../http/schemas.ts';
+import {
+  buildTaskSummary,
+  getTaskSummaryColumns,
+  taskSummaryShape,
+  type TaskViewer,
+} from './taskSummary.ts';
+
+export const taskSchema = z
+  .object({
+    ...taskSummaryShape,
+    /** The task's active or completed collaboration, if the viewer is a member of it. */
+    collaborationId: idSchema.nullable(),
+  })
+  .openapi('Task');
+
+export type Task = z.infer<typeof taskSchema>;
+
+const getTaskQuery = cachePreparedQuery((db) => {
+  const viewerId = sql.placeholder('viewerId');
+  return db
+    .select({
+      ...getTaskSummaryColumns(viewerId),
+      collaborationId: sql<string | null>`case when ${tasks.status} <> 'open' then (
+        select ${collaborations.id} from ${collaborations}
+        where ${collaborations.taskId} = ${tasks.id} and ${collaborations.status} <> 'cancelled'
+          and ${viewerId} in (${collaborations.ownerId}, ${collaborations.collaboratorId})) end`,
+    })
+    .from(tasks)
+    .innerJoin(users, eq(users.id, tasks.ownerId))
+    .where(and(eq(tasks.id, sql.placeholder('taskId')), isTaskVisible(viewerId)))
+    .prepare('get_task');
+});
+
+export async function getTask(context: Context, viewer: TaskViewer, taskId: string): Promise<Task> {
+  const [row] = await getTaskQuery(context.db).execute({ viewerId: viewer.id, taskId });
+  if (!row) {
+    throw createNotFoundError('task', taskId);
+  }
+  return { ...buildTaskSummary(row, viewer), collaborationId: row.collaborationId };
+}

@@ -1,0 +1,41 @@
+import { and, desc, eq } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
+import { tasks, users } from '../../db/schema/index.ts';
+import { isTaskListed, isUserVisible } from '../../db/visibility.ts';
+import { createNotFoundError } from '../../errors.ts';
+import type { Viewer } from '../auth/viewer.ts';
+import { addTaskSummaries, type TaskSummary } from './taskSummary.ts';
+
+/** Lists the open tasks on a user's profile, newest first. */
+export async function listUserTasks(
+  context: Context,
+  viewer: Viewer,
+  userId: string,
+  { cursor, limit }: PageRequest,
+): Promise<Page<TaskSummary>> {
+  const isRequestedUser = and(eq(users.id, userId), isUserVisible(viewer.id, users.id));
+  if ((await context.db.$count(users, isRequestedUser)) === 0) {
+    throw createNotFoundError('profile', userId);
+  }
+  const rows = await context.db
+    .select({ id: tasks.id, createdAt: tasks.createdAt })
+    .from(tasks)
+    .where(
+      and(
+        eq(tasks.ownerId, userId),
+        eq(tasks.status, 'open'),
+        isTaskListed(viewer.id),
+        isAfterTimeCursor(cursor, tasks.createdAt, tasks.id),
+      ),
+    )
+    .orderBy(desc(tasks.createdAt), desc(tasks.id))
+    .limit(limit + 1);
+  const page = buildPage(
+    rows,
+    limit,
+    (row) => [row.createdAt, row.id],
+    ({ id }) => ({ id }),
+  );
+  return { ...page, items: await addTaskSummaries(context, viewer, page.items) };
+}

@@ -1,0 +1,29 @@
+import type { Context } from '../../context.ts';
+import { getFirstRow } from '../../db/database.ts';
+import { lockActor } from '../../db/locks.ts';
+import { consumeRateLimit } from '../../db/rateLimits.ts';
+import { tasks } from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import type { Viewer } from '../auth/viewer.ts';
+import type { CreateTaskRequest } from './schemas.ts';
+import { assertValidTimeline, resolveTaskColumns } from './taskInput.ts';
+
+/** Creates an open task and returns its id. */
+export function publishTask(
+  context: Context,
+  viewer: Viewer,
+  request: CreateTaskRequest,
+): Promise<string> {
+  return runTransaction(context, async (context) => {
+    await lockActor(context, viewer.id);
+    const now = context.clock.now();
+    assertValidTimeline(now, request);
+    await consumeRateLimit(context, 'tasks', viewer.id);
+    const columns = await resolveTaskColumns(context, request);
+    const rows = await context.db
+      .insert(tasks)
+      .values({ ...columns, ownerId: viewer.id, createdAt: now })
+      .returning({ id: tasks.id });
+    return getFirstRow(rows).id;
+  });
+}

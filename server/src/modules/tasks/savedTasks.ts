@@ -1,0 +1,55 @@
+import { and, desc, eq } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { lockActor } from '../../db/locks.ts';
+import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
+import { savedTasks, tasks } from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { isTaskListed } from '../../db/visibility.ts';
+import type { Viewer } from '../auth/viewer.ts';
+import { assertTaskAction, getVisibleTask } from './taskActions.ts';
+import { addTaskSummaries, type TaskSummary } from './taskSummary.ts';
+
+export function saveTask(context: Context, viewer: Viewer, taskId: string): Promise<void> {
+  return runTransaction(context, async (context) => {
+    await lockActor(context, viewer.id);
+    assertTaskAction(await getVisibleTask(context, viewer.id, taskId), viewer.id, 'save');
+    await context.db
+      .insert(savedTasks)
+      .values({ userId: viewer.id, taskId, createdAt: context.clock.now() })
+      .onConflictDoNothing();
+  });
+}
+
+export async function unsaveTask(context: Context, viewer: Viewer, taskId: string): Promise<void> {
+  await context.db
+    .delete(savedTasks)
+    .where(and(eq(savedTasks.userId, viewer.id), eq(savedTasks.taskId, taskId)));
+}
+
+/** Most recently saved first. A task stays in the list after it closes. */
+export async function listSavedTasks(
+  context: Context,
+  viewer: Viewer,
+  { cursor, limit }: PageRequest,
+): Promise<Page<TaskSummary>> {
+  const rows = await context.db
+    .select({ id: savedTasks.taskId, savedAt: savedTasks.createdAt })
+    .from(savedTasks)
+    .innerJoin(tasks, eq(tasks.id, savedTasks.taskId))
+    .where(
+      and(
+        eq(savedTasks.userId, viewer.id),
+        isTaskListed(viewer.id),
+        isAfterTimeCursor(cursor, savedTasks.createdAt, savedTasks.taskId),
+      ),
+    )
+    .orderBy(desc(savedTasks.createdAt), desc(savedTasks.taskId))
+    .limit(limit + 1);
+  const page = buildPage(
+    rows,
+    limit,
+    (row) => [row.savedAt, row.id],
+    ({ id }) => ({ id }),
+  );
+  return { ...page, items: await addTaskSummaries(context, viewer, page.items) };
+}

@@ -1,0 +1,36 @@
+import { z } from '@hono/zod-openapi';
+import { countries } from 'countries-list';
+import { taskOffer, taskStatus, taskType, workMode } from '../../db/schema/index.ts';
+import { createTextSchema, dateSchema } from '../../http/schemas.ts';
+import { createTagListSchema } from '../tags/schemas.ts';
+
+export const taskTypeSchema = z.enum(taskType.enumValues, 'Choose a task type');
+export const taskStatusSchema = z.enum(taskStatus.enumValues);
+export const taskOfferSchema = z.enum(taskOffer.enumValues);
+export const workModeSchema = z.enum(workMode.enumValues);
+
+/** An ISO 3166-1 alpha-2 code. */
+export const countrySchema = z
+  .string()
+  .refine((code) => Object.hasOwn(countries, code), 'Choose a country from the list');
+
+const taskInputSchema = z.object({
+  title: createTextSchema(5, 120),
+  type: taskTypeSchema,
+  objective: createTextSchema(1, 4000),
+  fields: createTagListSchema(5).min(1, 'Choose at least one field'),
+  techniques: createTagListSchema(10).optional(),
+  instruments: createTagListSchema(10).optional(),
+  deliverables: createTextSchema(1, 4000),
+  startDate: dateSchema,
+  dueDate: dateSchema,
+  openTo: z.array(taskOfferSchema).max(taskOffer.enumValues.length).optional(),
+  workMode: workModeSchema.nullable().optional(),
+  country: countrySchema.nullable().optional(),
+});
+
+export const createTaskRequestSchema = taskInputSchema.openapi('CreateTaskRequest');
+export const updateTaskRequestSchema = taskInputSchema.partial().openapi('UpdateTaskRequest');
+
+export type CreateTaskRequest = z.infer<typeof createTaskRequestSchema>;
+export type UpdateTaskRequest = z.infer<typeof updateTaskRequestSchema>;

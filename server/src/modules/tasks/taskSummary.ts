@@ -1,0 +1,169 @@
+import { z } from '@hono/zod-openapi';
+import { eq, sql } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import type { Context } from '../../context.ts';
+import { cachePreparedQuery } from '../../db/database.ts';
+import { savedTasks, similarIdeaTaps, tasks, users } from '../../db/schema/index.ts';
+import type { UserIdExpression } from '../../db/visibility.ts';
+import { createPageSchema, dateSchema, idSchema, instantSchema } from '../../http/schemas.ts';
+import type { Viewer } from '../auth/viewer.ts';
+import { selectTagLabels } from '../tags/tagLabels.ts';
+import { buildUserSummary, userSummaryColumns, userSummarySchema } from '../users/userSummary.ts';
+import { taskOfferSchema, taskStatusSchema, taskTypeSchema, workModeSchema } from './schemas.ts';
+import { getAllowedTaskActions, TASK_ACTIONS } from './taskActions.ts';
+import { selectViewerProposal, viewerProposalSchema } from './viewerProposal.ts';
+
+const similarIdeaSchema = z.object({
+  active: z.boolean(),
+  /** Set once the viewer has been matched. */
+  conversationId: idSchema.nullable(),
+});
+
+/** Includes the task's text, so that the app can open a task from a list without a request. */
+export const taskSummaryShape = {
+  id: idSchema,
+  ownerId: idSchema,
+  owner: userSummarySchema,
+  title: z.string(),
+  type: taskTypeSchema,
+  objective: z.string(),
+  fields: z.array(z.string()),
+  techniques: z.array(z.string()),
+  instruments: z.array(z.string()),
+  deliverables: z.string(),
+  startDate: dateSchema,
+  dueDate: dateSchema,
+  openTo: z.array(taskOfferSchema),
+  workMode: workModeSchema.nullable(),
+  country: z.string().nullable(),
+  status: taskStatusSchema,
+  proposalCount: z.int(),
+  similarCount: z.int(),
+  createdAt: instantSchema,
+  /** Only the owner can read a hidden task. */
+  hiddenReason: z.string().nullable(),
+  /** The task's tags that the viewer also has. Empty for the owner. */
+  sharedTags: z.array(z.string()),
+  isSaved: z.boolean(),
+  hasApplied: z.boolean(),
+  similarIdea: similarIdeaSchema,
+  viewerProposal: viewerProposalSchema.nullable(),
+  allowedActions: z.array(z.enum(TASK_ACTIONS)),
+};
+
+export const taskSummarySchema = z.object(taskSummaryShape).openapi('TaskSummary');
+export const taskSummaryPageSchema = createPageSchema(taskSummarySchema);
+
+export type TaskSummary = z.infer<typeof taskSummarySchema>;
+
+export type TaskViewer = Pick<Viewer, 'id' | 'tagIds'>;
+
+/** The columns for `buildTaskSummary`. The query must join `users` on `tasks.ownerId`. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the column types.
+export function getTaskSummaryColumns(viewerId: UserIdExpression) {
+  return {
+    id: tasks.id,
+    ownerId: tasks.ownerId,
+    owner: userSummaryColumns,
+    title: tasks.title,
+    type: tasks.type,
+    objective: tasks.objective,
+    tagIds: tasks.tagIds,
+    fields: selectTagLabels(tasks.fieldIds),
+    techniques: selectTagLabels(tasks.techniqueIds),
+    instruments: selectTagLabels(tasks.instrumentIds),
+    deliverables: tasks.deliverables,
+    startDate: tasks.startDate,
+    dueDate: tasks.dueDate,
+    openTo: tasks.openTo,
+    workMode: tasks.workMode,
+    country: tasks.country,
+    status: tasks.status,
+    proposalCount: tasks.proposalCount,
+    similarCount: tasks.similarCount,
+    createdAt: tasks.createdAt,
+    hiddenAt: tasks.hiddenAt,
+    hiddenReason: tasks.hiddenReason,
+    isSaved: sql<boolean>`exists (
+      select from ${savedTasks} saved where saved.user_id = ${viewerId} and saved.task_id = ${tasks.id})`,
+    similarIdea: sql<z.infer<typeof similarIdeaSchema> | null>`(
+      select json_build_object('active', tap.is_active, 'conversationId', tap.conversation_id)
+      from ${similarIdeaTaps} tap where tap.task_id = ${tasks.id} and tap.user_id = ${viewerId})`,
+    viewerProposal: selectViewerProposal(viewerId),
+  };
+}
+
+export type TaskSummaryRow = SelectResultFields<ReturnType<typeof getTaskSummaryColumns>>;
+
+function getSharedTags(row: TaskSummaryRow, viewer: TaskViewer): string[] {
+  if (row.ownerId === viewer.id) {
+    return [];
+  }
+  // `tagIds` concatenates the three kinds in this order.
+  const labels = [...row.fields, ...row.techniques, ...row.instruments];
+  const isShared = row.tagIds.map((tagId) => viewer.tagIds.includes(tagId));
+  return labels.filter((_, index) => isShared[index]);
+}
+
+export function buildTaskSummary(row: TaskSummaryRow, viewer: TaskViewer): TaskSummary {
+  const proposalStatus = row.viewerProposal?.status;
+  return {
+    id: row.id,
+    ownerId: row.ownerId,
+    owner: buildUserSummary(row.owner),
+    title: row.title,
+    type: row.type,
+    objective: row.objective,
+    fields: row.fields,
+    techniques: row.techniques,
+    instruments: row.instruments,
+    deliverables: row.deliverables,
+    startDate: row.startDate,
+    dueDate: row.dueDate,
+    openTo: row.openTo,
+    workMode: row.workMode,
+    country: row.country,
+    status: row.status,
+    proposalCount: row.proposalCount,
+    similarCount: row.similarCount,
+    createdAt: row.createdAt.toISOString(),
+    hiddenReason: row.hiddenAt ? (row.hiddenReason ?? '') : null,
+    sharedTags: getSharedTags(row, viewer),
+    isSaved: row.isSaved,
+    // An accepted proposal on an open task belongs to a cancelled collaboration.
+    hasApplied:
+      proposalStatus === 'pending' || (proposalStatus === 'accepted' && row.status !== 'open'),
+    similarIdea: row.similarIdea ?? { active: false, conversationId: null },
+    viewerProposal: row.viewerProposal,
+    allowedActions: getAllowedTaskActions(row, viewer.id),
+  };
+}
+
+const getTaskSummariesQuery = cachePreparedQuery((db) =>
+  db
+    .select(getTaskSummaryColumns(sql.placeholder('viewerId')))
+    .from(tasks)
+    .innerJoin(users, eq(users.id, tasks.ownerId))
+    .where(sql`${tasks.id} = any(${sql.placeholder('taskIds')})`)
+    .prepare('get_task_summaries'),
+);
+
+/**
+ * Adds the summary to each item of a ranked list, in one query and in the list's order. The caller
+ * has checked that the viewer may see the tasks.
+ */
+export async function addTaskSummaries<Item extends { id: string }>(
+  context: Context,
+  viewer: TaskViewer,
+  items: Item[],
+): Promise<(Omit<Item, keyof TaskSummary> & TaskSummary)[]> {
+  const rows = await getTaskSummariesQuery(context.db).execute({
+    viewerId: viewer.id,
+    taskIds: items.map((item) => item.id),
+  });
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  return items.flatMap((item) => {
+    const row = rowsById.get(item.id);
+    return row ? [{ ...item, ...buildTaskSummary(row, viewer) }] : [];
+  });
+}

@@ -1,0 +1,68 @@
+import { isDeepStrictEqual } from 'node:util';
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { proposals, tasks, type TaskRow } from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { publishEvents } from '../../realtime/events.ts';
+import type { Viewer } from '../auth/viewer.ts';
+import { notifyUsers } from '../notifications/notifyUsers.ts';
+import type { UpdateTaskRequest } from './schemas.ts';
+import { assertTaskAction, lockVisibleTask } from './taskActions.ts';
+import { assertValidTimeline, resolveTaskColumns } from './taskInput.ts';
+
+function hasChanges(task: TaskRow, columns: Partial<TaskRow>): boolean {
+  return Object.entries(columns).some(
+    ([name, value]) =>
+      value !== undefined && !isDeepStrictEqual(value, task[name as keyof TaskRow]),
+  );
+}
+
+async function notifyPendingProposers(context: Context, task: TaskRow): Promise<void> {
+  const rows = await context.db
+    .select({ proposerId: proposals.proposerId })
+    .from(proposals)
+    .where(and(eq(proposals.taskId, task.id), eq(proposals.status, 'pending')));
+  const proposerIds = rows.map((row) => row.proposerId);
+  await notifyUsers(context, proposerIds, {
+    type: 'task_edited',
+    refId: task.id,
+    actorId: task.ownerId,
+    taskId: task.id,
+  });
+  // One event per user, because a long list of ids would exceed the payload limit.
+  await publishEvents(
+    context,
+    [task.ownerId, ...proposerIds].map((userId) => ({
+      type: 'resource.changed',
+      resource: 'task',
+      id: task.id,
+      userIds: [userId],
+    })),
+  );
+}
+
+/** A request that changes nothing, such as a retry, notifies nobody. */
+export function updateTask(
+  context: Context,
+  viewer: Viewer,
+  taskId: string,
+  request: UpdateTaskRequest,
+): Promise<void> {
+  return runTransaction(context, async (context) => {
+    const task = await lockVisibleTask(context, viewer.id, taskId);
+    assertTaskAction(task, viewer.id, 'edit');
+    const { startDate = task.startDate, dueDate = task.dueDate } = request;
+    assertValidTimeline(context.clock.now(), { startDate, dueDate }, task);
+
+    const columns = await resolveTaskColumns(context, request);
+    if (!hasChanges(task, columns)) {
+      return;
+    }
+    const overdueRemindedAt = dueDate === task.dueDate ? task.overdueRemindedAt : null;
+    await context.db
+      .update(tasks)
+      .set({ ...columns, overdueRemindedAt })
+      .where(eq(tasks.id, taskId));
+    await notifyPendingProposers(context, task);
+  });
+}
