@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { sql } from 'drizzle-orm';
+import { and, eq, not, notInArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { tagKind, tags, type TagKind } from '../../db/schema/index.ts';
 import { foldTagKey } from './foldTagKey.ts';
+import { mergeAliasedTags } from './mergeAliasedTags.ts';
 
 /** Returns the aliases of each label of a kind. */
 export async function readVocabulary(kind: TagKind): Promise<Record<string, string[]>> {
@@ -10,7 +11,10 @@ export async function readVocabulary(kind: TagKind): Promise<Record<string, stri
   return JSON.parse(await readFile(fileUrl, 'utf8')) as Record<string, string[]>;
 }
 
-/** Inserts or updates the tags of the data files. A tag keeps its id, so reloading is idempotent. */
+/**
+ * Inserts or updates the tags of the data files. A tag keeps its id, so reloading is idempotent.
+ * A tag that the files no longer list becomes a custom tag.
+ */
 export async function loadVocabulary(db: Database): Promise<void> {
   for (const kind of tagKind.enumValues) {
     const rows = Object.entries(await readVocabulary(kind)).map(([label, aliases]) => ({
@@ -33,5 +37,11 @@ export async function loadVocabulary(db: Database): Promise<void> {
           isCustom: false,
         },
       });
+    const keys = rows.map((row) => row.key);
+    await db
+      .update(tags)
+      .set({ isCustom: true, aliases: [], aliasKeys: [] })
+      .where(and(eq(tags.kind, kind), not(tags.isCustom), notInArray(tags.key, keys)));
   }
+  await mergeAliasedTags(db);
 }

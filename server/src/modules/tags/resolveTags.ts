@@ -37,6 +37,7 @@ export async function findTagIds(
     const matches = candidates.filter((tag) => tag.key === key || tag.aliasKeys.includes(key));
     if (matches.length > 1) {
       const meanings = matches
+        .filter((tag) => !tag.isCustom)
         .map((tag) => tag.label)
         .sort()
         .join(' or ');

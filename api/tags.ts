@@ -1,0 +1,13 @@
+import type { QueryData, Schemas } from './types';
+import type { Query } from './useCachedRequest';
+import { useQuery } from './useQuery';
+
+const TAG_SUGGESTION_LIMIT = 12;
+
+/** Returns the tags that match `text`, or the most used tags while it is empty. */
+export function useTagSuggestions(
+  kind: Schemas['TagKind'],
+  text: string,
+): Query<QueryData<'/tags'>> {
+  return useQuery('/tags', { query: { kind, q: text, limit: TAG_SUGGESTION_LIMIT } });
+}

@@ -1,0 +1,128 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+
+import type { Schemas } from '@/api';
+import { useTagSuggestions } from '@/api/tags';
+import { useIsOnline } from '@/stores/connectivity';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
+import { ListRow } from '@/ui/ListRow';
+import { SearchField } from '@/ui/SearchField';
+import { Spinner } from '@/ui/Spinner';
+import { Text } from '@/ui/Text';
+import { playLightHaptic } from '@/ui/theme';
+import { countCharacters } from '@/utils/text';
+
+import { TagSuggestionRow } from './TagSuggestionRow';
+
+const DEBOUNCE_MS = 150;
+const VISIBLE_SUGGESTION_COUNT = 5;
+const MAX_LABEL_LENGTH = 80;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
+interface TagSearchProps {
+  kind: Schemas['TagKind'];
+  label: string;
+  chosenLabels: string[];
+  onSelect: (label: string) => void;
+  onClose: () => void;
+}
+
+/** The open state of a `TagPicker`: its text field and suggestions. */
+export function TagSearch({
+  kind,
+  label,
+  chosenLabels,
+  onSelect,
+  onClose,
+}: TagSearchProps): ReactElement {
+  const { t } = useTranslation(['tags', 'common']);
+  const isOnline = useIsOnline();
+  const [input, setInput] = useState('');
+  const text = input.trim();
+  const [debouncedText] = useDebounce(text, DEBOUNCE_MS);
+  const queryText = text === '' ? '' : debouncedText;
+  const { data, error } = useTagSuggestions(kind, queryText);
+
+  const isUnavailable = !data && (!isOnline || error !== undefined);
+  const isSettled = queryText === text && (data !== undefined || isUnavailable);
+  const suggestions = (data?.items ?? [])
+    .filter((tag) => tag.isExactMatch || !chosenLabels.includes(tag.label))
+    .slice(0, VISIBLE_SUGGESTION_COUNT);
+  const exactMatches = suggestions.filter((tag) => tag.isExactMatch);
+  const isTooLong = countCharacters(text) > MAX_LABEL_LENGTH;
+  const canAddCustom =
+    isSettled && exactMatches.length === 0 && !isTooLong && LETTER_OR_DIGIT.test(text);
+
+  function selectTag(tagLabel: string): void {
+    playLightHaptic();
+    setInput('');
+    onSelect(tagLabel);
+  }
+
+  /** The return key takes the first row, unless the text is an alias of several tags. */
+  function submitText(): void {
+    if (text === '') return onClose();
+    if (!isSettled || exactMatches.length > 1) return;
+    if (suggestions[0]) selectTag(suggestions[0].label);
+    else if (canAddCustom) selectTag(text);
+  }
+
+  function getCaption(): string | undefined {
+    if (isUnavailable) return t('suggestionsUnavailable');
+    if (exactMatches.length > 1) return t('ambiguous', { text: queryText });
+    if (suggestions.length > 0) return queryText === '' ? t('popular') : undefined;
+    return isSettled && !canAddCustom ? t('noSuggestions') : undefined;
+  }
+
+  const caption = getCaption();
+  return (
+    <>
+      <SearchField
+        label={label}
+        placeholder={t(`placeholders.${kind}`)}
+        value={input}
+        onChangeText={setInput}
+        error={isTooLong ? t('tooLong', { limit: MAX_LABEL_LENGTH }) : undefined}
+        autoFocus
+        enterKeyHint="done"
+        submitBehavior="submit"
+        onSubmitEditing={submitText}
+        {...(input === '' && {
+          trailing: (
+            <Button
+              label={t('common:actions.done')}
+              variant="text"
+              size="small"
+              onPress={onClose}
+            />
+          ),
+        })}
+      />
+      <Card>
+        {caption && <Text variant="secondary">{caption}</Text>}
+        {suggestions.map((tag) => (
+          <TagSuggestionRow
+            key={tag.label}
+            tag={tag}
+            isChosen={chosenLabels.includes(tag.label)}
+            onPress={() => selectTag(tag.label)}
+          />
+        ))}
+        {canAddCustom && (
+          <ListRow
+            compact
+            title={t('addCustom', { text })}
+            subtitle={t('addCustomHint')}
+            accessibilityLabel={t('addCustom', { text })}
+            trailing={<Icon name="add" />}
+            onPress={() => selectTag(text)}
+          />
+        )}
+        {!isSettled && suggestions.length === 0 && <Spinner />}
+      </Card>
+    </>
+  );
+}
