@@ -1,5 +1,7 @@
 import { t } from 'i18next';
 
+import { formatDelay } from '@/utils/dates';
+
 interface ApiErrorDetails {
   /** The HTTP status, or 0 when no response arrived. */
   status: number;
@@ -62,12 +64,17 @@ export function createResponseError(response: Response, body: unknown): ApiError
   const { code, message, fieldErrors }: ErrorBody = isErrorBody(body)
     ? body
     : { code: 'unexpected_response', message: t('common:errors.unexpected') };
+  const retryAfterSeconds = Number(response.headers.get('Retry-After')) || undefined;
+  const userMessage =
+    response.status === 429 && retryAfterSeconds
+      ? t('common:errors.rateLimited', { message, delay: formatDelay(retryAfterSeconds) })
+      : message;
   return new ApiError({
     status: response.status,
     code,
-    userMessage: message,
+    userMessage,
     fieldErrors,
-    retryAfterSeconds: Number(response.headers.get('Retry-After')) || undefined,
+    retryAfterSeconds,
   });
 }
 

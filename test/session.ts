@@ -1,6 +1,7 @@
 import '@/locales/i18n';
 
 import { act, cleanup } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
 
 import type { Schemas } from '@/api';
 import { eraseSession, restoreSession, startSession } from '@/api/session';
@@ -11,6 +12,7 @@ import { useDeepLinkStore } from '@/stores/deepLinks';
 import { createTestServices } from './createTestServices';
 import { FakeApi } from './FakeApi';
 import { createMe } from './fixtures/users';
+import { clearPendingTimers } from './setup/pendingTimers';
 
 export const TEST_TOKEN = 'test-token';
 
@@ -41,8 +43,12 @@ export async function setOnline(isOnline: boolean): Promise<void> {
 }
 
 afterEach(async () => {
+  jest.useRealTimers();
   await cleanup();
+  toast.dismiss();
   await eraseSession(createTestServices(new FakeApi()));
   useConnectivityStore.setState({ isOnline: true });
   useDeepLinkStore.setState({ pendingUrl: null });
 });
+
+afterAll(clearPendingTimers);

@@ -78,6 +78,12 @@ export function formatRelativeTime(timestamp: string): string {
   return dayjs(timestamp).fromNow();
 }
 
+/** "in a minute", "in 12 minutes", "in 5 hours". */
+export function formatDelay(delaySeconds: number): string {
+  const now = dayjs();
+  return now.add(Math.ceil(delaySeconds / 60), 'minute').from(now);
+}
+
 /** "09:24". */
 export function formatTime(timestamp: string): string {
   return dayjs(timestamp).format('HH:mm');

@@ -34,7 +34,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
   function handleCodeChange(code: string): void {
     form.clearErrors();
     field.onChange(code);
-    if (code.length === CODE_LENGTH) void submission.submit();
+    if (code.length === CODE_LENGTH) submission.submit();
   }
 
   return (

@@ -13,7 +13,7 @@ interface SubmitOptions<Data> extends Omit<WriteOptions<Data>, 'getIdempotencyKe
 
 export interface Submission {
   /** Validates the form and sends it. */
-  submit(): Promise<void>;
+  submit(): void;
   isPending: boolean;
   /** Set when the last attempt failed for a reason that no field shows. */
   failure: { message: string; canRetry: boolean } | undefined;
@@ -62,11 +62,11 @@ export function useSubmit<Values extends FieldValues, Data>(
     },
   });
 
-  async function submit(): Promise<void> {
+  function submit(): void {
     setFailure(undefined);
     // A server error on a field without an input would otherwise block every later attempt.
     form.clearErrors();
-    await form.handleSubmit((values) => run(values))();
+    void form.handleSubmit((values) => run(values))();
   }
 
   return { submit, isPending, failure };
