@@ -175,7 +175,8 @@ CREATE TABLE "connections" (
 	"addressee_id" uuid NOT NULL,
 	"status" "connection_status" DEFAULT 'pending' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"responded_at" timestamp (3) with time zone
+	"responded_at" timestamp (3) with time zone,
+	"withdrawn_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "follows" (
@@ -415,6 +416,7 @@ CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id","bl
 CREATE UNIQUE INDEX "connections_pair_key" ON "connections" USING btree (least(requester_id, addressee_id),greatest(requester_id, addressee_id));--> statement-breakpoint
 CREATE INDEX "connections_requester_id_index" ON "connections" USING btree ("requester_id");--> statement-breakpoint
 CREATE INDEX "connections_addressee_id_index" ON "connections" USING btree ("addressee_id");--> statement-breakpoint
+CREATE INDEX "follows_follower_id_index" ON "follows" USING btree ("follower_id","created_at","followee_id");--> statement-breakpoint
 CREATE INDEX "follows_followee_id_index" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_unread_key" ON "notifications" USING btree ("user_id","type","ref_id") WHERE not read;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint

@@ -8,6 +8,7 @@ export const follows = pgTable(
   { followerId: userIdColumn(), followeeId: userIdColumn(), createdAt: instantColumn().notNull() },
   (table) => [
     primaryKey({ columns: [table.followerId, table.followeeId] }),
+    index('follows_follower_id_index').on(table.followerId, table.createdAt, table.followeeId),
     index('follows_followee_id_index').on(table.followeeId, table.createdAt, table.followerId),
   ],
 );
@@ -23,6 +24,8 @@ export const connections = pgTable(
     status: connectionStatus().notNull().default('pending'),
     createdAt: instantColumn().notNull(),
     respondedAt: instantColumn(),
+    /** Set on a declined request that was then withdrawn. The row stays to enforce the cooldown. */
+    withdrawnAt: instantColumn(),
   },
   (table) => [
     uniqueIndex('connections_pair_key').on(
@@ -33,6 +36,8 @@ export const connections = pgTable(
     index('connections_addressee_id_index').on(table.addresseeId),
   ],
 );
+
+export type ConnectionRow = typeof connections.$inferSelect;
 
 export const blocks = pgTable(
   'blocks',

@@ -1,0 +1,81 @@
+import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
+import { connections, users, type ConnectionRow } from '../../db/schema/index.ts';
+import { isUserListed } from '../../db/visibility.ts';
+import { createNotFoundError } from '../../errors.ts';
+import { buildUserSummary, userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
+import {
+  buildConnectionState,
+  getConnectionState,
+  matchesConnectionFilter,
+} from './connectionState.ts';
+import type { Connection, ConnectionFilter, NetworkCounts } from './schemas.ts';
+
+function selectOtherMemberId(viewerId: string): SQL {
+  const { requesterId, addresseeId } = connections;
+  return sql`(case when ${requesterId} = ${viewerId} then ${addresseeId} else ${requesterId} end)`;
+}
+
+/** Selects the viewer's rows whose other member is listed, newest first. */
+export function selectConnections(
+  context: Context,
+  viewerId: string,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<{ connection: ConnectionRow; user: UserSummaryRow }[]> {
+  const isMember = or(eq(connections.requesterId, viewerId), eq(connections.addresseeId, viewerId));
+  return context.db
+    .select({ connection: connections, user: userSummaryColumns })
+    .from(connections)
+    .innerJoin(users, eq(users.id, selectOtherMemberId(viewerId)))
+    .where(and(isMember, isUserListed(viewerId, users.id), condition))
+    .orderBy(desc(connections.createdAt), desc(connections.id))
+    .limit(limit);
+}
+
+export async function getConnection(
+  context: Context,
+  viewer: { id: string },
+  connectionId: string,
+): Promise<Connection> {
+  const [row] = await selectConnections(context, viewer.id, eq(connections.id, connectionId), 1);
+  const state = row && getConnectionState(row.connection, viewer.id);
+  if (!row || !state) {
+    throw createNotFoundError('request', connectionId);
+  }
+  return { ...state, user: buildUserSummary(row.user) };
+}
+
+export async function listConnections(
+  context: Context,
+  viewer: { id: string },
+  { filter, cursor, limit }: PageRequest & { filter: ConnectionFilter },
+): Promise<Page<Connection>> {
+  const condition = and(
+    matchesConnectionFilter(viewer.id, filter),
+    isAfterTimeCursor(cursor, connections.createdAt, connections.id),
+  );
+  return buildPage(
+    await selectConnections(context, viewer.id, condition, limit + 1),
+    limit,
+    ({ connection }) => [connection.createdAt, connection.id],
+    (row) => ({
+      ...buildConnectionState(row.connection, filter),
+      user: buildUserSummary(row.user),
+    }),
+  );
+}
+
+export async function getNetworkCounts(
+  context: Context,
+  viewer: { id: string },
+): Promise<NetworkCounts> {
+  const isListed = isUserListed(viewer.id, selectOtherMemberId(viewer.id));
+  const countConnections = (filter: ConnectionFilter): Promise<number> =>
+    context.db.$count(connections, and(matchesConnectionFilter(viewer.id, filter), isListed));
+  return {
+    connectionCount: await countConnections('accepted'),
+    incomingCount: await countConnections('incoming'),
+  };
+}

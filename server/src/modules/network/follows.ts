@@ -1,0 +1,116 @@
+import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { lockActor } from '../../db/locks.ts';
+import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
+import { follows, users } from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { isUserListed, type UserIdExpression } from '../../db/visibility.ts';
+import { ApiError } from '../../errors.ts';
+import { assertUserVisible } from '../users/assertUserVisible.ts';
+import { buildUserSummary, userSummaryColumns } from '../users/userSummary.ts';
+import type { Follow } from './schemas.ts';
+
+export function selectIsFollowing(
+  followerId: UserIdExpression,
+  followeeId: UserIdExpression,
+): SQL<boolean> {
+  const query = sql`select from ${follows} edge where edge.follower_id = ${followerId} and edge.followee_id = ${followeeId}`;
+  return sql<boolean>`exists (${query})`;
+}
+
+async function adjustFollowCounts(
+  context: Context,
+  followerId: string,
+  followeeId: string,
+  delta: 1 | -1,
+): Promise<void> {
+  await context.db
+    .update(users)
+    .set({
+      followingCount: sql`${users.followingCount} + (${users.id} = ${followerId})::int * ${delta}`,
+      followerCount: sql`${users.followerCount} + (${users.id} = ${followeeId})::int * ${delta}`,
+    })
+    .where(inArray(users.id, [followerId, followeeId]));
+}
+
+/** Does nothing if there is no such follow. The caller holds both users' locks. */
+export async function deleteFollow(
+  context: Context,
+  followerId: string,
+  followeeId: string,
+): Promise<void> {
+  const { rowCount } = await context.db
+    .delete(follows)
+    .where(and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId)));
+  if (rowCount === 1) {
+    await adjustFollowCounts(context, followerId, followeeId, -1);
+  }
+}
+
+export function followUser(
+  context: Context,
+  viewer: { id: string },
+  followeeId: string,
+): Promise<void> {
+  return runTransaction(context, async (context) => {
+    await lockActor(context, viewer.id, [followeeId]);
+    if (followeeId === viewer.id) {
+      throw new ApiError('forbidden', 'You cannot follow yourself');
+    }
+    await assertUserVisible(context, viewer.id, followeeId);
+    const { rowCount } = await context.db
+      .insert(follows)
+      .values({ followerId: viewer.id, followeeId, createdAt: context.clock.now() })
+      .onConflictDoNothing();
+    if (rowCount === 1) {
+      await adjustFollowCounts(context, viewer.id, followeeId, 1);
+    }
+  });
+}
+
+export function unfollowUser(
+  context: Context,
+  viewer: { id: string },
+  followeeId: string,
+): Promise<void> {
+  return runTransaction(context, async (context) => {
+    await lockActor(context, viewer.id, [followeeId]);
+    await deleteFollow(context, viewer.id, followeeId);
+  });
+}
+
+/** Lists the viewer's followers, or the users whom the viewer follows, newest first. */
+export async function listFollows(
+  context: Context,
+  viewer: { id: string },
+  direction: 'followers' | 'following',
+  { cursor, limit }: PageRequest,
+): Promise<Page<Follow>> {
+  const [viewerColumn, otherColumn] =
+    direction === 'followers'
+      ? [follows.followeeId, follows.followerId]
+      : [follows.followerId, follows.followeeId];
+  const rows = await context.db
+    .select({
+      user: userSummaryColumns,
+      createdAt: follows.createdAt,
+      isFollowing: selectIsFollowing(viewer.id, users.id),
+    })
+    .from(follows)
+    .innerJoin(users, eq(users.id, otherColumn))
+    .where(
+      and(
+        eq(viewerColumn, viewer.id),
+        isUserListed(viewer.id, otherColumn),
+        isAfterTimeCursor(cursor, follows.createdAt, otherColumn),
+      ),
+    )
+    .orderBy(desc(follows.createdAt), desc(otherColumn))
+    .limit(limit + 1);
+  return buildPage(
+    rows,
+    limit,
+    (row) => [row.createdAt, row.user.id],
+    (row) => ({ user: buildUserSummary(row.user), isFollowing: row.isFollowing }),
+  );
+}

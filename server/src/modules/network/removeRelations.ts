@@ -1,0 +1,22 @@
+import type { Context } from '../../context.ts';
+import { connections } from '../../db/schema/index.ts';
+import { isConnectionBetween } from './connectionState.ts';
+import { endLockedConnection } from './connectionTransitions.ts';
+import { deleteFollow } from './follows.ts';
+
+/** Ends the follows and the connection or request of a pair. The caller holds both users' locks. */
+export async function removeRelations(
+  context: Context,
+  userId: string,
+  otherUserId: string,
+): Promise<void> {
+  await deleteFollow(context, userId, otherUserId);
+  await deleteFollow(context, otherUserId, userId);
+  const [row] = await context.db
+    .select()
+    .from(connections)
+    .where(isConnectionBetween(userId, otherUserId));
+  if (row && !row.withdrawnAt) {
+    await endLockedConnection(context, row);
+  }
+}
