@@ -1,6 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { getFirstRow } from '../../db/database.ts';
 import { milestones } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
@@ -36,7 +35,7 @@ export function createMilestone(
   context: Context,
   viewer: { id: string },
   collaborationId: string,
-  { title, dueDate, done, position }: NewMilestone,
+  { id, title, dueDate, done, position }: NewMilestone,
 ): Promise<string> {
   return runMilestoneEdit(context, viewer.id, collaborationId, async (context, record) => {
     if (record.milestoneCount >= MAX_MILESTONE_COUNT) {
@@ -49,9 +48,10 @@ export function createMilestone(
     const endPosition = sql`(
       select coalesce(max(${milestones.position}) + 1, 0) from ${milestones}
       where ${milestones.collaborationId} = ${collaborationId})`;
-    const rows = await context.db
+    const [milestone] = await context.db
       .insert(milestones)
       .values({
+        id,
         collaborationId,
         title,
         dueDate,
@@ -59,8 +59,14 @@ export function createMilestone(
         position: position ?? endPosition,
         createdAt: record.now,
       })
+      .onConflictDoNothing()
       .returning({ id: milestones.id });
-    return getFirstRow(rows).id;
+    if (!milestone) {
+      throw new ApiError('conflict', 'This milestone already exists', {
+        detail: `milestone id ${id} is in use`,
+      });
+    }
+    return milestone.id;
   });
 }
 

@@ -29,11 +29,12 @@ const milestoneInputShape = {
 export const newMilestoneSchema = z
   .object({
     ...milestoneInputShape,
-    position: z.int().min(0).max(1_000_000).optional().openapi({
-      description: 'Defaults to the end. Undoing a deletion sends the former position.',
-    }),
+    id: idSchema.optional(),
+    position: z.int().min(0).max(1_000_000).optional(),
   })
-  .openapi('NewMilestone');
+  .openapi('NewMilestone', {
+    description: 'To undo a deletion, send the deleted milestone with its id and position.',
+  });
 
 export const milestoneChangesSchema = z
   .object(milestoneInputShape)

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMe } from '@/api';
+import type { Review } from '@/api/reviews';
+import { PersonRow } from '@/components/common/PersonRow';
+import { Card } from '@/ui/Card';
+import { IconButton } from '@/ui/IconButton';
+import { IconLine } from '@/ui/IconLine';
+import { StarRating } from '@/ui/StarRating';
+import { Text } from '@/ui/Text';
+import { formatDate } from '@/utils/dates';
+
+interface ReviewCardProps {
+  review: Review;
+  hidesTaskTitle?: boolean;
+}
+
+export function ReviewCard({ review, hidesTaskTitle = false }: ReviewCardProps): ReactElement {
+  const { t } = useTranslation('collaborations');
+  const navigation = useNavigation();
+  const isOwn = useMe().id === review.author.id;
+  const date = formatDate(review.releasedAt ?? review.submittedAt);
+  const reportButton = (
+    <IconButton
+      icon="flag"
+      variant="text"
+      accessibilityLabel={t('reviews.report', { name: review.author.displayName })}
+      onPress={() => navigation.navigate('Report', { targetType: 'review', targetId: review.id })}
+    />
+  );
+  return (
+    <Card>
+      <PersonRow
+        compact
+        person={review.author}
+        avatarSize={36}
+        subtitle={isOwn ? `${t('reviews.yours')} · ${date}` : date}
+        actions={
+          <>
+            <StarRating rating={review.rating} />
+            {!isOwn && reportButton}
+          </>
+        }
+      />
+      <Text>{review.comment}</Text>
+      {!hidesTaskTitle && review.taskTitle !== null && (
+        <IconLine icon="handshake" numberOfLines={2}>
+          {review.taskTitle}
+        </IconLine>
+      )}
+      {review.releasedAt === null && (
+        <IconLine icon="visibility_off">{t('reviews.unreleased')}</IconLine>
+      )}
+    </Card>
+  );
+}
