@@ -111,8 +111,10 @@ CREATE TABLE "conversations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"kind" "conversation_kind" NOT NULL,
 	"task_id" uuid,
+	"direct_key" text,
 	"last_sequence" integer DEFAULT 0 NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "conversations_direct_key_key" UNIQUE("direct_key")
 );
 --> statement-breakpoint
 CREATE TABLE "messages" (
@@ -410,6 +412,7 @@ CREATE INDEX "reviews_subject_id_index" ON "reviews" USING btree ("subject_id","
 CREATE INDEX "reviews_author_id_index" ON "reviews" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "reviews_unreleased_index" ON "reviews" USING btree ("collaboration_id") WHERE released_at is null;--> statement-breakpoint
 CREATE INDEX "conversation_members_user_id_index" ON "conversation_members" USING btree ("user_id","last_message_at","conversation_id");--> statement-breakpoint
+CREATE INDEX "messages_sender_id_sent_at_index" ON "messages" USING btree ("sender_id","sent_at");--> statement-breakpoint
 CREATE INDEX "invitations_user_id_index" ON "invitations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reports_target_index" ON "reports" USING btree ("target_type","target_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint

@@ -6,11 +6,14 @@ import type { Environment } from './http/environment.ts';
 import { sendErrorResponse } from './http/errorResponses.ts';
 import { logRequest } from './http/requestLog.ts';
 import { buildOpenApiDocument } from './openapi.ts';
+import { createSocketRouter } from './realtime/routes.ts';
+import type { SocketHub } from './realtime/SocketHub.ts';
 import { createApiRouter } from './routes.ts';
 
 /** `entryMiddleware` runs before every route. The production entry passes none. */
 export function createApp(
   context: Context,
+  socketHub: SocketHub,
   entryMiddleware: MiddlewareHandler[] = [],
 ): Hono<Environment> {
   const app = new Hono<Environment>();
@@ -25,6 +28,7 @@ export function createApp(
   app.use(requestId(), logRequest, ...entryMiddleware);
   app.get('/openapi.json', (c) => c.json((openApiDocument ??= buildOpenApiDocument())));
   app.route('/', createApiRouter());
+  app.route('/', createSocketRouter(socketHub));
   app.notFound((c) => sendErrorResponse(new ApiError('not_found', 'This page does not exist'), c));
   app.onError(sendErrorResponse);
   return app;

@@ -3,14 +3,19 @@ import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { serve } from '@hono/node-server';
 import type { MiddlewareHandler } from 'hono';
+import { WebSocketServer } from 'ws';
 import { createApp } from './app.ts';
 import type { Context } from './context.ts';
+import { startEventListener } from './realtime/eventListener.ts';
+import { MAX_FRAME_BYTES } from './realtime/frames.ts';
+import { SocketHub } from './realtime/SocketHub.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+const SOCKET_OPTIONS = { noServer: true, maxPayload: MAX_FRAME_BYTES, closeTimeout: 5_000 };
 
 export interface RunningServer {
   port: number;
-  /** Stops accepting connections and resolves once the requests in progress have ended. */
+  /** Stops accepting connections and resolves once the requests and frames in progress have ended. */
   stop(): Promise<void>;
 }
 
@@ -18,11 +23,14 @@ export async function startServer(
   context: Context,
   entryMiddleware?: MiddlewareHandler[],
 ): Promise<RunningServer> {
-  const app = createApp(context, entryMiddleware);
+  const socketHub = new SocketHub(context);
+  const eventListener = await startEventListener(context, socketHub);
+  const app = createApp(context, socketHub, entryMiddleware);
   const server = serve({
     fetch: app.fetch,
     hostname: context.config.HOST,
     port: context.config.PORT,
+    websocket: { server: new WebSocketServer(SOCKET_OPTIONS) },
   }) as Server;
   await once(server, 'listening');
 
@@ -30,7 +38,7 @@ export async function startServer(
     port: (server.address() as AddressInfo).port,
     async stop() {
       const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-      await server[Symbol.asyncDispose]();
+      await Promise.all([server[Symbol.asyncDispose](), socketHub.stop(), eventListener.stop()]);
       clearTimeout(timeout);
     },
   };

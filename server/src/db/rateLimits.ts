@@ -23,11 +23,6 @@ const RATE_LIMITS = {
   invitations: { points: 50, windowMs: DAY_MS, message: 'You can send up to 50 invitations a day' },
   questions: { points: 20, windowMs: DAY_MS, message: 'You can ask up to 20 questions a day' },
   reports: { points: 50, windowMs: DAY_MS, message: 'You can send up to 50 reports a day' },
-  messages: {
-    points: 600,
-    windowMs: MINUTE_MS,
-    message: 'You can send up to 600 messages a minute',
-  },
 };
 
 export type RateLimitName = keyof typeof RATE_LIMITS;

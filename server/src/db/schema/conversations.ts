@@ -22,6 +22,8 @@ export const conversations = pgTable('conversations', {
   id: idColumn(),
   kind: conversationKind().notNull(),
   taskId: taskIdColumn(),
+  /** Identifies the members and the task of a direct conversation; null for the other kinds. */
+  directKey: text().unique('conversations_direct_key_key'),
   lastSequence: counterColumn(),
   createdAt: instantColumn().notNull(),
 });
@@ -69,6 +71,7 @@ export const messages = pgTable(
   (table) => [
     unique('messages_conversation_id_sequence_key').on(table.conversationId, table.sequence),
     unique('messages_sender_id_client_id_key').on(table.senderId, table.clientId),
+    index('messages_sender_id_sent_at_index').on(table.senderId, table.sentAt),
   ],
 );
 

@@ -1,3 +1,19 @@
-import type { ScheduledJob } from '../../jobs/job.ts';
+import { and, isNull, lt } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { attachments } from '../../db/schema/index.ts';
+import { DAILY_CRON, type ScheduledJob } from '../../jobs/job.ts';
+import { addMilliseconds, DAY_MS } from '../../utils/time.ts';
 
-export const attachmentsJobs: ScheduledJob[] = [];
+// The message that carries an upload can wait in an offline device's outbox for days.
+const UNSENT_UPLOAD_LIFETIME_MS = 7 * DAY_MS;
+
+export async function purgeUnsentUploads({ db, clock }: Context): Promise<void> {
+  const cutoff = addMilliseconds(clock.now(), -UNSENT_UPLOAD_LIFETIME_MS);
+  await db
+    .delete(attachments)
+    .where(and(isNull(attachments.messageId), lt(attachments.createdAt, cutoff)));
+}
+
+export const attachmentsJobs: ScheduledJob[] = [
+  { name: 'purge-unsent-uploads', cron: DAILY_CRON, run: purgeUnsentUploads },
+];

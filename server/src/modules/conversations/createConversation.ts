@@ -13,6 +13,10 @@ interface NewConversation {
   taskId?: string;
 }
 
+export function buildDirectKey(memberIds: string[], taskId?: string): string {
+  return [...memberIds.toSorted(), taskId].join(':');
+}
+
 /** Creates a conversation in the caller's transaction and returns its id. */
 export async function createConversation(
   context: Context,
@@ -20,15 +24,22 @@ export async function createConversation(
 ): Promise<string> {
   const now = context.clock.now();
   const [firstUserId, secondUserId] = memberIds;
+  const directKey = kind === 'direct' ? buildDirectKey(memberIds, taskId) : null;
   const { id: conversationId } = getFirstRow(
     await context.db
       .insert(conversations)
-      .values({ kind, taskId, createdAt: now })
+      .values({ kind, taskId, directKey, createdAt: now })
       .returning({ id: conversations.id }),
   );
+  // A similar-idea match counts as unread until the member opens it or a message arrives.
+  const member = {
+    conversationId,
+    lastMessageAt: now,
+    unreadCount: kind === 'similar_idea' ? 1 : 0,
+  };
   await context.db.insert(conversationMembers).values([
-    { conversationId, userId: firstUserId, otherUserId: secondUserId, lastMessageAt: now },
-    { conversationId, userId: secondUserId, otherUserId: firstUserId, lastMessageAt: now },
+    { ...member, userId: firstUserId, otherUserId: secondUserId },
+    { ...member, userId: secondUserId, otherUserId: firstUserId },
   ]);
   await publishEvents(context, [{ type: 'conversation.new', userIds: memberIds, conversationId }]);
   return conversationId;

@@ -1,11 +1,10 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { notifications, users, type NotificationType } from '../../db/schema/index.ts';
 import { isUnblocked } from '../../db/visibility.ts';
 import { publishEvents } from '../../realtime/events.ts';
-import { addMilliseconds, MINUTE_MS } from '../../utils/time.ts';
 
-const EMAIL_DELAY_MS = 15 * MINUTE_MS;
+const EMAIL_DELAY = sql`interval '15 minutes'`;
 
 export interface NewNotification {
   type: NotificationType;
@@ -13,6 +12,33 @@ export interface NewNotification {
   /** The user who caused it. Omit it for a notice that must arrive in spite of a block. */
   actorId?: string;
   taskId?: string;
+}
+
+interface NotificationValues {
+  type: NotificationType;
+  refId: string | SQL;
+  actorId: string | SQL | null;
+  taskId: string | SQL | null;
+  now: Date | SQL;
+}
+
+/** Builds the INSERT of `notifyUsers` for the rows of `users` that satisfy `isRecipient`. */
+export function buildNotificationInsert(
+  isRecipient: SQL,
+  { type, refId, actorId, taskId, now }: NotificationValues,
+): SQL {
+  return sql`
+    insert into ${notifications} (user_id, type, ref_id, actor_id, task_id, created_at, email_due_at)
+    select ${users.id}, ${type}, ${refId}, ${actorId}, ${taskId}, ${now}, ${now}::timestamptz + ${EMAIL_DELAY}
+    from ${users}
+    where ${isRecipient} and ${users.deletedAt} is null
+      and ${actorId === null ? sql`true` : isUnblocked(actorId, users.id)}
+    order by ${users.id}
+    on conflict (user_id, type, ref_id) where not read do update set
+      actor_id = excluded.actor_id,
+      created_at = excluded.created_at,
+      event_count = notifications.event_count + 1,
+      email_due_at = coalesce(notifications.email_due_at, excluded.email_due_at)`;
 }
 
 /**
@@ -28,19 +54,15 @@ export async function notifyUsers(
     return;
   }
   const { type, refId, actorId = null, taskId = null } = notification;
-  const now = context.clock.now();
+  const insert = buildNotificationInsert(sql`${users.id} = any(${sql.param(userIds)})`, {
+    type,
+    refId,
+    actorId,
+    taskId,
+    now: context.clock.now(),
+  });
   const { rows } = await context.db.execute<{ id: string; userId: string }>(sql`
-    insert into ${notifications} (user_id, type, ref_id, actor_id, task_id, created_at, email_due_at)
-    select ${users.id}, ${type}, ${refId}, ${actorId}, ${taskId}, ${now}, ${addMilliseconds(now, EMAIL_DELAY_MS)}
-    from ${users}
-    where ${users.id} = any(${sql.param(userIds)}) and ${users.deletedAt} is null
-      and ${actorId === null ? sql`true` : isUnblocked(actorId, users.id)}
-    order by ${users.id}
-    on conflict (user_id, type, ref_id) where not read do update set
-      actor_id = excluded.actor_id,
-      created_at = excluded.created_at,
-      event_count = notifications.event_count + 1,
-      email_due_at = coalesce(notifications.email_due_at, excluded.email_due_at)
+    ${insert}
     returning id, user_id as "userId"`);
 
   await publishEvents(

@@ -1,0 +1,127 @@
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Context } from '../../context.ts';
+import { getFirstRow } from '../../db/database.ts';
+import { buildPage, isAfterTimeCursor, type Page } from '../../db/pagination.ts';
+import {
+  attachments,
+  collaborations,
+  conversationMembers,
+  conversations,
+  messages,
+  tasks,
+  users,
+} from '../../db/schema/index.ts';
+import { isTaskVisible } from '../../db/visibility.ts';
+import { createNotFoundError } from '../../errors.ts';
+import { attachmentColumns } from '../attachments/schemas.ts';
+import { buildParticipant, userSummaryColumns } from '../users/userSummary.ts';
+import { buildMessage } from './getMessages.ts';
+import { readOnlyReason } from './readOnlyReason.ts';
+import type { Conversation, ConversationQuery } from './schemas.ts';
+
+const otherMembers = alias(conversationMembers, 'other_members');
+
+/** Returns the viewer's conversations that satisfy `condition`, most recently active first. */
+async function selectConversations(
+  context: Context,
+  viewerId: string,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<Conversation[]> {
+  const rows = await context.db
+    .select({
+      member: conversationMembers,
+      kind: conversations.kind,
+      otherUser: userSummaryColumns,
+      otherLastReadSequence: otherMembers.lastReadSequence,
+      task: { id: tasks.id, title: tasks.title },
+      collaboration: { id: collaborations.id, title: collaborations.title },
+      message: messages,
+      attachment: attachmentColumns,
+      readOnlyReason,
+    })
+    .from(conversationMembers)
+    .innerJoin(conversations, eq(conversations.id, conversationMembers.conversationId))
+    .innerJoin(users, eq(users.id, conversationMembers.otherUserId))
+    .innerJoin(
+      otherMembers,
+      and(eq(otherMembers.conversationId, conversations.id), eq(otherMembers.userId, users.id)),
+    )
+    .leftJoin(tasks, and(eq(tasks.id, conversations.taskId), isTaskVisible(viewerId)))
+    .leftJoin(collaborations, eq(collaborations.conversationId, conversations.id))
+    .leftJoin(
+      messages,
+      and(
+        eq(messages.conversationId, conversations.id),
+        eq(messages.sequence, conversations.lastSequence),
+      ),
+    )
+    .leftJoin(attachments, eq(attachments.messageId, messages.id))
+    .where(and(eq(conversationMembers.userId, viewerId), condition))
+    .orderBy(desc(conversationMembers.lastMessageAt), desc(conversationMembers.conversationId))
+    .limit(limit);
+
+  return rows.map(({ member, message, attachment, ...row }) => {
+    const otherMember = buildParticipant(row.otherUser);
+    return {
+      id: member.conversationId,
+      kind: row.kind,
+      memberIds: otherMember.id === null ? [viewerId] : [viewerId, otherMember.id],
+      otherMember,
+      taskId: row.task?.id ?? null,
+      taskTitle: row.collaboration?.title ?? row.task?.title ?? null,
+      collaborationId: row.collaboration?.id ?? null,
+      lastMessage: message && buildMessage({ message, attachment }, viewerId),
+      lastMessageAt: member.lastMessageAt.toISOString(),
+      unreadCount: member.unreadCount,
+      lastReadSequence: member.lastReadSequence,
+      otherLastReadSequence: row.otherLastReadSequence,
+      readOnlyReason: row.readOnlyReason,
+    };
+  });
+}
+
+export async function getConversation(
+  context: Context,
+  viewerId: string,
+  conversationId: string,
+): Promise<Conversation> {
+  const isRequested = eq(conversationMembers.conversationId, conversationId);
+  const [conversation] = await selectConversations(context, viewerId, isRequested, 1);
+  if (!conversation) {
+    throw createNotFoundError('conversation', conversationId);
+  }
+  return conversation;
+}
+
+export async function getConversationPage(
+  context: Context,
+  viewerId: string,
+  { cursor, limit, kind }: ConversationQuery,
+): Promise<Page<Conversation>> {
+  const condition = and(
+    kind && eq(conversations.kind, kind),
+    isAfterTimeCursor(
+      cursor,
+      conversationMembers.lastMessageAt,
+      conversationMembers.conversationId,
+    ),
+  );
+  return buildPage(
+    await selectConversations(context, viewerId, condition, limit + 1),
+    limit,
+    (conversation) => [conversation.lastMessageAt, conversation.id],
+    (conversation) => conversation,
+  );
+}
+
+export async function countUnreadMessages(context: Context, viewerId: string): Promise<number> {
+  const rows = await context.db
+    .select({ total: sql`coalesce(sum(${conversationMembers.unreadCount}), 0)`.mapWith(Number) })
+    .from(conversationMembers)
+    .where(
+      and(eq(conversationMembers.userId, viewerId), sql`${conversationMembers.unreadCount} > 0`),
+    );
+  return getFirstRow(rows).total;
+}

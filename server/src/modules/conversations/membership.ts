@@ -1,0 +1,39 @@
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { conversationMembers } from '../../db/schema/index.ts';
+import type { UserIdExpression } from '../../db/visibility.ts';
+import { createNotFoundError } from '../../errors.ts';
+
+/** Selects the row of `conversation_members` for one user and conversation. */
+export function isMemberRow(
+  userId: UserIdExpression,
+  conversationId: string | SQLWrapper,
+): SQL | undefined {
+  return and(
+    eq(conversationMembers.conversationId, conversationId),
+    eq(conversationMembers.userId, userId),
+  );
+}
+
+export function isMember(userId: UserIdExpression, conversationId: SQLWrapper): SQL {
+  return sql`exists (select from ${conversationMembers} where ${isMemberRow(userId, conversationId)})`;
+}
+
+export async function getMemberIds(context: Context, conversationId: string): Promise<string[]> {
+  const rows = await context.db
+    .select({ userId: conversationMembers.userId })
+    .from(conversationMembers)
+    .where(eq(conversationMembers.conversationId, conversationId));
+  return rows.map((row) => row.userId);
+}
+
+export async function assertMember(
+  context: Context,
+  userId: string,
+  conversationId: string,
+): Promise<void> {
+  const memberIds = await getMemberIds(context, conversationId);
+  if (!memberIds.includes(userId)) {
+    throw createNotFoundError('conversation', conversationId);
+  }
+}

@@ -1,0 +1,69 @@
+import { sql, type SQL } from 'drizzle-orm';
+import {
+  blocks,
+  connections,
+  conversationMembers,
+  conversations,
+  proposals,
+  users,
+} from '../../db/schema/index.ts';
+import { isUnblocked } from '../../db/visibility.ts';
+import { ApiError } from '../../errors.ts';
+
+// Whether a conversation takes messages derives from live rows, so no other module updates it.
+
+/** "unavailable" covers both a suspension and being blocked, so that it discloses neither. */
+export const READ_ONLY_REASONS = [
+  'account_deleted',
+  'blocked',
+  'unavailable',
+  'not_connected',
+  'proposal_ended',
+] as const;
+
+type ReadOnlyReason = (typeof READ_ONLY_REASONS)[number];
+
+const USER_MESSAGES: Record<ReadOnlyReason, string> = {
+  account_deleted: 'This researcher has left Etal',
+  blocked: 'Unblock this researcher to message them',
+  unavailable: 'This researcher can’t receive your messages',
+  not_connected: 'Connect to message',
+  proposal_ended: 'This proposal has ended. Connect to keep talking.',
+};
+
+const { userId, otherUserId } = conversationMembers;
+
+const isConnected = sql`exists (
+  select from ${connections}
+  where least(${connections.requesterId}, ${connections.addresseeId}) = least(${userId}, ${otherUserId})
+    and greatest(${connections.requesterId}, ${connections.addresseeId}) = greatest(${userId}, ${otherUserId})
+    and ${connections.status} = 'accepted')`;
+
+const hasLiveProposal = sql`exists (
+  select from ${proposals}
+  where ${proposals.taskId} = ${conversations.taskId} and ${proposals.proposerId} in (${userId}, ${otherUserId})
+    and ${proposals.status} in ('pending', 'accepted') and ${proposals.hiddenAt} is null)`;
+
+/**
+ * Null if the member may send. The query must join the member's `conversation_members` row,
+ * `conversations`, and the other member as `users`.
+ */
+export const readOnlyReason: SQL<ReadOnlyReason | null> = sql`case
+  when ${users.deletedAt} is not null then 'account_deleted'
+  when exists (select from ${blocks} where ${blocks.blockerId} = ${userId} and ${blocks.blockedId} = ${otherUserId}) then 'blocked'
+  when ${users.suspendedAt} is not null or not ${isUnblocked(userId, otherUserId)} then 'unavailable'
+  when ${conversations.kind} <> 'direct' or ${isConnected} then null
+  when ${conversations.taskId} is null then 'not_connected'
+  when not ${hasLiveProposal} then 'proposal_ended'
+end`;
+
+export function assertWritable(conversation: {
+  id: string;
+  readOnlyReason: ReadOnlyReason | null;
+}): void {
+  if (conversation.readOnlyReason !== null) {
+    throw new ApiError('forbidden', USER_MESSAGES[conversation.readOnlyReason], {
+      detail: `conversation ${conversation.id} is read-only: ${conversation.readOnlyReason}`,
+    });
+  }
+}
