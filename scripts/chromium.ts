@@ -33,7 +33,10 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is not set`,
     );
   }
-  return { executablePath, args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join(',')}`] };
+  return {
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join(',')}`],
+  };
 }
 
 function findChromiumOnPath(): string | undefined {

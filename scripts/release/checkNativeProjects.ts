@@ -15,7 +15,10 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'VIBRATE', // Haptics
 ];
 
-const EXPECTED_IOS_PERMISSIONS = ['NSPhotoLibraryUsageDescription'];
+const EXPECTED_IOS_PERMISSIONS = [
+  'NSLocalNetworkUsageDescription', // expo-dev-client, whose build phase removes it from a release
+  'NSPhotoLibraryUsageDescription',
+];
 
 /** Generates the iOS and Android projects in `projectDirectory` and checks their permissions. */
 export function checkNativeProjects(projectDirectory: string): void {
