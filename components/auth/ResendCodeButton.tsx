@@ -38,7 +38,7 @@ export function ResendCodeButton({ sendCode }: ResendCodeButtonProps): ReactElem
         size="small"
         disabled={isWaiting}
         busy={resend.isPending}
-        onPress={() => resend.run()}
+        onPress={() => void resend.run()}
       />
     </Column>
   );
