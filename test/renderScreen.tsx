@@ -1,5 +1,4 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { render } from '@testing-library/react-native';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import useSWR from 'swr';
@@ -15,8 +14,8 @@ import type { Services } from '@/services';
 import { useSessionStore } from '@/stores/session';
 
 import { setUpSession, type SessionOptions } from './session';
+import { TestStack } from './TestStack';
 
-const Stack = createStackNavigator();
 const TESTED_ROUTE_NAME = 'ScreenUnderTest';
 const OTHER_ROUTE_NAMES = new Set(['Tabs', ...Object.values(SCREEN_NAMES_BY_ACCOUNT_STATE).flat()]);
 
@@ -68,12 +67,12 @@ export async function renderScreen<Props>(
     <AppProviders services={services}>
       <MeProvider isSignedIn={sessionOptions.me !== null}>
         <NavigationRoot ref={navigationRef} initialState={{ routes }}>
-          <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+          <TestStack.Navigator>
             {[...OTHER_ROUTE_NAMES].map((name) => (
-              <Stack.Screen key={name} name={name} component={EmptyScreen} />
+              <TestStack.Screen key={name} name={name} component={EmptyScreen} />
             ))}
-            <Stack.Screen name={TESTED_ROUTE_NAME} component={Screen as ComponentType} />
-          </Stack.Navigator>
+            <TestStack.Screen name={TESTED_ROUTE_NAME} component={Screen as ComponentType} />
+          </TestStack.Navigator>
         </NavigationRoot>
       </MeProvider>
     </AppProviders>,

@@ -1,0 +1,87 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { invalidate, updateListItems, usePagedList, type ListItem } from '@/api';
+import { createErrorResponse, FakeApi } from '@/test/FakeApi';
+import { renderScreen } from '@/test/renderScreen';
+import { RowsSkeleton } from '@/ui/Skeleton';
+import { Text } from '@/ui/Text';
+
+import { PagedListView } from './PagedListView';
+
+function createTag(label: string): ListItem<'/tags'> {
+  return { label, aliases: [], userCount: 0, isExactMatch: false };
+}
+
+/** Serves one label per page, so that the list's end is visible and the next page loads. */
+function getPage(labels: string[], cursor = '0') {
+  const index = Number(cursor);
+  return {
+    items: labels.slice(index, index + 1).map(createTag),
+    nextCursor: index + 1 < labels.length ? String(index + 1) : null,
+  };
+}
+
+function createTagApi(labels: string[], api = new FakeApi()) {
+  return api.on('get', '/tags', ({ query }) => getPage(labels, query.cursor));
+}
+
+function ExampleList() {
+  const list = usePagedList('/tags', { query: { kind: 'field' } });
+  return (
+    <PagedListView
+      list={list}
+      keyExtractor={({ label }) => label}
+      renderItem={({ item }) => <Text>{item.label}</Text>}
+      skeleton={<RowsSkeleton count={1} />}
+      empty={<Text>Nothing here</Text>}
+    />
+  );
+}
+
+test('PagedListView shows the empty state when the list has no items', async () => {
+  await renderScreen(ExampleList, { api: createTagApi([]) });
+
+  expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
+});
+
+test('PagedListView appends pages while the end of the list is visible', async () => {
+  await renderScreen(ExampleList, { api: createTagApi(['Botany', 'Geology', 'History']) });
+
+  expect(await screen.findByText('History')).toBeOnTheScreen();
+  expect(screen.getByText('Botany')).toBeOnTheScreen();
+});
+
+test('PagedListView keeps its rows and offers Retry when a later page fails', async () => {
+  const labels = ['Botany', 'Geology'];
+  const api = new FakeApi().on('get', '/tags', ({ query }) => (query.cursor ? createErrorResponse(500) : getPage(labels)));
+  await renderScreen(ExampleList, { api });
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  createTagApi(labels, api);
+
+  await fireEvent.press(retryButton);
+
+  expect(await screen.findByText('Geology')).toBeOnTheScreen();
+  expect(screen.getByText('Botany')).toBeOnTheScreen();
+});
+
+test('invalidate refetches every loaded page of a list', async () => {
+  const api = createTagApi(['Botany', 'Geology']);
+  await renderScreen(ExampleList, { api });
+  await screen.findByText('Geology');
+  createTagApi(['Botany', 'Zoology'], api);
+
+  await act(() => invalidate('/tags'));
+
+  expect(screen.getByText('Zoology')).toBeOnTheScreen();
+});
+
+test('updateListItems removes an item from a later page without a request', async () => {
+  const api = createTagApi(['Botany', 'Geology']);
+  await renderScreen(ExampleList, { api });
+  await screen.findByText('Geology');
+
+  await act(async () => updateListItems('/tags', 'all', (items) => items.slice(0, 1)));
+
+  expect(screen.queryByText('Geology')).not.toBeOnTheScreen();
+  expect(api.getRequests('get', '/tags')).toHaveLength(2);
+});
