@@ -15,7 +15,9 @@ test('api.get sends the session token as a bearer header', async () => {
 
   await api.get('/me');
 
-  expect(server.getRequests('get', '/me')[0]?.headers.get('Authorization')).toBe(`Bearer ${TEST_TOKEN}`);
+  expect(server.getRequests('get', '/me')[0]?.headers.get('Authorization')).toBe(
+    `Bearer ${TEST_TOKEN}`,
+  );
 });
 
 test('api.get sends no Authorization header while signed out', async () => {
@@ -28,8 +30,14 @@ test('api.get sends no Authorization header while signed out', async () => {
 });
 
 test('api.post rejects with the code, message and field errors of a refusal', async () => {
-  const refusal = { code: 'invalid_input', message: 'Check the form', fieldErrors: { email: 'Too long' } };
-  await setUpSession({ api: new FakeApi().on('post', '/auth/code', createErrorResponse(422, refusal)) });
+  const refusal = {
+    code: 'invalid_input',
+    message: 'Check the form',
+    fieldErrors: { email: 'Too long' },
+  };
+  await setUpSession({
+    api: new FakeApi().on('post', '/auth/code', createErrorResponse(422, refusal)),
+  });
 
   await expect(api.post('/auth/code', { body })).rejects.toMatchObject({
     status: 422,
@@ -50,9 +58,14 @@ test('api.post rejects with a generic message when a proxy answers with HTML', a
 });
 
 test('api.post rejects with network_error when the connection fails', async () => {
-  await setUpSession({ api: new FakeApi().on('post', '/auth/code', new Error('Connection reset')) });
+  await setUpSession({
+    api: new FakeApi().on('post', '/auth/code', new Error('Connection reset')),
+  });
 
-  await expect(api.post('/auth/code', { body })).rejects.toMatchObject({ status: 0, code: 'network_error' });
+  await expect(api.post('/auth/code', { body })).rejects.toMatchObject({
+    status: 0,
+    code: 'network_error',
+  });
 });
 
 test('api.post rejects with timeout when no response arrives', async () => {

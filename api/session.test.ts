@@ -16,7 +16,9 @@ import { restoreSession, signOut, startSession } from './session';
 const useDraftStore = createUserStore({ name: 'draft', initialState: { text: '' } });
 
 async function expireSessionWithDraft(): Promise<Services> {
-  const services = await setUpSession({ api: new FakeApi().on('get', '/me', createErrorResponse(401)) });
+  const services = await setUpSession({
+    api: new FakeApi().on('get', '/me', createErrorResponse(401)),
+  });
   useDraftStore.setState({ text: 'Unsent' });
   await expect(api.get('/me')).rejects.toMatchObject({ status: 401 });
   await waitFor(async () => expect(await services.tokenStorage.getToken()).toBeNull());
@@ -59,7 +61,9 @@ test('signOut revokes the token and leaves nothing of the user on the device', a
 });
 
 test('signOut ends the session when the server is unreachable', async () => {
-  const services = await setUpSession({ api: new FakeApi().on('post', '/auth/signout', new Error('Offline')) });
+  const services = await setUpSession({
+    api: new FakeApi().on('post', '/auth/signout', new Error('Offline')),
+  });
 
   await signOut(services);
 
@@ -78,7 +82,10 @@ test('restoreSession resumes from the stored cache without awaiting a request', 
 });
 
 test('restoreSession asks the server for the user when only the token is stored', async () => {
-  const services = await setUpSession({ api: new FakeApi().on('get', '/me', createMe()), me: null });
+  const services = await setUpSession({
+    api: new FakeApi().on('get', '/me', createMe()),
+    me: null,
+  });
   await services.tokenStorage.setToken(TEST_TOKEN);
 
   await restoreSession(services);

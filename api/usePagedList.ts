@@ -60,8 +60,8 @@ export function usePagedList<Path extends ListPath>(
   options?: QueryOptions,
 ): PagedList<ListItem<Path>, QueryData<Path>> {
   const key = params && createCacheKey('list', path, params);
-  const loadingKeys = useRef(new Set<string>());
-  const [pageState, setPageState] = useState<{ key: string; error?: ApiError } | null>(null);
+  const loadingPageIds = useRef(new Set<string>());
+  const [pageState, setPageState] = useState<{ pageId: string; error?: ApiError } | null>(null);
 
   function fetchPage(cursor?: string): Promise<Page> {
     const listParams: UntypedParams = params ?? {};
@@ -70,26 +70,28 @@ export function usePagedList<Path extends ListPath>(
   }
 
   const query = useCachedRequest(key, (listKey) => fetchLoadedPages(listKey, fetchPage), options);
-  const hasMore = Boolean(query.data?.nextCursor);
+  const nextCursor = query.data?.nextCursor;
+  // Identified by cursor: the end of a short page is reached before its own request has settled.
+  const nextPageId = `${key} ${nextCursor}`;
 
   async function loadMore(): Promise<void> {
-    if (!key || !hasMore || loadingKeys.current.has(key)) return;
-    loadingKeys.current.add(key);
-    setPageState({ key });
+    if (!key || !nextCursor || loadingPageIds.current.has(nextPageId)) return;
+    loadingPageIds.current.add(nextPageId);
+    setPageState({ pageId: nextPageId });
     try {
       await loadNextPage(key, fetchPage);
-      setPageState(null);
+      setPageState((state) => (state?.pageId === nextPageId ? null : state));
     } catch (error) {
-      setPageState({ key, error: error as ApiError });
+      setPageState({ pageId: nextPageId, error: error as ApiError });
     } finally {
-      loadingKeys.current.delete(key);
+      loadingPageIds.current.delete(nextPageId);
     }
   }
 
-  const currentPageState = hasMore && pageState?.key === key ? pageState : null;
+  const currentPageState = pageState?.pageId === nextPageId ? pageState : null;
   return {
     ...(query as Query<unknown> as Query<QueryData<Path> & Page<ListItem<Path>>>),
-    hasMore,
+    hasMore: Boolean(nextCursor),
     isLoadingMore: currentPageState !== null && !currentPageState.error,
     loadMoreError: currentPageState?.error,
     loadMore,

@@ -12,12 +12,16 @@ async function setUpWrite(server: FakeApi) {
     () => useWrite((api, email: string) => api.post('/auth/code', { body: { email } })),
     { wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext> },
   );
-  return (...emails: string[]) => act(() => Promise.all(emails.map((email) => result.current.run(email))));
+  return (...emails: string[]) =>
+    act(() => Promise.all(emails.map((email) => result.current.run(email))));
 }
 
 function countIdempotencyKeys(server: FakeApi) {
   const requests = server.getRequests('post', '/auth/code');
-  return { requestCount: requests.length, keyCount: new Set(requests.map(({ headers }) => headers.get('Idempotency-Key'))).size };
+  return {
+    requestCount: requests.length,
+    keyCount: new Set(requests.map(({ headers }) => headers.get('Idempotency-Key'))).size,
+  };
 }
 
 test('useWrite sends one request for a double tap', async () => {

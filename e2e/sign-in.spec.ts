@@ -4,7 +4,10 @@ import { expect, test } from './support/fixtures';
 
 const EMAIL = 'ada@example.org';
 
-test('Sign-in opens For You when a known address is typed in another case', async ({ server, openApp }) => {
+test('Sign-in opens For You when a known address is typed in another case', async ({
+  server,
+  openApp,
+}) => {
   await createUser(server.context, { email: EMAIL });
   const app = await openApp();
 
@@ -27,7 +30,10 @@ test('Sign-in accepts the right code after a wrong one', async ({ server, openAp
   await expect(app.getByRole('tab', { name: 'For You' })).toBeVisible();
 });
 
-test('Sign-in shows the time to wait when too many codes were requested', async ({ apiAs, openApp }) => {
+test('Sign-in shows the time to wait when too many codes were requested', async ({
+  apiAs,
+  openApp,
+}) => {
   for (let requestCount = 0; requestCount < 5; requestCount += 1) {
     await apiAs({ token: '' }).POST('/auth/code', { body: { email: EMAIL } });
   }
@@ -49,7 +55,11 @@ test('The app stays signed in when it restarts offline', async ({ server, openAp
   await expect(app.getByText(/You're offline/)).toBeVisible();
 });
 
-test('The app returns to Welcome when its session has been revoked', async ({ server, apiAs, openApp }) => {
+test('The app returns to Welcome when its session has been revoked', async ({
+  server,
+  apiAs,
+  openApp,
+}) => {
   const user = await createUser(server.context);
   const app = await openApp({ user });
   await expect(app.getByRole('tab', { name: 'For You' })).toBeVisible();

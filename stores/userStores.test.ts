@@ -13,7 +13,10 @@ beforeEach(loadUserStores);
 afterEach(eraseUserStores);
 
 test('loadUserStores migrates the state of an earlier version', async () => {
-  await AsyncStorage.setItem('user:outbox', JSON.stringify({ version: 0, state: { body: 'Hello' } }));
+  await AsyncStorage.setItem(
+    'user:outbox',
+    JSON.stringify({ version: 0, state: { body: 'Hello' } }),
+  );
 
   await loadUserStores();
 

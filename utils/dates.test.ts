@@ -2,7 +2,13 @@ import '@/locales/i18n';
 
 import { execFileSync } from 'node:child_process';
 
-import { formatDate, formatDateRange, formatRelativeDate, formatRelativeTime, formatShortTimestamp } from './dates';
+import {
+  formatDate,
+  formatDateRange,
+  formatRelativeDate,
+  formatRelativeTime,
+  formatShortTimestamp,
+} from './dates';
 
 /** Jest's sandbox ignores changes to `process.env.TZ`, so the expression runs in a child process. */
 function evaluateInTimeZone(timeZone: string, expression: string): string {
@@ -18,7 +24,10 @@ afterEach(() => jest.useRealTimers());
 
 test('a date picked at midnight in Tokyo is displayed as the same day in Los Angeles', () => {
   const date = evaluateInTimeZone('Asia/Tokyo', 'dates.toDateString(new Date(2027, 2, 15, 0, 0))');
-  const displayedDate = evaluateInTimeZone('America/Los_Angeles', `dates.formatLongDate('${date}')`);
+  const displayedDate = evaluateInTimeZone(
+    'America/Los_Angeles',
+    `dates.formatLongDate('${date}')`,
+  );
 
   expect(date).toBe('2027-03-15');
   expect(displayedDate).toMatch(/^15 March/);

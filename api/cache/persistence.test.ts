@@ -46,7 +46,10 @@ test('loadCache restores nothing for another user', async () => {
 });
 
 test.each([
-  ['has another version', JSON.stringify({ version: CACHE_VERSION + 1, userId: 'user-1', entries: [[feedKey, feed]] })],
+  [
+    'has another version',
+    JSON.stringify({ version: CACHE_VERSION + 1, userId: 'user-1', entries: [[feedKey, feed]] }),
+  ],
   ['is corrupt', '{"version":'],
 ])('loadCache restores nothing when the stored cache %s', async (_condition, storedCache) => {
   await AsyncStorage.setItem('apiCache', storedCache);
@@ -76,12 +79,16 @@ test('saveCache keeps the feed when newer entries exceed the size limit', async 
 });
 
 test('saveCache keeps only the latest searches', async () => {
-  const keys = Array.from({ length: 20 }, (_, index) => createCacheKey('list', '/search', { query: { q: `term ${index}` } }));
+  const keys = Array.from({ length: 20 }, (_, index) =>
+    createCacheKey('list', '/search', { query: { q: `term ${index}` } }),
+  );
   keys.forEach((key) => commitCacheData(key, feed));
 
   await saveAndReload();
 
-  expect(listCacheEntries().map(({ key }) => key)).toEqual(keys.slice(-MAX_ENTRIES_PER_TYPEAHEAD_PATH));
+  expect(listCacheEntries().map(({ key }) => key)).toEqual(
+    keys.slice(-MAX_ENTRIES_PER_TYPEAHEAD_PATH),
+  );
 });
 
 test('saveCache truncates a long list and drops its cursor', async () => {
@@ -90,5 +97,9 @@ test('saveCache truncates a long list and drops its cursor', async () => {
 
   await saveAndReload();
 
-  expect(readCacheData(feedKey)).toEqual({ items: items.slice(0, MAX_LIST_ITEMS), nextCursor: null, pageCount: 1 });
+  expect(readCacheData(feedKey)).toEqual({
+    items: items.slice(0, MAX_LIST_ITEMS),
+    nextCursor: null,
+    pageCount: 1,
+  });
 });

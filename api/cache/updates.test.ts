@@ -52,7 +52,7 @@ test('patchEntity returns a function that restores the previous values', () => {
 });
 
 test('createCacheKey ignores the order of query parameters and undefined values', () => {
-  expect(createCacheKey('list', '/search', { query: { scope: 'tasks', q: 'x ray', type: undefined } })).toBe(
-    createCacheKey('list', '/search', { query: { q: 'x ray', scope: 'tasks' } }),
-  );
+  expect(
+    createCacheKey('list', '/search', { query: { scope: 'tasks', q: 'x ray', type: undefined } }),
+  ).toBe(createCacheKey('list', '/search', { query: { q: 'x ray', scope: 'tasks' } }));
 });

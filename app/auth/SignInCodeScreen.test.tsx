@@ -17,7 +17,9 @@ function enterCode(code: string) {
 }
 
 test('SignInCodeScreen signs in on the sixth digit', async () => {
-  const { services } = await renderCodeScreen(new FakeApi().on('post', '/auth/verify', signInResult));
+  const { services } = await renderCodeScreen(
+    new FakeApi().on('post', '/auth/verify', signInResult),
+  );
 
   await enterCode('004217');
 
@@ -31,7 +33,11 @@ test('SignInCodeScreen sends the digits of a pasted code with its leading zeros'
   await enterCode(' 004 217\n');
 
   await waitFor(() => expect(api.getRequests('post', '/auth/verify')).toHaveLength(1));
-  expect(api.getRequests('post', '/auth/verify')[0]?.body).toEqual({ email: 'ada@example.org', code: '004217', deviceName: 'Test phone' });
+  expect(api.getRequests('post', '/auth/verify')[0]?.body).toEqual({
+    email: 'ada@example.org',
+    code: '004217',
+    deviceName: 'Test phone',
+  });
 });
 
 test('SignInCodeScreen shows the error and empties the boxes when the code is wrong', async () => {

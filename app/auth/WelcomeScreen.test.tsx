@@ -26,7 +26,10 @@ test('WelcomeScreen links to the privacy page of the server', async () => {
 });
 
 test('WelcomeScreen explains the sign-out when the session has expired', async () => {
-  await renderScreen(WelcomeScreen, { me: null, beforeRender: () => useSessionStore.setState({ hasExpired: true }) });
+  await renderScreen(WelcomeScreen, {
+    me: null,
+    beforeRender: () => useSessionStore.setState({ hasExpired: true }),
+  });
 
   expect(screen.getByText(/You were signed out/)).toBeOnTheScreen();
 });

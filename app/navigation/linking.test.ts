@@ -17,6 +17,9 @@ test('getDeepLinkAction returns to the existing tabs for the link of a tab', () 
   });
 });
 
-test.each(['etal://', 'etal://unknown/1', 'etal://tasks/%', 'other://tasks/t1'])('getDeepLinkAction ignores %s', (url) => {
-  expect(getDeepLinkAction(url)).toBeUndefined();
-});
+test.each(['etal://', 'etal://unknown/1', 'etal://tasks/%', 'other://tasks/t1'])(
+  'getDeepLinkAction ignores %s',
+  (url) => {
+    expect(getDeepLinkAction(url)).toBeUndefined();
+  },
+);

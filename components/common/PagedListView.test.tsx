@@ -53,7 +53,9 @@ test('PagedListView appends pages while the end of the list is visible', async (
 
 test('PagedListView keeps its rows and offers Retry when a later page fails', async () => {
   const labels = ['Botany', 'Geology'];
-  const api = new FakeApi().on('get', '/tags', ({ query }) => (query.cursor ? createErrorResponse(500) : getPage(labels)));
+  const api = new FakeApi().on('get', '/tags', ({ query }) =>
+    query.cursor ? createErrorResponse(500) : getPage(labels),
+  );
   await renderScreen(ExampleList, { api });
   const retryButton = await screen.findByRole('button', { name: 'Retry' });
   createTagApi(labels, api);

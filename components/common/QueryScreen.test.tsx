@@ -13,7 +13,11 @@ import { StackScrollScreen } from './StackScreen';
 
 function ExampleScreen() {
   const query = useQuery('/me', {});
-  return <QueryScreen query={query}>{(user) => <StackScrollScreen query={query} title={user.displayName} />}</QueryScreen>;
+  return (
+    <QueryScreen query={query}>
+      {(user) => <StackScrollScreen query={query} title={user.displayName} />}
+    </QueryScreen>
+  );
 }
 
 function renderWithEmptyCache(api: FakeApi) {
@@ -44,7 +48,9 @@ test('QueryScreen loads the data when Retry is pressed after a failure', async (
 });
 
 test('QueryScreen replaces cached data with "No longer available" after a 404', async () => {
-  await renderScreen(ExampleScreen, { api: new FakeApi().on('get', '/me', createErrorResponse(404)) });
+  await renderScreen(ExampleScreen, {
+    api: new FakeApi().on('get', '/me', createErrorResponse(404)),
+  });
 
   expect(await screen.findByText('No longer available')).toBeOnTheScreen();
 });

@@ -14,11 +14,18 @@ import { useSubmit } from './useSubmit';
 function ExampleForm() {
   const navigation = useNavigation();
   const form = useForm({ mode: 'onTouched', defaultValues: { email: '' } });
-  const submission = useSubmit(form, (api, body) => api.post('/auth/code', { body }), { onSuccess: () => navigation.goBack() });
+  const submission = useSubmit(form, (api, body) => api.post('/auth/code', { body }), {
+    onSuccess: () => navigation.goBack(),
+  });
   useDiscardGuard(form);
   return (
     <StackFormScreen footer={<SubmitButton submission={submission} label="Save" />}>
-      <FormTextField control={form.control} name="email" label="Email" limits={{ minLength: 2, maxLength: 3 }} />
+      <FormTextField
+        control={form.control}
+        name="email"
+        label="Email"
+        limits={{ minLength: 2, maxLength: 3 }}
+      />
     </StackFormScreen>
   );
 }
@@ -55,7 +62,9 @@ test('useSubmit shows a server error on its field', async () => {
 
   await pressButton('Save');
 
-  await waitFor(() => expect(screen.getByLabelText('Email')).toHaveProp('accessibilityHint', 'Not allowed'));
+  await waitFor(() =>
+    expect(screen.getByLabelText('Email')).toHaveProp('accessibilityHint', 'Not allowed'),
+  );
 });
 
 test('useSubmit shows the error of a property that the form lacks', async () => {
@@ -75,7 +84,9 @@ test('useSubmit keeps the Idempotency-Key when the form is edited after a lost r
   await pressButton('Retry');
 
   await waitFor(() => expect(api.getRequests('post', '/auth/code')).toHaveLength(2));
-  const [firstKey, secondKey] = api.getRequests('post', '/auth/code').map(({ headers }) => headers.get('Idempotency-Key'));
+  const [firstKey, secondKey] = api
+    .getRequests('post', '/auth/code')
+    .map(({ headers }) => headers.get('Idempotency-Key'));
   expect(firstKey).toEqual(expect.any(String));
   expect(secondKey).toBe(firstKey);
 });
