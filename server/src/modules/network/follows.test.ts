@@ -1,0 +1,74 @@
+import { beforeEach, expect, test } from 'vitest';
+import { createBlock, createConnection, createUser } from '../../../test/factories.ts';
+import { setUpTestServer } from '../../../test/testServer.ts';
+import { removeRelations } from './removeRelations.ts';
+
+const server = setUpTestServer();
+let ada;
+let ben;
+
+beforeEach(async () => {
+  ada = await createUser(server.context);
+  ben = await createUser(server.context);
+});
+
+const follow = (follower, followee) => server.as(follower).put(`/users/${followee.id}/follow`);
+const getProfile = async (viewer, user) => (await server.as(viewer).get(`/users/${user.id}`)).body;
+
+test('followUser counts one follower when both users send it five times at once', async () => {
+  await Promise.all([1, 2, 3, 4, 5].flatMap(() => [follow(ada, ben), follow(ben, ada)]));
+
+  expect(await getProfile(ada, ben)).toMatchObject({
+    followerCount: 1,
+    isFollowing: true,
+    followsViewer: true,
+  });
+});
+
+test('unfollowUser lowers the count once when it is repeated', async () => {
+  await follow(ada, ben);
+
+  await Promise.all([1, 2].map(() => server.as(ada).delete(`/users/${ben.id}/follow`)));
+
+  expect(await getProfile(ada, ben)).toMatchObject({ followerCount: 0, isFollowing: false });
+});
+
+test('followUser returns 403 for oneself', async () => {
+  expect((await follow(ada, ada)).status).toBe(403);
+});
+
+test('followUser returns 404 across a block', async () => {
+  await createBlock(server.context, ben, ada);
+
+  expect((await follow(ada, ben)).status).toBe(404);
+});
+
+test('listFollowers pages newest first and says whom the viewer follows back', async () => {
+  const cleo = await createUser(server.context);
+  await follow(ben, ada);
+  server.clock.advance(1000);
+  await follow(cleo, ada);
+  await follow(ada, ben);
+
+  const firstPage = (await server.as(ada).get('/me/followers?limit=1')).body;
+  const secondPage = (await server.as(ada).get(`/me/followers?cursor=${firstPage.nextCursor}`))
+    .body;
+
+  expect(firstPage.items).toMatchObject([{ user: { id: cleo.id }, isFollowing: false }]);
+  expect(secondPage.items).toMatchObject([{ user: { id: ben.id }, isFollowing: true }]);
+});
+
+test('removeRelations ends both follows and the connection', async () => {
+  await follow(ada, ben);
+  await follow(ben, ada);
+  await createConnection(server.context, ada, ben);
+
+  await removeRelations(server.context, ben.id, ada.id);
+
+  expect(await getProfile(ada, ben)).toMatchObject({
+    followerCount: 0,
+    isFollowing: false,
+    followsViewer: false,
+    connection: null,
+  });
+});

@@ -1,0 +1,123 @@
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { getFirstRow } from '../../db/database.ts';
+import { lockActor } from '../../db/locks.ts';
+import { publications, users } from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { ApiError } from '../../errors.ts';
+import { DuplicateIndex, type Work } from './DuplicateIndex.ts';
+import { MAX_PUBLICATION_COUNT, PUBLICATION_LIMIT_MESSAGE } from './limits.ts';
+import { getOwnPublication, selectAllPublications } from './publicationQueries.ts';
+import type { ImportResult, PublicationInput, PublicationUpdate } from './schemas.ts';
+
+// The user's lock guards their publications: the limit, the count and the duplicate checks.
+
+async function updatePublicationCount(context: Context, userId: string): Promise<void> {
+  await context.db
+    .update(users)
+    .set({ publicationCount: context.db.$count(publications, eq(publications.userId, userId)) })
+    .where(eq(users.id, userId));
+}
+
+function assertNotDuplicate(work: Work, otherWorks: Work[]): void {
+  if (new DuplicateIndex(otherWorks).has(work)) {
+    throw new ApiError('conflict', 'This publication is already on your profile');
+  }
+}
+
+async function insertPublications(
+  context: Context,
+  userId: string,
+  existingCount: number,
+  inputs: PublicationInput[],
+): Promise<{ id: string }[]> {
+  if (inputs.length === 0) {
+    return [];
+  }
+  if (existingCount + inputs.length > MAX_PUBLICATION_COUNT) {
+    throw new ApiError('invalid_input', PUBLICATION_LIMIT_MESSAGE, {
+      detail: `${existingCount} stored and ${inputs.length} new publications exceed ${MAX_PUBLICATION_COUNT}`,
+    });
+  }
+  const createdAt = context.clock.now();
+  const rows = await context.db
+    .insert(publications)
+    .values(inputs.map((input) => ({ ...input, userId, createdAt })))
+    .returning({ id: publications.id });
+  await updatePublicationCount(context, userId);
+  return rows;
+}
+
+/** Returns the new publication's id. */
+export function createPublication(
+  context: Context,
+  viewer: { id: string },
+  input: PublicationInput,
+): Promise<string> {
+  return runTransaction(context, async (context) => {
+    await lockActor(context, viewer.id);
+    const existingRows = await selectAllPublications(context, viewer.id);
+    assertNotDuplicate(input, existingRows);
+    return getFirstRow(await insertPublications(context, viewer.id, existingRows.length, [input]))
+      .id;
+  });
+}
+
+/** Saves the inputs that are not duplicates, or none if they would exceed the limit. */
+export function importPublications(
+  context: Context,
+  viewer: { id: string },
+  inputs: PublicationInput[],
+): Promise<ImportResult> {
+  return runTransaction(context, async (context) => {
+    await lockActor(context, viewer.id);
+    const existingRows = await selectAllPublications(context, viewer.id);
+    const index = new DuplicateIndex(existingRows);
+    const newInputs: PublicationInput[] = [];
+    for (const input of inputs) {
+      if (!index.has(input)) {
+        index.add(input);
+        newInputs.push(input);
+      }
+    }
+    await insertPublications(context, viewer.id, existingRows.length, newInputs);
+    return { importedCount: newInputs.length, duplicateCount: inputs.length - newInputs.length };
+  });
+}
+
+export function updatePublication(
+  context: Context,
+  viewer: { id: string },
+  publicationId: string,
+  update: PublicationUpdate,
+): Promise<void> {
+  return runTransaction(context, async (context) => {
+    await lockActor(context, viewer.id);
+    const current = await getOwnPublication(context, viewer, publicationId);
+    const { title, venue, year, doi, url } = { ...current, ...update };
+    const existingRows = await selectAllPublications(context, viewer.id);
+    assertNotDuplicate(
+      { title, year, doi },
+      existingRows.filter((row) => row.id !== publicationId),
+    );
+    await context.db
+      .update(publications)
+      .set({ title, venue, year, doi, url })
+      .where(eq(publications.id, publicationId));
+  });
+}
+
+/** Does nothing if the viewer has no such publication, so that a retry is harmless. */
+export function deletePublication(
+  context: Context,
+  viewer: { id: string },
+  publicationId: string,
+): Promise<void> {
+  return runTransaction(context, async (context) => {
+    await lockActor(context, viewer.id);
+    await context.db
+      .delete(publications)
+      .where(and(eq(publications.id, publicationId), eq(publications.userId, viewer.id)));
+    await updatePublicationCount(context, viewer.id);
+  });
+}
