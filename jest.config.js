@@ -19,7 +19,6 @@ function createProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
-      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`,

@@ -6,7 +6,7 @@ import { createElement } from 'react';
 import { App } from '@/app/App';
 import type { Services } from '@/services';
 
-const API_PORT = process.env.EXPO_PUBLIC_DEV_API_PORT ?? '3000';
+const API_PORT = process.env.EXPO_PUBLIC_DEV_API_PORT || '3000';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- Each module fails or warns when it is evaluated on the other platform. */
 function createServices(): Services {
