@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import { useWrite, type Schemas } from '@/api';
+import { COLLABORATION_DEPENDENT_PATHS } from '@/api/collaborations';
+import { useDialog } from '@/ui/Dialog';
+import { showToast } from '@/ui/Toast';
+
+export interface BlockableUser {
+  id: string;
+  displayName: string;
+}
+
+type ActiveCollaborations = Schemas['BlockResult']['activeCollaborations'];
+
+/**
+ * Returns a function that asks for confirmation, blocks `user` and then offers to cancel each
+ * active collaboration with them. `onBlocked` runs once the block is stored.
+ */
+export function useBlockUser(): (user: BlockableUser, onBlocked?: () => void) => void {
+  const { t } = useTranslation('moderation');
+  const dialog = useDialog();
+
+  const cancellation = useWrite(
+    (api, id: string) => api.post('/collaborations/{id}/cancel', { path: { id }, body: {} }),
+    { invalidates: COLLABORATION_DEPENDENT_PATHS },
+  );
+
+  async function offerCancellations(collaborations: ActiveCollaborations): Promise<void> {
+    for (const { id, title } of collaborations) {
+      await dialog.confirm({
+        title: t('block.cancellation.title'),
+        message: t('block.cancellation.message', { title }),
+        confirmLabel: t('block.cancellation.confirm'),
+        cancelLabel: t('block.cancellation.keep'),
+        destructive: true,
+        onConfirm: () => cancellation.run(id),
+      });
+    }
+  }
+
+  const block = useWrite(
+    async (api, user: BlockableUser, onBlocked?: () => void) => ({
+      user,
+      onBlocked,
+      result: await api.put('/users/{id}/block', { path: { id: user.id } }),
+    }),
+    {
+      invalidates: ['*'],
+      onSuccess: ({ user, onBlocked, result }) => {
+        showToast(t('block.done', { name: user.displayName }), { icon: 'block' });
+        onBlocked?.();
+        void offerCancellations(result.activeCollaborations);
+      },
+    },
+  );
+
+  return (user, onBlocked) => {
+    void dialog.confirm({
+      title: t('block.title', { name: user.displayName }),
+      message: t('block.message'),
+      confirmLabel: t('block.confirm'),
+      destructive: true,
+      onConfirm: () => block.run(user, onBlocked),
+    });
+  };
+}

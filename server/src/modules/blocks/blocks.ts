@@ -1,0 +1,123 @@
+import { and, desc, eq, isNotNull, isNull, or } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { lockActor, lockTask } from '../../db/locks.ts';
+import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
+import { blocks, collaborations, proposals, tasks, users } from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { ApiError, createNotFoundError } from '../../errors.ts';
+import { publishEvents } from '../../realtime/events.ts';
+import type { Viewer } from '../auth/viewer.ts';
+import { isCollaborationMember } from '../collaborations/members.ts';
+import { removeRelations } from '../network/removeRelations.ts';
+import { withdrawLockedProposal } from '../proposals/declinePendingProposals.ts';
+import type { BlockedUser, BlockResult } from './schemas.ts';
+
+async function assertBlockable(context: Context, viewer: Viewer, userId: string): Promise<void> {
+  if (userId === viewer.id) {
+    throw new ApiError('forbidden', 'You can’t block yourself');
+  }
+  // Not isUserVisible: a user who blocked the viewer first, or is suspended, can be blocked too.
+  const isBlockable = and(
+    eq(users.id, userId),
+    isNotNull(users.profileCompletedAt),
+    isNull(users.deletedAt),
+  );
+  if ((await context.db.$count(users, isBlockable)) === 0) {
+    throw createNotFoundError('profile', userId);
+  }
+}
+
+/** The owner could no longer answer these proposals. The caller holds both users' locks. */
+async function withdrawProposalsBetween(
+  context: Context,
+  userId: string,
+  otherUserId: string,
+): Promise<void> {
+  const pendingProposals = await context.db
+    .select({ id: proposals.id, taskId: proposals.taskId })
+    .from(proposals)
+    .innerJoin(tasks, eq(tasks.id, proposals.taskId))
+    .where(
+      and(
+        eq(proposals.status, 'pending'),
+        or(
+          and(eq(proposals.proposerId, userId), eq(tasks.ownerId, otherUserId)),
+          and(eq(proposals.proposerId, otherUserId), eq(tasks.ownerId, userId)),
+        ),
+      ),
+    )
+    .orderBy(tasks.id);
+  for (const proposal of pendingProposals) {
+    await withdrawLockedProposal(context, await lockTask(context, proposal.taskId), proposal);
+  }
+}
+
+async function publishBlockChange(context: Context, viewer: Viewer, userId: string): Promise<void> {
+  await publishEvents(context, [
+    { type: 'resource.changed', resource: 'user', id: userId, userIds: [viewer.id] },
+  ]);
+}
+
+export function blockUser(context: Context, viewer: Viewer, userId: string): Promise<BlockResult> {
+  return runTransaction(context, async (context) => {
+    await lockActor(context, viewer.id, [userId]);
+    await assertBlockable(context, viewer, userId);
+    await context.db
+      .insert(blocks)
+      .values({ blockerId: viewer.id, blockedId: userId, createdAt: context.clock.now() })
+      .onConflictDoNothing();
+    await withdrawProposalsBetween(context, viewer.id, userId);
+    await removeRelations(context, viewer.id, userId);
+    await publishBlockChange(context, viewer, userId);
+
+    const activeCollaborations = await context.db
+      .select({ id: collaborations.id, title: collaborations.title })
+      .from(collaborations)
+      .where(
+        and(
+          eq(collaborations.status, 'active'),
+          isCollaborationMember(viewer.id),
+          isCollaborationMember(userId),
+        ),
+      )
+      .orderBy(collaborations.createdAt, collaborations.id);
+    return { activeCollaborations };
+  });
+}
+
+/** Restores no follow, connection or proposal. */
+export function unblockUser(context: Context, viewer: Viewer, userId: string): Promise<void> {
+  return runTransaction(context, async (context) => {
+    await lockActor(context, viewer.id, [userId]);
+    await context.db
+      .delete(blocks)
+      .where(and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, userId)));
+    await publishBlockChange(context, viewer, userId);
+  });
+}
+
+export async function listBlockedUsers(
+  context: Context,
+  viewer: Viewer,
+  { cursor, limit }: PageRequest,
+): Promise<Page<BlockedUser>> {
+  const rows = await context.db
+    .select({ id: users.id, displayName: users.displayName, blockedAt: blocks.createdAt })
+    .from(blocks)
+    .innerJoin(users, eq(users.id, blocks.blockedId))
+    .where(
+      and(
+        eq(blocks.blockerId, viewer.id),
+        isNull(users.deletedAt),
+        isAfterTimeCursor(cursor, blocks.createdAt, blocks.blockedId),
+      ),
+    )
+    .orderBy(desc(blocks.createdAt), desc(blocks.blockedId))
+    .limit(limit + 1);
+  return buildPage(
+    rows,
+    limit,
+    (row) => [row.blockedAt, row.id],
+    (row) => ({ id: row.id, displayName: row.displayName, blockedAt: row.blockedAt.toISOString() }),
+  );
+}
