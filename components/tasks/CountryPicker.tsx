@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/ui/Card';
+import { Chip, ChipRow } from '@/ui/Chip';
+import { Field, type FieldProps } from '@/ui/Field';
+import { ListRow } from '@/ui/ListRow';
+import { SearchField } from '@/ui/SearchField';
+import { Text } from '@/ui/Text';
+import { getCountryName, searchCountries } from '@/utils/countries';
+
+const MAX_RESULT_COUNT = 5;
+
+interface CountryPickerProps extends FieldProps {
+  /** An ISO 3166-1 alpha-2 code. */
+  value: string | null;
+  onChange: (code: string | null) => void;
+}
+
+function CountrySearch({ onSelect }: { onSelect: (code: string) => void }): ReactElement {
+  const { t } = useTranslation('tasks');
+  const [text, setText] = useState('');
+  const results = searchCountries(text).slice(0, MAX_RESULT_COUNT);
+  return (
+    <>
+      <SearchField
+        label={t('country.search')}
+        hidesLabel
+        placeholder={t('country.search')}
+        value={text}
+        onChangeText={setText}
+      />
+      {text.trim() !== '' && (
+        <Card>
+          {results.map(({ code, name }) => (
+            <ListRow key={code} compact title={name} onPress={() => onSelect(code)} />
+          ))}
+          {results.length === 0 && <Text variant="secondary">{t('country.noMatch', { text })}</Text>}
+        </Card>
+      )}
+    </>
+  );
+}
+
+/** An inline search, so that it also works inside a sheet. The chosen country becomes a chip. */
+export function CountryPicker({ value, onChange, ...fieldProps }: CountryPickerProps): ReactElement {
+  return (
+    <Field {...fieldProps}>
+      {value === null ? (
+        <CountrySearch onSelect={onChange} />
+      ) : (
+        <ChipRow>
+          <Chip
+            label={getCountryName(value)}
+            icon="location_on"
+            size="large"
+            onRemove={() => onChange(null)}
+          />
+        </ChipRow>
+      )}
+    </Field>
+  );
+}
