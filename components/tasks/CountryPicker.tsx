@@ -23,19 +23,15 @@ function CountrySearch({ onSelect }: { onSelect: (code: string) => void }): Reac
   const results = searchCountries(text).slice(0, MAX_RESULT_COUNT);
   return (
     <>
-      <SearchField
-        label={t('country.search')}
-        hidesLabel
-        placeholder={t('country.search')}
-        value={text}
-        onChangeText={setText}
-      />
+      <SearchField label={t('country.search')} value={text} onChangeText={setText} />
       {text.trim() !== '' && (
         <Card>
           {results.map(({ code, name }) => (
             <ListRow key={code} compact title={name} onPress={() => onSelect(code)} />
           ))}
-          {results.length === 0 && <Text variant="secondary">{t('country.noMatch', { text })}</Text>}
+          {results.length === 0 && (
+            <Text variant="secondary">{t('country.noMatch', { text })}</Text>
+          )}
         </Card>
       )}
     </>
@@ -43,7 +39,11 @@ function CountrySearch({ onSelect }: { onSelect: (code: string) => void }): Reac
 }
 
 /** An inline search, so that it also works inside a sheet. The chosen country becomes a chip. */
-export function CountryPicker({ value, onChange, ...fieldProps }: CountryPickerProps): ReactElement {
+export function CountryPicker({
+  value,
+  onChange,
+  ...fieldProps
+}: CountryPickerProps): ReactElement {
   return (
     <Field {...fieldProps}>
       {value === null ? (

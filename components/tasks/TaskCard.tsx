@@ -29,7 +29,9 @@ function TaskMarks({ task }: TaskCardProps): ReactElement | null {
     <ChipRow>
       {!isOpen && <Chip size="small" hue="gray" label={t(`statuses.${task.status}`)} />}
       {task.hasApplied && <Chip size="small" hue="mint" icon="send" label={t('marks.applied')} />}
-      {task.isSaved && <Chip size="small" hue="mint" icon="bookmark-fill" label={t('marks.saved')} />}
+      {task.isSaved && (
+        <Chip size="small" hue="mint" icon="bookmark-fill" label={t('marks.saved')} />
+      )}
     </ChipRow>
   );
 }

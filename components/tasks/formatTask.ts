@@ -8,7 +8,10 @@ export function formatProposalCount(count: number): string {
 }
 
 /** "18 Jan – 12 Feb · due in 5 weeks". */
-export function formatTimeline({ startDate, dueDate }: Pick<Task, 'startDate' | 'dueDate'>): string {
+export function formatTimeline({
+  startDate,
+  dueDate,
+}: Pick<Task, 'startDate' | 'dueDate'>): string {
   return t(dueDate < getToday() ? 'tasks:facts.overdue' : 'tasks:facts.due', {
     dates: formatDateRange(startDate, dueDate),
     relativeDate: formatRelativeDate(dueDate),

@@ -17,7 +17,8 @@ const AGES_MS = [0, HOUR_MS, WEEK_MS - 1, WEEK_MS, WEEK_MS + 1, 2 * WEEK_MS, 20 
 const TAG_COUNT_PER_KIND = 4;
 
 type Expertise = Pick<TaskRow, 'fieldIds' | 'techniqueIds' | 'instrumentIds'>;
-type GeneratedTask = Expertise & Pick<TaskRow, 'id' | 'ownerId' | 'status' | 'createdAt' | 'hiddenAt'>;
+type GeneratedTask = Expertise &
+  Pick<TaskRow, 'id' | 'ownerId' | 'status' | 'createdAt' | 'hiddenAt'>;
 
 interface FeedEntry {
   id: string;
@@ -113,13 +114,22 @@ it('getFeedPage equals the formula over all pages for any tasks, expertise and l
     ...expertiseShape,
     id: fc.uuid(),
     ownerId: createSkewedArbitrary(owner.id, await createExcludedOwnerIds(viewer)),
-    status: createSkewedArbitrary<TaskRow['status']>('open', ['in_progress', 'completed', 'closed']),
+    status: createSkewedArbitrary<TaskRow['status']>('open', [
+      'in_progress',
+      'completed',
+      'closed',
+    ]),
     hiddenAt: createSkewedArbitrary(null, [NOW]),
     createdAt: fc.constantFrom(...AGES_MS).map((ageMs) => addMilliseconds(NOW, -ageMs)),
   });
 
   const property = fc.asyncProperty(
-    fc.uniqueArray(taskArbitrary, { selector: ({ id }) => id, minLength: 1, maxLength: 50, size: 'max' }),
+    fc.uniqueArray(taskArbitrary, {
+      selector: ({ id }) => id,
+      minLength: 1,
+      maxLength: 50,
+      size: 'max',
+    }),
     fc.record(expertiseShape),
     fc.integer({ min: 1, max: 6 }),
     async (generatedTasks, expertise, limit) => {

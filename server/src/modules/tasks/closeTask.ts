@@ -4,11 +4,13 @@ import { tasks, type TaskRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { publishEvents } from '../../realtime/events.ts';
 import type { Viewer } from '../auth/viewer.ts';
+import { declinePendingProposals } from '../proposals/declinePendingProposals.ts';
 import { assertTaskAction, lockVisibleTask } from './taskActions.ts';
 
 /** Closes a locked open task and declines its pending proposals, with notice. */
 export async function closeLockedTask(context: Context, task: TaskRow): Promise<void> {
   await context.db.update(tasks).set({ status: 'closed' }).where(eq(tasks.id, task.id));
+  await declinePendingProposals(context, task, 'task_closed');
   await publishEvents(context, [
     { type: 'resource.changed', resource: 'task', id: task.id, userIds: [task.ownerId] },
   ]);

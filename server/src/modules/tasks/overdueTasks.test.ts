@@ -12,7 +12,10 @@ let task: TaskRow;
 beforeEach(async () => {
   server.clock.freeze('2030-03-16T12:00:00Z');
   owner = await createUser(server.context);
-  task = await createTask(server.context, owner, { startDate: '2030-03-01', dueDate: '2030-03-15' });
+  task = await createTask(server.context, owner, {
+    startDate: '2030-03-01',
+    dueDate: '2030-03-15',
+  });
 });
 
 async function getTaskStatus(): Promise<string> {
