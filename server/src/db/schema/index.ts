@@ -10,6 +10,7 @@ export * from './profiles.ts';
 export * from './proposals.ts';
 export * from './questions.ts';
 export * from './requests.ts';
+export * from './search.ts';
 export * from './similarIdeas.ts';
 export * from './tags.ts';
 export * from './tasks.ts';

@@ -1,0 +1,49 @@
+import { sql } from 'drizzle-orm';
+import { customType, index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn } from './columns.ts';
+
+// Only the triggers of migrations/0002_search_triggers.sql add to these tables.
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
+export const searchScope = pgEnum('search_scope', ['tasks', 'researchers']);
+
+/** One row for each open task that is not hidden and for each listed user. */
+export const searchDocuments = pgTable(
+  'search_documents',
+  {
+    /** The id of the task or user. */
+    id: uuid().primaryKey(),
+    scope: searchScope().notNull(),
+    createdAt: instantColumn().notNull(),
+    /** `search_title_key` of the task's title or the user's name. */
+    titleKey: text().notNull(),
+    lexemes: tsvector().notNull(),
+  },
+  (table) => [
+    index('search_documents_created_at_index').on(table.scope, table.createdAt, table.id),
+    index('search_documents_title_key_index').on(table.titleKey),
+    ...searchScope.enumValues.map((scope) =>
+      index(`search_documents_${scope}_lexemes_index`)
+        .using('gin', table.lexemes)
+        .where(sql.raw(`scope = '${scope}'`)),
+    ),
+  ],
+);
+
+/**
+ * The words that a misspelling can be corrected to. Each row names one document that contains the
+ * word, and only the writer of that document deletes the row. `word` is deliberately not unique:
+ * concurrent writers of a new word would otherwise wait for each other and could deadlock.
+ */
+export const searchWords = pgTable(
+  'search_words',
+  { documentId: uuid().notNull(), word: text().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.documentId, table.word] }),
+    index('search_words_word_index').on(table.word),
+    index('search_words_trigram_index').using('gist', table.word.op('gist_trgm_ops')),
+  ],
+);
+
+export type SearchScope = (typeof searchScope.enumValues)[number];

@@ -1,0 +1,50 @@
+import { z } from '@hono/zod-openapi';
+import { dateSchema, idSchema, instantSchema } from '../../http/schemas.ts';
+import { createTagListSchema } from '../tags/schemas.ts';
+import { userSummaryShape } from '../users/userSummary.ts';
+
+/** A repeated query parameter, which arrives as a string when it occurs once. */
+const tagListParameterSchema = z
+  .preprocess((value) => (typeof value === 'string' ? [value] : value), createTagListSchema(10))
+  .optional();
+
+export const audienceQuerySchema = z.object({
+  fields: tagListParameterSchema,
+  techniques: tagListParameterSchema,
+  instruments: tagListParameterSchema,
+});
+
+export const audienceSchema = z.object({ researcherCount: z.int() }).openapi('Audience');
+
+/** "applied": the user has a proposal that is pending or that the owner declined. */
+const invitationStateSchema = z
+  .enum(['invitable', 'invited', 'applied'])
+  .openapi('InvitationState');
+
+export const suggestedResearcherSchema = z
+  .object({
+    ...userSummaryShape,
+    score: z.int(),
+    sharedTags: z.array(z.string()),
+    invitationState: invitationStateSchema,
+  })
+  .openapi('SuggestedResearcher');
+
+export const invitableTaskSchema = z
+  .object({
+    id: idSchema,
+    title: z.string(),
+    dueDate: dateSchema,
+    invitationState: invitationStateSchema,
+  })
+  .openapi('InvitableTask');
+
+export const invitationSchema = z
+  .object({ id: idSchema, taskId: idSchema, userId: idSchema, createdAt: instantSchema })
+  .openapi('Invitation');
+
+export type AudienceQuery = z.infer<typeof audienceQuerySchema>;
+export type InvitationState = z.infer<typeof invitationStateSchema>;
+export type SuggestedResearcher = z.infer<typeof suggestedResearcherSchema>;
+export type InvitableTask = z.infer<typeof invitableTaskSchema>;
+export type Invitation = z.infer<typeof invitationSchema>;

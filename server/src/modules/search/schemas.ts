@@ -1,0 +1,47 @@
+import { z } from '@hono/zod-openapi';
+import { searchScope } from '../../db/schema/index.ts';
+import { createPageSchema, dateSchema, pageQuerySchema } from '../../http/schemas.ts';
+import { tagLabelSchema } from '../tags/schemas.ts';
+import {
+  countrySchema,
+  taskOfferSchema,
+  taskTypeSchema,
+  workModeSchema,
+} from '../tasks/schemas.ts';
+import { taskSummarySchema } from '../tasks/taskSummary.ts';
+import { userSummaryShape } from '../users/userSummary.ts';
+
+/** `field` and `following` apply to both scopes, the other filters to tasks only. */
+export const searchQuerySchema = pageQuerySchema.extend({
+  scope: z.enum(searchScope.enumValues).openapi('SearchScope').default('tasks'),
+  q: z.string().default(''),
+  field: tagLabelSchema.optional(),
+  following: z.enum(['true', 'false']).optional(),
+  type: taskTypeSchema.optional(),
+  dueBefore: dateSchema.optional().openapi({ description: 'The latest due date, inclusive' }),
+  openTo: taskOfferSchema.optional(),
+  workMode: workModeSchema.optional(),
+  country: countrySchema.optional(),
+});
+
+const researcherSummarySchema = z
+  .object({
+    ...userSummaryShape,
+    fields: z.array(z.string()),
+    methods: z.array(z.string()),
+    instruments: z.array(z.string()),
+    /** The tags that the viewer also has. */
+    sharedTags: z.array(z.string()),
+  })
+  .openapi('ResearcherSummary');
+
+export const searchPageSchema = createPageSchema(
+  z.union([taskSummarySchema, researcherSummarySchema]),
+).extend({
+  /** Nothing matched `q` as typed, and the items match a close spelling of it. */
+  isCorrected: z.boolean(),
+});
+
+export type SearchQuery = z.infer<typeof searchQuerySchema>;
+export type ResearcherSummary = z.infer<typeof researcherSummarySchema>;
+export type SearchPage = z.infer<typeof searchPageSchema>;
