@@ -1,3 +1,7 @@
 import type { ScreenRegistry } from '@/app/navigation/types';
 
-export const matchingScreens = {} satisfies Partial<ScreenRegistry>;
+import { SuggestedResearchersScreen } from './SuggestedResearchersScreen';
+
+export const matchingScreens = {
+  SuggestedResearchers: SuggestedResearchersScreen,
+} satisfies Partial<ScreenRegistry>;

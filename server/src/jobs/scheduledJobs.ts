@@ -6,6 +6,7 @@ import { collaborationsJobs } from '../modules/collaborations/jobs.ts';
 import { moderationJobs } from '../modules/moderation/jobs.ts';
 import { notificationsJobs } from '../modules/notifications/jobs.ts';
 import { reviewsJobs } from '../modules/reviews/jobs.ts';
+import { searchJobs } from '../modules/search/jobs.ts';
 import { tasksJobs } from '../modules/tasks/jobs.ts';
 import { DAILY_CRON, processEach, type ScheduledJob } from './job.ts';
 import { requestJobs } from './requestJobs.ts';
@@ -18,6 +19,7 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   ...moderationJobs,
   ...notificationsJobs,
   ...reviewsJobs,
+  ...searchJobs,
   ...tasksJobs,
   ...requestJobs,
 ];

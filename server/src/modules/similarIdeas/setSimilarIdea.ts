@@ -82,7 +82,7 @@ export function setSimilarIdea(
     let conversationId = tap?.conversationId ?? null;
 
     // Untapping works even on a task that the user can no longer see.
-    if (active || !wasActive) {
+    if (active || !tap) {
       const visibleTask = await getVisibleTask(context, userId, taskId);
       if (active && !wasActive) {
         assertTaskAction(visibleTask, userId, 'tap');

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api';
+import { useInviteResearcher } from '@/api/matching';
+import { Button } from '@/ui/Button';
+import { Chip } from '@/ui/Chip';
+import { showToast } from '@/ui/Toast';
+
+export type Invitee = Pick<Schemas['UserSummary'], 'id' | 'displayName'>;
+
+interface InviteButtonProps {
+  taskId: string;
+  user: Invitee;
+  state: Schemas['InvitationState'];
+  accessibilityLabel: string;
+}
+
+export function InviteButton({
+  taskId,
+  user,
+  state,
+  accessibilityLabel,
+}: InviteButtonProps): ReactElement {
+  const { t } = useTranslation('matching');
+  const invitation = useInviteResearcher();
+
+  async function invite(): Promise<void> {
+    if (await invitation.run(taskId, user.id)) {
+      showToast(t('invitation.sent', { name: user.displayName }));
+    }
+  }
+
+  if (state !== 'invitable') {
+    const icon = state === 'invited' ? 'send' : 'description';
+    return <Chip label={t(`invitation.${state}`)} icon={icon} hue="mint" />;
+  }
+  return (
+    <Button
+      label={t('invitation.invite')}
+      accessibilityLabel={accessibilityLabel}
+      variant="secondary"
+      size="small"
+      busy={invitation.isPending}
+      onPress={invite}
+    />
+  );
+}

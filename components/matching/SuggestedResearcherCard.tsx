@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api';
+import { PersonRating, PersonRow } from '@/components/common/PersonRow';
+import { TagChips } from '@/components/tags/TagChips';
+import { Card } from '@/ui/Card';
+
+import { InviteButton } from './InviteButton';
+
+interface SuggestedResearcherCardProps {
+  taskId: string;
+  researcher: Schemas['SuggestedResearcher'];
+}
+
+export function SuggestedResearcherCard({
+  taskId,
+  researcher,
+}: SuggestedResearcherCardProps): ReactElement {
+  const { t } = useTranslation('matching');
+  return (
+    <Card>
+      <PersonRow
+        compact
+        person={researcher}
+        titleAccessory={researcher.reviewCount > 0 && <PersonRating person={researcher} />}
+        actions={
+          <InviteButton
+            key={researcher.id}
+            taskId={taskId}
+            user={researcher}
+            state={researcher.invitationState}
+            accessibilityLabel={t('invitation.inviteLabel', { name: researcher.displayName })}
+          />
+        }
+      />
+      <TagChips tags={researcher.sharedTags} sharedTags={researcher.sharedTags} />
+    </Card>
+  );
+}

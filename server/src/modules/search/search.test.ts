@@ -1,0 +1,276 @@
+import { eq } from 'drizzle-orm';
+import fc from 'fast-check';
+import { beforeEach, describe, expect, it } from 'vitest';
+import type { ApiResponse } from '../../../test/apiClient.ts';
+import { createBlock, createTask, createUser, type TestUser } from '../../../test/factories.ts';
+import { setUpTestServer } from '../../../test/testServer.ts';
+import { follows, publications, tasks } from '../../db/schema/index.ts';
+import { addMilliseconds } from '../../utils/time.ts';
+import { RANKED_WINDOW_SIZE } from './rankMatches.ts';
+
+const server = setUpTestServer();
+let viewer: TestUser;
+let owner: TestUser;
+
+beforeEach(async () => {
+  viewer = await createUser(server.context, { displayName: 'Vera Viewer' });
+  owner = await createUser(server.context, { displayName: 'Omar Owner' });
+});
+
+function search(query: Record<string, string>): Promise<ApiResponse> {
+  return server.as(viewer).get(`/search?${new URLSearchParams(query).toString()}`);
+}
+
+async function searchIds(query: Record<string, string>): Promise<string[]> {
+  const { items } = (await search(query)).body as { items: { id: string }[] };
+  return items.map((item) => item.id);
+}
+
+describe('GET /search for tasks', () => {
+  it.each([
+    ['a prefix of a stemmed word', 'statisti', 'Statistical advice needed'],
+    ['another inflection', 'dated ink', 'Dating medieval inks'],
+    ['text without its accents', 'cordoba', 'Archives of Córdoba'],
+    ['text with extra accents', 'rôle', 'The role of ash'],
+    ['a word after a slash', 'eds', 'Mapping by SEM/EDS'],
+    ['an alias of a label in the title', 'XRD', 'X-ray diffraction of clays'],
+    ['a language with symbols', 'c++', 'Port a solver to C++'],
+    ['a misspelling', 'perovksite', 'Perovskite films'],
+    ['swapped letters in a short word', 'flims', 'Perovskite films'],
+  ])('finds a task by %s', async (_, q, title) => {
+    await createTask(server.context, owner, { title: 'Counting curlews' });
+    const task = await createTask(server.context, owner, { title });
+
+    expect(await searchIds({ q })).toEqual([task.id]);
+  });
+
+  it('finds a tagged task by an alias next to another word', async () => {
+    const techniques = ['X-ray diffraction'];
+    await createTask(server.context, owner, { title: 'Old mortars', techniques });
+    const task = await createTask(server.context, owner, { title: 'Old clays', techniques });
+
+    expect(await searchIds({ q: 'pxrd clays' })).toEqual([task.id]);
+  });
+
+  it('ranks a match in the title above a newer match in the objective', async () => {
+    const titleMatch = await createTask(server.context, owner, { title: 'Zeolite synthesis' });
+    server.clock.advance(1000);
+    const objectiveMatch = await createTask(server.context, owner, { objective: 'A zeolite.' });
+
+    expect(await searchIds({ q: 'zeolite' })).toEqual([titleMatch.id, objectiveMatch.id]);
+  });
+
+  it('corrects nothing when the text matches as typed', async () => {
+    await createTask(server.context, owner, { title: 'Thin firms' });
+    const task = await createTask(server.context, owner, { title: 'Thin films' });
+
+    expect((await search({ q: 'films' })).body).toMatchObject({
+      items: [{ id: task.id }],
+      isCorrected: false,
+    });
+  });
+
+  it('keeps the correction on later pages', async () => {
+    await createTask(server.context, owner, { title: 'Perovskite films' });
+    await createTask(server.context, owner, { title: 'Perovskite cells' });
+    const cursor = (await search({ q: 'perovskyte', limit: '1' })).body.nextCursor as string;
+
+    expect((await search({ q: 'perovskyte', cursor })).body).toMatchObject({
+      items: [{}],
+      isCorrected: true,
+    });
+  });
+
+  it('lists the newest tasks first when the text is blank', async () => {
+    const olderTask = await createTask(server.context, owner);
+    server.clock.advance(1000);
+    const newerTask = await createTask(server.context, owner);
+    const cursor = (await search({ limit: '1' })).body.nextCursor as string;
+
+    expect(await searchIds({ limit: '1' })).toEqual([newerTask.id]);
+    expect(await searchIds({ cursor })).toEqual([olderTask.id]);
+  });
+
+  it.each([
+    [{ field: 'history' }, { fields: ['History'] }],
+    [{ type: 'coauthor' }, { type: 'coauthor' as const }],
+    [{ dueBefore: '2001-02-03' }, { dueDate: '2001-02-03' }],
+    [{ openTo: 'paid_work' }, { openTo: ['coauthorship' as const, 'paid_work' as const] }],
+    [{ workMode: 'remote' }, { workMode: 'remote' as const }],
+    [{ country: 'SE' }, { country: 'SE' }],
+  ])('filters by %o', async (filter, overrides) => {
+    await createTask(server.context, owner);
+    const task = await createTask(server.context, owner, overrides);
+
+    expect(await searchIds({ q: 'powders', ...filter })).toEqual([task.id]);
+  });
+
+  it('filters by the people whom the viewer follows', async () => {
+    await createTask(server.context, await createUser(server.context));
+    const task = await createTask(server.context, owner);
+    await server.context.db
+      .insert(follows)
+      .values({ followerId: viewer.id, followeeId: owner.id, createdAt: server.clock.now() });
+
+    expect(await searchIds({ following: 'true' })).toEqual([task.id]);
+  });
+
+  it('finds nothing in an unknown field', async () => {
+    await createTask(server.context, owner);
+
+    expect(await searchIds({ field: 'Unheard-of studies' })).toEqual([]);
+  });
+
+  it.each(['zeolite', 'zeolyte'])('reveals no unavailable task for "%s"', async (q) => {
+    const now = server.clock.now();
+    const title = 'Zeolite synthesis';
+    await createTask(server.context, owner, { title, hiddenAt: now });
+    await createTask(server.context, owner, { title, status: 'closed' });
+    await createTask(server.context, await createUser(server.context, { suspendedAt: now }), {
+      title,
+    });
+    const blocker = await createUser(server.context);
+    await createTask(server.context, blocker, { title });
+    await createBlock(server.context, blocker, viewer);
+
+    expect((await search({ q })).body).toEqual({ items: [], nextCursor: null, isCorrected: false });
+  });
+
+  it('finds an edited task by its new title only', async () => {
+    const task = await createTask(server.context, owner, { title: 'Counting curlews' });
+    await server.context.db
+      .update(tasks)
+      .set({ title: 'Ringing plovers' })
+      .where(eq(tasks.id, task.id));
+
+    expect(await searchIds({ q: 'plovers' })).toEqual([task.id]);
+    expect(await searchIds({ q: 'curlews' })).toEqual([]);
+  });
+});
+
+describe('GET /search with more matches than one ranked window', () => {
+  const MATCH_COUNT = 2 * RANKED_WINDOW_SIZE + 7;
+  let oldestTaskId: string;
+
+  beforeEach(async () => {
+    const oldestTask = await createTask(server.context, owner, { title: 'Soil cores' });
+    oldestTaskId = oldestTask.id;
+    const { ownerId, type, deliverables, startDate, dueDate, createdAt } = oldestTask;
+    await server.context.db.insert(tasks).values(
+      Array.from({ length: MATCH_COUNT - 1 }, (_, index) => ({
+        ...{ ownerId, type, deliverables, startDate, dueDate },
+        title: index % 3 === 0 ? 'Soil cores and more soil cores' : 'Field samples',
+        objective: 'Describe the soil cores.',
+        createdAt: addMilliseconds(createdAt, 1 + Math.floor(index / 4)),
+      })),
+    );
+  });
+
+  it('lists an exact title first although it is the oldest match', async () => {
+    expect((await searchIds({ q: 'soil CORES!' }))[0]).toBe(oldestTaskId);
+  });
+
+  it('reaches every match once while new matches arrive', async () => {
+    const ids: string[] = [];
+    let cursor: string | null = null;
+    do {
+      const { body } = await search({ q: 'soil cores', limit: '50', ...(cursor && { cursor }) });
+      ids.push(...(body.items as { id: string }[]).map((item) => item.id));
+      cursor = body.nextCursor as string | null;
+      server.clock.advance(60_000);
+      await createTask(server.context, owner, { title: 'Soil cores, soil cores, soil cores' });
+    } while (cursor);
+
+    expect(ids).toHaveLength(MATCH_COUNT);
+    expect(new Set(ids).size).toBe(MATCH_COUNT);
+  });
+});
+
+describe('GET /search for researchers', () => {
+  it.each([
+    ['mull', { displayName: 'Jürgen Müller' }],
+    ['Hiro T', { displayName: 'Hiro Tanaka' }],
+    ["o'brien", { displayName: 'Aoife O’Brien' }],
+    ['lukasz', { displayName: 'Łukasz Nowak' }],
+    ['田中', { displayName: '田中太郎' }],
+    ['太郎', { displayName: '田中太郎' }],
+    ['민준', { displayName: '김민준' }],
+    ['ИВАН', { displayName: 'Мария Иванова' }],
+    ['محمد', { displayName: 'مُحَمَّد علي' }],
+    ['शर्मा', { displayName: 'अदिति शर्मा' }],
+    ['สมชาย', { displayName: 'สมชาย ใจดี' }],
+    ['uppsala', { affiliation: 'Uppsala University' }],
+    ['XRD', { methods: ['X-ray diffraction'] }],
+    ['glassblowing', { skills: ['Glassblowing'] }],
+    ['cleanroom', { capabilities: ['Cleanroom access'] }],
+  ])('finds "%s" in %o', async (q, overrides) => {
+    const user = await createUser(server.context, overrides);
+
+    expect((await search({ scope: 'researchers', q })).body).toMatchObject({
+      items: [{ id: user.id }],
+      isCorrected: false,
+    });
+  });
+
+  it('finds a researcher by their name together with a publication title', async () => {
+    await server.context.db
+      .insert(publications)
+      .values({ userId: owner.id, title: 'Tidal marshes', year: 2020, createdAt: new Date() });
+
+    expect(await searchIds({ scope: 'researchers', q: 'omar marsh' })).toEqual([owner.id]);
+  });
+
+  it('lists the others who share the most tags first when the text is blank', async () => {
+    server.clock.advance(1000);
+    const historian = await createUser(server.context, { fields: ['History'] });
+
+    expect((await search({ scope: 'researchers' })).body.items).toMatchObject([
+      { id: owner.id, sharedTags: ['Materials chemistry'] },
+      { id: historian.id, sharedTags: [] },
+    ]);
+  });
+
+  it('filters by field', async () => {
+    const historian = await createUser(server.context, { fields: ['History'] });
+
+    expect(await searchIds({ scope: 'researchers', field: 'History' })).toEqual([historian.id]);
+  });
+
+  it('leaves out unlisted and blocked users', async () => {
+    const displayName = 'Nadia Haddad';
+    await createUser(server.context, { displayName, suspendedAt: server.clock.now() });
+    await createUser(server.context, { displayName, hiddenAt: server.clock.now() });
+    await createUser(server.context, { displayName, profileCompletedAt: null });
+    await createBlock(server.context, viewer, await createUser(server.context, { displayName }));
+
+    expect(await searchIds({ scope: 'researchers', q: displayName })).toEqual([]);
+  });
+
+  it('returns no email address', async () => {
+    const { body } = await search({ scope: 'researchers', q: 'omar' });
+
+    expect(JSON.stringify(body)).not.toContain(owner.email);
+  });
+});
+
+describe('GET /search input', () => {
+  it('returns 200 for any text', async () => {
+    const examples = ["a' & !(b:* <-> \\", '\0', '%_', 'ŉ ʼ', '\u0301', 'ﷺ'.repeat(300), 'the of'];
+    await fc.assert(
+      fc.asyncProperty(fc.oneof(fc.string(), fc.string({ unit: 'binary' })), async (q) => {
+        expect((await search({ q })).status).toBe(200);
+      }),
+      { seed: 1, numRuns: 80, examples: examples.map((text): [string] => [text]) },
+    );
+  });
+
+  it.each(['scope', 'type', 'dueBefore', 'country', 'cursor'])(
+    'returns 422 when %s is invalid',
+    async (name) => {
+      const { status, body } = await search({ [name]: 'nonsense' });
+
+      expect(status).toBe(422);
+      expect(body.fieldErrors).toHaveProperty(name);
+    },
+  );
+});

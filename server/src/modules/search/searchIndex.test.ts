@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+import { createTask, createUser } from '../../../test/factories.ts';
+import { setUpTestServer } from '../../../test/testServer.ts';
+import { publications, searchDocuments, searchWords, tasks, users } from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { deleteOrphanedSearchWords } from './jobs.ts';
+
+const server = setUpTestServer();
+
+async function readIndexText(): Promise<string> {
+  const { db } = server.context;
+  return JSON.stringify([
+    await db.select().from(searchDocuments),
+    await db.select().from(searchWords),
+  ]);
+}
+
+async function markDeleted(user: { id: string }): Promise<void> {
+  await server.context.db
+    .update(users)
+    .set({ deletedAt: server.clock.now() })
+    .where(eq(users.id, user.id));
+}
+
+async function insertPublications(user: { id: string }, titles: string[]): Promise<void> {
+  await server.context.db
+    .insert(publications)
+    .values(titles.map((title) => ({ userId: user.id, title, year: 2020, createdAt: new Date() })));
+}
+
+describe('the search triggers', () => {
+  it('keep no word of a deleted user', async () => {
+    const user = await createUser(server.context, { displayName: 'Quillon Zarathy' });
+    await insertPublications(user, ['Xylophage beetles']);
+    expect(await readIndexText()).toContain('xylophage');
+
+    await markDeleted(user);
+
+    expect(await readIndexText()).not.toMatch(/quillon|zarath|xylophag/);
+  });
+
+  it('keep no word of a hidden task', async () => {
+    await createTask(server.context, await createUser(server.context), { title: 'Xylophages' });
+
+    await server.context.db.update(tasks).set({ hiddenAt: server.clock.now() });
+
+    expect(await readIndexText()).not.toContain('xylophag');
+  });
+
+  it('keep no word of a deleted publication', async () => {
+    await insertPublications(await createUser(server.context), ['Xylophage beetles']);
+
+    await server.context.db.delete(publications);
+
+    expect(await readIndexText()).not.toContain('xylophag');
+  });
+
+  it('keep a word of a deleted user that another document has', async () => {
+    const user = await createUser(server.context, { displayName: 'Ana Quillon' });
+    const namesake = await createUser(server.context, { displayName: 'Ben Quillon' });
+
+    await markDeleted(user);
+
+    expect(
+      await server.context.db.select().from(searchWords).where(eq(searchWords.word, 'quillon')),
+    ).toEqual([{ documentId: namesake.id, word: 'quillon' }]);
+  });
+
+  it('index 2,000 publications whose distinct words exceed the size of a tsvector', async () => {
+    const user = await createUser(server.context);
+    const createTitle = (): string =>
+      Array.from({ length: 15 }, () => `z${randomUUID().replaceAll('-', '')}`).join(' ');
+
+    await insertPublications(user, ['Aardvarks', ...Array.from({ length: 1999 }, createTitle)]);
+
+    const { body } = await server.as(user).get('/search?scope=researchers&q=aardvark');
+    expect(body.items).toMatchObject([{ id: user.id }]);
+  });
+
+  it('let a writer commit while another open transaction adds the same new word', async () => {
+    const owner = await createUser(server.context);
+
+    await runTransaction(server.context, async (context) => {
+      await createTask(context, owner, { title: 'Xylophage survey' });
+      await createTask(server.context, owner, { title: 'Xylophage census' });
+    });
+
+    expect((await server.as(owner).get('/search?q=xylofage')).body.items).toHaveLength(2);
+  });
+});
+
+describe('deleteOrphanedSearchWords', () => {
+  it('deletes the word that two users had when they were deleted simultaneously', async () => {
+    const user = await createUser(server.context, { displayName: 'Ana Quillon' });
+    const namesake = await createUser(server.context, { displayName: 'Ben Quillon' });
+    await createUser(server.context, { displayName: 'Cleo Marsh' });
+    await runTransaction(server.context, async ({ db }) => {
+      await db.update(users).set({ deletedAt: new Date() }).where(eq(users.id, namesake.id));
+      await markDeleted(user);
+    });
+
+    await deleteOrphanedSearchWords(server.context);
+
+    const words = (await server.context.db.select().from(searchWords)).map((row) => row.word);
+    expect(words).not.toContain('quillon');
+    expect(words).toContain('marsh');
+  });
+});
