@@ -9,6 +9,7 @@ CREATE TYPE "public"."connection_status" AS ENUM('pending', 'accepted', 'decline
 CREATE TYPE "public"."notification_type" AS ENUM('proposal_received', 'proposal_declined', 'proposal_accepted', 'confirmation_needed', 'collaboration_completed', 'collaboration_cancelled', 'partner_suspended', 'review_due', 'review_released', 'task_edited', 'task_closed', 'task_overdue', 'task_expired', 'task_reopened', 'invitation', 'question_asked', 'question_answered', 'message', 'similar_idea_match', 'connection_request', 'connection_accepted', 'report_received', 'report_actioned', 'report_dismissed', 'content_hidden', 'content_restored');--> statement-breakpoint
 CREATE TYPE "public"."decline_cause" AS ENUM('owner', 'other_accepted', 'task_closed');--> statement-breakpoint
 CREATE TYPE "public"."proposal_status" AS ENUM('pending', 'accepted', 'declined', 'withdrawn');--> statement-breakpoint
+CREATE TYPE "public"."search_scope" AS ENUM('tasks', 'researchers');--> statement-breakpoint
 CREATE TYPE "public"."tag_kind" AS ENUM('field', 'method', 'instrument');--> statement-breakpoint
 CREATE TYPE "public"."task_offer" AS ENUM('coauthorship', 'acknowledgement', 'instrument_time', 'skill_exchange', 'paid_work');--> statement-breakpoint
 CREATE TYPE "public"."task_status" AS ENUM('open', 'in_progress', 'completed', 'closed');--> statement-breakpoint
@@ -263,6 +264,20 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "search_documents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"scope" "search_scope" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"title_key" text NOT NULL,
+	"lexemes" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_words" (
+	"document_id" uuid NOT NULL,
+	"word" text NOT NULL,
+	CONSTRAINT "search_words_document_id_word_pk" PRIMARY KEY("document_id","word")
+);
+--> statement-breakpoint
 CREATE TABLE "similar_idea_taps" (
 	"task_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -433,6 +448,12 @@ CREATE INDEX "proposals_proposer_id_index" ON "proposals" USING btree ("proposer
 CREATE UNIQUE INDEX "questions_one_unanswered_key" ON "questions" USING btree ("task_id","asker_id") WHERE answered_at is null;--> statement-breakpoint
 CREATE INDEX "questions_task_id_index" ON "questions" USING btree ("task_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "questions_asker_id_index" ON "questions" USING btree ("asker_id");--> statement-breakpoint
+CREATE INDEX "search_documents_created_at_index" ON "search_documents" USING btree ("scope","created_at","id");--> statement-breakpoint
+CREATE INDEX "search_documents_title_key_index" ON "search_documents" USING btree ("title_key");--> statement-breakpoint
+CREATE INDEX "search_documents_tasks_lexemes_index" ON "search_documents" USING gin ("lexemes") WHERE scope = 'tasks';--> statement-breakpoint
+CREATE INDEX "search_documents_researchers_lexemes_index" ON "search_documents" USING gin ("lexemes") WHERE scope = 'researchers';--> statement-breakpoint
+CREATE INDEX "search_words_word_index" ON "search_words" USING btree ("word");--> statement-breakpoint
+CREATE INDEX "search_words_trigram_index" ON "search_words" USING gist ("word" gist_trgm_ops);--> statement-breakpoint
 CREATE INDEX "similar_idea_taps_user_id_index" ON "similar_idea_taps" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tags_alias_keys_index" ON "tags" USING gin ("alias_keys");--> statement-breakpoint
 CREATE INDEX "tasks_owner_id_index" ON "tasks" USING btree ("owner_id","created_at","id");--> statement-breakpoint
