@@ -58,7 +58,11 @@ export function SimilarIdeaButton({ task, variant }: SimilarIdeaButtonProps): Re
 
   if (!similarIdea.active && !task.allowedActions.includes('tap')) {
     return variant === 'card' ? (
-      <Chip label={String(count)} icon="lightbulb" accessibilityLabel={t('countLabel', { count })} />
+      <Chip
+        label={String(count)}
+        icon="lightbulb"
+        accessibilityLabel={t('countLabel', { count })}
+      />
     ) : null;
   }
 

@@ -141,9 +141,11 @@ describe('GET /users/{id}/invitable-tasks', () => {
     await createTask(server.context, owner, { status: 'closed' });
     await createTask(server.context, chemist);
 
-    expect((await server.as(owner).get(`/users/${chemist.id}/invitable-tasks`)).body.items).toEqual([
-      expect.objectContaining({ id: newerTask.id, invitationState: 'invitable' }),
-      expect.objectContaining({ id: task.id, invitationState: 'invited' }),
-    ]);
+    expect((await server.as(owner).get(`/users/${chemist.id}/invitable-tasks`)).body.items).toEqual(
+      [
+        expect.objectContaining({ id: newerTask.id, invitationState: 'invitable' }),
+        expect.objectContaining({ id: task.id, invitationState: 'invited' }),
+      ],
+    );
   });
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { beforeEach, expect, it } from 'vitest';
 import { createBlock, createTask, createUser, type TestUser } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';

@@ -47,7 +47,10 @@ matchingRouter.openapi(
   async (c) => {
     const { context, viewer } = c.var;
     const { id } = c.req.valid('param');
-    return c.json(await listSuggestedResearchers(context, viewer.id, id, c.req.valid('query')), 200);
+    return c.json(
+      await listSuggestedResearchers(context, viewer.id, id, c.req.valid('query')),
+      200,
+    );
   },
 );
 

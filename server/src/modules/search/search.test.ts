@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 import type { ApiResponse } from '../../../test/apiClient.ts';
 import { createBlock, createTask, createUser, type TestUser } from '../../../test/factories.ts';

@@ -63,7 +63,9 @@ describe('GET /tags', () => {
 
     await createUser(server.context, { methods: ['MOTH TICKLING'] });
 
-    expect(await listMethods('moth tick')).toMatchObject([{ label: 'Moth tickling', userCount: 3 }]);
+    expect(await listMethods('moth tick')).toMatchObject([
+      { label: 'Moth tickling', userCount: 3 },
+    ]);
   });
 
   it.each(['%', '\0'])('lists nothing for %j', async (q) => {
