@@ -13,7 +13,8 @@ const PARSE_TIMEOUT_MS = 60_000;
 // The parsers are synchronous. Threads start on demand and do not keep the process alive.
 const workerPool = new Piscina<ParseRequest, ParseResult>({
   // The extension is .ts when the source runs and .js in the build.
-  filename: import.meta.resolve(`./bibliography/parseBibliography${extname(import.meta.url)}`),
+  filename: new URL(`./bibliography/parseBibliography${extname(import.meta.url)}`, import.meta.url)
+    .href,
   name: 'parseBibliography',
   minThreads: 0,
   maxThreads: 2,
