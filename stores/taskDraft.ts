@@ -9,7 +9,7 @@ export type TaskFormValues = Omit<TaskRequest, 'type'> & { type: TaskRequest['ty
 
 export interface TaskDraft {
   values: TaskFormValues;
-  stepIndex: number;
+  step: 'basics' | 'objective' | 'expertise' | 'deliverables' | 'timeline' | 'review';
   /** Stored with the draft, so that publishing again after a restart creates no second task. */
   idempotencyKey: string;
 }

@@ -1,3 +1,5 @@
 import type { ScreenRegistry } from '@/app/navigation/types';
 
-export const feedScreens = {} satisfies Partial<ScreenRegistry>;
+import { ForYouScreen } from './ForYouScreen';
+
+export const feedScreens = { ForYou: ForYouScreen } satisfies Partial<ScreenRegistry>;

@@ -1,3 +1,13 @@
 import type { ScreenRegistry } from '@/app/navigation/types';
 
-export const tasksScreens = {} satisfies Partial<ScreenRegistry>;
+import { EditTaskScreen } from './EditTaskScreen';
+import { SavedTasksScreen } from './SavedTasksScreen';
+import { TaskScreen } from './TaskScreen';
+import { TaskWizardScreen } from './TaskWizardScreen';
+
+export const tasksScreens = {
+  TaskWizard: TaskWizardScreen,
+  Task: TaskScreen,
+  EditTask: EditTaskScreen,
+  SavedTasks: SavedTasksScreen,
+} satisfies Partial<ScreenRegistry>;

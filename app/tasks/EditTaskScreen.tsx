@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { OWN_TASK_PATHS, updateCachedTask, useTask, type Task } from '@/api/tasks';
+import type { ScreenProps } from '@/app/navigation/types';
+import { QueryScreen } from '@/components/common/QueryScreen';
+import { StackFormScreen } from '@/components/common/StackScreen';
+import { UnavailableScreen } from '@/components/common/UnavailableScreen';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
+import { useSubmit } from '@/components/forms/useSubmit';
+import { BasicsFields } from '@/components/tasks/form/BasicsFields';
+import { DateFields } from '@/components/tasks/form/DateFields';
+import { DeliverablesFields } from '@/components/tasks/form/DeliverablesFields';
+import { DescriptionField } from '@/components/tasks/form/DescriptionField';
+import { ExpertiseFields } from '@/components/tasks/form/ExpertiseFields';
+import { LocationFields } from '@/components/tasks/form/LocationFields';
+import { buildTaskRequest, getTaskValues } from '@/components/tasks/form/taskFormValues';
+import { Notice } from '@/ui/Notice';
+import { showToast } from '@/ui/Toast';
+
+function EditTaskForm({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
+  // A task that closes during editing keeps its form, so that the typed text is not lost.
+  const [wasEditable] = useState(task.allowedActions.includes('edit'));
+  // Untouched fields follow the task, which can be an outdated cached copy at first.
+  const form = useForm({
+    mode: 'onTouched',
+    values: getTaskValues(task),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { control } = form;
+  useDiscardGuard(form);
+  const submission = useSubmit(
+    form,
+    (api, values) =>
+      api.patch('/tasks/{id}', { path: { id: task.id }, body: buildTaskRequest(values) }),
+    {
+      invalidates: OWN_TASK_PATHS,
+      onSuccess: (updatedTask) => {
+        navigation.goBack();
+        updateCachedTask(task.id, updatedTask);
+        showToast(t('edit.saved'));
+      },
+    },
+  );
+
+  if (!wasEditable) {
+    return (
+      <UnavailableScreen title={t('edit.unavailable')} message={t('edit.unavailableMessage')} />
+    );
+  }
+  return (
+    <StackFormScreen
+      title={t('edit.title')}
+      footer={<SubmitButton submission={submission} label={t('edit.save')} />}
+    >
+      {task.proposalCount > 0 && <Notice icon="info">{t('edit.proposersNote')}</Notice>}
+      <DateFields control={control} saved={task} />
+      <BasicsFields control={control} />
+      <DescriptionField control={control} name="objective" />
+      <ExpertiseFields control={control} />
+      <DeliverablesFields control={control} />
+      <LocationFields control={control} />
+    </StackFormScreen>
+  );
+}
+
+export function EditTaskScreen({ route }: ScreenProps<'EditTask'>): ReactElement {
+  const query = useTask(route.params.taskId);
+  return <QueryScreen query={query}>{(task) => <EditTaskForm task={task} />}</QueryScreen>;
+}

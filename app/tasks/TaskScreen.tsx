@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMe, type Query } from '@/api';
+import { useTask, type Task } from '@/api/tasks';
+import type { ScreenProps } from '@/app/navigation/types';
+import { PersonRow } from '@/components/common/PersonRow';
+import { QueryScreen } from '@/components/common/QueryScreen';
+import { StackScrollScreen } from '@/components/common/StackScreen';
+import { OwnerActions } from '@/components/tasks/detail/OwnerActions';
+import { TaskDescription } from '@/components/tasks/detail/TaskDescription';
+import { TaskHeaderActions } from '@/components/tasks/detail/TaskHeaderActions';
+import { OwnerNotices, VisitorNotices } from '@/components/tasks/detail/TaskNotices';
+import { VisitorActions } from '@/components/tasks/detail/VisitorActions';
+import { TaskFacts } from '@/components/tasks/TaskFacts';
+import { TaskTypeChip } from '@/components/tasks/TaskTypeChip';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Chip, ChipRow } from '@/ui/Chip';
+import { Text } from '@/ui/Text';
+
+function useFooter(task: Task, isOwner: boolean): ReactElement | undefined {
+  const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
+  const { collaborationId } = task;
+  if (collaborationId !== null) {
+    return (
+      <Button
+        icon="handshake"
+        label={t('detail.openCollaboration')}
+        onPress={() => navigation.navigate('Collaboration', { collaborationId })}
+      />
+    );
+  }
+  if (isOwner) return task.allowedActions.length > 0 ? <OwnerActions task={task} /> : undefined;
+  // A tap can be undone after the task has closed.
+  const hasActions = task.status === 'open' || task.similarIdea.active;
+  return hasActions ? <VisitorActions task={task} /> : undefined;
+}
+
+function TaskDetail({ task, query }: { task: Task; query: Query<Task> }): ReactElement {
+  const { t } = useTranslation('tasks');
+  const isOwner = useMe().id === task.ownerId;
+  const footer = useFooter(task, isOwner);
+  return (
+    <StackScrollScreen query={query} actions={<TaskHeaderActions task={task} />} footer={footer}>
+      <ChipRow>
+        <TaskTypeChip type={task.type} />
+        <Chip label={t(`statuses.${task.status}`)} />
+      </ChipRow>
+      <Text variant="title" selectable>
+        {task.title}
+      </Text>
+      {isOwner ? (
+        <OwnerNotices task={task} />
+      ) : (
+        <>
+          <Card variant="filled">
+            <PersonRow compact showsRating person={task.owner} />
+          </Card>
+          <VisitorNotices task={task} />
+        </>
+      )}
+      <TaskFacts task={task} showsDeadline={task.status === 'open'} />
+      <TaskDescription task={task} />
+    </StackScrollScreen>
+  );
+}
+
+export function TaskScreen({ route }: ScreenProps<'Task'>): ReactElement {
+  const { t } = useTranslation('tasks');
+  const query = useTask(route.params.taskId);
+  return (
+    <QueryScreen query={query} unavailableTitle={t('detail.unavailable')}>
+      {(task) => <TaskDetail task={task} query={query} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTask, type Task } from '@/api/tasks';
+import type { ScreenProps } from '@/app/navigation/types';
+import { QueryScreen } from '@/components/common/QueryScreen';
+import { getTaskValues } from '@/components/tasks/form/taskFormValues';
+import { TaskWizard } from '@/components/tasks/wizard/TaskWizard';
+import { showToast } from '@/ui/Toast';
+
+export function TaskWizardScreen({ route, navigation }: ScreenProps<'TaskWizard'>): ReactElement {
+  const { t } = useTranslation('tasks');
+  const repostTaskId = route.params?.repostTaskId ?? null;
+  const repostQuery = useTask(repostTaskId);
+
+  function handlePublished(task: Task): void {
+    navigation.replace('Task', { taskId: task.id });
+    showToast(t('wizard.published'));
+  }
+
+  if (repostTaskId === null) return <TaskWizard onPublished={handlePublished} />;
+  return (
+    <QueryScreen modal query={repostQuery}>
+      {(task) => (
+        <TaskWizard
+          initialValues={{ ...getTaskValues(task), startDate: '', dueDate: '' }}
+          onPublished={handlePublished}
+        />
+      )}
+    </QueryScreen>
+  );
+}

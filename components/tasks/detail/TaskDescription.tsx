@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Task } from '@/api/tasks';
+import { TagChips } from '@/components/tags/TagChips';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+
+export function TaskDescription({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation('tasks');
+  const techniquesAndInstruments = [...task.techniques, ...task.instruments];
+  return (
+    <>
+      <Section label={t('labels.objective')}>
+        <Text selectable>{task.objective}</Text>
+      </Section>
+      {techniquesAndInstruments.length > 0 && (
+        <Section label={t('labels.techniquesAndInstruments')}>
+          <TagChips tags={techniquesAndInstruments} sharedTags={task.sharedTags} />
+        </Section>
+      )}
+      <Section label={t('labels.deliverables')}>
+        <Text selectable>{task.deliverables}</Text>
+      </Section>
+      <Section label={t('labels.fields')}>
+        <TagChips tags={task.fields} sharedTags={task.sharedTags} />
+      </Section>
+    </>
+  );
+}

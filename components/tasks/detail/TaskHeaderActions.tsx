@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSetTaskSaved, type Task } from '@/api/tasks';
+import { useActionMenu } from '@/ui/ActionMenu';
+import { IconButton } from '@/ui/IconButton';
+import { playLightHaptic } from '@/ui/theme';
+import { showToast } from '@/ui/Toast';
+
+function SaveButton({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
+  const setSaved = useSetTaskSaved(task.id);
+
+  async function toggleSaved(): Promise<void> {
+    playLightHaptic();
+    const isSaved = !task.isSaved;
+    if ((await setSaved.run(isSaved)) && isSaved) {
+      showToast(t('detail.savedToast'), {
+        icon: 'bookmark-fill',
+        action: { label: t('detail.viewSaved'), onPress: () => navigation.navigate('SavedTasks') },
+      });
+    }
+  }
+
+  return (
+    <IconButton
+      icon={task.isSaved ? 'bookmark-fill' : 'bookmark'}
+      accessibilityLabel={t(task.isSaved ? 'detail.unsave' : 'detail.save')}
+      onPress={() => void toggleSaved()}
+    />
+  );
+}
+
+export function TaskHeaderActions({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
+  const actionMenu = useActionMenu();
+
+  function showMenu(): void {
+    actionMenu.show({
+      actions: [
+        {
+          label: t('detail.report'),
+          icon: 'flag',
+          onPress: () => navigation.navigate('Report', { targetType: 'task', targetId: task.id }),
+        },
+      ],
+    });
+  }
+
+  return (
+    <>
+      {task.allowedActions.includes('save') && <SaveButton task={task} />}
+      {task.allowedActions.includes('report') && (
+        <IconButton icon="more_horiz" accessibilityLabel={t('detail.more')} onPress={showMenu} />
+      )}
+    </>
+  );
+}

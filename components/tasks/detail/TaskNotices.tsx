@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Task } from '@/api/tasks';
+import { IconAvatar } from '@/ui/Avatar';
+import { Card } from '@/ui/Card';
+import { Icon, type IconName } from '@/ui/Icon';
+import { ListRow } from '@/ui/ListRow';
+import { Notice } from '@/ui/Notice';
+import { useTheme, type Hue } from '@/ui/theme';
+import { getToday } from '@/utils/dates';
+
+import { formatProposalCount } from '../formatTask';
+
+const PROPOSAL_ICONS = {
+  pending: 'send',
+  accepted: 'handshake',
+  declined: 'cancel',
+  withdrawn: 'undo',
+  reopened: 'replay',
+} as const;
+
+interface LinkCardProps {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  hue?: Hue;
+  onPress: () => void;
+}
+
+function LinkCard({ icon, title, subtitle, hue = 'mint', onPress }: LinkCardProps): ReactElement {
+  const { hues } = useTheme();
+  return (
+    <Card hue={hue} accessibilityLabel={`${title}, ${subtitle}`} onPress={onPress}>
+      <ListRow
+        compact
+        hue={hue}
+        title={title}
+        subtitle={subtitle}
+        leading={<IconAvatar icon={icon} hue={hue} />}
+        trailing={<Icon name="chevron_right" color={hues[hue].icon} />}
+      />
+    </Card>
+  );
+}
+
+export function OwnerNotices({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
+  const isOpen = task.status === 'open';
+  const hasProposals = isOpen && task.proposalCount > 0;
+  const openSubtitle = t(hasProposals ? 'detail.proposalsWaiting' : 'detail.proposalsEmpty');
+  return (
+    <>
+      {task.allowedActions.includes('edit') && task.dueDate < getToday() && (
+        <Notice icon="hourglass_top" hue="amber">
+          {t('detail.overdue')}
+        </Notice>
+      )}
+      <LinkCard
+        icon="description"
+        hue={hasProposals ? 'amber' : 'mint'}
+        title={isOpen ? formatProposalCount(task.proposalCount) : t('detail.proposalsTitle')}
+        subtitle={isOpen ? openSubtitle : t('detail.proposalsPast')}
+        onPress={() => navigation.navigate('Proposals', { taskId: task.id })}
+      />
+    </>
+  );
+}
+
+export function VisitorNotices({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
+  const { status, viewerProposal: proposal } = task;
+  const isAccepted = proposal?.status === 'accepted';
+  const proposalState = isAccepted && status === 'open' ? 'reopened' : proposal?.status;
+  return (
+    <>
+      {status !== 'open' && !isAccepted && (
+        <Notice icon="lock" hue="gray">
+          {t(`detail.notOpen.${status}`)}
+        </Notice>
+      )}
+      {proposal && proposalState && (
+        <LinkCard
+          icon={PROPOSAL_ICONS[proposalState]}
+          title={t(`detail.proposalStatuses.${proposalState}`)}
+          subtitle={t('detail.viewProposal')}
+          onPress={() => navigation.navigate('Proposal', { proposalId: proposal.id })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Task } from '@/api/tasks';
+import { Button } from '@/ui/Button';
+import { Row } from '@/ui/Layout';
+
+export function VisitorActions({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
+  const isPending = task.viewerProposal?.status === 'pending';
+
+  function openProposalForm(): void {
+    navigation.navigate('ProposalForm', {
+      taskId: task.id,
+      prefillProposalId: task.viewerProposal?.id,
+    });
+  }
+
+  return (
+    <Row>
+      {(isPending || task.allowedActions.includes('propose')) && (
+        <Button
+          grow
+          label={t(isPending ? 'detail.proposalPending' : 'detail.sendProposal')}
+          disabled={isPending}
+          onPress={openProposalForm}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormDateField } from '@/components/forms/FormDateField';
+import type { TaskFormValues } from '@/stores/taskDraft';
+import { getToday } from '@/utils/dates';
+
+import { findTimelineErrors, type Timeline } from './taskFormValues';
+
+interface DateFieldsProps {
+  control: Control<TaskFormValues>;
+  /** The dates of the task that is being edited. */
+  saved?: Timeline;
+}
+
+export function DateFields({ control, saved }: DateFieldsProps): ReactElement {
+  const { t } = useTranslation('tasks');
+  const dueDate = useWatch({ control, name: 'dueDate' });
+  return (
+    <>
+      <FormDateField
+        control={control}
+        name="startDate"
+        label={t('labels.startDate')}
+        minimumDate={getToday()}
+        validate={(_, values) => findTimelineErrors(values, saved).startDate}
+        dependentFields={dueDate ? ['dueDate'] : []}
+      />
+      <FormDateField
+        control={control}
+        name="dueDate"
+        label={t('labels.dueDate')}
+        minimumDate={getToday()}
+        validate={(_, values) => findTimelineErrors(values, saved).dueDate}
+      />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { t } from 'i18next';
+
+import type { Schemas } from '@/api';
+import type { Task } from '@/api/tasks';
+import type { TaskFormValues } from '@/stores/taskDraft';
+import { getToday } from '@/utils/dates';
+
+export type Timeline = Pick<TaskFormValues, 'startDate' | 'dueDate'>;
+
+export const EMPTY_TASK_VALUES: TaskFormValues = {
+  title: '',
+  type: null,
+  objective: '',
+  fields: [],
+  techniques: [],
+  instruments: [],
+  deliverables: '',
+  openTo: [],
+  startDate: '',
+  dueDate: '',
+  workMode: null,
+  country: null,
+};
+
+export function getTaskValues(task: Task): TaskFormValues {
+  return {
+    title: task.title,
+    type: task.type,
+    objective: task.objective,
+    fields: task.fields,
+    techniques: task.techniques,
+    instruments: task.instruments,
+    deliverables: task.deliverables,
+    openTo: task.openTo,
+    startDate: task.startDate,
+    dueDate: task.dueDate,
+    workMode: task.workMode,
+    country: task.country,
+  };
+}
+
+export function hasTaskContent(values: TaskFormValues): boolean {
+  return Object.values(values).some((value) => value !== null && value.length > 0);
+}
+
+export function buildTaskRequest({
+  type,
+  ...values
+}: TaskFormValues): Schemas['CreateTaskRequest'] {
+  if (type === null) throw new Error('values.type is null, expected a validated form');
+  return { ...values, type };
+}
+
+/** Returns a message for each invalid date. A date that equals the one in `saved` may be past. */
+export function findTimelineErrors(
+  { startDate, dueDate }: Timeline,
+  saved?: Timeline,
+): Partial<Timeline> {
+  const today = getToday();
+  const errors: Partial<Timeline> = {};
+  if (startDate !== saved?.startDate && startDate < today) {
+    errors.startDate = t('tasks:errors.startInPast');
+  }
+  if (dueDate < startDate) errors.dueDate = t('tasks:errors.dueBeforeStart');
+  else if (dueDate !== saved?.dueDate && dueDate < today) {
+    errors.dueDate = t('tasks:errors.dueInPast');
+  }
+  return errors;
+}

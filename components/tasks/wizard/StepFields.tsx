@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+
+import type { TaskFormValues } from '@/stores/taskDraft';
+
+import { BasicsFields } from '../form/BasicsFields';
+import { DateFields } from '../form/DateFields';
+import { DeliverablesFields } from '../form/DeliverablesFields';
+import { DescriptionField } from '../form/DescriptionField';
+import { ExpertiseFields } from '../form/ExpertiseFields';
+import { LocationFields } from '../form/LocationFields';
+import type { StepName } from './steps';
+
+interface StepFieldsProps {
+  control: Control<TaskFormValues>;
+  step: Exclude<StepName, 'review'>;
+}
+
+export function StepFields({ control, step }: StepFieldsProps): ReactElement {
+  switch (step) {
+    case 'basics':
+      return <BasicsFields control={control} />;
+    case 'objective':
+      return <DescriptionField control={control} name="objective" />;
+    case 'expertise':
+      return <ExpertiseFields control={control} />;
+    case 'deliverables':
+      return <DeliverablesFields control={control} />;
+    case 'timeline':
+      return (
+        <>
+          <DateFields control={control} />
+          <LocationFields control={control} />
+        </>
+      );
+  }
+}

@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
+
+import type { Task } from '@/api/tasks';
+import { StackFormScreen } from '@/components/common/StackScreen';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { clearTaskDraft, useTaskDraftStore, type TaskFormValues } from '@/stores/taskDraft';
+import { useActionMenu } from '@/ui/ActionMenu';
+import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
+import { Row } from '@/ui/Layout';
+import { ProgressPills } from '@/ui/Progress';
+
+import { findTimelineErrors } from '../form/taskFormValues';
+import { ReviewStep } from './ReviewStep';
+import { StepFields } from './StepFields';
+import { STEP_COUNT, STEP_NAMES } from './steps';
+import { useTaskWizard } from './useTaskWizard';
+
+/** Android's back button opens the previous step, if there is one. */
+function useHardwareBack(goBack: (() => void) | undefined): void {
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !goBack) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      goBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [goBack]);
+}
+
+function useCloseWizard(hasDraft: boolean): () => void {
+  const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
+  const actionMenu = useActionMenu();
+
+  function close(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  function discardDraft(): void {
+    clearTaskDraft();
+    close();
+  }
+
+  if (!hasDraft) return close;
+  return () =>
+    actionMenu.show({
+      title: t('wizard.closeTitle'),
+      actions: [
+        {
+          label: t('wizard.keepDraft'),
+          description: t('wizard.keepDraftDescription'),
+          icon: 'draft',
+          onPress: close,
+        },
+        {
+          label: t('wizard.discardDraft'),
+          icon: 'delete',
+          destructive: true,
+          onPress: discardDraft,
+        },
+      ],
+    });
+}
+
+interface TaskWizardProps {
+  /** Replaces the stored draft. */
+  initialValues?: TaskFormValues;
+  onPublished: (task: Task) => void;
+}
+
+export function TaskWizard({ initialValues, onPublished }: TaskWizardProps): ReactElement {
+  const { t } = useTranslation(['tasks', 'common']);
+  const wizard = useTaskWizard(initialValues, onPublished);
+  const { form, step, nextStep, goBack } = wizard;
+  const values = useWatch({ control: form.control }) as TaskFormValues;
+  const hasDraft = useTaskDraftStore((state) => state.draft !== null);
+  const close = useCloseWizard(hasDraft);
+  useHardwareBack(goBack);
+
+  const stepNumber = Math.min(STEP_NAMES.indexOf(step) + 1, STEP_COUNT);
+  const stepLabel =
+    step === 'review'
+      ? t('wizard.reviewStep')
+      : t('wizard.step', { number: stepNumber, total: STEP_COUNT });
+  const [timelineError] = Object.values(findTimelineErrors(values));
+
+  const footer = (
+    <Row align="flex-end">
+      {goBack && (
+        <IconButton
+          icon="arrow_back"
+          size="large"
+          variant="outlined"
+          accessibilityLabel={t('wizard.previous')}
+          disabled={wizard.submission.isPending}
+          onPress={goBack}
+        />
+      )}
+      {nextStep ? (
+        <Button
+          grow
+          label={nextStep === 'review' ? t('wizard.review') : t('common:actions.next')}
+          trailingIcon="arrow_forward"
+          onPress={wizard.goForward}
+        />
+      ) : (
+        <SubmitButton
+          grow
+          submission={wizard.submission}
+          label={t('wizard.publish')}
+          disabled={timelineError !== undefined}
+        />
+      )}
+    </Row>
+  );
+
+  return (
+    <StackFormScreen
+      modal
+      onClose={close}
+      headerContent={
+        <ProgressPills accessibilityLabel={stepLabel} value={stepNumber} total={STEP_COUNT} />
+      }
+      overline={hasDraft ? t('wizard.draftSaved', { step: stepLabel }) : stepLabel}
+      title={t(`wizard.questions.${step}`)}
+      contentKey={step}
+      footer={footer}
+    >
+      {step === 'review' ? (
+        <ReviewStep values={values} timelineError={timelineError} onEdit={wizard.editStep} />
+      ) : (
+        <StepFields control={form.control} step={step} />
+      )}
+    </StackFormScreen>
+  );
+}
