@@ -4,15 +4,12 @@ import getAppConfig from './app.config';
 
 const context = { config: { name: 'Etal' } } as ConfigContext;
 
-function setEnvironment(nodeEnv: 'development' | 'production', apiUrl: string | undefined) {
-  jest.replaceProperty(process, 'env', {
-    ...process.env,
-    NODE_ENV: nodeEnv,
-    EXPO_PUBLIC_API_URL: apiUrl,
-  });
+// Babel binds EXPO_PUBLIC_ reads to the original process.env object, so it is changed in place.
+function setEnvironment(nodeEnv: string, apiUrl: string | undefined) {
+  Object.assign(process.env, { NODE_ENV: nodeEnv, EXPO_PUBLIC_API_URL: apiUrl });
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => setEnvironment('test', undefined));
 
 test.each([undefined, '', 'api.example.com', 'http://api.example.com'])(
   'getAppConfig throws in production when EXPO_PUBLIC_API_URL is %p',
