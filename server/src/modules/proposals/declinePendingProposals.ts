@@ -1,23 +1,13 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { proposals, tasks, type ProposalRow, type TaskRow } from '../../db/schema/index.ts';
+import { proposals, type ProposalRow, type TaskRow } from '../../db/schema/index.ts';
 import { publishEvents } from '../../realtime/events.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { updateProposalCount } from './proposalCount.ts';
 
 // The functions here require the caller to hold the task's lock.
 
 type LockedTask = Pick<TaskRow, 'id' | 'ownerId'>;
-
-async function updateProposalCount(context: Context, task: LockedTask): Promise<void> {
-  const isCounted = and(
-    eq(proposals.taskId, task.id),
-    inArray(proposals.status, ['pending', 'accepted']),
-  );
-  await context.db
-    .update(tasks)
-    .set({ proposalCount: sql`(select count(*) from ${proposals} where ${isCounted})` })
-    .where(eq(tasks.id, task.id));
-}
 
 /** Declines every pending proposal of `task` and tells the proposers. */
 export async function declinePendingProposals(
@@ -30,7 +20,7 @@ export async function declinePendingProposals(
     .set({ status: 'declined', declineCause: cause })
     .where(and(eq(proposals.taskId, task.id), eq(proposals.status, 'pending')))
     .returning({ id: proposals.id, proposerId: proposals.proposerId });
-  await updateProposalCount(context, task);
+  await updateProposalCount(context, task.id);
 
   const source = { actorId: task.ownerId, taskId: task.id };
   if (cause === 'task_closed') {
@@ -56,7 +46,7 @@ export async function withdrawLockedProposal(
     .update(proposals)
     .set({ status: 'withdrawn' })
     .where(eq(proposals.id, proposal.id));
-  await updateProposalCount(context, task);
+  await updateProposalCount(context, task.id);
   await publishEvents(context, [
     { type: 'resource.changed', userIds: [task.ownerId], resource: 'proposal', id: proposal.id },
   ]);

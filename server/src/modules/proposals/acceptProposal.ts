@@ -1,0 +1,83 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { getFirstRow } from '../../db/database.ts';
+import { collaborations, proposals, tasks } from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { ApiError } from '../../errors.ts';
+import { createConversation } from '../conversations/createConversation.ts';
+import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { declinePendingProposals } from './declinePendingProposals.ts';
+import { assertProposalAction } from './proposalActions.ts';
+import { lockProposal, type ProposalRecord } from './proposalRecords.ts';
+
+async function createCollaboration(
+  context: Context,
+  { proposal, task }: ProposalRecord,
+): Promise<string> {
+  const conversationId = await createConversation(context, {
+    kind: 'collaboration',
+    memberIds: [task.ownerId, proposal.proposerId],
+    taskId: task.id,
+  });
+  const rows = await context.db
+    .insert(collaborations)
+    .values({
+      taskId: task.id,
+      proposalId: proposal.id,
+      ownerId: task.ownerId,
+      collaboratorId: proposal.proposerId,
+      conversationId,
+      title: task.title,
+      deliverables: task.deliverables,
+      approach: proposal.approach,
+      terms: proposal.terms,
+      dueDate: task.dueDate,
+      createdAt: context.clock.now(),
+    })
+    .returning({ id: collaborations.id });
+  return getFirstRow(rows).id;
+}
+
+/**
+ * Accepts the `version` of the proposal that the owner read, and returns the collaboration's id.
+ * Repeating the request returns the same id.
+ */
+export function acceptProposal(
+  context: Context,
+  viewerId: string,
+  proposalId: string,
+  version: number,
+): Promise<string> {
+  return runTransaction(context, async (context) => {
+    const record = await lockProposal(context, viewerId, proposalId);
+    const { proposal, task } = record;
+    if (record.collaborationId && task.ownerId === viewerId) {
+      return record.collaborationId;
+    }
+    assertProposalAction(record, viewerId, 'accept');
+    if (version !== proposal.version) {
+      throw new ApiError(
+        'stale_version',
+        'This proposal was just edited. Read it again before you accept.',
+        {
+          detail: `proposal ${proposalId} has version ${proposal.version}, expected ${version}`,
+        },
+      );
+    }
+
+    await context.db
+      .update(proposals)
+      .set({ status: 'accepted' })
+      .where(eq(proposals.id, proposalId));
+    await declinePendingProposals(context, task, 'other_accepted');
+    await context.db.update(tasks).set({ status: 'in_progress' }).where(eq(tasks.id, task.id));
+    const collaborationId = await createCollaboration(context, record);
+    await notifyUsers(context, [proposal.proposerId], {
+      type: 'proposal_accepted',
+      refId: collaborationId,
+      actorId: viewerId,
+      taskId: task.id,
+    });
+    return collaborationId;
+  });
+}

@@ -1,0 +1,54 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { proposals } from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { withdrawLockedProposal } from './declinePendingProposals.ts';
+import { assertProposalAction } from './proposalActions.ts';
+import { updateProposalCount } from './proposalCount.ts';
+import { lockProposal } from './proposalRecords.ts';
+
+// Repeating either request changes nothing and succeeds, so a client can retry after a lost response.
+
+export function withdrawProposal(
+  context: Context,
+  viewerId: string,
+  proposalId: string,
+): Promise<void> {
+  return runTransaction(context, async (context) => {
+    const record = await lockProposal(context, viewerId, proposalId);
+    const { proposal, task } = record;
+    if (proposal.status === 'withdrawn' && proposal.proposerId === viewerId) {
+      return;
+    }
+    assertProposalAction(record, viewerId, 'withdraw');
+    await withdrawLockedProposal(context, task, proposal);
+  });
+}
+
+export function declineProposal(
+  context: Context,
+  viewerId: string,
+  proposalId: string,
+): Promise<void> {
+  return runTransaction(context, async (context) => {
+    const record = await lockProposal(context, viewerId, proposalId);
+    const { proposal, task } = record;
+    if (proposal.declineCause === 'owner' && task.ownerId === viewerId) {
+      return;
+    }
+    assertProposalAction(record, viewerId, 'decline');
+
+    await context.db
+      .update(proposals)
+      .set({ status: 'declined', declineCause: 'owner' })
+      .where(eq(proposals.id, proposalId));
+    await updateProposalCount(context, task.id);
+    await notifyUsers(context, [proposal.proposerId], {
+      type: 'proposal_declined',
+      refId: proposalId,
+      actorId: viewerId,
+      taskId: task.id,
+    });
+  });
+}

@@ -1,0 +1,87 @@
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { lockActor, lockTask } from '../../db/locks.ts';
+import {
+  collaborations,
+  proposals,
+  tasks,
+  users,
+  type ProposalRow,
+  type TaskRow,
+  type UserRow,
+} from '../../db/schema/index.ts';
+import { isProposalVisible, isTaskVisible } from '../../db/visibility.ts';
+import { createNotFoundError } from '../../errors.ts';
+import { selectTagLabels } from '../tags/tagLabels.ts';
+import type { ViewedTask } from '../tasks/taskActions.ts';
+import { selectViewerProposal } from '../tasks/viewerProposal.ts';
+import { userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
+
+/** A proposal with everything that its response and its rules need. */
+export interface ProposalRecord {
+  proposal: ProposalRow;
+  task: ViewedTask<TaskRow>;
+  isTaskVisible: boolean;
+  proposer: UserSummaryRow & Pick<UserRow, 'completedCount' | 'publicationCount'>;
+  sharedTags: string[];
+  collaborationId: string | null;
+}
+
+/** Selects, newest first, the proposals that match `condition` and that the viewer may read. */
+export async function selectProposalRecords(
+  context: Context,
+  viewerId: string,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<ProposalRecord[]> {
+  const rows = await context.db
+    .select({
+      proposal: proposals,
+      task: tasks,
+      viewerProposal: selectViewerProposal(viewerId),
+      isTaskVisible: isTaskVisible(viewerId),
+      proposer: {
+        ...userSummaryColumns,
+        completedCount: users.completedCount,
+        publicationCount: users.publicationCount,
+      },
+      sharedTags: selectTagLabels(sql`${tasks.tagIds} & ${users.tagIds}`),
+      collaborationId: collaborations.id,
+    })
+    .from(proposals)
+    .innerJoin(tasks, eq(tasks.id, proposals.taskId))
+    .innerJoin(users, eq(users.id, proposals.proposerId))
+    .leftJoin(collaborations, eq(collaborations.proposalId, proposals.id))
+    .where(and(condition, isProposalVisible(viewerId)))
+    .orderBy(desc(proposals.createdAt), desc(proposals.id))
+    .limit(limit);
+  return rows.map(({ task, viewerProposal, ...row }) => ({
+    ...row,
+    task: { ...task, viewerProposal },
+  }));
+}
+
+export async function getProposalRecord(
+  context: Context,
+  viewerId: string,
+  proposalId: string,
+): Promise<ProposalRecord> {
+  const [record] = await selectProposalRecords(context, viewerId, eq(proposals.id, proposalId), 1);
+  if (!record) {
+    throw createNotFoundError('proposal', proposalId);
+  }
+  return record;
+}
+
+/** Locks both parties and the task, whose lock guards all of its proposals. Call it first. */
+export async function lockProposal(
+  context: Context,
+  viewerId: string,
+  proposalId: string,
+): Promise<ProposalRecord> {
+  const { proposal, task } = await getProposalRecord(context, viewerId, proposalId);
+  await lockActor(context, viewerId, [task.ownerId, proposal.proposerId]);
+  await lockTask(context, task.id);
+  // Another transaction may have changed the proposal while the locks were awaited.
+  return getProposalRecord(context, viewerId, proposalId);
+}

@@ -1,0 +1,71 @@
+import { z } from '@hono/zod-openapi';
+import { declineCause, proposalStatus } from '../../db/schema/index.ts';
+import {
+  createPageSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+} from '../../http/schemas.ts';
+import { taskStatusSchema, taskTypeSchema } from '../tasks/schemas.ts';
+import { userSummarySchema } from '../users/userSummary.ts';
+import { PROPOSAL_ACTIONS } from './proposalActions.ts';
+
+const proposalStatusSchema = z.enum(proposalStatus.enumValues);
+
+const proposalInputSchema = z.object({
+  approach: createTextSchema(50, 3000),
+  terms: createTextSchema(0, 1000).optional(),
+  estimatedDate: dateSchema,
+});
+
+export const newProposalSchema = proposalInputSchema.openapi('NewProposal');
+
+export const proposalChangesSchema = proposalInputSchema.partial().openapi('ProposalChanges');
+
+export const acceptRequestSchema = z.object({ version: z.int32().min(1) }).openapi('AcceptRequest');
+
+export const proposalListQuerySchema = pageQuerySchema.extend({
+  status: proposalStatusSchema.optional(),
+});
+
+export const proposalSchema = z
+  .object({
+    id: idSchema,
+    taskId: idSchema,
+    /** Null if the task is no longer available to the proposer. */
+    task: z
+      .object({
+        title: z.string(),
+        type: taskTypeSchema,
+        status: taskStatusSchema,
+        dueDate: dateSchema,
+      })
+      .nullable(),
+    proposerId: idSchema,
+    proposer: userSummarySchema,
+    proposerCompletedCount: z.int(),
+    proposerPublicationCount: z.int(),
+    /** The task's tags that the proposer also has. */
+    sharedTags: z.array(z.string()),
+    approach: z.string(),
+    terms: z.string(),
+    estimatedDate: dateSchema,
+    status: proposalStatusSchema,
+    declineCause: z.enum(declineCause.enumValues).nullable(),
+    version: z.int(),
+    createdAt: instantSchema,
+    /** Only the proposer can read a hidden proposal. */
+    hiddenReason: z.string().nullable(),
+    collaborationId: idSchema.nullable(),
+    allowedActions: z.array(z.enum(PROPOSAL_ACTIONS)),
+  })
+  .openapi('Proposal');
+
+export const proposalPageSchema = createPageSchema(proposalSchema);
+
+export type NewProposal = z.infer<typeof newProposalSchema>;
+export type ProposalChanges = z.infer<typeof proposalChangesSchema>;
+export type ProposalListQuery = z.infer<typeof proposalListQuerySchema>;
+export type Proposal = z.infer<typeof proposalSchema>;
