@@ -70,8 +70,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           trailingIcon="arrow_forward"
           onPress={() => navigation.navigate('SignInEmail')}
         />
-        <Row gap="xs" justify="center" wrap>
-          <Text variant="secondary">{t('welcome.pilot')}</Text>
+        <Row gap="none" justify="center" wrap>
+          <Text variant="secondary" style={styles.pilot}>{t('welcome.pilot')}</Text>
           <LegalLink label={t('welcome.terms')} path="/web/terms" />
           <LegalLink label={t('welcome.privacy')} path="/web/privacy" />
         </Row>
@@ -88,8 +88,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
   },
   copy: { paddingBottom: spacing.md },
+  pilot: { paddingHorizontal: spacing.sm },
   link: {
-    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -33,6 +33,8 @@ export function CodeField({ label, value, onChange, error }: CodeFieldProps): Re
         ref={inputRef}
         numberOfDigits={CODE_LENGTH}
         focusColor={colors.accent}
+        // The caret blinks regardless of the reduced-motion setting. The focus ring replaces it.
+        hideStick
         textProps={{ maxFontSizeMultiplier: COMPACT_FONT_SCALE }}
         textInputProps={{
           'aria-label': label,

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,6 +20,9 @@ function useHeaderProps(
   offlineMessage: string | undefined,
 ): Pick<ScreenProps, 'onBack' | 'onClose' | 'banner'> {
   const navigation = useNavigation();
+  const route = useRoute();
+  // `canGoBack` would also be true for a first screen that renders while another one covers it.
+  const isFirstScreen = useNavigationState((state) => state.routes[0]?.key === route.key);
   const banner = useOfflineBanner(offlineMessage);
 
   function goBack(): void {
@@ -27,7 +30,7 @@ function useHeaderProps(
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  if (!navigation.canGoBack()) return { banner };
+  if (isFirstScreen) return { banner };
   return modal ? { onClose: goBack, banner } : { onBack: goBack, banner };
 }
 
