@@ -71,7 +71,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           onPress={() => navigation.navigate('SignInEmail')}
         />
         <Row gap="none" justify="center" wrap>
-          <Text variant="secondary" style={styles.pilot}>{t('welcome.pilot')}</Text>
+          <Text variant="secondary" style={styles.pilot}>
+            {t('welcome.pilot')}
+          </Text>
           <LegalLink label={t('welcome.terms')} path="/web/terms" />
           <LegalLink label={t('welcome.privacy')} path="/web/privacy" />
         </Row>

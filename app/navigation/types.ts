@@ -84,7 +84,6 @@ export type ScreenProps<Name extends ScreenName> = Name extends keyof TabParamLi
 export type ScreenRegistry = { [Name in ScreenName]: ComponentType<ScreenProps<Name>> };
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- This namespace types useNavigation.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging.
     interface RootParamList extends RootStackParamList {}
