@@ -1,3 +1,5 @@
 import type { ScreenRegistry } from '@/app/navigation/types';
 
-export const searchScreens = {} satisfies Partial<ScreenRegistry>;
+import { SearchScreen } from './SearchScreen';
+
+export const searchScreens = { Search: SearchScreen } satisfies Partial<ScreenRegistry>;

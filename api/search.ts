@@ -1,0 +1,30 @@
+import { useIsOnline } from '@/stores/connectivity';
+
+import type { ListItem, QueryData, Schemas } from './types';
+import { type PagedList, usePagedList } from './usePagedList';
+
+export type SearchScope = Schemas['SearchScope'];
+export type SearchResults = PagedList<ListItem<'/search'>, QueryData<'/search'>>;
+
+type Task = Schemas['TaskSummary'];
+
+export interface SearchFilters {
+  field?: string;
+  following?: 'true';
+  type?: Task['type'];
+  dueBefore?: string;
+  openTo?: Task['openTo'][number];
+  workMode?: NonNullable<Task['workMode']>;
+  country?: string;
+}
+
+/** Keeps the previous results while a search loads, but not when it cannot load. */
+export function useSearch(scope: SearchScope, text: string, filters: SearchFilters): SearchResults {
+  const isOnline = useIsOnline();
+  const list = usePagedList(
+    '/search',
+    { query: { scope, q: text, ...filters } },
+    { keepPreviousData: isOnline },
+  );
+  return isOnline && list.error ? { ...list, data: undefined } : list;
+}

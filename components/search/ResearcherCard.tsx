@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { Schemas } from '@/api';
+import { formatPersonDetails, PersonRow } from '@/components/common/PersonRow';
+import { TagChips } from '@/components/tags/TagChips';
+import { Card } from '@/ui/Card';
+
+const VISIBLE_TAG_COUNT = 4;
+
+interface ResearcherCardProps {
+  researcher: Schemas['ResearcherSummary'];
+}
+
+export function ResearcherCard({ researcher }: ResearcherCardProps): ReactElement {
+  const navigation = useNavigation();
+  const { id: userId, displayName, fields, methods, instruments, sharedTags } = researcher;
+  const labelParts = [displayName, formatPersonDetails(researcher), ...fields];
+  return (
+    <Card
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Profile', { userId })}
+    >
+      <PersonRow
+        compact
+        person={researcher}
+        showsRating={researcher.reviewCount > 0}
+        onPress={null}
+      />
+      <TagChips
+        tags={[...fields, ...methods, ...instruments]}
+        sharedTags={sharedTags}
+        maxCount={VISIBLE_TAG_COUNT}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ListItem } from '@/api';
+import { type SearchFilters, type SearchScope, useSearch } from '@/api/search';
+import { PagedListView } from '@/components/common/PagedListView';
+import { TaskCard } from '@/components/tasks/TaskCard';
+import { addRecentSearch } from '@/stores/recentSearches';
+import { IconLine } from '@/ui/IconLine';
+import { CardSeparator, Column } from '@/ui/Layout';
+import { SectionLabel } from '@/ui/Section';
+import { CardsSkeleton } from '@/ui/Skeleton';
+
+import { ResearcherCard } from './ResearcherCard';
+import { listActiveFilters } from './searchFilters';
+import { SearchShortcuts } from './SearchShortcuts';
+
+interface SearchResultListProps {
+  scope: SearchScope;
+  text: string;
+  filters: SearchFilters;
+  empty: ReactElement;
+  onSelectShortcut: (text: string) => void;
+}
+
+function renderResult({ item }: { item: ListItem<'/search'> }): ReactElement {
+  return 'title' in item ? <TaskCard task={item} /> : <ResearcherCard researcher={item} />;
+}
+
+export function SearchResultList({
+  scope,
+  text,
+  filters,
+  empty,
+  onSelectShortcut,
+}: SearchResultListProps): ReactElement {
+  const { t } = useTranslation('search');
+  const navigation = useNavigation();
+  const list = useSearch(scope, text, filters);
+  const hasResults = Boolean(list.data?.items.length);
+
+  // Leaving the screen, as by opening a result, shows that the text was complete.
+  useEffect(
+    () => (hasResults ? navigation.addListener('blur', () => addRecentSearch(text)) : undefined),
+    [navigation, hasResults, text],
+  );
+
+  function renderHeader(): ReactElement | null {
+    if (text === '' && listActiveFilters(filters).length === 0) {
+      return (
+        <Column>
+          <SearchShortcuts onSelect={onSelectShortcut} />
+          {list.data?.items.length !== 0 && (
+            <SectionLabel padded>{t(`browseTitles.${scope}`)}</SectionLabel>
+          )}
+        </Column>
+      );
+    }
+    return list.data?.isCorrected ? (
+      <View>
+        <IconLine icon="info">{t('corrected', { text })}</IconLine>
+        <CardSeparator />
+      </View>
+    ) : null;
+  }
+
+  return (
+    <PagedListView
+      // A new search starts at the top of the list.
+      key={JSON.stringify([text, filters])}
+      list={list}
+      header={renderHeader()}
+      renderItem={renderResult}
+      ItemSeparatorComponent={CardSeparator}
+      skeleton={<CardsSkeleton count={3} />}
+      empty={empty}
+    />
+  );
+}
