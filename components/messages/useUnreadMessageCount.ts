@@ -1,4 +1,6 @@
+import { useQuery } from '@/api';
+
 /** Returns the count on the Messages tab. */
 export function useUnreadMessageCount(): number {
-  return 0;
+  return useQuery('/conversations/unread-count', {}).data?.unreadCount ?? 0;
 }

@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '@/api';
+import { useAttachment } from '@/api/attachments';
+import type { ScreenProps } from '@/app/navigation/types';
+import { QueryScreen } from '@/components/common/QueryScreen';
+import { StackScreen } from '@/components/common/StackScreen';
+import { AttachmentImage } from '@/components/messages/AttachmentImage';
+import { useAttachmentActions } from '@/components/messages/useAttachmentActions';
+import { Button } from '@/ui/Button';
+import { ErrorState } from '@/ui/ErrorState';
+import { ListRow } from '@/ui/ListRow';
+import { Spinner } from '@/ui/Spinner';
+import { formatFileSize } from '@/utils/formatFileSize';
+
+const MAX_ZOOM_SCALE = 5;
+
+interface ImagePreviewProps {
+  attachment: Schemas['Attachment'];
+  conversationId: string;
+}
+
+function ImagePreview({ attachment, conversationId }: ImagePreviewProps): ReactElement {
+  const { t } = useTranslation('messages');
+  const { isDownloading, shareFile } = useAttachmentActions(conversationId);
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+
+  return (
+    <StackScreen
+      modal
+      padded={status === 'failed'}
+      headerContent={
+        <ListRow
+          compact
+          title={attachment.fileName}
+          titleLines={1}
+          subtitle={formatFileSize(attachment.byteCount)}
+        />
+      }
+      footer={
+        <Button
+          label={t('files.save')}
+          icon="download"
+          busy={isDownloading}
+          onPress={() => shareFile(attachment)}
+        />
+      }
+    >
+      {status === 'loading' && (
+        <View style={styles.spinner}>
+          <Spinner />
+        </View>
+      )}
+      {status === 'failed' ? (
+        <ErrorState title={t('files.imageFailed')} onRetry={() => setStatus('loading')} />
+      ) : (
+        <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={styles.fill}>
+          <AttachmentImage
+            attachment={attachment}
+            contentFit="contain"
+            style={styles.fill}
+            onLoad={() => setStatus('loaded')}
+            onError={() => setStatus('failed')}
+          />
+        </ScrollView>
+      )}
+    </StackScreen>
+  );
+}
+
+export function ImagePreviewScreen({ route }: ScreenProps<'ImagePreview'>): ReactElement {
+  const { t } = useTranslation('messages');
+  const { attachmentId, conversationId } = route.params;
+  const query = useAttachment(attachmentId);
+  return (
+    <QueryScreen
+      modal
+      query={query}
+      skeleton={<Spinner padded />}
+      unavailableTitle={t('files.unavailableTitle')}
+    >
+      {(attachment) => <ImagePreview attachment={attachment} conversationId={conversationId} />}
+    </QueryScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  spinner: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { limits } from '@/api/generated/limits';
+import { addOutboxEntry } from '@/realtime/outbox';
+import { addFileMessage } from '@/realtime/uploads';
+import { useServices } from '@/services';
+import { useConnectivityStore } from '@/stores/connectivity';
+import { saveMessageDraft, useMessageDraft, useMessageDraftStore } from '@/stores/messageDrafts';
+import { IconButton } from '@/ui/IconButton';
+import { Row } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+import { CharacterCounter } from '@/ui/TextField/CharacterCounter';
+import { TextInput } from '@/ui/TextInput';
+import { createStyles, radii, sizes, spacing, typography } from '@/ui/theme';
+import { showToast } from '@/ui/Toast';
+import { countCharacters } from '@/utils/text';
+
+import { FileSummary } from './FileSummary';
+import { useFileSelection } from './useFileSelection';
+
+const MAX_BODY_LENGTH = limits.SendMessageFrame.body.maxLength;
+const COUNTER_THRESHOLD = MAX_BODY_LENGTH * 0.9;
+
+/** Owns the draft, so that typing renders nothing else. */
+export function Composer({ conversationId }: { conversationId: string }): ReactElement {
+  const { t } = useTranslation(['messages', 'common']);
+  const styles = useStyles();
+  const { apiUrl } = useServices();
+  const draft = useMessageDraft(conversationId);
+  const { file, chooseFile, clearFile } = useFileSelection();
+  const characterCount = countCharacters(draft);
+  const canSend = (characterCount > 0 || file !== null) && characterCount <= MAX_BODY_LENGTH;
+
+  function sendMessage(): void {
+    // `draft` would not yet be empty for a second tap in the same frame.
+    const body = useMessageDraftStore.getState().drafts[conversationId]?.trim() ?? '';
+    if (file && !useConnectivityStore.getState().isOnline) {
+      showToast(t('common:errors.offline'), { tone: 'offline' });
+      return;
+    }
+    if (file) addFileMessage(apiUrl, { conversationId, body }, file);
+    else if (body) addOutboxEntry({ conversationId, body });
+    saveMessageDraft(conversationId, '');
+    clearFile();
+  }
+
+  return (
+    <>
+      {file && (
+        <Row justify="space-between" style={styles.file}>
+          <FileSummary file={{ fileName: file.name, byteCount: file.size }} variant="received" />
+          <IconButton
+            icon="close"
+            accessibilityLabel={t('composer.removeFile', { name: file.name })}
+            onPress={clearFile}
+          />
+        </Row>
+      )}
+      {characterCount >= COUNTER_THRESHOLD && (
+        <Row justify="flex-end">
+          <CharacterCounter text={draft} limit={MAX_BODY_LENGTH} />
+        </Row>
+      )}
+      <Row align="flex-end" style={styles.controls}>
+        <IconButton
+          icon="attach_file"
+          accessibilityLabel={t('composer.attach')}
+          onPress={() => void chooseFile()}
+        />
+        <View style={styles.field}>
+          {/* An invisible copy of the text gives the field its height. */}
+          <Text aria-hidden numberOfLines={5} style={[styles.text, styles.sizer]}>
+            {`${draft}\u200b`}
+          </Text>
+          <TextInput
+            multiline
+            accessibilityLabel={t('composer.placeholder')}
+            placeholder={t('composer.placeholder')}
+            value={draft}
+            onChangeText={(text) => saveMessageDraft(conversationId, text)}
+            style={[styles.text, styles.input]}
+          />
+        </View>
+        <IconButton
+          icon="arrow_upward"
+          variant="primary"
+          accessibilityLabel={t('composer.send')}
+          disabled={!canSend}
+          onPress={sendMessage}
+        />
+      </Row>
+    </>
+  );
+}
+
+const TEXT_PADDING = (sizes.touchTarget - typography.body.lineHeight) / 2;
+
+const useStyles = createStyles(({ colors }) => ({
+  controls: { gap: 8 },
+  file: {
+    paddingLeft: spacing.lg,
+    padding: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.control,
+  },
+  field: { flex: 1, borderRadius: sizes.touchTarget / 2, backgroundColor: colors.control },
+  text: {
+    paddingHorizontal: spacing.card,
+    paddingTop: TEXT_PADDING,
+    paddingBottom: TEXT_PADDING,
+    lineHeight: typography.body.lineHeight,
+  },
+  sizer: { opacity: 0 },
+  input: { position: 'absolute', inset: 0, textAlignVertical: 'top' },
+}));

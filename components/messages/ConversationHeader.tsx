@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api';
+import { useActionMenu } from '@/ui/ActionMenu';
+import { Avatar } from '@/ui/Avatar';
+import { Icon } from '@/ui/Icon';
+import { ListRow } from '@/ui/ListRow';
+
+/** The other member and the subject. It opens the conversation's links and actions. */
+export function ConversationHeader({
+  conversation,
+}: {
+  conversation: Schemas['Conversation'];
+}): ReactElement {
+  const { t } = useTranslation('messages');
+  const navigation = useNavigation();
+  const actionMenu = useActionMenu();
+  const { id: conversationId, kind, taskId, taskTitle, collaborationId } = conversation;
+  const { id: userId, displayName: name } = conversation.otherMember;
+  const subtitle = [t(`kinds.${kind}`), taskTitle].filter(Boolean).join(' · ');
+
+  function showMenu(): void {
+    const description = taskTitle ?? undefined;
+    actionMenu.show({
+      title: name,
+      actions: [
+        collaborationId !== null && {
+          label: t('actions.openCollaboration'),
+          description,
+          icon: 'handshake',
+          onPress: () => navigation.navigate('Collaboration', { collaborationId }),
+        },
+        collaborationId === null &&
+          taskId !== null && {
+            label: t('actions.openTask'),
+            description,
+            icon: 'article',
+            onPress: () => navigation.navigate('Task', { taskId }),
+          },
+        userId !== null && {
+          label: t('actions.viewProfile'),
+          icon: 'person',
+          onPress: () => navigation.navigate('Profile', { userId }),
+        },
+        {
+          label: t('files.title'),
+          icon: 'folder_open',
+          onPress: () => navigation.navigate('ConversationFiles', { conversationId }),
+        },
+        userId !== null && {
+          label: t('actions.reportPerson', { name }),
+          icon: 'flag',
+          onPress: () => navigation.navigate('Report', { targetType: 'user', targetId: userId }),
+        },
+      ],
+    });
+  }
+
+  return (
+    <ListRow
+      compact
+      title={name}
+      subtitle={subtitle}
+      titleLines={1}
+      subtitleLines={1}
+      leading={<Avatar id={userId} name={name} />}
+      titleAccessory={<Icon name="keyboard_arrow_down" size={18} />}
+      accessibilityLabel={`${t('thread.details', { name })}, ${subtitle}`}
+      onPress={showMenu}
+    />
+  );
+}

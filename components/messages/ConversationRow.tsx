@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { setQueryData, useMe, type Schemas } from '@/api';
+import { useOutboxStore, type OutboxEntry } from '@/realtime/outbox';
+import { useMessageDraft } from '@/stores/messageDrafts';
+import { Avatar } from '@/ui/Avatar';
+import { Badge } from '@/ui/Badge';
+import { Chip } from '@/ui/Chip';
+import { Column, Row } from '@/ui/Layout';
+import { PressableScale } from '@/ui/PressableScale';
+import { Text } from '@/ui/Text';
+import { spacing, type Hue } from '@/ui/theme';
+import { formatShortTimestamp } from '@/utils/dates';
+
+import { describeMessage } from './describeMessage';
+
+type Conversation = Schemas['Conversation'];
+
+const HUE_BY_KIND: Record<Conversation['kind'], Hue> = {
+  direct: 'gray',
+  collaboration: 'mint',
+  similar_idea: 'amber',
+};
+
+function getPreview(
+  { kind, lastMessage, unreadCount }: Conversation,
+  viewerId: string,
+  unsentEntry: OutboxEntry | undefined,
+  draft: string,
+): string {
+  if (unsentEntry) {
+    const text = unsentEntry.body || unsentEntry.file?.fileName;
+    const hasFailed = unsentEntry.status === 'failed';
+    return t(hasFailed ? 'messages:preview.unsent' : 'messages:preview.queued', { text });
+  }
+  if (draft && unreadCount === 0) return t('messages:preview.draft', { text: draft });
+  if (!lastMessage) return t(`messages:greeting.${kind}`);
+  const text = describeMessage(lastMessage);
+  return lastMessage.senderId === viewerId ? t('messages:preview.own', { text }) : text;
+}
+
+export const ConversationRow = memo(function ConversationRow({
+  conversation,
+}: {
+  conversation: Conversation;
+}): ReactElement {
+  const navigation = useNavigation();
+  const me = useMe();
+  const { id, kind, otherMember, unreadCount } = conversation;
+  const draft = useMessageDraft(id).trim();
+  const unsentEntry = useOutboxStore(({ entries }) =>
+    entries.findLast((entry) => entry.conversationId === id),
+  );
+  const preview = getPreview(conversation, me.id, unsentEntry, draft).replace(/\s+/g, ' ');
+  const kindLabel = t(`messages:kinds.${kind}`);
+  const time = formatShortTimestamp(conversation.lastMessageAt);
+  const unreadLabel = unreadCount > 0 && t('messages:preview.unread', { count: unreadCount });
+  const defaultTone = unreadCount > 0 ? 'default' : 'secondary';
+
+  function openThread(): void {
+    setQueryData('/conversations/{id}', { path: { id } }, conversation);
+    navigation.navigate('Conversation', { conversationId: id });
+  }
+
+  return (
+    <PressableScale
+      accessibilityLabel={[otherMember.displayName, kindLabel, unreadLabel, preview, time]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={openThread}
+      style={styles.row}
+    >
+      <Avatar id={otherMember.id} name={otherMember.displayName} size={52} />
+      <Column grow gap="xxs">
+        <Row>
+          <Row grow gap="sm">
+            <Text variant="rowTitle" numberOfLines={1}>
+              {otherMember.displayName}
+            </Text>
+            <Row gap="none" style={styles.fixed}>
+              <Chip label={kindLabel} hue={HUE_BY_KIND[kind]} size="small" />
+            </Row>
+          </Row>
+          <Text variant="secondary" style={styles.fixed}>
+            {time}
+          </Text>
+        </Row>
+        <Row>
+          <Text
+            variant="secondary"
+            tone={unsentEntry?.status === 'failed' ? 'danger' : defaultTone}
+            numberOfLines={1}
+            grow
+          >
+            {preview}
+          </Text>
+          <Badge count={unreadCount} />
+        </Row>
+      </Column>
+    </PressableScale>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingVertical: 12 },
+  fixed: { flexShrink: 0 },
+});

@@ -1,0 +1,67 @@
+import dayjs from 'dayjs';
+
+import type { Schemas } from '@/api';
+import type { OutboxEntry } from '@/realtime/outbox';
+
+type Message = Schemas['Message'];
+
+/** Messages of one sender share a time label while they are less than this apart. */
+const GROUP_INTERVAL_MS = 5 * 60_000;
+
+export type ThreadRow = { key: string } & (
+  | { type: 'day'; timestamp: string }
+  | { type: 'message'; message: Message; isOwn: boolean; isRead: boolean; endsGroup: boolean }
+  | { type: 'outbox'; entry: OutboxEntry }
+);
+
+interface Thread {
+  /** Newest first. */
+  messages: Message[];
+  /** Oldest first. */
+  outboxEntries: OutboxEntry[];
+  viewerId: string;
+  otherLastReadSequence: number;
+}
+
+function isSameGroup(message: Message, newerMessage: Message): boolean {
+  return (
+    message.senderId === newerMessage.senderId &&
+    dayjs(newerMessage.sentAt).diff(message.sentAt) < GROUP_INTERVAL_MS &&
+    dayjs(newerMessage.sentAt).isSame(message.sentAt, 'day')
+  );
+}
+
+/** Returns the rows of an inverted list: newest first, with each day's label after its messages. */
+export function buildThreadRows({
+  messages,
+  outboxEntries,
+  viewerId,
+  otherLastReadSequence,
+}: Thread): ThreadRow[] {
+  // A message whose acknowledgement was lost is both in the history and in the outbox.
+  const storedClientIds = new Set(
+    messages.filter(({ senderId }) => senderId === viewerId).map(({ clientId }) => clientId),
+  );
+  const outboxRows = outboxEntries
+    .filter(({ clientId }) => !storedClientIds.has(clientId))
+    .map((entry): ThreadRow => ({ type: 'outbox', key: entry.clientId, entry }))
+    .reverse();
+
+  const messageRows = messages.flatMap((message, index): ThreadRow[] => {
+    const newerMessage = messages[index - 1];
+    const olderMessage = messages[index + 1];
+    const row: ThreadRow = {
+      type: 'message',
+      key: message.id,
+      message,
+      isOwn: message.senderId === viewerId,
+      isRead: message.senderId === viewerId && message.sequence <= otherLastReadSequence,
+      endsGroup: !newerMessage || !isSameGroup(message, newerMessage),
+    };
+    return olderMessage && dayjs(olderMessage.sentAt).isSame(message.sentAt, 'day')
+      ? [row]
+      : [row, { type: 'day', key: `day-${message.id}`, timestamp: message.sentAt }];
+  });
+
+  return [...outboxRows, ...messageRows];
+}

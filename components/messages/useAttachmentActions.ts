@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { setQueryData, useWrite, type Schemas } from '@/api';
+import { useServices } from '@/services';
+import { useDialog } from '@/ui/Dialog';
+
+type Attachment = Schemas['Attachment'];
+
+interface AttachmentActions {
+  isDownloading: boolean;
+  /** Previews an image, and hands any other file to the share sheet. */
+  openFile(attachment: Attachment): void;
+  shareFile(attachment: Attachment): void;
+  deleteFile(attachment: Attachment): void;
+}
+
+export function useAttachmentActions(conversationId: string): AttachmentActions {
+  const { t } = useTranslation(['messages', 'common']);
+  const navigation = useNavigation();
+  const dialog = useDialog();
+  const { sharing } = useServices();
+  const download = useWrite(async (api, { id, fileName, mediaType }: Attachment) => {
+    const bytes = await api.download('/attachments/{id}/content', { path: { id } });
+    await sharing.shareFile({ name: fileName, mimeType: mediaType, bytes });
+  });
+  const deletion = useWrite(
+    (api, id: string) => api.delete('/attachments/{id}', { path: { id } }),
+    { invalidates: ['/conversations*'] },
+  );
+
+  return {
+    isDownloading: download.isPending,
+    shareFile: (attachment) => void download.run(attachment),
+    openFile(attachment) {
+      if (!attachment.isImage) {
+        void download.run(attachment);
+        return;
+      }
+      setQueryData('/attachments/{id}', { path: { id: attachment.id } }, attachment);
+      navigation.navigate('ImagePreview', { attachmentId: attachment.id, conversationId });
+    },
+    deleteFile: ({ id }) =>
+      void dialog.confirm({
+        title: t('files.deleteTitle'),
+        message: t('files.deleteMessage'),
+        confirmLabel: t('common:actions.delete'),
+        destructive: true,
+        onConfirm: () => deletion.run(id),
+      }),
+  };
+}

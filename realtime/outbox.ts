@@ -1,0 +1,77 @@
+import { randomUUID } from 'expo-crypto';
+
+import { createUserStore } from '@/stores/userStores';
+
+/**
+ * - uploading: its file is being uploaded, and later messages may overtake it;
+ * - queued: waiting for the connection or for an earlier message;
+ * - sending: waiting for the acknowledgement;
+ * - delayed: unanswered or transiently refused. It keeps its turn and is retried automatically;
+ * - failed: refused, and skipped until the user retries it.
+ */
+export type OutboxStatus = 'uploading' | 'queued' | 'sending' | 'delayed' | 'failed';
+
+export interface OutboxEntry {
+  clientId: string;
+  conversationId: string;
+  body: string;
+  createdAt: string;
+  status: OutboxStatus;
+  failureMessage?: string;
+  file?: { fileName: string; byteCount: number };
+  /** Set once `file` has been uploaded. */
+  attachmentId?: string;
+}
+
+interface OutboxState {
+  /** In the order in which they were written. */
+  entries: OutboxEntry[];
+  /** The read positions that the server has not been told, by conversation id. */
+  readSequences: Record<string, number>;
+}
+
+export const useOutboxStore = createUserStore<OutboxState>({
+  name: 'outbox',
+  initialState: { entries: [], readSequences: {} },
+  hasUnsentWork: ({ entries }) => entries.length > 0,
+});
+
+export function findOutboxEntry(clientId: string | null): OutboxEntry | undefined {
+  return useOutboxStore.getState().entries.find((entry) => entry.clientId === clientId);
+}
+
+/** Returns the entry's client id, by which the server recognises a repeated send. */
+export function addOutboxEntry(
+  message: Pick<OutboxEntry, 'conversationId' | 'body' | 'file'>,
+): string {
+  const entry: OutboxEntry = {
+    ...message,
+    clientId: randomUUID(),
+    createdAt: new Date().toISOString(),
+    status: message.file ? 'uploading' : 'queued',
+  };
+  useOutboxStore.setState(({ entries }) => ({ entries: [...entries, entry] }));
+  return entry.clientId;
+}
+
+export function updateOutboxEntry(clientId: string, changes: Partial<OutboxEntry>): void {
+  if (!findOutboxEntry(clientId)) return;
+  useOutboxStore.setState(({ entries }) => ({
+    entries: entries.map((entry) =>
+      entry.clientId === clientId ? { ...entry, ...changes } : entry,
+    ),
+  }));
+}
+
+export function removeOutboxEntry(clientId: string): void {
+  if (!findOutboxEntry(clientId)) return;
+  useOutboxStore.setState(({ entries }) => ({
+    entries: entries.filter((entry) => entry.clientId !== clientId),
+  }));
+}
+
+export function queueReadSequence(conversationId: string, sequence: number): void {
+  useOutboxStore.setState(({ readSequences }) => ({
+    readSequences: { ...readSequences, [conversationId]: sequence },
+  }));
+}

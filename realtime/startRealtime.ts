@@ -1,0 +1,67 @@
+import { AppState } from 'react-native';
+
+import { invalidate } from '@/api';
+import type { Services, Unsubscribe } from '@/services';
+import { useConnectivityStore } from '@/stores/connectivity';
+
+import { applyFrame } from './applyFrame';
+import { publishFrame } from './frames';
+import { useOutboxStore } from './outbox';
+import { OutboxSender } from './OutboxSender';
+import { SocketClient } from './SocketClient';
+import { failInterruptedUploads } from './uploads';
+
+export const SESSION_ENDED_CLOSE_CODE = 4401;
+
+/** Keeps the session's socket connected and its outbox flowing until the result is called. */
+export function startRealtime(
+  { apiUrl, createWebSocketClass }: Services,
+  { token, userId }: { token: string; userId: string },
+): Unsubscribe {
+  let wasInterrupted = false;
+
+  const socket = new SocketClient({
+    url: `${apiUrl.replace(/^http/, 'ws')}/ws`,
+    WebSocketClass: createWebSocketClass(token),
+    onOpen() {
+      sender.flush();
+      // Events are not replayed, so whatever they would have changed is fetched again. At launch
+      // the screens have just done that, and only what changes by the second is repeated.
+      void (wasInterrupted ? invalidate('*') : invalidate('/conversations*', '/notifications*'));
+    },
+    onFrame(frame) {
+      if (frame.type === 'message.error') sender.handleError(frame);
+      applyFrame(frame, userId);
+      publishFrame(frame);
+    },
+    onClose(code) {
+      wasInterrupted = true;
+      sender.reset();
+      // The response tells a revoked session from a suspension, and the app then leaves this state.
+      if (code === SESSION_ENDED_CLOSE_CODE) void invalidate('/me');
+    },
+  });
+  const sender: OutboxSender = new OutboxSender(socket);
+
+  function updateConnection(): void {
+    if (useConnectivityStore.getState().isOnline) socket.connect();
+    else socket.disconnect();
+  }
+
+  sender.reset();
+  failInterruptedUploads();
+  updateConnection();
+
+  const unsubscribeOutbox = useOutboxStore.subscribe(() => sender.flush());
+  const unsubscribeConnectivity = useConnectivityStore.subscribe(updateConnection);
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') updateConnection();
+  });
+
+  return () => {
+    unsubscribeOutbox();
+    unsubscribeConnectivity();
+    appStateSubscription.remove();
+    socket.disconnect();
+  };
+}
