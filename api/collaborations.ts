@@ -25,11 +25,6 @@ export function useCollaboration(id: string): Query<Collaboration> {
   return useQuery('/collaborations/{id}', { path: { id } });
 }
 
-/** The number of collaborations that wait for the user's confirmation or review. */
-export function useActionableCollaborationCount(): number {
-  return useQuery('/collaborations/actionable-count', {}).data?.count ?? 0;
-}
-
 /** The completed collaborations on a profile. */
 export function useUserCollaborations(userId: string): PagedList<Schemas['PublicCollaboration']> {
   return usePagedList('/users/{id}/collaborations', { path: { id: userId } });

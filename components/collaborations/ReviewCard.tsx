@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api';
 import type { Review } from '@/api/reviews';
 import { PersonRow } from '@/components/common/PersonRow';
+import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { Card } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
 import { IconLine } from '@/ui/IconLine';
@@ -53,6 +54,7 @@ export function ReviewCard({ review, hidesTaskTitle = false }: ReviewCardProps):
       {review.releasedAt === null && (
         <IconLine icon="visibility_off">{t('reviews.unreleased')}</IconLine>
       )}
+      {review.hiddenReason !== null && <HiddenNotice reason={review.hiddenReason} />}
     </Card>
   );
 }

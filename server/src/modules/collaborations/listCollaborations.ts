@@ -1,7 +1,6 @@
 import { and, desc, eq, gt, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context.ts';
-import { assertUserVisible } from '../../db/assertUserVisible.ts';
 import {
   buildPage,
   cursorInstantSchema,
@@ -13,6 +12,7 @@ import {
 import { collaborations, tasks } from '../../db/schema/index.ts';
 import { isTaskVisible } from '../../db/visibility.ts';
 import { addMilliseconds } from '../../utils/time.ts';
+import { assertUserVisible } from '../users/assertUserVisible.ts';
 import { getNextAction, REVIEW_WINDOW_MS } from './collaborationActions.ts';
 import {
   buildCommonProperties,
@@ -31,7 +31,7 @@ const statusChangedAt =
   );
 
 /** Returns the ids of the collaborations that have a next action for the viewer. */
-export async function findActionableIds(context: Context, viewerId: string): Promise<string[]> {
+async function findActionableIds(context: Context, viewerId: string): Promise<string[]> {
   const reviewCutoff = addMilliseconds(context.clock.now(), -REVIEW_WINDOW_MS);
   const records = await findCollaborationRecords(
     context,

@@ -1,14 +1,9 @@
-import { z } from '@hono/zod-openapi';
 import { createRouter, defineRoute, describeJson, describeJsonBody } from '../../http/router.ts';
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '../../http/schemas.ts';
 import { cancelCollaboration } from './cancelCollaboration.ts';
 import { confirmCompletion, withdrawConfirmation } from './confirmCompletion.ts';
 import { getCollaboration } from './getCollaboration.ts';
-import {
-  findActionableIds,
-  listCollaborations,
-  listUserCollaborations,
-} from './listCollaborations.ts';
+import { listCollaborations, listUserCollaborations } from './listCollaborations.ts';
 import { milestonesRouter } from './milestoneRoutes.ts';
 import {
   cancellationRequestSchema,
@@ -37,21 +32,6 @@ collaborationsRouter.openapi(
   }),
   async (c) =>
     c.json(await listCollaborations(c.var.context, c.var.viewer.id, c.req.valid('query')), 200),
-);
-
-collaborationsRouter.openapi(
-  defineRoute({
-    operationId: 'countActionableCollaborations',
-    summary: 'Count the collaborations that wait for your confirmation or review',
-    method: 'get',
-    path: '/collaborations/actionable-count',
-    access: 'member',
-    responses: { 200: describeJson(z.object({ count: z.int() }), 'The count') },
-  }),
-  async (c) => {
-    const ids = await findActionableIds(c.var.context, c.var.viewer.id);
-    return c.json({ count: ids.length }, 200);
-  },
 );
 
 collaborationsRouter.openapi(

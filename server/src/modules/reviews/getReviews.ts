@@ -1,10 +1,10 @@
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { assertUserVisible } from '../../db/assertUserVisible.ts';
 import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
 import { collaborations, reviews, tasks, users } from '../../db/schema/index.ts';
 import { isReviewPublic, isReviewVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
+import { assertUserVisible } from '../users/assertUserVisible.ts';
 import { buildParticipant, userSummaryColumns } from '../users/userSummary.ts';
 import type { Review } from './schemas.ts';
 

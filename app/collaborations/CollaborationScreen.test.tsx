@@ -1,0 +1,153 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { invalidate } from '@/api';
+import type { Collaboration } from '@/api/collaborations';
+import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
+import {
+  createCollaboration,
+  createMilestone,
+  createReview,
+  REVIEW_DUE,
+} from '@/test/fixtures/collaborations';
+import { createMe, createUserSummary } from '@/test/fixtures/users';
+import { renderScreen } from '@/test/renderScreen';
+import { setOnline } from '@/test/session';
+
+import { CollaborationScreen } from './CollaborationScreen';
+
+const MILESTONE = createMilestone();
+
+async function renderCollaboration(
+  overrides: Partial<Collaboration> = {},
+): Promise<{ api: FakeApi } & Awaited<ReturnType<typeof renderScreen>>> {
+  const collaboration = createCollaboration({ milestones: [MILESTONE], ...overrides });
+  const api = new FakeApi().on('get', '/collaborations/{id}', collaboration);
+  const rendered = await renderScreen(CollaborationScreen, {
+    params: { collaborationId: collaboration.id },
+    api,
+  });
+  await screen.findByText(collaboration.title);
+  return { api, ...rendered };
+}
+
+async function pressButton(name: string): Promise<void> {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+function getCheckbox(): ReturnType<typeof screen.getByRole> {
+  return screen.getByRole('checkbox', { name: MILESTONE.title });
+}
+
+test('CollaborationScreen keeps a milestone ticked when a refetch arrives before the response', async () => {
+  const { api } = await renderCollaboration();
+  api.on('patch', '/milestones/{id}', createPendingReply);
+
+  await fireEvent.press(getCheckbox());
+  await act(() => invalidate('/collaborations*'));
+
+  expect(getCheckbox()).toBeChecked();
+  expect(screen.getByText('Milestones · 1 of 1')).toBeOnTheScreen();
+});
+
+test('CollaborationScreen sends a second tick only after the first has been answered', async () => {
+  const { api } = await renderCollaboration();
+  api.on('patch', '/milestones/{id}', createPendingReply);
+
+  await fireEvent.press(getCheckbox());
+  await fireEvent.press(getCheckbox());
+
+  await waitFor(() => expect(api.getRequests('patch', '/milestones/{id}')).toHaveLength(1));
+  expect(getCheckbox()).not.toBeChecked();
+});
+
+test('CollaborationScreen reverts a tick and shows why when the server refuses it', async () => {
+  const { api } = await renderCollaboration();
+  api.on('patch', '/milestones/{id}', createErrorResponse(409, { message: 'It was cancelled' }));
+
+  await fireEvent.press(getCheckbox());
+
+  expect(await screen.findByText('It was cancelled')).toBeOnTheScreen();
+  expect(getCheckbox()).not.toBeChecked();
+});
+
+test('CollaborationScreen refuses a tick when the device is offline', async () => {
+  await renderCollaboration();
+  await act(() => setOnline(false));
+
+  await fireEvent.press(getCheckbox());
+
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  expect(getCheckbox()).not.toBeChecked();
+});
+
+test('CollaborationScreen keeps the typed milestone when adding it fails', async () => {
+  const { api } = await renderCollaboration();
+  api.on('post', '/collaborations/{id}/milestones', new Error('network'));
+
+  await pressButton('Add milestone');
+  await fireEvent.changeText(await screen.findByLabelText('Milestone'), 'Test scan');
+  await fireEvent(screen.getByLabelText('Milestone'), 'submitEditing');
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Milestone')).toHaveDisplayValue('Test scan');
+});
+
+test('CollaborationScreen warns about open milestones before confirming', async () => {
+  await renderCollaboration();
+
+  await pressButton('Confirm completion');
+
+  expect(await screen.findByText(/1 milestone is still open/)).toBeOnTheScreen();
+});
+
+test('CollaborationScreen offers to confirm again when the confirmation is withdrawn', async () => {
+  const { api } = await renderCollaboration({ allowedActions: ['withdraw_confirmation'] });
+  api.on('delete', '/collaborations/{id}/confirm', createCollaboration());
+  api.on('get', '/collaborations/{id}', createCollaboration());
+
+  await pressButton('Withdraw confirmation');
+
+  expect(await screen.findByRole('button', { name: 'Confirm completion' })).toBeOnTheScreen();
+});
+
+test('CollaborationScreen explains a suspended partner when the work is active', async () => {
+  await renderCollaboration({ isPartnerSuspended: true, isPartnerVisible: false });
+
+  expect(screen.getByText(/Lena Brandt’s account is suspended/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Task owner/ })).toBeNull();
+});
+
+test('CollaborationScreen offers no review when the partner is deleted', async () => {
+  await renderCollaboration({
+    ...REVIEW_DUE,
+    nextAction: null,
+    allowedActions: [],
+    partner: { ...createUserSummary({ displayName: 'Former researcher' }), id: null },
+  });
+
+  expect(screen.getByText(/can no longer be reviewed/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Write review' })).toBeNull();
+});
+
+test('CollaborationScreen shows its author the reason when a review is hidden', async () => {
+  const viewerReview = createReview({ author: createMe(), hiddenReason: 'Names a patient' });
+
+  await renderCollaboration({ ...REVIEW_DUE, allowedActions: [], viewerReview });
+
+  expect(screen.getByText(/Names a patient/)).toBeOnTheScreen();
+});
+
+test('CollaborationScreen opens Report for the review of the partner', async () => {
+  const { getCurrentRoute } = await renderCollaboration({
+    ...REVIEW_DUE,
+    partnerReview: createReview(),
+    partnerReviewStatus: 'released',
+  });
+
+  await pressButton('Report the review by Lena Brandt');
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'Report',
+    params: { targetType: 'review', targetId: 'review-1' },
+  });
+});

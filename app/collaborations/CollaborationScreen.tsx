@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Query } from '@/api';
+import { useCollaboration, type Collaboration } from '@/api/collaborations';
+import type { ScreenProps } from '@/app/navigation/types';
+import { AgreementSections } from '@/components/collaborations/AgreementSections';
+import { CollaborationFooter } from '@/components/collaborations/CollaborationFooter';
+import { CollaborationHeader } from '@/components/collaborations/CollaborationHeader';
+import { CollaborationMenu } from '@/components/collaborations/CollaborationMenu';
+import { MilestonesSection } from '@/components/collaborations/MilestonesSection';
+import { ReviewsSection } from '@/components/collaborations/ReviewsSection';
+import { StatusNotices } from '@/components/collaborations/StatusNotices';
+import { useMilestones } from '@/components/collaborations/useMilestones';
+import { QueryScreen } from '@/components/common/QueryScreen';
+import { StackScrollScreen } from '@/components/common/StackScreen';
+
+interface CollaborationDetailProps {
+  collaboration: Collaboration;
+  query: Query<Collaboration>;
+}
+
+function CollaborationDetail({ collaboration, query }: CollaborationDetailProps): ReactElement {
+  const milestoneControls = useMilestones(collaboration);
+  const openMilestoneCount = milestoneControls.milestones.filter(({ done }) => !done).length;
+  const footer = collaboration.allowedActions.length > 0 && (
+    <CollaborationFooter collaboration={collaboration} openMilestoneCount={openMilestoneCount} />
+  );
+  return (
+    <StackScrollScreen
+      query={query}
+      actions={<CollaborationMenu collaboration={collaboration} />}
+      footer={footer}
+    >
+      <CollaborationHeader collaboration={collaboration} />
+      <StatusNotices collaboration={collaboration} />
+      <ReviewsSection collaboration={collaboration} />
+      <MilestonesSection collaboration={collaboration} controls={milestoneControls} />
+      <AgreementSections collaboration={collaboration} />
+    </StackScrollScreen>
+  );
+}
+
+export function CollaborationScreen({ route }: ScreenProps<'Collaboration'>): ReactElement {
+  const { t } = useTranslation('collaborations');
+  const query = useCollaboration(route.params.collaborationId);
+  return (
+    <QueryScreen query={query} unavailableTitle={t('detail.unavailable')}>
+      {(collaboration) => (
+        <CollaborationDetail key={collaboration.id} collaboration={collaboration} query={query} />
+      )}
+    </QueryScreen>
+  );
+}

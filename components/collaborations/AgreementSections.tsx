@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Collaboration } from '@/api/collaborations';
+import { Card } from '@/ui/Card';
+import { IconLine } from '@/ui/IconLine';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { formatDate } from '@/utils/dates';
+
+/** The terms, deliverables and approach as they were when the proposal was accepted. */
+export function AgreementSections({
+  collaboration: { terms, deliverables, approach, createdAt },
+}: {
+  collaboration: Collaboration;
+}): ReactElement {
+  const { t } = useTranslation('collaborations');
+  return (
+    <>
+      <Section label={t('agreement.terms')}>
+        <Card variant="filled">
+          <Text selectable tone={terms ? 'default' : 'secondary'}>
+            {terms || t('agreement.noTerms')}
+          </Text>
+        </Card>
+      </Section>
+      <Section label={t('agreement.deliverables')}>
+        <Text selectable>{deliverables}</Text>
+      </Section>
+      <Section label={t('agreement.approach')}>
+        <Text selectable>{approach}</Text>
+        <IconLine icon="lock">{t('agreement.frozen', { date: formatDate(createdAt) })}</IconLine>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  COLLABORATION_DEPENDENT_PATHS,
+  setCachedCollaboration,
+  type Collaboration,
+} from '@/api/collaborations';
+import { limits } from '@/api/generated/limits';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useSubmit } from '@/components/forms/useSubmit';
+import { Button } from '@/ui/Button';
+import { Column } from '@/ui/Layout';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { showToast } from '@/ui/Toast';
+
+interface CancellationSheetProps {
+  collaboration: Collaboration;
+  isOpen: boolean;
+  onClose(): void;
+}
+
+export function CancellationSheet({
+  collaboration: { id, partner },
+  isOpen,
+  onClose,
+}: CancellationSheetProps): ReactElement {
+  const { t } = useTranslation('collaborations');
+  const name = partner.displayName;
+  const form = useForm({ mode: 'onTouched', defaultValues: { reason: '' } });
+  const submission = useSubmit(
+    form,
+    (api, body) => api.post('/collaborations/{id}/cancel', { path: { id }, body }),
+    {
+      invalidates: COLLABORATION_DEPENDENT_PATHS,
+      onSuccess: (collaboration) => {
+        setCachedCollaboration(collaboration);
+        showToast(t('cancellation.cancelled'), { tone: 'info' });
+        onClose();
+      },
+    },
+  );
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('cancellation.title')}>
+      <Text>{t('cancellation.message', { name })}</Text>
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label={t('cancellation.reasonLabel')}
+        hint={t('cancellation.reasonHint', { name })}
+        limits={limits.CancellationRequest.reason}
+        optional
+        multiline
+        minLines={3}
+      />
+      <Column>
+        <SubmitButton
+          submission={submission}
+          variant="destructive"
+          label={t('cancellation.action')}
+        />
+        <Button variant="outlined" label={t('cancellation.keep')} onPress={onClose} />
+      </Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useWrite } from '@/api';
+import { setCachedCollaboration, type Collaboration } from '@/api/collaborations';
+import { Button } from '@/ui/Button';
+import { IconLine } from '@/ui/IconLine';
+import { Row } from '@/ui/Layout';
+import { showToast } from '@/ui/Toast';
+
+import { useConfirmCompletion } from './useConfirmCompletion';
+
+interface CollaborationFooterProps {
+  collaboration: Collaboration;
+  openMilestoneCount: number;
+}
+
+/** The main action of a collaboration that has at least one allowed action. */
+export function CollaborationFooter({
+  collaboration,
+  openMilestoneCount,
+}: CollaborationFooterProps): ReactElement {
+  const { t } = useTranslation('collaborations');
+  const navigation = useNavigation();
+  const { id, allowedActions, nextAction } = collaboration;
+  const confirmCompletion = useConfirmCompletion(collaboration, openMilestoneCount);
+  const withdrawal = useWrite(
+    (api) => api.delete('/collaborations/{id}/confirm', { path: { id } }),
+    {
+      invalidates: ['/collaborations*'],
+      onSuccess: (updated) => {
+        setCachedCollaboration(updated);
+        showToast(t('completion.withdrawn'), { tone: 'info' });
+      },
+    },
+  );
+
+  if (allowedActions.includes('confirm')) {
+    return (
+      <>
+        {nextAction === null && (
+          <Row justify="center">
+            <IconLine icon="hourglass_top">{t('completion.hint')}</IconLine>
+          </Row>
+        )}
+        <Button label={t('completion.confirm')} icon="check" onPress={confirmCompletion} />
+      </>
+    );
+  }
+  if (allowedActions.includes('withdraw_confirmation')) {
+    return (
+      <Button
+        label={t('completion.withdraw')}
+        icon="undo"
+        variant="outlined"
+        busy={withdrawal.isPending}
+        onPress={() => withdrawal.run()}
+      />
+    );
+  }
+  const isEdit = allowedActions.includes('edit_review');
+  return (
+    <Button
+      label={isEdit ? t('reviews.edit') : t('reviews.write')}
+      icon={isEdit ? 'edit' : 'rate_review'}
+      variant={isEdit ? 'secondary' : 'primary'}
+      onPress={() => navigation.navigate('ReviewForm', { collaborationId: id })}
+    />
+  );
+}

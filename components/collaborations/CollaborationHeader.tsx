@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Collaboration } from '@/api/collaborations';
+import { PersonRow } from '@/components/common/PersonRow';
+import { Button } from '@/ui/Button';
+import { Chip } from '@/ui/Chip';
+import { IconLine } from '@/ui/IconLine';
+import { Row } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+
+import { formatStatusDate } from './describeCollaboration';
+
+const CHIP_PROPS_BY_STATUS = {
+  active: { selected: true },
+  completed: { hue: 'mint', icon: 'task_alt' },
+  cancelled: { hue: 'gray' },
+} as const;
+
+export function CollaborationHeader({
+  collaboration,
+}: {
+  collaboration: Collaboration;
+}): ReactElement {
+  const { t } = useTranslation('collaborations');
+  const navigation = useNavigation();
+  const { status, conversationId } = collaboration;
+  const partnerRole = collaboration.viewerRole === 'owner' ? 'collaborator' : 'owner';
+  return (
+    <>
+      <Row wrap>
+        <Chip label={t(`status.${status}`)} {...CHIP_PROPS_BY_STATUS[status]} />
+        <IconLine icon="event">{formatStatusDate(collaboration)}</IconLine>
+      </Row>
+      <Text variant="title">{collaboration.title}</Text>
+      <PersonRow
+        compact
+        person={collaboration.partner}
+        subtitle={t(`detail.roles.${partnerRole}`)}
+        onPress={collaboration.isPartnerVisible ? undefined : null}
+        actions={
+          <Button
+            label={t('detail.chat')}
+            icon="forum"
+            variant="secondary"
+            size="small"
+            onPress={() => navigation.navigate('Conversation', { conversationId })}
+          />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,144 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CollaborationSummary } from '@/api/collaborations';
+import { TaskTypeChip } from '@/components/tasks/TaskTypeChip';
+import { Avatar } from '@/ui/Avatar';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { IconLine } from '@/ui/IconLine';
+import { Row } from '@/ui/Layout';
+import { ListRow } from '@/ui/ListRow';
+import { ProgressPills } from '@/ui/Progress';
+import { StarRating } from '@/ui/StarRating';
+import { Text } from '@/ui/Text';
+import { formatRelativeDate } from '@/utils/dates';
+
+import { formatStatusDate, isAwaitingPartner } from './describeCollaboration';
+import { useConfirmCompletion } from './useConfirmCompletion';
+
+interface ItemProps {
+  collaboration: CollaborationSummary;
+}
+
+function useOpenCollaboration(collaborationId: string): () => void {
+  const navigation = useNavigation();
+  return () => navigation.navigate('Collaboration', { collaborationId });
+}
+
+/** A collaboration that waits for the user's confirmation or review. */
+export function ActionableCollaborationCard({ collaboration }: ItemProps): ReactElement {
+  const { t } = useTranslation('collaborations');
+  const navigation = useNavigation();
+  const { id, title, partner, reviewDeadline } = collaboration;
+  const openCollaboration = useOpenCollaboration(id);
+  const confirmCompletion = useConfirmCompletion(
+    collaboration,
+    collaboration.milestoneCount - collaboration.doneMilestoneCount,
+  );
+
+  const { subtitle, ...action } = reviewDeadline
+    ? {
+        subtitle: t('list.reviewCloses', { when: formatRelativeDate(reviewDeadline) }),
+        label: t('reviews.write'),
+        icon: 'rate_review' as const,
+        onPress: () => navigation.navigate('ReviewForm', { collaborationId: id }),
+      }
+    : {
+        subtitle: t('list.partnerConfirmed', { name: partner.displayName }),
+        label: t('completion.confirm'),
+        icon: 'check' as const,
+        onPress: confirmCompletion,
+      };
+
+  return (
+    <Card
+      hue="amber"
+      accessibilityLabel={`${title}, ${subtitle}`}
+      onPress={openCollaboration}
+      footer={
+        <Button
+          {...action}
+          variant="amber"
+          size="small"
+          accessibilityLabel={t('list.actionFor', { action: action.label, title })}
+        />
+      }
+    >
+      <ListRow
+        compact
+        hue="amber"
+        title={title}
+        subtitle={subtitle}
+        leading={<Avatar id={partner.id} name={partner.displayName} />}
+      />
+    </Card>
+  );
+}
+
+export function ActiveCollaborationCard({ collaboration }: ItemProps): ReactElement {
+  const { t } = useTranslation('collaborations');
+  const { title, partner, milestoneCount, doneMilestoneCount } = collaboration;
+  const name = partner.displayName;
+  const statusDate = formatStatusDate(collaboration);
+  const progress =
+    milestoneCount > 0
+      ? t('list.progress', { done: doneMilestoneCount, count: milestoneCount })
+      : t('list.noMilestones');
+  const waitingText = isAwaitingPartner(collaboration) && t('completion.waitingFor', { name });
+  const labelParts = [title, t('list.with', { name }), statusDate, progress, waitingText];
+
+  return (
+    <Card
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      onPress={useOpenCollaboration(collaboration.id)}
+    >
+      <Row justify="space-between" wrap>
+        <TaskTypeChip type={collaboration.taskType} />
+        <IconLine icon="event">{statusDate}</IconLine>
+      </Row>
+      <Text variant="cardTitle" numberOfLines={3}>
+        {title}
+      </Text>
+      {milestoneCount > 0 && (
+        <ProgressPills
+          accessibilityLabel={progress}
+          value={doneMilestoneCount}
+          total={milestoneCount}
+        />
+      )}
+      <Row>
+        <Avatar id={partner.id} name={name} size={26} />
+        <Text variant="secondary" grow numberOfLines={1}>
+          {t('list.with', { name })}
+        </Text>
+        <Text variant="secondary">{progress}</Text>
+      </Row>
+      {waitingText && <IconLine icon="hourglass_top">{waitingText}</IconLine>}
+    </Card>
+  );
+}
+
+export function FinishedCollaborationRow({ collaboration }: ItemProps): ReactElement {
+  const { t } = useTranslation('collaborations');
+  const { title, partner, receivedRating } = collaboration;
+  const statusDate = formatStatusDate(collaboration);
+  const labelParts = [
+    title,
+    t('list.with', { name: partner.displayName }),
+    statusDate,
+    receivedRating !== null && t('list.rated', { rating: receivedRating }),
+  ];
+  return (
+    <ListRow
+      compact
+      title={title}
+      subtitle={statusDate}
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      leading={<Avatar id={partner.id} name={partner.displayName} />}
+      trailing={receivedRating !== null && <StarRating rating={receivedRating} />}
+      onPress={useOpenCollaboration(collaboration.id)}
+    />
+  );
+}

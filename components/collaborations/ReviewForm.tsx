@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { Trans, useTranslation } from 'react-i18next';
+
+import type { Collaboration } from '@/api/collaborations';
+import { limits } from '@/api/generated/limits';
+import { StackFormScreen } from '@/components/common/StackScreen';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { Avatar } from '@/ui/Avatar';
+import { Button } from '@/ui/Button';
+import { useDialog } from '@/ui/Dialog';
+import { IconLine } from '@/ui/IconLine';
+import { Column, Row } from '@/ui/Layout';
+import { Notice } from '@/ui/Notice';
+import { Strong, Text } from '@/ui/Text';
+import { formatLongDate } from '@/utils/dates';
+
+import { RatingField } from './RatingField';
+import { useReviewForm } from './useReviewForm';
+
+function ReleaseNotice({
+  collaboration: { partner, partnerReviewStatus, reviewDeadline },
+}: {
+  collaboration: Collaboration;
+}): ReactElement {
+  const { t } = useTranslation('collaborations');
+  if (partnerReviewStatus !== 'none') {
+    return (
+      <Notice icon="visibility" variant="outlined">
+        {t('reviewForm.immediate', { name: partner.displayName })}
+      </Notice>
+    );
+  }
+  return (
+    <Notice icon="visibility_off" variant="outlined">
+      <Trans
+        t={t}
+        i18nKey="reviewForm.hidden"
+        values={{ date: reviewDeadline && formatLongDate(reviewDeadline) }}
+        components={{ strong: <Strong /> }}
+      />
+    </Notice>
+  );
+}
+
+export function ReviewForm({ collaboration }: { collaboration: Collaboration }): ReactElement {
+  const { t } = useTranslation(['collaborations', 'common']);
+  const dialog = useDialog();
+  const { partner, viewerReview } = collaboration;
+  const { form, submission, hasDraft, discardDraft } = useReviewForm(collaboration);
+
+  function confirmDiscard(): void {
+    void dialog.confirm({
+      title: t('common:discard.title'),
+      message: t('common:discard.message'),
+      confirmLabel: t('common:discard.confirm'),
+      cancelLabel: t('common:discard.cancel'),
+      destructive: true,
+      onConfirm: discardDraft,
+    });
+  }
+
+  return (
+    <StackFormScreen
+      modal
+      actions={
+        hasDraft && (
+          <Button
+            label={t('reviewForm.discardDraft')}
+            variant="text"
+            size="small"
+            onPress={confirmDiscard}
+          />
+        )
+      }
+      footer={
+        <SubmitButton
+          submission={submission}
+          label={viewerReview ? t('reviewForm.save') : t('reviewForm.submit')}
+        />
+      }
+    >
+      <Column align="center">
+        <Avatar id={partner.id} name={partner.displayName} size={72} />
+        <Text variant="title" align="center">
+          {t('reviewForm.title', { name: partner.displayName })}
+        </Text>
+        <RatingField control={form.control} />
+      </Column>
+      <Column gap="lg">
+        <FormTextField
+          control={form.control}
+          name="comment"
+          label={t('reviewForm.comment')}
+          hidesLabel
+          placeholder={t('reviewForm.placeholder')}
+          limits={limits.NewReview.comment}
+          multiline
+          minLines={5}
+          alwaysShowsCounter
+        />
+        <ReleaseNotice collaboration={collaboration} />
+        {hasDraft && (
+          <Row justify="center">
+            <IconLine icon="draft">{t('reviewForm.draftSaved')}</IconLine>
+          </Row>
+        )}
+      </Column>
+    </StackFormScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Collaboration } from '@/api/collaborations';
+import { Notice } from '@/ui/Notice';
+
+import { isAwaitingPartner } from './describeCollaboration';
+
+/** Says who has confirmed, who cancelled and why, or that the partner is suspended. */
+export function StatusNotices({ collaboration }: { collaboration: Collaboration }): ReactElement {
+  const { t } = useTranslation('collaborations');
+  const { cancellation, status, nextAction, isPartnerSuspended } = collaboration;
+  const name = collaboration.partner.displayName;
+  return (
+    <>
+      {cancellation && (
+        <Notice icon="cancel" hue="gray">
+          {cancellation.isByViewer
+            ? t('cancellation.byViewer')
+            : t('cancellation.byPartner', { name })}
+          {cancellation.reason && `\n${t('cancellation.reason', { reason: cancellation.reason })}`}
+        </Notice>
+      )}
+      {status === 'active' && isPartnerSuspended && (
+        <Notice icon="person_off" hue="amber">
+          {t('detail.partnerSuspended', { name })}
+        </Notice>
+      )}
+      {nextAction === 'confirm' && (
+        <Notice icon="task_alt" hue="amber">
+          {t('completion.partnerConfirmed', { name })}
+        </Notice>
+      )}
+      {isAwaitingPartner(collaboration) && (
+        <Notice icon="hourglass_top">{t('completion.viewerConfirmed', { name })}</Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { t } from 'i18next';
+
+import type { Collaboration, CollaborationSummary } from '@/api/collaborations';
+import { formatDate, getDaysUntil } from '@/utils/dates';
+
+type AnyCollaboration = Collaboration | CollaborationSummary;
+
+/** "Due 12 Feb", "Was due 2 Jan", "Completed 2 Dec" or "Cancelled 14 Nov". */
+export function formatStatusDate({ dueDate, completedAt, cancelledAt }: AnyCollaboration): string {
+  if (completedAt) return t('collaborations:dates.completed', { date: formatDate(completedAt) });
+  if (cancelledAt) return t('collaborations:dates.cancelled', { date: formatDate(cancelledAt) });
+  const key = getDaysUntil(dueDate) < 0 ? 'overdue' : 'active';
+  return t(`collaborations:dates.${key}`, { date: formatDate(dueDate) });
+}
+
+export function isAwaitingPartner({ allowedActions }: AnyCollaboration): boolean {
+  return allowedActions.includes('withdraw_confirmation');
+}
+
+export function canWriteReview({ allowedActions }: AnyCollaboration): boolean {
+  return allowedActions.includes('review') || allowedActions.includes('edit_review');
+}
