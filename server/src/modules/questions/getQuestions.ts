@@ -1,0 +1,105 @@
+import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { buildPage, isAfterTimeCursor, type PageRequest } from '../../db/pagination.ts';
+import { questions, tasks, users } from '../../db/schema/index.ts';
+import { isQuestionVisible } from '../../db/visibility.ts';
+import { createNotFoundError } from '../../errors.ts';
+import { getAllowedTaskActions, getVisibleTask } from '../tasks/taskActions.ts';
+import { buildUserSummary, userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
+import { getAllowedQuestionActions, type QuestionState } from './questionActions.ts';
+import type { Question, QuestionPage } from './schemas.ts';
+
+export type QuestionRecord = QuestionState & { asker: UserSummaryRow };
+
+function selectQuestionRecords(
+  context: Context,
+  viewerId: string,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<QuestionRecord[]> {
+  return context.db
+    .select({
+      question: questions,
+      task: { ownerId: tasks.ownerId, status: tasks.status },
+      asker: userSummaryColumns,
+    })
+    .from(questions)
+    .innerJoin(tasks, eq(tasks.id, questions.taskId))
+    .innerJoin(users, eq(users.id, questions.askerId))
+    .where(and(condition, isQuestionVisible(viewerId)))
+    .orderBy(desc(questions.createdAt), desc(questions.id))
+    .limit(limit);
+}
+
+function buildQuestion(record: QuestionRecord, viewerId: string): Question {
+  const { question } = record;
+  return {
+    id: question.id,
+    taskId: question.taskId,
+    asker: buildUserSummary(record.asker),
+    body: question.body,
+    answer: question.answer,
+    createdAt: question.createdAt.toISOString(),
+    answeredAt: question.answeredAt?.toISOString() ?? null,
+    hiddenReason: question.hiddenAt ? (question.hiddenReason ?? '') : null,
+    allowedActions: getAllowedQuestionActions(record, viewerId),
+  };
+}
+
+export async function getQuestionRecord(
+  context: Context,
+  viewerId: string,
+  questionId: string,
+): Promise<QuestionRecord> {
+  const [record] = await selectQuestionRecords(context, viewerId, eq(questions.id, questionId), 1);
+  if (!record) {
+    throw createNotFoundError('question', questionId);
+  }
+  return record;
+}
+
+export async function getQuestion(
+  context: Context,
+  viewerId: string,
+  questionId: string,
+): Promise<Question> {
+  return buildQuestion(await getQuestionRecord(context, viewerId, questionId), viewerId);
+}
+
+export async function hasUnansweredQuestion(
+  context: Context,
+  askerId: string,
+  taskId: string,
+): Promise<boolean> {
+  const condition = and(
+    eq(questions.taskId, taskId),
+    eq(questions.askerId, askerId),
+    isNull(questions.answeredAt),
+  );
+  return (await context.db.$count(questions, condition)) > 0;
+}
+
+export async function listQuestions(
+  context: Context,
+  viewerId: string,
+  taskId: string,
+  { cursor, limit }: PageRequest,
+): Promise<QuestionPage> {
+  const task = await getVisibleTask(context, viewerId, taskId);
+  const records = await selectQuestionRecords(
+    context,
+    viewerId,
+    and(eq(questions.taskId, taskId), isAfterTimeCursor(cursor, questions.createdAt, questions.id)),
+    limit + 1,
+  );
+  const page = buildPage(
+    records,
+    limit,
+    ({ question }) => [question.createdAt, question.id],
+    (record) => buildQuestion(record, viewerId),
+  );
+  const canAsk =
+    getAllowedTaskActions(task, viewerId).includes('ask') &&
+    !(await hasUnansweredQuestion(context, viewerId, taskId));
+  return { ...page, canAsk };
+}
