@@ -1,3 +1,7 @@
 import type { ScreenRegistry } from '@/app/navigation/types';
 
-export const networkScreens = {} satisfies Partial<ScreenRegistry>;
+import { NetworkScreen } from './NetworkScreen';
+
+export const networkScreens = {
+  Network: NetworkScreen,
+} satisfies Partial<ScreenRegistry>;

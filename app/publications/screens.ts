@@ -1,3 +1,11 @@
 import type { ScreenRegistry } from '@/app/navigation/types';
 
-export const publicationsScreens = {} satisfies Partial<ScreenRegistry>;
+import { ImportPublicationsScreen } from './ImportPublicationsScreen';
+import { PublicationFormScreen } from './PublicationFormScreen';
+import { PublicationsScreen } from './PublicationsScreen';
+
+export const publicationsScreens = {
+  ImportPublications: ImportPublicationsScreen,
+  PublicationForm: PublicationFormScreen,
+  Publications: PublicationsScreen,
+} satisfies Partial<ScreenRegistry>;

@@ -1,0 +1,81 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createErrorResponse, FakeApi } from '@/test/FakeApi';
+import { createMe } from '@/test/fixtures/users';
+import { renderScreen } from '@/test/renderScreen';
+
+import { EditProfileScreen } from './EditProfileScreen';
+
+async function press(name: string): Promise<void> {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function fill(label: string, text: string): Promise<void> {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function expectSavedBody(api: FakeApi, expectedBody: object): Promise<void> {
+  await press('Save changes');
+  await waitFor(() => expect(api.getRequests('patch', '/me')[0]?.body).toEqual(expectedBody));
+}
+
+test('EditProfileScreen sends only the changed properties', async () => {
+  const api = new FakeApi().on('patch', '/me', createMe());
+  await renderScreen(EditProfileScreen, { api });
+
+  await fill('Bio', 'I grow crystals.');
+
+  await expectSavedBody(api, { bio: 'I grow crystals.' });
+});
+
+test('EditProfileScreen saves a skill that was typed but not added', async () => {
+  const api = new FakeApi().on('patch', '/me', createMe());
+  await renderScreen(EditProfileScreen, { api, me: createMe({ skills: ['R'] }) });
+
+  await fill('Skills', 'Python');
+
+  await expectSavedBody(api, { skills: ['R', 'Python'] });
+});
+
+test('EditProfileScreen adds an education entry once its years are in order', async () => {
+  const api = new FakeApi().on('patch', '/me', createMe());
+  await renderScreen(EditProfileScreen, { api });
+  await press('Add education');
+  await fill('Degree', 'PhD');
+  await fill('Institution', 'Example University');
+  await fill('Start year', '2019');
+  await fill('End year', '2018');
+
+  await press('Done');
+  expect(await screen.findByText('Can’t be before the start year')).toBeOnTheScreen();
+  await fill('End year', '');
+  await press('Done');
+
+  await expectSavedBody(api, { education: [{ degree: 'PhD', institution: 'Example University', startYear: 2019, endYear: null }] });
+});
+
+test('EditProfileScreen shows a refused ORCID iD beside its field and keeps the text', async () => {
+  const refusal = createErrorResponse(422, { fieldErrors: { orcid: 'This iD has a typo' } });
+  await renderScreen(EditProfileScreen, { api: new FakeApi().on('patch', '/me', refusal) });
+  await fill('ORCID iD', '0000-0000-0000-1081');
+
+  await press('Save changes');
+
+  expect(await screen.findByText('This iD has a typo')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('0000-0000-0000-1081')).toBeOnTheScreen();
+});
+
+test('EditProfileScreen offers no badge for a public mail provider', async () => {
+  await renderScreen(EditProfileScreen, { me: createMe({ emailDomain: null, availableEmailDomain: null }) });
+
+  expect(await screen.findByText(/address at your institution/)).toBeOnTheScreen();
+  expect(screen.queryByRole('switch')).toBeNull();
+});
+
+test('EditProfileScreen opens DeleteAccount from "Delete account"', async () => {
+  const { getCurrentRoute } = await renderScreen(EditProfileScreen, {});
+
+  await press('Delete account');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'DeleteAccount' });
+});

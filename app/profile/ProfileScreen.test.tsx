@@ -1,0 +1,108 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+
+import type { Schemas } from '@/api';
+import { createErrorResponse, FakeApi } from '@/test/FakeApi';
+import { createConnection, createProfile } from '@/test/fixtures/users';
+import { renderScreen } from '@/test/renderScreen';
+
+import { ProfileScreen } from './ProfileScreen';
+
+jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+
+const EMPTY_PAGE = { items: [], nextCursor: null };
+
+function createApi(overrides: Partial<Schemas['Profile']> = {}): FakeApi {
+  return new FakeApi()
+    .on('get', '/users/{id}', createProfile(overrides))
+    .on('get', '/users/{id}/publications', EMPTY_PAGE)
+    .on('get', '/users/{id}/reviews', EMPTY_PAGE)
+    .on('get', '/users/{id}/tasks', EMPTY_PAGE)
+    .on('get', '/users/{id}/collaborations', EMPTY_PAGE);
+}
+
+function renderProfile(api: FakeApi): ReturnType<typeof renderScreen> {
+  return renderScreen(ProfileScreen, { params: { userId: 'user-lena' }, api });
+}
+
+async function press(name: string | RegExp, role = 'button'): Promise<void> {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+test('ProfileScreen says "No reviews yet" when no review is released', async () => {
+  await renderProfile(createApi());
+
+  expect(await screen.findByText('No reviews yet')).toBeOnTheScreen();
+});
+
+test('ProfileScreen opens the ORCID record when its chip is pressed', async () => {
+  await renderProfile(createApi({ orcid: '0000-0000-0000-108X' }));
+
+  await press(/ORCID/, 'link');
+
+  expect(openURL).toHaveBeenCalledWith('https://orcid.org/0000-0000-0000-108X');
+});
+
+test('ProfileScreen opens the link of a publication when it is pressed', async () => {
+  const link = 'https://doi.org/10.5555/X';
+  const items = [{ id: 'p1', title: 'Tides', venue: '', year: 2020, doi: '10.5555/X', url: null, link }];
+  await renderProfile(createApi().on('get', '/users/{id}/publications', { items, nextCursor: null }));
+
+  await press(/Tides/, 'link');
+
+  expect(openURL).toHaveBeenCalledWith(link);
+});
+
+test('ProfileScreen restores Follow when the request fails', async () => {
+  const api = createApi().on('put', '/users/{id}/follow', createErrorResponse(500));
+  await renderProfile(api);
+
+  await press('Follow Lena Brandt');
+
+  await waitFor(() => expect(api.getRequests('put', '/users/{id}/follow')).toHaveLength(1));
+  expect(await screen.findByRole('button', { name: 'Follow Lena Brandt' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('0, Followers')).toBeOnTheScreen();
+});
+
+test('ProfileScreen offers to connect when Message is pressed for a stranger', async () => {
+  const api = createApi().on('post', '/connections', createConnection({ allowedActions: ['withdraw'] }));
+  await renderProfile(api);
+
+  await press('Message');
+  const dialog = within(await screen.findByLabelText('Connect to message?'));
+  await fireEvent.press(dialog.getByRole('button', { name: 'Connect' }));
+
+  await waitFor(() => expect(api.getRequests('post', '/connections')).toMatchObject([{ body: { addresseeId: 'user-lena' } }]));
+});
+
+test('ProfileScreen shows Accept instead of Connect for an incoming request', async () => {
+  await renderProfile(createApi({ connection: createConnection() }));
+
+  expect(await screen.findByRole('button', { name: 'Accept Lena Brandt' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Connect' })).toBeNull();
+});
+
+test('ProfileScreen opens Report for the user from the menu', async () => {
+  const { getCurrentRoute } = await renderProfile(createApi());
+
+  await press('More actions');
+  await press('Report');
+
+  await waitFor(() => expect(getCurrentRoute()).toMatchObject({ name: 'Report', params: { targetType: 'user', targetId: 'user-lena' } }));
+});
+
+test('ProfileScreen opens the requests from the own profile when one is waiting', async () => {
+  const api = createApi({ allowedActions: ['edit'] }).on('get', '/connections/counts', { connectionCount: 0, incomingCount: 1 });
+  const { getCurrentRoute } = await renderProfile(api);
+
+  await screen.findByText('1 request');
+  await press(/Network/);
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Network', params: { segment: 'requests' } });
+});
+
+test('ProfileScreen explains that the profile is unavailable on a 404', async () => {
+  await renderProfile(new FakeApi());
+
+  expect(await screen.findByText('This profile isn’t available')).toBeOnTheScreen();
+});

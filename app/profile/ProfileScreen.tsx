@@ -1,0 +1,115 @@
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Query } from '@/api';
+import { useUserCollaborations } from '@/api/collaborations';
+import { usePublications } from '@/api/publications';
+import { useUserReviews } from '@/api/reviews';
+import { useUser, useUserTasks, type Profile } from '@/api/users';
+import type { ScreenProps } from '@/app/navigation/types';
+import { ReviewCard } from '@/components/collaborations/ReviewCard';
+import { QueryScreen } from '@/components/common/QueryScreen';
+import { StackScrollScreen } from '@/components/common/StackScreen';
+import { HiddenNotice } from '@/components/moderation/HiddenNotice';
+import { CompletedCollaborationCard } from '@/components/profile/CompletedCollaborationCard';
+import { BioSection, EducationSection, TagSection } from '@/components/profile/detailSections';
+import { OwnProfileActions } from '@/components/profile/OwnProfileActions';
+import { PreviewSection } from '@/components/profile/PreviewSection';
+import { ProfileHeader, ProfileSkeleton } from '@/components/profile/ProfileHeader';
+import { ProfileMenuButton } from '@/components/profile/ProfileMenuButton';
+import { ProfileStats } from '@/components/profile/ProfileStats';
+import { VisitorActions } from '@/components/profile/VisitorActions';
+import { PublicationCard } from '@/components/publications/PublicationCard';
+import { TaskCard } from '@/components/tasks/TaskCard';
+import { Button } from '@/ui/Button';
+import { Text } from '@/ui/Text';
+
+interface ProfileViewProps {
+  profile: Profile;
+  query: Query<Profile>;
+  navigation: ScreenProps<'Profile'>['navigation'];
+}
+
+function ProfileView({ profile, query, navigation }: ProfileViewProps): ReactElement {
+  const { t } = useTranslation(['profile', 'publications']);
+  const userId = profile.id;
+  const isOwn = profile.allowedActions.includes('edit');
+  const publications = usePublications(userId);
+  const reviews = useUserReviews(userId);
+  const tasks = useUserTasks(userId);
+  const collaborations = useUserCollaborations(userId);
+
+  async function refreshAll(): Promise<void> {
+    await Promise.all([query, publications, reviews, tasks, collaborations].map((part) => part.refresh()));
+  }
+
+  const headerActions = !isOwn && <ProfileMenuButton profile={profile} />;
+  const importButton = (
+    <Button label={t('publications:import')} icon="upload_file" variant="outlined" size="small" onPress={() => navigation.navigate('ImportPublications')} />
+  );
+
+  return (
+    <StackScrollScreen query={{ ...query, refresh: refreshAll }} actions={headerActions}>
+      {profile.hiddenReason !== null && <HiddenNotice reason={profile.hiddenReason} />}
+      <ProfileHeader profile={profile} />
+      <ProfileStats profile={profile} isOwn={isOwn} />
+      {isOwn ? <OwnProfileActions /> : <VisitorActions profile={profile} />}
+      <TagSection
+        label={t('sections.expertise')}
+        tags={[...profile.fields, ...profile.methods, ...profile.instruments]}
+        sharedTags={profile.sharedTags}
+      />
+      <BioSection bio={profile.bio} />
+      <TagSection label={t('sections.skills')} tags={profile.skills} />
+      <TagSection label={t('sections.capabilities')} tags={profile.capabilities} />
+      <PreviewSection
+        label={t('sections.publications')}
+        list={publications}
+        previewCount={3}
+        expectsItems={profile.publicationCount > 0}
+        renderItem={(publication) => <PublicationCard publication={publication} />}
+        onSeeAll={() => navigation.navigate('Publications', { userId })}
+        empty={isOwn ? importButton : undefined}
+      />
+      <PreviewSection
+        label={t('sections.reviews')}
+        list={reviews}
+        previewCount={2}
+        expectsItems={profile.reviewCount > 0}
+        renderItem={(review) => <ReviewCard review={review} />}
+        onSeeAll={() => navigation.navigate('ProfileReviews', { userId })}
+      />
+      <PreviewSection
+        label={t('sections.collaborations')}
+        list={collaborations}
+        previewCount={2}
+        expectsItems={profile.completedCount > 0}
+        renderItem={(collaboration) => <CompletedCollaborationCard collaboration={collaboration} />}
+        onSeeAll={() => navigation.navigate('ProfileCollaborations', { userId })}
+      />
+      <PreviewSection
+        label={t('sections.tasks')}
+        list={tasks}
+        previewCount={2}
+        expectsItems={false}
+        renderItem={(task) => <TaskCard task={task} />}
+        onSeeAll={() => navigation.navigate('ProfileTasks', { userId })}
+      />
+      <EducationSection education={profile.education} />
+      <Text variant="secondary" align="center">
+        {t('memberSince', { date: dayjs(profile.createdAt).format('MMMM YYYY') })}
+      </Text>
+    </StackScrollScreen>
+  );
+}
+
+export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): ReactElement {
+  const { t } = useTranslation('profile');
+  const query = useUser(route.params.userId);
+  return (
+    <QueryScreen query={query} skeleton={<ProfileSkeleton />} unavailableTitle={t('unavailableTitle')}>
+      {(profile) => <ProfileView key={profile.id} profile={profile} query={query} navigation={navigation} />}
+    </QueryScreen>
+  );
+}

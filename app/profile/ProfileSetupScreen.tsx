@@ -1,0 +1,121 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
+
+import { useMe } from '@/api';
+import { setCachedMe } from '@/api/users';
+import type { ScreenProps } from '@/app/navigation/types';
+import { useSignOut } from '@/components/auth/useSignOut';
+import { StackFormScreen } from '@/components/common/StackScreen';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useSubmit } from '@/components/forms/useSubmit';
+import { buildFormValues, buildProfileUpdate } from '@/components/profile/profileForm';
+import { findStepIndex, REQUIRED_STEP_COUNT, SETUP_STEPS } from '@/components/profile/setupSteps';
+import { deleteProfileSetupDraft, saveProfileSetupDraft, useProfileSetupDraftStore } from '@/stores/profileSetupDraft';
+import { useActionMenu } from '@/ui/ActionMenu';
+import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
+import { Column, Row } from '@/ui/Layout';
+import { ProgressPills } from '@/ui/Progress';
+import { Text } from '@/ui/Text';
+
+function showStep(stepIndex: number): void {
+  saveProfileSetupDraft({ stepIndex });
+}
+
+function useHardwareBackToPreviousStep(stepIndex: number): void {
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isFocused || stepIndex === 0) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      showStep(stepIndex - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused, stepIndex]);
+}
+
+export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>): ReactElement {
+  const { t } = useTranslation(['profile', 'common']);
+  const me = useMe();
+  const signOut = useSignOut();
+  const actionMenu = useActionMenu();
+  const [defaultValues] = useState(() => useProfileSetupDraftStore.getState().values ?? buildFormValues(me));
+  const form = useForm({ mode: 'onTouched', defaultValues });
+  const stepIndex = useProfileSetupDraftStore((state) => state.stepIndex);
+  const step = SETUP_STEPS[stepIndex] ?? SETUP_STEPS[0];
+  const isLastStep = stepIndex === SETUP_STEPS.length - 1;
+  useHardwareBackToPreviousStep(stepIndex);
+
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: ({ values }) => saveProfileSetupDraft({ values }) }),
+    [form],
+  );
+
+  const submission = useSubmit(form, (api, values) => api.patch('/me', { body: buildProfileUpdate(values) }), {
+    onSuccess: (completedMe) => {
+      setCachedMe(completedMe);
+      deleteProfileSetupDraft();
+    },
+    onError: (error) => {
+      const invalidStepIndex = findStepIndex(Object.keys(error.fieldErrors));
+      if (invalidStepIndex >= 0) showStep(invalidStepIndex);
+    },
+  });
+
+  async function showNextStep(): Promise<void> {
+    if (await form.trigger(step.fieldNames, { shouldFocus: true })) showStep(stepIndex + 1);
+  }
+
+  function showAccountMenu(): void {
+    actionMenu.show({
+      title: me.email,
+      actions: [
+        { label: t('setup.signOut'), icon: 'logout', onPress: signOut },
+        { label: t('edit.deleteAccount'), icon: 'delete', destructive: true, onPress: () => navigation.navigate('DeleteAccount') },
+      ],
+    });
+  }
+
+  const stepPosition = { number: stepIndex + 1, total: SETUP_STEPS.length };
+  const footer = (
+    <Row align="flex-end">
+      {stepIndex >= REQUIRED_STEP_COUNT - 1 && (
+        <SubmitButton
+          grow
+          submission={submission}
+          label={t(isLastStep ? 'setup.finish' : 'setup.finishNow')}
+          variant={isLastStep ? 'primary' : 'secondary'}
+        />
+      )}
+      {!isLastStep && (
+        <Column grow>
+          <Button label={t('common:actions.next')} trailingIcon="arrow_forward" onPress={showNextStep} />
+        </Column>
+      )}
+    </Row>
+  );
+
+  return (
+    <StackFormScreen
+      contentKey={step.key}
+      onBack={stepIndex > 0 ? () => showStep(stepIndex - 1) : undefined}
+      headerContent={<ProgressPills accessibilityLabel={t('setup.progress')} value={stepPosition.number} total={stepPosition.total} />}
+      actions={<IconButton icon="more_horiz" accessibilityLabel={t('setup.accountMenu')} onPress={showAccountMenu} />}
+      overline={t(stepIndex < REQUIRED_STEP_COUNT ? 'setup.step' : 'setup.optionalStep', stepPosition)}
+      title={t(`setup.${step.key}.title`)}
+      subtitle={t(`setup.${step.key}.subtitle`)}
+      footer={footer}
+    >
+      <step.Fields control={form.control} onNext={showNextStep} />
+      {stepIndex === 0 && (
+        <Row justify="space-between">
+          <Text variant="secondary" grow>{t('setup.signedInAs', { email: me.email })}</Text>
+          <Button label={t('setup.signOut')} variant="text" size="small" onPress={signOut} />
+        </Row>
+      )}
+    </StackFormScreen>
+  );
+}

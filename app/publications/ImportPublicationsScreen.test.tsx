@@ -1,0 +1,81 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { ImportPreview, ParsedPublication } from '@/api/publications';
+import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
+import { createMe } from '@/test/fixtures/users';
+import { renderScreen } from '@/test/renderScreen';
+
+import { ImportPublicationsScreen } from './ImportPublicationsScreen';
+
+function createItem(title: string, duplicateIn: ParsedPublication['duplicateIn'] = null): ParsedPublication {
+  return { title, venue: '', year: 2020, doi: null, url: null, duplicateIn };
+}
+
+function createApi(preview: Partial<ImportPreview>): FakeApi {
+  return new FakeApi()
+    .on('post', '/me/publications/parse', { items: [], skipped: [], ...preview })
+    .on('post', '/me/publications/import', { importedCount: 1, duplicateCount: 0 });
+}
+
+async function press(name: string, role = 'button'): Promise<void> {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function pickFile(api: FakeApi, { size = 100, me = createMe() } = {}): Promise<void> {
+  const file = { name: 'works.bib', mimeType: 'text/plain', size, readBytes: async () => new Uint8Array([64]) };
+  const filePicker = { pickDocument: async () => file, pickImage: async () => null };
+  await renderScreen(ImportPublicationsScreen, { api, me, services: { filePicker } });
+  await press('Choose a file');
+}
+
+test('ImportPublicationsScreen saves only the selected new works', async () => {
+  const api = createApi({ items: [createItem('Tides'), createItem('Waves'), createItem('Old', 'profile')] });
+  await pickFile(api);
+
+  await press('Waves', 'checkbox');
+  await press('Add 1 publication');
+
+  await waitFor(() => expect(api.getRequests('post', '/me/publications/import')).toMatchObject([{ body: { items: [{ title: 'Tides' }] } }]));
+});
+
+test('ImportPublicationsScreen lists an unreadable entry with its reason', async () => {
+  await pickFile(createApi({ skipped: [{ line: 7, label: '@article{b,', reason: 'It has no title.' }] }));
+
+  expect(await screen.findByText('Line 7: It has no title.')).toBeOnTheScreen();
+});
+
+test('ImportPublicationsScreen shows progress between batches', async () => {
+  const api = createApi({ items: Array.from({ length: 300 }, (_, index) => createItem(`Study ${index}`)) });
+  api.on('post', '/me/publications/import', ({ body }) => body.items?.length === 250 ? { importedCount: 250, duplicateCount: 0 } : createPendingReply());
+  await pickFile(api);
+
+  await press('Add 300 publications');
+
+  expect(await screen.findByText('Added 250 of 300')).toBeOnTheScreen();
+});
+
+test('ImportPublicationsScreen disables saving when the selection exceeds the limit', async () => {
+  await pickFile(createApi({ items: [createItem('Tides'), createItem('Waves')] }), { me: createMe({ publicationCount: 1999 }) });
+
+  expect(await screen.findByRole('button', { name: 'Add 2 publications' })).toBeDisabled();
+});
+
+test('ImportPublicationsScreen refuses a file over 5 MB without uploading it', async () => {
+  const api = createApi({});
+
+  await pickFile(api, { size: 6_000_000 });
+
+  expect(await screen.findByText(/over 5 MB/)).toBeOnTheScreen();
+  expect(api.getRequests('post', '/me/publications/parse')).toEqual([]);
+});
+
+test('ImportPublicationsScreen keeps pasted text when the server refuses it', async () => {
+  const api = new FakeApi().on('post', '/me/publications/parse', createErrorResponse(422, { message: 'This is not BibTeX' }));
+  await renderScreen(ImportPublicationsScreen, { api });
+  await fireEvent.changeText(await screen.findByLabelText('Or paste entries'), 'title,year');
+
+  await press('Preview pasted entries');
+
+  expect(await screen.findByText('This is not BibTeX')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('title,year')).toBeOnTheScreen();
+});

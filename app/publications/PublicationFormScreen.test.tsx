@@ -1,0 +1,47 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { FakeApi } from '@/test/FakeApi';
+import { renderScreen } from '@/test/renderScreen';
+
+import { PublicationFormScreen } from './PublicationFormScreen';
+
+const publication = { id: 'p1', title: 'Tides', venue: '', year: 2020, doi: null, url: null, link: null };
+
+async function press(name: string): Promise<void> {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function renderEditor(api: FakeApi): ReturnType<typeof renderScreen> {
+  api.on('get', '/me/publications/{id}', publication);
+  return renderScreen(PublicationFormScreen, { params: { publicationId: 'p1' }, api });
+}
+
+test('PublicationFormScreen asks for a year before it creates a publication', async () => {
+  const api = new FakeApi();
+  await renderScreen(PublicationFormScreen, { api });
+  await fireEvent.changeText(await screen.findByLabelText('Title'), 'Tides');
+
+  await press('Save');
+
+  expect(await screen.findByText('Enter a year, like 2024')).toBeOnTheScreen();
+  expect(api.getRequests('post', '/me/publications')).toEqual([]);
+});
+
+test('PublicationFormScreen sends an edited year as a number', async () => {
+  const api = new FakeApi().on('patch', '/me/publications/{id}', publication);
+  await renderEditor(api);
+  await fireEvent.changeText(await screen.findByLabelText('Year'), '2021');
+
+  await press('Save');
+
+  await waitFor(() => expect(api.getRequests('patch', '/me/publications/{id}')).toMatchObject([{ body: { title: 'Tides', year: 2021 } }]));
+});
+
+test('PublicationFormScreen goes back after a confirmed deletion', async () => {
+  const { getCurrentRoute } = await renderEditor(new FakeApi().on('delete', '/me/publications/{id}', undefined));
+
+  await press('Delete publication');
+  await press('Delete');
+
+  await waitFor(() => expect(getCurrentRoute()).toMatchObject({ name: 'Tabs' }));
+});

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { updateListItems, useWrite } from '@/api';
+import { limits } from '@/api/generated/limits';
+import { PUBLICATION_DEPENDENT_PATHS, useOwnPublication, type Publication } from '@/api/publications';
+import type { ScreenProps } from '@/app/navigation/types';
+import { QueryScreen } from '@/components/common/QueryScreen';
+import { StackFormScreen } from '@/components/common/StackScreen';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { FormYearField } from '@/components/forms/FormYearField';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
+import { useSubmit } from '@/components/forms/useSubmit';
+import { useDialog } from '@/ui/Dialog';
+import { IconButton } from '@/ui/IconButton';
+import { showToast } from '@/ui/Toast';
+
+const LINK_INPUT_PROPS = { optional: true, inputMode: 'url', autoCapitalize: 'none', autoCorrect: false } as const;
+
+function DeleteButton({ publication, onDeleted }: { publication: Publication; onDeleted(): void }): ReactElement {
+  const { t } = useTranslation(['publications', 'common']);
+  const dialog = useDialog();
+  const { id } = publication;
+  const deletion = useWrite((api) => api.delete('/me/publications/{id}', { path: { id } }), {
+    invalidates: PUBLICATION_DEPENDENT_PATHS,
+    onSuccess: () => {
+      updateListItems('/users/{id}/publications', 'all', (items) => items.filter((item) => item.id !== id));
+      showToast(t('form.deleted'));
+      onDeleted();
+    },
+  });
+
+  function confirmDeletion(): void {
+    void dialog.confirm({
+      title: t('form.deleteTitle'),
+      message: publication.title,
+      confirmLabel: t('common:actions.delete'),
+      destructive: true,
+      onConfirm: () => deletion.run(),
+    });
+  }
+
+  return <IconButton icon="delete" accessibilityLabel={t('form.delete')} onPress={confirmDeletion} />;
+}
+
+function PublicationForm({ publication }: { publication?: Publication }): ReactElement {
+  const { t } = useTranslation(['publications', 'common']);
+  const navigation = useNavigation();
+  const form = useForm({
+    mode: 'onTouched',
+    defaultValues: {
+      title: publication?.title ?? '',
+      venue: publication?.venue ?? '',
+      year: String(publication?.year ?? ''),
+      doi: publication?.doi ?? '',
+      url: publication?.url ?? '',
+    },
+  });
+  const { control } = form;
+  useDiscardGuard(form);
+
+  const submission = useSubmit(
+    form,
+    (api, values) => {
+      const body = { ...values, year: Number(values.year) };
+      return publication
+        ? api.patch('/me/publications/{id}', { path: { id: publication.id }, body })
+        : api.post('/me/publications', { body });
+    },
+    {
+      invalidates: PUBLICATION_DEPENDENT_PATHS,
+      onSuccess: () => {
+        showToast(t('form.saved'));
+        navigation.goBack();
+      },
+    },
+  );
+
+  function leaveWithoutSaving(): void {
+    form.reset();
+    navigation.goBack();
+  }
+
+  return (
+    <StackFormScreen
+      title={t(publication ? 'form.editTitle' : 'add')}
+      actions={publication && <DeleteButton publication={publication} onDeleted={leaveWithoutSaving} />}
+      footer={<SubmitButton submission={submission} label={t('common:actions.save')} />}
+    >
+      <FormTextField control={control} name="title" label={t('form.title')} limits={limits.PublicationInput.title} multiline minLines={2} />
+      <FormTextField control={control} name="venue" label={t('form.venue')} placeholder={t('form.venuePlaceholder')} limits={limits.PublicationInput.venue} optional autoCapitalize="words" />
+      <FormYearField control={control} name="year" label={t('form.year')} range={limits.PublicationInput.year} />
+      <FormTextField control={control} name="doi" label={t('form.doi')} placeholder={t('form.doiPlaceholder')} {...LINK_INPUT_PROPS} />
+      <FormTextField control={control} name="url" label={t('form.url')} placeholder={t('form.urlPlaceholder')} hint={t('form.urlHint')} {...LINK_INPUT_PROPS} />
+    </StackFormScreen>
+  );
+}
+
+function PublicationEditor({ publicationId }: { publicationId: string }): ReactElement {
+  const query = useOwnPublication(publicationId);
+  return <QueryScreen query={query}>{(publication) => <PublicationForm publication={publication} />}</QueryScreen>;
+}
+
+export function PublicationFormScreen({ route }: ScreenProps<'PublicationForm'>): ReactElement {
+  const publicationId = route.params?.publicationId;
+  return publicationId ? <PublicationEditor publicationId={publicationId} /> : <PublicationForm />;
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { setQueryData, useMe, useQuery } from '@/api';
+import { usePublications, type Publication } from '@/api/publications';
+import type { ScreenProps } from '@/app/navigation/types';
+import { PagedListView } from '@/components/common/PagedListView';
+import { StackScreen } from '@/components/common/StackScreen';
+import { EditablePublicationCard, PublicationCard } from '@/components/publications/PublicationCard';
+import { EmptyState } from '@/ui/EmptyState';
+import { IconButton } from '@/ui/IconButton';
+import { CardSeparator } from '@/ui/Layout';
+import { CardsSkeleton } from '@/ui/Skeleton';
+
+export function PublicationsScreen({ route, navigation }: ScreenProps<'Publications'>): ReactElement {
+  const { t } = useTranslation('publications');
+  const { userId } = route.params;
+  const me = useMe();
+  const isOwn = userId === me.id;
+  const otherUser = useQuery('/users/{id}', isOwn ? null : { path: { id: userId } }).data;
+  const list = usePublications(userId);
+
+  function openImport(): void {
+    navigation.navigate('ImportPublications');
+  }
+
+  function openEditor(publication: Publication): void {
+    setQueryData('/me/publications/{id}', { path: { id: publication.id } }, publication);
+    navigation.navigate('PublicationForm', { publicationId: publication.id });
+  }
+
+  const ownActions = (
+    <>
+      <IconButton icon="upload_file" accessibilityLabel={t('import')} onPress={openImport} />
+      <IconButton icon="add" accessibilityLabel={t('add')} onPress={() => navigation.navigate('PublicationForm')} />
+    </>
+  );
+
+  return (
+    <StackScreen
+      title={t('title')}
+      subtitle={isOwn ? t('ownCount', { count: me.publicationCount }) : otherUser?.displayName}
+      actions={isOwn ? ownActions : undefined}
+    >
+      <PagedListView
+        list={list}
+        renderItem={({ item }) => isOwn ? <EditablePublicationCard publication={item} onEdit={() => openEditor(item)} /> : <PublicationCard publication={item} />}
+        ItemSeparatorComponent={CardSeparator}
+        skeleton={<CardsSkeleton count={4} />}
+        empty={
+          <EmptyState
+            icon="menu_book"
+            title={t('empty.title')}
+            message={t(isOwn ? 'empty.ownMessage' : 'empty.otherMessage')}
+            action={isOwn ? { label: t('import'), icon: 'upload_file', onPress: openImport } : undefined}
+          />
+        }
+      />
+    </StackScreen>
+  );
+}

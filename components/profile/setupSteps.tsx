@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+
+import { PublicationLinks } from '@/components/publications/PublicationLinks';
+
+import { EducationField } from './EducationField';
+import { AffiliationField, BioField, CareerStageField, EmailBadgeField, NameField, OrcidField, TagListField } from './profileFields';
+import type { ProfileFieldProps, ProfileFormValues } from './profileForm';
+import { TextListField } from './TextListField';
+
+interface StepProps extends ProfileFieldProps {
+  onNext(): void;
+}
+
+export interface SetupStep {
+  key: 'name' | 'fields' | 'expertise' | 'career' | 'work';
+  fieldNames: (keyof ProfileFormValues)[];
+  Fields(props: StepProps): ReactElement;
+}
+
+/** The steps after these are optional. */
+export const REQUIRED_STEP_COUNT = 2;
+
+export const SETUP_STEPS: [SetupStep, ...SetupStep[]] = [
+  {
+    key: 'name',
+    fieldNames: ['displayName'],
+    Fields: ({ control, onNext }) => <NameField control={control} autoFocus onSubmitEditing={onNext} />,
+  },
+  {
+    key: 'fields',
+    fieldNames: ['fields'],
+    Fields: ({ control }) => <TagListField control={control} name="fields" />,
+  },
+  {
+    key: 'expertise',
+    fieldNames: ['methods', 'instruments', 'skills', 'capabilities', 'pendingText'],
+    Fields: ({ control }) => (
+      <>
+        <TagListField control={control} name="methods" />
+        <TagListField control={control} name="instruments" />
+        <TextListField control={control} name="skills" />
+        <TextListField control={control} name="capabilities" />
+      </>
+    ),
+  },
+  {
+    key: 'career',
+    fieldNames: ['careerStage', 'affiliation', 'showsEmailDomain', 'education'],
+    Fields: ({ control }) => (
+      <>
+        <CareerStageField control={control} />
+        <AffiliationField control={control} />
+        <EmailBadgeField control={control} />
+        <EducationField control={control} />
+      </>
+    ),
+  },
+  {
+    key: 'work',
+    fieldNames: ['bio', 'orcid'],
+    Fields: ({ control }) => (
+      <>
+        <BioField control={control} />
+        <OrcidField control={control} />
+        <PublicationLinks />
+      </>
+    ),
+  },
+];
+
+/** Returns the index of the first step that shows one of `propertyPaths`, or -1. */
+export function findStepIndex(propertyPaths: string[]): number {
+  return SETUP_STEPS.findIndex(({ fieldNames }) =>
+    fieldNames.some((name) => propertyPaths.some((path) => path.split('.')[0] === name)),
+  );
+}

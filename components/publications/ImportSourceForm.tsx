@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useWrite, type Api } from '@/api';
+import type { ImportPreview } from '@/api/publications';
+import { StackFormScreen } from '@/components/common/StackScreen';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { useServices, type PickedFile } from '@/services';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Notice } from '@/ui/Notice';
+import { Spinner } from '@/ui/Spinner';
+import { Text } from '@/ui/Text';
+
+const MAX_FILE_BYTES = 5 * 1024 * 1024;
+
+type Source = Pick<PickedFile, 'name' | 'readBytes'>;
+
+interface ImportSourceFormProps {
+  pasteForm: UseFormReturn<{ text: string }>;
+  onParsed(preview: ImportPreview): void;
+}
+
+async function parseSource(api: Api, source: Source): Promise<ImportPreview> {
+  const file = { bytes: await source.readBytes(), mimeType: 'application/octet-stream' };
+  return api.upload('/me/publications/parse', {}, file);
+}
+
+/** Takes a picked file or pasted text and has the server read it. */
+export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps): ReactElement {
+  const { t } = useTranslation(['publications', 'common']);
+  const { filePicker } = useServices();
+  const [source, setSource] = useState<Source>();
+  const [failure, setFailure] = useState<{ message: string; canRetry: boolean }>();
+  const parsing = useWrite(parseSource, {
+    onSuccess: onParsed,
+    onError: (error) => setFailure({ message: error.userMessage, canRetry: error.isTransient }),
+  });
+
+  function parse(nextSource: Source): void {
+    setSource(nextSource);
+    setFailure(undefined);
+    void parsing.run(nextSource);
+  }
+
+  async function parsePickedFile(): Promise<void> {
+    // Phones have no reliable media type for .bib and .ris, so every file can be picked.
+    const file = await filePicker.pickDocument();
+    if (!file) return;
+    if (file.size > MAX_FILE_BYTES) setFailure({ message: t('source.tooLarge'), canRetry: false });
+    else parse(file);
+  }
+
+  const parsePastedText = pasteForm.handleSubmit(({ text }) =>
+    parse({ name: t('source.pastedText'), readBytes: async () => new TextEncoder().encode(text) }),
+  );
+  const retryAction = source && failure?.canRetry ? { label: t('common:actions.retry'), onPress: () => parse(source) } : undefined;
+
+  return (
+    <StackFormScreen
+      title={t('import')}
+      subtitle={t('source.subtitle')}
+      contentKey={failure?.message}
+      footer={<Button label={t('source.preview')} variant="secondary" trailingIcon="arrow_forward" busy={parsing.isPending} onPress={parsePastedText} />}
+    >
+      {failure && <Notice icon="error" hue="red" action={retryAction}>{failure.message}</Notice>}
+      {parsing.isPending ? (
+        <Card variant="filled">
+          <Spinner />
+          <Text variant="rowTitle" align="center">{t('source.reading', { name: source?.name })}</Text>
+          <Text variant="secondary" align="center">{t('source.readingHint')}</Text>
+        </Card>
+      ) : (
+        <Card variant="filled">
+          <Button label={t('source.chooseFile')} icon="upload_file" onPress={parsePickedFile} />
+          <Text variant="secondary" align="center">{t('source.fileLimit')}</Text>
+        </Card>
+      )}
+      <FormTextField
+        control={pasteForm.control}
+        name="text"
+        label={t('source.paste')}
+        placeholder={t('source.pastePlaceholder')}
+        validate={(text) => (text.trim() === '' ? t('source.nothingPasted') : undefined)}
+        multiline
+        minLines={6}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </StackFormScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import { createUser } from '../server/test/factories';
+import { expect, test } from './support/fixtures';
+
+test('Follow counts the follower and lists the user under Following', async ({ server, openApp }) => {
+  const ada = await createUser(server.context);
+  const ben = await createUser(server.context, { displayName: 'Ben Osei' });
+  const app = await openApp({ user: ada, link: `users/${ben.id}` });
+
+  const response = app.page.waitForResponse((response) => response.request().method() === 'PUT');
+  await app.getByRole('button', { name: 'Follow Ben Osei' }).click();
+  await expect(app.getByLabel('1, Follower')).toBeVisible();
+  await response;
+
+  await app.launch('network?segment=following');
+  await app.getByRole('button', { name: 'Unfollow Ben Osei' }).click();
+  await expect(app.getByText('You’re not following anyone')).toBeVisible();
+});
+
+test('Message opens a direct conversation once the request is accepted', async ({ server, openApp }) => {
+  const ada = await createUser(server.context, { displayName: 'Ada Example' });
+  const ben = await createUser(server.context, { displayName: 'Ben Osei' });
+  const adaApp = await openApp({ user: ada, link: `users/${ben.id}` });
+  await adaApp.getByRole('button', { name: 'Connect', exact: true }).click();
+  await expect(adaApp.getByRole('button', { name: 'Requested' })).toBeVisible();
+
+  const benApp = await openApp({ user: ben, link: 'network?segment=requests' });
+  await benApp.getByRole('button', { name: 'Accept Ada Example' }).click();
+
+  await expect(adaApp.getByRole('button', { name: 'Connected' })).toBeVisible();
+  await adaApp.getByRole('button', { name: 'Message', exact: true }).click();
+  await adaApp.getByRole('textbox', { name: 'Message' }).fill('Hello Ben');
+  await adaApp.getByRole('button', { name: 'Send', exact: true }).click();
+
+  await benApp.getByRole('tab', { name: 'Connections' }).click();
+  await benApp.getByRole('button', { name: 'Message Ada Example' }).click();
+  await expect(benApp.getByText('Hello Ben')).toBeVisible();
+});
