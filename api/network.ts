@@ -9,11 +9,18 @@ export type ConnectionState = Schemas['ConnectionState'];
 export type Follow = Schemas['Follow'];
 export type FollowDirection = 'followers' | 'following';
 
-export const CONNECTION_DEPENDENT_PATHS: PathPattern[] = ['/connections*', '/users/{id}', '/conversations*', '/notifications*'];
+export const CONNECTION_DEPENDENT_PATHS: PathPattern[] = [
+  '/connections*',
+  '/users/{id}',
+  '/conversations*',
+  '/notifications*',
+];
 
 export const FOLLOW_DEPENDENT_PATHS: PathPattern[] = ['/me/following', '/users/{id}', '/search*'];
 
-export function useConnections(filter: 'accepted' | 'incoming' | 'outgoing'): PagedList<Connection> {
+export function useConnections(
+  filter: 'accepted' | 'incoming' | 'outgoing',
+): PagedList<Connection> {
   return usePagedList('/connections', { query: { filter } });
 }
 
@@ -41,5 +48,7 @@ export function setCachedFollow(userId: string, isFollowing: boolean): void {
 /** Puts a changed connection on the profile, and takes it out of the list in which it was. */
 export function setCachedConnection(userId: string, connection: ConnectionState | null): void {
   patchEntity<Profile>(userId, { connection });
-  updateListItems('/connections', 'all', (items) => items.filter((item) => item.user.id !== userId));
+  updateListItems('/connections', 'all', (items) =>
+    items.filter((item) => item.user.id !== userId),
+  );
 }

@@ -8,7 +8,11 @@ export type Publication = Schemas['Publication'];
 export type ImportPreview = Schemas['ImportPreview'];
 export type ParsedPublication = Schemas['ParsedPublication'];
 
-export const PUBLICATION_DEPENDENT_PATHS: PathPattern[] = ['/users/{id}/publications', '/users/{id}', '/me'];
+export const PUBLICATION_DEPENDENT_PATHS: PathPattern[] = [
+  '/users/{id}/publications',
+  '/users/{id}',
+  '/me',
+];
 
 export function usePublications(userId: string): PagedList<Publication> {
   return usePagedList('/users/{id}/publications', { path: { id: userId } });

@@ -1,7 +1,10 @@
 import { createUser } from '../server/test/factories';
 import { expect, test } from './support/fixtures';
 
-test('Follow counts the follower and lists the user under Following', async ({ server, openApp }) => {
+test('Follow counts the follower and lists the user under Following', async ({
+  server,
+  openApp,
+}) => {
   const ada = await createUser(server.context);
   const ben = await createUser(server.context, { displayName: 'Ben Osei' });
   const app = await openApp({ user: ada, link: `users/${ben.id}` });
@@ -16,7 +19,10 @@ test('Follow counts the follower and lists the user under Following', async ({ s
   await expect(app.getByText('You’re not following anyone')).toBeVisible();
 });
 
-test('Message opens a direct conversation once the request is accepted', async ({ server, openApp }) => {
+test('Message opens a direct conversation once the request is accepted', async ({
+  server,
+  openApp,
+}) => {
   const ada = await createUser(server.context, { displayName: 'Ada Example' });
   const ben = await createUser(server.context, { displayName: 'Ben Osei' });
   const adaApp = await openApp({ user: ada, link: `users/${ben.id}` });

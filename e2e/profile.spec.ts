@@ -8,8 +8,16 @@ const BIBLIOGRAPHY = String.raw`
 @article{c, title = {Unfinished, year = 2019}
 `;
 
-test('Profile setup resumes after a restart and saves a publication and the optional answers', async ({ server, openApp, apiAs }) => {
-  const user = await createUser(server.context, { displayName: '', fields: [], profileCompletedAt: null });
+test('Profile setup resumes after a restart and saves a publication and the optional answers', async ({
+  server,
+  openApp,
+  apiAs,
+}) => {
+  const user = await createUser(server.context, {
+    displayName: '',
+    fields: [],
+    profileCompletedAt: null,
+  });
   const app = await openApp({ user });
   const next = app.getByRole('button', { name: 'Next' });
   await app.getByRole('textbox', { name: 'Name' }).fill('Ada Example');
@@ -39,7 +47,10 @@ test('Profile setup resumes after a restart and saves a publication and the opti
   });
 });
 
-test('Edit profile shows the saved method, badge, ORCID iD and education on the profile', async ({ server, openApp }) => {
+test('Edit profile shows the saved method, badge, ORCID iD and education on the profile', async ({
+  server,
+  openApp,
+}) => {
   const user = await createUser(server.context, { email: 'ada@example.edu' });
   const app = await openApp({ user, link: `users/${user.id}` });
 
@@ -60,18 +71,27 @@ test('Edit profile shows the saved method, badge, ORCID iD and education on the 
   await expect(app.getByText('Example University · Since 2021')).toBeVisible();
 });
 
-test('Import adds the chosen entries of a file and lists the broken one', async ({ server, openApp }) => {
+test('Import adds the chosen entries of a file and lists the broken one', async ({
+  server,
+  openApp,
+}) => {
   const user = await createUser(server.context);
   const app = await openApp({ user, link: `users/${user.id}` });
   await app.getByRole('button', { name: 'Import publications' }).click();
 
   const fileChooser = app.page.waitForEvent('filechooser');
   await app.getByRole('button', { name: 'Choose a file' }).click();
-  await (await fileChooser).setFiles({ name: 'works.bib', mimeType: 'text/plain', buffer: Buffer.from(BIBLIOGRAPHY) });
-  await expect(app.getByText('Line 4: It has a missing or extra brace, quote or comma.')).toBeVisible();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'works.bib', mimeType: 'text/plain', buffer: Buffer.from(BIBLIOGRAPHY) });
+  await expect(
+    app.getByText('Line 4: It has a missing or extra brace, quote or comma.'),
+  ).toBeVisible();
   await app.getByRole('checkbox', { name: 'Tides' }).click();
   await app.getByRole('button', { name: 'Add 1 publication' }).click();
 
-  await expect(app.getByRole('link', { name: 'Open Über Straßen, Road Notes · 2020' })).toBeVisible();
+  await expect(
+    app.getByRole('link', { name: 'Open Über Straßen, Road Notes · 2020' }),
+  ).toBeVisible();
   await expect(app.getByRole('button', { name: '1, Publication' })).toBeVisible();
 });

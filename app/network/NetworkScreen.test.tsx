@@ -8,7 +8,10 @@ import { renderScreen } from '@/test/renderScreen';
 import { NetworkScreen } from './NetworkScreen';
 
 function createApi(itemsByFilter: Record<string, Schemas['Connection'][]>): FakeApi {
-  return new FakeApi().on('get', '/connections', ({ query }) => ({ items: itemsByFilter[query.filter] ?? [], nextCursor: null }));
+  return new FakeApi().on('get', '/connections', ({ query }) => ({
+    items: itemsByFilter[query.filter] ?? [],
+    nextCursor: null,
+  }));
 }
 
 async function press(name: string): Promise<void> {
@@ -25,7 +28,9 @@ test('NetworkScreen offers Accept on a received request and Withdraw on a sent o
   await renderScreen(NetworkScreen, { params: { segment: 'requests' }, api });
 
   expect(await screen.findByRole('button', { name: 'Accept Lena Brandt' })).toBeOnTheScreen();
-  expect(await screen.findByRole('button', { name: 'Withdraw request to Hiro Tanaka' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Withdraw request to Hiro Tanaka' }),
+  ).toBeOnTheScreen();
 });
 
 test('NetworkScreen shows the empty state after the last request is declined', async () => {
@@ -55,7 +60,10 @@ test('NetworkScreen removes a connection only after a confirmation', async () =>
 
 test('NetworkScreen follows a follower back', async () => {
   const api = new FakeApi()
-    .on('get', '/me/followers', { items: [{ user: createUserSummary(), isFollowing: false }], nextCursor: null })
+    .on('get', '/me/followers', {
+      items: [{ user: createUserSummary(), isFollowing: false }],
+      nextCursor: null,
+    })
     .on('put', '/users/{id}/follow', undefined);
   await renderScreen(NetworkScreen, { params: { segment: 'followers' }, api });
 

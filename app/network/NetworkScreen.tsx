@@ -26,7 +26,12 @@ export function NetworkScreen({ route, navigation }: ScreenProps<'Network'>): Re
     <StackScreen
       title={t('title')}
       toolbar={
-        <SegmentedControl accessibilityLabel={t('title')} options={options} value={segment} onChange={(value) => navigation.setParams({ segment: value })} />
+        <SegmentedControl
+          accessibilityLabel={t('title')}
+          options={options}
+          value={segment}
+          onChange={(value) => navigation.setParams({ segment: value })}
+        />
       }
     >
       {segment === 'connections' && <ConnectionList />}

@@ -51,7 +51,11 @@ test('EditProfileScreen adds an education entry once its years are in order', as
   await fill('End year', '');
   await press('Done');
 
-  await expectSavedBody(api, { education: [{ degree: 'PhD', institution: 'Example University', startYear: 2019, endYear: null }] });
+  await expectSavedBody(api, {
+    education: [
+      { degree: 'PhD', institution: 'Example University', startYear: 2019, endYear: null },
+    ],
+  });
 });
 
 test('EditProfileScreen shows a refused ORCID iD beside its field and keeps the text', async () => {
@@ -66,7 +70,9 @@ test('EditProfileScreen shows a refused ORCID iD beside its field and keeps the 
 });
 
 test('EditProfileScreen offers no badge for a public mail provider', async () => {
-  await renderScreen(EditProfileScreen, { me: createMe({ emailDomain: null, availableEmailDomain: null }) });
+  await renderScreen(EditProfileScreen, {
+    me: createMe({ emailDomain: null, availableEmailDomain: null }),
+  });
 
   expect(await screen.findByText(/address at your institution/)).toBeOnTheScreen();
   expect(screen.queryByRole('switch')).toBeNull();

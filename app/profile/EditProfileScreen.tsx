@@ -10,8 +10,20 @@ import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { EducationField } from '@/components/profile/EducationField';
-import { AffiliationField, BioField, CareerStageField, EmailBadgeField, NameField, OrcidField, TagListField } from '@/components/profile/profileFields';
-import { buildFormValues, buildProfileChanges, type ProfileFieldProps } from '@/components/profile/profileForm';
+import {
+  AffiliationField,
+  BioField,
+  CareerStageField,
+  EmailBadgeField,
+  NameField,
+  OrcidField,
+  TagListField,
+} from '@/components/profile/profileFields';
+import {
+  buildFormValues,
+  buildProfileChanges,
+  type ProfileFieldProps,
+} from '@/components/profile/profileForm';
 import { TextListField } from '@/components/profile/TextListField';
 import { PublicationLinks } from '@/components/publications/PublicationLinks';
 import { FieldError } from '@/ui/Field';
@@ -71,7 +83,12 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       <EducationField control={control} />
       <PublicationLinks />
       <SettingsGroup label={t('edit.account')}>
-        <SettingsRow icon="delete" label={t('edit.deleteAccount')} destructive onPress={() => navigation.navigate('DeleteAccount')} />
+        <SettingsRow
+          icon="delete"
+          label={t('edit.deleteAccount')}
+          destructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </SettingsGroup>
     </StackFormScreen>
   );

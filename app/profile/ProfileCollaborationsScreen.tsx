@@ -11,7 +11,9 @@ import { EmptyState } from '@/ui/EmptyState';
 import { CardSeparator } from '@/ui/Layout';
 import { CardsSkeleton } from '@/ui/Skeleton';
 
-export function ProfileCollaborationsScreen({ route }: ScreenProps<'ProfileCollaborations'>): ReactElement {
+export function ProfileCollaborationsScreen({
+  route,
+}: ScreenProps<'ProfileCollaborations'>): ReactElement {
   const { t } = useTranslation('profile');
   const profile = useUser(route.params.userId).data;
   const list = useUserCollaborations(route.params.userId);
@@ -22,7 +24,13 @@ export function ProfileCollaborationsScreen({ route }: ScreenProps<'ProfileColla
         renderItem={({ item }) => <CompletedCollaborationCard collaboration={item} />}
         ItemSeparatorComponent={CardSeparator}
         skeleton={<CardsSkeleton count={3} />}
-        empty={<EmptyState icon="handshake" title={t('collaborations.emptyTitle')} message={t('collaborations.emptyMessage')} />}
+        empty={
+          <EmptyState
+            icon="handshake"
+            title={t('collaborations.emptyTitle')}
+            message={t('collaborations.emptyMessage')}
+          />
+        }
       />
     </StackScreen>
   );

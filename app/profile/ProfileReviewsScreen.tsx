@@ -15,7 +15,13 @@ export function ProfileReviewsScreen({ route }: ScreenProps<'ProfileReviews'>): 
   const { t } = useTranslation(['profile', 'common']);
   const profile = useUser(route.params.userId).data;
   const list = useUserReviews(route.params.userId);
-  const subtitle = profile?.ratingAvg ? t('reviews.summary', { name: profile.displayName, rating: profile.ratingAvg.toFixed(1), count: profile.reviewCount }) : profile?.displayName;
+  const subtitle = profile?.ratingAvg
+    ? t('reviews.summary', {
+        name: profile.displayName,
+        rating: profile.ratingAvg.toFixed(1),
+        count: profile.reviewCount,
+      })
+    : profile?.displayName;
   return (
     <StackScreen title={t('sections.reviews')} subtitle={subtitle}>
       <PagedListView
@@ -23,7 +29,13 @@ export function ProfileReviewsScreen({ route }: ScreenProps<'ProfileReviews'>): 
         renderItem={({ item }) => <ReviewCard review={item} />}
         ItemSeparatorComponent={CardSeparator}
         skeleton={<CardsSkeleton count={3} />}
-        empty={<EmptyState icon="star" title={t('common:person.noReviews')} message={t('reviews.emptyMessage')} />}
+        empty={
+          <EmptyState
+            icon="star"
+            title={t('common:person.noReviews')}
+            message={t('reviews.emptyMessage')}
+          />
+        }
       />
     </StackScreen>
   );

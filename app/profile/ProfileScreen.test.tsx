@@ -45,8 +45,12 @@ test('ProfileScreen opens the ORCID record when its chip is pressed', async () =
 
 test('ProfileScreen opens the link of a publication when it is pressed', async () => {
   const link = 'https://doi.org/10.5555/X';
-  const items = [{ id: 'p1', title: 'Tides', venue: '', year: 2020, doi: '10.5555/X', url: null, link }];
-  await renderProfile(createApi().on('get', '/users/{id}/publications', { items, nextCursor: null }));
+  const items = [
+    { id: 'p1', title: 'Tides', venue: '', year: 2020, doi: '10.5555/X', url: null, link },
+  ];
+  await renderProfile(
+    createApi().on('get', '/users/{id}/publications', { items, nextCursor: null }),
+  );
 
   await press(/Tides/, 'link');
 
@@ -65,14 +69,22 @@ test('ProfileScreen restores Follow when the request fails', async () => {
 });
 
 test('ProfileScreen offers to connect when Message is pressed for a stranger', async () => {
-  const api = createApi().on('post', '/connections', createConnection({ allowedActions: ['withdraw'] }));
+  const api = createApi().on(
+    'post',
+    '/connections',
+    createConnection({ allowedActions: ['withdraw'] }),
+  );
   await renderProfile(api);
 
   await press('Message');
   const dialog = within(await screen.findByLabelText('Connect to message?'));
   await fireEvent.press(dialog.getByRole('button', { name: 'Connect' }));
 
-  await waitFor(() => expect(api.getRequests('post', '/connections')).toMatchObject([{ body: { addresseeId: 'user-lena' } }]));
+  await waitFor(() =>
+    expect(api.getRequests('post', '/connections')).toMatchObject([
+      { body: { addresseeId: 'user-lena' } },
+    ]),
+  );
 });
 
 test('ProfileScreen shows Accept instead of Connect for an incoming request', async () => {
@@ -88,11 +100,19 @@ test('ProfileScreen opens Report for the user from the menu', async () => {
   await press('More actions');
   await press('Report');
 
-  await waitFor(() => expect(getCurrentRoute()).toMatchObject({ name: 'Report', params: { targetType: 'user', targetId: 'user-lena' } }));
+  await waitFor(() =>
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'Report',
+      params: { targetType: 'user', targetId: 'user-lena' },
+    }),
+  );
 });
 
 test('ProfileScreen opens the requests from the own profile when one is waiting', async () => {
-  const api = createApi({ allowedActions: ['edit'] }).on('get', '/connections/counts', { connectionCount: 0, incomingCount: 1 });
+  const api = createApi({ allowedActions: ['edit'] }).on('get', '/connections/counts', {
+    connectionCount: 0,
+    incomingCount: 1,
+  });
   const { getCurrentRoute } = await renderProfile(api);
 
   await screen.findByText('1 request');

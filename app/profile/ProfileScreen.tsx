@@ -41,12 +41,20 @@ function ProfileView({ profile, query, navigation }: ProfileViewProps): ReactEle
   const collaborations = useUserCollaborations(userId);
 
   async function refreshAll(): Promise<void> {
-    await Promise.all([query, publications, reviews, tasks, collaborations].map((part) => part.refresh()));
+    await Promise.all(
+      [query, publications, reviews, tasks, collaborations].map((part) => part.refresh()),
+    );
   }
 
   const headerActions = !isOwn && <ProfileMenuButton profile={profile} />;
   const importButton = (
-    <Button label={t('publications:import')} icon="upload_file" variant="outlined" size="small" onPress={() => navigation.navigate('ImportPublications')} />
+    <Button
+      label={t('publications:import')}
+      icon="upload_file"
+      variant="outlined"
+      size="small"
+      onPress={() => navigation.navigate('ImportPublications')}
+    />
   );
 
   return (
@@ -108,8 +116,14 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
   const { t } = useTranslation('profile');
   const query = useUser(route.params.userId);
   return (
-    <QueryScreen query={query} skeleton={<ProfileSkeleton />} unavailableTitle={t('unavailableTitle')}>
-      {(profile) => <ProfileView key={profile.id} profile={profile} query={query} navigation={navigation} />}
+    <QueryScreen
+      query={query}
+      skeleton={<ProfileSkeleton />}
+      unavailableTitle={t('unavailableTitle')}
+    >
+      {(profile) => (
+        <ProfileView key={profile.id} profile={profile} query={query} navigation={navigation} />
+      )}
     </QueryScreen>
   );
 }

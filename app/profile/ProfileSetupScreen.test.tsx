@@ -16,7 +16,11 @@ async function press(name: string): Promise<void> {
 
 async function renderFieldsStep(api: FakeApi, fields: string[]): Promise<void> {
   const values = { ...buildFormValues(me), displayName: 'Ada Example', fields };
-  await renderScreen(ProfileSetupScreen, { api, me, beforeRender: () => saveProfileSetupDraft({ values, stepIndex: 1 }) });
+  await renderScreen(ProfileSetupScreen, {
+    api,
+    me,
+    beforeRender: () => saveProfileSetupDraft({ values, stepIndex: 1 }),
+  });
 }
 
 test('ProfileSetupScreen stays on the first step while the name is too short', async () => {

@@ -13,7 +13,11 @@ import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { buildFormValues, buildProfileUpdate } from '@/components/profile/profileForm';
 import { findStepIndex, REQUIRED_STEP_COUNT, SETUP_STEPS } from '@/components/profile/setupSteps';
-import { deleteProfileSetupDraft, saveProfileSetupDraft, useProfileSetupDraftStore } from '@/stores/profileSetupDraft';
+import {
+  deleteProfileSetupDraft,
+  saveProfileSetupDraft,
+  useProfileSetupDraftStore,
+} from '@/stores/profileSetupDraft';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
@@ -42,7 +46,9 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
   const me = useMe();
   const signOut = useSignOut();
   const actionMenu = useActionMenu();
-  const [defaultValues] = useState(() => useProfileSetupDraftStore.getState().values ?? buildFormValues(me));
+  const [defaultValues] = useState(
+    () => useProfileSetupDraftStore.getState().values ?? buildFormValues(me),
+  );
   const form = useForm({ mode: 'onTouched', defaultValues });
   const stepIndex = useProfileSetupDraftStore((state) => state.stepIndex);
   const step = SETUP_STEPS[stepIndex] ?? SETUP_STEPS[0];
@@ -50,20 +56,28 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
   useHardwareBackToPreviousStep(stepIndex);
 
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: ({ values }) => saveProfileSetupDraft({ values }) }),
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => saveProfileSetupDraft({ values }),
+      }),
     [form],
   );
 
-  const submission = useSubmit(form, (api, values) => api.patch('/me', { body: buildProfileUpdate(values) }), {
-    onSuccess: (completedMe) => {
-      setCachedMe(completedMe);
-      deleteProfileSetupDraft();
+  const submission = useSubmit(
+    form,
+    (api, values) => api.patch('/me', { body: buildProfileUpdate(values) }),
+    {
+      onSuccess: (completedMe) => {
+        setCachedMe(completedMe);
+        deleteProfileSetupDraft();
+      },
+      onError: (error) => {
+        const invalidStepIndex = findStepIndex(Object.keys(error.fieldErrors));
+        if (invalidStepIndex >= 0) showStep(invalidStepIndex);
+      },
     },
-    onError: (error) => {
-      const invalidStepIndex = findStepIndex(Object.keys(error.fieldErrors));
-      if (invalidStepIndex >= 0) showStep(invalidStepIndex);
-    },
-  });
+  );
 
   async function showNextStep(): Promise<void> {
     if (await form.trigger(step.fieldNames, { shouldFocus: true })) showStep(stepIndex + 1);
@@ -74,7 +88,12 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
       title: me.email,
       actions: [
         { label: t('setup.signOut'), icon: 'logout', onPress: signOut },
-        { label: t('edit.deleteAccount'), icon: 'delete', destructive: true, onPress: () => navigation.navigate('DeleteAccount') },
+        {
+          label: t('edit.deleteAccount'),
+          icon: 'delete',
+          destructive: true,
+          onPress: () => navigation.navigate('DeleteAccount'),
+        },
       ],
     });
   }
@@ -92,7 +111,11 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
       )}
       {!isLastStep && (
         <Column grow>
-          <Button label={t('common:actions.next')} trailingIcon="arrow_forward" onPress={showNextStep} />
+          <Button
+            label={t('common:actions.next')}
+            trailingIcon="arrow_forward"
+            onPress={showNextStep}
+          />
         </Column>
       )}
     </Row>
@@ -102,9 +125,24 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
     <StackFormScreen
       contentKey={step.key}
       onBack={stepIndex > 0 ? () => showStep(stepIndex - 1) : undefined}
-      headerContent={<ProgressPills accessibilityLabel={t('setup.progress')} value={stepPosition.number} total={stepPosition.total} />}
-      actions={<IconButton icon="more_horiz" accessibilityLabel={t('setup.accountMenu')} onPress={showAccountMenu} />}
-      overline={t(stepIndex < REQUIRED_STEP_COUNT ? 'setup.step' : 'setup.optionalStep', stepPosition)}
+      headerContent={
+        <ProgressPills
+          accessibilityLabel={t('setup.progress')}
+          value={stepPosition.number}
+          total={stepPosition.total}
+        />
+      }
+      actions={
+        <IconButton
+          icon="more_horiz"
+          accessibilityLabel={t('setup.accountMenu')}
+          onPress={showAccountMenu}
+        />
+      }
+      overline={t(
+        stepIndex < REQUIRED_STEP_COUNT ? 'setup.step' : 'setup.optionalStep',
+        stepPosition,
+      )}
       title={t(`setup.${step.key}.title`)}
       subtitle={t(`setup.${step.key}.subtitle`)}
       footer={footer}
@@ -112,7 +150,9 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
       <step.Fields control={form.control} onNext={showNextStep} />
       {stepIndex === 0 && (
         <Row justify="space-between">
-          <Text variant="secondary" grow>{t('setup.signedInAs', { email: me.email })}</Text>
+          <Text variant="secondary" grow>
+            {t('setup.signedInAs', { email: me.email })}
+          </Text>
           <Button label={t('setup.signOut')} variant="text" size="small" onPress={signOut} />
         </Row>
       )}

@@ -21,7 +21,13 @@ export function ProfileTasksScreen({ route }: ScreenProps<'ProfileTasks'>): Reac
         renderItem={({ item }) => <TaskCard task={item} />}
         ItemSeparatorComponent={CardSeparator}
         skeleton={<CardsSkeleton count={3} />}
-        empty={<EmptyState icon="science" title={t('tasks.emptyTitle')} message={t('tasks.emptyMessage')} />}
+        empty={
+          <EmptyState
+            icon="science"
+            title={t('tasks.emptyTitle')}
+            message={t('tasks.emptyMessage')}
+          />
+        }
       />
     </StackScreen>
   );

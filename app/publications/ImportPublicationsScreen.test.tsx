@@ -7,7 +7,10 @@ import { renderScreen } from '@/test/renderScreen';
 
 import { ImportPublicationsScreen } from './ImportPublicationsScreen';
 
-function createItem(title: string, duplicateIn: ParsedPublication['duplicateIn'] = null): ParsedPublication {
+function createItem(
+  title: string,
+  duplicateIn: ParsedPublication['duplicateIn'] = null,
+): ParsedPublication {
   return { title, venue: '', year: 2020, doi: null, url: null, duplicateIn };
 }
 
@@ -22,31 +25,48 @@ async function press(name: string, role = 'button'): Promise<void> {
 }
 
 async function pickFile(api: FakeApi, { size = 100, me = createMe() } = {}): Promise<void> {
-  const file = { name: 'works.bib', mimeType: 'text/plain', size, readBytes: async () => new Uint8Array([64]) };
+  const file = {
+    name: 'works.bib',
+    mimeType: 'text/plain',
+    size,
+    readBytes: async () => new Uint8Array([64]),
+  };
   const filePicker = { pickDocument: async () => file, pickImage: async () => null };
   await renderScreen(ImportPublicationsScreen, { api, me, services: { filePicker } });
   await press('Choose a file');
 }
 
 test('ImportPublicationsScreen saves only the selected new works', async () => {
-  const api = createApi({ items: [createItem('Tides'), createItem('Waves'), createItem('Old', 'profile')] });
+  const api = createApi({
+    items: [createItem('Tides'), createItem('Waves'), createItem('Old', 'profile')],
+  });
   await pickFile(api);
 
   await press('Waves', 'checkbox');
   await press('Add 1 publication');
 
-  await waitFor(() => expect(api.getRequests('post', '/me/publications/import')).toMatchObject([{ body: { items: [{ title: 'Tides' }] } }]));
+  await waitFor(() =>
+    expect(api.getRequests('post', '/me/publications/import')).toMatchObject([
+      { body: { items: [{ title: 'Tides' }] } },
+    ]),
+  );
 });
 
 test('ImportPublicationsScreen lists an unreadable entry with its reason', async () => {
-  await pickFile(createApi({ skipped: [{ line: 7, label: '@article{b,', reason: 'It has no title.' }] }));
+  await pickFile(
+    createApi({ skipped: [{ line: 7, label: '@article{b,', reason: 'It has no title.' }] }),
+  );
 
   expect(await screen.findByText('Line 7: It has no title.')).toBeOnTheScreen();
 });
 
 test('ImportPublicationsScreen shows progress between batches', async () => {
-  const api = createApi({ items: Array.from({ length: 300 }, (_, index) => createItem(`Study ${index}`)) });
-  api.on('post', '/me/publications/import', ({ body }) => body.items?.length === 250 ? { importedCount: 250, duplicateCount: 0 } : createPendingReply());
+  const api = createApi({
+    items: Array.from({ length: 300 }, (_, index) => createItem(`Study ${index}`)),
+  });
+  api.on('post', '/me/publications/import', ({ body }) =>
+    body.items?.length === 250 ? { importedCount: 250, duplicateCount: 0 } : createPendingReply(),
+  );
   await pickFile(api);
 
   await press('Add 300 publications');
@@ -55,7 +75,9 @@ test('ImportPublicationsScreen shows progress between batches', async () => {
 });
 
 test('ImportPublicationsScreen disables saving when the selection exceeds the limit', async () => {
-  await pickFile(createApi({ items: [createItem('Tides'), createItem('Waves')] }), { me: createMe({ publicationCount: 1999 }) });
+  await pickFile(createApi({ items: [createItem('Tides'), createItem('Waves')] }), {
+    me: createMe({ publicationCount: 1999 }),
+  });
 
   expect(await screen.findByRole('button', { name: 'Add 2 publications' })).toBeDisabled();
 });
@@ -70,7 +92,11 @@ test('ImportPublicationsScreen refuses a file over 5 MB without uploading it', a
 });
 
 test('ImportPublicationsScreen keeps pasted text when the server refuses it', async () => {
-  const api = new FakeApi().on('post', '/me/publications/parse', createErrorResponse(422, { message: 'This is not BibTeX' }));
+  const api = new FakeApi().on(
+    'post',
+    '/me/publications/parse',
+    createErrorResponse(422, { message: 'This is not BibTeX' }),
+  );
   await renderScreen(ImportPublicationsScreen, { api });
   await fireEvent.changeText(await screen.findByLabelText('Or paste entries'), 'title,year');
 

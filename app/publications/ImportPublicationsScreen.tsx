@@ -7,7 +7,9 @@ import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { ImportPreviewList } from '@/components/publications/ImportPreviewList';
 import { ImportSourceForm } from '@/components/publications/ImportSourceForm';
 
-export function ImportPublicationsScreen({ navigation }: ScreenProps<'ImportPublications'>): ReactElement {
+export function ImportPublicationsScreen({
+  navigation,
+}: ScreenProps<'ImportPublications'>): ReactElement {
   const pasteForm = useForm({ defaultValues: { text: '' } });
   const [preview, setPreview] = useState<ImportPreview>();
   useDiscardGuard(pasteForm);
@@ -19,5 +21,11 @@ export function ImportPublicationsScreen({ navigation }: ScreenProps<'ImportPubl
   }
 
   if (!preview) return <ImportSourceForm pasteForm={pasteForm} onParsed={setPreview} />;
-  return <ImportPreviewList preview={preview} onBack={() => setPreview(undefined)} onSaved={finishImport} />;
+  return (
+    <ImportPreviewList
+      preview={preview}
+      onBack={() => setPreview(undefined)}
+      onSaved={finishImport}
+    />
+  );
 }

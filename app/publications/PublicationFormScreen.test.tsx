@@ -5,7 +5,15 @@ import { renderScreen } from '@/test/renderScreen';
 
 import { PublicationFormScreen } from './PublicationFormScreen';
 
-const publication = { id: 'p1', title: 'Tides', venue: '', year: 2020, doi: null, url: null, link: null };
+const publication = {
+  id: 'p1',
+  title: 'Tides',
+  venue: '',
+  year: 2020,
+  doi: null,
+  url: null,
+  link: null,
+};
 
 async function press(name: string): Promise<void> {
   await fireEvent.press(await screen.findByRole('button', { name }));
@@ -34,11 +42,17 @@ test('PublicationFormScreen sends an edited year as a number', async () => {
 
   await press('Save');
 
-  await waitFor(() => expect(api.getRequests('patch', '/me/publications/{id}')).toMatchObject([{ body: { title: 'Tides', year: 2021 } }]));
+  await waitFor(() =>
+    expect(api.getRequests('patch', '/me/publications/{id}')).toMatchObject([
+      { body: { title: 'Tides', year: 2021 } },
+    ]),
+  );
 });
 
 test('PublicationFormScreen goes back after a confirmed deletion', async () => {
-  const { getCurrentRoute } = await renderEditor(new FakeApi().on('delete', '/me/publications/{id}', undefined));
+  const { getCurrentRoute } = await renderEditor(
+    new FakeApi().on('delete', '/me/publications/{id}', undefined),
+  );
 
   await press('Delete publication');
   await press('Delete');

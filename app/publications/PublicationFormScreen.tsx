@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { updateListItems, useWrite } from '@/api';
 import { limits } from '@/api/generated/limits';
-import { PUBLICATION_DEPENDENT_PATHS, useOwnPublication, type Publication } from '@/api/publications';
+import {
+  PUBLICATION_DEPENDENT_PATHS,
+  useOwnPublication,
+  type Publication,
+} from '@/api/publications';
 import type { ScreenProps } from '@/app/navigation/types';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { StackFormScreen } from '@/components/common/StackScreen';
@@ -18,16 +22,29 @@ import { useDialog } from '@/ui/Dialog';
 import { IconButton } from '@/ui/IconButton';
 import { showToast } from '@/ui/Toast';
 
-const LINK_INPUT_PROPS = { optional: true, inputMode: 'url', autoCapitalize: 'none', autoCorrect: false } as const;
+const LINK_INPUT_PROPS = {
+  optional: true,
+  inputMode: 'url',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
 
-function DeleteButton({ publication, onDeleted }: { publication: Publication; onDeleted(): void }): ReactElement {
+function DeleteButton({
+  publication,
+  onDeleted,
+}: {
+  publication: Publication;
+  onDeleted(): void;
+}): ReactElement {
   const { t } = useTranslation(['publications', 'common']);
   const dialog = useDialog();
   const { id } = publication;
   const deletion = useWrite((api) => api.delete('/me/publications/{id}', { path: { id } }), {
     invalidates: PUBLICATION_DEPENDENT_PATHS,
     onSuccess: () => {
-      updateListItems('/users/{id}/publications', 'all', (items) => items.filter((item) => item.id !== id));
+      updateListItems('/users/{id}/publications', 'all', (items) =>
+        items.filter((item) => item.id !== id),
+      );
       showToast(t('form.deleted'));
       onDeleted();
     },
@@ -43,7 +60,9 @@ function DeleteButton({ publication, onDeleted }: { publication: Publication; on
     });
   }
 
-  return <IconButton icon="delete" accessibilityLabel={t('form.delete')} onPress={confirmDeletion} />;
+  return (
+    <IconButton icon="delete" accessibilityLabel={t('form.delete')} onPress={confirmDeletion} />
+  );
 }
 
 function PublicationForm({ publication }: { publication?: Publication }): ReactElement {
@@ -87,21 +106,60 @@ function PublicationForm({ publication }: { publication?: Publication }): ReactE
   return (
     <StackFormScreen
       title={t(publication ? 'form.editTitle' : 'add')}
-      actions={publication && <DeleteButton publication={publication} onDeleted={leaveWithoutSaving} />}
+      actions={
+        publication && <DeleteButton publication={publication} onDeleted={leaveWithoutSaving} />
+      }
       footer={<SubmitButton submission={submission} label={t('common:actions.save')} />}
     >
-      <FormTextField control={control} name="title" label={t('form.title')} limits={limits.PublicationInput.title} multiline minLines={2} />
-      <FormTextField control={control} name="venue" label={t('form.venue')} placeholder={t('form.venuePlaceholder')} limits={limits.PublicationInput.venue} optional autoCapitalize="words" />
-      <FormYearField control={control} name="year" label={t('form.year')} range={limits.PublicationInput.year} />
-      <FormTextField control={control} name="doi" label={t('form.doi')} placeholder={t('form.doiPlaceholder')} {...LINK_INPUT_PROPS} />
-      <FormTextField control={control} name="url" label={t('form.url')} placeholder={t('form.urlPlaceholder')} hint={t('form.urlHint')} {...LINK_INPUT_PROPS} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('form.title')}
+        limits={limits.PublicationInput.title}
+        multiline
+        minLines={2}
+      />
+      <FormTextField
+        control={control}
+        name="venue"
+        label={t('form.venue')}
+        placeholder={t('form.venuePlaceholder')}
+        limits={limits.PublicationInput.venue}
+        optional
+        autoCapitalize="words"
+      />
+      <FormYearField
+        control={control}
+        name="year"
+        label={t('form.year')}
+        range={limits.PublicationInput.year}
+      />
+      <FormTextField
+        control={control}
+        name="doi"
+        label={t('form.doi')}
+        placeholder={t('form.doiPlaceholder')}
+        {...LINK_INPUT_PROPS}
+      />
+      <FormTextField
+        control={control}
+        name="url"
+        label={t('form.url')}
+        placeholder={t('form.urlPlaceholder')}
+        hint={t('form.urlHint')}
+        {...LINK_INPUT_PROPS}
+      />
     </StackFormScreen>
   );
 }
 
 function PublicationEditor({ publicationId }: { publicationId: string }): ReactElement {
   const query = useOwnPublication(publicationId);
-  return <QueryScreen query={query}>{(publication) => <PublicationForm publication={publication} />}</QueryScreen>;
+  return (
+    <QueryScreen query={query}>
+      {(publication) => <PublicationForm publication={publication} />}
+    </QueryScreen>
+  );
 }
 
 export function PublicationFormScreen({ route }: ScreenProps<'PublicationForm'>): ReactElement {

@@ -6,13 +6,19 @@ import { usePublications, type Publication } from '@/api/publications';
 import type { ScreenProps } from '@/app/navigation/types';
 import { PagedListView } from '@/components/common/PagedListView';
 import { StackScreen } from '@/components/common/StackScreen';
-import { EditablePublicationCard, PublicationCard } from '@/components/publications/PublicationCard';
+import {
+  EditablePublicationCard,
+  PublicationCard,
+} from '@/components/publications/PublicationCard';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
 import { CardSeparator } from '@/ui/Layout';
 import { CardsSkeleton } from '@/ui/Skeleton';
 
-export function PublicationsScreen({ route, navigation }: ScreenProps<'Publications'>): ReactElement {
+export function PublicationsScreen({
+  route,
+  navigation,
+}: ScreenProps<'Publications'>): ReactElement {
   const { t } = useTranslation('publications');
   const { userId } = route.params;
   const me = useMe();
@@ -32,7 +38,11 @@ export function PublicationsScreen({ route, navigation }: ScreenProps<'Publicati
   const ownActions = (
     <>
       <IconButton icon="upload_file" accessibilityLabel={t('import')} onPress={openImport} />
-      <IconButton icon="add" accessibilityLabel={t('add')} onPress={() => navigation.navigate('PublicationForm')} />
+      <IconButton
+        icon="add"
+        accessibilityLabel={t('add')}
+        onPress={() => navigation.navigate('PublicationForm')}
+      />
     </>
   );
 
@@ -44,7 +54,13 @@ export function PublicationsScreen({ route, navigation }: ScreenProps<'Publicati
     >
       <PagedListView
         list={list}
-        renderItem={({ item }) => isOwn ? <EditablePublicationCard publication={item} onEdit={() => openEditor(item)} /> : <PublicationCard publication={item} />}
+        renderItem={({ item }) =>
+          isOwn ? (
+            <EditablePublicationCard publication={item} onEdit={() => openEditor(item)} />
+          ) : (
+            <PublicationCard publication={item} />
+          )
+        }
         ItemSeparatorComponent={CardSeparator}
         skeleton={<CardsSkeleton count={4} />}
         empty={
@@ -52,7 +68,9 @@ export function PublicationsScreen({ route, navigation }: ScreenProps<'Publicati
             icon="menu_book"
             title={t('empty.title')}
             message={t(isOwn ? 'empty.ownMessage' : 'empty.otherMessage')}
-            action={isOwn ? { label: t('import'), icon: 'upload_file', onPress: openImport } : undefined}
+            action={
+              isOwn ? { label: t('import'), icon: 'upload_file', onPress: openImport } : undefined
+            }
           />
         }
       />

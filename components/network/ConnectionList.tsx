@@ -21,8 +21,17 @@ function ConnectionRow({ connection: { id, user } }: { connection: Connection })
       person={user}
       actions={
         <>
-          <IconButton icon="chat_bubble" accessibilityLabel={t('actions.messageLabel', { name })} onPress={() => openConversation({ userId: user.id })} />
-          <IconButton icon="person_remove" variant="text" accessibilityLabel={t('actions.removeLabel', { name })} onPress={() => confirmEnd(id, 'remove')} />
+          <IconButton
+            icon="chat_bubble"
+            accessibilityLabel={t('actions.messageLabel', { name })}
+            onPress={() => openConversation({ userId: user.id })}
+          />
+          <IconButton
+            icon="person_remove"
+            variant="text"
+            accessibilityLabel={t('actions.removeLabel', { name })}
+            onPress={() => confirmEnd(id, 'remove')}
+          />
         </>
       }
     />

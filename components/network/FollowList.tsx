@@ -15,7 +15,10 @@ export function FollowList({ direction }: { direction: FollowDirection }): React
       list={list}
       keyExtractor={(follow) => follow.user.id}
       renderItem={({ item: { user, isFollowing } }) => (
-        <PersonRow person={user} actions={<FollowButton key={user.id} user={user} isFollowing={isFollowing} />} />
+        <PersonRow
+          person={user}
+          actions={<FollowButton key={user.id} user={user} isFollowing={isFollowing} />}
+        />
       )}
       skeleton={<RowsSkeleton count={6} />}
       empty={<NetworkEmptyState segment={direction} />}

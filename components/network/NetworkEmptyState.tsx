@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/ui/EmptyState';
 
-const ICONS = { connections: 'group', requests: 'person_add', followers: 'groups', following: 'person_search' } as const;
+const ICONS = {
+  connections: 'group',
+  requests: 'person_add',
+  followers: 'groups',
+  following: 'person_search',
+} as const;
 
 export function NetworkEmptyState({ segment }: { segment: keyof typeof ICONS }): ReactElement {
   const { t } = useTranslation('network');
@@ -14,7 +19,11 @@ export function NetworkEmptyState({ segment }: { segment: keyof typeof ICONS }):
       icon={ICONS[segment]}
       title={t(`empty.${segment}.title`)}
       message={t(`empty.${segment}.message`)}
-      action={{ label: t('findPeople'), icon: 'search', onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Search' })) }}
+      action={{
+        label: t('findPeople'),
+        icon: 'search',
+        onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Search' })),
+      }}
     />
   );
 }

@@ -47,7 +47,10 @@ export function RequestList(): ReactElement {
   const received = useConnections('incoming');
   const sent = useConnections('outgoing');
   const isReceivedComplete = received.data !== undefined && !received.hasMore;
-  const rows = [...buildSection('received', received), ...(isReceivedComplete ? buildSection('sent', sent) : [])];
+  const rows = [
+    ...buildSection('received', received),
+    ...(isReceivedComplete ? buildSection('sent', sent) : []),
+  ];
 
   async function refreshBoth(): Promise<void> {
     await Promise.all([received.refresh(), sent.refresh()]);
@@ -55,7 +58,8 @@ export function RequestList(): ReactElement {
 
   function renderRow(row: RequestRow): ReactElement {
     if (!('user' in row)) return <SectionLabel padded>{t(row.id)}</SectionLabel>;
-    if (row.allowedActions.includes('withdraw')) return <SentRequestRow key={row.id} connection={row} />;
+    if (row.allowedActions.includes('withdraw'))
+      return <SentRequestRow key={row.id} connection={row} />;
     return (
       <Card key={row.id} style={styles.card}>
         <PersonRow compact person={row.user} />

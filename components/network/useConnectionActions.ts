@@ -38,8 +38,14 @@ export function useConnectionActions(user: NetworkUser): ConnectionActions {
     if (isAccepted) playHeavyHaptic();
   }
 
-  const request = useWrite((api) => api.post('/connections', { body: { addresseeId: user.id } }), { invalidates, onSuccess: showConnection });
-  const accept = useWrite((api, id: string) => api.post('/connections/{id}/accept', { path: { id } }), { invalidates, onSuccess: showConnection });
+  const request = useWrite((api) => api.post('/connections', { body: { addresseeId: user.id } }), {
+    invalidates,
+    onSuccess: showConnection,
+  });
+  const accept = useWrite(
+    (api, id: string) => api.post('/connections/{id}/accept', { path: { id } }),
+    { invalidates, onSuccess: showConnection },
+  );
   const end = useWrite(endConnection, {
     invalidates,
     onSuccess: (action) => {

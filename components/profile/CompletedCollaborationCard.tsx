@@ -9,11 +9,18 @@ import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { formatDate } from '@/utils/dates';
 
-export function CompletedCollaborationCard({ collaboration }: { collaboration: Schemas['PublicCollaboration'] }): ReactElement {
+export function CompletedCollaborationCard({
+  collaboration,
+}: {
+  collaboration: Schemas['PublicCollaboration'];
+}): ReactElement {
   const { t } = useTranslation('profile');
   const navigation = useNavigation();
   const { taskId, title, taskType, role, completedAt } = collaboration;
-  const details = t('collaborations.details', { role: t(`collaborations.${role}`), date: formatDate(completedAt) });
+  const details = t('collaborations.details', {
+    role: t(`collaborations.${role}`),
+    date: formatDate(completedAt),
+  });
   const content = (
     <>
       <Text variant="rowTitle">{title}</Text>
@@ -25,7 +32,10 @@ export function CompletedCollaborationCard({ collaboration }: { collaboration: S
   );
   if (taskId === null) return <Card>{content}</Card>;
   return (
-    <Card accessibilityLabel={`${title}, ${details}`} onPress={() => navigation.navigate('Task', { taskId })}>
+    <Card
+      accessibilityLabel={`${title}, ${details}`}
+      onPress={() => navigation.navigate('Task', { taskId })}
+    >
       {content}
     </Card>
   );

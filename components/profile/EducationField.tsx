@@ -84,7 +84,12 @@ export function EducationField({ control }: ProfileFieldProps): ReactElement {
       ))}
       {entries.length < limits.ProfileUpdate.education.maxItems && (
         <ChipRow>
-          <Chip label={t('education.add')} icon="add" size="large" onPress={() => openSheet(entries.length)} />
+          <Chip
+            label={t('education.add')}
+            icon="add"
+            size="large"
+            onPress={() => openSheet(entries.length)}
+          />
         </ChipRow>
       )}
       <Sheet
@@ -108,7 +113,12 @@ export function EducationField({ control }: ProfileFieldProps): ReactElement {
         />
         <Row align="flex-start">
           <Column grow>
-            <FormYearField control={entryForm.control} name="startYear" label={t('education.startYear')} range={limits.EducationInput.startYear} />
+            <FormYearField
+              control={entryForm.control}
+              name="startYear"
+              label={t('education.startYear')}
+              range={limits.EducationInput.startYear}
+            />
           </Column>
           <Column grow>
             <FormYearField
@@ -118,7 +128,9 @@ export function EducationField({ control }: ProfileFieldProps): ReactElement {
               placeholder={t('education.endYearPlaceholder')}
               range={limits.EducationInput.endYear}
               allowsBlank
-              validate={(year, { startYear }) => year < Number(startYear) ? t('education.endBeforeStart') : undefined}
+              validate={(year, { startYear }) =>
+                year < Number(startYear) ? t('education.endBeforeStart') : undefined
+              }
             />
           </Column>
         </Row>

@@ -15,7 +15,9 @@ interface EducationRowProps {
 export function EducationRow({ entry, onPress, actions }: EducationRowProps): ReactElement {
   const { t } = useTranslation('profile');
   const { degree, institution, startYear, endYear } = entry;
-  const years = endYear ? t('education.years', { startYear, endYear }) : t('education.ongoingYears', { startYear });
+  const years = endYear
+    ? t('education.years', { startYear, endYear })
+    : t('education.ongoingYears', { startYear });
   return (
     <ListRow
       compact

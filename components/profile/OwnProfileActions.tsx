@@ -13,16 +13,31 @@ export function OwnProfileActions(): ReactElement {
   const hasRequests = requestCount > 0;
   return (
     <>
-      <Button label={t('actions.edit')} icon="edit" size="small" onPress={() => navigation.navigate('EditProfile')} />
+      <Button
+        label={t('actions.edit')}
+        icon="edit"
+        size="small"
+        onPress={() => navigation.navigate('EditProfile')}
+      />
       <SettingsGroup>
         <SettingsRow
           icon="group"
           label={t('actions.network')}
           value={hasRequests ? t('actions.networkRequests', { count: requestCount }) : undefined}
-          onPress={() => navigation.navigate('Network', { segment: hasRequests ? 'requests' : 'connections' })}
+          onPress={() =>
+            navigation.navigate('Network', { segment: hasRequests ? 'requests' : 'connections' })
+          }
         />
-        <SettingsRow icon="bookmark" label={t('actions.savedTasks')} onPress={() => navigation.navigate('SavedTasks')} />
-        <SettingsRow icon="settings" label={t('actions.settings')} onPress={() => navigation.navigate('Settings')} />
+        <SettingsRow
+          icon="bookmark"
+          label={t('actions.savedTasks')}
+          onPress={() => navigation.navigate('SavedTasks')}
+        />
+        <SettingsRow
+          icon="settings"
+          label={t('actions.settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
       </SettingsGroup>
     </>
   );

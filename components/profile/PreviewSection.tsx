@@ -52,7 +52,9 @@ export function PreviewSection<Item extends { id: string }>({
   };
   return (
     <Section label={label} action={items.length > previewCount ? seeAllAction : undefined}>
-      {items.slice(0, previewCount).map((item) => <Fragment key={item.id}>{renderItem(item)}</Fragment>)}
+      {items.slice(0, previewCount).map((item) => (
+        <Fragment key={item.id}>{renderItem(item)}</Fragment>
+      ))}
     </Section>
   );
 }

@@ -18,15 +18,25 @@ const MAX_LARGE_NAME_LENGTH = 32;
 export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const { id, displayName, careerStage, affiliation, emailDomain, orcid, followsViewer } = profile;
-  const details = [careerStage && t(`common:careerStages.${careerStage}`), affiliation].filter(Boolean).join(' · ');
+  const details = [careerStage && t(`common:careerStages.${careerStage}`), affiliation]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Column align="center" gap="sm">
       <Avatar id={id} name={displayName} size={AVATAR_SIZE} />
-      <Text variant={displayName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'name'} weight="displayLight" align="center">
+      <Text
+        variant={displayName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'name'}
+        weight="displayLight"
+        align="center"
+      >
         {displayName}
       </Text>
-      {details !== '' && <Text variant="secondary" align="center">{details}</Text>}
+      {details !== '' && (
+        <Text variant="secondary" align="center">
+          {details}
+        </Text>
+      )}
       {Boolean(emailDomain ?? orcid ?? followsViewer) && (
         <ChipRow centered>
           {emailDomain !== null && (
@@ -35,7 +45,9 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
               icon="verified"
               hue="mint"
               accessibilityLabel={t('emailBadgeLabel', { domain: emailDomain })}
-              onPress={() => showToast(t('emailBadgeExplanation', { domain: emailDomain }), { tone: 'info' })}
+              onPress={() =>
+                showToast(t('emailBadgeExplanation', { domain: emailDomain }), { tone: 'info' })
+              }
             />
           )}
           {orcid !== null && (
@@ -62,7 +74,9 @@ export function ProfileSkeleton(): ReactElement {
         <SkeletonBlock width="60%" height={34} />
         <SkeletonBlock width="45%" height={16} />
         <Row gap="gutter">
-          {[1, 2, 3, 4].map((key) => <SkeletonBlock key={key} width={54} height={40} />)}
+          {[1, 2, 3, 4].map((key) => (
+            <SkeletonBlock key={key} width={54} height={40} />
+          ))}
         </Row>
         <SkeletonBlock width="100%" height={sizes.touchTarget} radius="pill" />
         <SkeletonBlock width="100%" height={110} radius="card" />

@@ -20,17 +20,31 @@ export function ProfileMenuButton({ profile }: { profile: Profile }): ReactEleme
     actionMenu.show({
       title: profile.displayName,
       actions: [
-        allowedActions.includes('invite') && { label: t('actions.invite'), icon: 'group_add', onPress: () => setIsInviting(true) },
+        allowedActions.includes('invite') && {
+          label: t('actions.invite'),
+          icon: 'group_add',
+          onPress: () => setIsInviting(true),
+        },
         allowedActions.includes('report') && {
           label: t('actions.report'),
           icon: 'flag',
-          onPress: () => navigation.navigate('Report', { targetType: 'user', targetId: profile.id }),
+          onPress: () =>
+            navigation.navigate('Report', { targetType: 'user', targetId: profile.id }),
         },
-        allowedActions.includes('block') && { label: t('actions.block'), icon: 'block', destructive: true, onPress: () => blockUser(profile, () => navigation.goBack()) },
+        allowedActions.includes('block') && {
+          label: t('actions.block'),
+          icon: 'block',
+          destructive: true,
+          onPress: () => blockUser(profile, () => navigation.goBack()),
+        },
       ],
     });
   }
 
-  return (<><IconButton icon="more_horiz" accessibilityLabel={t('actions.more')} onPress={showMenu} />
-{isInviting && <InviteToTaskSheet user={profile} onClose={() => setIsInviting(false)} />}</>);
+  return (
+    <>
+      <IconButton icon="more_horiz" accessibilityLabel={t('actions.more')} onPress={showMenu} />
+      {isInviting && <InviteToTaskSheet user={profile} onClose={() => setIsInviting(false)} />}
+    </>
+  );
 }

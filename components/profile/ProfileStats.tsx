@@ -22,11 +22,17 @@ function Stat({ value, label, onPress }: StatProps): ReactElement {
   const content = (
     <>
       <Text variant="cardTitle">{value ?? '–'}</Text>
-      <Text variant={isNarrow ? 'caption' : 'secondary'} align="center">{label}</Text>
+      <Text variant={isNarrow ? 'caption' : 'secondary'} align="center">
+        {label}
+      </Text>
     </>
   );
   if (!onPress) {
-    return <View accessible aria-label={accessibilityLabel} style={styles.stat}>{content}</View>;
+    return (
+      <View accessible aria-label={accessibilityLabel} style={styles.stat}>
+        {content}
+      </View>
+    );
   }
   return (
     <PressableScale accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.stat}>
@@ -35,15 +41,32 @@ function Stat({ value, label, onPress }: StatProps): ReactElement {
   );
 }
 
-export function ProfileStats({ profile, isOwn }: { profile: Profile; isOwn: boolean }): ReactElement {
+export function ProfileStats({
+  profile,
+  isOwn,
+}: {
+  profile: Profile;
+  isOwn: boolean;
+}): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const navigation = useNavigation();
-  const { id: userId, ratingAvg, reviewCount, completedCount, publicationCount, followerCount } = profile;
+  const {
+    id: userId,
+    ratingAvg,
+    reviewCount,
+    completedCount,
+    publicationCount,
+    followerCount,
+  } = profile;
   return (
     <Row wrap gap="xxs" align="flex-start">
       <Stat
         value={ratingAvg?.toFixed(1) ?? null}
-        label={ratingAvg === null ? t('common:person.noReviews') : t('stats.reviews', { count: reviewCount })}
+        label={
+          ratingAvg === null
+            ? t('common:person.noReviews')
+            : t('stats.reviews', { count: reviewCount })
+        }
         onPress={() => navigation.navigate('ProfileReviews', { userId })}
       />
       <Stat

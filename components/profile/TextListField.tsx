@@ -19,7 +19,10 @@ interface TextListFieldProps extends ProfileFieldProps {
 export function TextListField({ control, name }: TextListFieldProps): ReactElement {
   const { t } = useTranslation('profile');
   const label = t(`form.${name}`);
-  const { maxItems, items: { maxLength } } = limits.ProfileUpdate[name];
+  const {
+    maxItems,
+    items: { maxLength },
+  } = limits.ProfileUpdate[name];
   const { field: list, fieldState } = useController({ control, name });
   const { field: input } = useController({
     control,
@@ -36,11 +39,20 @@ export function TextListField({ control, name }: TextListFieldProps): ReactEleme
   }
 
   const addButton = (
-    <IconButton icon="add" variant="secondary" accessibilityLabel={t('form.addTo', { label })} onPress={addEntry} />
+    <IconButton
+      icon="add"
+      variant="secondary"
+      accessibilityLabel={t('form.addTo', { label })}
+      onPress={addEntry}
+    />
   );
 
   return (
-    <Field label={label} error={fieldState.error?.message} hint={isFull ? t('form.listFull', { limit: maxItems }) : undefined}>
+    <Field
+      label={label}
+      error={fieldState.error?.message}
+      hint={isFull ? t('form.listFull', { limit: maxItems }) : undefined}
+    >
       {list.value.length > 0 && (
         <ChipRow>
           {list.value.map((entry) => (

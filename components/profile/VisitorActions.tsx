@@ -27,7 +27,9 @@ export function VisitorActions({ profile }: { profile: Profile }): ReactElement 
     if (isConnected) {
       void openConversation({ userId: profile.id });
     } else if (connection) {
-      showToast(t(isIncoming ? 'connectToMessage.incoming' : 'connectToMessage.pending'), { tone: 'info' });
+      showToast(t(isIncoming ? 'connectToMessage.incoming' : 'connectToMessage.pending'), {
+        tone: 'info',
+      });
     } else {
       void dialog.confirm({
         title: t('connectToMessage.title'),
@@ -42,13 +44,22 @@ export function VisitorActions({ profile }: { profile: Profile }): ReactElement 
     <>
       {connection && isIncoming && (
         <Card variant="filled">
-          <Text variant="rowTitle" align="center">{t('incomingRequest', { name })}</Text>
+          <Text variant="rowTitle" align="center">
+            {t('incomingRequest', { name })}
+          </Text>
           <RequestButtons user={profile} connectionId={connection.id} />
         </Card>
       )}
       <Row wrap gap="sm">
         {!connection && (
-          <Button grow size="small" label={t('network:actions.connect')} icon="person_add" busy={request.isPending} onPress={() => request.run()} />
+          <Button
+            grow
+            size="small"
+            label={t('network:actions.connect')}
+            icon="person_add"
+            busy={request.isPending}
+            onPress={() => request.run()}
+          />
         )}
         {connection && !isIncoming && (
           <Button
@@ -60,7 +71,13 @@ export function VisitorActions({ profile }: { profile: Profile }): ReactElement 
           />
         )}
         <FollowButton grow user={profile} isFollowing={profile.isFollowing} />
-        <Button grow size="small" variant={isConnected ? 'primary' : 'outlined'} label={t('actions.message')} onPress={pressMessage} />
+        <Button
+          grow
+          size="small"
+          variant={isConnected ? 'primary' : 'outlined'}
+          label={t('actions.message')}
+          onPress={pressMessage}
+        />
       </Row>
     </>
   );

@@ -26,7 +26,11 @@ export function TagSection({ label, tags, sharedTags }: TagSectionProps): ReactE
   const expandAction = { label: t('sections.showAllTags'), onPress: () => setIsExpanded(true) };
   return (
     <Section label={label} action={isCollapsed ? expandAction : undefined}>
-      <TagChips tags={tags} sharedTags={sharedTags} maxCount={isCollapsed ? COLLAPSED_TAG_COUNT : undefined} />
+      <TagChips
+        tags={tags}
+        sharedTags={sharedTags}
+        maxCount={isCollapsed ? COLLAPSED_TAG_COUNT : undefined}
+      />
     </Section>
   );
 }
@@ -49,7 +53,9 @@ export function EducationSection({ education }: Pick<Profile, 'education'>): Rea
   if (education.length === 0) return null;
   return (
     <Section label={t('sections.education')}>
-      {education.map((entry) => <EducationRow key={entry.id} entry={entry} />)}
+      {education.map((entry) => (
+        <EducationRow key={entry.id} entry={entry} />
+      ))}
     </Section>
   );
 }

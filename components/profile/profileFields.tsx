@@ -93,7 +93,9 @@ export function CareerStageField({ control }: ProfileFieldProps): ReactElement {
         {limits.ProfileUpdate.careerStage.values.map((stage) => (
           <Chip
             key={stage}
-            label={stage === 'other' ? t('form.otherCareerStage') : t(`common:careerStages.${stage}`)}
+            label={
+              stage === 'other' ? t('form.otherCareerStage') : t(`common:careerStages.${stage}`)
+            }
             size="large"
             role="radio"
             selected={stage === field.value}
@@ -109,7 +111,8 @@ export function EmailBadgeField({ control }: ProfileFieldProps): ReactElement {
   const { t } = useTranslation('profile');
   const domain = useMe().availableEmailDomain;
   const { field, fieldState } = useController({ control, name: 'showsEmailDomain' });
-  if (domain === null) return <IconLine icon="verified">{t('form.emailBadgeUnavailable')}</IconLine>;
+  if (domain === null)
+    return <IconLine icon="verified">{t('form.emailBadgeUnavailable')}</IconLine>;
   return (
     <Column>
       <SettingsGroup>
@@ -126,7 +129,10 @@ export function EmailBadgeField({ control }: ProfileFieldProps): ReactElement {
   );
 }
 
-export function TagListField({ control, name }: ProfileFieldProps & { name: keyof typeof TAG_KINDS }): ReactElement {
+export function TagListField({
+  control,
+  name,
+}: ProfileFieldProps & { name: keyof typeof TAG_KINDS }): ReactElement {
   const { t } = useTranslation('profile');
   const listLimits = limits.ProfileUpdate[name];
   const { field, fieldState } = useController({

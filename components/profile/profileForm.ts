@@ -22,7 +22,12 @@ export function buildFormValues(me: Schemas['Me']): ProfileFormValues {
     instruments: me.instruments,
     skills: me.skills,
     capabilities: me.capabilities,
-    education: me.education.map(({ degree, institution, startYear, endYear }) => ({ degree, institution, startYear, endYear })),
+    education: me.education.map(({ degree, institution, startYear, endYear }) => ({
+      degree,
+      institution,
+      startYear,
+      endYear,
+    })),
     pendingText: { skills: '', capabilities: '' },
   };
 }
@@ -34,7 +39,10 @@ export function appendEntry(entries: string[], text: string): string[] {
   return entry === '' || isPresent ? entries : [...entries, entry];
 }
 
-export function buildProfileUpdate({ pendingText, ...values }: ProfileFormValues): Schemas['ProfileUpdate'] {
+export function buildProfileUpdate({
+  pendingText,
+  ...values
+}: ProfileFormValues): Schemas['ProfileUpdate'] {
   return {
     ...values,
     skills: appendEntry(values.skills, pendingText.skills),
@@ -43,7 +51,10 @@ export function buildProfileUpdate({ pendingText, ...values }: ProfileFormValues
 }
 
 /** Omits unchanged properties, so that a save keeps what another device has changed meanwhile. */
-export function buildProfileChanges(initialValues: ProfileFormValues, values: ProfileFormValues): Schemas['ProfileUpdate'] {
+export function buildProfileChanges(
+  initialValues: ProfileFormValues,
+  values: ProfileFormValues,
+): Schemas['ProfileUpdate'] {
   const initialUpdate: Record<string, unknown> = buildProfileUpdate(initialValues);
   return Object.fromEntries(
     Object.entries(buildProfileUpdate(values)).filter(

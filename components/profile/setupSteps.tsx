@@ -3,7 +3,15 @@ import type { ReactElement } from 'react';
 import { PublicationLinks } from '@/components/publications/PublicationLinks';
 
 import { EducationField } from './EducationField';
-import { AffiliationField, BioField, CareerStageField, EmailBadgeField, NameField, OrcidField, TagListField } from './profileFields';
+import {
+  AffiliationField,
+  BioField,
+  CareerStageField,
+  EmailBadgeField,
+  NameField,
+  OrcidField,
+  TagListField,
+} from './profileFields';
 import type { ProfileFieldProps, ProfileFormValues } from './profileForm';
 import { TextListField } from './TextListField';
 
@@ -24,7 +32,9 @@ export const SETUP_STEPS: [SetupStep, ...SetupStep[]] = [
   {
     key: 'name',
     fieldNames: ['displayName'],
-    Fields: ({ control, onNext }) => <NameField control={control} autoFocus onSubmitEditing={onNext} />,
+    Fields: ({ control, onNext }) => (
+      <NameField control={control} autoFocus onSubmitEditing={onNext} />
+    ),
   },
   {
     key: 'fields',

@@ -51,13 +51,21 @@ export function ImportFooter({ items, selectionError, onSaved }: ImportFooterPro
     <>
       {saving.isPending && (
         <>
-          <Text variant="secondary" align="center">{t('preview.progress', progress)}</Text>
-          <ProgressBar accessibilityLabel={t('preview.progress', progress)} value={progress.savedCount} total={progress.total} />
+          <Text variant="secondary" align="center">
+            {t('preview.progress', progress)}
+          </Text>
+          <ProgressBar
+            accessibilityLabel={t('preview.progress', progress)}
+            value={progress.savedCount}
+            total={progress.total}
+          />
         </>
       )}
       <FieldError message={selectionError ?? failureMessage} />
       <Button
-        label={failureMessage ? t('common:actions.retry') : t('preview.save', { count: items.length })}
+        label={
+          failureMessage ? t('common:actions.retry') : t('preview.save', { count: items.length })
+        }
         icon={failureMessage ? 'refresh' : 'check'}
         busy={saving.isPending}
         disabled={items.length === 0 || selectionError !== undefined}

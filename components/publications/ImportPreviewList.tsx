@@ -36,7 +36,11 @@ function buildSection(label: string, rows: PreviewRow[]): PreviewRow[] {
 }
 
 /** Lets the user choose among a file's new works, above its duplicates and unreadable entries. */
-export function ImportPreviewList({ preview: { items, skipped }, onBack, onSaved }: ImportPreviewListProps): ReactElement {
+export function ImportPreviewList({
+  preview: { items, skipped },
+  onBack,
+  onSaved,
+}: ImportPreviewListProps): ReactElement {
   const { t } = useTranslation('publications');
   const { colors } = useTheme();
   const contentStyle = useListContentStyle();
@@ -56,20 +60,48 @@ export function ImportPreviewList({ preview: { items, skipped }, onBack, onSaved
 
   function renderRow(row: PreviewRow): ReactElement {
     if (typeof row === 'string') {
-      return <Column style={styles.label}><SectionLabel>{row}</SectionLabel></Column>;
+      return (
+        <Column style={styles.label}>
+          <SectionLabel>{row}</SectionLabel>
+        </Column>
+      );
     }
     if ('reason' in row) {
-      return <ListRow leading={<Icon name="error" color={colors.danger} />} title={row.label} subtitle={t('preview.skippedReason', row)} subtitleLines={4} />;
+      return (
+        <ListRow
+          leading={<Icon name="error" color={colors.danger} />}
+          title={row.label}
+          subtitle={t('preview.skippedReason', row)}
+          subtitleLines={4}
+        />
+      );
     }
     if (row.duplicateIn) {
-      return <ListRow leading={<Icon name="content_copy" />} title={row.title} subtitle={t(`preview.duplicateIn.${row.duplicateIn}`)} />;
+      return (
+        <ListRow
+          leading={<Icon name="content_copy" />}
+          title={row.title}
+          subtitle={t(`preview.duplicateIn.${row.duplicateIn}`)}
+        />
+      );
     }
-    return <Checkbox label={row.title} description={formatPublicationDetails(row)} checked={selection.has(row)} onChange={() => toggleItem(row)} />;
+    return (
+      <Checkbox
+        label={row.title}
+        description={formatPublicationDetails(row)}
+        checked={selection.has(row)}
+        onChange={() => toggleItem(row)}
+      />
+    );
   }
 
   const header = (
     <Column gap="lg" style={styles.header}>
-      {skipped.length > 0 && <Notice icon="warning" hue="amber">{t('preview.skippedSummary', { count: skipped.length })}</Notice>}
+      {skipped.length > 0 && (
+        <Notice icon="warning" hue="amber">
+          {t('preview.skippedSummary', { count: skipped.length })}
+        </Notice>
+      )}
       {newItems.length === 0 ? (
         <Notice icon="info">{t('preview.nothingNew')}</Notice>
       ) : (
@@ -90,13 +122,21 @@ export function ImportPreviewList({ preview: { items, skipped }, onBack, onSaved
     ) : (
       <ImportFooter
         items={newItems.filter((item) => selection.has(item))}
-        selectionError={selection.size > capacity ? t('preview.overLimit', { limit: PUBLICATION_LIMIT, count: capacity }) : undefined}
+        selectionError={
+          selection.size > capacity
+            ? t('preview.overLimit', { limit: PUBLICATION_LIMIT, count: capacity })
+            : undefined
+        }
         onSaved={onSaved}
       />
     );
 
   return (
-    <StackScreen onBack={onBack} title={t('preview.title', { count: items.length })} footer={footer}>
+    <StackScreen
+      onBack={onBack}
+      title={t('preview.title', { count: items.length })}
+      footer={footer}
+    >
       <FlashList
         data={[
           ...newItems,

@@ -55,26 +55,47 @@ export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps)
   const parsePastedText = pasteForm.handleSubmit(({ text }) =>
     parse({ name: t('source.pastedText'), readBytes: async () => new TextEncoder().encode(text) }),
   );
-  const retryAction = source && failure?.canRetry ? { label: t('common:actions.retry'), onPress: () => parse(source) } : undefined;
+  const retryAction =
+    source && failure?.canRetry
+      ? { label: t('common:actions.retry'), onPress: () => parse(source) }
+      : undefined;
 
   return (
     <StackFormScreen
       title={t('import')}
       subtitle={t('source.subtitle')}
       contentKey={failure?.message}
-      footer={<Button label={t('source.preview')} variant="secondary" trailingIcon="arrow_forward" busy={parsing.isPending} onPress={parsePastedText} />}
+      footer={
+        <Button
+          label={t('source.preview')}
+          variant="secondary"
+          trailingIcon="arrow_forward"
+          busy={parsing.isPending}
+          onPress={parsePastedText}
+        />
+      }
     >
-      {failure && <Notice icon="error" hue="red" action={retryAction}>{failure.message}</Notice>}
+      {failure && (
+        <Notice icon="error" hue="red" action={retryAction}>
+          {failure.message}
+        </Notice>
+      )}
       {parsing.isPending ? (
         <Card variant="filled">
           <Spinner />
-          <Text variant="rowTitle" align="center">{t('source.reading', { name: source?.name })}</Text>
-          <Text variant="secondary" align="center">{t('source.readingHint')}</Text>
+          <Text variant="rowTitle" align="center">
+            {t('source.reading', { name: source?.name })}
+          </Text>
+          <Text variant="secondary" align="center">
+            {t('source.readingHint')}
+          </Text>
         </Card>
       ) : (
         <Card variant="filled">
           <Button label={t('source.chooseFile')} icon="upload_file" onPress={parsePickedFile} />
-          <Text variant="secondary" align="center">{t('source.fileLimit')}</Text>
+          <Text variant="secondary" align="center">
+            {t('source.fileLimit')}
+          </Text>
         </Card>
       )}
       <FormTextField

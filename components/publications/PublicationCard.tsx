@@ -10,16 +10,29 @@ import { Text } from '@/ui/Text';
 import { openExternalUrl } from '@/utils/openExternalUrl';
 
 /** "Ocean Notes · 2021", or the year alone. */
-export function formatPublicationDetails({ venue, year }: Pick<Publication, 'venue' | 'year'>): string {
+export function formatPublicationDetails({
+  venue,
+  year,
+}: Pick<Publication, 'venue' | 'year'>): string {
   return venue === '' ? String(year) : `${venue} · ${year}`;
 }
 
-function PublicationText({ publication, showsLinkIcon }: { publication: Publication; showsLinkIcon: boolean }): ReactElement {
+function PublicationText({
+  publication,
+  showsLinkIcon,
+}: {
+  publication: Publication;
+  showsLinkIcon: boolean;
+}): ReactElement {
   return (
     <Column gap="xs">
-      <Text variant="rowTitle" numberOfLines={6}>{publication.title}</Text>
+      <Text variant="rowTitle" numberOfLines={6}>
+        {publication.title}
+      </Text>
       <Row>
-        <Text variant="secondary" grow>{formatPublicationDetails(publication)}</Text>
+        <Text variant="secondary" grow>
+          {formatPublicationDetails(publication)}
+        </Text>
         {showsLinkIcon && <Icon name="open_in_new" size={18} />}
       </Row>
     </Column>
@@ -33,24 +46,43 @@ export function PublicationCard({ publication }: { publication: Publication }): 
   const text = <PublicationText publication={publication} showsLinkIcon={link !== null} />;
   if (link === null) return <Card>{text}</Card>;
   return (
-    <Card role="link" accessibilityLabel={t('openLabel', { title, details: formatPublicationDetails(publication) })} onPress={() => openExternalUrl(link)}>
+    <Card
+      role="link"
+      accessibilityLabel={t('openLabel', { title, details: formatPublicationDetails(publication) })}
+      onPress={() => openExternalUrl(link)}
+    >
       {text}
     </Card>
   );
 }
 
-export function EditablePublicationCard({ publication, onEdit }: { publication: Publication; onEdit(): void }): ReactElement {
+export function EditablePublicationCard({
+  publication,
+  onEdit,
+}: {
+  publication: Publication;
+  onEdit(): void;
+}): ReactElement {
   const { t } = useTranslation('publications');
   const { title, link } = publication;
   const details = formatPublicationDetails(publication);
   return (
     <Card>
       <Column gap="xxs">
-        <Text variant="rowTitle" numberOfLines={6}>{title}</Text>
+        <Text variant="rowTitle" numberOfLines={6}>
+          {title}
+        </Text>
         <Row gap="xs">
-          <Text variant="secondary" grow>{details}</Text>
+          <Text variant="secondary" grow>
+            {details}
+          </Text>
           {link !== null && (
-            <IconButton icon="open_in_new" variant="text" accessibilityLabel={t('openLabel', { title, details })} onPress={() => openExternalUrl(link)} />
+            <IconButton
+              icon="open_in_new"
+              variant="text"
+              accessibilityLabel={t('openLabel', { title, details })}
+              onPress={() => openExternalUrl(link)}
+            />
           )}
           <IconButton icon="edit" accessibilityLabel={t('editLabel', { title })} onPress={onEdit} />
         </Row>

@@ -13,10 +13,24 @@ export function PublicationLinks(): ReactElement {
   return (
     <SettingsGroup label={t('title')} note={t('savedAtOnce')}>
       {publicationCount > 0 && (
-        <SettingsRow icon="menu_book" label={t('manage')} value={publicationCount.toLocaleString('en')} onPress={() => navigation.navigate('Publications', { userId })} />
+        <SettingsRow
+          icon="menu_book"
+          label={t('manage')}
+          value={publicationCount.toLocaleString('en')}
+          onPress={() => navigation.navigate('Publications', { userId })}
+        />
       )}
-      <SettingsRow icon="upload_file" label={t('import')} description={t('importDescription')} onPress={() => navigation.navigate('ImportPublications')} />
-      <SettingsRow icon="add" label={t('add')} onPress={() => navigation.navigate('PublicationForm')} />
+      <SettingsRow
+        icon="upload_file"
+        label={t('import')}
+        description={t('importDescription')}
+        onPress={() => navigation.navigate('ImportPublications')}
+      />
+      <SettingsRow
+        icon="add"
+        label={t('add')}
+        onPress={() => navigation.navigate('PublicationForm')}
+      />
     </SettingsGroup>
   );
 }

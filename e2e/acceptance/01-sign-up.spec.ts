@@ -2,7 +2,10 @@ import { signIn } from '../steps/signIn';
 import { addTag } from '../steps/tags';
 import { expect, test } from '../support/fixtures';
 
-test('check 1: a name and one field lead to For You with the empty-state prompt', async ({ server, openApp }) => {
+test('check 1: a name and one field lead to For You with the empty-state prompt', async ({
+  server,
+  openApp,
+}) => {
   const app = await openApp({});
   await signIn(app, server, 'ada@example.org');
 

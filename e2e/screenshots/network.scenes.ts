@@ -9,23 +9,28 @@ const PEOPLE = [
   { displayName: 'Sofia Ruiz de Alarcón y Mendoza', careerStage: 'independent' },
 ] as const;
 
-const openNetwork = (segment: string): SceneSetup => async ({ server, apiAs }) => {
-  const user = await createUser(server.context);
-  for (const [index, person] of PEOPLE.entries()) {
-    const other = await createUser(server.context, person);
-    await apiAs(other).PUT('/users/{id}/follow', { params: { path: { id: user.id } } });
-    if (index < 2) {
-      await createConnection(server.context, user, other);
-      await apiAs(user).PUT('/users/{id}/follow', { params: { path: { id: other.id } } });
-    } else {
-      const [requester, addressee] = index < 4 ? [other, user] : [user, other];
-      await apiAs(requester).POST('/connections', { body: { addresseeId: addressee.id } });
+const openNetwork =
+  (segment: string): SceneSetup =>
+  async ({ server, apiAs }) => {
+    const user = await createUser(server.context);
+    for (const [index, person] of PEOPLE.entries()) {
+      const other = await createUser(server.context, person);
+      await apiAs(other).PUT('/users/{id}/follow', { params: { path: { id: user.id } } });
+      if (index < 2) {
+        await createConnection(server.context, user, other);
+        await apiAs(user).PUT('/users/{id}/follow', { params: { path: { id: other.id } } });
+      } else {
+        const [requester, addressee] = index < 4 ? [other, user] : [user, other];
+        await apiAs(requester).POST('/connections', { body: { addresseeId: addressee.id } });
+      }
     }
-  }
-  return { user, link: `network?segment=${segment}` };
-};
+    return { user, link: `network?segment=${segment}` };
+  };
 
-const openEmptyNetwork: SceneSetup = async ({ server }) => ({ user: await createUser(server.context), link: 'network' });
+const openEmptyNetwork: SceneSetup = async ({ server }) => ({
+  user: await createUser(server.context),
+  link: 'network',
+});
 
 defineScenes('network', [
   { name: 'connections', setup: openNetwork('connections'), variants: { empty: openEmptyNetwork } },

@@ -1,4 +1,9 @@
-import { createCollaboration, createTask, createUser, type TestUser } from '../../server/test/factories';
+import {
+  createCollaboration,
+  createTask,
+  createUser,
+  type TestUser,
+} from '../../server/test/factories';
 import { addTag } from '../steps/tags';
 import type { Device } from '../support/Device';
 import { defineScenes, type SceneSetup } from './harness/defineScenes';
@@ -8,10 +13,25 @@ type SceneFixtures = Parameters<SceneSetup>[0];
 const LONG_NAME = 'Анна-Мария Константинопольская-Преображенская 田中さくら';
 
 const PUBLICATIONS = [
-  { title: 'Moisture-driven phase segregation in mixed-halide films', venue: 'Journal of Thin Solids', year: 2025, doi: '10.5555/jts.2025.14' },
-  { title: 'A humidity stage for grazing-incidence diffraction', venue: 'Instrument Notes', year: 2024, url: 'https://example.org/stage' },
+  {
+    title: 'Moisture-driven phase segregation in mixed-halide films',
+    venue: 'Journal of Thin Solids',
+    year: 2025,
+    doi: '10.5555/jts.2025.14',
+  },
+  {
+    title: 'A humidity stage for grazing-incidence diffraction',
+    venue: 'Instrument Notes',
+    year: 2024,
+    url: 'https://example.org/stage',
+  },
   { title: 'Strain and texture in sputtered bismuth oxide', year: 2022 },
-  { title: 'Indexing powder patterns of layered perovskites', venue: 'Crystal Letters', year: 2019, doi: '10.5555/cl.19' },
+  {
+    title: 'Indexing powder patterns of layered perovskites',
+    venue: 'Crystal Letters',
+    year: 2019,
+    doi: '10.5555/cl.19',
+  },
 ];
 
 const BIBLIOGRAPHY = String.raw`
@@ -22,9 +42,19 @@ const BIBLIOGRAPHY = String.raw`
 `;
 
 /** Creates a full profile, with a completed and reviewed collaboration, and a visitor. */
-async function createProfile({ server, apiAs }: SceneFixtures, displayName = 'Hiro Tanaka'): Promise<{ owner: TestUser; visitor: TestUser }> {
-  const owner = await createUser(server.context, { email: 'hiro@example.ac.jp', displayName, followerCount: 128 });
-  const visitor = await createUser(server.context, { displayName: 'Maya Okafor', methods: ['X-ray diffraction'] });
+async function createProfile(
+  { server, apiAs }: SceneFixtures,
+  displayName = 'Hiro Tanaka',
+): Promise<{ owner: TestUser; visitor: TestUser }> {
+  const owner = await createUser(server.context, {
+    email: 'hiro@example.ac.jp',
+    displayName,
+    followerCount: 128,
+  });
+  const visitor = await createUser(server.context, {
+    displayName: 'Maya Okafor',
+    methods: ['X-ray diffraction'],
+  });
   await apiAs(owner).PATCH('/me', {
     body: {
       careerStage: 'lab_head',
@@ -36,24 +66,41 @@ async function createProfile({ server, apiAs }: SceneFixtures, displayName = 'Hi
       instruments: ['Diffractometer'],
       skills: ['Python', 'Grant writing'],
       capabilities: ['Cleanroom access'],
-      education: [{ degree: 'PhD in Applied Chemistry', institution: 'Example Institute', startYear: 2006, endYear: 2010 }],
+      education: [
+        {
+          degree: 'PhD in Applied Chemistry',
+          institution: 'Example Institute',
+          startYear: 2006,
+          endYear: 2010,
+        },
+      ],
     },
   });
   await apiAs(owner).POST('/me/publications/import', { body: { items: PUBLICATIONS } });
   await createTask(server.context, owner, { title: 'Second opinion on a strain model' });
-  const { id } = await createCollaboration(server.context, await createTask(server.context, visitor), owner);
+  const { id } = await createCollaboration(
+    server.context,
+    await createTask(server.context, visitor),
+    owner,
+  );
   const params = { path: { id } };
-  for (const member of [owner, visitor]) await apiAs(member).POST('/collaborations/{id}/confirm', { params });
+  for (const member of [owner, visitor])
+    await apiAs(member).POST('/collaborations/{id}/confirm', { params });
   for (const member of [owner, visitor]) {
-    await apiAs(member).POST('/collaborations/{id}/reviews', { params, body: { rating: 5, comment: 'Careful measurements and clear notes, a week early.' } });
+    await apiAs(member).POST('/collaborations/{id}/reviews', {
+      params,
+      body: { rating: 5, comment: 'Careful measurements and clear notes, a week early.' },
+    });
   }
   return { owner, visitor };
 }
 
-const visitProfile = (displayName?: string): SceneSetup => async (fixtures) => {
-  const { owner, visitor } = await createProfile(fixtures, displayName);
-  return { user: visitor, link: `users/${owner.id}` };
-};
+const visitProfile =
+  (displayName?: string): SceneSetup =>
+  async (fixtures) => {
+    const { owner, visitor } = await createProfile(fixtures, displayName);
+    return { user: visitor, link: `users/${owner.id}` };
+  };
 
 const openOwnProfile: SceneSetup = async (fixtures) => {
   const { owner } = await createProfile(fixtures);
@@ -66,34 +113,89 @@ const openEmptyProfile: SceneSetup = async ({ server }) => {
 };
 
 const openSetup: SceneSetup = async ({ server }) => ({
-  user: await createUser(server.context, { email: 'maya@example.edu', displayName: '', fields: [], profileCompletedAt: null }),
+  user: await createUser(server.context, {
+    email: 'maya@example.edu',
+    displayName: '',
+    fields: [],
+    profileCompletedAt: null,
+  }),
 });
 
-const pressButtons = (...names: (string | RegExp)[]) => async (app: Device): Promise<void> => {
-  for (const name of names) await app.getByRole('button', { name }).first().click();
-};
+const pressButtons =
+  (...names: (string | RegExp)[]) =>
+  async (app: Device): Promise<void> => {
+    for (const name of names) await app.getByRole('button', { name }).first().click();
+  };
 
-const advanceSetup = (stepNumber: number) => async (app: Device): Promise<void> => {
-  await app.getByRole('textbox', { name: 'Name' }).fill('Maya Okafor');
-  for (let number = 2; number <= stepNumber; number += 1) {
-    await app.getByRole('button', { name: 'Next' }).click();
-    if (number === 2) await addTag(app, 'Fields', 'Materials chemistry');
-  }
-};
+const advanceSetup =
+  (stepNumber: number) =>
+  async (app: Device): Promise<void> => {
+    await app.getByRole('textbox', { name: 'Name' }).fill('Maya Okafor');
+    for (let number = 2; number <= stepNumber; number += 1) {
+      await app.getByRole('button', { name: 'Next' }).click();
+      if (number === 2) await addTag(app, 'Fields', 'Materials chemistry');
+    }
+  };
 
 defineScenes('profile', [
-  ...[1, 2, 3, 4, 5].map((stepNumber) => ({ name: `setup-${stepNumber}`, setup: openSetup, steps: advanceSetup(stepNumber), isStatic: true })),
+  ...[1, 2, 3, 4, 5].map((stepNumber) => ({
+    name: `setup-${stepNumber}`,
+    setup: openSetup,
+    steps: advanceSetup(stepNumber),
+    isStatic: true,
+  })),
   { name: 'profile', setup: visitProfile(), variants: { long: visitProfile(LONG_NAME) } },
-  { name: 'own-profile', setup: openOwnProfile, variants: { empty: openEmptyProfile }, isStatic: true },
+  {
+    name: 'own-profile',
+    setup: openOwnProfile,
+    variants: { empty: openEmptyProfile },
+    isStatic: true,
+  },
   { name: 'menu', setup: visitProfile(), steps: pressButtons('More actions'), isStatic: true },
-  { name: 'connect-to-message', setup: visitProfile(), steps: pressButtons('Message'), isStatic: true },
+  {
+    name: 'connect-to-message',
+    setup: visitProfile(),
+    steps: pressButtons('Message'),
+    isStatic: true,
+  },
   { name: 'edit', setup: openOwnProfile, steps: pressButtons('Edit profile'), isStatic: true },
-  { name: 'education', setup: openOwnProfile, steps: pressButtons('Edit profile', 'Edit PhD'), isStatic: true },
-  { name: 'reviews', setup: visitProfile(), steps: pressButtons(/^5\.0, 1 review/), isStatic: true },
-  { name: 'collaborations', setup: visitProfile(), steps: pressButtons(/, Completed$/), isStatic: true },
-  { name: 'publications', setup: openOwnProfile, steps: pressButtons(/, Publications$/), variants: { empty: openEmptyProfile }, isStatic: true },
-  { name: 'publication-form', setup: openOwnProfile, steps: pressButtons(/, Publications$/, 'Edit Moisture'), isStatic: true },
-  { name: 'import', setup: openEmptyProfile, steps: pressButtons('Import publications'), isStatic: true },
+  {
+    name: 'education',
+    setup: openOwnProfile,
+    steps: pressButtons('Edit profile', 'Edit PhD'),
+    isStatic: true,
+  },
+  {
+    name: 'reviews',
+    setup: visitProfile(),
+    steps: pressButtons(/^5\.0, 1 review/),
+    isStatic: true,
+  },
+  {
+    name: 'collaborations',
+    setup: visitProfile(),
+    steps: pressButtons(/, Completed$/),
+    isStatic: true,
+  },
+  {
+    name: 'publications',
+    setup: openOwnProfile,
+    steps: pressButtons(/, Publications$/),
+    variants: { empty: openEmptyProfile },
+    isStatic: true,
+  },
+  {
+    name: 'publication-form',
+    setup: openOwnProfile,
+    steps: pressButtons(/, Publications$/, 'Edit Moisture'),
+    isStatic: true,
+  },
+  {
+    name: 'import',
+    setup: openEmptyProfile,
+    steps: pressButtons('Import publications'),
+    isStatic: true,
+  },
   {
     name: 'import-preview',
     setup: openOwnProfile,

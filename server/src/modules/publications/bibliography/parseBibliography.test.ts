@@ -182,6 +182,10 @@ describe('parseBibliography with RIS', () => {
     ]);
   });
 
+  test('reads tags that a word processor gave a dash or a no-break space', () => {
+    expect(getTitles(parse(buildRis('TI  – Tides', 'PY\u00a0 - 2020')))).toEqual(['Tides']);
+  });
+
   test('takes the DOI from a doi.org URL', () => {
     const { items } = parse(
       buildRis('TI  - T', 'PY  - 2020', 'UR  - http://dx.doi.org/10.5555%2FX'),

@@ -1,5 +1,6 @@
 import { plugins } from '@citation-js/core';
 import '@citation-js/plugin-ris';
+import { RIS_TAG } from './splitBlocks.ts';
 import type { Block, Entry } from './types.ts';
 
 const TITLE_TAGS = ['TI', 'T1', 'CT'];
@@ -8,13 +9,9 @@ const DATE_TAGS = ['PY', 'Y1', 'DA'];
 /** These types have no container, so their publisher is the venue and T2 names a series. */
 const STANDALONE_TYPES = ['BOOK', 'EBOOK', 'EDBOOK', 'THES', 'RPRT'];
 
-/** The parser needs exactly two spaces after a tag, and cuts a value at two spaces and a hyphen. */
-function normalizeSpacing(text: string): string {
-  return text.replace(/[^\S\n]+/g, ' ').replace(/^([A-Z][A-Z\d]) -(?= |$)/gm, '$1  -');
-}
-
 export function readRis(block: Block): Entry {
-  const text = normalizeSpacing(block.text);
+  // The parser needs exactly two spaces and a hyphen after a tag.
+  const text = block.text.replace(new RegExp(RIS_TAG, 'gm'), '$1  -');
   if (!/^TY {2}- \S/.test(text)) {
     return { block, syntaxError: 'It does not start with a TY line that gives its type.' };
   }

@@ -1,7 +1,8 @@
 import type { Block } from './types.ts';
 
 const BIBTEX_START = /^@\s*\w+\s*[{(]/;
-const RIS_TAG = /^([A-Z][A-Z\d])\s+-(\s|$)/;
+/** A word processor can turn the hyphen into a dash. */
+export const RIS_TAG = /^([A-Z][A-Z\d]) [-–—](?= |$)/;
 
 /**
  * Splits a file at the lines that start an entry. Parsing blocks one by one confines a syntax error
@@ -11,7 +12,7 @@ export function splitBlocks(text: string): Block[] {
   const blocks: Block[] = [];
   let openBlock: Block | undefined;
   for (const [index, untrimmedLine] of text.split(/\r\n?|\n/).entries()) {
-    const line = untrimmedLine.trim();
+    const line = untrimmedLine.replace(/\s+/g, ' ').trim();
     const risTag = RIS_TAG.exec(line)?.[1];
     const startsRis = risTag === 'TY' || (risTag !== undefined && !openBlock && blocks.length > 0);
     if (startsRis || BIBTEX_START.test(line)) {

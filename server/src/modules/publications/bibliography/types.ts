@@ -1,4 +1,4 @@
-/** The text of one entry of a file. */
+/** One entry of a file, without blank lines and with each run of whitespace as one space. */
 export interface Block {
   format: 'bibtex' | 'ris';
   /** The number of its first line, from 1. */
