@@ -8,6 +8,7 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { PersonRow } from '@/components/common/PersonRow';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { StackScrollScreen } from '@/components/common/StackScreen';
+import { SuggestedResearchersSection } from '@/components/matching/SuggestedResearchersSection';
 import { OwnerActions } from '@/components/tasks/detail/OwnerActions';
 import { TaskDescription } from '@/components/tasks/detail/TaskDescription';
 import { TaskHeaderActions } from '@/components/tasks/detail/TaskHeaderActions';
@@ -64,6 +65,7 @@ function TaskDetail({ task, query }: { task: Task; query: Query<Task> }): ReactE
       )}
       <TaskFacts task={task} showsDeadline={task.status === 'open'} />
       <TaskDescription task={task} />
+      {task.allowedActions.includes('invite') && <SuggestedResearchersSection taskId={task.id} />}
     </StackScrollScreen>
   );
 }

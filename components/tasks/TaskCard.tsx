@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TaskSummary } from '@/api/tasks';
+import { SimilarIdeaButton } from '@/components/similarIdea/SimilarIdeaButton';
 import { TagChips } from '@/components/tags/TagChips';
 import { Avatar } from '@/ui/Avatar';
 import { Card } from '@/ui/Card';
@@ -44,6 +45,7 @@ function TaskCardFooter({ task }: TaskCardProps): ReactElement {
         {task.owner.displayName}
       </Text>
       <IconLine icon="description">{formatProposalCount(task.proposalCount)}</IconLine>
+      <SimilarIdeaButton task={task} variant="card" />
     </Row>
   );
 }

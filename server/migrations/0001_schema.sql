@@ -458,6 +458,7 @@ CREATE INDEX "similar_idea_taps_user_id_index" ON "similar_idea_taps" USING btre
 CREATE INDEX "tags_alias_keys_index" ON "tags" USING gin ("alias_keys");--> statement-breakpoint
 CREATE INDEX "tasks_owner_id_index" ON "tasks" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "tasks_open_created_at_index" ON "tasks" USING btree ("created_at","id") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "tasks_feed_index" ON "tasks" USING btree ("created_at","id","owner_id","field_ids","technique_ids","instrument_ids","tag_ids") WHERE status = 'open' and hidden_at is null and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "tasks_open_tag_ids_index" ON "tasks" USING gin ("tag_ids" gin__int_ops) WHERE status = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email_key" ON "users" USING btree ("email") WHERE email is not null;--> statement-breakpoint
 CREATE INDEX "users_unlisted_index" ON "users" USING btree ("id") WHERE not is_listed;--> statement-breakpoint

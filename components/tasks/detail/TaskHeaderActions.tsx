@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSetTaskSaved, type Task } from '@/api/tasks';
+import { useBlockUser } from '@/components/moderation/useBlockUser';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { IconButton } from '@/ui/IconButton';
 import { playLightHaptic } from '@/ui/theme';
@@ -37,6 +38,7 @@ export function TaskHeaderActions({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
   const actionMenu = useActionMenu();
+  const blockUser = useBlockUser();
 
   function showMenu(): void {
     actionMenu.show({
@@ -45,6 +47,12 @@ export function TaskHeaderActions({ task }: { task: Task }): ReactElement {
           label: t('detail.report'),
           icon: 'flag',
           onPress: () => navigation.navigate('Report', { targetType: 'task', targetId: task.id }),
+        },
+        {
+          label: t('detail.block', { name: task.owner.displayName }),
+          icon: 'block',
+          destructive: true,
+          onPress: () => blockUser(task.owner, navigation.goBack),
         },
       ],
     });

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Task } from '@/api/tasks';
+import { HiddenNotice } from '@/components/moderation/HiddenNotice';
+import { SimilarIdeaStatus } from '@/components/similarIdea/SimilarIdeaStatus';
 import { IconAvatar } from '@/ui/Avatar';
 import { Card } from '@/ui/Card';
 import { Icon, type IconName } from '@/ui/Icon';
@@ -53,6 +55,7 @@ export function OwnerNotices({ task }: { task: Task }): ReactElement {
   const openSubtitle = t(hasProposals ? 'detail.proposalsWaiting' : 'detail.proposalsEmpty');
   return (
     <>
+      {task.hiddenReason !== null && <HiddenNotice reason={task.hiddenReason} />}
       {task.allowedActions.includes('edit') && task.dueDate < getToday() && (
         <Notice icon="hourglass_top" hue="amber">
           {t('detail.overdue')}
@@ -90,6 +93,7 @@ export function VisitorNotices({ task }: { task: Task }): ReactElement {
           onPress={() => navigation.navigate('Proposal', { proposalId: proposal.id })}
         />
       )}
+      <SimilarIdeaStatus task={task} />
     </>
   );
 }

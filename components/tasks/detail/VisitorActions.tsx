@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Task } from '@/api/tasks';
+import { SimilarIdeaButton } from '@/components/similarIdea/SimilarIdeaButton';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Layout';
 
@@ -20,6 +21,7 @@ export function VisitorActions({ task }: { task: Task }): ReactElement {
 
   return (
     <Row>
+      <SimilarIdeaButton task={task} variant="footer" />
       {(isPending || task.allowedActions.includes('propose')) && (
         <Button
           grow

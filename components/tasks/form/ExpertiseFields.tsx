@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits';
+import { AudienceCount } from '@/components/matching/AudienceCount';
 import { TagPicker } from '@/components/tags/TagPicker';
 import type { TaskFormValues } from '@/stores/taskDraft';
 
@@ -39,11 +40,16 @@ function TagField({ control, name, requiredMessage }: TagFieldProps): ReactEleme
 
 export function ExpertiseFields({ control }: { control: Control<TaskFormValues> }): ReactElement {
   const { t } = useTranslation('tasks');
+  const [fields, techniques, instruments] = useWatch({
+    control,
+    name: ['fields', 'techniques', 'instruments'],
+  });
   return (
     <>
       <TagField control={control} name="fields" requiredMessage={t('errors.fieldRequired')} />
       <TagField control={control} name="techniques" />
       <TagField control={control} name="instruments" />
+      <AudienceCount fields={fields} techniques={techniques} instruments={instruments} />
     </>
   );
 }

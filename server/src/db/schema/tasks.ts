@@ -70,6 +70,18 @@ export const tasks = pgTable(
     index('tasks_open_created_at_index')
       .on(table.createdAt, table.id)
       .where(sql`status = 'open'`),
+    // Covers the feed's ranking of recent tasks, which then reads no table rows.
+    index('tasks_feed_index')
+      .on(
+        table.createdAt,
+        table.id,
+        table.ownerId,
+        table.fieldIds,
+        table.techniqueIds,
+        table.instrumentIds,
+        table.tagIds,
+      )
+      .where(sql`status = 'open' and hidden_at is null and deleted_at is null`),
     index('tasks_open_tag_ids_index')
       .using('gin', table.tagIds.op('gin__int_ops'))
       .where(sql`status = 'open'`),

@@ -1,14 +1,26 @@
-import { and, desc, gte, lt, lte, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, gte, lt, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { tags, tasks } from '../../db/schema/index.ts';
+import { tasks } from '../../db/schema/index.ts';
 import { isTaskListed } from '../../db/visibility.ts';
 import { addMilliseconds, HOUR_MS } from '../../utils/time.ts';
+import {
+  getRequiredTagIds,
+  hasAnyTag,
+  selectOverlapScore,
+  selectTagFrequencies,
+  TAG_WEIGHTS,
+  type TagFrequency,
+} from '../tags/tagOverlap.ts';
 import type { TaskViewer } from '../tasks/taskSummary.ts';
 
 // The feed is ordered by score, then createdAt, then id, all descending. Scoring every open task is
 // too slow, so `rankFeed` reads three disjoint sets and skips the tasks that cannot reach the page.
 
-const TAG_WEIGHTS = { field: 3, method: 2, instrument: 2 };
+const TAG_COLUMNS = {
+  field: tasks.fieldIds,
+  method: tasks.techniqueIds,
+  instrument: tasks.instrumentIds,
+};
 const RECENCY_BONUS = 1;
 const RECENCY_WINDOW_MS = 168 * HOUR_MS;
 
@@ -29,17 +41,6 @@ export interface FeedRequest {
 
 function getRecencyCutoff({ rankedAt }: FeedRequest): Date {
   return addMilliseconds(rankedAt, -RECENCY_WINDOW_MS);
-}
-
-function hasAnyTag(tagIds: number[]): SQL {
-  return sql`${tasks.tagIds} && ${sql.param(tagIds)}::int[]`;
-}
-
-function selectOverlapScore({ viewer }: FeedRequest): SQL<number> {
-  const tagIds = sql`${sql.param(viewer.tagIds)}::int[]`;
-  return sql<number>`(${TAG_WEIGHTS.field} * icount(${tasks.fieldIds} & ${tagIds})
-    + ${TAG_WEIGHTS.method} * icount(${tasks.techniqueIds} & ${tagIds})
-    + ${TAG_WEIGHTS.instrument} * icount(${tasks.instrumentIds} & ${tagIds}))`;
 }
 
 function isCandidate({ viewer, rankedAt }: FeedRequest): SQL | undefined {
@@ -73,35 +74,31 @@ function rankRecentMatches(context: Context, request: FeedRequest): Promise<Rank
   return selectTopScores(
     context,
     request,
-    sql<number>`${selectOverlapScore(request)} + ${RECENCY_BONUS}`,
-    and(gte(tasks.createdAt, getRecencyCutoff(request)), hasAnyTag(request.viewer.tagIds)),
+    sql<number>`${selectOverlapScore(TAG_COLUMNS, request.viewer.tagIds)} + ${RECENCY_BONUS}`,
+    and(
+      gte(tasks.createdAt, getRecencyCutoff(request)),
+      hasAnyTag(tasks.tagIds, request.viewer.tagIds),
+    ),
   );
 }
 
 /**
- * Returns the viewer's tags without the most common ones whose weights sum to at most `threshold`.
- * A task whose overlap exceeds `threshold` must have one of the returned tags.
+ * Returns index conditions of which a task meets at least one if its overlap exceeds `threshold`.
+ * Each assumes that one tag is the task's rarest shared tag, so that the rest of the score must
+ * come from more common tags.
  */
-async function findRequiredTagIds(
-  context: Context,
-  viewer: TaskViewer,
-  threshold: number,
-): Promise<number[]> {
-  const viewerTags = await context.db
-    .select({ id: tags.id, kind: tags.kind })
-    .from(tags)
-    .where(sql`${tags.id} = any(${sql.param(viewer.tagIds)})`)
-    .orderBy(desc(tags.userCount), tags.id);
-  const requiredTagIds: number[] = [];
-  let skippedWeight = 0;
-  for (const { id, kind } of viewerTags) {
-    if (skippedWeight + TAG_WEIGHTS[kind] <= threshold) {
-      skippedWeight += TAG_WEIGHTS[kind];
-    } else {
-      requiredTagIds.push(id);
+function getCandidateConditions(mostCommonFirst: TagFrequency[], threshold: number): SQL[] {
+  return mostCommonFirst.flatMap((tag, index) => {
+    const hasTag = hasAnyTag(tasks.tagIds, [tag.id]);
+    const remainingThreshold = threshold - TAG_WEIGHTS[tag.kind];
+    if (remainingThreshold < 0) {
+      return hasTag;
     }
-  }
-  return requiredTagIds;
+    const requiredTagIds = getRequiredTagIds(mostCommonFirst.slice(0, index), remainingThreshold);
+    return requiredTagIds.length === 0
+      ? []
+      : sql`(${hasTag} and ${hasAnyTag(tasks.tagIds, requiredTagIds)})`;
+  });
 }
 
 /** An older task loses a tie with a recent one, so it must score more than `threshold`. */
@@ -110,18 +107,19 @@ async function rankOlderMatches(
   request: FeedRequest,
   threshold: number,
 ): Promise<RankedTask[]> {
-  const requiredTagIds = await findRequiredTagIds(context, request.viewer, threshold);
-  if (requiredTagIds.length === 0) {
+  const viewerTags = await selectTagFrequencies(context, request.viewer.tagIds);
+  const candidateConditions = getCandidateConditions(viewerTags, threshold);
+  if (candidateConditions.length === 0) {
     return [];
   }
-  const score = selectOverlapScore(request);
+  const score = selectOverlapScore(TAG_COLUMNS, request.viewer.tagIds);
   return selectTopScores(
     context,
     request,
     score,
     and(
       lt(tasks.createdAt, getRecencyCutoff(request)),
-      hasAnyTag(requiredTagIds),
+      or(...candidateConditions),
       sql`${score} > ${threshold}`,
     ),
   );
@@ -151,7 +149,7 @@ function rankNonMatches(context: Context, request: FeedRequest): Promise<RankedT
     .where(
       and(
         isCandidate(request),
-        sql`not ${hasAnyTag(viewer.tagIds)}`,
+        sql`not ${hasAnyTag(tasks.tagIds, viewer.tagIds)}`,
         after && sql`(${tasks.createdAt}, ${tasks.id}) < (${after.createdAt}, ${after.id})`,
       ),
     )

@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import { tags, type TagKind } from '../../db/schema/index.ts';
 
 /** What a shared tag adds to the score of a task and a user. */
-const TAG_WEIGHTS: Record<TagKind, number> = { field: 3, method: 2, instrument: 2 };
+export const TAG_WEIGHTS: Record<TagKind, number> = { field: 3, method: 2, instrument: 2 };
 
 export type TagFrequency = Pick<typeof tags.$inferSelect, 'id' | 'kind' | 'userCount'>;
 

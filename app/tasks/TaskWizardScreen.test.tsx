@@ -1,0 +1,152 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getTaskValues } from '@/components/tasks/form/taskFormValues';
+import {
+  saveTaskDraft,
+  useTaskDraftStore,
+  type TaskDraft,
+  type TaskFormValues,
+} from '@/stores/taskDraft';
+import { createErrorResponse, FakeApi } from '@/test/FakeApi';
+import { createOwnedTask } from '@/test/fixtures/tasks';
+import { renderScreen } from '@/test/renderScreen';
+import { setOnline } from '@/test/session';
+import { addDays, getToday } from '@/utils/dates';
+
+import { TaskWizardScreen } from './TaskWizardScreen';
+
+const TASK = createOwnedTask();
+
+function renderDraft(
+  step: TaskDraft['step'],
+  overrides: Partial<TaskFormValues> = {},
+  api = new FakeApi(),
+): ReturnType<typeof renderScreen> {
+  const values = { ...getTaskValues(TASK), ...overrides };
+  return renderScreen(TaskWizardScreen, {
+    api,
+    beforeRender: () => saveTaskDraft({ values, step, idempotencyKey: 'draft-key' }),
+  });
+}
+
+function pressButton(name: string): Promise<unknown> {
+  return fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function getDraft(): TaskDraft | null {
+  return useTaskDraftStore.getState().draft;
+}
+
+test('TaskWizardScreen stays on step 1 with errors when it is empty', async () => {
+  await renderScreen(TaskWizardScreen);
+
+  await pressButton('Next');
+
+  expect(await screen.findByText('Use at least 5 characters')).toBeOnTheScreen();
+  expect(screen.getByText('Choose a task type')).toBeOnTheScreen();
+  expect(getDraft()).toBeNull();
+});
+
+test('TaskWizardScreen stores the typed text and the step in the draft', async () => {
+  await renderDraft('basics');
+
+  await fireEvent.changeText(screen.getByLabelText('Title'), 'A better title');
+  expect(getDraft()?.values.title).toBe('A better title');
+  await pressButton('Next');
+
+  expect(getDraft()).toMatchObject({ step: 'objective', idempotencyKey: 'draft-key' });
+});
+
+test('TaskWizardScreen shows the hint of the chosen task type', async () => {
+  await renderDraft('objective', { type: 'statistical_analysis' });
+
+  expect(screen.getByText(/the design and the size of the data/)).toBeOnTheScreen();
+});
+
+test('TaskWizardScreen requires a field on step 3', async () => {
+  await renderDraft('expertise', { fields: [], techniques: [] });
+
+  await pressButton('Next');
+
+  expect(await screen.findByText('Choose at least one field')).toBeOnTheScreen();
+});
+
+test.each([
+  ['The due date can’t be before the start date', { dueDate: getToday() }],
+  ['The start date can’t be in the past', { startDate: addDays(getToday(), -1) }],
+])('TaskWizardScreen disables Publish with the error "%s"', async (message, dates) => {
+  await renderDraft('review', dates);
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});
+
+test('TaskWizardScreen returns to the review after a step is edited from it', async () => {
+  await renderDraft('review');
+
+  await pressButton('Edit Objective');
+  await fireEvent.changeText(screen.getByLabelText('Objective'), 'A sharper objective');
+  await pressButton('Review');
+
+  expect(await screen.findByText('A sharper objective')).toBeOnTheScreen();
+});
+
+test('TaskWizardScreen publishes with the draft’s key, clears the draft and opens the task', async () => {
+  const api = new FakeApi().on('post', '/tasks', TASK);
+  const { getCurrentRoute } = await renderDraft('review', {}, api);
+
+  await pressButton('Publish');
+
+  await waitFor(() => expect(getCurrentRoute()).toMatchObject({ params: { taskId: TASK.id } }));
+  const [request] = api.getRequests('post', '/tasks');
+  expect(request?.body).toEqual(getTaskValues(TASK));
+  expect(request?.headers.get('Idempotency-Key')).toContain('draft-key');
+  expect(getDraft()).toBeNull();
+});
+
+test('TaskWizardScreen keeps the draft and offers Retry when the request fails', async () => {
+  await renderDraft('review', {}, new FakeApi().on('post', '/tasks', new Error('network')));
+
+  await pressButton('Publish');
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(getDraft()?.values.title).toBe(TASK.title);
+});
+
+test('TaskWizardScreen sends nothing when offline', async () => {
+  const api = new FakeApi().on('post', '/tasks', TASK);
+  await renderDraft('review', {}, api);
+  await act(() => setOnline(false));
+
+  await pressButton('Publish');
+
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  expect(api.getRequests('post', '/tasks')).toEqual([]);
+});
+
+test('TaskWizardScreen opens the step of a property that the server refuses', async () => {
+  const refusal = createErrorResponse(422, { fieldErrors: { techniques: 'Choose one meaning' } });
+  await renderDraft('review', {}, new FakeApi().on('post', '/tasks', refusal));
+
+  await pressButton('Publish');
+
+  expect(await screen.findByText('Choose one meaning')).toBeOnTheScreen();
+});
+
+test('TaskWizardScreen erases the draft when the user discards it', async () => {
+  await renderDraft('objective');
+
+  await pressButton('Close');
+  await pressButton('Discard draft');
+
+  await waitFor(() => expect(getDraft()).toBeNull());
+});
+
+test('TaskWizardScreen copies a closed task without its dates', async () => {
+  const api = new FakeApi().on('get', '/tasks/{id}', TASK);
+  await renderScreen(TaskWizardScreen, { params: { repostTaskId: TASK.id }, api });
+
+  await screen.findByDisplayValue(TASK.title);
+
+  expect(getDraft()?.values).toEqual({ ...getTaskValues(TASK), startDate: '', dueDate: '' });
+});

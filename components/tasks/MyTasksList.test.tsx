@@ -1,0 +1,42 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { saveTaskDraft } from '@/stores/taskDraft';
+import { FakeApi } from '@/test/FakeApi';
+import { createOwnedTask } from '@/test/fixtures/tasks';
+import { renderComponent } from '@/test/renderScreen';
+
+import { EMPTY_TASK_VALUES } from './form/taskFormValues';
+import { MyTasksList } from './MyTasksList';
+
+test.each([
+  ['Review 2 proposals', 'Proposals'],
+  ['Answer 1 question', 'Questions'],
+  ['Move the due date', 'EditTask'],
+])('MyTasksList opens the right screen when "%s" is pressed', async (name, expectedRoute) => {
+  const task = {
+    ...createOwnedTask(),
+    group: 'needs_owner' as const,
+    pendingProposalCount: 2,
+    unansweredQuestionCount: 1,
+    isOverdue: true,
+  };
+  const api = new FakeApi().on('get', '/me/tasks', { items: [task], nextCursor: null });
+  const { getCurrentRoute } = await renderComponent(<MyTasksList />, { api });
+
+  await fireEvent.press(await screen.findByRole('button', { name }));
+
+  expect(getCurrentRoute()).toMatchObject({ name: expectedRoute, params: { taskId: task.id } });
+});
+
+test('MyTasksList opens the wizard when the draft is pressed', async () => {
+  const values = { ...EMPTY_TASK_VALUES, title: 'Half a task' };
+  const { getCurrentRoute } = await renderComponent(<MyTasksList />, {
+    api: new FakeApi().on('get', '/me/tasks', { items: [], nextCursor: null }),
+    beforeRender: () => saveTaskDraft({ values, step: 'basics', idempotencyKey: 'draft-key' }),
+  });
+  await screen.findByText('No tasks yet');
+
+  await fireEvent.press(screen.getByRole('button', { name: /^Half a task/ }));
+
+  expect(getCurrentRoute()?.name).toBe('TaskWizard');
+});
