@@ -11,7 +11,7 @@ import {
   type TagFrequency,
 } from '../tags/tagOverlap.ts';
 
-const SAMPLE_USER_COUNT = 2000;
+const SAMPLE_USER_COUNT = 500;
 
 /** Researchers are ordered by these properties, all descending. */
 export const rankedResearcherSchema = z.object({

@@ -18,8 +18,8 @@ async function buildSharedFilters(
     filters.push(fieldId ? sql`${columns.tagIds} @> array[${fieldId}::integer]` : sql`false`);
   }
   if (query.following === 'true') {
-    filters.push(sql`${columns.userId} in (
-      select ${follows.followeeId} from ${follows} where ${follows.followerId} = ${viewerId})`);
+    filters.push(sql`${columns.userId} = any(array(
+      select ${follows.followeeId} from ${follows} where ${follows.followerId} = ${viewerId}))`);
   }
   return filters;
 }
@@ -33,9 +33,13 @@ export async function buildSearchCondition(
   if (query.scope === 'researchers') {
     const columns = { userId: users.id, tagIds: users.tagIds };
     const filters = await buildSharedFilters(context, viewerId, query, columns);
+    const passesFilters =
+      filters.length === 0
+        ? sql`true`
+        : sql`${searchDocuments.id} in (select ${users.id} from ${users} where ${and(users.isListed, ...filters)})`;
     return sql`${searchDocuments.scope} = 'researchers'
       and ${isUserListed(viewerId, searchDocuments.id)}
-      and ${searchDocuments.id} in (select ${users.id} from ${users} where ${and(users.isListed, ...filters)})`;
+      and ${passesFilters}`;
   }
 
   const columns = { userId: tasks.ownerId, tagIds: tasks.tagIds };

@@ -7,7 +7,7 @@ import { searchDocuments } from '../../db/schema/index.ts';
 // Ranking every match of a common word is too slow, so matches are ranked in windows: the newest
 // RANKED_WINDOW_SIZE first, then the next older ones, until none is left.
 
-export const RANKED_WINDOW_SIZE = 300;
+export const RANKED_WINDOW_SIZE = 200;
 
 const documentKeySchema = z.object({ createdAt: cursorInstantSchema, id: z.guid() });
 
