@@ -52,7 +52,11 @@ test('SuggestedResearchersScreen leads to Edit task when nobody matches', async 
 });
 
 test('SuggestedResearchersScreen explains when the task is no longer open', async () => {
-  const api = new FakeApi().on('get', LIST_PATH, createErrorResponse(409, { code: 'task_not_open' }));
+  const api = new FakeApi().on(
+    'get',
+    LIST_PATH,
+    createErrorResponse(409, { code: 'task_not_open' }),
+  );
   await renderScreen(SuggestedResearchersScreen, { api, params });
 
   expect(await screen.findByText('This task is no longer open')).toBeOnTheScreen();

@@ -11,7 +11,13 @@ import { TagPicker } from './TagPicker';
 function MethodPicker({ maxCount }: { maxCount: number }) {
   const [value, setValue] = useState<string[]>([]);
   return (
-    <TagPicker kind="method" label="Methods" value={value} onChange={setValue} maxCount={maxCount} />
+    <TagPicker
+      kind="method"
+      label="Methods"
+      value={value}
+      onChange={setValue}
+      maxCount={maxCount}
+    />
   );
 }
 
