@@ -5,6 +5,7 @@ import { createPool } from './db/database.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import { runDailyJobs } from './jobs/scheduledJobs.ts';
 import { createLogger } from './logger.ts';
+import { setModeratorRole } from './modules/moderation/moderatorRole.ts';
 import { createProductionContext } from './productionContext.ts';
 
 async function runWithContext(command: (context: Context) => Promise<void>): Promise<void> {
@@ -35,5 +36,17 @@ program
   .command('run-daily-jobs')
   .description('run every daily job now')
   .action(() => runWithContext(runDailyJobs));
+
+program
+  .command('grant-moderator')
+  .description('give the moderator role to an existing account')
+  .argument('<email>')
+  .action((email: string) => runWithContext((context) => setModeratorRole(context, email, true)));
+
+program
+  .command('revoke-moderator')
+  .description('take the moderator role from an account')
+  .argument('<email>')
+  .action((email: string) => runWithContext((context) => setModeratorRole(context, email, false)));
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));

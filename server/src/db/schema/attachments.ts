@@ -1,9 +1,7 @@
-import { customType, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from './columns.ts';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { byteaColumn, idColumn, instantColumn } from './columns.ts';
 import { conversations, messages } from './conversations.ts';
 import { userIdColumn } from './users.ts';
-
-const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 export const attachments = pgTable(
   'attachments',
@@ -20,7 +18,7 @@ export const attachments = pgTable(
     fileName: text().notNull(),
     mediaType: text().notNull(),
     byteCount: integer().notNull(),
-    content: bytea().notNull(),
+    content: byteaColumn().notNull(),
     createdAt: instantColumn().notNull(),
   },
   (table) => [

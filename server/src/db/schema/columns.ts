@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { integer, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { customType, integer, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 /* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle infers the column types. */
 
@@ -7,6 +7,8 @@ export const idColumn = () => uuid().primaryKey().defaultRandom();
 
 /** Has the millisecond precision of a JavaScript Date, so that a cursor compares exactly. */
 export const instantColumn = () => timestamp({ withTimezone: true, precision: 3 });
+
+export const byteaColumn = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 export const counterColumn = () => integer().notNull().default(0);
 

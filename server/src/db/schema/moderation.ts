@@ -1,5 +1,6 @@
-import { index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from './columns.ts';
+import { sql } from 'drizzle-orm';
+import { index, integer, jsonb, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { byteaColumn, idColumn, instantColumn } from './columns.ts';
 import { userIdColumn, users } from './users.ts';
 
 export const reportTargetType = pgEnum('report_target_type', [
@@ -26,20 +27,41 @@ export const reports = pgTable(
   'reports',
   {
     id: idColumn(),
+    /** Orders reports that have the same `createdAt`. */
+    sequence: integer().generatedAlwaysAsIdentity(),
     reporterId: userIdColumn(),
     targetType: reportTargetType().notNull(),
     targetId: uuid().notNull(),
     /** The author of the target; null for a review whose author deleted their account. */
     targetUserId: uuid().references(() => users.id),
+    /** The subject of a review, or the owner of a question's task. */
+    affectedUserId: uuid().references(() => users.id),
     reason: reportReason().notNull(),
     details: text(),
+    /** Erased, with `details`, some time after `resolvedAt`. */
     snapshot: jsonb(),
     status: reportStatus().notNull().default('open'),
     createdAt: instantColumn().notNull(),
     resolvedAt: instantColumn(),
   },
-  (table) => [index('reports_target_index').on(table.targetType, table.targetId)],
+  (table) => [
+    uniqueIndex('reports_one_open_key')
+      .on(table.reporterId, table.targetType, table.targetId)
+      .where(sql`status = 'open'`),
+    index('reports_target_index').on(table.targetType, table.targetId, table.sequence),
+    index('reports_status_index').on(table.status, sql`coalesce(resolved_at, created_at)`, table.id),
+    index('reports_reporter_id_index').on(table.reporterId),
+    index('reports_target_user_id_index').on(table.targetUserId),
+  ],
 );
+
+/** The file of a reported message. It is a copy, because the sender can delete the original. */
+export const reportAttachments = pgTable('report_attachments', {
+  reportId: uuid()
+    .primaryKey()
+    .references(() => reports.id, { onDelete: 'cascade' }),
+  content: byteaColumn().notNull(),
+});
 
 export const moderationActionType = pgEnum('moderation_action_type', [
   'dismiss',
@@ -50,12 +72,23 @@ export const moderationActionType = pgEnum('moderation_action_type', [
 ]);
 
 /** The audit log. */
-export const moderationActions = pgTable('moderation_actions', {
-  id: idColumn(),
-  moderatorId: userIdColumn(),
-  action: moderationActionType().notNull(),
-  targetType: reportTargetType().notNull(),
-  targetId: uuid().notNull(),
-  reason: text().notNull(),
-  createdAt: instantColumn().notNull(),
-});
+export const moderationActions = pgTable(
+  'moderation_actions',
+  {
+    id: idColumn(),
+    sequence: integer().generatedAlwaysAsIdentity(),
+    moderatorId: userIdColumn(),
+    action: moderationActionType().notNull(),
+    targetType: reportTargetType().notNull(),
+    targetId: uuid().notNull(),
+    targetUserId: uuid().references(() => users.id),
+    reason: text().notNull(),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [
+    uniqueIndex('moderation_actions_sequence_key').on(table.sequence),
+    index('moderation_actions_target_index').on(table.targetType, table.targetId),
+  ],
+);
+
+export type ReportRow = typeof reports.$inferSelect;

@@ -75,6 +75,9 @@ export const users = pgTable(
     uniqueIndex('users_email_key')
       .on(table.email)
       .where(sql`email is not null`),
+    index('users_moderator_index')
+      .on(table.id)
+      .where(sql`is_moderator`),
     index('users_unlisted_index')
       .on(table.id)
       .where(sql`not is_listed`),

@@ -1,3 +1,127 @@
-import { createRouter } from '../../http/router.ts';
+import { z } from '@hono/zod-openapi';
+import { create as createContentDisposition } from 'content-disposition';
+import { createOnce, idempotencyHeadersSchema } from '../../http/idempotency.ts';
+import { createRouter, defineRoute, describeJson, describeJsonBody } from '../../http/router.ts';
+import { idParamsSchema, pageQuerySchema } from '../../http/schemas.ts';
+import { listAuditLog } from './auditLog.ts';
+import { createReport, getOwnReport } from './createReport.ts';
+import { moderateCase } from './moderateCase.ts';
+import { getCase, getReportedAttachment, listCases } from './readCases.ts';
+import { auditPageSchema, casePageSchema, caseQuerySchema, caseSchema, reportInputSchema, reportSchema, resolutionSchema, reversalSchema, targetSchema } from './schemas.ts';
 
 export const moderationRouter = createRouter();
+
+moderationRouter.openapi(
+  defineRoute({
+    operationId: 'createReport',
+    summary: 'Report a task, user, message, proposal, review or question',
+    method: 'post',
+    path: '/reports',
+    access: 'member',
+    request: { headers: idempotencyHeadersSchema, body: describeJsonBody(reportInputSchema) },
+    responses: { 201: describeJson(reportSchema, 'The open report') },
+  }),
+  async (c) => {
+    const { context, viewer } = c.var;
+    const id = await createOnce(c, (context) => createReport(context, viewer, c.req.valid('json')));
+    return c.json(await getOwnReport(context, viewer, id), 201);
+  },
+);
+
+moderationRouter.openapi(
+  defineRoute({
+    operationId: 'listModerationCases',
+    summary: 'List reports, grouped by target',
+    method: 'get',
+    path: '/moderation/reports',
+    access: 'moderator',
+    request: { query: caseQuerySchema },
+    responses: { 200: describeJson(casePageSchema, 'The cases that do not involve the viewer') },
+  }),
+  async (c) => c.json(await listCases(c.var.context, c.var.viewer, c.req.valid('query')), 200),
+);
+
+moderationRouter.openapi(
+  defineRoute({
+    operationId: 'getModerationCase',
+    summary: 'Get the reports, snapshots and history of a target',
+    method: 'get',
+    path: '/moderation/cases/{targetType}/{targetId}',
+    access: 'moderator',
+    request: { params: targetSchema },
+    responses: { 200: describeJson(caseSchema, 'The case') },
+  }),
+  async (c) => c.json(await getCase(c.var.context, c.var.viewer, c.req.valid('param')), 200),
+);
+
+moderationRouter.openapi(
+  defineRoute({
+    operationId: 'resolveReport',
+    summary: 'Dismiss, hide or suspend, resolving every open report of the same target',
+    method: 'post',
+    path: '/moderation/reports/{id}/resolve',
+    access: 'moderator',
+    request: { params: idParamsSchema, body: describeJsonBody(resolutionSchema) },
+    responses: { 200: describeJson(caseSchema, 'The resolved case') },
+  }),
+  async (c) => {
+    const { context, viewer } = c.var;
+    const target = await moderateCase(context, viewer, c.req.valid('param').id, c.req.valid('json'));
+    return c.json(await getCase(context, viewer, target), 200);
+  },
+);
+
+moderationRouter.openapi(
+  defineRoute({
+    operationId: 'reverseResolution',
+    summary: 'Restore the target of a report or reinstate its author',
+    method: 'post',
+    path: '/moderation/reports/{id}/reverse',
+    access: 'moderator',
+    request: { params: idParamsSchema, body: describeJsonBody(reversalSchema) },
+    responses: { 200: describeJson(caseSchema, 'The case') },
+  }),
+  async (c) => {
+    const { context, viewer } = c.var;
+    const target = await moderateCase(context, viewer, c.req.valid('param').id, c.req.valid('json'));
+    return c.json(await getCase(context, viewer, target), 200);
+  },
+);
+
+moderationRouter.openapi(
+  defineRoute({
+    operationId: 'downloadReportedAttachment',
+    summary: 'Download the file of a reported message',
+    method: 'get',
+    path: '/moderation/reports/{id}/attachment',
+    access: 'moderator',
+    request: { params: idParamsSchema },
+    responses: {
+      200: {
+        description: 'The bytes of the file',
+        content: { 'application/octet-stream': { schema: z.string().openapi({ format: 'binary' }) } },
+      },
+    },
+  }),
+  async (c) => {
+    const { context, viewer } = c.var;
+    const { attachment, content } = await getReportedAttachment(context, viewer, c.req.valid('param').id);
+    return c.body(new Uint8Array(content), 200, {
+      'Content-Type': 'application/octet-stream',
+      'Content-Disposition': createContentDisposition(attachment.fileName),
+    });
+  },
+);
+
+moderationRouter.openapi(
+  defineRoute({
+    operationId: 'listAuditLog',
+    summary: 'List moderators’ actions, newest first',
+    method: 'get',
+    path: '/moderation/audit-log',
+    access: 'moderator',
+    request: { query: pageQuerySchema },
+    responses: { 200: describeJson(auditPageSchema, 'The actions on cases that do not involve the viewer') },
+  }),
+  async (c) => c.json(await listAuditLog(c.var.context, c.var.viewer, c.req.valid('query')), 200),
+);

@@ -1,0 +1,191 @@
+import { and, between, desc, eq, exists, isNull, or } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { attachments, conversationMembers, messages, proposals, publications, questions, reviews, tasks, users } from '../../db/schema/index.ts';
+import { isMessageContentVisible, isProposalVisible, isQuestionVisible, isReviewPublic, isTaskVisible, isUserVisible } from '../../db/visibility.ts';
+import { createNotFoundError } from '../../errors.ts';
+import { attachmentColumns } from '../attachments/schemas.ts';
+import { buildMessage } from '../conversations/getMessages.ts';
+import { isMember } from '../conversations/membership.ts';
+import { selectTagLabels } from '../tags/tagLabels.ts';
+import { listEducation } from '../users/education.ts';
+import type { Snapshot, Target, TargetType } from './schemas.ts';
+
+const PRECEDING_MESSAGE_COUNT = 5;
+const PUBLICATION_COUNT = 20;
+
+export interface CapturedTarget {
+  authorId: string | null;
+  affectedUserId?: string;
+  snapshot: Snapshot;
+}
+
+/** Resolves to undefined unless the reporter can see the target. */
+type Capture = (context: Context, reporterId: string, id: string) => Promise<CapturedTarget | undefined>;
+
+type PropertyName = Snapshot['properties'][number]['name'];
+
+/** Omits the properties that have no text. */
+function buildSnapshot(headline: string, texts: Partial<Record<PropertyName, string | null>>): Snapshot {
+  const properties = Object.entries(texts).flatMap(([name, text]) =>
+    text ? [{ name: name as PropertyName, text }] : [],
+  );
+  return { headline, properties, messages: [] };
+}
+
+const captureTask: Capture = async ({ db }, reporterId, id) => {
+  const [row] = await db
+    .select({
+      ownerId: tasks.ownerId,
+      title: tasks.title,
+      objective: tasks.objective,
+      deliverables: tasks.deliverables,
+      tags: selectTagLabels(tasks.tagIds),
+    })
+    .from(tasks)
+    .where(and(eq(tasks.id, id), isTaskVisible(reporterId)));
+  if (!row) {
+    return undefined;
+  }
+  const { ownerId, title, objective, deliverables, tags } = row;
+  return {
+    authorId: ownerId,
+    snapshot: buildSnapshot(title, { objective, deliverables, tags: tags.join(', ') }),
+  };
+};
+
+/** Ignores blocks, so that a user cannot escape a report by blocking first. */
+const captureUser: Capture = async (context, reporterId, id) => {
+  const sharedConversations = context.db
+    .select()
+    .from(conversationMembers)
+    .where(and(eq(conversationMembers.userId, reporterId), eq(conversationMembers.otherUserId, id)));
+  const [row] = await context.db
+    .select({ user: users, tags: selectTagLabels(users.tagIds) })
+    .from(users)
+    .where(and(eq(users.id, id), isNull(users.deletedAt), or(eq(users.isListed, true), exists(sharedConversations))));
+  if (!row) {
+    return undefined;
+  }
+  const { user, tags } = row;
+  const education = await listEducation(context, id);
+  const latestPublications = await context.db
+    .select({ title: publications.title, year: publications.year })
+    .from(publications)
+    .where(eq(publications.userId, id))
+    .orderBy(desc(publications.year))
+    .limit(PUBLICATION_COUNT);
+  return {
+    authorId: id,
+    snapshot: buildSnapshot(user.displayName, {
+      affiliation: user.affiliation,
+      orcid: user.orcid,
+      bio: user.bio,
+      tags: tags.join(', '),
+      skills: [...user.skills, ...user.capabilities].join(', '),
+      education: education.map((entry) => `${entry.degree}, ${entry.institution}`).join('\n'),
+      publications: latestPublications.map(({ title, year }) => `${title} (${year})`).join('\n'),
+    }),
+  };
+};
+
+const captureMessage: Capture = async ({ db }, reporterId, id) => {
+  const [reported] = await db
+    .select()
+    .from(messages)
+    .where(and(eq(messages.id, id), isMember(reporterId, messages.conversationId), isMessageContentVisible()));
+  if (!reported) {
+    return undefined;
+  }
+  const rows = await db
+    .select({ message: messages, attachment: attachmentColumns })
+    .from(messages)
+    .leftJoin(attachments, eq(attachments.messageId, messages.id))
+    .where(
+      and(
+        eq(messages.conversationId, reported.conversationId),
+        between(messages.sequence, reported.sequence - PRECEDING_MESSAGE_COUNT, reported.sequence),
+      ),
+    )
+    .orderBy(messages.sequence);
+  const thread = rows
+    .map((row) => buildMessage(row, reporterId))
+    .map((message) => ({
+      id: message.id,
+      isByReporter: message.senderId === reporterId,
+      isReported: message.id === id,
+      body: message.body,
+      attachment: message.attachment,
+      sentAt: message.sentAt,
+    }));
+  const headline = reported.body || (thread.at(-1)?.attachment?.fileName ?? '');
+  return { authorId: reported.senderId, snapshot: { headline, properties: [], messages: thread } };
+};
+
+const captureProposal: Capture = async ({ db }, reporterId, id) => {
+  const [row] = await db
+    .select({ proposal: proposals, task: tasks.title })
+    .from(proposals)
+    .innerJoin(tasks, eq(tasks.id, proposals.taskId))
+    .where(and(eq(proposals.id, id), isProposalVisible(reporterId)));
+  if (!row) {
+    return undefined;
+  }
+  const { proposerId, approach, terms } = row.proposal;
+  return { authorId: proposerId, snapshot: buildSnapshot(approach, { approach, terms, task: row.task }) };
+};
+
+const captureReview: Capture = async ({ db }, reporterId, id) => {
+  const [row] = await db
+    .select({ review: reviews, subject: users.displayName })
+    .from(reviews)
+    .innerJoin(users, eq(users.id, reviews.subjectId))
+    .where(and(eq(reviews.id, id), isReviewPublic(), isUserVisible(reporterId, reviews.subjectId)));
+  if (!row) {
+    return undefined;
+  }
+  const { authorId, subjectId, rating, comment } = row.review;
+  return {
+    authorId,
+    affectedUserId: subjectId,
+    snapshot: buildSnapshot(comment, { comment, rating: `${rating} / 5`, subject: row.subject }),
+  };
+};
+
+const captureQuestion: Capture = async ({ db }, reporterId, id) => {
+  const [row] = await db
+    .select({ question: questions, task: tasks.title, ownerId: tasks.ownerId })
+    .from(questions)
+    .innerJoin(tasks, eq(tasks.id, questions.taskId))
+    .where(and(eq(questions.id, id), isQuestionVisible(reporterId)));
+  if (!row) {
+    return undefined;
+  }
+  const { askerId, body, answer } = row.question;
+  return {
+    authorId: askerId,
+    affectedUserId: row.ownerId,
+    snapshot: buildSnapshot(body, { question: body, answer, task: row.task }),
+  };
+};
+
+const CAPTURE_BY_TYPE: Record<TargetType, Capture> = {
+  task: captureTask,
+  user: captureUser,
+  message: captureMessage,
+  proposal: captureProposal,
+  review: captureReview,
+  question: captureQuestion,
+};
+
+/** Reads a target as the reporter sees it, and throws a 404 if they cannot. */
+export async function captureTarget(
+  context: Context,
+  reporterId: string,
+  { targetType, targetId }: Target,
+): Promise<CapturedTarget> {
+  const captured = await CAPTURE_BY_TYPE[targetType](context, reporterId, targetId);
+  if (!captured) {
+    throw createNotFoundError(targetType === 'user' ? 'profile' : targetType, targetId);
+  }
+  return captured;
+}

@@ -1,0 +1,21 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { reports } from '../../db/schema/index.ts';
+import type { UserIdExpression } from '../../db/visibility.ts';
+
+/** A literal target, or a table that has the target columns. */
+interface TargetExpression {
+  targetType: string | SQLWrapper;
+  targetId: string | SQLWrapper;
+}
+
+export function isSameTarget(left: TargetExpression, right: TargetExpression): SQL {
+  return sql`(${left.targetType} = ${right.targetType} and ${left.targetId} = ${right.targetId})`;
+}
+
+/** The user reported the target, wrote it or is affected by it, and so may not moderate it. */
+export function isOwnCase(userId: UserIdExpression, target: TargetExpression): SQL {
+  return sql`exists (
+    select from ${reports} own
+    where own.target_type = ${target.targetType} and own.target_id = ${target.targetId}
+      and ${userId}::uuid in (own.reporter_id, own.target_user_id, own.affected_user_id))`;
+}

@@ -1,0 +1,93 @@
+import { and, eq, isNull, not, notExists, sql } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { getFirstRow } from '../../db/database.ts';
+import { lockActor } from '../../db/locks.ts';
+import { consumeRateLimit } from '../../db/rateLimits.ts';
+import { attachments, blocks, reportAttachments, reports, users, type ReportRow } from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { ApiError } from '../../errors.ts';
+import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { captureTarget } from './captureTarget.ts';
+import { isOwnCase } from './caseConditions.ts';
+import type { Report, ReportInput } from './schemas.ts';
+
+async function copyReportedAttachment({ db }: Context, report: ReportRow): Promise<void> {
+  await db.insert(reportAttachments).select(
+    db
+      .select({ reportId: sql`${report.id}::uuid`.as('report_id'), content: attachments.content })
+      .from(attachments)
+      .where(eq(attachments.messageId, report.targetId)),
+  );
+}
+
+async function notifyModerators(context: Context, report: ReportRow): Promise<void> {
+  const moderators = await context.db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(sql`${users.isModerator}`, isNull(users.suspendedAt), not(isOwnCase(users.id, report))));
+  const moderatorIds = moderators.map((moderator) => moderator.id);
+  await notifyUsers(context, moderatorIds, { type: 'report_received', refId: report.id });
+}
+
+/** Returns the report's id. */
+export function createReport(context: Context, viewer: { id: string }, input: ReportInput): Promise<string> {
+  const { targetType, targetId, reason, details } = input;
+  return runTransaction(context, async (context) => {
+    const { authorId } = await captureTarget(context, viewer.id, input);
+    if (authorId === viewer.id) {
+      throw new ApiError('forbidden', 'You can’t report your own content');
+    }
+    // The author's lock orders this report against the deletion of their account.
+    await lockActor(context, viewer.id, authorId ? [authorId] : []);
+    const { snapshot, affectedUserId } = await captureTarget(context, viewer.id, input);
+    const [report] = await context.db
+      .insert(reports)
+      .values({
+        reporterId: viewer.id,
+        targetType,
+        targetId,
+        targetUserId: authorId,
+        affectedUserId,
+        reason,
+        details: details || null,
+        snapshot,
+        createdAt: context.clock.now(),
+      })
+      .onConflictDoNothing()
+      .returning();
+    if (!report) {
+      throw new ApiError('conflict', 'You’ve already reported this. We’ll tell you the outcome.', {
+        detail: `user ${viewer.id} has an open report of ${targetType} ${targetId}`,
+      });
+    }
+    await consumeRateLimit(context, 'reports', viewer.id);
+    if (targetType === 'message') {
+      await copyReportedAttachment(context, report);
+    }
+    await notifyModerators(context, report);
+    return report.id;
+  });
+}
+
+export async function getOwnReport({ db }: Context, viewer: { id: string }, reportId: string): Promise<Report> {
+  const viewerBlock = db
+    .select()
+    .from(blocks)
+    .where(and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, users.id)));
+  const row = getFirstRow(
+    await db
+      .select({
+        id: reports.id,
+        targetType: reports.targetType,
+        targetId: reports.targetId,
+        reason: reports.reason,
+        status: reports.status,
+        createdAt: reports.createdAt,
+        blockableUser: { id: users.id, displayName: users.displayName },
+      })
+      .from(reports)
+      .leftJoin(users, and(eq(users.id, reports.targetUserId), isNull(users.deletedAt), notExists(viewerBlock)))
+      .where(and(eq(reports.id, reportId), eq(reports.reporterId, viewer.id))),
+  );
+  return { ...row, createdAt: row.createdAt.toISOString() };
+}

@@ -1,0 +1,82 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { getFirstRow } from '../../db/database.ts';
+import { lockTask } from '../../db/locks.ts';
+import { messages, proposals, questions, reviews, tasks } from '../../db/schema/index.ts';
+import { publishEvents, type CHANGED_RESOURCES } from '../../realtime/events.ts';
+import { getMemberIds } from '../conversations/membership.ts';
+import { updateProposalCount } from '../proposals/declinePendingProposals.ts';
+import { recomputeUserRating } from '../reviews/recomputeUserRating.ts';
+import type { Target, TargetType } from './schemas.ts';
+import { updateListing } from './updateListing.ts';
+
+interface HiddenColumns {
+  hiddenAt: Date | null;
+  hiddenReason: string | null;
+}
+
+type Update = (context: Context, id: string, columns: HiddenColumns) => Promise<void>;
+
+function publishChange(
+  context: Context,
+  resource: (typeof CHANGED_RESOURCES)[number],
+  id: string,
+  userIds: string[],
+): Promise<void> {
+  return publishEvents(context, [{ type: 'resource.changed', resource, id, userIds }]);
+}
+
+const updateTask: Update = async (context, id, columns) => {
+  const { ownerId } = await lockTask(context, id);
+  await context.db.update(tasks).set(columns).where(eq(tasks.id, id));
+  await publishChange(context, 'task', id, [ownerId]);
+};
+
+const updateMessage: Update = async (context, id, columns) => {
+  const { conversationId } = getFirstRow(
+    await context.db.update(messages).set(columns).where(eq(messages.id, id)).returning(),
+  );
+  await publishChange(context, 'conversation', conversationId, await getMemberIds(context, conversationId));
+};
+
+const updateProposal: Update = async (context, id, columns) => {
+  const { taskId, proposerId } = getFirstRow(await context.db.select().from(proposals).where(eq(proposals.id, id)));
+  const task = await lockTask(context, taskId);
+  await context.db.update(proposals).set(columns).where(eq(proposals.id, id));
+  await updateProposalCount(context, task);
+  await publishChange(context, 'proposal', id, [proposerId, task.ownerId]);
+};
+
+const updateReview: Update = async (context, id, columns) => {
+  const { subjectId } = getFirstRow(
+    await context.db.update(reviews).set(columns).where(eq(reviews.id, id)).returning(),
+  );
+  await recomputeUserRating(context, subjectId);
+  await publishChange(context, 'user', subjectId, [subjectId]);
+};
+
+const updateQuestion: Update = async (context, id, columns) => {
+  const { taskId, askerId } = getFirstRow(await context.db.select().from(questions).where(eq(questions.id, id)));
+  const { ownerId } = await lockTask(context, taskId);
+  await context.db.update(questions).set(columns).where(eq(questions.id, id));
+  await publishChange(context, 'task', taskId, [askerId, ownerId]);
+};
+
+const UPDATE_BY_TYPE: Record<TargetType, Update> = {
+  task: updateTask,
+  user: updateListing,
+  message: updateMessage,
+  proposal: updateProposal,
+  review: updateReview,
+  question: updateQuestion,
+};
+
+// The caller of these functions holds the locks of the target's author and of the affected user.
+
+export function hideTarget(context: Context, { targetType, targetId }: Target, reason: string): Promise<void> {
+  return UPDATE_BY_TYPE[targetType](context, targetId, { hiddenAt: context.clock.now(), hiddenReason: reason });
+}
+
+export function restoreTarget(context: Context, { targetType, targetId }: Target): Promise<void> {
+  return UPDATE_BY_TYPE[targetType](context, targetId, { hiddenAt: null, hiddenReason: null });
+}

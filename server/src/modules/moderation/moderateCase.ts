@@ -1,0 +1,133 @@
+import { and, desc, eq } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { getFirstRow } from '../../db/database.ts';
+import { lockActor } from '../../db/locks.ts';
+import { moderationActions, reports, type ReportRow } from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { ApiError, createNotFoundError } from '../../errors.ts';
+import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { getCaseActions, getCaseState, type CaseState } from './caseActions.ts';
+import { isOwnCase, isSameTarget } from './caseConditions.ts';
+import { hideTarget, restoreTarget } from './hideTarget.ts';
+import type { ModerationAction, Target } from './schemas.ts';
+import { reinstateUser, suspendUser } from './suspendUser.ts';
+
+interface Decision {
+  action: ModerationAction;
+  reason: string;
+}
+
+type LoggedAction = typeof moderationActions.$inferSelect;
+
+/** Locks the users of the case, which serializes moderators, and returns the report. */
+async function lockCase(context: Context, moderatorId: string, reportId: string): Promise<ReportRow> {
+  const [report] = await context.db.select().from(reports).where(eq(reports.id, reportId));
+  if (!report) {
+    throw createNotFoundError('report', reportId);
+  }
+  const userIds = [report.targetUserId, report.affectedUserId].filter((id) => id !== null);
+  await lockActor(context, moderatorId, userIds);
+  const isOwnReport = and(eq(reports.id, reportId), isOwnCase(moderatorId, report));
+  if ((await context.db.$count(reports, isOwnReport)) > 0) {
+    throw new ApiError('forbidden', 'This case involves you, so another moderator has to decide it', {
+      detail: `moderator ${moderatorId} is involved in the case of report ${reportId}`,
+    });
+  }
+  return report;
+}
+
+async function isRepeatedAction(
+  context: Context,
+  moderatorId: string,
+  target: Target,
+  action: ModerationAction,
+): Promise<boolean> {
+  const [latest] = await context.db
+    .select()
+    .from(moderationActions)
+    .where(isSameTarget(moderationActions, target))
+    .orderBy(desc(moderationActions.sequence))
+    .limit(1);
+  return latest?.moderatorId === moderatorId && latest.action === action;
+}
+
+async function resolveReports(
+  context: Context,
+  target: Target,
+  outcome: 'report_actioned' | 'report_dismissed',
+): Promise<void> {
+  const resolvedReports = await context.db
+    .update(reports)
+    .set({ status: 'resolved', resolvedAt: context.clock.now() })
+    .where(and(isSameTarget(reports, target), eq(reports.status, 'open')))
+    .returning({ id: reports.id, reporterId: reports.reporterId });
+  for (const report of resolvedReports) {
+    await notifyUsers(context, [report.reporterId], { type: outcome, refId: report.id });
+  }
+}
+
+async function applyAction(context: Context, logged: LoggedAction, { target, author }: CaseState): Promise<void> {
+  const authorIds = target?.authorId ? [target.authorId] : [];
+  switch (logged.action) {
+    case 'dismiss':
+      return resolveReports(context, logged, 'report_dismissed');
+    case 'hide':
+      if (!target?.hiddenAt) {
+        await hideTarget(context, logged, logged.reason);
+        await notifyUsers(context, authorIds, { type: 'content_hidden', refId: logged.id });
+      }
+      return resolveReports(context, logged, 'report_actioned');
+    case 'suspend':
+      if (author && !author.suspendedAt) {
+        await suspendUser(context, author.id, logged.reason);
+      }
+      return resolveReports(context, logged, 'report_actioned');
+    case 'restore':
+      await restoreTarget(context, logged);
+      return notifyUsers(context, authorIds, { type: 'content_restored', refId: logged.id });
+    case 'reinstate':
+      return author && reinstateUser(context, author.id);
+  }
+}
+
+/**
+ * Logs and applies a decision on the case that `reportId` belongs to, and returns the case's target.
+ * A moderator who repeats the case's latest action changes nothing.
+ */
+export function moderateCase(
+  context: Context,
+  moderator: { id: string },
+  reportId: string,
+  { action, reason }: Decision,
+): Promise<Target> {
+  return runTransaction(context, async (context) => {
+    const report = await lockCase(context, moderator.id, reportId);
+    const target = { targetType: report.targetType, targetId: report.targetId };
+    const openCount = await context.db.$count(reports, and(isSameTarget(reports, target), eq(reports.status, 'open')));
+    const state = await getCaseState(context, report, openCount > 0);
+    const allowedActions = getCaseActions(state);
+    if (!allowedActions.includes(action)) {
+      if (await isRepeatedAction(context, moderator.id, target, action)) {
+        return target;
+      }
+      throw new ApiError('conflict', 'This case has changed. Check its history first.', {
+        detail: `action "${action}" on report ${reportId}, expected one of [${allowedActions.join(', ')}]`,
+      });
+    }
+    const logged = getFirstRow(
+      await context.db
+        .insert(moderationActions)
+        .values({
+          ...target,
+          targetUserId: report.targetUserId,
+          moderatorId: moderator.id,
+          action,
+          reason,
+          createdAt: context.clock.now(),
+        })
+        .returning(),
+    );
+    await applyAction(context, logged, state);
+    return target;
+  });
+}

@@ -1,0 +1,140 @@
+import { and, desc, eq, not, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { buildPage, isAfterTimeCursor, type Page } from '../../db/pagination.ts';
+import { moderationActions, reportAttachments, reports, users, type ReportRow } from '../../db/schema/index.ts';
+import { createNotFoundError } from '../../errors.ts';
+import type { Attachment } from '../attachments/schemas.ts';
+import { buildParticipant, userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
+import { getAuditPage } from './auditLog.ts';
+import { getCaseActions, getCaseState } from './caseActions.ts';
+import { isOwnCase, isSameTarget } from './caseConditions.ts';
+import { snapshotSchema, type CaseQuery, type CaseReport, type CaseSummary, type ModerationAction, type ModerationCase, type Snapshot, type Target } from './schemas.ts';
+
+const CASE_DETAIL_LIMIT = 50;
+
+const changedAt = sql`coalesce(${reports.resolvedAt}, ${reports.createdAt})`;
+
+const siblingReports = sql`
+  ${reports} sibling
+  where sibling.target_type = ${reports.targetType} and sibling.target_id = ${reports.targetId}`;
+
+/** Resolving a case resolves all of its reports, so the latest one has the case's status. */
+const isLatestReport = sql`not exists (select from ${siblingReports} and sibling.sequence > ${reports.sequence})`;
+
+interface CaseRow {
+  report: ReportRow;
+  author: UserSummaryRow | null;
+  reasons: CaseSummary['reasons'];
+  reportCount: number;
+  latestAction: ModerationAction | null;
+}
+
+function selectCases(
+  context: Context,
+  moderatorId: string,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<CaseRow[]> {
+  const currentReports = sql`${siblingReports} and sibling.status = ${reports.status}`;
+  return context.db
+    .select({
+      report: reports,
+      author: userSummaryColumns,
+      reasons: sql<CaseRow['reasons']>`(select array_agg(distinct sibling.reason)::text[] from ${currentReports})`,
+      reportCount: sql<number>`(select count(*)::int from ${currentReports})`,
+      latestAction: sql<ModerationAction | null>`(
+        select ${moderationActions.action} from ${moderationActions}
+        where ${isSameTarget(moderationActions, reports)}
+        order by ${moderationActions.sequence} desc limit 1)`,
+    })
+    .from(reports)
+    .leftJoin(users, eq(users.id, reports.targetUserId))
+    .where(and(condition, isLatestReport, not(isOwnCase(moderatorId, reports))))
+    .orderBy(desc(changedAt), desc(reports.id))
+    .limit(limit);
+}
+
+function parseSnapshot(report: ReportRow): Snapshot | null {
+  return report.snapshot === null ? null : snapshotSchema.parse(report.snapshot);
+}
+
+function buildCaseSummary({ report, author, reasons, reportCount, latestAction }: CaseRow): CaseSummary {
+  return {
+    id: report.id,
+    targetType: report.targetType,
+    targetId: report.targetId,
+    status: report.status,
+    headline: parseSnapshot(report)?.headline ?? null,
+    author: buildParticipant(author),
+    reasons,
+    reportCount,
+    latestAction,
+    createdAt: report.createdAt.toISOString(),
+  };
+}
+
+/** Lists the cases with `status`, most recently reported or resolved first. */
+export async function listCases(
+  context: Context,
+  moderator: { id: string },
+  { status, cursor, limit }: CaseQuery,
+): Promise<Page<CaseSummary>> {
+  const condition = and(eq(reports.status, status), isAfterTimeCursor(cursor, changedAt, reports.id));
+  const rows = await selectCases(context, moderator.id, condition, limit + 1);
+  return buildPage(rows, limit, ({ report }) => [report.resolvedAt ?? report.createdAt, report.id], buildCaseSummary);
+}
+
+async function listCaseReports(context: Context, target: Target): Promise<CaseReport[]> {
+  const rows = await context.db
+    .select({ report: reports, reporter: userSummaryColumns })
+    .from(reports)
+    .innerJoin(users, eq(users.id, reports.reporterId))
+    .where(isSameTarget(reports, target))
+    .orderBy(desc(reports.sequence))
+    .limit(CASE_DETAIL_LIMIT);
+  return rows.map(({ report, reporter }) => ({
+    id: report.id,
+    reporter: buildParticipant(reporter),
+    reason: report.reason,
+    details: report.details,
+    snapshot: parseSnapshot(report),
+    status: report.status,
+    createdAt: report.createdAt.toISOString(),
+  }));
+}
+
+export async function getCase(context: Context, moderator: { id: string }, target: Target): Promise<ModerationCase> {
+  const [row] = await selectCases(context, moderator.id, isSameTarget(reports, target), 1);
+  if (!row) {
+    throw createNotFoundError('case', target.targetId);
+  }
+  const state = await getCaseState(context, row.report, row.report.status === 'open');
+  const history = await getAuditPage(context, isSameTarget(moderationActions, target), { limit: CASE_DETAIL_LIMIT });
+  return {
+    ...buildCaseSummary(row),
+    isTargetDeleted: state.target === undefined,
+    hiddenReason: state.target?.hiddenReason ?? null,
+    suspensionReason: state.author?.suspensionReason ?? null,
+    reports: await listCaseReports(context, target),
+    history: history.items,
+    allowedActions: getCaseActions(state),
+  };
+}
+
+/** Returns the file of the reported message. The files of the messages before it are not stored. */
+export async function getReportedAttachment(
+  context: Context,
+  moderator: { id: string },
+  reportId: string,
+): Promise<{ attachment: Attachment; content: Buffer }> {
+  const [row] = await context.db
+    .select({ report: reports, content: reportAttachments.content })
+    .from(reports)
+    .innerJoin(reportAttachments, eq(reportAttachments.reportId, reports.id))
+    .where(and(eq(reports.id, reportId), not(isOwnCase(moderator.id, reports))));
+  const attachment = row && parseSnapshot(row.report)?.messages.find((message) => message.isReported)?.attachment;
+  if (!attachment) {
+    throw createNotFoundError('file', reportId);
+  }
+  return { attachment, content: row.content };
+}

@@ -1,0 +1,37 @@
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { collaborations, type CollaborationRow } from '../../db/schema/index.ts';
+import { publishEvents } from '../../realtime/events.ts';
+import { getPartnerId, isCollaborationMember, publishCollaborationChange } from '../collaborations/members.ts';
+import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { updateListing } from './updateListing.ts';
+
+// The caller of these functions holds the user's lock.
+
+function listActiveCollaborations(context: Context, userId: string): Promise<CollaborationRow[]> {
+  return context.db
+    .select()
+    .from(collaborations)
+    .where(and(eq(collaborations.status, 'active'), isCollaborationMember(userId)));
+}
+
+/** Keeps the user's sessions, so that they can read the reason, export and delete the account. */
+export async function suspendUser(context: Context, userId: string, reason: string): Promise<void> {
+  await updateListing(context, userId, { suspendedAt: context.clock.now(), suspensionReason: reason });
+  await publishEvents(context, [{ type: 'sockets.close', userIds: [userId] }]);
+  for (const collaboration of await listActiveCollaborations(context, userId)) {
+    await notifyUsers(context, [getPartnerId(collaboration, userId)], {
+      type: 'partner_suspended',
+      refId: collaboration.id,
+      taskId: collaboration.taskId,
+    });
+    await publishCollaborationChange(context, collaboration);
+  }
+}
+
+export async function reinstateUser(context: Context, userId: string): Promise<void> {
+  await updateListing(context, userId, { suspendedAt: null, suspensionReason: null });
+  for (const collaboration of await listActiveCollaborations(context, userId)) {
+    await publishCollaborationChange(context, collaboration);
+  }
+}

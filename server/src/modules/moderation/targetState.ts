@@ -1,0 +1,32 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { messages, proposals, questions, reviews, tasks, users } from '../../db/schema/index.ts';
+import type { Target } from './schemas.ts';
+
+const SOURCE_BY_TYPE = {
+  task: { table: tasks, authorId: tasks.ownerId },
+  user: { table: users, authorId: users.id },
+  message: { table: messages, authorId: messages.senderId },
+  proposal: { table: proposals, authorId: proposals.proposerId },
+  review: { table: reviews, authorId: reviews.authorId },
+  question: { table: questions, authorId: questions.askerId },
+};
+
+export interface TargetState {
+  authorId: string | null;
+  hiddenAt: Date | null;
+  hiddenReason: string | null;
+}
+
+/** Returns undefined if the target has been deleted since it was reported. */
+export async function findTargetState(
+  context: Context,
+  { targetType, targetId }: Target,
+): Promise<TargetState | undefined> {
+  const { table, authorId } = SOURCE_BY_TYPE[targetType];
+  const [state] = await context.db
+    .select({ authorId, hiddenAt: table.hiddenAt, hiddenReason: table.hiddenReason })
+    .from(table)
+    .where(and(eq(table.id, targetId), 'deletedAt' in table ? isNull(table.deletedAt) : undefined));
+  return state;
+}
