@@ -1,3 +1,18 @@
 import type { ScreenRegistry } from '@/app/navigation/types';
+import { requireModerator } from '@/components/moderation/requireModerator';
 
-export const moderationScreens = {} satisfies Partial<ScreenRegistry>;
+import { AuditLogScreen } from './AuditLogScreen';
+import { BlockedUsersScreen } from './BlockedUsersScreen';
+import { ReportScreen } from './ReportScreen';
+import { StaffCaseScreen } from './StaffCaseScreen';
+import { StaffScreen } from './StaffScreen';
+import { SuspendedScreen } from './SuspendedScreen';
+
+export const moderationScreens = {
+  Report: ReportScreen,
+  BlockedUsers: BlockedUsersScreen,
+  Suspended: SuspendedScreen,
+  Staff: requireModerator(StaffScreen),
+  StaffCase: requireModerator(StaffCaseScreen),
+  AuditLog: requireModerator(AuditLogScreen),
+} satisfies Partial<ScreenRegistry>;

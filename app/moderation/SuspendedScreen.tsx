@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { setQueryData, useMe, useWrite } from '@/api';
+import type { ScreenProps } from '@/app/navigation/types';
+import { useSignOut } from '@/components/auth/useSignOut';
+import { StackScrollScreen } from '@/components/common/StackScreen';
+import { IconAvatar } from '@/ui/Avatar';
+import { Card } from '@/ui/Card';
+import { Column } from '@/ui/Layout';
+import { Section } from '@/ui/Section';
+import { SettingsGroup, SettingsRow } from '@/ui/Settings';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
+import { showToast } from '@/ui/Toast';
+
+export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>): ReactElement {
+  const { t } = useTranslation('moderation');
+  const { suspension } = useMe();
+  const signOut = useSignOut();
+  const statusCheck = useWrite((api) => api.get('/me', {}), {
+    onSuccess: (me) => {
+      setQueryData('/me', {}, me);
+      if (me.suspension) showToast(t('suspended.unchanged'), { tone: 'info' });
+    },
+  });
+
+  return (
+    <StackScrollScreen>
+      <Column align="center" gap="lg" style={styles.introduction}>
+        <IconAvatar icon="person_off" hue="red" size={88} />
+        <Text variant="title" align="center">
+          {t('suspended.title')}
+        </Text>
+        <Text tone="secondary" align="center">
+          {t('suspended.message')}
+        </Text>
+      </Column>
+      <Section label={t('suspended.reason')}>
+        <Card>
+          <Text>{suspension?.reason}</Text>
+        </Card>
+      </Section>
+      <SettingsGroup label={t('suspended.options')}>
+        <SettingsRow
+          icon="refresh"
+          label={t('suspended.check')}
+          trailingIcon={null}
+          busy={statusCheck.isPending}
+          onPress={() => void statusCheck.run()}
+        />
+        <SettingsRow icon="logout" label={t('suspended.signOut')} trailingIcon={null} onPress={() => void signOut()} />
+        <SettingsRow
+          icon="delete"
+          label={t('suspended.delete')}
+          destructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </SettingsGroup>
+    </StackScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingTop: spacing.gutter, paddingBottom: spacing.md },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AuditEntry } from '@/api/moderation';
+import { IconAvatar } from '@/ui/Avatar';
+import { ListRow } from '@/ui/ListRow';
+import { formatDate, formatTime } from '@/utils/dates';
+
+import { ACTION_APPEARANCE } from './appearance';
+
+interface AuditEntryRowProps {
+  entry: AuditEntry;
+  /** Without it the row is inert and shows the whole reason. */
+  onPress?(): void;
+}
+
+export function AuditEntryRow({ entry, onPress }: AuditEntryRowProps): ReactElement {
+  const { t } = useTranslation('moderation');
+  const { action, targetType, author, moderator, reason, createdAt } = entry;
+  const signature = `${moderator.displayName} · ${formatDate(createdAt)}, ${formatTime(createdAt)}`;
+  return (
+    <ListRow
+      title={t(`actions.${action}.entry`, { name: author.displayName, target: t(`targetNouns.${targetType}`) })}
+      subtitle={`${signature}\n${t('audit.reason', { reason })}`}
+      subtitleLines={onPress ? 4 : 0}
+      leading={<IconAvatar {...ACTION_APPEARANCE[action]} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { limits } from '@/api/generated/limits';
+import { setCachedCase, type ModerationAction, type ModerationCase } from '@/api/moderation';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useSubmit } from '@/components/forms/useSubmit';
+import { Button } from '@/ui/Button';
+import { Column } from '@/ui/Layout';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { showToast } from '@/ui/Toast';
+
+import { ACTION_APPEARANCE } from './appearance';
+
+interface CaseActionSheetProps {
+  moderationCase: ModerationCase;
+  action: ModerationAction;
+  isOpen: boolean;
+  onClose(): void;
+}
+
+/** Asks for the reason of `action` and applies it. */
+export function CaseActionSheet({ moderationCase, action, isOpen, onClose }: CaseActionSheetProps): ReactElement {
+  const { t } = useTranslation(['moderation', 'common']);
+  const { id, author, targetType } = moderationCase;
+  const names = { name: author.displayName, target: t(`targetNouns.${targetType}`) };
+  const isReasonShownToAuthor = action === 'hide' || action === 'suspend';
+  const form = useForm({ defaultValues: { reason: '' } });
+  const submission = useSubmit(
+    form,
+    (api, { reason }) =>
+      action === 'restore' || action === 'reinstate'
+        ? api.post('/moderation/reports/{id}/reverse', { path: { id }, body: { action, reason } })
+        : api.post('/moderation/reports/{id}/resolve', { path: { id }, body: { action, reason } }),
+    {
+      invalidates: ['*'],
+      onSuccess: (updatedCase) => {
+        setCachedCase(updatedCase);
+        showToast(t(`actions.${action}.entry`, names));
+        form.reset({ reason: '' });
+        onClose();
+      },
+    },
+  );
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t(`actions.${action}.title`, names)}>
+      <Text>{t(`actions.${action}.message`, names)}</Text>
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label={t('case.reasonLabel')}
+        hint={t(isReasonShownToAuthor ? 'case.sharedReasonHint' : 'case.privateReasonHint', names)}
+        limits={limits.ResolutionInput.reason}
+        multiline
+        minLines={3}
+      />
+      <Column>
+        <SubmitButton
+          submission={submission}
+          variant={ACTION_APPEARANCE[action].hue === 'red' ? 'destructive' : 'primary'}
+          label={t(`actions.${action}.label`, names)}
+        />
+        <Button variant="outlined" label={t('common:actions.cancel')} onPress={onClose} />
+      </Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ModerationAction, ModerationCase } from '@/api/moderation';
+import { useActionMenu } from '@/ui/ActionMenu';
+import { Button } from '@/ui/Button';
+
+import { ACTION_APPEARANCE } from './appearance';
+import { CaseActionSheet } from './CaseActionSheet';
+
+export function CaseFooter({ moderationCase }: { moderationCase: ModerationCase }): ReactElement {
+  const { t } = useTranslation('moderation');
+  const actionMenu = useActionMenu();
+  const [sheet, setSheet] = useState<{ action: ModerationAction; isOpen: boolean }>();
+  const { status, author, targetType, allowedActions } = moderationCase;
+  const names = { name: author.displayName, target: t(`targetNouns.${targetType}`) };
+
+  function showActions(): void {
+    actionMenu.show({
+      actions: allowedActions.map((action) => ({
+        label: t(`actions.${action}.label`, names),
+        icon: ACTION_APPEARANCE[action].icon,
+        destructive: ACTION_APPEARANCE[action].hue === 'red',
+        onPress: () => setSheet({ action, isOpen: true }),
+      })),
+    });
+  }
+
+  return (
+    <>
+      <Button
+        icon="gavel"
+        variant={status === 'open' ? 'primary' : 'secondary'}
+        label={t(status === 'open' ? 'case.decide' : 'case.changeDecision')}
+        onPress={showActions}
+      />
+      {sheet && (
+        // The key keeps a reason typed for one action out of another's form.
+        <CaseActionSheet
+          key={sheet.action}
+          moderationCase={moderationCase}
+          {...sheet}
+          onClose={() => setSheet({ ...sheet, isOpen: false })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import type { Schemas } from '@/api';
+import type { ModerationAction } from '@/api/moderation';
+import type { IconName } from '@/ui/Icon';
+import type { Hue } from '@/ui/theme';
+
+export const TARGET_ICONS: Record<Schemas['ReportTargetType'], IconName> = {
+  task: 'science',
+  user: 'person',
+  message: 'chat_bubble',
+  proposal: 'description',
+  review: 'rate_review',
+  question: 'help',
+};
+
+export const REASON_ICONS: Record<Schemas['ReportReason'], IconName> = {
+  spam: 'campaign',
+  harassment: 'warning',
+  impersonation: 'badge',
+  authorship_for_sale: 'payments',
+  personal_data: 'lock',
+  other: 'more_horiz',
+};
+
+export const ACTION_APPEARANCE: Record<ModerationAction, { icon: IconName; hue: Hue }> = {
+  dismiss: { icon: 'check', hue: 'gray' },
+  hide: { icon: 'visibility_off', hue: 'red' },
+  restore: { icon: 'visibility', hue: 'mint' },
+  suspend: { icon: 'person_off', hue: 'red' },
+  reinstate: { icon: 'person_check', hue: 'mint' },
+};
