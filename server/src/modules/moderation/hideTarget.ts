@@ -5,7 +5,7 @@ import { lockTask } from '../../db/locks.ts';
 import { messages, proposals, questions, reviews, tasks } from '../../db/schema/index.ts';
 import { publishEvents, type CHANGED_RESOURCES } from '../../realtime/events.ts';
 import { getMemberIds } from '../conversations/membership.ts';
-import { updateProposalCount } from '../proposals/declinePendingProposals.ts';
+import { updateProposalCount } from '../proposals/proposalCount.ts';
 import { recomputeUserRating } from '../reviews/recomputeUserRating.ts';
 import type { Target, TargetType } from './schemas.ts';
 import { updateListing } from './updateListing.ts';
@@ -43,7 +43,7 @@ const updateProposal: Update = async (context, id, columns) => {
   const { taskId, proposerId } = getFirstRow(await context.db.select().from(proposals).where(eq(proposals.id, id)));
   const task = await lockTask(context, taskId);
   await context.db.update(proposals).set(columns).where(eq(proposals.id, id));
-  await updateProposalCount(context, task);
+  await updateProposalCount(context, task.id);
   await publishChange(context, 'proposal', id, [proposerId, task.ownerId]);
 };
 

@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { proposals, tasks, users, type UserRow } from '../../db/schema/index.ts';
 import { publishEvents } from '../../realtime/events.ts';
-import { updateProposalCount } from '../proposals/declinePendingProposals.ts';
+import { updateProposalCount } from '../proposals/proposalCount.ts';
 import { updateUser } from '../users/updateUser.ts';
 
 type ListingChanges = Partial<Pick<UserRow, 'hiddenAt' | 'hiddenReason' | 'suspendedAt' | 'suspensionReason'>>;
@@ -20,7 +20,7 @@ export async function updateListing(context: Context, userId: string, changes: L
     .for('no key update', { of: tasks });
   await updateUser(context, user, changes);
   for (const task of proposedTasks) {
-    await updateProposalCount(context, task);
+    await updateProposalCount(context, task.id);
     await publishEvents(context, [
       { type: 'resource.changed', resource: 'task', id: task.id, userIds: [task.ownerId] },
     ]);
