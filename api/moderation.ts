@@ -20,7 +20,11 @@ export function useModerationCase({ targetType, targetId }: ReportTarget): Query
 
 export function setCachedCase(moderationCase: ModerationCase): void {
   const { targetType, targetId } = moderationCase;
-  setQueryData('/moderation/cases/{targetType}/{targetId}', { path: { targetType, targetId } }, moderationCase);
+  setQueryData(
+    '/moderation/cases/{targetType}/{targetId}',
+    { path: { targetType, targetId } },
+    moderationCase,
+  );
 }
 
 export function useAuditLog(): PagedList<AuditEntry> {

@@ -19,7 +19,12 @@ export function AuditLogScreen({ navigation }: ScreenProps<'AuditLog'>): ReactEl
         renderItem={({ item }) => (
           <AuditEntryRow
             entry={item}
-            onPress={() => navigation.navigate('StaffCase', { targetType: item.targetType, targetId: item.targetId })}
+            onPress={() =>
+              navigation.navigate('StaffCase', {
+                targetType: item.targetType,
+                targetId: item.targetId,
+              })
+            }
           />
         )}
         skeleton={<RowsSkeleton count={6} />}
@@ -28,7 +33,11 @@ export function AuditLogScreen({ navigation }: ScreenProps<'AuditLog'>): ReactEl
             icon="history"
             title={t('audit.emptyTitle')}
             message={t('audit.emptyMessage')}
-            action={{ label: t('audit.emptyAction'), variant: 'secondary', onPress: () => navigation.popTo('Staff') }}
+            action={{
+              label: t('audit.emptyAction'),
+              variant: 'secondary',
+              onPress: () => navigation.popTo('Staff'),
+            }}
           />
         }
       />

@@ -70,7 +70,11 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<'BlockedUsers'>):
             icon="block"
             title={t('blocked.emptyTitle')}
             message={t('blocked.emptyMessage')}
-            action={{ label: t('common:actions.goBack'), variant: 'secondary', onPress: () => navigation.goBack() }}
+            action={{
+              label: t('common:actions.goBack'),
+              variant: 'secondary',
+              onPress: () => navigation.goBack(),
+            }}
           />
         }
       />

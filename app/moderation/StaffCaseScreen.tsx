@@ -21,7 +21,10 @@ import { Text } from '@/ui/Text';
 type CaseReport = Schemas['CaseReport'];
 
 function hasDifferentSnapshot(report: CaseReport, latestReport: CaseReport | undefined): boolean {
-  return report.snapshot !== null && JSON.stringify(report.snapshot) !== JSON.stringify(latestReport?.snapshot);
+  return (
+    report.snapshot !== null &&
+    JSON.stringify(report.snapshot) !== JSON.stringify(latestReport?.snapshot)
+  );
 }
 
 function CaseDetails({ moderationCase }: { moderationCase: ModerationCase }): ReactElement {
@@ -82,11 +85,19 @@ export function StaffCaseScreen({ route }: ScreenProps<'StaffCase'>): ReactEleme
   const { t } = useTranslation('moderation');
   const query = useModerationCase(route.params);
   return (
-    <QueryScreen query={query} unavailableTitle={t('case.unavailableTitle')} unavailableMessage={t('case.unavailableHint')}>
+    <QueryScreen
+      query={query}
+      unavailableTitle={t('case.unavailableTitle')}
+      unavailableMessage={t('case.unavailableHint')}
+    >
       {(moderationCase) => (
         <StackScrollScreen
           query={query}
-          footer={moderationCase.allowedActions.length > 0 && <CaseFooter moderationCase={moderationCase} />}
+          footer={
+            moderationCase.allowedActions.length > 0 && (
+              <CaseFooter moderationCase={moderationCase} />
+            )
+          }
         >
           <CaseDetails moderationCase={moderationCase} />
         </StackScrollScreen>

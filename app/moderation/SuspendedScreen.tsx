@@ -50,7 +50,12 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>): React
           busy={statusCheck.isPending}
           onPress={() => void statusCheck.run()}
         />
-        <SettingsRow icon="logout" label={t('suspended.signOut')} trailingIcon={null} onPress={() => void signOut()} />
+        <SettingsRow
+          icon="logout"
+          label={t('suspended.signOut')}
+          trailingIcon={null}
+          onPress={() => void signOut()}
+        />
         <SettingsRow
           icon="delete"
           label={t('suspended.delete')}

@@ -20,7 +20,10 @@ export function AuditEntryRow({ entry, onPress }: AuditEntryRowProps): ReactElem
   const signature = `${moderator.displayName} · ${formatDate(createdAt)}, ${formatTime(createdAt)}`;
   return (
     <ListRow
-      title={t(`actions.${action}.entry`, { name: author.displayName, target: t(`targetNouns.${targetType}`) })}
+      title={t(`actions.${action}.entry`, {
+        name: author.displayName,
+        target: t(`targetNouns.${targetType}`),
+      })}
       subtitle={`${signature}\n${t('audit.reason', { reason })}`}
       subtitleLines={onPress ? 4 : 0}
       leading={<IconAvatar {...ACTION_APPEARANCE[action]} />}

@@ -23,7 +23,12 @@ interface CaseActionSheetProps {
 }
 
 /** Asks for the reason of `action` and applies it. */
-export function CaseActionSheet({ moderationCase, action, isOpen, onClose }: CaseActionSheetProps): ReactElement {
+export function CaseActionSheet({
+  moderationCase,
+  action,
+  isOpen,
+  onClose,
+}: CaseActionSheetProps): ReactElement {
   const { t } = useTranslation(['moderation', 'common']);
   const { id, author, targetType } = moderationCase;
   const names = { name: author.displayName, target: t(`targetNouns.${targetType}`) };

@@ -19,12 +19,21 @@ interface CaseReportCardProps {
   hasEarlierSnapshot: boolean;
 }
 
-export function CaseReportCard({ report, authorName, hasEarlierSnapshot }: CaseReportCardProps): ReactElement {
+export function CaseReportCard({
+  report,
+  authorName,
+  hasEarlierSnapshot,
+}: CaseReportCardProps): ReactElement {
   const { t } = useTranslation('moderation');
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <Card>
-      <PersonRow compact person={report.reporter} avatarSize={36} subtitle={formatRelativeTime(report.createdAt)} />
+      <PersonRow
+        compact
+        person={report.reporter}
+        avatarSize={36}
+        subtitle={formatRelativeTime(report.createdAt)}
+      />
       <ChipRow>
         <Chip
           label={t(`reasons.${report.reason}`)}

@@ -17,14 +17,20 @@ interface SnapshotMessageProps {
   senderName: string;
 }
 
-export function SnapshotMessage({ reportId, message, senderName }: SnapshotMessageProps): ReactElement {
+export function SnapshotMessage({
+  reportId,
+  message,
+  senderName,
+}: SnapshotMessageProps): ReactElement {
   const { t } = useTranslation('moderation');
   const styles = useStyles();
   const { sharing } = useServices();
   const { body, attachment, isReported, isByReporter, sentAt } = message;
   const hue = isReported ? 'red' : undefined;
   const download = useWrite(async (api, { fileName, mediaType }: Schemas['Attachment']) => {
-    const bytes = await api.download('/moderation/reports/{id}/attachment', { path: { id: reportId } });
+    const bytes = await api.download('/moderation/reports/{id}/attachment', {
+      path: { id: reportId },
+    });
     await sharing.shareFile({ name: fileName, mimeType: mediaType, bytes });
   });
 

@@ -143,20 +143,29 @@ CREATE TABLE "invitations" (
 --> statement-breakpoint
 CREATE TABLE "moderation_actions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" integer GENERATED ALWAYS AS IDENTITY (sequence name "moderation_actions_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"moderator_id" uuid NOT NULL,
 	"action" "moderation_action_type" NOT NULL,
 	"target_type" "report_target_type" NOT NULL,
 	"target_id" uuid NOT NULL,
+	"target_user_id" uuid,
 	"reason" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "report_attachments" (
+	"report_id" uuid PRIMARY KEY NOT NULL,
+	"content" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" integer GENERATED ALWAYS AS IDENTITY (sequence name "reports_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"reporter_id" uuid NOT NULL,
 	"target_type" "report_target_type" NOT NULL,
 	"target_id" uuid NOT NULL,
 	"target_user_id" uuid,
+	"affected_user_id" uuid,
 	"reason" "report_reason" NOT NULL,
 	"details" text,
 	"snapshot" jsonb,
@@ -388,8 +397,11 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN K
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_attachments" ADD CONSTRAINT "report_attachments_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_affected_user_id_users_id_fk" FOREIGN KEY ("affected_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -429,7 +441,13 @@ CREATE INDEX "reviews_unreleased_index" ON "reviews" USING btree ("collaboration
 CREATE INDEX "conversation_members_user_id_index" ON "conversation_members" USING btree ("user_id","last_message_at","conversation_id");--> statement-breakpoint
 CREATE INDEX "messages_sender_id_sent_at_index" ON "messages" USING btree ("sender_id","sent_at");--> statement-breakpoint
 CREATE INDEX "invitations_user_id_index" ON "invitations" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "reports_target_index" ON "reports" USING btree ("target_type","target_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "moderation_actions_sequence_key" ON "moderation_actions" USING btree ("sequence");--> statement-breakpoint
+CREATE INDEX "moderation_actions_target_index" ON "moderation_actions" USING btree ("target_type","target_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_one_open_key" ON "reports" USING btree ("reporter_id","target_type","target_id") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "reports_target_index" ON "reports" USING btree ("target_type","target_id","sequence");--> statement-breakpoint
+CREATE INDEX "reports_status_index" ON "reports" USING btree ("status",coalesce(resolved_at, created_at),"id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_target_user_id_index" ON "reports" USING btree ("target_user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "connections_pair_key" ON "connections" USING btree (least(requester_id, addressee_id),greatest(requester_id, addressee_id));--> statement-breakpoint
 CREATE INDEX "connections_requester_id_index" ON "connections" USING btree ("requester_id");--> statement-breakpoint
@@ -461,5 +479,6 @@ CREATE INDEX "tasks_open_created_at_index" ON "tasks" USING btree ("created_at",
 CREATE INDEX "tasks_feed_index" ON "tasks" USING btree ("created_at","id","owner_id","field_ids","technique_ids","instrument_ids","tag_ids") WHERE status = 'open' and hidden_at is null and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "tasks_open_tag_ids_index" ON "tasks" USING gin ("tag_ids" gin__int_ops) WHERE status = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email_key" ON "users" USING btree ("email") WHERE email is not null;--> statement-breakpoint
+CREATE INDEX "users_moderator_index" ON "users" USING btree ("id") WHERE is_moderator;--> statement-breakpoint
 CREATE INDEX "users_unlisted_index" ON "users" USING btree ("id") WHERE not is_listed;--> statement-breakpoint
 CREATE INDEX "users_tag_ids_index" ON "users" USING gin ("tag_ids" gin__int_ops) WHERE is_listed;

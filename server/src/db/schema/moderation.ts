@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, jsonb, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { byteaColumn, idColumn, instantColumn } from './columns.ts';
 import { userIdColumn, users } from './users.ts';
 
@@ -49,7 +58,11 @@ export const reports = pgTable(
       .on(table.reporterId, table.targetType, table.targetId)
       .where(sql`status = 'open'`),
     index('reports_target_index').on(table.targetType, table.targetId, table.sequence),
-    index('reports_status_index').on(table.status, sql`coalesce(resolved_at, created_at)`, table.id),
+    index('reports_status_index').on(
+      table.status,
+      sql`coalesce(resolved_at, created_at)`,
+      table.id,
+    ),
     index('reports_reporter_id_index').on(table.reporterId),
     index('reports_target_user_id_index').on(table.targetUserId),
   ],

@@ -22,7 +22,12 @@ export async function getAuditPage(
     .innerJoin(users, eq(users.id, moderationActions.moderatorId))
     .leftJoin(authors, eq(authors.id, moderationActions.targetUserId))
     .where(
-      and(condition, cursor === undefined ? undefined : lt(moderationActions.sequence, decodeCursor(cursor, z.int32()))),
+      and(
+        condition,
+        cursor === undefined
+          ? undefined
+          : lt(moderationActions.sequence, decodeCursor(cursor, z.int32())),
+      ),
     )
     .orderBy(desc(moderationActions.sequence))
     .limit(limit + 1);
@@ -43,6 +48,10 @@ export async function getAuditPage(
   );
 }
 
-export function listAuditLog(context: Context, moderator: { id: string }, request: PageRequest): Promise<Page<AuditEntry>> {
+export function listAuditLog(
+  context: Context,
+  moderator: { id: string },
+  request: PageRequest,
+): Promise<Page<AuditEntry>> {
   return getAuditPage(context, not(isOwnCase(moderator.id, moderationActions)), request);
 }

@@ -1,7 +1,24 @@
 import { and, between, desc, eq, exists, isNull, or } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { attachments, conversationMembers, messages, proposals, publications, questions, reviews, tasks, users } from '../../db/schema/index.ts';
-import { isMessageContentVisible, isProposalVisible, isQuestionVisible, isReviewPublic, isTaskVisible, isUserVisible } from '../../db/visibility.ts';
+import {
+  attachments,
+  conversationMembers,
+  messages,
+  proposals,
+  publications,
+  questions,
+  reviews,
+  tasks,
+  users,
+} from '../../db/schema/index.ts';
+import {
+  isMessageContentVisible,
+  isProposalVisible,
+  isQuestionVisible,
+  isReviewPublic,
+  isTaskVisible,
+  isUserVisible,
+} from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { attachmentColumns } from '../attachments/schemas.ts';
 import { buildMessage } from '../conversations/getMessages.ts';
@@ -20,12 +37,19 @@ export interface CapturedTarget {
 }
 
 /** Resolves to undefined unless the reporter can see the target. */
-type Capture = (context: Context, reporterId: string, id: string) => Promise<CapturedTarget | undefined>;
+type Capture = (
+  context: Context,
+  reporterId: string,
+  id: string,
+) => Promise<CapturedTarget | undefined>;
 
 type PropertyName = Snapshot['properties'][number]['name'];
 
 /** Omits the properties that have no text. */
-function buildSnapshot(headline: string, texts: Partial<Record<PropertyName, string | null>>): Snapshot {
+function buildSnapshot(
+  headline: string,
+  texts: Partial<Record<PropertyName, string | null>>,
+): Snapshot {
   const properties = Object.entries(texts).flatMap(([name, text]) =>
     text ? [{ name: name as PropertyName, text }] : [],
   );
@@ -58,11 +82,19 @@ const captureUser: Capture = async (context, reporterId, id) => {
   const sharedConversations = context.db
     .select()
     .from(conversationMembers)
-    .where(and(eq(conversationMembers.userId, reporterId), eq(conversationMembers.otherUserId, id)));
+    .where(
+      and(eq(conversationMembers.userId, reporterId), eq(conversationMembers.otherUserId, id)),
+    );
   const [row] = await context.db
     .select({ user: users, tags: selectTagLabels(users.tagIds) })
     .from(users)
-    .where(and(eq(users.id, id), isNull(users.deletedAt), or(eq(users.isListed, true), exists(sharedConversations))));
+    .where(
+      and(
+        eq(users.id, id),
+        isNull(users.deletedAt),
+        or(eq(users.isListed, true), exists(sharedConversations)),
+      ),
+    );
   if (!row) {
     return undefined;
   }
@@ -92,7 +124,13 @@ const captureMessage: Capture = async ({ db }, reporterId, id) => {
   const [reported] = await db
     .select()
     .from(messages)
-    .where(and(eq(messages.id, id), isMember(reporterId, messages.conversationId), isMessageContentVisible()));
+    .where(
+      and(
+        eq(messages.id, id),
+        isMember(reporterId, messages.conversationId),
+        isMessageContentVisible(),
+      ),
+    );
   if (!reported) {
     return undefined;
   }
@@ -131,7 +169,10 @@ const captureProposal: Capture = async ({ db }, reporterId, id) => {
     return undefined;
   }
   const { proposerId, approach, terms } = row.proposal;
-  return { authorId: proposerId, snapshot: buildSnapshot(approach, { approach, terms, task: row.task }) };
+  return {
+    authorId: proposerId,
+    snapshot: buildSnapshot(approach, { approach, terms, task: row.task }),
+  };
 };
 
 const captureReview: Capture = async ({ db }, reporterId, id) => {

@@ -19,7 +19,11 @@ export async function getCaseState(
 ): Promise<CaseState> {
   const [author] = report.targetUserId
     ? await context.db
-        .select({ id: users.id, suspendedAt: users.suspendedAt, suspensionReason: users.suspensionReason })
+        .select({
+          id: users.id,
+          suspendedAt: users.suspendedAt,
+          suspensionReason: users.suspensionReason,
+        })
         .from(users)
         .where(eq(users.id, report.targetUserId))
     : [];

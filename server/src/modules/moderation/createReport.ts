@@ -3,7 +3,14 @@ import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { lockActor } from '../../db/locks.ts';
 import { consumeRateLimit } from '../../db/rateLimits.ts';
-import { attachments, blocks, reportAttachments, reports, users, type ReportRow } from '../../db/schema/index.ts';
+import {
+  attachments,
+  blocks,
+  reportAttachments,
+  reports,
+  users,
+  type ReportRow,
+} from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
@@ -24,13 +31,19 @@ async function notifyModerators(context: Context, report: ReportRow): Promise<vo
   const moderators = await context.db
     .select({ id: users.id })
     .from(users)
-    .where(and(sql`${users.isModerator}`, isNull(users.suspendedAt), not(isOwnCase(users.id, report))));
+    .where(
+      and(sql`${users.isModerator}`, isNull(users.suspendedAt), not(isOwnCase(users.id, report))),
+    );
   const moderatorIds = moderators.map((moderator) => moderator.id);
   await notifyUsers(context, moderatorIds, { type: 'report_received', refId: report.id });
 }
 
 /** Returns the report's id. */
-export function createReport(context: Context, viewer: { id: string }, input: ReportInput): Promise<string> {
+export function createReport(
+  context: Context,
+  viewer: { id: string },
+  input: ReportInput,
+): Promise<string> {
   const { targetType, targetId, reason, details } = input;
   return runTransaction(context, async (context) => {
     const { authorId } = await captureTarget(context, viewer.id, input);
@@ -69,7 +82,11 @@ export function createReport(context: Context, viewer: { id: string }, input: Re
   });
 }
 
-export async function getOwnReport({ db }: Context, viewer: { id: string }, reportId: string): Promise<Report> {
+export async function getOwnReport(
+  { db }: Context,
+  viewer: { id: string },
+  reportId: string,
+): Promise<Report> {
   const viewerBlock = db
     .select()
     .from(blocks)
@@ -86,7 +103,10 @@ export async function getOwnReport({ db }: Context, viewer: { id: string }, repo
         blockableUser: { id: users.id, displayName: users.displayName },
       })
       .from(reports)
-      .leftJoin(users, and(eq(users.id, reports.targetUserId), isNull(users.deletedAt), notExists(viewerBlock)))
+      .leftJoin(
+        users,
+        and(eq(users.id, reports.targetUserId), isNull(users.deletedAt), notExists(viewerBlock)),
+      )
       .where(and(eq(reports.id, reportId), eq(reports.reporterId, viewer.id))),
   );
   return { ...row, createdAt: row.createdAt.toISOString() };

@@ -36,11 +36,18 @@ const updateMessage: Update = async (context, id, columns) => {
   const { conversationId } = getFirstRow(
     await context.db.update(messages).set(columns).where(eq(messages.id, id)).returning(),
   );
-  await publishChange(context, 'conversation', conversationId, await getMemberIds(context, conversationId));
+  await publishChange(
+    context,
+    'conversation',
+    conversationId,
+    await getMemberIds(context, conversationId),
+  );
 };
 
 const updateProposal: Update = async (context, id, columns) => {
-  const { taskId, proposerId } = getFirstRow(await context.db.select().from(proposals).where(eq(proposals.id, id)));
+  const { taskId, proposerId } = getFirstRow(
+    await context.db.select().from(proposals).where(eq(proposals.id, id)),
+  );
   const task = await lockTask(context, taskId);
   await context.db.update(proposals).set(columns).where(eq(proposals.id, id));
   await updateProposalCount(context, task.id);
@@ -56,7 +63,9 @@ const updateReview: Update = async (context, id, columns) => {
 };
 
 const updateQuestion: Update = async (context, id, columns) => {
-  const { taskId, askerId } = getFirstRow(await context.db.select().from(questions).where(eq(questions.id, id)));
+  const { taskId, askerId } = getFirstRow(
+    await context.db.select().from(questions).where(eq(questions.id, id)),
+  );
   const { ownerId } = await lockTask(context, taskId);
   await context.db.update(questions).set(columns).where(eq(questions.id, id));
   await publishChange(context, 'task', taskId, [askerId, ownerId]);
@@ -73,8 +82,15 @@ const UPDATE_BY_TYPE: Record<TargetType, Update> = {
 
 // The caller of these functions holds the locks of the target's author and of the affected user.
 
-export function hideTarget(context: Context, { targetType, targetId }: Target, reason: string): Promise<void> {
-  return UPDATE_BY_TYPE[targetType](context, targetId, { hiddenAt: context.clock.now(), hiddenReason: reason });
+export function hideTarget(
+  context: Context,
+  { targetType, targetId }: Target,
+  reason: string,
+): Promise<void> {
+  return UPDATE_BY_TYPE[targetType](context, targetId, {
+    hiddenAt: context.clock.now(),
+    hiddenReason: reason,
+  });
 }
 
 export function restoreTarget(context: Context, { targetType, targetId }: Target): Promise<void> {

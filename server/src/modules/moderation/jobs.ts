@@ -10,7 +10,12 @@ export async function eraseExpiredSnapshots({ db, clock }: Context): Promise<voi
   const isExpired = lte(reports.resolvedAt, addMilliseconds(clock.now(), -SNAPSHOT_RETENTION_MS));
   await db
     .delete(reportAttachments)
-    .where(inArray(reportAttachments.reportId, db.select({ id: reports.id }).from(reports).where(isExpired)));
+    .where(
+      inArray(
+        reportAttachments.reportId,
+        db.select({ id: reports.id }).from(reports).where(isExpired),
+      ),
+    );
   await db
     .update(reports)
     .set({ snapshot: null, details: null })

@@ -20,7 +20,11 @@ interface Decision {
 type LoggedAction = typeof moderationActions.$inferSelect;
 
 /** Locks the users of the case, which serializes moderators, and returns the report. */
-async function lockCase(context: Context, moderatorId: string, reportId: string): Promise<ReportRow> {
+async function lockCase(
+  context: Context,
+  moderatorId: string,
+  reportId: string,
+): Promise<ReportRow> {
   const [report] = await context.db.select().from(reports).where(eq(reports.id, reportId));
   if (!report) {
     throw createNotFoundError('report', reportId);
@@ -29,9 +33,13 @@ async function lockCase(context: Context, moderatorId: string, reportId: string)
   await lockActor(context, moderatorId, userIds);
   const isOwnReport = and(eq(reports.id, reportId), isOwnCase(moderatorId, report));
   if ((await context.db.$count(reports, isOwnReport)) > 0) {
-    throw new ApiError('forbidden', 'This case involves you, so another moderator has to decide it', {
-      detail: `moderator ${moderatorId} is involved in the case of report ${reportId}`,
-    });
+    throw new ApiError(
+      'forbidden',
+      'This case involves you, so another moderator has to decide it',
+      {
+        detail: `moderator ${moderatorId} is involved in the case of report ${reportId}`,
+      },
+    );
   }
   return report;
 }
@@ -66,7 +74,11 @@ async function resolveReports(
   }
 }
 
-async function applyAction(context: Context, logged: LoggedAction, { target, author }: CaseState): Promise<void> {
+async function applyAction(
+  context: Context,
+  logged: LoggedAction,
+  { target, author }: CaseState,
+): Promise<void> {
   const authorIds = target?.authorId ? [target.authorId] : [];
   switch (logged.action) {
     case 'dismiss':
@@ -103,7 +115,10 @@ export function moderateCase(
   return runTransaction(context, async (context) => {
     const report = await lockCase(context, moderator.id, reportId);
     const target = { targetType: report.targetType, targetId: report.targetId };
-    const openCount = await context.db.$count(reports, and(isSameTarget(reports, target), eq(reports.status, 'open')));
+    const openCount = await context.db.$count(
+      reports,
+      and(isSameTarget(reports, target), eq(reports.status, 'open')),
+    );
     const state = await getCaseState(context, report, openCount > 0);
     const allowedActions = getCaseActions(state);
     if (!allowedActions.includes(action)) {

@@ -5,7 +5,11 @@ import { publishEvents } from '../../realtime/events.ts';
 import { emailSchema } from '../auth/schemas.ts';
 
 /** Only the command line calls this: no route changes the role. */
-export async function setModeratorRole(context: Context, email: string, isModerator: boolean): Promise<void> {
+export async function setModeratorRole(
+  context: Context,
+  email: string,
+  isModerator: boolean,
+): Promise<void> {
   const address = emailSchema.safeParse(email);
   if (!address.success) {
     throw new Error(`email "${email}" is not a valid address`);
@@ -18,6 +22,8 @@ export async function setModeratorRole(context: Context, email: string, isModera
   if (!user) {
     throw new Error(`no account has email "${address.data}"; its owner must sign in once first`);
   }
-  await publishEvents(context, [{ type: 'resource.changed', resource: 'user', id: user.id, userIds: [user.id] }]);
+  await publishEvents(context, [
+    { type: 'resource.changed', resource: 'user', id: user.id, userIds: [user.id] },
+  ]);
   context.logger.info({ userId: user.id, isModerator }, 'moderator role changed');
 }

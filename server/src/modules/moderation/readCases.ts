@@ -1,14 +1,29 @@
 import { and, desc, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { buildPage, isAfterTimeCursor, type Page } from '../../db/pagination.ts';
-import { moderationActions, reportAttachments, reports, users, type ReportRow } from '../../db/schema/index.ts';
+import {
+  moderationActions,
+  reportAttachments,
+  reports,
+  users,
+  type ReportRow,
+} from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../errors.ts';
 import type { Attachment } from '../attachments/schemas.ts';
 import { buildParticipant, userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
 import { getAuditPage } from './auditLog.ts';
 import { getCaseActions, getCaseState } from './caseActions.ts';
 import { isOwnCase, isSameTarget } from './caseConditions.ts';
-import { snapshotSchema, type CaseQuery, type CaseReport, type CaseSummary, type ModerationAction, type ModerationCase, type Snapshot, type Target } from './schemas.ts';
+import {
+  snapshotSchema,
+  type CaseQuery,
+  type CaseReport,
+  type CaseSummary,
+  type ModerationAction,
+  type ModerationCase,
+  type Snapshot,
+  type Target,
+} from './schemas.ts';
 
 const CASE_DETAIL_LIMIT = 50;
 
@@ -40,7 +55,9 @@ function selectCases(
     .select({
       report: reports,
       author: userSummaryColumns,
-      reasons: sql<CaseRow['reasons']>`(select array_agg(distinct sibling.reason)::text[] from ${currentReports})`,
+      reasons: sql<
+        CaseRow['reasons']
+      >`(select array_agg(distinct sibling.reason)::text[] from ${currentReports})`,
       reportCount: sql<number>`(select count(*)::int from ${currentReports})`,
       latestAction: sql<ModerationAction | null>`(
         select ${moderationActions.action} from ${moderationActions}
@@ -58,7 +75,13 @@ function parseSnapshot(report: ReportRow): Snapshot | null {
   return report.snapshot === null ? null : snapshotSchema.parse(report.snapshot);
 }
 
-function buildCaseSummary({ report, author, reasons, reportCount, latestAction }: CaseRow): CaseSummary {
+function buildCaseSummary({
+  report,
+  author,
+  reasons,
+  reportCount,
+  latestAction,
+}: CaseRow): CaseSummary {
   return {
     id: report.id,
     targetType: report.targetType,
@@ -79,9 +102,17 @@ export async function listCases(
   moderator: { id: string },
   { status, cursor, limit }: CaseQuery,
 ): Promise<Page<CaseSummary>> {
-  const condition = and(eq(reports.status, status), isAfterTimeCursor(cursor, changedAt, reports.id));
+  const condition = and(
+    eq(reports.status, status),
+    isAfterTimeCursor(cursor, changedAt, reports.id),
+  );
   const rows = await selectCases(context, moderator.id, condition, limit + 1);
-  return buildPage(rows, limit, ({ report }) => [report.resolvedAt ?? report.createdAt, report.id], buildCaseSummary);
+  return buildPage(
+    rows,
+    limit,
+    ({ report }) => [report.resolvedAt ?? report.createdAt, report.id],
+    buildCaseSummary,
+  );
 }
 
 async function listCaseReports(context: Context, target: Target): Promise<CaseReport[]> {
@@ -103,13 +134,19 @@ async function listCaseReports(context: Context, target: Target): Promise<CaseRe
   }));
 }
 
-export async function getCase(context: Context, moderator: { id: string }, target: Target): Promise<ModerationCase> {
+export async function getCase(
+  context: Context,
+  moderator: { id: string },
+  target: Target,
+): Promise<ModerationCase> {
   const [row] = await selectCases(context, moderator.id, isSameTarget(reports, target), 1);
   if (!row) {
     throw createNotFoundError('case', target.targetId);
   }
   const state = await getCaseState(context, row.report, row.report.status === 'open');
-  const history = await getAuditPage(context, isSameTarget(moderationActions, target), { limit: CASE_DETAIL_LIMIT });
+  const history = await getAuditPage(context, isSameTarget(moderationActions, target), {
+    limit: CASE_DETAIL_LIMIT,
+  });
   return {
     ...buildCaseSummary(row),
     isTargetDeleted: state.target === undefined,
@@ -132,7 +169,8 @@ export async function getReportedAttachment(
     .from(reports)
     .innerJoin(reportAttachments, eq(reportAttachments.reportId, reports.id))
     .where(and(eq(reports.id, reportId), not(isOwnCase(moderator.id, reports))));
-  const attachment = row && parseSnapshot(row.report)?.messages.find((message) => message.isReported)?.attachment;
+  const attachment =
+    row && parseSnapshot(row.report)?.messages.find((message) => message.isReported)?.attachment;
   if (!attachment) {
     throw createNotFoundError('file', reportId);
   }

@@ -7,7 +7,17 @@ import { listAuditLog } from './auditLog.ts';
 import { createReport, getOwnReport } from './createReport.ts';
 import { moderateCase } from './moderateCase.ts';
 import { getCase, getReportedAttachment, listCases } from './readCases.ts';
-import { auditPageSchema, casePageSchema, caseQuerySchema, caseSchema, reportInputSchema, reportSchema, resolutionSchema, reversalSchema, targetSchema } from './schemas.ts';
+import {
+  auditPageSchema,
+  casePageSchema,
+  caseQuerySchema,
+  caseSchema,
+  reportInputSchema,
+  reportSchema,
+  resolutionSchema,
+  reversalSchema,
+  targetSchema,
+} from './schemas.ts';
 
 export const moderationRouter = createRouter();
 
@@ -66,7 +76,12 @@ moderationRouter.openapi(
   }),
   async (c) => {
     const { context, viewer } = c.var;
-    const target = await moderateCase(context, viewer, c.req.valid('param').id, c.req.valid('json'));
+    const target = await moderateCase(
+      context,
+      viewer,
+      c.req.valid('param').id,
+      c.req.valid('json'),
+    );
     return c.json(await getCase(context, viewer, target), 200);
   },
 );
@@ -83,7 +98,12 @@ moderationRouter.openapi(
   }),
   async (c) => {
     const { context, viewer } = c.var;
-    const target = await moderateCase(context, viewer, c.req.valid('param').id, c.req.valid('json'));
+    const target = await moderateCase(
+      context,
+      viewer,
+      c.req.valid('param').id,
+      c.req.valid('json'),
+    );
     return c.json(await getCase(context, viewer, target), 200);
   },
 );
@@ -99,13 +119,19 @@ moderationRouter.openapi(
     responses: {
       200: {
         description: 'The bytes of the file',
-        content: { 'application/octet-stream': { schema: z.string().openapi({ format: 'binary' }) } },
+        content: {
+          'application/octet-stream': { schema: z.string().openapi({ format: 'binary' }) },
+        },
       },
     },
   }),
   async (c) => {
     const { context, viewer } = c.var;
-    const { attachment, content } = await getReportedAttachment(context, viewer, c.req.valid('param').id);
+    const { attachment, content } = await getReportedAttachment(
+      context,
+      viewer,
+      c.req.valid('param').id,
+    );
     return c.body(new Uint8Array(content), 200, {
       'Content-Type': 'application/octet-stream',
       'Content-Disposition': createContentDisposition(attachment.fileName),
@@ -121,7 +147,9 @@ moderationRouter.openapi(
     path: '/moderation/audit-log',
     access: 'moderator',
     request: { query: pageQuerySchema },
-    responses: { 200: describeJson(auditPageSchema, 'The actions on cases that do not involve the viewer') },
+    responses: {
+      200: describeJson(auditPageSchema, 'The actions on cases that do not involve the viewer'),
+    },
   }),
   async (c) => c.json(await listAuditLog(c.var.context, c.var.viewer, c.req.valid('query')), 200),
 );

@@ -1,11 +1,24 @@
 import { z } from '@hono/zod-openapi';
-import { moderationActionType, reportReason, reportStatus, reportTargetType } from '../../db/schema/index.ts';
-import { createPageSchema, createTextSchema, idSchema, instantSchema, pageQuerySchema } from '../../http/schemas.ts';
+import {
+  moderationActionType,
+  reportReason,
+  reportStatus,
+  reportTargetType,
+} from '../../db/schema/index.ts';
+import {
+  createPageSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+} from '../../http/schemas.ts';
 import { attachmentSchema } from '../attachments/schemas.ts';
 import { participantSchema } from '../users/userSummary.ts';
 
 const targetTypeSchema = z.enum(reportTargetType.enumValues).openapi('ReportTargetType');
-const reportReasonSchema = z.enum(reportReason.enumValues, 'Choose a reason').openapi('ReportReason');
+const reportReasonSchema = z
+  .enum(reportReason.enumValues, 'Choose a reason')
+  .openapi('ReportReason');
 const reportStatusSchema = z.enum(reportStatus.enumValues).openapi('ReportStatus');
 const actionSchema = z.enum(moderationActionType.enumValues).openapi('ModerationAction');
 

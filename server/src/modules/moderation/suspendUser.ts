@@ -2,7 +2,11 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { collaborations, type CollaborationRow } from '../../db/schema/index.ts';
 import { publishEvents } from '../../realtime/events.ts';
-import { getPartnerId, isCollaborationMember, publishCollaborationChange } from '../collaborations/members.ts';
+import {
+  getPartnerId,
+  isCollaborationMember,
+  publishCollaborationChange,
+} from '../collaborations/members.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { updateListing } from './updateListing.ts';
 
@@ -17,7 +21,10 @@ function listActiveCollaborations(context: Context, userId: string): Promise<Col
 
 /** Keeps the user's sessions, so that they can read the reason, export and delete the account. */
 export async function suspendUser(context: Context, userId: string, reason: string): Promise<void> {
-  await updateListing(context, userId, { suspendedAt: context.clock.now(), suspensionReason: reason });
+  await updateListing(context, userId, {
+    suspendedAt: context.clock.now(),
+    suspensionReason: reason,
+  });
   await publishEvents(context, [{ type: 'sockets.close', userIds: [userId] }]);
   for (const collaboration of await listActiveCollaborations(context, userId)) {
     await notifyUsers(context, [getPartnerId(collaboration, userId)], {

@@ -6,10 +6,16 @@ import { publishEvents } from '../../realtime/events.ts';
 import { updateProposalCount } from '../proposals/proposalCount.ts';
 import { updateUser } from '../users/updateUser.ts';
 
-type ListingChanges = Partial<Pick<UserRow, 'hiddenAt' | 'hiddenReason' | 'suspendedAt' | 'suspensionReason'>>;
+type ListingChanges = Partial<
+  Pick<UserRow, 'hiddenAt' | 'hiddenReason' | 'suspendedAt' | 'suspensionReason'>
+>;
 
 /** Lists or unlists a locked user, and corrects the tag and proposal counts that include them. */
-export async function updateListing(context: Context, userId: string, changes: ListingChanges): Promise<void> {
+export async function updateListing(
+  context: Context,
+  userId: string,
+  changes: ListingChanges,
+): Promise<void> {
   const user = getFirstRow(await context.db.select().from(users).where(eq(users.id, userId)));
   const proposedTasks = await context.db
     .select({ id: tasks.id, ownerId: tasks.ownerId })
@@ -25,5 +31,7 @@ export async function updateListing(context: Context, userId: string, changes: L
       { type: 'resource.changed', resource: 'task', id: task.id, userIds: [task.ownerId] },
     ]);
   }
-  await publishEvents(context, [{ type: 'resource.changed', resource: 'user', id: userId, userIds: [userId] }]);
+  await publishEvents(context, [
+    { type: 'resource.changed', resource: 'user', id: userId, userIds: [userId] },
+  ]);
 }
