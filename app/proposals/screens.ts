@@ -1,3 +1,13 @@
 import type { ScreenRegistry } from '@/app/navigation/types';
 
-export const proposalsScreens = {} satisfies Partial<ScreenRegistry>;
+import { CompareProposalsScreen } from './CompareProposalsScreen';
+import { ProposalFormScreen } from './ProposalFormScreen';
+import { ProposalScreen } from './ProposalScreen';
+import { ProposalsScreen } from './ProposalsScreen';
+
+export const proposalsScreens = {
+  CompareProposals: CompareProposalsScreen,
+  Proposal: ProposalScreen,
+  ProposalForm: ProposalFormScreen,
+  Proposals: ProposalsScreen,
+} satisfies Partial<ScreenRegistry>;

@@ -1,3 +1,5 @@
 import type { ScreenRegistry } from '@/app/navigation/types';
 
-export const questionsScreens = {} satisfies Partial<ScreenRegistry>;
+import { QuestionsScreen } from './QuestionsScreen';
+
+export const questionsScreens = { Questions: QuestionsScreen } satisfies Partial<ScreenRegistry>;

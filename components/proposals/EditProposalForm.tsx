@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { cacheProposal, PROPOSAL_DEPENDENT_PATHS, type Proposal } from '@/api/proposals';
+import { StackFormScreen } from '@/components/common/StackScreen';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
+import { useSubmit } from '@/components/forms/useSubmit';
+import { showToast } from '@/ui/Toast';
+
+import { ProposalFields } from './ProposalFields';
+import { pickProposalValues } from './useNewProposalForm';
+
+export function EditProposalForm({ proposal }: { proposal: Proposal }): ReactElement {
+  const { t } = useTranslation('proposals');
+  const navigation = useNavigation();
+  const form = useForm({ mode: 'onTouched', defaultValues: pickProposalValues(proposal) });
+  useDiscardGuard(form);
+  const submission = useSubmit(
+    form,
+    (api, body) => api.patch('/proposals/{id}', { path: { id: proposal.id }, body }),
+    {
+      invalidates: PROPOSAL_DEPENDENT_PATHS,
+      onSuccess: (editedProposal) => {
+        cacheProposal(editedProposal);
+        showToast(t('form.saved'));
+        if (navigation.isFocused()) navigation.goBack();
+      },
+    },
+  );
+
+  return (
+    <StackFormScreen
+      modal
+      title={t('form.editTitle')}
+      subtitle={proposal.task?.title}
+      footer={<SubmitButton submission={submission} label={t('form.save')} />}
+    >
+      <ProposalFields
+        control={form.control}
+        taskDueDate={proposal.task?.dueDate}
+        savedDate={proposal.estimatedDate}
+      />
+    </StackFormScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Proposal } from '@/api/proposals';
+import { PersonRow } from '@/components/common/PersonRow';
+import { TagChips } from '@/components/tags/TagChips';
+import { Card } from '@/ui/Card';
+import { IconLine } from '@/ui/IconLine';
+import { Row } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+import { formatDate } from '@/utils/dates';
+
+import { ProposalStatusChip } from './ProposalStatusChip';
+import { TrackRecord } from './TrackRecord';
+import { useOpenProposal } from './useOpenProposal';
+
+/** A proposal in the owner's list. */
+export function ProposalCard({ proposal }: { proposal: Proposal }): ReactElement {
+  const { t } = useTranslation('proposals');
+  const openProposal = useOpenProposal();
+  const { proposer, status, sharedTags } = proposal;
+  const dueBy = t('dueBy', { date: formatDate(proposal.estimatedDate) });
+  return (
+    <Card
+      testID="proposal-card"
+      accessibilityLabel={[proposer.displayName, t(`statuses.${status}`), dueBy].join(', ')}
+      onPress={() => openProposal(proposal)}
+    >
+      <PersonRow compact showsRating person={proposer} onPress={null} />
+      <Text numberOfLines={2}>{proposal.approach}</Text>
+      <TagChips tags={sharedTags} sharedTags={sharedTags} maxCount={4} />
+      <Row wrap>
+        {status !== 'pending' && <ProposalStatusChip status={status} />}
+        <IconLine icon="event_available">{dueBy}</IconLine>
+        <TrackRecord proposal={proposal} />
+      </Row>
+    </Card>
+  );
+}

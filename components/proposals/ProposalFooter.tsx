@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Proposal } from '@/api/proposals';
+import { Button } from '@/ui/Button';
+import { Row } from '@/ui/Layout';
+
+import { useAcceptProposal, useEndProposal } from './useProposalDecisions';
+
+export function hasProposalFooter({ status, collaborationId, allowedActions }: Proposal): boolean {
+  return status === 'pending' || collaborationId !== null || allowedActions.includes('resend');
+}
+
+export function ProposalFooter({ proposal }: { proposal: Proposal }): ReactElement {
+  const { t } = useTranslation('proposals');
+  const navigation = useNavigation();
+  const acceptProposal = useAcceptProposal(proposal);
+  const declineProposal = useEndProposal(proposal, 'decline');
+  const withdrawProposal = useEndProposal(proposal, 'withdraw');
+  const { id, taskId, collaborationId, allowedActions } = proposal;
+  return (
+    <Row>
+      {allowedActions.includes('decline') && (
+        <Button grow variant="outlined" label={t('decline.action')} onPress={declineProposal} />
+      )}
+      {allowedActions.includes('accept') && (
+        <Button grow icon="check" label={t('accept.action')} onPress={acceptProposal} />
+      )}
+      {allowedActions.includes('withdraw') && (
+        <Button grow variant="outlined" label={t('withdraw.action')} onPress={withdrawProposal} />
+      )}
+      {allowedActions.includes('edit') && (
+        <Button
+          grow
+          icon="edit"
+          label={t('detail.edit')}
+          onPress={() => navigation.navigate('ProposalForm', { taskId, proposalId: id })}
+        />
+      )}
+      {allowedActions.includes('resend') && (
+        <Button
+          grow
+          icon="replay"
+          label={t('detail.resend')}
+          onPress={() => navigation.navigate('ProposalForm', { taskId, prefillProposalId: id })}
+        />
+      )}
+      {collaborationId !== null && (
+        <Button
+          grow
+          icon="handshake"
+          label={t('detail.openCollaboration')}
+          onPress={() => navigation.navigate('Collaboration', { collaborationId })}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMe, useWrite } from '@/api';
+import { QUESTION_DEPENDENT_PATHS, type Question } from '@/api/questions';
+import { HiddenNotice } from '@/components/moderation/HiddenNotice';
+import { useActionMenu } from '@/ui/ActionMenu';
+import { Avatar } from '@/ui/Avatar';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { useDialog } from '@/ui/Dialog';
+import { IconButton } from '@/ui/IconButton';
+import { IconLine } from '@/ui/IconLine';
+import { Column, Divider, Row } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+import { showToast } from '@/ui/Toast';
+import { formatDate } from '@/utils/dates';
+
+interface QuestionCardProps {
+  question: Question;
+  onAnswer(question: Question): void;
+}
+
+function QuestionMenuButton({
+  question: { id, asker, allowedActions },
+}: {
+  question: Question;
+}): ReactElement | null {
+  const { t } = useTranslation('questions');
+  const navigation = useNavigation();
+  const actionMenu = useActionMenu();
+  const dialog = useDialog();
+  const deletion = useWrite((api) => api.delete('/questions/{id}', { path: { id } }), {
+    invalidates: QUESTION_DEPENDENT_PATHS,
+    onSuccess: () => showToast(t('delete.done'), { tone: 'info' }),
+  });
+
+  function confirmDeletion(): void {
+    void dialog.confirm({
+      title: t('delete.title'),
+      message: t('delete.message'),
+      confirmLabel: t('delete.action'),
+      destructive: true,
+      onConfirm: deletion.run,
+    });
+  }
+
+  function showMenu(): void {
+    actionMenu.show({
+      actions: [
+        allowedActions.includes('report') && {
+          label: t('report'),
+          icon: 'flag',
+          onPress: () => navigation.navigate('Report', { targetType: 'question', targetId: id }),
+        },
+        allowedActions.includes('delete') && {
+          label: t('delete.action'),
+          icon: 'delete',
+          destructive: true,
+          onPress: confirmDeletion,
+        },
+      ],
+    });
+  }
+
+  if (allowedActions.length === 0) return null;
+  return (
+    <IconButton
+      icon="more_horiz"
+      variant="text"
+      accessibilityLabel={t('more', { name: asker.displayName })}
+      onPress={showMenu}
+    />
+  );
+}
+
+export function QuestionCard({ question, onAnswer }: QuestionCardProps): ReactElement {
+  const { t } = useTranslation('questions');
+  const { asker, answer, hiddenReason } = question;
+  const isAsker = useMe().id === asker.id;
+  return (
+    <Card testID="question-card">
+      <Row align="flex-start">
+        <Column grow gap="sm">
+          <Text variant="rowTitle" selectable>
+            {question.body}
+          </Text>
+          <Row gap="sm">
+            <Avatar id={asker.id} name={asker.displayName} size={26} />
+            <Text variant="secondary" numberOfLines={1} grow>
+              {t('askedBy', { name: asker.displayName, date: formatDate(question.createdAt) })}
+            </Text>
+          </Row>
+        </Column>
+        <QuestionMenuButton question={question} />
+      </Row>
+      {hiddenReason !== null && <HiddenNotice reason={hiddenReason} />}
+      {answer !== null && (
+        <>
+          <Divider />
+          <IconLine icon="reply">{t('ownerAnswer')}</IconLine>
+          <Text selectable>{answer}</Text>
+        </>
+      )}
+      {answer === null && isAsker && hiddenReason === null && (
+        <IconLine icon="hourglass_top">{t('waitingForAnswer')}</IconLine>
+      )}
+      {question.allowedActions.includes('answer') && (
+        <Button
+          size="small"
+          variant="amber"
+          icon="reply"
+          label={t('answer.action')}
+          onPress={() => onAnswer(question)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { patchEntity, type Api } from '@/api';
+import { limits } from '@/api/generated/limits';
+import { QUESTION_DEPENDENT_PATHS, type Question } from '@/api/questions';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useSubmit } from '@/components/forms/useSubmit';
+import { Card } from '@/ui/Card';
+import { Notice } from '@/ui/Notice';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { showToast } from '@/ui/Toast';
+
+interface SheetProps {
+  isOpen: boolean;
+  onClose(): void;
+}
+
+interface TextSheetProps extends SheetProps {
+  mode: 'ask' | 'answer';
+  question?: Question;
+  sendText(api: Api, text: string): Promise<Question>;
+}
+
+/** Keeps its text while it is closed, so that an accidental swipe loses nothing. */
+function TextSheet({ mode, question, sendText, isOpen, onClose }: TextSheetProps): ReactElement {
+  const { t } = useTranslation('questions');
+  const form = useForm({ mode: 'onTouched', defaultValues: { text: '' } });
+  const submission = useSubmit(form, (api, { text }) => sendText(api, text), {
+    invalidates: QUESTION_DEPENDENT_PATHS,
+    onSuccess: (savedQuestion) => {
+      patchEntity<Question>(savedQuestion.id, savedQuestion);
+      showToast(t(`${mode}.done`));
+      form.reset({ text: '' });
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t(`${mode}.title`, { name: question?.asker.displayName })}
+    >
+      {question && (
+        <Card>
+          <Text>{question.body}</Text>
+        </Card>
+      )}
+      <FormTextField
+        control={form.control}
+        name="text"
+        label={t(`${mode}.label`)}
+        limits={mode === 'ask' ? limits.NewQuestion.body : limits.NewAnswer.answer}
+        multiline
+        minLines={3}
+      />
+      <Notice icon="public" variant="outlined">
+        {t(`${mode}.notice`)}
+      </Notice>
+      <SubmitButton submission={submission} label={t(`${mode}.submit`)} />
+    </Sheet>
+  );
+}
+
+export function AskSheet({ taskId, ...sheetProps }: SheetProps & { taskId: string }): ReactElement {
+  return (
+    <TextSheet
+      {...sheetProps}
+      mode="ask"
+      sendText={(api, body) =>
+        api.post('/tasks/{id}/questions', { path: { id: taskId }, body: { body } })
+      }
+    />
+  );
+}
+
+export function AnswerSheet({
+  question,
+  ...sheetProps
+}: SheetProps & { question: Question }): ReactElement {
+  return (
+    <TextSheet
+      {...sheetProps}
+      mode="answer"
+      question={question}
+      sendText={(api, answer) =>
+        api.post('/questions/{id}/answer', { path: { id: question.id }, body: { answer } })
+      }
+    />
+  );
+}
