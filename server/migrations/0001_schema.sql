@@ -6,6 +6,7 @@ CREATE TYPE "public"."report_reason" AS ENUM('spam', 'harassment', 'impersonatio
 CREATE TYPE "public"."report_status" AS ENUM('open', 'resolved');--> statement-breakpoint
 CREATE TYPE "public"."report_target_type" AS ENUM('task', 'user', 'message', 'proposal', 'review', 'question');--> statement-breakpoint
 CREATE TYPE "public"."connection_status" AS ENUM('pending', 'accepted', 'declined');--> statement-breakpoint
+CREATE TYPE "public"."notification_category" AS ENUM('proposals', 'tasks', 'messages', 'similar_ideas', 'collaborations', 'reviews', 'network', 'moderation');--> statement-breakpoint
 CREATE TYPE "public"."notification_type" AS ENUM('proposal_received', 'proposal_declined', 'proposal_accepted', 'confirmation_needed', 'collaboration_completed', 'collaboration_cancelled', 'partner_suspended', 'review_due', 'review_released', 'task_edited', 'task_closed', 'task_overdue', 'task_expired', 'task_reopened', 'invitation', 'question_asked', 'question_answered', 'message', 'similar_idea_match', 'connection_request', 'connection_accepted', 'report_received', 'report_actioned', 'report_dismissed', 'content_hidden', 'content_restored');--> statement-breakpoint
 CREATE TYPE "public"."decline_cause" AS ENUM('owner', 'other_accepted', 'task_closed');--> statement-breakpoint
 CREATE TYPE "public"."proposal_status" AS ENUM('pending', 'accepted', 'declined', 'withdrawn');--> statement-breakpoint
@@ -196,6 +197,14 @@ CREATE TABLE "follows" (
 	"followee_id" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "follows_follower_id_followee_id_pk" PRIMARY KEY("follower_id","followee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notification_preferences" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"muted_alert_categories" "notification_category"[] DEFAULT '{}' NOT NULL,
+	"muted_email_categories" "notification_category"[] DEFAULT '{}' NOT NULL,
+	"next_activity_email_at" timestamp (3) with time zone,
+	"next_weekly_email_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -408,6 +417,7 @@ ALTER TABLE "connections" ADD CONSTRAINT "connections_requester_id_users_id_fk" 
 ALTER TABLE "connections" ADD CONSTRAINT "connections_addressee_id_users_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -454,6 +464,7 @@ CREATE INDEX "connections_requester_id_index" ON "connections" USING btree ("req
 CREATE INDEX "connections_addressee_id_index" ON "connections" USING btree ("addressee_id");--> statement-breakpoint
 CREATE INDEX "follows_follower_id_index" ON "follows" USING btree ("follower_id","created_at","followee_id");--> statement-breakpoint
 CREATE INDEX "follows_followee_id_index" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
+CREATE INDEX "notification_preferences_next_weekly_email_at_index" ON "notification_preferences" USING btree ("next_weekly_email_at") WHERE next_weekly_email_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_unread_key" ON "notifications" USING btree ("user_id","type","ref_id") WHERE not read;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_email_due_at_index" ON "notifications" USING btree ("email_due_at") WHERE not read and email_due_at is not null;--> statement-breakpoint

@@ -70,4 +70,41 @@ export const notifications = pgTable(
   ],
 );
 
+export const notificationCategory = pgEnum('notification_category', [
+  'proposals',
+  'tasks',
+  'messages',
+  'similar_ideas',
+  'collaborations',
+  'reviews',
+  'network',
+  'moderation',
+]);
+
+/** A user without a row has every category on and the weekly email off. */
+export const notificationPreferences = pgTable(
+  'notification_preferences',
+  {
+    userId: userIdColumn().primaryKey(),
+    mutedAlertCategories: notificationCategory()
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
+    mutedEmailCategories: notificationCategory()
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
+    /** No activity email is sent before this time. */
+    nextActivityEmailAt: instantColumn(),
+    /** Null while the weekly email is off. */
+    nextWeeklyEmailAt: instantColumn(),
+  },
+  (table) => [
+    index('notification_preferences_next_weekly_email_at_index')
+      .on(table.nextWeeklyEmailAt)
+      .where(sql`next_weekly_email_at is not null`),
+  ],
+);
+
+export type NotificationCategory = (typeof notificationCategory.enumValues)[number];
 export type NotificationType = (typeof notificationType.enumValues)[number];

@@ -1,0 +1,82 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import {
+  notificationCategory,
+  notificationPreferences,
+  users,
+  type NotificationCategory,
+} from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { addMilliseconds, DAY_MS } from '../../utils/time.ts';
+import type { PreferenceChanges, Preferences } from './schemas.ts';
+
+export const WEEKLY_EMAIL_INTERVAL_MS = 7 * DAY_MS;
+
+type PreferencesRow = typeof notificationPreferences.$inferSelect;
+
+async function findPreferencesRow(
+  context: Context,
+  userId: string,
+): Promise<PreferencesRow | undefined> {
+  const [row] = await context.db
+    .select()
+    .from(notificationPreferences)
+    .where(eq(notificationPreferences.userId, userId));
+  return row;
+}
+
+export async function getPreferences(context: Context, userId: string): Promise<Preferences> {
+  const row = await findPreferencesRow(context, userId);
+  return {
+    categories: notificationCategory.enumValues.map((category) => ({
+      category,
+      alert: !row?.mutedAlertCategories.includes(category),
+      email: !row?.mutedEmailCategories.includes(category),
+    })),
+    weeklyEmail: Boolean(row?.nextWeeklyEmailAt),
+  };
+}
+
+function applyCategoryChanges(
+  mutedCategories: NotificationCategory[] = [],
+  changes: PreferenceChanges,
+  channel: 'alert' | 'email',
+): NotificationCategory[] {
+  return notificationCategory.enumValues.filter((category) => {
+    const isEnabled = changes.categories?.find((change) => change.category === category)?.[channel];
+    return isEnabled === undefined ? mutedCategories.includes(category) : !isEnabled;
+  });
+}
+
+/** Changes only what `changes` names. It stores nothing for a deleted user. */
+export function updatePreferences(
+  context: Context,
+  userId: string,
+  changes: PreferenceChanges,
+): Promise<void> {
+  return runTransaction(context, async (context) => {
+    // `lockActor` would refuse a suspended user, who can still unsubscribe.
+    const [user] = await context.db
+      .select({ deletedAt: users.deletedAt })
+      .from(users)
+      .where(eq(users.id, userId))
+      .for('no key update');
+    if (!user || user.deletedAt) {
+      return;
+    }
+    const row = await findPreferencesRow(context, userId);
+    const values: Partial<PreferencesRow> = {
+      mutedAlertCategories: applyCategoryChanges(row?.mutedAlertCategories, changes, 'alert'),
+      mutedEmailCategories: applyCategoryChanges(row?.mutedEmailCategories, changes, 'email'),
+    };
+    if (changes.weeklyEmail === false) {
+      values.nextWeeklyEmailAt = null;
+    } else if (changes.weeklyEmail && !row?.nextWeeklyEmailAt) {
+      values.nextWeeklyEmailAt = addMilliseconds(context.clock.now(), WEEKLY_EMAIL_INTERVAL_MS);
+    }
+    await context.db
+      .insert(notificationPreferences)
+      .values({ ...values, userId })
+      .onConflictDoUpdate({ target: notificationPreferences.userId, set: values });
+  });
+}

@@ -1,0 +1,61 @@
+import { z } from '@hono/zod-openapi';
+import { notificationCategory, notificationType } from '../../db/schema/index.ts';
+import { idSchema, instantSchema } from '../../http/schemas.ts';
+
+const categorySchema = z.enum(notificationCategory.enumValues).openapi('NotificationCategory');
+
+export const notificationSchema = z
+  .object({
+    id: idSchema,
+    type: z.enum(notificationType.enumValues),
+    category: categorySchema,
+    refId: idSchema,
+    read: z.boolean(),
+    createdAt: instantSchema,
+    /** Null for a notice from Etal, and if the actor is no longer listed. */
+    actor: z.object({ id: idSchema, displayName: z.string() }).nullable(),
+    /** What happened, as a sentence. It never quotes a message or a proposal. */
+    title: z.string(),
+    taskTitle: z.string().nullable(),
+    /** The path of the `etal://` link to the target; null if there is nothing to open. */
+    link: z.string().nullable(),
+    /** Shown before `link` is opened: a moderation outcome, or why the target is gone. */
+    explanation: z.string().nullable(),
+    /** False if the user has turned off alerts for `category`. */
+    isAlertEnabled: z.boolean(),
+  })
+  .openapi('Notification');
+
+export const unreadNotificationCountSchema = z
+  .object({ count: z.int() })
+  .openapi('UnreadNotificationCount');
+
+export const readNotificationsInputSchema = z
+  .object({
+    /** Marks only the notifications about this resource. */
+    refId: idSchema.optional(),
+  })
+  .openapi('ReadNotificationsInput');
+
+const channelsSchema = z.object({ alert: z.boolean(), email: z.boolean() });
+
+export const preferencesSchema = z
+  .object({
+    categories: z.array(channelsSchema.extend({ category: categorySchema })),
+    weeklyEmail: z.boolean(),
+  })
+  .openapi('NotificationPreferences');
+
+export const preferenceChangesSchema = z
+  .object({
+    categories: z
+      .array(channelsSchema.partial().extend({ category: categorySchema }))
+      .max(notificationCategory.enumValues.length)
+      .optional(),
+    weeklyEmail: z.boolean().optional(),
+  })
+  .openapi('NotificationPreferenceChanges');
+
+export type Notification = z.infer<typeof notificationSchema>;
+export type Preferences = z.infer<typeof preferencesSchema>;
+export type PreferenceChanges = z.infer<typeof preferenceChangesSchema>;
