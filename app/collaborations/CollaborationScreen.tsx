@@ -14,6 +14,7 @@ import { StatusNotices } from '@/components/collaborations/StatusNotices';
 import { useMilestones } from '@/components/collaborations/useMilestones';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { StackScrollScreen } from '@/components/common/StackScreen';
+import { ConversationFilesSection } from '@/components/messages/ConversationFilesSection';
 
 interface CollaborationDetailProps {
   collaboration: Collaboration;
@@ -37,6 +38,7 @@ function CollaborationDetail({ collaboration, query }: CollaborationDetailProps)
       <ReviewsSection collaboration={collaboration} />
       <MilestonesSection collaboration={collaboration} controls={milestoneControls} />
       <AgreementSections collaboration={collaboration} />
+      <ConversationFilesSection conversationId={collaboration.conversationId} />
     </StackScrollScreen>
   );
 }

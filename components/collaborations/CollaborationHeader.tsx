@@ -9,6 +9,7 @@ import { Chip } from '@/ui/Chip';
 import { IconLine } from '@/ui/IconLine';
 import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
+import { formatDate } from '@/utils/dates';
 
 import { formatStatusDate } from './describeCollaboration';
 
@@ -26,12 +27,15 @@ export function CollaborationHeader({
   const { t } = useTranslation('collaborations');
   const navigation = useNavigation();
   const { status, conversationId } = collaboration;
+  const endedAt = collaboration.completedAt ?? collaboration.cancelledAt;
   const partnerRole = collaboration.viewerRole === 'owner' ? 'collaborator' : 'owner';
   return (
     <>
       <Row wrap>
         <Chip label={t(`status.${status}`)} {...CHIP_PROPS_BY_STATUS[status]} />
-        <IconLine icon="event">{formatStatusDate(collaboration)}</IconLine>
+        <IconLine icon="event">
+          {endedAt ? formatDate(endedAt) : formatStatusDate(collaboration)}
+        </IconLine>
       </Row>
       <Text variant="title">{collaboration.title}</Text>
       <PersonRow
