@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
 import { CollaborationList } from '@/components/collaborations/CollaborationList';
 import { TabScreen } from '@/components/common/TabScreen';
+import { MyProposalsList } from '@/components/proposals/MyProposalsList';
 import { MyTasksList } from '@/components/tasks/MyTasksList';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 
-const SEGMENTS = ['projects', 'tasks'] as const;
+const SEGMENTS = ['projects', 'tasks', 'proposals'] as const;
 
 export function CollaborationsScreen({
   route,
@@ -30,6 +31,7 @@ export function CollaborationsScreen({
     >
       {segment === 'projects' && <CollaborationList />}
       {segment === 'tasks' && <MyTasksList />}
+      {segment === 'proposals' && <MyProposalsList />}
     </TabScreen>
   );
 }

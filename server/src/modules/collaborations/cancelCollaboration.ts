@@ -9,6 +9,7 @@ import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { assertActionAllowed } from './collaborationActions.ts';
 import { lockCollaborationAsMember, updateLockedCollaboration } from './lockCollaboration.ts';
 import { getMemberIds, getPartnerId, publishCollaborationChange } from './members.ts';
+import { retractConfirmationRequest } from './retractConfirmationRequest.ts';
 
 interface Cancellation {
   cancelledById: string;
@@ -80,6 +81,7 @@ export async function cancelLockedCollaboration(
     await reopenLockedTask(context, collaboration);
   }
 
+  await retractConfirmationRequest(context, collaboration);
   // No actorId: a partner who is blocked must still learn that the work has stopped.
   await notifyUsers(context, [getPartnerId(collaboration, cancelledById)], {
     type: 'collaboration_cancelled',

@@ -111,3 +111,14 @@ test('withdrawConfirmation returns 409 when the partner has confirmed too', asyn
 
   expect((await server.as(owner).delete(`${path}/confirm`)).status).toBe(409);
 });
+
+test('withdrawConfirmation deletes the request to confirm when the partner has not read it', async () => {
+  const { owner, collaborator, path } = await createActiveCollaboration(server.context);
+  await server.as(owner).post(`${path}/confirm`);
+
+  await server.as(owner).delete(`${path}/confirm`);
+
+  expect(await countNotificationEvents(server.context, collaborator, 'confirmation_needed')).toBe(
+    0,
+  );
+});

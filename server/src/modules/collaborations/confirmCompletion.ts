@@ -15,6 +15,7 @@ import {
   publishCollaborationChange,
   publishMemberChanges,
 } from './members.ts';
+import { retractConfirmationRequest } from './retractConfirmationRequest.ts';
 
 async function setConfirmation(
   context: Context,
@@ -26,6 +27,7 @@ async function setConfirmation(
     [CONFIRMATION_COLUMN_BY_ROLE[getMemberRole(collaboration, memberId)]]: confirmedAt,
     confirmationReminderCount: 0,
   });
+  await retractConfirmationRequest(context, collaboration);
   await publishCollaborationChange(context, collaboration);
 }
 

@@ -7,6 +7,7 @@ import { ApiError } from '../../errors.ts';
 import { assertActionAllowed } from '../collaborations/collaborationActions.ts';
 import { lockCollaborationAsMember } from '../collaborations/lockCollaboration.ts';
 import { publishCollaborationChange } from '../collaborations/members.ts';
+import { markNotificationsRead } from '../notifications/markNotificationsRead.ts';
 import { getReview } from './getReviews.ts';
 import { releaseLockedReviews } from './releaseReviews.ts';
 import type { NewReview, ReviewChanges } from './schemas.ts';
@@ -32,6 +33,7 @@ export function submitReview(
         submittedAt: state.now,
       })
       .returning({ id: reviews.id });
+    await markNotificationsRead(context, viewer.id, collaborationId);
     if (state.partnerReview) {
       await releaseLockedReviews(context, state.collaboration);
     } else {
