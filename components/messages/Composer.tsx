@@ -101,7 +101,8 @@ const useStyles = createStyles(({ colors }) => ({
   controls: { gap: 8 },
   file: {
     paddingLeft: spacing.lg,
-    padding: spacing.sm,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.control,
   },

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api';
+import { useBlockUser } from '@/components/moderation/useBlockUser';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { Avatar } from '@/ui/Avatar';
 import { Icon } from '@/ui/Icon';
@@ -17,6 +18,7 @@ export function ConversationHeader({
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
   const actionMenu = useActionMenu();
+  const blockUser = useBlockUser();
   const { id: conversationId, kind, taskId, taskTitle, collaborationId } = conversation;
   const { id: userId, displayName: name } = conversation.otherMember;
   const subtitle = [t(`kinds.${kind}`), taskTitle].filter(Boolean).join(' · ');
@@ -53,6 +55,12 @@ export function ConversationHeader({
           label: t('actions.reportPerson', { name }),
           icon: 'flag',
           onPress: () => navigation.navigate('Report', { targetType: 'user', targetId: userId }),
+        },
+        userId !== null && conversation.readOnlyReason !== 'blocked' && {
+          label: t('actions.block', { name }),
+          icon: 'block',
+          destructive: true,
+          onPress: () => blockUser({ id: userId, displayName: name }),
         },
       ],
     });

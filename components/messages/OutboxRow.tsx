@@ -9,6 +9,7 @@ import { useServices } from '@/services';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
+import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Layout';
 import { ProgressBar } from '@/ui/Progress';
 import { Text } from '@/ui/Text';
@@ -52,6 +53,9 @@ function OutboxStatusLine({ entry }: { entry: OutboxEntry }): ReactElement {
       >
         {hasFailed && failureMessage ? `${label}. ${failureMessage}` : label}
       </Text>
+      {hasFailed && (
+        <IconButton icon="delete" variant="text" accessibilityLabel={t('actions.discard')} onPress={() => discardMessage(entry.clientId)} />
+      )}
       {(hasFailed || status === 'delayed') && (
         <Button
           label={t('common:actions.retry')}
@@ -114,5 +118,5 @@ export const OutboxRow = memo(function OutboxRow({ entry }: { entry: OutboxEntry
 
 const styles = StyleSheet.create({
   status: { marginTop: spacing.sm },
-  retry: { marginLeft: spacing.sm, flexShrink: 0 },
+  retry: { flexShrink: 0 },
 });

@@ -1,0 +1,135 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { useMessageDraftStore } from '@/stores/messageDrafts';
+import { FakeApi } from '@/test/FakeApi';
+import { CONVERSATION_ID, createAttachment, createMessage } from '@/test/fixtures/messages';
+import { createMe } from '@/test/fixtures/users';
+import { renderConversation } from '@/test/renderConversation';
+import { renderScreen } from '@/test/renderScreen';
+
+import { ConversationFilesScreen } from './ConversationFilesScreen';
+
+class FakeXmlHttpRequest {
+  static requests: FakeXmlHttpRequest[] = [];
+  headers: Record<string, string> = {};
+  upload = { onprogress: (_event: { loaded: number; total: number }) => {} };
+  onload = () => {};
+  onerror = () => {};
+  open = jest.fn();
+  setRequestHeader = (name: string, value: string) => (this.headers[name] = value);
+  send = () => FakeXmlHttpRequest.requests.push(this);
+}
+
+beforeEach(() => {
+  FakeXmlHttpRequest.requests = [];
+  Object.assign(globalThis, { XMLHttpRequest: FakeXmlHttpRequest });
+});
+
+async function pressButton(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+function waitForUpload(index: number) {
+  return waitFor(() => {
+    expect(FakeXmlHttpRequest.requests.length).toBeGreaterThan(index);
+    return FakeXmlHttpRequest.requests[index]!;
+  });
+}
+
+async function pickFile(size: number) {
+  const file = { name: 'scan.csv', mimeType: 'text/csv', size, readBytes: async () => new Uint8Array(1) };
+  const pick = async () => file;
+  const rendered = await renderConversation({ services: { filePicker: { pickDocument: pick, pickImage: pick } } });
+  await act(async () => useMessageDraftStore.setState({ hasSeenPatientDataNotice: true }));
+  await pressButton('Attach a file');
+  await pressButton(/^Document/);
+  return rendered;
+}
+
+async function sendFile() {
+  const rendered = await pickFile(1000);
+  await screen.findByRole('button', { name: 'Remove scan.csv' });
+  await pressButton('Send');
+  return rendered;
+}
+
+describe('Composer', () => {
+  test('remembers that the patient-data notice was confirmed', async () => {
+    await renderConversation();
+
+    await pressButton('Attach a file');
+    await pressButton('Yes, choose a file');
+
+    expect(await screen.findByRole('button', { name: /^Document/ })).toBeOnTheScreen();
+    expect(useMessageDraftStore.getState().hasSeenPatientDataNotice).toBe(true);
+  });
+
+  test('refuses a file above 10 MB', async () => {
+    await pickFile(10 * 2 ** 20 + 1);
+
+    expect(await screen.findByText('A file can be up to 10 MB')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  test('shows the progress of an upload', async () => {
+    await sendFile();
+    const request = await waitForUpload(0);
+
+    await act(async () => request.upload.onprogress({ loaded: 400, total: 1000 }));
+
+    expect(screen.getByLabelText('Uploading scan.csv')).toHaveAccessibilityValue({ now: 40 });
+  });
+
+  test('retries a failed upload with the same key and then sends its message', async () => {
+    const { socketServer } = await sendFile();
+    const firstRequest = await waitForUpload(0);
+    await act(async () => firstRequest.onerror());
+
+    await pressButton('Retry');
+    const secondRequest = await waitForUpload(1);
+    await act(async () => Object.assign(secondRequest, { status: 201, response: createAttachment() }).onload());
+
+    expect(secondRequest.headers['Idempotency-Key']).toBe(firstRequest.headers['Idempotency-Key']);
+    expect(socketServer.receivedFrames).toMatchObject([{ type: 'message.send', attachmentId: 'attachment-1' }]);
+  });
+});
+
+test('MessageRow opens the preview of an image', async () => {
+  const attachment = createAttachment({ fileName: 'holder.png', isImage: true });
+  const { getCurrentRoute } = await renderConversation({ messages: [createMessage(1, { body: '', attachment })] });
+
+  await pressButton('Lena Brandt: holder.png');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'ImagePreview', params: { attachmentId: attachment.id } });
+});
+
+describe('ConversationFilesScreen', () => {
+  async function renderFiles() {
+    const ownFile = createAttachment({ id: 'own', fileName: 'fit.csv', uploaderId: createMe().id });
+    const api = new FakeApi()
+      .on('get', '/conversations/{id}/attachments', { items: [createAttachment(), ownFile], nextCursor: null })
+      .on('get', '/attachments/{id}/content', new Response(new Uint8Array([1, 2])))
+      .on('delete', '/attachments/{id}', undefined);
+    return { api, ...(await renderScreen(ConversationFilesScreen, { params: { conversationId: CONVERSATION_ID }, api })) };
+  }
+
+  test('hands a document to the share sheet', async () => {
+    const { services } = await renderFiles();
+
+    await pressButton(/^scan\.csv, 84 kB/);
+
+    await waitFor(() =>
+      expect(services.sharing.shareFile).toHaveBeenCalledWith({ name: 'scan.csv', mimeType: 'text/csv', bytes: new Uint8Array([1, 2]) }),
+    );
+  });
+
+  test('deletes only the viewer’s own file, after a confirmation', async () => {
+    const { api } = await renderFiles();
+
+    await pressButton('Delete fit.csv');
+    await pressButton('Delete');
+
+    await waitFor(() => expect(api.getRequests('delete', '/attachments/{id}')).toMatchObject([{ path: { id: 'own' } }]));
+    expect(screen.queryByRole('button', { name: 'Delete scan.csv' })).toBeNull();
+  });
+});

@@ -1,0 +1,50 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import type { ComponentType } from 'react';
+
+import type { Schemas } from '@/api';
+import { ConversationScreen } from '@/app/messages/ConversationScreen';
+import { RealtimeConnection } from '@/components/messages/RealtimeConnection';
+import type { Services } from '@/services';
+
+import { FakeApi } from './FakeApi';
+import { FakeSocketServer } from './FakeSocketServer';
+import { CONVERSATION_ID, createConversation } from './fixtures/messages';
+import { renderScreen } from './renderScreen';
+
+export function withRealtime<Props extends object>(Screen: ComponentType<Props>): ComponentType<Props> {
+  return function ScreenWithRealtime(props) {
+    return (
+      <>
+        <RealtimeConnection />
+        <Screen {...props} />
+      </>
+    );
+  };
+}
+
+interface ConversationOptions {
+  conversation?: Partial<Schemas['Conversation']>;
+  /** Oldest first. */
+  messages?: Schemas['Message'][];
+  services?: Partial<Services>;
+}
+
+/** Renders a thread that has loaded and is connected to a fake socket server. */
+export async function renderConversation({ conversation, messages = [], services }: ConversationOptions = {}) {
+  const socketServer = new FakeSocketServer();
+  socketServer.messages.push(...messages);
+  const api = new FakeApi()
+    .on('get', '/conversations/{id}', () =>
+      createConversation({ lastMessage: socketServer.messages.at(-1) ?? null, ...conversation }),
+    )
+    .on('get', '/conversations/{id}/messages', () => ({ items: [...socketServer.messages].reverse(), nextCursor: null }));
+  const rendered = await renderScreen(withRealtime(ConversationScreen), {
+    params: { conversationId: CONVERSATION_ID },
+    api,
+    services: { createWebSocketClass: socketServer.createWebSocketClass, ...services },
+  });
+  await screen.findByRole('button', { name: /conversation details/ });
+  await waitFor(() => expect(socketServer.isConnected).toBe(true));
+  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  return { ...rendered, api, socketServer };
+}
