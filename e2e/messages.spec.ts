@@ -4,7 +4,10 @@ import { createConversationPair, createMessage } from '../server/test/conversati
 import { attachFirstFile, sendMessage } from './steps/messages';
 import { expect, test } from './support/fixtures';
 
-test('Messages updates badges, threads and read state on both phones without a refresh', async ({ server, openApp }) => {
+test('Messages updates badges, threads and read state on both phones without a refresh', async ({
+  server,
+  openApp,
+}) => {
   const { ada, ben, conversationId } = await createConversationPair(server.context);
   const adaApp = await openApp({ user: ada, link: `conversations/${conversationId}` });
   const benApp = await openApp({ user: ben, link: 'messages' });
@@ -22,7 +25,10 @@ test('Messages updates badges, threads and read state on both phones without a r
   await expect(benApp.getByRole('tab', { name: 'Messages', exact: true })).toBeVisible();
 });
 
-test('Conversation delivers an attached file that the other member can save', async ({ server, openApp }) => {
+test('Conversation delivers an attached file that the other member can save', async ({
+  server,
+  openApp,
+}) => {
   const { ada, ben, conversationId } = await createConversationPair(server.context);
   const link = `conversations/${conversationId}`;
   const adaApp = await openApp({ user: ada, link });
@@ -37,17 +43,27 @@ test('Conversation delivers an attached file that the other member can save', as
   expect(await readFile(await (await download).path())).toEqual(buffer);
 });
 
-test('Conversation loads earlier messages on scrolling up, and returns to the latest', async ({ server, openApp }) => {
+test('Conversation loads earlier messages on scrolling up, and returns to the latest', async ({
+  server,
+  openApp,
+}) => {
   const { ada, ben, conversationId } = await createConversationPair(server.context);
   for (let number = 1; number <= 90; number += 1) {
-    await createMessage(server.context, conversationId, number % 2 ? ada : ben, `Sample ${number}.`);
+    await createMessage(
+      server.context,
+      conversationId,
+      number % 2 ? ada : ben,
+      `Sample ${number}.`,
+    );
   }
   const app = await openApp({ user: ada, link: `conversations/${conversationId}` });
   await expect(app.getByText('Sample 90.')).toBeInViewport();
 
   await expect(async () => {
     await app.getByTestId('message-list').evaluate((list) => {
-      const scroller = [list, ...list.querySelectorAll('div')].find((element) => getComputedStyle(element).overflowY === 'auto');
+      const scroller = [list, ...list.querySelectorAll('div')].find(
+        (element) => getComputedStyle(element).overflowY === 'auto',
+      );
       scroller?.scrollBy(0, scroller.scrollHeight);
     });
     await expect(app.getByText('Sample 1.')).toBeInViewport({ timeout: 500 });

@@ -36,6 +36,9 @@ export function applyFrame(frame: ServerFrame, viewerId: string): void {
     case 'conversation.read':
       applyReadSequence(frame, viewerId);
       break;
+    case 'notification.new':
+      void invalidate('/notifications*');
+      break;
     case 'resource.changed':
       // A newer server can name a resource that this version of the app does not show.
       void invalidate(...(PATHS_BY_RESOURCE[frame.resource] ?? []));

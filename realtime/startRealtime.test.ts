@@ -23,7 +23,9 @@ let stopRealtime: () => void;
 
 beforeEach(async () => {
   socketServer = new FakeSocketServer();
-  services = await setUpSession({ services: { createWebSocketClass: socketServer.createWebSocketClass } });
+  services = await setUpSession({
+    services: { createWebSocketClass: socketServer.createWebSocketClass },
+  });
   jest.useFakeTimers();
 });
 
@@ -92,12 +94,17 @@ describe('outbox', () => {
     await advanceTime();
 
     expect(getStoredBodies()).toEqual(['2']);
-    expect(useOutboxStore.getState().entries).toMatchObject([{ body: '1', status: 'failed', failureMessage: 'Connect to message' }]);
+    expect(useOutboxStore.getState().entries).toMatchObject([
+      { body: '1', status: 'failed', failureMessage: 'Connect to message' },
+    ]);
   });
 
   test('holds later messages back until a transient failure has passed', async () => {
     await startApp();
-    socketServer.getSendOutcome = () => ({ error: { code: 'rate_limited', message: 'Too many' }, retryAfterSeconds: 20 });
+    socketServer.getSendOutcome = () => ({
+      error: { code: 'rate_limited', message: 'Too many' },
+      retryAfterSeconds: 20,
+    });
     writeMessages('1', '2');
     await advanceTime();
     socketServer.getSendOutcome = () => 'ack';
@@ -128,11 +135,17 @@ describe('outbox', () => {
 
   test('fails an upload that a restart interrupted and keeps its text', async () => {
     await startApp();
-    addOutboxEntry({ conversationId: CONVERSATION_ID, body: 'Caption', file: { fileName: 'a.csv', byteCount: 1 } });
+    addOutboxEntry({
+      conversationId: CONVERSATION_ID,
+      body: 'Caption',
+      file: { fileName: 'a.csv', byteCount: 1 },
+    });
 
     await restartApp();
 
-    expect(useOutboxStore.getState().entries).toMatchObject([{ body: 'Caption', status: 'failed' }]);
+    expect(useOutboxStore.getState().entries).toMatchObject([
+      { body: 'Caption', status: 'failed' },
+    ]);
   });
 });
 
@@ -140,7 +153,9 @@ describe('socket', () => {
   test('connects to /ws with the session token', async () => {
     await startApp();
 
-    expect(socketServer.connectionAttempts).toMatchObject([{ url: 'wss://api.etal.test/ws', token: TEST_TOKEN }]);
+    expect(socketServer.connectionAttempts).toMatchObject([
+      { url: 'wss://api.etal.test/ws', token: TEST_TOKEN },
+    ]);
   });
 
   test('receives frames when the global MessageEvent is missing', async () => {
@@ -158,21 +173,29 @@ describe('socket', () => {
   test.each([
     [0, [500, 1000, 2000, 4000, 8000, 15_000]],
     [0.5, [750, 1500, 3000, 6000, 12_000, 22_500]],
-  ])('doubles its delay up to a maximum, scaled by the random value %s', async (random, expected) => {
-    jest.spyOn(Math, 'random').mockReturnValueOnce(random);
-    socketServer.isReachable = false;
-    await startApp();
+  ])(
+    'doubles its delay up to a maximum, scaled by the random value %s',
+    async (random, expected) => {
+      jest.spyOn(Math, 'random').mockReturnValueOnce(random);
+      socketServer.isReachable = false;
+      await startApp();
 
-    await advanceTime(2 * MAX_RECONNECT_DELAY_MS);
+      await advanceTime(2 * MAX_RECONNECT_DELAY_MS);
 
-    const times = socketServer.connectionAttempts.map(({ time }) => time);
-    const delays = expected.map((_, index) => Math.round((times[index + 1]! - times[index]!) / 10) * 10);
-    expect(delays).toEqual(expected);
-  });
+      const times = socketServer.connectionAttempts.map(({ time }) => time);
+      const delays = expected.map(
+        (_, index) => Math.round((times[index + 1]! - times[index]!) / 10) * 10,
+      );
+      expect(delays).toEqual(expected);
+    },
+  );
 
   test.each([
     ['the network returns', () => setOnline(false).then(() => setOnline(true))],
-    ['the app returns to the foreground', () => jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active')],
+    [
+      'the app returns to the foreground',
+      () => jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active'),
+    ],
   ])('skips the backoff delay when %s', async (_condition, trigger) => {
     socketServer.isReachable = false;
     await startApp();
@@ -188,12 +211,15 @@ describe('socket', () => {
   test.each([
     [true, 1],
     [false, 2],
-  ])('with heartbeats answered: %s, has connected %s times', async (isResponsive, expectedCount) => {
-    await startApp();
-    socketServer.isResponsive = isResponsive;
+  ])(
+    'with heartbeats answered: %s, has connected %s times',
+    async (isResponsive, expectedCount) => {
+      await startApp();
+      socketServer.isResponsive = isResponsive;
 
-    await advanceTime(HEARTBEAT_INTERVAL_MS + REPLY_TIMEOUT_MS + 100);
+      await advanceTime(HEARTBEAT_INTERVAL_MS + REPLY_TIMEOUT_MS + 100);
 
-    expect(socketServer.connectionAttempts).toHaveLength(expectedCount);
-  });
+      expect(socketServer.connectionAttempts).toHaveLength(expectedCount);
+    },
+  );
 });

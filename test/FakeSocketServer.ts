@@ -10,7 +10,8 @@ const [CONNECTING, OPEN, CLOSED] = [0, 1, 3];
 type SendFrame = Schemas['SendMessageFrame'];
 
 /** What the server does with a message: store and acknowledge it, store it silently, or refuse it. */
-type SendOutcome = 'ack' | 'loseAck' | Pick<FrameOfType<'message.error'>, 'error' | 'retryAfterSeconds'>;
+type SendOutcome =
+  'ack' | 'loseAck' | Pick<FrameOfType<'message.error'>, 'error' | 'retryAfterSeconds'>;
 
 class FakeWebSocket extends EventTarget {
   readyState = CONNECTING;
@@ -79,7 +80,9 @@ export class FakeSocketServer {
     });
     this.socket = socket;
     this.connectionAttempts.push({ url, token, time: Date.now() });
-    setTimeout(() => (this.isReachable ? socket.emit('open') : socket.emit('close', { code: 1006 })));
+    setTimeout(() =>
+      this.isReachable ? socket.emit('open') : socket.emit('close', { code: 1006 }),
+    );
     return socket;
   }
 
@@ -97,7 +100,12 @@ export class FakeSocketServer {
     }
     let message = this.messages.find((stored) => stored.clientId === clientId);
     if (!message) {
-      message = createMessage(this.messages.length + 1, { clientId, conversationId, body, senderId: createMe().id });
+      message = createMessage(this.messages.length + 1, {
+        clientId,
+        conversationId,
+        body,
+        senderId: createMe().id,
+      });
       this.messages.push(message);
     }
     if (outcome === 'ack') {

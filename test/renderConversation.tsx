@@ -11,7 +11,9 @@ import { FakeSocketServer } from './FakeSocketServer';
 import { CONVERSATION_ID, createConversation } from './fixtures/messages';
 import { renderScreen } from './renderScreen';
 
-export function withRealtime<Props extends object>(Screen: ComponentType<Props>): ComponentType<Props> {
+export function withRealtime<Props extends object>(
+  Screen: ComponentType<Props>,
+): ComponentType<Props> {
   return function ScreenWithRealtime(props) {
     return (
       <>
@@ -30,14 +32,21 @@ interface ConversationOptions {
 }
 
 /** Renders a thread that has loaded and is connected to a fake socket server. */
-export async function renderConversation({ conversation, messages = [], services }: ConversationOptions = {}) {
+export async function renderConversation({
+  conversation,
+  messages = [],
+  services,
+}: ConversationOptions = {}) {
   const socketServer = new FakeSocketServer();
   socketServer.messages.push(...messages);
   const api = new FakeApi()
     .on('get', '/conversations/{id}', () =>
       createConversation({ lastMessage: socketServer.messages.at(-1) ?? null, ...conversation }),
     )
-    .on('get', '/conversations/{id}/messages', () => ({ items: [...socketServer.messages].reverse(), nextCursor: null }));
+    .on('get', '/conversations/{id}/messages', () => ({
+      items: [...socketServer.messages].reverse(),
+      nextCursor: null,
+    }));
   const rendered = await renderScreen(withRealtime(ConversationScreen), {
     params: { conversationId: CONVERSATION_ID },
     api,

@@ -9,7 +9,10 @@ import { renderConversation } from '@/test/renderConversation';
 import { setOnline } from '@/test/session';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => true) }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openURL: jest.fn(async () => true),
+}));
 
 const mockOnRender = jest.fn();
 
@@ -46,7 +49,12 @@ describe('ConversationScreen', () => {
     expect(await screen.findByText(/· Sent$/)).toBeOnTheScreen();
 
     await act(async () =>
-      socketServer.sendFrame({ type: 'conversation.read', conversationId: CONVERSATION_ID, userId: 'user-lena', sequence: 1 }),
+      socketServer.sendFrame({
+        type: 'conversation.read',
+        conversationId: CONVERSATION_ID,
+        userId: 'user-lena',
+        sequence: 1,
+      }),
     );
     expect(await screen.findByText(/· Read$/)).toBeOnTheScreen();
     expect(screen.getAllByText('Hello')).toHaveLength(1);
@@ -54,7 +62,9 @@ describe('ConversationScreen', () => {
 
   test('explains a refusal and sends the message on Retry', async () => {
     const { socketServer } = await renderConversation();
-    socketServer.getSendOutcome = () => ({ error: { code: 'forbidden', message: 'Connect to message' } });
+    socketServer.getSendOutcome = () => ({
+      error: { code: 'forbidden', message: 'Connect to message' },
+    });
     await sendMessage('Hello');
     expect(await screen.findByText('Not sent. Connect to message')).toBeOnTheScreen();
 
@@ -70,7 +80,11 @@ describe('ConversationScreen', () => {
     await act(async () => socketServer.addIncomingMessage({ body: 'News' }));
 
     await waitFor(() =>
-      expect(socketServer.receivedFrames).toContainEqual({ type: 'conversation.read', conversationId: CONVERSATION_ID, sequence: 1 }),
+      expect(socketServer.receivedFrames).toContainEqual({
+        type: 'conversation.read',
+        conversationId: CONVERSATION_ID,
+        sequence: 1,
+      }),
     );
   });
 
@@ -94,7 +108,9 @@ describe('ConversationScreen', () => {
 
   test('labels each day once', async () => {
     const sentAt = new Date(2020, 2, 15, 12).toISOString();
-    await renderConversation({ messages: [createMessage(1, { sentAt }), createMessage(2, { sentAt }), createMessage(3)] });
+    await renderConversation({
+      messages: [createMessage(1, { sentAt }), createMessage(2, { sentAt }), createMessage(3)],
+    });
 
     expect(screen.getByText('15 March 2020')).toBeOnTheScreen();
     expect(screen.getByText('Today')).toBeOnTheScreen();
@@ -103,7 +119,12 @@ describe('ConversationScreen', () => {
   test('shows placeholders for hidden and deleted messages', async () => {
     await renderConversation({
       messages: [
-        createMessage(1, { status: 'hidden', body: '', senderId: createMe().id, hiddenReason: 'Spam' }),
+        createMessage(1, {
+          status: 'hidden',
+          body: '',
+          senderId: createMe().id,
+          hiddenReason: 'Spam',
+        }),
         createMessage(2, { status: 'deleted', body: '', senderId: null }),
       ],
     });
@@ -143,17 +164,27 @@ describe('ConversationScreen', () => {
     await fireEvent.press(await screen.findByRole('button', { name: 'Report' }));
 
     await waitFor(() =>
-      expect(getCurrentRoute()).toMatchObject({ name: 'Report', params: { targetType: 'message', targetId: 'message-1' } }),
+      expect(getCurrentRoute()).toMatchObject({
+        name: 'Report',
+        params: { targetType: 'message', targetId: 'message-1' },
+      }),
     );
   });
 
   test('links to its collaboration from the header', async () => {
-    const { getCurrentRoute } = await renderConversation({ conversation: { kind: 'collaboration', collaborationId: 'c1' } });
+    const { getCurrentRoute } = await renderConversation({
+      conversation: { kind: 'collaboration', collaborationId: 'c1' },
+    });
 
     await fireEvent.press(screen.getByRole('button', { name: /conversation details/ }));
     await fireEvent.press(await screen.findByRole('button', { name: /Open collaboration/ }));
 
-    await waitFor(() => expect(getCurrentRoute()).toMatchObject({ name: 'Collaboration', params: { collaborationId: 'c1' } }));
+    await waitFor(() =>
+      expect(getCurrentRoute()).toMatchObject({
+        name: 'Collaboration',
+        params: { collaborationId: 'c1' },
+      }),
+    );
   });
 
   test('saves typed text as unsent work, and disables Send past 4,000 characters', async () => {

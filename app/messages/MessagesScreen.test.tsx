@@ -27,7 +27,12 @@ jest.mock('@/ui/PressableScale', () => {
 });
 
 const CONVERSATIONS = [
-  createConversation({ id: 'match', kind: 'similar_idea', unreadCount: 1, otherMember: createUserSummary({ displayName: 'Aditi Nair' }) }),
+  createConversation({
+    id: 'match',
+    kind: 'similar_idea',
+    unreadCount: 1,
+    otherMember: createUserSummary({ displayName: 'Aditi Nair' }),
+  }),
   createConversation({ id: 'direct' }),
 ];
 
@@ -50,9 +55,16 @@ describe('MessagesScreen', () => {
   test('opens a conversation from its row, which names its kind and unread count', async () => {
     const { getCurrentRoute } = await renderMessages();
 
-    await fireEvent.press(screen.getByRole('button', { name: /^Aditi Nair, Similar idea, 1 unread, You both had a similar idea/ }));
+    await fireEvent.press(
+      screen.getByRole('button', {
+        name: /^Aditi Nair, Similar idea, 1 unread, You both had a similar idea/,
+      }),
+    );
 
-    expect(getCurrentRoute()).toMatchObject({ name: 'Conversation', params: { conversationId: 'match' } });
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'Conversation',
+      params: { conversationId: 'match' },
+    });
   });
 
   test('shows the empty state of a kind without conversations', async () => {
@@ -67,9 +79,13 @@ describe('MessagesScreen', () => {
     const { socketServer } = await renderMessages();
     mockOnRender.mockClear();
 
-    await act(async () => socketServer.addIncomingMessage({ conversationId: 'direct', body: 'News' }));
+    await act(async () =>
+      socketServer.addIncomingMessage({ conversationId: 'direct', body: 'News' }),
+    );
 
-    expect(await screen.findByRole('button', { name: /^Lena Brandt, Direct, 1 unread, News/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /^Lena Brandt, Direct, 1 unread, News/ }),
+    ).toBeOnTheScreen();
     expect(mockOnRender.mock.calls.filter(([id]) => id.startsWith('Aditi'))).toEqual([]);
   });
 
@@ -77,7 +93,9 @@ describe('MessagesScreen', () => {
     const { socketServer, api } = await renderMessages();
     api.on('get', '/conversations', { items: [], nextCursor: null });
 
-    await act(async () => socketServer.sendFrame({ type: 'resource.changed', resource: 'conversation', id: 'direct' }));
+    await act(async () =>
+      socketServer.sendFrame({ type: 'resource.changed', resource: 'conversation', id: 'direct' }),
+    );
 
     expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
   });
@@ -88,7 +106,9 @@ describe('MessagesScreen', () => {
 
     await act(async () => {
       saveMessageDraft('direct', 'Half a thought');
-      updateOutboxEntry(addOutboxEntry({ conversationId: 'match', body: 'Hello' }), { status: 'failed' });
+      updateOutboxEntry(addOutboxEntry({ conversationId: 'match', body: 'Hello' }), {
+        status: 'failed',
+      });
     });
 
     expect(screen.getByText('Draft: Half a thought')).toBeOnTheScreen();

@@ -37,9 +37,16 @@ function waitForUpload(index: number) {
 }
 
 async function pickFile(size: number) {
-  const file = { name: 'scan.csv', mimeType: 'text/csv', size, readBytes: async () => new Uint8Array(1) };
+  const file = {
+    name: 'scan.csv',
+    mimeType: 'text/csv',
+    size,
+    readBytes: async () => new Uint8Array(1),
+  };
   const pick = async () => file;
-  const rendered = await renderConversation({ services: { filePicker: { pickDocument: pick, pickImage: pick } } });
+  const rendered = await renderConversation({
+    services: { filePicker: { pickDocument: pick, pickImage: pick } },
+  });
   await act(async () => useMessageDraftStore.setState({ hasSeenPatientDataNotice: true }));
   await pressButton('Attach a file');
   await pressButton(/^Document/);
@@ -87,30 +94,48 @@ describe('Composer', () => {
 
     await pressButton('Retry');
     const secondRequest = await waitForUpload(1);
-    await act(async () => Object.assign(secondRequest, { status: 201, response: createAttachment() }).onload());
+    await act(async () =>
+      Object.assign(secondRequest, { status: 201, response: createAttachment() }).onload(),
+    );
 
     expect(secondRequest.headers['Idempotency-Key']).toBe(firstRequest.headers['Idempotency-Key']);
-    expect(socketServer.receivedFrames).toMatchObject([{ type: 'message.send', attachmentId: 'attachment-1' }]);
+    expect(socketServer.receivedFrames).toMatchObject([
+      { type: 'message.send', attachmentId: 'attachment-1' },
+    ]);
   });
 });
 
 test('MessageRow opens the preview of an image', async () => {
   const attachment = createAttachment({ fileName: 'holder.png', isImage: true });
-  const { getCurrentRoute } = await renderConversation({ messages: [createMessage(1, { body: '', attachment })] });
+  const { getCurrentRoute } = await renderConversation({
+    messages: [createMessage(1, { body: '', attachment })],
+  });
 
   await pressButton('Lena Brandt: holder.png');
 
-  expect(getCurrentRoute()).toMatchObject({ name: 'ImagePreview', params: { attachmentId: attachment.id } });
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'ImagePreview',
+    params: { attachmentId: attachment.id },
+  });
 });
 
 describe('ConversationFilesScreen', () => {
   async function renderFiles() {
     const ownFile = createAttachment({ id: 'own', fileName: 'fit.csv', uploaderId: createMe().id });
     const api = new FakeApi()
-      .on('get', '/conversations/{id}/attachments', { items: [createAttachment(), ownFile], nextCursor: null })
+      .on('get', '/conversations/{id}/attachments', {
+        items: [createAttachment(), ownFile],
+        nextCursor: null,
+      })
       .on('get', '/attachments/{id}/content', new Response(new Uint8Array([1, 2])))
       .on('delete', '/attachments/{id}', undefined);
-    return { api, ...(await renderScreen(ConversationFilesScreen, { params: { conversationId: CONVERSATION_ID }, api })) };
+    return {
+      api,
+      ...(await renderScreen(ConversationFilesScreen, {
+        params: { conversationId: CONVERSATION_ID },
+        api,
+      })),
+    };
   }
 
   test('hands a document to the share sheet', async () => {
@@ -119,7 +144,11 @@ describe('ConversationFilesScreen', () => {
     await pressButton(/^scan\.csv, 84 kB/);
 
     await waitFor(() =>
-      expect(services.sharing.shareFile).toHaveBeenCalledWith({ name: 'scan.csv', mimeType: 'text/csv', bytes: new Uint8Array([1, 2]) }),
+      expect(services.sharing.shareFile).toHaveBeenCalledWith({
+        name: 'scan.csv',
+        mimeType: 'text/csv',
+        bytes: new Uint8Array([1, 2]),
+      }),
     );
   });
 
@@ -129,7 +158,11 @@ describe('ConversationFilesScreen', () => {
     await pressButton('Delete fit.csv');
     await pressButton('Delete');
 
-    await waitFor(() => expect(api.getRequests('delete', '/attachments/{id}')).toMatchObject([{ path: { id: 'own' } }]));
+    await waitFor(() =>
+      expect(api.getRequests('delete', '/attachments/{id}')).toMatchObject([
+        { path: { id: 'own' } },
+      ]),
+    );
     expect(screen.queryByRole('button', { name: 'Delete scan.csv' })).toBeNull();
   });
 });

@@ -56,12 +56,13 @@ export function ConversationHeader({
           icon: 'flag',
           onPress: () => navigation.navigate('Report', { targetType: 'user', targetId: userId }),
         },
-        userId !== null && conversation.readOnlyReason !== 'blocked' && {
-          label: t('actions.block', { name }),
-          icon: 'block',
-          destructive: true,
-          onPress: () => blockUser({ id: userId, displayName: name }),
-        },
+        userId !== null &&
+          conversation.readOnlyReason !== 'blocked' && {
+            label: t('actions.block', { name }),
+            icon: 'block',
+            destructive: true,
+            onPress: () => blockUser({ id: userId, displayName: name }),
+          },
       ],
     });
   }

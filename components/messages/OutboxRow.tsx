@@ -54,7 +54,12 @@ function OutboxStatusLine({ entry }: { entry: OutboxEntry }): ReactElement {
         {hasFailed && failureMessage ? `${label}. ${failureMessage}` : label}
       </Text>
       {hasFailed && (
-        <IconButton icon="delete" variant="text" accessibilityLabel={t('actions.discard')} onPress={() => discardMessage(entry.clientId)} />
+        <IconButton
+          icon="delete"
+          variant="text"
+          accessibilityLabel={t('actions.discard')}
+          onPress={() => discardMessage(entry.clientId)}
+        />
       )}
       {(hasFailed || status === 'delayed') && (
         <Button

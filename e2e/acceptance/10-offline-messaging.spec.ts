@@ -2,7 +2,11 @@ import { createConversationPair, createMessage } from '../../server/test/convers
 import { sendMessage } from '../steps/messages';
 import { expect, test } from '../support/fixtures';
 
-test('check 10: a message written offline shows as queued and is sent after reconnecting', async ({ server, openApp, apiAs }) => {
+test('check 10: a message written offline shows as queued and is sent after reconnecting', async ({
+  server,
+  openApp,
+  apiAs,
+}) => {
   const { ada, ben, conversationId } = await createConversationPair(server.context);
   const link = `conversations/${conversationId}`;
   const app = await openApp({ user: ada, link });
@@ -20,6 +24,11 @@ test('check 10: a message written offline shows as queued and is sent after reco
   await app.goOnline();
   await expect(app.getByText(/· Sent$/)).toBeVisible();
   await expect(app.getByText('Are you there?')).toBeVisible();
-  const { data } = await apiAs(ben).GET('/conversations/{id}/messages', { params: { path: { id: conversationId } } });
-  expect(data?.items.map(({ body }) => body)).toEqual(['Heading down to the basement.', 'Are you there?']);
+  const { data } = await apiAs(ben).GET('/conversations/{id}/messages', {
+    params: { path: { id: conversationId } },
+  });
+  expect(data?.items.map(({ body }) => body)).toEqual([
+    'Heading down to the basement.',
+    'Are you there?',
+  ]);
 });

@@ -5,7 +5,13 @@ import { uploadAttachment } from '../../server/src/modules/attachments/uploadAtt
 import { createConversation } from '../../server/src/modules/conversations/createConversation';
 import { markConversationRead } from '../../server/src/modules/conversations/markConversationRead';
 import { createConversationPair, createMessage } from '../../server/test/conversationFactories';
-import { createBlock, createCollaboration, createConnection, createTask, createUser } from '../../server/test/factories';
+import {
+  createBlock,
+  createCollaboration,
+  createConnection,
+  createTask,
+  createUser,
+} from '../../server/test/factories';
 import { attachFirstFile, sendMessage } from '../steps/messages';
 import type { Device } from '../support/Device';
 import { defineScenes, type SceneSetup } from './harness/defineScenes';
@@ -13,7 +19,12 @@ import { defineScenes, type SceneSetup } from './harness/defineScenes';
 const LONG_NAME = 'Maria de los Ángeles Featherstonehaugh-Кузнецова 王小明';
 const DAY_MS = 86_400_000;
 
-async function sendFile(context: Context, conversationId: string, sender: { id: string }, fileName: string) {
+async function sendFile(
+  context: Context,
+  conversationId: string,
+  sender: { id: string },
+  fileName: string,
+) {
   const isImage = fileName.endsWith('.png');
   const attachmentId = await uploadAttachment(context, sender.id, {
     conversationId,
@@ -27,11 +38,23 @@ async function sendFile(context: Context, conversationId: string, sender: { id: 
 async function createThread(context: Context, displayName = 'Lena Brandt') {
   const user = await createUser(context, { displayName: 'Maya Okafor' });
   const partner = await createUser(context, { displayName });
-  const task = await createTask(context, partner, { title: 'Grazing-incidence scans of nine bismuth films' });
+  const task = await createTask(context, partner, {
+    title: 'Grazing-incidence scans of nine bismuth films',
+  });
   const { conversationId } = await createCollaboration(context, task, user);
-  await createMessage(context, conversationId, partner, 'The parcel left today. Three of the films oxidise, so keep them sealed.');
+  await createMessage(
+    context,
+    conversationId,
+    partner,
+    'The parcel left today. Three of the films oxidise, so keep them sealed.',
+  );
   await sendFile(context, conversationId, partner, 'film-thicknesses.pdf');
-  await createMessage(context, conversationId, user, 'Will do. I’d follow the method in 10.5555/films.2024 for the first scan.');
+  await createMessage(
+    context,
+    conversationId,
+    user,
+    'Will do. I’d follow the method in 10.5555/films.2024 for the first scan.',
+  );
   await markConversationRead(context, partner.id, conversationId, 3);
   await createMessage(context, conversationId, partner, 'That suits us well.');
   return { user, partner, conversationId, link: `conversations/${conversationId}` };
@@ -41,14 +64,27 @@ const setUpInbox: SceneSetup = async ({ server: { context, clock } }) => {
   const { user } = await createThread(context);
   const others = [
     { name: 'Aditi Nair', kind: 'similar_idea', ageInDays: 0.02 },
-    { name: 'Hiro Tanaka', kind: 'direct', ageInDays: 3, text: 'Shall we talk after the workshop?' },
-    { name: LONG_NAME, kind: 'direct', ageInDays: 20, text: 'Thanks, I have sent the transcriptions to the archive.' },
+    {
+      name: 'Hiro Tanaka',
+      kind: 'direct',
+      ageInDays: 3,
+      text: 'Shall we talk after the workshop?',
+    },
+    {
+      name: LONG_NAME,
+      kind: 'direct',
+      ageInDays: 20,
+      text: 'Thanks, I have sent the transcriptions to the archive.',
+    },
   ] as const;
   for (const other of others) {
     const partner = await createUser(context, { displayName: other.name });
     await createConnection(context, user, partner);
     clock.advance(-other.ageInDays * DAY_MS);
-    const id = await createConversation(context, { kind: other.kind, memberIds: [user.id, partner.id] });
+    const id = await createConversation(context, {
+      kind: other.kind,
+      memberIds: [user.id, partner.id],
+    });
     if ('text' in other) await createMessage(context, id, user, other.text);
     clock.advance(other.ageInDays * DAY_MS);
   }
@@ -64,7 +100,12 @@ const setUpEmptyThread: SceneSetup = async ({ server }) => {
 
 const setUpThreadWithImage: SceneSetup = async ({ server: { context } }) => {
   const thread = await createThread(context, LONG_NAME);
-  await sendFile(context, thread.conversationId, thread.user, 'a-very-long-name-for-the-second-batch-of-measurements.pdf');
+  await sendFile(
+    context,
+    thread.conversationId,
+    thread.user,
+    'a-very-long-name-for-the-second-batch-of-measurements.pdf',
+  );
   await sendFile(context, thread.conversationId, thread.partner, 'holder.png');
   return thread;
 };
@@ -77,9 +118,15 @@ defineScenes('messages', [
   {
     name: 'inbox',
     setup: setUpInbox,
-    variants: { empty: async ({ server }) => ({ user: await createUser(server.context), link: 'messages' }) },
+    variants: {
+      empty: async ({ server }) => ({ user: await createUser(server.context), link: 'messages' }),
+    },
   },
-  { name: 'thread', setup: setUpThread, variants: { empty: setUpEmptyThread, long: setUpThreadWithImage } },
+  {
+    name: 'thread',
+    setup: setUpThread,
+    variants: { empty: setUpEmptyThread, long: setUpThreadWithImage },
+  },
   {
     name: 'thread-queued',
     isStatic: true,
@@ -95,7 +142,11 @@ defineScenes('messages', [
     isStatic: true,
     setup: setUpThread,
     steps: async (app) => {
-      await attachFirstFile(app, { name: 'viewer.exe', mimeType: 'application/octet-stream', buffer: Buffer.alloc(2_400_000) });
+      await attachFirstFile(app, {
+        name: 'viewer.exe',
+        mimeType: 'application/octet-stream',
+        buffer: Buffer.alloc(2_400_000),
+      });
       await app.getByRole('button', { name: 'Send', exact: true }).click();
       await app.getByRole('button', { name: 'Retry' }).waitFor();
     },
@@ -105,8 +156,14 @@ defineScenes('messages', [
     isStatic: true,
     setup: setUpThread,
     steps: async (app) => {
-      await attachFirstFile(app, { name: 'first-scan.csv', mimeType: 'text/csv', buffer: Buffer.alloc(9000) });
-      await app.getByRole('textbox').fill('Here is the first scan. The peak at 27° is broader than I expected.');
+      await attachFirstFile(app, {
+        name: 'first-scan.csv',
+        mimeType: 'text/csv',
+        buffer: Buffer.alloc(9000),
+      });
+      await app
+        .getByRole('textbox')
+        .fill('Here is the first scan. The peak at 27° is broader than I expected.');
     },
   },
   {

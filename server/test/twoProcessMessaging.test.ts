@@ -11,7 +11,10 @@ const MESSAGE_COUNT_PER_USER = 50;
 const server = setUpTestServer();
 
 async function startProcess() {
-  const serverProcess = await startProductionProcess({ DATABASE_URL: server.context.config.DATABASE_URL, DATABASE_POOL_SIZE: '4' });
+  const serverProcess = await startProductionProcess({
+    DATABASE_URL: server.context.config.DATABASE_URL,
+    DATABASE_POOL_SIZE: '4',
+  });
   onTestFinished(async () => void (await serverProcess.stop()));
   return serverProcess;
 }
@@ -22,13 +25,21 @@ test('two production processes deliver both users’ messages once and in order'
   const clients = [await connectSocket(first.url, ada), await connectSocket(second.url, ben)];
   const bodies = Array.from({ length: MESSAGE_COUNT_PER_USER }, (_, index) => String(index));
 
-  await Promise.all(clients.flatMap((client) => bodies.map((body) => client.sendMessage(conversationId, body))));
+  await Promise.all(
+    clients.flatMap((client) => bodies.map((body) => client.sendMessage(conversationId, body))),
+  );
 
   for (const client of clients) {
-    const received = (await client.waitForFrames('message.new', 2 * bodies.length)).map((frame) => frame.message);
-    expect(received.map(({ sequence }) => sequence)).toEqual(Array.from({ length: 2 * bodies.length }, (_, index) => index + 1));
+    const received = (await client.waitForFrames('message.new', 2 * bodies.length)).map(
+      (frame) => frame.message,
+    );
+    expect(received.map(({ sequence }) => sequence)).toEqual(
+      Array.from({ length: 2 * bodies.length }, (_, index) => index + 1),
+    );
     for (const sender of [ada, ben]) {
-      expect(received.filter(({ senderId }) => senderId === sender.id).map(({ body }) => body)).toEqual(bodies);
+      expect(
+        received.filter(({ senderId }) => senderId === sender.id).map(({ body }) => body),
+      ).toEqual(bodies);
     }
   }
 });
@@ -36,7 +47,9 @@ test('two production processes deliver both users’ messages once and in order'
 test('a production process closes a socket on sign-out elsewhere, and the rest on SIGTERM', async () => {
   const { ada, ben } = await createConversationPair(server.context);
   const serverProcess = await startProcess();
-  const [adaClient, benClient] = await Promise.all([ada, ben].map((user) => connectSocket(serverProcess.url, user)));
+  const [adaClient, benClient] = await Promise.all(
+    [ada, ben].map((user) => connectSocket(serverProcess.url, user)),
+  );
 
   await createApiClient(server.url, ada.token).post('/auth/signout');
   expect(await adaClient.closed).toBe(CLOSE_CODES.sessionEnded);

@@ -11,11 +11,17 @@ import { MAX_PENDING_FRAME_COUNT, SocketConnection } from './SocketConnection.ts
 
 const server = setUpTestServer();
 
-async function openConnection({ ready = Promise.resolve(), clientOptions = {} as ClientOptions } = {}) {
+async function openConnection({
+  ready = Promise.resolve(),
+  clientOptions = {} as ClientOptions,
+} = {}) {
   const viewer = await authenticateToken(server.context, (await createUser(server.context)).token);
   const socketServer = new WebSocketServer({ host: '127.0.0.1', port: 0 });
   await once(socketServer, 'listening');
-  const client = new WebSocket(`ws://127.0.0.1:${(socketServer.address() as AddressInfo).port}`, clientOptions);
+  const client = new WebSocket(
+    `ws://127.0.0.1:${(socketServer.address() as AddressInfo).port}`,
+    clientOptions,
+  );
   const [[socket]] = await Promise.all([once(socketServer, 'connection'), once(client, 'open')]);
   const frames: ServerFrame[] = [];
   client.on('message', (data) => frames.push(JSON.parse(String(data))));

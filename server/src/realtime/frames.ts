@@ -5,6 +5,7 @@ import {
   messageSchema,
   sequenceSchema,
 } from '../modules/conversations/schemas.ts';
+import { notificationSchema } from '../modules/notifications/schemas.ts';
 import { CHANGED_RESOURCES } from './events.ts';
 
 export const MAX_FRAME_BYTES = 64 * 1024;
@@ -66,6 +67,7 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
     resource: z.enum(CHANGED_RESOURCES),
     id: idSchema,
   }),
+  z.object({ type: z.literal('notification.new'), notification: notificationSchema }),
   z.object({ type: z.literal('pong') }),
 ]);
 

@@ -1,6 +1,7 @@
 import type { Context } from '../context.ts';
 import { getConversation } from '../modules/conversations/getConversations.ts';
 import { buildMessage, findMessageRow } from '../modules/conversations/getMessages.ts';
+import { getNotification } from '../modules/notifications/getNotification.ts';
 import type { ServerEvent } from './events.ts';
 import type { ServerFrame } from './frames.ts';
 
@@ -20,8 +21,10 @@ export async function loadEventFrame(
         type: event.type,
         conversation: await getConversation(context, userId, event.conversationId),
       };
-    case 'notification.new':
-      return { type: 'resource.changed', resource: 'notification', id: event.notificationId };
+    case 'notification.new': {
+      const notification = await getNotification(context, userId, event.notificationId);
+      return notification && { type: event.type, notification };
+    }
     case 'conversation.read':
     case 'resource.changed': {
       const { userIds, ...frame } = event;

@@ -174,6 +174,17 @@ describe('events', () => {
     ]);
   });
 
+  test('notification.new tells the recipient of a message', async () => {
+    const { ada, ben, conversationId } = await createConversationPair(server.context);
+    const client = await connectSocket(server.url, ben);
+
+    await createMessage(server.context, conversationId, ada);
+
+    expect(await client.waitForFrames('notification.new')).toMatchObject([
+      { notification: { type: 'message', refId: conversationId } },
+    ]);
+  });
+
   test('conversation.new describes the conversation from the recipient’s side', async () => {
     const [ada, ben] = [await createUser(server.context), await createUser(server.context)];
     await createConnection(server.context, ada, ben);

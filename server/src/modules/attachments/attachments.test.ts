@@ -14,7 +14,12 @@ const server = setUpTestServer({ ATTACHMENT_TOTAL_MB: '150' });
 function upload(
   user: { token: string },
   conversationId: string,
-  { fileName = 'scan.xy', mediaType = 'text/plain', content = Buffer.from('10.0 153'), headers = {} } = {},
+  {
+    fileName = 'scan.xy',
+    mediaType = 'text/plain',
+    content = Buffer.from('10.0 153'),
+    headers = {},
+  } = {},
 ) {
   const query = new URLSearchParams({ fileName, mediaType });
   return server.as(user).post(`/conversations/${conversationId}/attachments?${query}`, content, {
@@ -34,17 +39,25 @@ describe('POST /conversations/:id/attachments', () => {
   test('accepts a file of exactly 10 MB', async () => {
     const { ada, conversationId } = await createConversationPair(server.context);
 
-    const response = await upload(ada, conversationId, { content: Buffer.alloc(MAX_ATTACHMENT_BYTES) });
+    const response = await upload(ada, conversationId, {
+      content: Buffer.alloc(MAX_ATTACHMENT_BYTES),
+    });
 
     expect(response).toMatchObject({ status: 201, body: { byteCount: MAX_ATTACHMENT_BYTES } });
   });
 
   test('returns 413 for a larger file before any of its bytes are sent', async () => {
     const { ada, conversationId } = await createConversationPair(server.context);
-    const outgoing = request(`${server.url}/conversations/${conversationId}/attachments?fileName=a.pdf`, {
-      method: 'POST',
-      headers: { authorization: `Bearer ${ada.token}`, 'content-length': MAX_ATTACHMENT_BYTES + 1 },
-    });
+    const outgoing = request(
+      `${server.url}/conversations/${conversationId}/attachments?fileName=a.pdf`,
+      {
+        method: 'POST',
+        headers: {
+          authorization: `Bearer ${ada.token}`,
+          'content-length': MAX_ATTACHMENT_BYTES + 1,
+        },
+      },
+    );
 
     outgoing.flushHeaders();
 
@@ -90,7 +103,10 @@ describe('POST /conversations/:id/attachments', () => {
     const { ada, ben, conversationId } = await createSentFile();
     await server.context.db.update(attachments).set({ byteCount: 100 * BYTES_PER_MB });
 
-    expect(await upload(ada, conversationId)).toMatchObject({ status: 413, body: { message: expect.stringContaining('100 MB') } });
+    expect(await upload(ada, conversationId)).toMatchObject({
+      status: 413,
+      body: { message: expect.stringContaining('100 MB') },
+    });
     expect((await upload(ben, conversationId)).status).toBe(201);
   });
 
@@ -115,14 +131,18 @@ describe('sendMessage with an attachment', () => {
   test('refuses a file that a message already carries', async () => {
     const { ada, conversationId, message } = await createSentFile();
 
-    await expect(createMessage(server.context, conversationId, ada, '', message.attachment?.id)).rejects.toMatchObject({ code: 'not_found' });
+    await expect(
+      createMessage(server.context, conversationId, ada, '', message.attachment?.id),
+    ).rejects.toMatchObject({ code: 'not_found' });
   });
 
   test('refuses another user’s upload', async () => {
     const { ada, ben, conversationId } = await createConversationPair(server.context);
     const { body } = await upload(ada, conversationId);
 
-    await expect(createMessage(server.context, conversationId, ben, '', body.id)).rejects.toMatchObject({ code: 'not_found' });
+    await expect(
+      createMessage(server.context, conversationId, ben, '', body.id),
+    ).rejects.toMatchObject({ code: 'not_found' });
   });
 });
 
@@ -145,13 +165,17 @@ describe('GET /attachments/:id/content', () => {
 
     const { headers } = await server.as(ben).get(`${path}/content`);
 
-    expect(headers.get('content-disposition')).toContain(`filename*=UTF-8''${encodeURIComponent('.._試料___"1".pdf')}`);
+    expect(headers.get('content-disposition')).toContain(
+      `filename*=UTF-8''${encodeURIComponent('.._試料___"1".pdf')}`,
+    );
   });
 
   test('returns 404 to a non-member', async () => {
     const { path } = await createSentFile();
 
-    expect((await server.as(await createUser(server.context)).get(`${path}/content`)).status).toBe(404);
+    expect((await server.as(await createUser(server.context)).get(`${path}/content`)).status).toBe(
+      404,
+    );
   });
 
   test('returns 404 to the other member until the file is sent', async () => {
@@ -166,7 +190,9 @@ describe('GET /attachments/:id/content', () => {
     await server.context.db.update(messages).set({ hiddenAt: new Date() });
 
     expect((await server.as(ben).get(`${path}/content`)).status).toBe(404);
-    expect((await server.as(ben).get(`/conversations/${conversationId}/attachments`)).body.items).toEqual([]);
+    expect(
+      (await server.as(ben).get(`/conversations/${conversationId}/attachments`)).body.items,
+    ).toEqual([]);
   });
 });
 

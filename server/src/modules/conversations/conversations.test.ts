@@ -1,9 +1,23 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { createConversationPair, createMessage } from '../../../test/conversationFactories.ts';
-import { createBlock, createCollaboration, createConnection, createProposal, createTask, createUser } from '../../../test/factories.ts';
+import {
+  createBlock,
+  createCollaboration,
+  createConnection,
+  createProposal,
+  createTask,
+  createUser,
+} from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
-import { connections, conversations, messages, proposals, tasks, users } from '../../db/schema/index.ts';
+import {
+  connections,
+  conversations,
+  messages,
+  proposals,
+  tasks,
+  users,
+} from '../../db/schema/index.ts';
 import { createConversation } from './createConversation.ts';
 import { markConversationRead } from './markConversationRead.ts';
 import type { Conversation, Message } from './schemas.ts';
@@ -70,7 +84,9 @@ describe('POST /conversations', () => {
     const { proposal } = await createProposalPair();
     const stranger = await createUser(server.context);
 
-    expect((await server.as(stranger).post('/conversations', { proposalId: proposal.id })).status).toBe(404);
+    expect(
+      (await server.as(stranger).post('/conversations', { proposalId: proposal.id })).status,
+    ).toBe(404);
   });
 });
 
@@ -107,12 +123,18 @@ describe('readOnlyReason', () => {
   test('is "account_deleted", with no id of the other member, after their deletion', async () => {
     const { ada, ben, conversationId } = await createConversationPair(server.context);
     await createMessage(server.context, conversationId, ben);
-    await server.context.db.update(users).set({ deletedAt: new Date() }).where(eq(users.id, ben.id));
+    await server.context.db
+      .update(users)
+      .set({ deletedAt: new Date() })
+      .where(eq(users.id, ben.id));
     await server.context.db.update(messages).set({ deletedAt: new Date(), body: '' });
 
     const conversation = await getConversation(ada, conversationId);
 
-    expect(conversation).toMatchObject({ readOnlyReason: 'account_deleted', lastMessage: { status: 'deleted' } });
+    expect(conversation).toMatchObject({
+      readOnlyReason: 'account_deleted',
+      lastMessage: { status: 'deleted' },
+    });
     expect(JSON.stringify(conversation)).not.toContain(ben.id);
   });
 });
@@ -121,7 +143,11 @@ describe('GET /conversations', () => {
   async function createInbox() {
     const { ada, ben, conversationId } = await createConversationPair(server.context);
     server.clock.advance(1000);
-    const collaboration = await createCollaboration(server.context, await createTask(server.context, ada), ben);
+    const collaboration = await createCollaboration(
+      server.context,
+      await createTask(server.context, ada),
+      ben,
+    );
     server.clock.advance(1000);
     await createMessage(server.context, conversationId, ben, 'Any news?');
     return { ada, directId: conversationId, collaboration };
@@ -131,10 +157,17 @@ describe('GET /conversations', () => {
     const { ada, directId, collaboration } = await createInbox();
 
     const first = await server.as(ada).get('/conversations?limit=1');
-    const second = await server.as(ada).get(`/conversations?limit=1&cursor=${first.body.nextCursor}`);
+    const second = await server
+      .as(ada)
+      .get(`/conversations?limit=1&cursor=${first.body.nextCursor}`);
 
-    expect(first.body.items).toMatchObject([{ id: directId, unreadCount: 1, lastMessage: { body: 'Any news?' } }]);
-    expect(second.body).toMatchObject({ items: [{ collaborationId: collaboration.id, lastMessage: null }], nextCursor: null });
+    expect(first.body.items).toMatchObject([
+      { id: directId, unreadCount: 1, lastMessage: { body: 'Any news?' } },
+    ]);
+    expect(second.body).toMatchObject({
+      items: [{ collaborationId: collaboration.id, lastMessage: null }],
+      nextCursor: null,
+    });
   });
 
   test('filters by kind', async () => {
@@ -155,18 +188,24 @@ describe('GET /conversations', () => {
     expect(body.items).toMatchObject([{ taskId: null, taskTitle: null }]);
   });
 
-  test.each(['', '/messages', '/attachments'])('/:id%s returns 404 to a non-member', async (suffix) => {
-    const { conversationId } = await createConversationPair(server.context);
-    const moderator = await createUser(server.context, { isModerator: true });
+  test.each(['', '/messages', '/attachments'])(
+    '/:id%s returns 404 to a non-member',
+    async (suffix) => {
+      const { conversationId } = await createConversationPair(server.context);
+      const moderator = await createUser(server.context, { isModerator: true });
 
-    expect((await server.as(moderator).get(`/conversations/${conversationId}${suffix}`)).status).toBe(404);
-  });
+      expect(
+        (await server.as(moderator).get(`/conversations/${conversationId}${suffix}`)).status,
+      ).toBe(404);
+    },
+  );
 });
 
 describe('GET /conversations/:id/messages', () => {
   test('pages newest first through the messages after afterSequence', async () => {
     const { ada, conversationId } = await createConversationPair(server.context);
-    for (let index = 0; index < 5; index += 1) await createMessage(server.context, conversationId, ada);
+    for (let index = 0; index < 5; index += 1)
+      await createMessage(server.context, conversationId, ada);
     const path = `/conversations/${conversationId}/messages?limit=2&afterSequence=2`;
 
     const first = await server.as(ada).get(path);
@@ -183,8 +222,12 @@ describe('GET /conversations/:id/messages', () => {
     await server.context.db.update(messages).set({ hiddenAt: new Date(), hiddenReason: 'Spam' });
     const path = `/conversations/${conversationId}/messages`;
 
-    expect((await server.as(ada).get(path)).body.items).toMatchObject([{ status: 'hidden', body: '', hiddenReason: 'Spam' }]);
-    expect((await server.as(ben).get(path)).body.items).toMatchObject([{ status: 'hidden', body: '', hiddenReason: null }]);
+    expect((await server.as(ada).get(path)).body.items).toMatchObject([
+      { status: 'hidden', body: '', hiddenReason: 'Spam' },
+    ]);
+    expect((await server.as(ben).get(path)).body.items).toMatchObject([
+      { status: 'hidden', body: '', hiddenReason: null },
+    ]);
   });
 });
 
@@ -202,7 +245,20 @@ describe('markConversationRead', () => {
 
     await markConversationRead(server.context, ben.id, conversationId, 1);
 
-    expect((await server.as(ben).get('/conversations/unread-count')).body).toEqual({ unreadCount: 2 });
+    expect((await server.as(ben).get('/conversations/unread-count')).body).toEqual({
+      unreadCount: 2,
+    });
+  });
+
+  test.each([
+    [3, false],
+    [4, true],
+  ])('up to sequence %s of 4 leaves the notification with read: %s', async (sequence, read) => {
+    const { ben, conversationId } = await createUnreadThread();
+
+    await markConversationRead(server.context, ben.id, conversationId, sequence);
+
+    expect((await server.as(ben).get('/notifications')).body.items).toMatchObject([{ read }]);
   });
 
   test('neither passes the last message nor moves back', async () => {
@@ -229,7 +285,10 @@ describe('markConversationRead', () => {
 
   test('clears the unread mark of a similar-idea match', async () => {
     const [ada, ben] = [await createUser(server.context), await createUser(server.context)];
-    const id = await createConversation(server.context, { kind: 'similar_idea', memberIds: [ada.id, ben.id] });
+    const id = await createConversation(server.context, {
+      kind: 'similar_idea',
+      memberIds: [ada.id, ben.id],
+    });
 
     await markConversationRead(server.context, ada.id, id, 0);
 
@@ -241,6 +300,8 @@ describe('markConversationRead', () => {
     const { conversationId } = await createUnreadThread();
     const stranger = await createUser(server.context);
 
-    await expect(markConversationRead(server.context, stranger.id, conversationId, 1)).rejects.toMatchObject({ code: 'not_found' });
+    await expect(
+      markConversationRead(server.context, stranger.id, conversationId, 1),
+    ).rejects.toMatchObject({ code: 'not_found' });
   });
 });

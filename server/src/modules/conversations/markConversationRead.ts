@@ -6,9 +6,13 @@ import { runTransaction } from '../../db/transaction.ts';
 import { isUnblocked } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { publishEvents } from '../../realtime/events.ts';
+import { markNotificationsRead } from '../notifications/markNotificationsRead.ts';
 import { isMemberRow } from './membership.ts';
 
-/** Moves the member's read position forward to `requestedSequence`, at most to the last message. */
+/**
+ * Moves the member's read position forward to `requestedSequence`, at most to the last message.
+ * Reaching the last message also marks the conversation's notifications as read.
+ */
 export function markConversationRead(
   context: Context,
   userId: string,
@@ -47,6 +51,9 @@ export function markConversationRead(
         unreadCount: context.db.$count(messages, isUnreadMessage),
       })
       .where(isMemberRow(userId, conversationId));
+    if (sequence === member.lastSequence) {
+      await markNotificationsRead(context, userId, conversationId);
+    }
     const userIds = member.isUnblocked ? [userId, member.otherUserId] : [userId];
     await publishEvents(context, [
       { type: 'conversation.read', userIds, conversationId, userId, sequence },

@@ -5,7 +5,13 @@ import { createConversationPair, createMessage } from '../../../test/conversatio
 import { createBlock, createUser } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { lockActor } from '../../db/locks.ts';
-import { connections, conversations, messages, notifications, users } from '../../db/schema/index.ts';
+import {
+  connections,
+  conversations,
+  messages,
+  notifications,
+  users,
+} from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { sendMessage } from './sendMessage.ts';
 import { MAX_MESSAGES_PER_MINUTE } from './storeMessage.ts';
@@ -28,7 +34,9 @@ test('sendMessage stores one message when a clientId is repeated, also concurren
   const { ada, conversationId } = await createConversationPair(server.context);
   const message = { clientId: randomUUID(), conversationId, body: 'Once' };
 
-  const results = await Promise.all([1, 2, 3, 4].map(() => sendMessage(server.context, ada.id, message)));
+  const results = await Promise.all(
+    [1, 2, 3, 4].map(() => sendMessage(server.context, ada.id, message)),
+  );
 
   expect(new Set(results.map((result) => result.id)).size).toBe(1);
   expect(await server.context.db.select().from(conversations)).toMatchObject([{ lastSequence: 1 }]);
@@ -48,7 +56,9 @@ test('sendMessage gives concurrent messages of both members consecutive sequence
   const { ada, ben, conversationId } = await createConversationPair(server.context);
 
   const results = await Promise.all(
-    Array.from({ length: 20 }, (_, index) => createMessage(server.context, conversationId, index % 2 ? ada : ben)),
+    Array.from({ length: 20 }, (_, index) =>
+      createMessage(server.context, conversationId, index % 2 ? ada : ben),
+    ),
   );
 
   expect(results.map((message) => message.sequence).sort((left, right) => left - right)).toEqual(
@@ -71,7 +81,9 @@ test('sendMessage refuses a non-member with not_found', async () => {
   const { conversationId } = await createConversationPair(server.context);
   const stranger = await createUser(server.context);
 
-  await expect(createMessage(server.context, conversationId, stranger)).rejects.toMatchObject({ code: 'not_found' });
+  await expect(createMessage(server.context, conversationId, stranger)).rejects.toMatchObject({
+    code: 'not_found',
+  });
 });
 
 test('sendMessage refuses both members after a block', async () => {
@@ -79,16 +91,25 @@ test('sendMessage refuses both members after a block', async () => {
   await createBlock(server.context, ada, ben);
 
   for (const sender of [ada, ben]) {
-    await expect(createMessage(server.context, conversationId, sender)).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(createMessage(server.context, conversationId, sender)).rejects.toMatchObject({
+      code: 'forbidden',
+    });
   }
 });
 
 test('sendMessage refuses both members while one is suspended', async () => {
   const { ada, ben, conversationId } = await createConversationPair(server.context);
-  await server.context.db.update(users).set({ suspendedAt: new Date() }).where(eq(users.id, ada.id));
+  await server.context.db
+    .update(users)
+    .set({ suspendedAt: new Date() })
+    .where(eq(users.id, ada.id));
 
-  await expect(createMessage(server.context, conversationId, ada)).rejects.toMatchObject({ code: 'account_suspended' });
-  await expect(createMessage(server.context, conversationId, ben)).rejects.toMatchObject({ code: 'forbidden' });
+  await expect(createMessage(server.context, conversationId, ada)).rejects.toMatchObject({
+    code: 'account_suspended',
+  });
+  await expect(createMessage(server.context, conversationId, ben)).rejects.toMatchObject({
+    code: 'forbidden',
+  });
 });
 
 test('sendMessage stores nothing when the sender’s deletion commits while it waits', async () => {
@@ -124,7 +145,10 @@ test('sendMessage refuses the 601st message of a minute until the minute has pas
   await createMessage(server.context, conversationId, ada);
 
   server.clock.advance(20_000);
-  await expect(createMessage(server.context, conversationId, ada)).rejects.toMatchObject({ code: 'rate_limited', retryAfterSeconds: 40 });
+  await expect(createMessage(server.context, conversationId, ada)).rejects.toMatchObject({
+    code: 'rate_limited',
+    retryAfterSeconds: 40,
+  });
   server.clock.advance(40_000);
   expect((await createMessage(server.context, conversationId, ada)).sequence).toBe(601);
 });
