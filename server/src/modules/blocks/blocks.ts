@@ -6,13 +6,12 @@ import { blocks, collaborations, proposals, tasks, users } from '../../db/schema
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError, createNotFoundError } from '../../errors.ts';
 import { publishEvents } from '../../realtime/events.ts';
-import type { Viewer } from '../auth/viewer.ts';
 import { isCollaborationMember } from '../collaborations/members.ts';
 import { removeRelations } from '../network/removeRelations.ts';
 import { withdrawLockedProposal } from '../proposals/declinePendingProposals.ts';
 import type { BlockedUser, BlockResult } from './schemas.ts';
 
-async function assertBlockable(context: Context, viewer: Viewer, userId: string): Promise<void> {
+async function assertBlockable(context: Context, viewer: { id: string }, userId: string): Promise<void> {
   if (userId === viewer.id) {
     throw new ApiError('forbidden', 'You can’t block yourself');
   }
@@ -52,13 +51,13 @@ async function withdrawProposalsBetween(
   }
 }
 
-async function publishBlockChange(context: Context, viewer: Viewer, userId: string): Promise<void> {
+async function publishBlockChange(context: Context, viewer: { id: string }, userId: string): Promise<void> {
   await publishEvents(context, [
     { type: 'resource.changed', resource: 'user', id: userId, userIds: [viewer.id] },
   ]);
 }
 
-export function blockUser(context: Context, viewer: Viewer, userId: string): Promise<BlockResult> {
+export function blockUser(context: Context, viewer: { id: string }, userId: string): Promise<BlockResult> {
   return runTransaction(context, async (context) => {
     await lockActor(context, viewer.id, [userId]);
     await assertBlockable(context, viewer, userId);
@@ -86,7 +85,7 @@ export function blockUser(context: Context, viewer: Viewer, userId: string): Pro
 }
 
 /** Restores no follow, connection or proposal. */
-export function unblockUser(context: Context, viewer: Viewer, userId: string): Promise<void> {
+export function unblockUser(context: Context, viewer: { id: string }, userId: string): Promise<void> {
   return runTransaction(context, async (context) => {
     await lockActor(context, viewer.id, [userId]);
     await context.db
@@ -98,7 +97,7 @@ export function unblockUser(context: Context, viewer: Viewer, userId: string): P
 
 export async function listBlockedUsers(
   context: Context,
-  viewer: Viewer,
+  viewer: { id: string },
   { cursor, limit }: PageRequest,
 ): Promise<Page<BlockedUser>> {
   const rows = await context.db

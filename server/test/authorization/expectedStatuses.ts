@@ -1,0 +1,128 @@
+/**
+ * - stranger: has no relation to the owner;
+ * - member: the owner's connection, proposer, asker and collaborator;
+ * - owner: owns the profile, tasks, file, review and publication that the requests name;
+ * - blocked: the member, after the owner has blocked them;
+ * - suspended: the owner, after a suspension;
+ * - moderator: a stranger with the moderator role.
+ */
+export const ROLES = ['anonymous', 'stranger', 'member', 'owner', 'blocked', 'suspended', 'moderator'] as const;
+
+export type Role = (typeof ROLES)[number];
+
+type Statuses = [number, number, number, number, number, number, number];
+
+/** The status of each operation for each of `ROLES`. requests.ts says what is sent. */
+// prettier-ignore
+export const EXPECTED_STATUSES = {
+  // Service and sign-in        anonymous stranger  member    owner     blocked   suspended moderator
+  getLiveness:                 [200,      200,      200,      200,      200,      200,      200],
+  getReadiness:                [200,      200,      200,      200,      200,      200,      200],
+  requestSignInCode:           [204,      204,      204,      204,      204,      204,      204],
+  signIn:                      [200,      200,      200,      200,      200,      200,      200],
+  signOut:                     [401,      204,      204,      204,      204,      204,      204],
+
+  // Account                    anonymous stranger  member    owner     blocked   suspended moderator
+  getMe:                       [401,      200,      200,      200,      200,      200,      200],
+  updateMe:                    [401,      200,      200,      200,      200,      403,      200],
+
+  // Profiles                   anonymous stranger  member    owner     blocked   suspended moderator
+  getProfile:                  [401,      200,      200,      200,      404,      403,      200],
+  listUserTasks:               [401,      200,      200,      200,      404,      403,      200],
+  listUserReviews:             [401,      200,      200,      200,      404,      403,      200],
+  listUserCollaborations:      [401,      200,      200,      200,      404,      403,      200],
+  listPublications:            [401,      200,      200,      200,      404,      403,      200],
+  createPublication:           [401,      201,      201,      201,      201,      403,      201],
+  getPublication:              [401,      404,      404,      200,      404,      403,      404],
+  updatePublication:           [401,      404,      404,      200,      404,      403,      404],
+  deletePublication:           [401,      404,      404,      204,      404,      403,      404],
+  parsePublications:           [401,      200,      200,      200,      200,      403,      200],
+  importPublications:          [401,      201,      201,      201,      201,      403,      201],
+
+  // Network                    anonymous stranger  member    owner     blocked   suspended moderator
+  followUser:                  [401,      204,      204,      403,      404,      403,      204],
+  unfollowUser:                [401,      204,      204,      204,      204,      403,      204],
+  listFollowers:               [401,      200,      200,      200,      200,      403,      200],
+  listFollowing:               [401,      200,      200,      200,      200,      403,      200],
+  listConnections:             [401,      200,      200,      200,      200,      403,      200],
+  getNetworkCounts:            [401,      200,      200,      200,      200,      403,      200],
+  requestConnection:           [401,      201,      201,      403,      404,      403,      201],
+  acceptConnection:            [401,      404,      403,      200,      404,      403,      404],
+  declineConnection:           [401,      404,      403,      204,      404,      403,      404],
+  withdrawConnection:          [401,      404,      204,      403,      404,      403,      404],
+  removeConnection:            [401,      404,      204,      204,      404,      403,      404],
+
+  // Feed, search and matching  anonymous stranger  member    owner     blocked   suspended moderator
+  getFeed:                     [401,      200,      200,      200,      200,      403,      200],
+  search:                      [401,      200,      200,      200,      200,      403,      200],
+  listTags:                    [401,      200,      200,      200,      200,      403,      200],
+  getAudience:                 [401,      200,      200,      200,      200,      403,      200],
+  listSuggestedResearchers:    [401,      403,      403,      200,      404,      403,      403],
+  inviteResearcher:            [401,      403,      403,      201,      404,      403,      403],
+  listInvitableTasks:          [401,      200,      200,      200,      404,      403,      200],
+  setSimilarIdea:              [401,      200,      200,      403,      404,      403,      200],
+
+  // Tasks                      anonymous stranger  member    owner     blocked   suspended moderator
+  publishTask:                 [401,      201,      201,      201,      201,      403,      201],
+  getTask:                     [401,      200,      200,      200,      404,      403,      200],
+  updateTask:                  [401,      403,      403,      200,      404,      403,      403],
+  closeTask:                   [401,      403,      403,      200,      404,      403,      403],
+  listOwnTasks:                [401,      200,      200,      200,      200,      403,      200],
+  listSavedTasks:              [401,      200,      200,      200,      200,      403,      200],
+  saveTask:                    [401,      204,      204,      204,      404,      403,      204],
+  unsaveTask:                  [401,      204,      204,      204,      204,      403,      204],
+
+  // Questions                  anonymous stranger  member    owner     blocked   suspended moderator
+  listQuestions:               [401,      200,      200,      200,      404,      403,      200],
+  askQuestion:                 [401,      201,      201,      403,      404,      403,      201],
+  answerQuestion:              [401,      404,      403,      200,      404,      403,      404],
+  deleteQuestion:              [401,      404,      204,      204,      404,      403,      404],
+
+  // Proposals                  anonymous stranger  member    owner     blocked   suspended moderator
+  sendProposal:                [401,      201,      201,      403,      404,      403,      201],
+  listTaskProposals:           [401,      403,      403,      200,      404,      403,      403],
+  listOwnProposals:            [401,      200,      200,      200,      200,      403,      200],
+  getProposal:                 [401,      404,      200,      200,      200,      403,      404],
+  editProposal:                [401,      404,      200,      403,      409,      403,      404],
+  acceptProposal:              [401,      404,      403,      200,      403,      403,      404],
+  declineProposal:             [401,      404,      403,      200,      403,      403,      404],
+  withdrawProposal:            [401,      404,      200,      403,      200,      403,      404],
+
+  // Collaborations and reviews anonymous stranger  member    owner     blocked   suspended moderator
+  listCollaborations:          [401,      200,      200,      200,      200,      403,      200],
+  getCollaboration:            [401,      404,      200,      200,      200,      403,      404],
+  confirmCompletion:           [401,      404,      200,      200,      200,      403,      404],
+  withdrawConfirmation:        [401,      404,      200,      200,      200,      403,      404],
+  cancelCollaboration:         [401,      404,      200,      200,      200,      403,      404],
+  createMilestone:             [401,      404,      201,      201,      201,      403,      404],
+  updateMilestone:             [401,      404,      200,      200,      200,      403,      404],
+  deleteMilestone:             [401,      404,      204,      204,      204,      403,      404],
+  submitReview:                [401,      404,      201,      201,      201,      403,      404],
+  updateReview:                [401,      404,      404,      200,      404,      403,      404],
+
+  // Conversations and files    anonymous stranger  member    owner     blocked   suspended moderator
+  listConversations:           [401,      200,      200,      200,      200,      403,      200],
+  countUnreadMessages:         [401,      200,      200,      200,      200,      403,      200],
+  openConversation:            [401,      403,      201,      403,      404,      403,      403],
+  getConversation:             [401,      404,      200,      200,      200,      403,      404],
+  listMessages:                [401,      404,      200,      200,      200,      403,      404],
+  listAttachments:             [401,      404,      200,      200,      200,      403,      404],
+  uploadAttachment:            [401,      404,      201,      201,      403,      403,      404],
+  getAttachment:               [401,      404,      200,      200,      200,      403,      404],
+  downloadAttachment:          [401,      404,      200,      200,      200,      403,      404],
+  deleteAttachment:            [401,      404,      403,      204,      403,      403,      404],
+
+  // Blocks and moderation      anonymous stranger  member    owner     blocked   suspended moderator
+  blockUser:                   [401,      200,      200,      403,      200,      403,      200],
+  unblockUser:                 [401,      204,      204,      204,      204,      403,      204],
+  listBlockedUsers:            [401,      200,      200,      200,      200,      403,      200],
+  createReport:                [401,      201,      201,      403,      404,      403,      201],
+  listModerationCases:         [401,      403,      403,      403,      403,      403,      200],
+  getModerationCase:           [401,      403,      403,      403,      403,      403,      200],
+  resolveReport:               [401,      403,      403,      403,      403,      403,      200],
+  reverseResolution:           [401,      403,      403,      403,      403,      403,      200],
+  downloadReportedAttachment:  [401,      403,      403,      403,      403,      403,      200],
+  listAuditLog:                [401,      403,      403,      403,      403,      403,      200],
+} satisfies Record<string, Statuses>;
+
+export type OperationId = keyof typeof EXPECTED_STATUSES;
