@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, inject, test } from 'vitest';
 import { createDevContext } from '../../dev/startDevServer.ts';
 import type { Context } from '../../src/context.ts';
-import { createDatabase } from '../../src/db/database.ts';
+import { createDatabase, getFirstRow } from '../../src/db/database.ts';
 import { blockUser } from '../../src/modules/blocks/blocks.ts';
 import { suspendUser } from '../../src/modules/moderation/suspendUser.ts';
 import { startServer } from '../../src/startServer.ts';
@@ -65,13 +65,22 @@ async function prepareRole(role: Role): Promise<TestUser | undefined> {
   }
 }
 
-async function sendAsRole(operation: RouteConfig, role: Role): Promise<Result> {
+/** Counts the rows that this transaction has written so far, rolled-back ones included. */
+async function countWrittenRows(): Promise<number> {
+  const { rows } = await context.db.execute<{ count: number }>(
+    sql`select sum(n_tup_ins + n_tup_upd + n_tup_del)::int as count from pg_stat_xact_user_tables`,
+  );
+  return getFirstRow(rows).count;
+}
+
+/** Resets the data and returns a function that sends the operation as `role`. */
+async function prepareRequest(operation: RouteConfig, role: Role): Promise<() => Promise<Result>> {
   await context.db.execute(sql`rollback to savepoint dataset`);
   const buildRequest = REQUEST_BUILDERS[operation.operationId as OperationId];
   const request = (await buildRequest?.({ ...dataset, context, mailer })) ?? {};
   const user = await prepareRole(role);
-  const response = await sendOperation(createApiClient(baseUrl, user?.token), operation, request);
-  return { role, user, response };
+  const client = createApiClient(baseUrl, user?.token);
+  return async () => ({ role, user, response: await sendOperation(client, operation, request) });
 }
 
 test('EXPECTED_STATUSES has a row for every OpenAPI operation and no other', () => {
@@ -85,12 +94,14 @@ describe.each(OPERATIONS)('$operationId', (operation) => {
 
   beforeAll(async () => {
     for (const role of ROLES) {
-      results.push(await sendAsRole(operation, role));
+      const sendRequest = await prepareRequest(operation, role);
+      results.push(await sendRequest());
     }
   });
 
   test('returns the expected status to each role', () => {
-    const expectedStatuses: number[] | undefined = EXPECTED_STATUSES[operation.operationId as OperationId];
+    const expectedStatuses: number[] | undefined =
+      EXPECTED_STATUSES[operation.operationId as OperationId];
 
     expect(results.map(({ role, response }) => `${role} ${response.status}`)).toEqual(
       ROLES.map((role, index) => `${role} ${expectedStatuses?.[index]}`),
@@ -102,15 +113,40 @@ describe.each(OPERATIONS)('$operationId', (operation) => {
       const otherUsers = Object.values(dataset.users).filter(({ id }) => id !== user?.id);
       const text = JSON.stringify(response.body);
 
-      expect(otherUsers.filter(({ email }) => text.includes(email)), role).toEqual([]);
+      expect(
+        otherUsers.filter(({ email }) => text.includes(email)),
+        role,
+      ).toEqual([]);
     }
   });
 
   test('returns no property beyond its OpenAPI schema', () => {
-    const jsonResponses = results.map(({ response }) => response).filter(({ body }) => typeof body !== 'string');
+    const jsonResponses = results
+      .map(({ response }) => response)
+      .filter(({ body }) => typeof body !== 'string');
 
     expect(jsonResponses.map(({ body }) => body)).toEqual(
       jsonResponses.map((response) => parseResponseBody(operation, response)),
     );
   });
 });
+
+// These answer 204 for an id that the viewer cannot see, so that a retry succeeds.
+const IDEMPOTENT_REMOVALS = [
+  'deletePublication',
+  'declineConnection',
+  'withdrawConnection',
+  'removeConnection',
+];
+
+test.each(OPERATIONS.filter(({ operationId = '' }) => IDEMPOTENT_REMOVALS.includes(operationId)))(
+  '$operationId writes no row when a stranger sends it',
+  async (operation) => {
+    const sendRequest = await prepareRequest(operation, 'stranger');
+    const initialRowCount = await countWrittenRows();
+
+    await sendRequest();
+
+    expect(await countWrittenRows()).toBe(initialRowCount);
+  },
+);

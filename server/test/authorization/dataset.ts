@@ -4,7 +4,15 @@ import { createConversation } from '../../src/modules/conversations/createConver
 import { moderateCase } from '../../src/modules/moderation/moderateCase.ts';
 import { createApiClient, type ApiClient } from '../apiClient.ts';
 import { REVIEW_INPUT } from '../collaborationFixtures.ts';
-import { createBlock, createCollaboration, createConnection, createProposal, createTask, createUser, type TestUser } from '../factories.ts';
+import {
+  createBlock,
+  createCollaboration,
+  createConnection,
+  createProposal,
+  createTask,
+  createUser,
+  type TestUser,
+} from '../factories.ts';
 import { createFileMessage, createModerator, createSpamReport } from '../moderationFactories.ts';
 
 /** Everything belongs to `owner`. `member` is their connection, proposer, asker and collaborator. */
@@ -61,8 +69,16 @@ export async function createDataset(context: Context, baseUrl: string): Promise<
   const task = await createTask(context, owner);
   const active = await createCollaboration(context, await createTask(context, owner), member);
   const connectionId = await createConnection(context, member, owner);
-  const conversationId = await createConversation(context, { kind: 'direct', memberIds: [owner.id, member.id] });
-  const { messageId, attachmentId } = await createFileMessage(context, conversationId, owner, 'samples.txt');
+  const conversationId = await createConversation(context, {
+    kind: 'direct',
+    memberIds: [owner.id, member.id],
+  });
+  const { messageId, attachmentId } = await createFileMessage(
+    context,
+    conversationId,
+    owner,
+    'samples.txt',
+  );
 
   const reviewsPath = `/collaborations/${await createCompletedCollaborationId()}/reviews`;
   await createResource(ownerClient, reviewsPath, REVIEW_INPUT);
@@ -72,7 +88,10 @@ export async function createDataset(context: Context, baseUrl: string): Promise<
   await createBlock(context, member, bystander);
 
   const hiddenTask = await createTask(context, owner);
-  const upheldReportId = await createSpamReport(context, stranger, { targetType: 'task', targetId: hiddenTask.id });
+  const upheldReportId = await createSpamReport(context, stranger, {
+    targetType: 'task',
+    targetId: hiddenTask.id,
+  });
   await moderateCase(context, moderator, upheldReportId, { action: 'hide', reason: 'Spam.' });
 
   return {
@@ -80,17 +99,31 @@ export async function createDataset(context: Context, baseUrl: string): Promise<
     taskId: task.id,
     newTaskId: (await createTask(context, owner)).id,
     proposalId: (await createProposal(context, task, member)).id,
-    questionId: await createResource(memberClient, `/tasks/${task.id}/questions`, { body: 'Are the powders air-sensitive?' }),
+    questionId: await createResource(memberClient, `/tasks/${task.id}/questions`, {
+      body: 'Are the powders air-sensitive?',
+    }),
     connectionId,
     conversationId,
     messageId,
     attachmentId,
     activeCollaborationId: active.id,
-    milestoneId: await createResource(ownerClient, `/collaborations/${active.id}/milestones`, { title: 'Samples received' }),
+    milestoneId: await createResource(ownerClient, `/collaborations/${active.id}/milestones`, {
+      title: 'Samples received',
+    }),
     completedCollaborationId: await createCompletedCollaborationId(),
-    unreleasedReviewId: await createResource(ownerClient, `/collaborations/${await createCompletedCollaborationId()}/reviews`, REVIEW_INPUT),
-    publicationId: await createResource(ownerClient, '/me/publications', { title: 'Phases of oxide powders', year: 2024 }),
-    reportId: await createSpamReport(context, member, { targetType: 'message', targetId: messageId }),
+    unreleasedReviewId: await createResource(
+      ownerClient,
+      `/collaborations/${await createCompletedCollaborationId()}/reviews`,
+      REVIEW_INPUT,
+    ),
+    publicationId: await createResource(ownerClient, '/me/publications', {
+      title: 'Phases of oxide powders',
+      year: 2024,
+    }),
+    reportId: await createSpamReport(context, member, {
+      targetType: 'message',
+      targetId: messageId,
+    }),
     upheldReportId,
   };
 }

@@ -21,14 +21,20 @@ export function sendOperation(
     }
     return value;
   });
-  const headers = body instanceof Uint8Array ? { 'content-type': 'application/octet-stream' } : undefined;
-  return client[operation.method as keyof ApiClient](`${pathname}?${new URLSearchParams(query)}`, body, headers);
+  const headers =
+    body instanceof Uint8Array ? { 'content-type': 'application/octet-stream' } : undefined;
+  return client[operation.method as keyof ApiClient](
+    `${pathname}?${new URLSearchParams(query)}`,
+    body,
+    headers,
+  );
 }
 
 /** Returns a JSON body without the properties that its schema lacks. Throws if it does not fit. */
 export function parseResponseBody(operation: RouteConfig, { status, body }: ApiResponse): unknown {
   const response = operation.responses[status] ?? operation.responses.default;
-  const content = response && 'content' in response ? response.content?.['application/json'] : undefined;
+  const content =
+    response && 'content' in response ? response.content?.['application/json'] : undefined;
   if (!(content && 'schema' in content && content.schema instanceof z.ZodType)) {
     throw new Error(`${operation.operationId} documents no JSON response for status ${status}`);
   }

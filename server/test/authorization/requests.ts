@@ -43,7 +43,11 @@ const targetConnectionRequest: RequestBuilder = async ({ context, connectionId }
 export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
   requestSignInCode: () => ({ body: { email: NEW_EMAIL } }),
   signIn: async ({ context, mailer }) => {
-    await sendEmailCode(context, { email: NEW_EMAIL, purpose: 'sign_in', clientAddress: '127.0.0.1' });
+    await sendEmailCode(context, {
+      email: NEW_EMAIL,
+      purpose: 'sign_in',
+      clientAddress: '127.0.0.1',
+    });
     return { body: { email: NEW_EMAIL, code: mailer.getLatestCode(NEW_EMAIL) } };
   },
   updateMe: () => ({ body: { bio: 'Solid-state chemist.' } }),
@@ -74,8 +78,11 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
   search: () => ({ query: { scope: 'researchers' } }),
   listTags: () => ({ query: { kind: 'field' } }),
   listSuggestedResearchers: targetResource('newTaskId'),
-  inviteResearcher: ({ newTaskId, users }) => ({ path: { id: newTaskId }, body: { userId: users.bystander.id } }),
-  listInvitableTasks: ({ users }) => ({ path: { id: users.stranger.id } }),
+  inviteResearcher: ({ newTaskId, users }) => ({
+    path: { id: newTaskId },
+    body: { userId: users.bystander.id },
+  }),
+  listInvitableTasks: targetOwner,
   setSimilarIdea: targetResource('taskId', { active: true }),
 
   publishTask: ({ context }) => ({
@@ -139,7 +146,9 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
 
   blockUser: targetOwner,
   unblockUser: targetOwner,
-  createReport: ({ taskId }) => ({ body: { targetType: 'task', targetId: taskId, reason: 'spam' } }),
+  createReport: ({ taskId }) => ({
+    body: { targetType: 'task', targetId: taskId, reason: 'spam' },
+  }),
   getModerationCase: ({ messageId }) => ({ path: { targetType: 'message', targetId: messageId } }),
   resolveReport: targetResource('reportId', { action: 'hide', reason: 'Spam.' }),
   reverseResolution: targetResource('upheldReportId', { action: 'restore', reason: 'A mistake.' }),

@@ -50,7 +50,9 @@ describe.each(['blocker', 'blocked user'])('a block, for the %s,', (viewerRole) 
     const socket = await connectSocket(server.url, viewer);
     await applyBlock();
 
-    expect(await socket.sendMessage(conversationId, 'Hello')).toMatchObject({ type: 'message.error' });
+    expect(await socket.sendMessage(conversationId, 'Hello')).toMatchObject({
+      type: 'message.error',
+    });
   });
 
   test('refuses a proposal', async () => {
@@ -67,13 +69,21 @@ describe.each(['blocker', 'blocked user'])('a block, for the %s,', (viewerRole) 
   test('refuses a question', async () => {
     await applyBlock();
 
-    expect((await client.post(`/tasks/${otherTaskId}/questions`, { body: 'How many samples are there?' })).status).toBe(404);
+    expect(
+      (
+        await client.post(`/tasks/${otherTaskId}/questions`, {
+          body: 'How many samples are there?',
+        })
+      ).status,
+    ).toBe(404);
   });
 
   test('refuses an invitation', async () => {
     await applyBlock();
 
-    expect((await client.post(`/tasks/${ownTaskId}/invitations`, { userId: other.id })).status).toBe(404);
+    expect(
+      (await client.post(`/tasks/${ownTaskId}/invitations`, { userId: other.id })).status,
+    ).toBe(404);
   });
 
   test('refuses a connection request', async () => {

@@ -11,7 +11,11 @@ import { removeRelations } from '../network/removeRelations.ts';
 import { withdrawLockedProposal } from '../proposals/declinePendingProposals.ts';
 import type { BlockedUser, BlockResult } from './schemas.ts';
 
-async function assertBlockable(context: Context, viewer: { id: string }, userId: string): Promise<void> {
+async function assertBlockable(
+  context: Context,
+  viewer: { id: string },
+  userId: string,
+): Promise<void> {
   if (userId === viewer.id) {
     throw new ApiError('forbidden', 'You can’t block yourself');
   }
@@ -51,13 +55,21 @@ async function withdrawProposalsBetween(
   }
 }
 
-async function publishBlockChange(context: Context, viewer: { id: string }, userId: string): Promise<void> {
+async function publishBlockChange(
+  context: Context,
+  viewer: { id: string },
+  userId: string,
+): Promise<void> {
   await publishEvents(context, [
     { type: 'resource.changed', resource: 'user', id: userId, userIds: [viewer.id] },
   ]);
 }
 
-export function blockUser(context: Context, viewer: { id: string }, userId: string): Promise<BlockResult> {
+export function blockUser(
+  context: Context,
+  viewer: { id: string },
+  userId: string,
+): Promise<BlockResult> {
   return runTransaction(context, async (context) => {
     await lockActor(context, viewer.id, [userId]);
     await assertBlockable(context, viewer, userId);
@@ -85,7 +97,11 @@ export function blockUser(context: Context, viewer: { id: string }, userId: stri
 }
 
 /** Restores no follow, connection or proposal. */
-export function unblockUser(context: Context, viewer: { id: string }, userId: string): Promise<void> {
+export function unblockUser(
+  context: Context,
+  viewer: { id: string },
+  userId: string,
+): Promise<void> {
   return runTransaction(context, async (context) => {
     await lockActor(context, viewer.id, [userId]);
     await context.db

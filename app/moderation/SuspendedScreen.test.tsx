@@ -1,0 +1,31 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { FakeApi } from '@/test/FakeApi';
+import { createMe } from '@/test/fixtures/users';
+import { renderScreen } from '@/test/renderScreen';
+
+import { SuspendedScreen } from './SuspendedScreen';
+
+const me = createMe({ suspension: { reason: 'Repeated advertising.' } });
+
+test('SuspendedScreen shows the reason', async () => {
+  await renderScreen(SuspendedScreen, { me });
+
+  expect(screen.getByText('Repeated advertising.')).toBeOnTheScreen();
+});
+
+test('SuspendedScreen says so when a status check finds the suspension in force', async () => {
+  await renderScreen(SuspendedScreen, { me, api: new FakeApi().on('get', '/me', me) });
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Check my status' }));
+
+  expect(await screen.findByText('Your account is still suspended')).toBeOnTheScreen();
+});
+
+test('SuspendedScreen leads to account deletion', async () => {
+  const { getCurrentRoute } = await renderScreen(SuspendedScreen, { me });
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Delete account' }));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'DeleteAccount' });
+});

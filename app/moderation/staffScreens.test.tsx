@@ -1,0 +1,94 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { Schemas } from '@/api';
+import { FakeApi } from '@/test/FakeApi';
+import { createCase, createCaseReport } from '@/test/fixtures/moderation';
+import { createMe } from '@/test/fixtures/users';
+import { renderScreen } from '@/test/renderScreen';
+
+import { moderationScreens } from './screens';
+
+const { Staff, StaffCase } = moderationScreens;
+const me = createMe({ isModerator: true });
+const params = { targetType: 'task', targetId: 'task-1' } as const;
+
+function createCaseApi(moderationCase: Schemas['ModerationCase']): FakeApi {
+  return new FakeApi().on('get', '/moderation/cases/{targetType}/{targetId}', moderationCase);
+}
+
+async function submitAction(
+  footerLabel: string,
+  actionLabel: string,
+  reason: string,
+): Promise<void> {
+  await fireEvent.press(await screen.findByRole('button', { name: footerLabel }));
+  await fireEvent.press(await screen.findByRole('button', { name: actionLabel }));
+  await fireEvent.changeText(await screen.findByLabelText('Reason'), reason);
+  await fireEvent.press(screen.getByRole('button', { name: actionLabel }));
+}
+
+test('Staff requests nothing when the user is not a moderator', async () => {
+  const api = new FakeApi();
+
+  await renderScreen(Staff, { api });
+
+  expect(screen.getByText(/no longer available/i)).toBeOnTheScreen();
+  expect(api.getRequests('get', '/moderation/reports')).toEqual([]);
+});
+
+test('Staff opens the case of a pressed card', async () => {
+  const api = new FakeApi().on('get', '/moderation/reports', {
+    items: [createCase()],
+    nextCursor: null,
+  });
+  const { getCurrentRoute } = await renderScreen(Staff, { api, me });
+
+  await fireEvent.press(await screen.findByRole('button', { name: /Author positions for sale/ }));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'StaffCase', params });
+});
+
+test('StaffCase sends no action when the reason is blank', async () => {
+  const api = createCaseApi(createCase());
+  await renderScreen(StaffCase, { params, api, me });
+
+  await submitAction('Decide', 'Hide task', ' ');
+
+  expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
+  expect(api.getRequests('post', '/moderation/reports/{id}/resolve')).toEqual([]);
+});
+
+test('StaffCase restores a hidden target with the typed reason', async () => {
+  const hiddenCase = createCase({
+    status: 'resolved',
+    hiddenReason: 'Spam.',
+    allowedActions: ['restore'],
+  });
+  const api = createCaseApi(hiddenCase).on('post', '/moderation/reports/{id}/reverse', hiddenCase);
+  await renderScreen(StaffCase, { params, api, me });
+
+  await submitAction('Change decision', 'Restore task', 'A mistake.');
+
+  expect(await screen.findByText('Restored Victor Hale’s task')).toBeOnTheScreen();
+  expect(api.getRequests('post', '/moderation/reports/{id}/reverse')).toMatchObject([
+    { path: { id: 'report-1' }, body: { action: 'restore', reason: 'A mistake.' } },
+  ]);
+});
+
+test('StaffCase shows an earlier snapshot on request when the target changed between reports', async () => {
+  const snapshot = { headline: 'The first title', properties: [], messages: [] };
+  const reports = [createCaseReport(), createCaseReport({ id: 'report-0', snapshot })];
+  await renderScreen(StaffCase, { params, api: createCaseApi(createCase({ reports })), me });
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Show earlier version' }));
+
+  expect(screen.getByText('The first title')).toBeOnTheScreen();
+});
+
+test('StaffCase explains an erased snapshot', async () => {
+  const reports = [createCaseReport({ snapshot: null })];
+
+  await renderScreen(StaffCase, { params, api: createCaseApi(createCase({ reports })), me });
+
+  expect(await screen.findByText(/was erased 90 days after/)).toBeOnTheScreen();
+});
