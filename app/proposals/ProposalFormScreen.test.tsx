@@ -1,0 +1,76 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { saveProposalDraft, useProposalDraftsStore } from '@/stores/proposalDrafts';
+import { createErrorResponse, FakeApi } from '@/test/FakeApi';
+import { createProposal } from '@/test/fixtures/proposals';
+import { createTask } from '@/test/fixtures/tasks';
+import { renderScreen } from '@/test/renderScreen';
+
+import { ProposalFormScreen } from './ProposalFormScreen';
+
+const task = createTask();
+const proposal = createProposal();
+const { approach, terms, estimatedDate } = proposal;
+const draft = { taskTitle: task.title, values: { approach, terms, estimatedDate }, idempotencyKey: 'draft-key' };
+
+function createApi() {
+  return new FakeApi().on('get', '/tasks/{id}', task).on('get', '/proposals/{id}', proposal);
+}
+
+function renderDraft(api) {
+  return renderScreen(ProposalFormScreen, { params: { taskId: task.id }, api, beforeRender: () => saveProposalDraft(task.id, draft) });
+}
+
+async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('ProposalFormScreen shows an error and sends nothing when the approach is too short', async () => {
+  const api = createApi();
+  await renderScreen(ProposalFormScreen, { params: { taskId: task.id }, api });
+
+  await fireEvent.changeText(await screen.findByLabelText('Your approach'), 'I can do it');
+  await pressButton('Send proposal');
+
+  expect(await screen.findByText(/at least 50/)).toBeOnTheScreen();
+  expect(api.getRequests('post', '/tasks/{id}/proposals')).toEqual([]);
+});
+
+test('ProposalFormScreen stores typed text as a draft', async () => {
+  await renderScreen(ProposalFormScreen, { params: { taskId: task.id }, api: createApi() });
+
+  await fireEvent.changeText(await screen.findByLabelText('Your approach'), 'First thoughts');
+
+  expect(useProposalDraftsStore.getState().drafts[task.id].values.approach).toBe('First thoughts');
+});
+
+test('ProposalFormScreen deletes the draft and opens the task once the proposal is sent', async () => {
+  const { getCurrentRoute } = await renderDraft(createApi().on('post', '/tasks/{id}/proposals', proposal));
+
+  await pressButton('Send proposal');
+
+  await waitFor(() => expect(getCurrentRoute()).toMatchObject({ name: 'Task' }));
+  expect(useProposalDraftsStore.getState().drafts).toEqual({});
+});
+
+test('ProposalFormScreen keeps the text when the task has just closed', async () => {
+  const refusal = createErrorResponse(409, { code: 'task_not_open', message: 'This task is no longer open' });
+  await renderDraft(createApi().on('post', '/tasks/{id}/proposals', refusal));
+
+  await pressButton('Send proposal');
+
+  expect(await screen.findByText('This task is no longer open')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue(approach)).toBeOnTheScreen();
+});
+
+test('ProposalFormScreen opens a draft whose task is gone', async () => {
+  await renderDraft(new FakeApi());
+
+  expect(await screen.findByDisplayValue(approach)).toBeOnTheScreen();
+});
+
+test('ProposalFormScreen prefills a proposal that is being resent', async () => {
+  await renderScreen(ProposalFormScreen, { params: { taskId: task.id, prefillProposalId: proposal.id }, api: createApi() });
+
+  expect(await screen.findByDisplayValue(approach)).toBeOnTheScreen();
+});
