@@ -40,7 +40,8 @@ export function getChromiumLaunchOptions(): LaunchOptions {
 }
 
 function findChromiumOnPath(): string | undefined {
-  return (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  return searchPath
     .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find((candidatePath) => existsSync(candidatePath));
