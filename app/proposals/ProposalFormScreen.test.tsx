@@ -11,14 +11,22 @@ import { ProposalFormScreen } from './ProposalFormScreen';
 const task = createTask();
 const proposal = createProposal();
 const { approach, terms, estimatedDate } = proposal;
-const draft = { taskTitle: task.title, values: { approach, terms, estimatedDate }, idempotencyKey: 'draft-key' };
+const draft = {
+  taskTitle: task.title,
+  values: { approach, terms, estimatedDate },
+  idempotencyKey: 'draft-key',
+};
 
 function createApi() {
   return new FakeApi().on('get', '/tasks/{id}', task).on('get', '/proposals/{id}', proposal);
 }
 
 function renderDraft(api) {
-  return renderScreen(ProposalFormScreen, { params: { taskId: task.id }, api, beforeRender: () => saveProposalDraft(task.id, draft) });
+  return renderScreen(ProposalFormScreen, {
+    params: { taskId: task.id },
+    api,
+    beforeRender: () => saveProposalDraft(task.id, draft),
+  });
 }
 
 async function pressButton(name) {
@@ -45,7 +53,9 @@ test('ProposalFormScreen stores typed text as a draft', async () => {
 });
 
 test('ProposalFormScreen deletes the draft and opens the task once the proposal is sent', async () => {
-  const { getCurrentRoute } = await renderDraft(createApi().on('post', '/tasks/{id}/proposals', proposal));
+  const { getCurrentRoute } = await renderDraft(
+    createApi().on('post', '/tasks/{id}/proposals', proposal),
+  );
 
   await pressButton('Send proposal');
 
@@ -54,7 +64,10 @@ test('ProposalFormScreen deletes the draft and opens the task once the proposal 
 });
 
 test('ProposalFormScreen keeps the text when the task has just closed', async () => {
-  const refusal = createErrorResponse(409, { code: 'task_not_open', message: 'This task is no longer open' });
+  const refusal = createErrorResponse(409, {
+    code: 'task_not_open',
+    message: 'This task is no longer open',
+  });
   await renderDraft(createApi().on('post', '/tasks/{id}/proposals', refusal));
 
   await pressButton('Send proposal');
@@ -70,7 +83,10 @@ test('ProposalFormScreen opens a draft whose task is gone', async () => {
 });
 
 test('ProposalFormScreen prefills a proposal that is being resent', async () => {
-  await renderScreen(ProposalFormScreen, { params: { taskId: task.id, prefillProposalId: proposal.id }, api: createApi() });
+  await renderScreen(ProposalFormScreen, {
+    params: { taskId: task.id, prefillProposalId: proposal.id },
+    api: createApi(),
+  });
 
   expect(await screen.findByDisplayValue(approach)).toBeOnTheScreen();
 });

@@ -8,7 +8,10 @@ import { renderScreen } from '@/test/renderScreen';
 import { ProposalScreen } from './ProposalScreen';
 
 function renderProposal(proposal, api = new FakeApi()) {
-  return renderScreen(ProposalScreen, { params: { proposalId: proposal.id }, api: api.on('get', '/proposals/{id}', proposal) });
+  return renderScreen(ProposalScreen, {
+    params: { proposalId: proposal.id },
+    api: api.on('get', '/proposals/{id}', proposal),
+  });
 }
 
 async function pressButton(name) {
@@ -23,7 +26,12 @@ test('ProposalScreen opens the collaboration once the owner confirms the accepta
   expect(api.getRequests('post', '/proposals/{id}/accept')).toEqual([]);
   await pressButton('Accept proposal');
 
-  await waitFor(() => expect(getCurrentRoute()).toMatchObject({ name: 'Collaboration', params: { collaborationId: 'collaboration-1' } }));
+  await waitFor(() =>
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'Collaboration',
+      params: { collaborationId: 'collaboration-1' },
+    }),
+  );
 });
 
 test('ProposalScreen accepts the version that was shown when an edit arrives behind the dialog', async () => {
@@ -35,11 +43,20 @@ test('ProposalScreen accepts the version that was shown when an edit arrives beh
   await act(() => cacheProposal(createProposal({ version: 2 })));
   await pressButton('Accept proposal');
 
-  expect(api.getRequests('post', '/proposals/{id}/accept')).toMatchObject([{ body: { version: 1 } }]);
+  expect(api.getRequests('post', '/proposals/{id}/accept')).toMatchObject([
+    { body: { version: 1 } },
+  ]);
 });
 
 test('ProposalScreen tells the proposer why a proposal was declined and offers to resend it', async () => {
-  await renderProposal(createProposal({ proposerId: 'user-me', status: 'declined', declineCause: 'other_accepted', allowedActions: ['resend'] }));
+  await renderProposal(
+    createProposal({
+      proposerId: 'user-me',
+      status: 'declined',
+      declineCause: 'other_accepted',
+      allowedActions: ['resend'],
+    }),
+  );
 
   expect(await screen.findByText('Another proposal was accepted.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send again' })).toBeOnTheScreen();

@@ -8,11 +8,17 @@ import { renderScreen } from '@/test/renderScreen';
 import { CompareProposalsScreen } from './CompareProposalsScreen';
 import { ProposalsScreen } from './ProposalsScreen';
 
-const declinedProposal = createProposal({ id: 'declined', status: 'declined', terms: 'First authorship' });
+const declinedProposal = createProposal({
+  id: 'declined',
+  status: 'declined',
+  terms: 'First authorship',
+});
 
 function renderWithProposals(Screen, items) {
   const task = createOwnedTask();
-  const api = new FakeApi().on('get', '/tasks/{id}', task).on('get', '/tasks/{id}/proposals', { items, nextCursor: null });
+  const api = new FakeApi()
+    .on('get', '/tasks/{id}', task)
+    .on('get', '/tasks/{id}/proposals', { items, nextCursor: null });
   return renderScreen(Screen, { params: { taskId: task.id }, api });
 }
 

@@ -40,5 +40,7 @@ test('QuestionsScreen sends the owner’s answer', async () => {
   await fireEvent.press(screen.getByRole('button', { name: 'Publish answer' }));
 
   expect(await screen.findByText('Answer published')).toBeOnTheScreen();
-  expect(api.getRequests('post', '/questions/{id}/answer')).toMatchObject([{ body: { answer: 'No' } }]);
+  expect(api.getRequests('post', '/questions/{id}/answer')).toMatchObject([
+    { body: { answer: 'No' } },
+  ]);
 });

@@ -6,6 +6,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { cacheProposal, PROPOSAL_DEPENDENT_PATHS } from '@/api/proposals';
 import { updateCachedTask } from '@/api/tasks';
 import { useSubmit, type Submission } from '@/components/forms/useSubmit';
+import { usePushPermissionPrompt } from '@/components/notifications/usePushPermissionPrompt';
 import {
   deleteProposalDraft,
   saveProposalDraft,
@@ -34,6 +35,7 @@ export function useNewProposalForm(
   prefill: ProposalValues | undefined,
 ): NewProposalFormState {
   const navigation = useNavigation();
+  const promptForPushPermission = usePushPermissionPrompt();
   const [initialDraft] = useState(() => useProposalDraftsStore.getState().drafts[taskId]);
   const [idempotencyKey] = useState(() => initialDraft?.idempotencyKey ?? randomUUID());
   const form = useForm({
@@ -74,6 +76,7 @@ export function useNewProposalForm(
         });
         playHeavyHaptic();
         navigation.dispatch(StackActions.popTo('Task', { taskId }));
+        void promptForPushPermission();
       },
     },
   );

@@ -2,7 +2,10 @@ import { createProposal, createTask, createUser } from '../../server/test/factor
 import { acceptProposal } from '../steps/proposals';
 import { expect, test } from '../support/fixtures';
 
-test('check 5: accepting declines the others, starts the task and opens a chat for both', async ({ server, openApp }) => {
+test('check 5: accepting declines the others, starts the task and opens a chat for both', async ({
+  server,
+  openApp,
+}) => {
   const { context } = server;
   const owner = await createUser(context, { displayName: 'Lena Brandt' });
   const task = await createTask(context, owner);
@@ -23,5 +26,7 @@ test('check 5: accepting declines the others, starts the task and opens a chat f
   await expect(ownerApp.getByText('In progress', { exact: true })).toBeVisible();
   await ownerApp.launch('messages');
   await expect(ownerApp.getByRole('button', { name: /Maya Okafor.*Collaboration/ })).toBeVisible();
-  await expect(collaboratorApp.getByRole('button', { name: /Lena Brandt.*Collaboration/ })).toBeVisible();
+  await expect(
+    collaboratorApp.getByRole('button', { name: /Lena Brandt.*Collaboration/ }),
+  ).toBeVisible();
 });

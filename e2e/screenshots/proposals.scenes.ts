@@ -6,12 +6,31 @@ import { defineScenes, type SceneSetup } from './harness/defineScenes';
 
 const PROPOSERS = [
   { displayName: 'Aditi Nair', careerStage: 'phd', methods: ['Rietveld refinement'] },
-  { displayName: 'Hiro Tanaka', careerStage: 'lab_head', emailDomain: 'example.ac.jp', methods: ['XRD'], ratingSum: 14, reviewCount: 3, publicationCount: 61, completedCount: 4 },
-  { displayName: 'Maya Okafor', careerStage: 'postdoc', emailDomain: 'example.edu', methods: ['XRD'], instruments: ['Diffractometer'], ratingSum: 34, reviewCount: 7, publicationCount: 14 },
+  {
+    displayName: 'Hiro Tanaka',
+    careerStage: 'lab_head',
+    emailDomain: 'example.ac.jp',
+    methods: ['XRD'],
+    ratingSum: 14,
+    reviewCount: 3,
+    publicationCount: 61,
+    completedCount: 4,
+  },
+  {
+    displayName: 'Maya Okafor',
+    careerStage: 'postdoc',
+    emailDomain: 'example.edu',
+    methods: ['XRD'],
+    instruments: ['Diffractometer'],
+    ratingSum: 34,
+    reviewCount: 7,
+    publicationCount: 14,
+  },
 ] satisfies Parameters<typeof createUser>[1][];
 
 const LONG_NAME = 'Александра Константиновна Преображенская-Оболенская';
-const LONG_TEXT = 'ペロブスカイト薄膜のX線回折 and Rietveld refinement of forty-eight humidity-aged samples';
+const LONG_TEXT =
+  'ペロブスカイト薄膜のX線回折 and Rietveld refinement of forty-eight humidity-aged samples';
 
 async function createProposedTask(context: Context, isLong: boolean) {
   const owner = await createUser(context, { displayName: 'Lena Brandt' });
@@ -23,13 +42,29 @@ async function createProposedTask(context: Context, isLong: boolean) {
   });
   const entries = [];
   for (const [index, profile] of PROPOSERS.entries()) {
-    const proposer = await createUser(context, { ...profile, ...(isLong && { displayName: LONG_NAME }) });
+    const proposer = await createUser(context, {
+      ...profile,
+      ...(isLong && { displayName: LONG_NAME }),
+    });
     const proposal = await createProposal(context, task, proposer, {
       estimatedDate: getFutureDate(context, 40 - index * 10),
-      terms: isLong ? LONG_TEXT.repeat(3) : ['', 'Co-authorship, and you cover postage.', 'An acknowledgement.'][index],
+      terms: isLong
+        ? LONG_TEXT.repeat(3)
+        : ['', 'Co-authorship, and you cover postage.', 'An acknowledgement.'][index],
     });
-    const questionId = await askQuestion(context, proposer.id, task.id, isLong ? LONG_TEXT : 'Do the powders need handling under argon?');
-    if (index < 2) await answerQuestion(context, owner.id, questionId, 'Only the two sodium-rich ones. They travel sealed.');
+    const questionId = await askQuestion(
+      context,
+      proposer.id,
+      task.id,
+      isLong ? LONG_TEXT : 'Do the powders need handling under argon?',
+    );
+    if (index < 2)
+      await answerQuestion(
+        context,
+        owner.id,
+        questionId,
+        'Only the two sodium-rich ones. They travel sealed.',
+      );
     entries.push({ proposer, proposal });
   }
   return { owner, task, ...entries[2]! };
@@ -38,12 +73,18 @@ async function createProposedTask(context: Context, isLong: boolean) {
 type ProposedTask = Awaited<ReturnType<typeof createProposedTask>>;
 type Destination = Awaited<ReturnType<SceneSetup>>;
 
-function createSetups(getDestination: (proposedTask: ProposedTask) => Destination, empty?: SceneSetup) {
+function createSetups(
+  getDestination: (proposedTask: ProposedTask) => Destination,
+  empty?: SceneSetup,
+) {
   const createSetup =
     (isLong: boolean): SceneSetup =>
     async ({ server }) =>
       getDestination(await createProposedTask(server.context, isLong));
-  return { setup: createSetup(false), variants: { long: createSetup(true), ...(empty && { empty }) } };
+  return {
+    setup: createSetup(false),
+    variants: { long: createSetup(true), ...(empty && { empty }) },
+  };
 }
 
 function openEmptyTask(path: string): SceneSetup {
@@ -59,26 +100,45 @@ const openAsVisitor: SceneSetup = async ({ server }) => {
 };
 
 defineScenes('proposals', [
-  { name: 'list', ...createSetups(({ owner, task }) => ({ user: owner, link: `tasks/${task.id}/proposals` }), openEmptyTask('proposals')) },
+  {
+    name: 'list',
+    ...createSetups(
+      ({ owner, task }) => ({ user: owner, link: `tasks/${task.id}/proposals` }),
+      openEmptyTask('proposals'),
+    ),
+  },
   {
     name: 'compare',
     isStatic: true,
     ...createSetups(({ owner, task }) => ({ user: owner, link: `tasks/${task.id}/proposals` })),
     steps: (app) => app.getByRole('button', { name: 'Compare' }).click(),
   },
-  { name: 'received', ...createSetups(({ owner, proposal }) => ({ user: owner, link: `proposals/${proposal.id}` })) },
+  {
+    name: 'received',
+    ...createSetups(({ owner, proposal }) => ({ user: owner, link: `proposals/${proposal.id}` })),
+  },
   {
     name: 'accept-dialog',
     isStatic: true,
     ...createSetups(({ owner, proposal }) => ({ user: owner, link: `proposals/${proposal.id}` })),
     steps: (app) => app.getByRole('button', { name: 'Accept' }).click(),
   },
-  { name: 'sent', isStatic: true, ...createSetups(({ proposer, proposal }) => ({ user: proposer, link: `proposals/${proposal.id}` })) },
+  {
+    name: 'sent',
+    isStatic: true,
+    ...createSetups(({ proposer, proposal }) => ({
+      user: proposer,
+      link: `proposals/${proposal.id}`,
+    })),
+  },
   {
     name: 'mine',
     ...createSetups(
       ({ proposer }) => ({ user: proposer, link: 'collaborations?segment=proposals' }),
-      async ({ server }) => ({ user: await createUser(server.context), link: 'collaborations?segment=proposals' }),
+      async ({ server }) => ({
+        user: await createUser(server.context),
+        link: 'collaborations?segment=proposals',
+      }),
     ),
   },
   {
@@ -90,7 +150,13 @@ defineScenes('proposals', [
       await fillProposal(app, `${new Date().getFullYear()}-12-31`);
     },
   },
-  { name: 'questions', ...createSetups(({ owner, task }) => ({ user: owner, link: `tasks/${task.id}/questions` }), openEmptyTask('questions')) },
+  {
+    name: 'questions',
+    ...createSetups(
+      ({ owner, task }) => ({ user: owner, link: `tasks/${task.id}/questions` }),
+      openEmptyTask('questions'),
+    ),
+  },
   {
     name: 'ask-sheet',
     isStatic: true,

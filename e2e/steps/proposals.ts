@@ -1,6 +1,7 @@
 import type { Device } from '../support/Device';
 
-export const APPROACH = 'I run our diffractometer every week and can fit all of your samples into the next batch.';
+export const APPROACH =
+  'I run our diffractometer every week and can fit all of your samples into the next batch.';
 
 export async function fillProposal(app: Device, estimatedDate: string): Promise<void> {
   await app.getByRole('textbox', { name: 'Your approach' }).fill(APPROACH);
