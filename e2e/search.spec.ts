@@ -17,7 +17,7 @@ test('Search finds tasks by an alias, filters them and remembers the search', as
     workMode: 'samples_by_post',
   });
   const app = await openApp({ user: await createUser(server.context) });
-  await app.getByRole('tab', { name: 'Search' }).click();
+  await app.getByRole('tab', { name: 'Search', exact: true }).click();
   await expect(app.getByText('Counting curlews')).toBeVisible();
 
   await app.getByRole('searchbox', { name: 'Search tasks' }).fill('XRD');
@@ -33,7 +33,7 @@ test('Search finds tasks by an alias, filters them and remembers the search', as
   await app.getByText('Roman mortars').click();
   await expect(app.getByRole('button', { name: 'Send proposal' })).toBeVisible();
   await app.launch();
-  await app.getByRole('tab', { name: 'Search' }).click();
+  await app.getByRole('tab', { name: 'Search', exact: true }).click();
   await expect(app.getByRole('button', { name: 'Search for XRD' })).toBeVisible();
 });
 
@@ -43,7 +43,7 @@ test('Search finds a researcher by a misspelt name and opens the profile', async
 }) => {
   await createUser(server.context, { displayName: 'Jürgen Hoffmann' });
   const app = await openApp({ user: await createUser(server.context) });
-  await app.getByRole('tab', { name: 'Search' }).click();
+  await app.getByRole('tab', { name: 'Search', exact: true }).click();
   await app.getByRole('tab', { name: 'Researchers' }).click();
 
   await app.getByRole('searchbox', { name: 'Search researchers' }).fill('jurgen hofmann');

@@ -23,7 +23,6 @@ export function SuggestedResearcherCard({
       <PersonRow
         compact
         person={researcher}
-        titleAccessory={researcher.reviewCount > 0 && <PersonRating person={researcher} />}
         actions={
           <InviteButton
             key={researcher.id}
@@ -35,6 +34,7 @@ export function SuggestedResearcherCard({
         }
       />
       <TagChips tags={researcher.sharedTags} sharedTags={researcher.sharedTags} />
+      {researcher.reviewCount > 0 && <PersonRating person={researcher} />}
     </Card>
   );
 }

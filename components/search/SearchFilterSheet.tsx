@@ -24,6 +24,12 @@ function TaskFilterControls({ filters, onChange }: FilterControlsProps): ReactEl
   const { t } = useTranslation(['search', 'tasks']);
   return (
     <>
+      {/* The searchable filters come first, where the keyboard leaves their results visible. */}
+      <CountryPicker
+        label={t('tasks:labels.country')}
+        value={filters.country ?? null}
+        onChange={(country) => onChange({ ...filters, country: country ?? undefined })}
+      />
       <ChoiceFilter
         label={t('tasks:labels.type')}
         options={TASK_LIMITS.type.values}
@@ -52,11 +58,6 @@ function TaskFilterControls({ filters, onChange }: FilterControlsProps): ReactEl
         value={filters.workMode}
         onChange={(workMode) => onChange({ ...filters, workMode })}
       />
-      <CountryPicker
-        label={t('tasks:labels.country')}
-        value={filters.country ?? null}
-        onChange={(country) => onChange({ ...filters, country: country ?? undefined })}
-      />
     </>
   );
 }
@@ -80,7 +81,13 @@ export function SearchFilterSheet({
     <Sheet
       isOpen={isOpen}
       title={t('filters.title')}
-      fullHeight={scope === 'tasks'}
+      fullHeight
+      footer={
+        <Row>
+          <Button label={t('filters.clear')} variant="outlined" grow onPress={() => onChange({})} />
+          <Button label={t('filters.apply')} grow onPress={onClose} />
+        </Row>
+      }
       onClose={onClose}
     >
       <Column gap="gutter">
@@ -100,10 +107,6 @@ export function SearchFilterSheet({
             onChange={(isOn) => onChange({ ...filters, following: isOn ? 'true' : undefined })}
           />
         </SettingsGroup>
-        <Row>
-          <Button label={t('filters.clear')} variant="outlined" grow onPress={() => onChange({})} />
-          <Button label={t('filters.apply')} grow onPress={onClose} />
-        </Row>
       </Column>
     </Sheet>
   );

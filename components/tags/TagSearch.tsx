@@ -9,6 +9,7 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
+import { useSuggestionClearance } from '@/ui/Screen/caretClearance';
 import { SearchField } from '@/ui/SearchField';
 import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
@@ -40,6 +41,7 @@ export function TagSearch({
 }: TagSearchProps): ReactElement {
   const { t } = useTranslation(['tags', 'common']);
   const isOnline = useIsOnline();
+  useSuggestionClearance();
   const [input, setInput] = useState('');
   const text = input.trim();
   const [debouncedText] = useDebounce(text, DEBOUNCE_MS);
@@ -101,7 +103,7 @@ export function TagSearch({
           ),
         })}
       />
-      <Card>
+      <Card testID="tag-suggestions">
         {caption && <Text variant="secondary">{caption}</Text>}
         {suggestions.map((tag) => (
           <TagSuggestionRow

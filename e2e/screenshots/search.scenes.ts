@@ -53,7 +53,7 @@ function pressButton(app: Device, name: string | RegExp): Promise<void> {
 }
 
 async function searchFor(app: Device, text: string): Promise<void> {
-  await app.getByRole('tab', { name: 'Search' }).click();
+  await app.getByRole('tab', { name: 'Search', exact: true }).click();
   await app.getByRole('searchbox').fill(text);
   await app.getByRole('searchbox').press('Enter');
 }
@@ -129,6 +129,15 @@ defineScenes('search', [
     steps: async (app) => {
       await pressButton(app, /^Similar idea/);
       await pressButton(app, 'I’m in');
+    },
+  },
+  {
+    name: 'invite-sheet',
+    setup: setUpCommunity(({ userId }) => `users/${userId}`),
+    isStatic: true,
+    steps: async (app) => {
+      await pressButton(app, 'More actions');
+      await pressButton(app, 'Invite to a task');
     },
   },
   {

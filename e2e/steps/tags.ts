@@ -10,10 +10,6 @@ export async function addTag(
   await app.getByRole('button', { name: `Add to ${pickerLabel}` }).click();
   const searchbox = app.getByRole('searchbox', { name: `Search ${pickerLabel}` });
   await searchbox.fill(text);
-  await app
-    .getByRole('button')
-    .filter({ has: app.page.getByText(tagLabel, { exact: true }) })
-    .first()
-    .click();
+  await app.getByTestId('tag-suggestions').getByText(tagLabel, { exact: true }).click();
   if (await searchbox.isVisible()) await searchbox.press('Enter');
 }

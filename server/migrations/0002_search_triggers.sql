@@ -28,6 +28,8 @@ BEGIN
     ' \& ', 'g');
   -- Arabic and Hebrew vowel signs are optional in writing.
   words := regexp_replace(words, '[\u05B0-\u05BD\u064B-\u065F]', '', 'g');
+  -- Unicode classifies these apostrophes as letters, but keyboards type a plain one.
+  words := regexp_replace(words, '[\u02B9-\u02BF]', ' ', 'g');
   -- Combining accents and the vowel signs of Indic scripts are part of a word.
   RETURN btrim(regexp_replace(words, '[^[:alnum:]\u0300-\u036F\u0900-\u0DFF]+', ' ', 'g'));
 END $$;

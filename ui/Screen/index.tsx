@@ -16,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE, createStyles, spacing, useIsNarrowScreen, useTheme } from '@/ui/theme';
 
+import { CARET_CLEARANCE, SetCaretClearanceContext } from './caretClearance';
 import { ScreenFooter } from './ScreenFooter';
 import {
   ScreenHeader,
@@ -25,9 +26,6 @@ import {
 } from './ScreenHeader';
 
 export { ScreenFooter, ScreenTitle };
-
-/** Space between the caret and the footer, enough for a field's counter or error. */
-const CARET_CLEARANCE = 64;
 
 export interface ScreenProps extends ScreenHeaderProps, ScreenTitleProps {
   footer?: ReactNode;
@@ -202,16 +200,17 @@ export function FormScreen({
   const insets = useSafeAreaInsets();
   const contentStyle = useListContentStyle();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [caretClearance, setCaretClearance] = useState(CARET_CLEARANCE);
   return (
     <ScreenFrame {...headerProps}>
       <KeyboardAwareScrollView
         key={contentKey}
-        bottomOffset={Math.max(footerHeight - insets.bottom, 0) + CARET_CLEARANCE}
+        bottomOffset={Math.max(footerHeight - insets.bottom, 0) + caretClearance}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[contentStyle, styles.content, styles.formContent]}
       >
         <ScreenTitle title={title} overline={overline} subtitle={subtitle} />
-        {children}
+        <SetCaretClearanceContext value={setCaretClearance}>{children}</SetCaretClearanceContext>
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Layout';
+import { ScreenFooter } from '@/ui/Screen/ScreenFooter';
 import { Text } from '@/ui/Text';
 import { createStyles, radii, spacing } from '@/ui/theme';
 
@@ -27,6 +28,8 @@ interface OpenSheetProps {
   onClose: () => void;
   /** Fills the screen instead of fitting the content, for content whose height changes. */
   fullHeight?: boolean;
+  /** Stays below the scrolling content. It requires `fullHeight`. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -70,6 +73,7 @@ function OpenSheet({
   hidesTitle = false,
   onClose,
   fullHeight = false,
+  footer,
   children,
 }: OpenSheetProps): ReactElement {
   const { t } = useTranslation('ui');
@@ -135,6 +139,7 @@ function OpenSheet({
           <IsInsideSheetContext value>{children}</IsInsideSheetContext>
         </View>
       </BottomSheetScrollView>
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </BottomSheetModal>
   );
 }

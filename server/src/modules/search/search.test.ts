@@ -191,6 +191,7 @@ describe('GET /search for researchers', () => {
     ['mull', { displayName: 'Jürgen Müller' }],
     ['Hiro T', { displayName: 'Hiro Tanaka' }],
     ["o'brien", { displayName: 'Aoife O’Brien' }],
+    ["hawai'i", { affiliation: 'University of Hawaiʻi' }],
     ['lukasz', { displayName: 'Łukasz Nowak' }],
     ['田中', { displayName: '田中太郎' }],
     ['太郎', { displayName: '田中太郎' }],

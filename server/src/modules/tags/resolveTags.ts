@@ -47,6 +47,18 @@ export async function findTagIds(
   });
 }
 
+/** Keeps `deleteUnusedCustomTags` from deleting a tag before the caller has stored its id. */
+async function lockCustomTags(context: Context, kind: TagKind, labels: string[]): Promise<void> {
+  if (labels.length === 0) {
+    return;
+  }
+  await context.db
+    .select({ id: tags.id })
+    .from(tags)
+    .where(and(eq(tags.kind, kind), inArray(tags.key, labels.map(foldTagKey)), tags.isCustom))
+    .for('key share');
+}
+
 /** Returns the distinct tag ids of `labels`, in order. An unknown label becomes a custom tag. */
 export async function resolveTags(
   context: Context,
@@ -54,6 +66,7 @@ export async function resolveTags(
   labels: string[],
   fieldName: string,
 ): Promise<number[]> {
+  await lockCustomTags(context, kind, labels);
   let tagIds = await findTagIds(context, kind, labels, fieldName);
   const customTags = labels
     .filter((_, index) => tagIds[index] === undefined)

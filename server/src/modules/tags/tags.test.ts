@@ -5,6 +5,7 @@ import { setUpTestServer } from '../../../test/testServer.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { tags, tasks, users } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import { deleteUnusedCustomTags } from './deleteUnusedCustomTags.ts';
 import { loadVocabulary } from './loadVocabulary.ts';
 import { resolveTags } from './resolveTags.ts';
 import type { Tag } from './schemas.ts';
@@ -111,6 +112,32 @@ describe('resolveTags', () => {
     );
 
     expect(new Set(results.flat()).size).toBe(2);
+  });
+});
+
+describe('deleteUnusedCustomTags', () => {
+  it('deletes only the custom tags that no user and no task has', async () => {
+    const suspendedAt = server.clock.now();
+    const owner = await createUser(server.context, { methods: ['Kept 1'], suspendedAt });
+    await createTask(server.context, owner, { techniques: ['Kept 2'], status: 'closed' });
+    await resolveMethods(['Unused']);
+
+    await deleteUnusedCustomTags(server.context);
+
+    expect(
+      await server.context.db.select().from(tags).where(eq(tags.isCustom, true)).orderBy(tags.key),
+    ).toMatchObject([{ label: 'Kept 1' }, { label: 'Kept 2' }]);
+  });
+
+  it('keeps a tag that an open transaction has resolved', async () => {
+    const [tagId] = await resolveMethods(['Moth tickling']);
+
+    await runTransaction(server.context, async (context) => {
+      await resolveTags(context, 'method', ['Moth tickling'], 'methods');
+      await deleteUnusedCustomTags(server.context);
+    });
+
+    expect(await resolveMethods(['Moth tickling'])).toEqual([tagId]);
   });
 });
 
