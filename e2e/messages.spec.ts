@@ -59,16 +59,16 @@ test('Conversation loads earlier messages on scrolling up, and returns to the la
   const app = await openApp({ user: ada, link: `conversations/${conversationId}` });
   await expect(app.getByText('Sample 90.')).toBeInViewport();
 
+  await app.getByTestId('message-list').hover();
   await expect(async () => {
-    await app.getByTestId('message-list').evaluate((list) => {
-      const scroller = [list, ...list.querySelectorAll('div')].find(
-        (element) => getComputedStyle(element).overflowY === 'auto',
-      );
-      scroller?.scrollBy(0, scroller.scrollHeight);
-    });
+    await app.page.mouse.wheel(0, -1500);
     await expect(app.getByText('Sample 1.')).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  }).toPass({ timeout: 40_000 });
 
   await app.getByRole('button', { name: 'Go to the latest message' }).click();
   await expect(app.getByText('Sample 90.')).toBeInViewport();
+  await createMessage(server.context, conversationId, ben, 'One more.');
+  await expect(app.getByText('One more.')).toBeInViewport({ ratio: 1 });
+  await app.getByRole('textbox').fill('A draft\nof\nfive\nshort\nlines');
+  await expect(app.getByText('One more.')).toBeInViewport({ ratio: 1 });
 });

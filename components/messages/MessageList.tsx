@@ -1,7 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useMe, type PagedList, type Schemas } from '@/api';
@@ -22,8 +28,14 @@ import { OutboxRow } from './OutboxRow';
 import { ThreadSkeleton } from './ThreadSkeleton';
 import { buildThreadRows, type ThreadRow } from './threadRows';
 
-/** Within this distance of the latest message, the list follows new messages. */
-const FOLLOW_DISTANCE = 120;
+/** Within this fraction of its height from the end, the list follows new messages and the keyboard. */
+const FOLLOW_THRESHOLD = 0.25;
+
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
+  animateAutoScrollToBottom: false,
+};
 
 type MessagePages = PagedList<Schemas['Message']>;
 
@@ -61,7 +73,7 @@ function HistoryStatus({ messages }: { messages: MessagePages }): ReactElement |
       </Column>
     );
   }
-  return messages.isLoadingMore || !messages.data ? <Spinner padded /> : null;
+  return messages.hasMore || !messages.data ? <Spinner padded /> : null;
 }
 
 function EmptyThread({ conversation }: { conversation: Schemas['Conversation'] }): ReactElement {
@@ -98,6 +110,7 @@ export function MessageList({ conversation, messages }: MessageListProps): React
   const rows = buildThreadRows({
     messages: messages.data?.items ?? [],
     outboxEntries,
+    hasEarlierMessages: messages.hasMore,
     viewerId: me.id,
     otherLastReadSequence: conversation.otherLastReadSequence,
   });
@@ -106,10 +119,16 @@ export function MessageList({ conversation, messages }: MessageListProps): React
     () =>
       useOutboxStore.subscribe(({ entries }, previous) => {
         const hasNewEntry = entries.length > previous.entries.length;
-        if (hasNewEntry) listRef.current?.scrollToOffset({ offset: 0, animated: true });
+        if (hasNewEntry) listRef.current?.scrollToEnd({ animated: false });
       }),
     [],
   );
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    setIsFollowing(distanceToEnd < layoutMeasurement.height * FOLLOW_THRESHOLD);
+  }
 
   function renderRow({ item: row }: { item: ThreadRow }): ReactElement {
     if (row.type === 'day') return <DaySeparator timestamp={row.timestamp} />;
@@ -145,7 +164,6 @@ export function MessageList({ conversation, messages }: MessageListProps): React
       <FlashList
         ref={listRef}
         testID="message-list"
-        inverted
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
@@ -153,13 +171,11 @@ export function MessageList({ conversation, messages }: MessageListProps): React
         contentContainerStyle={styles.content}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: isFollowing }}
-        onScroll={({ nativeEvent }) =>
-          setIsFollowing(nativeEvent.contentOffset.y < FOLLOW_DISTANCE)
-        }
-        onEndReached={messages.loadMore}
-        onEndReachedThreshold={1}
-        ListFooterComponent={<HistoryStatus messages={messages} />}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onScroll={handleScroll}
+        onStartReached={messages.loadMore}
+        onStartReachedThreshold={1}
+        ListHeaderComponent={<HistoryStatus messages={messages} />}
       />
       {!isFollowing && (
         <View style={styles.latestButton}>
@@ -167,7 +183,7 @@ export function MessageList({ conversation, messages }: MessageListProps): React
             icon="arrow_downward"
             variant="secondary"
             accessibilityLabel={t('thread.latest')}
-            onPress={() => listRef.current?.scrollToOffset({ offset: 0, animated: true })}
+            onPress={() => listRef.current?.scrollToEnd({ animated: false })}
           />
         </View>
       )}

@@ -19,6 +19,7 @@ interface Thread {
   messages: Message[];
   /** Oldest first. */
   outboxEntries: OutboxEntry[];
+  hasEarlierMessages: boolean;
   viewerId: string;
   otherLastReadSequence: number;
 }
@@ -31,10 +32,11 @@ function isSameGroup(message: Message, newerMessage: Message): boolean {
   );
 }
 
-/** Returns the rows of an inverted list: newest first, with each day's label after its messages. */
+/** Returns the rows from top to bottom: the history under day labels, and then the outbox. */
 export function buildThreadRows({
   messages,
   outboxEntries,
+  hasEarlierMessages,
   viewerId,
   otherLastReadSequence,
 }: Thread): ThreadRow[] {
@@ -44,8 +46,7 @@ export function buildThreadRows({
   );
   const outboxRows = outboxEntries
     .filter(({ clientId }) => !storedClientIds.has(clientId))
-    .map((entry): ThreadRow => ({ type: 'outbox', key: entry.clientId, entry }))
-    .reverse();
+    .map((entry): ThreadRow => ({ type: 'outbox', key: entry.clientId, entry }));
 
   const messageRows = messages.flatMap((message, index): ThreadRow[] => {
     const newerMessage = messages[index - 1];
@@ -58,10 +59,13 @@ export function buildThreadRows({
       isRead: message.senderId === viewerId && message.sequence <= otherLastReadSequence,
       endsGroup: !newerMessage || !isSameGroup(message, newerMessage),
     };
-    return olderMessage && dayjs(olderMessage.sentAt).isSame(message.sentAt, 'day')
-      ? [row]
-      : [row, { type: 'day', key: `day-${message.id}`, timestamp: message.sentAt }];
+    const startsDay = olderMessage
+      ? !dayjs(olderMessage.sentAt).isSame(message.sentAt, 'day')
+      : !hasEarlierMessages;
+    return startsDay
+      ? [row, { type: 'day', key: `day-${message.id}`, timestamp: message.sentAt }]
+      : [row];
   });
 
-  return [...outboxRows, ...messageRows];
+  return [...messageRows.reverse(), ...outboxRows];
 }
