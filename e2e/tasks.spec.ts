@@ -15,6 +15,7 @@ test('the wizard publishes a task that another researcher opens from For You and
   await ownerApp.getByRole('button', { name: 'Sweden' }).click();
   await ownerApp.getByRole('button', { name: 'Review' }).click();
   await ownerApp.getByRole('button', { name: 'Publish' }).click();
+  await ownerApp.getByRole('button', { name: 'Not now' }).click();
   await expect(ownerApp.getByRole('button', { name: 'No proposals' })).toBeVisible();
 
   const app = await openApp({ user: await createUser(server.context) });

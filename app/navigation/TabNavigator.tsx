@@ -12,7 +12,7 @@ import type { TabParamList } from './types';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const TABS: { key: keyof TabParamList; icon: IconName; selectedIcon?: IconName }[] = [
-  { key: 'ForYou', icon: 'stars_2', selectedIcon: 'stars_2-fill' },
+  { key: 'ForYou', icon: 'sparkles', selectedIcon: 'sparkles-fill' },
   { key: 'Search', icon: 'search' },
   { key: 'Messages', icon: 'forum', selectedIcon: 'forum-fill' },
   { key: 'Collaborations', icon: 'handshake', selectedIcon: 'handshake-fill' },

@@ -20,12 +20,15 @@ import { LocationFields } from '@/components/tasks/form/LocationFields';
 import { buildTaskRequest, getTaskValues } from '@/components/tasks/form/taskFormValues';
 import { Notice } from '@/ui/Notice';
 import { showToast } from '@/ui/Toast';
+import { getToday } from '@/utils/dates';
 
 function EditTaskForm({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
   // A task that closes during editing keeps its form, so that the typed text is not lost.
   const [wasEditable] = useState(task.allowedActions.includes('edit'));
+  // The dates come first when they are the likely reason for the edit.
+  const [wasOverdue] = useState(task.dueDate < getToday());
   // Untouched fields follow the task, which can be an outdated cached copy at first.
   const form = useForm({
     mode: 'onTouched',
@@ -53,17 +56,19 @@ function EditTaskForm({ task }: { task: Task }): ReactElement {
       <UnavailableScreen title={t('edit.unavailable')} message={t('edit.unavailableMessage')} />
     );
   }
+  const dateFields = <DateFields control={control} saved={task} />;
   return (
     <StackFormScreen
       title={t('edit.title')}
       footer={<SubmitButton submission={submission} label={t('edit.save')} />}
     >
       {task.proposalCount > 0 && <Notice icon="info">{t('edit.proposersNote')}</Notice>}
-      <DateFields control={control} saved={task} />
+      {wasOverdue && dateFields}
       <BasicsFields control={control} />
       <DescriptionField control={control} name="objective" />
       <ExpertiseFields control={control} />
       <DeliverablesFields control={control} />
+      {!wasOverdue && dateFields}
       <LocationFields control={control} />
     </StackFormScreen>
   );

@@ -79,6 +79,30 @@ test('TaskScreen links a member to the collaboration', async () => {
   expect(getCurrentRoute()?.params).toEqual({ collaborationId: 'collaboration-1' });
 });
 
+test('TaskScreen shares the task’s web link', async () => {
+  const task = createTask();
+  const { services } = await renderTask(task);
+
+  await pressButton('Share task');
+
+  expect(services.sharing.shareLink).toHaveBeenCalledWith({
+    url: `${services.apiUrl}/web/tasks/${task.id}`,
+    title: task.title,
+  });
+});
+
+test('TaskScreen opens Report for the task from its menu', async () => {
+  const task = createTask();
+  const { getCurrentRoute } = await renderTask(task);
+
+  await pressButton('More');
+  await pressButton('Report');
+
+  await waitFor(() =>
+    expect(getCurrentRoute()?.params).toEqual({ targetType: 'task', targetId: task.id }),
+  );
+});
+
 test('TaskScreen reverts the bookmark when saving fails', async () => {
   const failure = createErrorResponse(500, { message: 'Saving failed' });
   await renderTask(createTask(), new FakeApi().on('put', '/me/saved-tasks/{id}', failure));
@@ -103,8 +127,8 @@ test('TaskScreen offers "Post again" once the owner has confirmed closing', asyn
   await renderTask(createOwnedTask(), api);
   api.on('get', '/tasks/{id}', closedTask);
 
-  await pressButton('Close');
   await pressButton('Close task');
+  await pressButton('Close it');
 
   await waitFor(() => expect(api.getRequests('post', '/tasks/{id}/close')).toHaveLength(1));
   expect(await screen.findByText('Post again')).toBeOnTheScreen();

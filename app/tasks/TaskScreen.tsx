@@ -9,6 +9,7 @@ import { PersonRow } from '@/components/common/PersonRow';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { StackScrollScreen } from '@/components/common/StackScreen';
 import { SuggestedResearchersSection } from '@/components/matching/SuggestedResearchersSection';
+import { TaskQuestions } from '@/components/questions/TaskQuestions';
 import { OwnerActions } from '@/components/tasks/detail/OwnerActions';
 import { TaskDescription } from '@/components/tasks/detail/TaskDescription';
 import { TaskHeaderActions } from '@/components/tasks/detail/TaskHeaderActions';
@@ -44,6 +45,11 @@ function TaskDetail({ task, query }: { task: Task; query: Query<Task> }): ReactE
   const { t } = useTranslation('tasks');
   const isOwner = useMe().id === task.ownerId;
   const footer = useFooter(task, isOwner);
+  // Inviting is the owner's next step until a proposal arrives, so the suggestions start higher up.
+  const hasProposals = task.proposalCount > 0;
+  const suggestions = task.allowedActions.includes('invite') && (
+    <SuggestedResearchersSection taskId={task.id} />
+  );
   return (
     <StackScrollScreen query={query} actions={<TaskHeaderActions task={task} />} footer={footer}>
       <ChipRow>
@@ -64,8 +70,10 @@ function TaskDetail({ task, query }: { task: Task; query: Query<Task> }): ReactE
         </>
       )}
       <TaskFacts task={task} showsDeadline={task.status === 'open'} />
+      {!hasProposals && suggestions}
       <TaskDescription task={task} />
-      {task.allowedActions.includes('invite') && <SuggestedResearchersSection taskId={task.id} />}
+      <TaskQuestions task={task} />
+      {hasProposals && suggestions}
     </StackScrollScreen>
   );
 }

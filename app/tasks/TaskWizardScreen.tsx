@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useTask, type Task } from '@/api/tasks';
 import type { ScreenProps } from '@/app/navigation/types';
 import { QueryScreen } from '@/components/common/QueryScreen';
+import { usePushPermissionPrompt } from '@/components/notifications/usePushPermissionPrompt';
 import { getTaskValues } from '@/components/tasks/form/taskFormValues';
 import { TaskWizard } from '@/components/tasks/wizard/TaskWizard';
 import { showToast } from '@/ui/Toast';
@@ -12,10 +13,12 @@ export function TaskWizardScreen({ route, navigation }: ScreenProps<'TaskWizard'
   const { t } = useTranslation('tasks');
   const repostTaskId = route.params?.repostTaskId ?? null;
   const repostQuery = useTask(repostTaskId);
+  const promptForPushPermission = usePushPermissionPrompt();
 
   function handlePublished(task: Task): void {
     navigation.replace('Task', { taskId: task.id });
     showToast(t('wizard.published'));
+    promptForPushPermission();
   }
 
   if (repostTaskId === null) return <TaskWizard onPublished={handlePublished} />;

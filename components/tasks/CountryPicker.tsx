@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/ui/Card';
 import { Chip, ChipRow } from '@/ui/Chip';
 import { Field, type FieldProps } from '@/ui/Field';
-import { ListRow } from '@/ui/ListRow';
 import { SearchField } from '@/ui/SearchField';
 import { Text } from '@/ui/Text';
 import { getCountryName, searchCountries } from '@/utils/countries';
@@ -25,14 +23,15 @@ function CountrySearch({ onSelect }: { onSelect: (code: string) => void }): Reac
     <>
       <SearchField label={t('country.search')} value={text} onChangeText={setText} />
       {text.trim() !== '' && (
-        <Card>
+        // Chips, because a list of rows would lie under the keyboard.
+        <ChipRow>
           {results.map(({ code, name }) => (
-            <ListRow key={code} compact title={name} onPress={() => onSelect(code)} />
+            <Chip key={code} size="large" hue="mint" label={name} onPress={() => onSelect(code)} />
           ))}
           {results.length === 0 && (
             <Text variant="secondary">{t('country.noMatch', { text })}</Text>
           )}
-        </Card>
+        </ChipRow>
       )}
     </>
   );

@@ -153,7 +153,7 @@ defineScenes('tasks', [
     name: 'close-dialog',
     isStatic: true,
     setup: setUpDetail('owner'),
-    steps: pressButton('Close'),
+    steps: pressButton('Close task'),
   },
   { name: 'edit', isStatic: true, setup: setUpDetail('owner'), steps: pressButton('Edit') },
   { name: 'wizard-basics', isStatic: true, setup: setUpNewUser, steps: pressButton('Post a task') },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSetTaskSaved, type Task } from '@/api/tasks';
 import { useBlockUser } from '@/components/moderation/useBlockUser';
+import { useShareLink } from '@/components/notifications/useShareLink';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { IconButton } from '@/ui/IconButton';
 import { playLightHaptic } from '@/ui/theme';
@@ -39,6 +40,7 @@ export function TaskHeaderActions({ task }: { task: Task }): ReactElement {
   const navigation = useNavigation();
   const actionMenu = useActionMenu();
   const blockUser = useBlockUser();
+  const shareLink = useShareLink();
 
   function showMenu(): void {
     actionMenu.show({
@@ -61,6 +63,13 @@ export function TaskHeaderActions({ task }: { task: Task }): ReactElement {
   return (
     <>
       {task.allowedActions.includes('save') && <SaveButton task={task} />}
+      {task.hiddenReason === null && (
+        <IconButton
+          icon="ios_share"
+          accessibilityLabel={t('detail.share')}
+          onPress={() => shareLink(`tasks/${task.id}`, task.title)}
+        />
+      )}
       {task.allowedActions.includes('report') && (
         <IconButton icon="more_horiz" accessibilityLabel={t('detail.more')} onPress={showMenu} />
       )}

@@ -50,8 +50,8 @@ function LinkCard({ icon, title, subtitle, hue = 'mint', onPress }: LinkCardProp
 export function OwnerNotices({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
-  const isOpen = task.status === 'open';
-  const hasProposals = isOpen && task.proposalCount > 0;
+  const takesProposals = task.status === 'open' && task.hiddenReason === null;
+  const hasProposals = takesProposals && task.proposalCount > 0;
   const openSubtitle = t(hasProposals ? 'detail.proposalsWaiting' : 'detail.proposalsEmpty');
   return (
     <>
@@ -64,8 +64,10 @@ export function OwnerNotices({ task }: { task: Task }): ReactElement {
       <LinkCard
         icon="description"
         hue={hasProposals ? 'amber' : 'mint'}
-        title={isOpen ? formatProposalCount(task.proposalCount) : t('detail.proposalsTitle')}
-        subtitle={isOpen ? openSubtitle : t('detail.proposalsPast')}
+        title={
+          takesProposals ? formatProposalCount(task.proposalCount) : t('detail.proposalsTitle')
+        }
+        subtitle={takesProposals ? openSubtitle : t('detail.proposalsPast')}
         onPress={() => navigation.navigate('Proposals', { taskId: task.id })}
       />
     </>
