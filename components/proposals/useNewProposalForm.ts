@@ -76,7 +76,7 @@ export function useNewProposalForm(
         });
         playHeavyHaptic();
         navigation.dispatch(StackActions.popTo('Task', { taskId }));
-        void promptForPushPermission();
+        promptForPushPermission();
       },
     },
   );
