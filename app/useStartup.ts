@@ -6,6 +6,7 @@ import { restoreSession } from '@/api/session';
 import type { Services } from '@/services';
 import { startConnectivityMonitor } from '@/stores/connectivity';
 import { usePreferencesStore } from '@/stores/preferences';
+import { openPushMessage } from '@/stores/pushTaps';
 import { fontAssets } from '@/ui/theme';
 
 import { startDeepLinkListener } from './navigation/linking';
@@ -29,6 +30,7 @@ export function useStartup(services: Services): boolean {
   useEffect(() => startConnectivityMonitor(), []);
   useEffect(() => startCacheRevalidation(), []);
   useEffect(() => startDeepLinkListener(), []);
+  useEffect(() => services.pushGateway.onTap(openPushMessage), [services]);
   useEffect(() => {
     void loadStoredState(services).then(() => setIsLoaded(true));
   }, [services]);

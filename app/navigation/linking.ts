@@ -20,7 +20,14 @@ import type { RootStackParamList } from './types';
 const URL_PREFIX_PATTERN = /^(etal:\/\/|https?:\/\/[^/]+)/;
 
 const screens: PathConfigMap<RootStackParamList> = {
-  Tabs: { screens: { Search: 'search', Messages: 'messages', Collaborations: 'collaborations' } },
+  Tabs: {
+    screens: {
+      ForYou: 'feed',
+      Search: 'search',
+      Messages: 'messages',
+      Collaborations: 'collaborations',
+    },
+  },
   Task: 'tasks/:taskId',
   Proposals: 'tasks/:taskId/proposals',
   Questions: 'tasks/:taskId/questions',

@@ -1,3 +1,9 @@
 import type { ScreenRegistry } from '@/app/navigation/types';
 
-export const notificationsScreens = {} satisfies Partial<ScreenRegistry>;
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+import { NotificationsScreen } from './NotificationsScreen';
+
+export const notificationsScreens = {
+  Notifications: NotificationsScreen,
+  NotificationSettings: NotificationSettingsScreen,
+} satisfies Partial<ScreenRegistry>;

@@ -1,4 +1,6 @@
+import { useQuery } from '@/api';
+
 /** Returns the count on the bell. */
 export function useUnreadNotificationCount(): number {
-  return 0;
+  return useQuery('/notifications/unread-count', {}).data?.unreadCount ?? 0;
 }

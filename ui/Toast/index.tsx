@@ -26,6 +26,8 @@ export interface ToastOptions {
   /** Replaces the icon of `tone`. */
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  /** Drops this toast if a toast of normal priority is visible, instead of replacing that one. */
+  isLowPriority?: boolean;
 }
 
 function ToastCard({
@@ -60,12 +62,14 @@ function ToastCard({
   );
 }
 
+let normalToastEndTime = 0;
+
 /** Shows and announces `message`. It replaces the visible toast. */
 export function showToast(message: string, options: ToastOptions = {}): void {
-  toast.custom(<ToastCard message={message} {...options} />, {
-    id: TOAST_ID,
-    duration: options.action ? ACTION_DURATION_MS : DURATION_MS,
-  });
+  const duration = options.action ? ACTION_DURATION_MS : DURATION_MS;
+  if (!options.isLowPriority) normalToastEndTime = Date.now() + duration;
+  else if (Date.now() < normalToastEndTime) return;
+  toast.custom(<ToastCard message={message} {...options} />, { id: TOAST_ID, duration });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -37,7 +37,7 @@ notificationsRouter.openapi(
     responses: { 200: describeJson(unreadNotificationCountSchema, 'The count') },
   }),
   async (c) =>
-    c.json({ count: await countUnreadNotifications(c.var.context, c.var.viewer.id) }, 200),
+    c.json({ unreadCount: await countUnreadNotifications(c.var.context, c.var.viewer.id) }, 200),
 );
 
 notificationsRouter.openapi(

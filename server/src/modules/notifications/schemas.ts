@@ -27,7 +27,7 @@ export const notificationSchema = z
   .openapi('Notification');
 
 export const unreadNotificationCountSchema = z
-  .object({ count: z.int() })
+  .object({ unreadCount: z.int() })
   .openapi('UnreadNotificationCount');
 
 export const readNotificationsInputSchema = z

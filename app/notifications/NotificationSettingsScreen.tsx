@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { changePreferences, useNotificationPreferences } from '@/api/notifications';
+import { QueryView } from '@/components/common/QueryView';
+import { StackScrollScreen } from '@/components/common/StackScreen';
+import { CategorySwitches } from '@/components/notifications/CategorySwitches';
+import { PermissionNotice } from '@/components/notifications/PermissionNotice';
+import { SettingsGroup, SettingsSwitchRow } from '@/ui/Settings';
+import { Skeleton, SkeletonBlock } from '@/ui/Skeleton';
+
+function PreferencesSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock width={90} height={14} />
+      <SkeletonBlock width="100%" height={420} radius="card" />
+    </Skeleton>
+  );
+}
+
+export function NotificationSettingsScreen(): ReactElement {
+  const { t } = useTranslation('notifications');
+  const query = useNotificationPreferences();
+  return (
+    <StackScrollScreen title={t('settings.title')} query={query}>
+      <PermissionNotice />
+      <QueryView query={query} skeleton={<PreferencesSkeleton />}>
+        {(preferences) => (
+          <>
+            <CategorySwitches categories={preferences.categories} />
+            <SettingsGroup label={t('settings.suggestions')}>
+              <SettingsSwitchRow
+                label={t('settings.weeklyEmail')}
+                description={t('settings.weeklyEmailDescription')}
+                value={preferences.weeklyEmail}
+                onChange={(value) =>
+                  changePreferences({ weeklyEmail: value }, { weeklyEmail: !value })
+                }
+              />
+            </SettingsGroup>
+          </>
+        )}
+      </QueryView>
+    </StackScrollScreen>
+  );
+}
