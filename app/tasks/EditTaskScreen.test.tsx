@@ -37,6 +37,17 @@ test('EditTaskScreen keeps typed text when the task changes elsewhere', async ()
   expect(screen.getByDisplayValue('A better title')).toBeOnTheScreen();
 });
 
+test('EditTaskScreen asks before discarding an edit, also after the task was refetched', async () => {
+  const task = createOwnedTask();
+  await renderEditTask(task);
+  await fireEvent.changeText(await screen.findByLabelText('Title'), 'A better title');
+  await act(() => void updateCachedTask(task.id, { objective: 'Changed elsewhere' }));
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('EditTaskScreen shows no form when the task is closed', async () => {
   await renderEditTask(createOwnedTask({ status: 'closed', allowedActions: ['repost'] }));
 
