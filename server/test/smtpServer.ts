@@ -10,11 +10,19 @@ export interface TestSmtpServer {
   stop(): Promise<void>;
 }
 
-export async function startSmtpServer(requestedPort = 0): Promise<TestSmtpServer> {
+/** `refusalCodes` maps a recipient's address to the SMTP reply code that refuses it. */
+export async function startSmtpServer(
+  requestedPort = 0,
+  refusalCodes: Record<string, number> = {},
+): Promise<TestSmtpServer> {
   const receivedEmails: ParsedMail[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo({ address }, _session, callback) {
+      const responseCode = refusalCodes[address];
+      callback(responseCode ? Object.assign(new Error('Refused'), { responseCode }) : undefined);
+    },
     onData(stream, _session, callback) {
       simpleParser(stream).then((email) => {
         receivedEmails.push(email);

@@ -10,9 +10,9 @@ interface Asset {
 const STYLE_SHEET = `
 @font-face { font-family: Jost; font-weight: 100 900; font-display: swap; src: url(jost.woff2); }
 @font-face { font-family: Bricolage; font-weight: 200 800; font-display: swap; src: url(bricolage.woff2); }
-:root { color-scheme: light dark; --page: #f9fefd; --control: #ddf9f2; --fill: #c8f4e9; --accent: #027864; --text: #16433c; }
+:root { color-scheme: light dark; --page: #f9fefd; --control: #ddf9f2; --fill: #c8f4e9; --accent: #027864; --text: #16433c; --danger: #ce2c31; }
 @media (prefers-color-scheme: dark) {
-  :root { --page: #0e1515; --control: #092c2b; --fill: #003a38; --accent: #58d5ba; --text: #c4f5e1; }
+  :root { --page: #0e1515; --control: #092c2b; --fill: #003a38; --accent: #58d5ba; --text: #c4f5e1; --danger: #ff9592; }
 }
 * { box-sizing: border-box; }
 body {
@@ -28,6 +28,10 @@ h1 { margin: 20px 0 10px; font-size: 1.875rem; letter-spacing: -0.02em; }
 h2 { margin: 28px 0 6px; font-size: 1.1875rem; }
 p { margin: 0 0 10px; }
 .notice p, footer { color: var(--accent); }
+label { display: block; margin-top: 20px; color: var(--accent); font-size: 0.75rem; font-weight: 700; letter-spacing: 0.06em; text-align: left; text-transform: uppercase; }
+input { width: 100%; min-height: 56px; margin-top: 6px; padding: 0 16px; border: 0; border-radius: 20px; background: var(--fill); color: var(--text); font: 1.0625rem Jost, system-ui, sans-serif; }
+input:focus-visible { outline: 2px solid var(--accent); }
+form p.error { margin: 6px 0 0; color: var(--danger); font-size: 0.875rem; text-align: left; }
 .button {
   display: grid; place-items: center; width: 100%; min-height: 58px; margin-top: 28px; padding: 10px 20px;
   border: 0; border-radius: 29px; background: var(--text); color: var(--page);

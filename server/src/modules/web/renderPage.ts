@@ -17,6 +17,10 @@ interface PageLink {
   url: string;
 }
 
+type PageField =
+  | { name: string; type: 'hidden'; value: string }
+  | { name: string; type: 'email' | 'code'; label: string; value?: string };
+
 export interface PageContent {
   title: string;
   paragraphs: string[];
@@ -24,6 +28,10 @@ export interface PageContent {
   sections?: { heading: string; paragraphs: string[] }[];
   /** The label of a button that posts to the page's own URL, with its query. */
   submitLabel?: string;
+  /** The inputs above `submitLabel`. */
+  fields?: PageField[];
+  /** Why the last submission failed. */
+  error?: string;
   /** Styled as the primary button, or as the secondary one beside `submitLabel`. */
   link?: PageLink;
   note?: string;
@@ -33,12 +41,30 @@ function renderParagraphs(paragraphs: string[]): ReturnType<typeof html>[] {
   return paragraphs.map((paragraph) => html`<p>${paragraph}</p>`);
 }
 
+function renderField(field: PageField): ReturnType<typeof html> {
+  const attributes = {
+    hidden: html`type="hidden"`,
+    email: html`type="email" autocomplete="email" required`,
+    code: html`inputmode="numeric" autocomplete="one-time-code" required`,
+  }[field.type];
+  const input = html`<input name="${field.name}" value="${field.value}" ${attributes} />`;
+  return field.type === 'hidden' ? input : html`<label>${field.label} ${input}</label>`;
+}
+
+function renderForm({ fields, error, submitLabel }: PageContent): ReturnType<typeof html> {
+  return html`<form method="post">
+    ${fields?.map(renderField)} ${error && html`<p class="error" role="alert">${error}</p>`}
+    <button class="button">${submitLabel}</button>
+  </form>`;
+}
+
 /** Responds with a page for a browser. Every value of `content` is escaped, and no script runs. */
 export function renderPage(
   c: RequestContext,
-  { title, paragraphs, sections, submitLabel, link, note }: PageContent,
+  content: PageContent,
   status: ContentfulStatusCode = 200,
 ): Response | Promise<Response> {
+  const { title, paragraphs, sections, submitLabel, link, note } = content;
   c.header('Content-Security-Policy', CONTENT_SECURITY_POLICY);
   // A page's URL can hold a token.
   c.header('Referrer-Policy', 'no-referrer');
@@ -64,7 +90,7 @@ export function renderPage(
               html`<h2>${section.heading}</h2>
                 ${renderParagraphs(section.paragraphs)}`,
           )}
-          ${submitLabel && html`<form method="post"><button class="button">${submitLabel}</button></form>`}
+          ${submitLabel && renderForm(content)}
           ${link && html`<a class="button" href="${link.url}">${link.label}</a>`}
           ${note && html`<p class="note">${note}</p>`}
         </main>

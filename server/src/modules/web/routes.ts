@@ -10,9 +10,10 @@ export const webRouter = createRouter();
 webRouter.route('/', unsubscribeRouter);
 
 for (const [name, { contentType, content }] of Object.entries(ASSETS)) {
-  webRouter.get(`/web/assets/${name}`, (c) =>
-    c.body(content, 200, { 'Content-Type': contentType, 'Cache-Control': 'public, max-age=86400' }),
-  );
+  webRouter.get(`/web/assets/${name}`, (c) => {
+    c.header('Cache-Control', 'public, max-age=86400');
+    return c.body(content, 200, { 'Content-Type': contentType });
+  });
 }
 
 for (const [pattern, title] of Object.entries(TITLES_BY_LINK_PATTERN)) {
