@@ -33,7 +33,7 @@ test('a reported task leaves the feed, search and its link when hidden, and retu
   await expect(reader.getByText(TITLE)).toBeHidden();
   await reader.getByRole('tab', { name: 'Search' }).click();
   await reader.getByRole('searchbox').fill('Author positions');
-  await expect(reader.getByText(/^No tasks/)).toBeVisible();
+  await expect(reader.getByText('No tasks found')).toBeVisible();
 
   await decideCase(staff, 'Restore task', 'The owner has explained it.');
 
@@ -51,7 +51,7 @@ test('blocking a collaborator offers to cancel the work, and unblocking brings b
   await app.getByRole('button', { name: 'More actions' }).click();
   await app.getByRole('button', { name: 'Block', exact: true }).click();
   await expect(app.getByText('Block Kwame Asante?')).toBeVisible();
-  await app.getByRole('alertdialog').getByRole('button', { name: 'Block' }).click();
+  await app.getByRole('dialog', { name: 'Block Kwame Asante?' }).getByRole('button', { name: 'Block' }).click();
   await app.getByRole('button', { name: 'Cancel collaboration' }).click();
   await expect(app.getByText('Cancel your collaboration too?')).toBeHidden();
 

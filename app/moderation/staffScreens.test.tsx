@@ -54,7 +54,7 @@ test('StaffCase sends no action when the reason is blank', async () => {
 
   await submitAction('Decide', 'Hide task', ' ');
 
-  expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
+  expect(await screen.findByText('Fill this in to continue')).toBeOnTheScreen();
   expect(api.getRequests('post', '/moderation/reports/{id}/resolve')).toEqual([]);
 });
 

@@ -10,7 +10,6 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { useSubmit } from '@/components/forms/useSubmit';
-import { Notice } from '@/ui/Notice';
 import { RadioGroup } from '@/ui/RadioGroup';
 
 import { REASON_ICONS } from './appearance';
@@ -45,6 +44,7 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
       modal
       overline={t('report.overline', { target: t(`targetNouns.${target.targetType}`) })}
       title={t('report.title')}
+      subtitle={t(target.targetType === 'message' ? 'report.messagePrivacy' : 'report.privacy')}
       footer={<SubmitButton submission={submission} icon="flag" label={t('report.submit')} />}
     >
       <RadioGroup
@@ -69,9 +69,6 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
         multiline
         minLines={3}
       />
-      <Notice icon="shield" variant="outlined">
-        {t(target.targetType === 'message' ? 'report.messagePrivacy' : 'report.privacy')}
-      </Notice>
     </StackFormScreen>
   );
 }

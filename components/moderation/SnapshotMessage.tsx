@@ -54,6 +54,7 @@ export function SnapshotMessage({
       {attachment && isReported && (
         <Button
           size="small"
+          variant="destructive"
           icon="download"
           label={t('case.openFile')}
           busy={download.isPending}
@@ -67,7 +68,7 @@ export function SnapshotMessage({
 const useStyles = createStyles(({ colors, hues }) => ({
   bubble: {
     width: '88%',
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
-import { createErrorResponse, FakeApi } from '@/test/FakeApi';
+import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import { REPORTED_USER } from '@/test/fixtures/moderation';
 import { renderComponent } from '@/test/renderScreen';
 import { Button } from '@/ui/Button';
@@ -20,7 +20,7 @@ async function pressButtons(...names: string[]): Promise<void> {
 }
 
 test('useBlockUser cancels the active collaboration when the user accepts the offer', async () => {
-  const api = new FakeApi().on('put', '/users/{id}/block', BLOCK_RESULT);
+  const api = new FakeApi().on('put', '/users/{id}/block', BLOCK_RESULT).on('post', '/collaborations/{id}/cancel', createPendingReply());
   await renderComponent(<BlockButton />, { api });
 
   await pressButtons('Start', 'Block', 'Cancel collaboration');

@@ -35,6 +35,7 @@ export interface Dataset {
   /** The owner's review, which the member has not answered. */
   unreleasedReviewId: string;
   publicationId: string;
+  notificationId: string;
   /** The member's open report of the owner's message. */
   reportId: string;
   /** A resolved report whose target is hidden. */
@@ -125,5 +126,6 @@ export async function createDataset(context: Context, baseUrl: string): Promise<
       targetId: messageId,
     }),
     upheldReportId,
+    notificationId: (await ownerClient.get('/notifications')).body.items[0].id,
   };
 }

@@ -6,15 +6,7 @@
  * - suspended: the owner, after a suspension;
  * - moderator: a stranger with the moderator role.
  */
-export const ROLES = [
-  'anonymous',
-  'stranger',
-  'member',
-  'owner',
-  'blocked',
-  'suspended',
-  'moderator',
-] as const;
+export const ROLES = ['anonymous', 'stranger', 'member', 'owner', 'blocked', 'suspended', 'moderator'] as const;
 
 export type Role = (typeof ROLES)[number];
 
@@ -119,6 +111,14 @@ export const EXPECTED_STATUSES = {
   getAttachment:               [401,      404,      200,      200,      200,      403,      404],
   downloadAttachment:          [401,      404,      200,      200,      200,      403,      404],
   deleteAttachment:            [401,      404,      403,      204,      403,      403,      404],
+
+  // Notifications              anonymous stranger  member    owner     blocked   suspended moderator
+  listNotifications:           [401,      200,      200,      200,      200,      403,      200],
+  countUnreadNotifications:    [401,      200,      200,      200,      200,      403,      200],
+  markNotificationsRead:       [401,      204,      204,      204,      204,      403,      204],
+  markNotificationRead:        [401,      404,      404,      204,      404,      403,      404],
+  getNotificationPreferences:  [401,      200,      200,      200,      200,      403,      200],
+  updateNotificationPreferences:[401,      200,      200,      200,      200,      403,      200],
 
   // Blocks and moderation      anonymous stranger  member    owner     blocked   suspended moderator
   blockUser:                   [401,      200,      200,      403,      200,      403,      200],

@@ -144,6 +144,10 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
   downloadAttachment: targetResource('attachmentId'),
   deleteAttachment: targetResource('attachmentId'),
 
+  markNotificationsRead: () => ({ body: {} }),
+  markNotificationRead: targetResource('notificationId'),
+  updateNotificationPreferences: () => ({ body: { weeklyEmail: true } }),
+
   blockUser: targetOwner,
   unblockUser: targetOwner,
   createReport: ({ taskId }) => ({

@@ -12,6 +12,8 @@ import { hideTarget, restoreTarget } from './hideTarget.ts';
 import type { ModerationAction, Target } from './schemas.ts';
 import { reinstateUser, suspendUser } from './suspendUser.ts';
 
+const CASE_CHANGED_MESSAGE = 'This case has changed. Check it again before deciding.';
+
 interface Decision {
   action: ModerationAction;
   reason: string;
@@ -31,6 +33,13 @@ async function lockCase(
   }
   const userIds = [report.targetUserId, report.affectedUserId].filter((id) => id !== null);
   await lockActor(context, moderatorId, userIds);
+  // A deleted author who signs up again passes their reports to the new account, which is not locked.
+  const [lockedReport] = await context.db.select().from(reports).where(eq(reports.id, reportId));
+  if (lockedReport?.targetUserId !== report.targetUserId) {
+    throw new ApiError('conflict', CASE_CHANGED_MESSAGE, {
+      detail: `report ${reportId} no longer has targetUserId ${report.targetUserId}`,
+    });
+  }
   const isOwnReport = and(eq(reports.id, reportId), isOwnCase(moderatorId, report));
   if ((await context.db.$count(reports, isOwnReport)) > 0) {
     throw new ApiError(
@@ -125,7 +134,7 @@ export function moderateCase(
       if (await isRepeatedAction(context, moderator.id, target, action)) {
         return target;
       }
-      throw new ApiError('conflict', 'This case has changed. Check its history first.', {
+      throw new ApiError('conflict', CASE_CHANGED_MESSAGE, {
         detail: `action "${action}" on report ${reportId}, expected one of [${allowedActions.join(', ')}]`,
       });
     }
