@@ -51,7 +51,10 @@ test('blocking a collaborator offers to cancel the work, and unblocking brings b
   await app.getByRole('button', { name: 'More actions' }).click();
   await app.getByRole('button', { name: 'Block', exact: true }).click();
   await expect(app.getByText('Block Kwame Asante?')).toBeVisible();
-  await app.getByRole('dialog', { name: 'Block Kwame Asante?' }).getByRole('button', { name: 'Block' }).click();
+  await app
+    .getByRole('dialog', { name: 'Block Kwame Asante?' })
+    .getByRole('button', { name: 'Block' })
+    .click();
   await app.getByRole('button', { name: 'Cancel collaboration' }).click();
   await expect(app.getByText('Cancel your collaboration too?')).toBeHidden();
 

@@ -20,7 +20,9 @@ async function pressButtons(...names: string[]): Promise<void> {
 }
 
 test('useBlockUser cancels the active collaboration when the user accepts the offer', async () => {
-  const api = new FakeApi().on('put', '/users/{id}/block', BLOCK_RESULT).on('post', '/collaborations/{id}/cancel', createPendingReply());
+  const api = new FakeApi()
+    .on('put', '/users/{id}/block', BLOCK_RESULT)
+    .on('post', '/collaborations/{id}/cancel', createPendingReply());
   await renderComponent(<BlockButton />, { api });
 
   await pressButtons('Start', 'Block', 'Cancel collaboration');

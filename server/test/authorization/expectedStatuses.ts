@@ -6,7 +6,15 @@
  * - suspended: the owner, after a suspension;
  * - moderator: a stranger with the moderator role.
  */
-export const ROLES = ['anonymous', 'stranger', 'member', 'owner', 'blocked', 'suspended', 'moderator'] as const;
+export const ROLES = [
+  'anonymous',
+  'stranger',
+  'member',
+  'owner',
+  'blocked',
+  'suspended',
+  'moderator',
+] as const;
 
 export type Role = (typeof ROLES)[number];
 

@@ -4,6 +4,8 @@ import { createConversationPair, createMessage } from '../../../test/conversatio
 import { createTask, createUser, getFutureDate, type TestUser } from '../../../test/factories.ts';
 import { connectSocket } from '../../../test/socketClient.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
+import { HOUR_MS } from '../../utils/time.ts';
+import { sendActivityEmails } from '../notifications/sendActivityEmails.ts';
 import { blockUser } from './blocks.ts';
 
 const server = setUpTestServer();
@@ -116,5 +118,15 @@ describe.each(['blocker', 'blocked user'])('a block, for the %s,', (viewerRole) 
 
     expect(before.body.items).toHaveLength(1);
     expect((await client.get('/notifications')).body.items).toEqual([]);
+  });
+
+  test('stops the email about the other user’s unread message', async () => {
+    await createMessage(server.context, conversationId, other);
+    await applyBlock();
+    server.clock.advance(HOUR_MS);
+
+    await sendActivityEmails(server.context);
+
+    expect(server.mailer.sentEmails).toEqual([]);
   });
 });
