@@ -94,6 +94,14 @@ test('ProfileScreen shows Accept instead of Connect for an incoming request', as
   expect(screen.queryByRole('button', { name: 'Connect' })).toBeNull();
 });
 
+test('ProfileScreen shares the address of the profile’s web page', async () => {
+  const { services } = await renderProfile(createApi());
+
+  await press('Share profile');
+
+  expect(services.sharing.shareLink).toHaveBeenCalledWith({ url: `${services.apiUrl}/web/users/user-lena`, title: 'Lena Brandt' });
+});
+
 test('ProfileScreen opens Report for the user from the menu', async () => {
   const { getCurrentRoute } = await renderProfile(createApi());
 

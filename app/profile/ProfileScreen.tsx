@@ -12,6 +12,7 @@ import { ReviewCard } from '@/components/collaborations/ReviewCard';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { StackScrollScreen } from '@/components/common/StackScreen';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
+import { useShareLink } from '@/components/notifications/useShareLink';
 import { CompletedCollaborationCard } from '@/components/profile/CompletedCollaborationCard';
 import { BioSection, EducationSection, TagSection } from '@/components/profile/detailSections';
 import { OwnProfileActions } from '@/components/profile/OwnProfileActions';
@@ -23,6 +24,7 @@ import { VisitorActions } from '@/components/profile/VisitorActions';
 import { PublicationCard } from '@/components/publications/PublicationCard';
 import { TaskCard } from '@/components/tasks/TaskCard';
 import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 
 interface ProfileViewProps {
@@ -33,6 +35,7 @@ interface ProfileViewProps {
 
 function ProfileView({ profile, query, navigation }: ProfileViewProps): ReactElement {
   const { t } = useTranslation(['profile', 'publications']);
+  const shareLink = useShareLink();
   const userId = profile.id;
   const isOwn = profile.allowedActions.includes('edit');
   const publications = usePublications(userId);
@@ -46,7 +49,9 @@ function ProfileView({ profile, query, navigation }: ProfileViewProps): ReactEle
     );
   }
 
-  const headerActions = !isOwn && <ProfileMenuButton profile={profile} />;
+  const headerActions = (<>
+<IconButton icon="ios_share" accessibilityLabel={t('actions.share')} onPress={() => shareLink(`users/${userId}`, profile.displayName)} />
+{!isOwn && <ProfileMenuButton profile={profile} />}</>);
   const importButton = (
     <Button
       label={t('publications:import')}
@@ -69,8 +74,6 @@ function ProfileView({ profile, query, navigation }: ProfileViewProps): ReactEle
         sharedTags={profile.sharedTags}
       />
       <BioSection bio={profile.bio} />
-      <TagSection label={t('sections.skills')} tags={profile.skills} />
-      <TagSection label={t('sections.capabilities')} tags={profile.capabilities} />
       <PreviewSection
         label={t('sections.publications')}
         list={publications}
@@ -88,6 +91,8 @@ function ProfileView({ profile, query, navigation }: ProfileViewProps): ReactEle
         renderItem={(review) => <ReviewCard review={review} />}
         onSeeAll={() => navigation.navigate('ProfileReviews', { userId })}
       />
+      <TagSection label={t('sections.skills')} tags={profile.skills} />
+      <TagSection label={t('sections.capabilities')} tags={profile.capabilities} />
       <PreviewSection
         label={t('sections.collaborations')}
         list={collaborations}

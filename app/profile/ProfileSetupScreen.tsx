@@ -11,6 +11,7 @@ import { useSignOut } from '@/components/auth/useSignOut';
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useSubmit } from '@/components/forms/useSubmit';
+import { useWeeklyEmailOffer } from '@/components/notifications/useWeeklyEmailOffer';
 import { buildFormValues, buildProfileUpdate } from '@/components/profile/profileForm';
 import { findStepIndex, REQUIRED_STEP_COUNT, SETUP_STEPS } from '@/components/profile/setupSteps';
 import {
@@ -45,6 +46,7 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
   const { t } = useTranslation(['profile', 'common']);
   const me = useMe();
   const signOut = useSignOut();
+  const offerWeeklyEmail = useWeeklyEmailOffer();
   const actionMenu = useActionMenu();
   const [defaultValues] = useState(
     () => useProfileSetupDraftStore.getState().values ?? buildFormValues(me),
@@ -71,6 +73,7 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
       onSuccess: (completedMe) => {
         setCachedMe(completedMe);
         deleteProfileSetupDraft();
+offerWeeklyEmail();
       },
       onError: (error) => {
         const invalidStepIndex = findStepIndex(Object.keys(error.fieldErrors));

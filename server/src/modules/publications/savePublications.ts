@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { lockActor } from '../../db/locks.ts';
@@ -39,11 +39,13 @@ async function insertPublications(
       detail: `${existingCount} stored and ${inputs.length} new publications exceed ${MAX_PUBLICATION_COUNT}`,
     });
   }
-  const createdAt = context.clock.now();
-  const rows = await context.db
-    .insert(publications)
-    .values(inputs.map((input) => ({ ...input, userId, createdAt })))
-    .returning({ id: publications.id });
+  // One JSON parameter: building 2,000 rows of parameters would block the event loop.
+  const { rows } = await context.db.execute<{ id: string }>(sql`
+    insert into ${publications} (user_id, created_at, title, venue, year, doi, url)
+    select ${userId}, ${context.clock.now()}, title, coalesce(venue, ''), year, doi, url
+    from json_to_recordset(${JSON.stringify(inputs)})
+      as input (title text, venue text, year integer, doi text, url text)
+    returning id`);
   await updatePublicationCount(context, userId);
   return rows;
 }
