@@ -99,7 +99,10 @@ test('ProfileScreen shares the address of the profile’s web page', async () =>
 
   await press('Share profile');
 
-  expect(services.sharing.shareLink).toHaveBeenCalledWith({ url: `${services.apiUrl}/web/users/user-lena`, title: 'Lena Brandt' });
+  expect(services.sharing.shareLink).toHaveBeenCalledWith({
+    url: `${services.apiUrl}/web/users/user-lena`,
+    title: 'Lena Brandt',
+  });
 });
 
 test('ProfileScreen opens Report for the user from the menu', async () => {

@@ -49,9 +49,16 @@ function ProfileView({ profile, query, navigation }: ProfileViewProps): ReactEle
     );
   }
 
-  const headerActions = (<>
-<IconButton icon="ios_share" accessibilityLabel={t('actions.share')} onPress={() => shareLink(`users/${userId}`, profile.displayName)} />
-{!isOwn && <ProfileMenuButton profile={profile} />}</>);
+  const headerActions = (
+    <>
+      <IconButton
+        icon="ios_share"
+        accessibilityLabel={t('actions.share')}
+        onPress={() => shareLink(`users/${userId}`, profile.displayName)}
+      />
+      {!isOwn && <ProfileMenuButton profile={profile} />}
+    </>
+  );
   const importButton = (
     <Button
       label={t('publications:import')}

@@ -73,7 +73,7 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
       onSuccess: (completedMe) => {
         setCachedMe(completedMe);
         deleteProfileSetupDraft();
-offerWeeklyEmail();
+        offerWeeklyEmail();
       },
       onError: (error) => {
         const invalidStepIndex = findStepIndex(Object.keys(error.fieldErrors));
