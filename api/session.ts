@@ -34,6 +34,7 @@ async function closeSession(services: Services, hasExpired: boolean): Promise<vo
     eraseCache(),
     services.tokenStorage.deleteToken(),
     services.pushGateway.dismissAll(),
+    services.sharing.deleteSharedFile(),
   ]);
 }
 

@@ -63,6 +63,8 @@ export interface Sharing {
   shareLink(link: { url: string; title: string }): Promise<void>;
   /** Opens the system share sheet, from which the file can also be saved. */
   shareFile(file: FileContent): Promise<void>;
+  /** Deletes the copy that `shareFile` leaves on the device. */
+  deleteSharedFile(): Promise<void>;
 }
 
 /** The platform dependencies that an entry point passes to `<App>`. */

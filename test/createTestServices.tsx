@@ -40,6 +40,7 @@ export function createTestServices(api: FakeApi, overrides: Partial<Services> = 
     sharing: {
       shareLink: jest.fn(async () => undefined),
       shareFile: jest.fn(async () => undefined),
+      deleteSharedFile: jest.fn(async () => undefined),
     },
     DatePicker: FakeDatePicker,
     SheetTextInput: TextInput,

@@ -58,6 +58,7 @@ export const SCREEN_NAMES_BY_ACCOUNT_STATE: Record<AccountState, StackScreenName
     'BlockedUsers',
     'Settings',
     'ChangeEmail',
+    'ChangeEmailCode',
     'Devices',
     'DeleteAccount',
     ...MODAL_SCREEN_NAMES,

@@ -65,6 +65,7 @@ export type RootStackParamList = {
 
   Settings: undefined;
   ChangeEmail: undefined;
+  ChangeEmailCode: { email: string };
   Devices: undefined;
   DeleteAccount: undefined;
 };

@@ -1,3 +1,15 @@
 import type { ScreenRegistry } from '@/app/navigation/types';
 
-export const settingsScreens = {} satisfies Partial<ScreenRegistry>;
+import { ChangeEmailCodeScreen } from './ChangeEmailCodeScreen';
+import { ChangeEmailScreen } from './ChangeEmailScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { DevicesScreen } from './DevicesScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+export const settingsScreens = {
+  Settings: SettingsScreen,
+  ChangeEmail: ChangeEmailScreen,
+  ChangeEmailCode: ChangeEmailCodeScreen,
+  Devices: DevicesScreen,
+  DeleteAccount: DeleteAccountScreen,
+} satisfies Partial<ScreenRegistry>;

@@ -16,4 +16,8 @@ export class BrowserSharing implements Sharing {
     anchor.click();
     URL.revokeObjectURL(anchor.href);
   }
+
+  async deleteSharedFile(): Promise<void> {
+    // A download leaves no copy in the page's storage.
+  }
 }

@@ -17,6 +17,23 @@ CREATE TYPE "public"."task_status" AS ENUM('open', 'in_progress', 'completed', '
 CREATE TYPE "public"."task_type" AS ENUM('instrument_run', 'methods_review', 'statistical_analysis', 'coauthor', 'other');--> statement-breakpoint
 CREATE TYPE "public"."work_mode" AS ENUM('remote', 'samples_by_post', 'on_site');--> statement-breakpoint
 CREATE TYPE "public"."career_stage" AS ENUM('phd', 'postdoc', 'early_career', 'lab_head', 'independent', 'other');--> statement-breakpoint
+CREATE TABLE "email_changes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" integer GENERATED ALWAYS AS IDENTITY (sequence name "email_changes_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"previous_email" text NOT NULL,
+	"undo_token_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"notice_due_at" timestamp (3) with time zone,
+	CONSTRAINT "email_changes_undo_token_hash_key" UNIQUE("undo_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "retained_email_hashes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "attachments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"conversation_id" uuid NOT NULL,
@@ -383,6 +400,8 @@ CREATE TABLE "users" (
 	"is_listed" boolean GENERATED ALWAYS AS (profile_completed_at is not null and hidden_at is null and suspended_at is null and deleted_at is null) STORED NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "email_changes" ADD CONSTRAINT "email_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "retained_email_hashes" ADD CONSTRAINT "retained_email_hashes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -435,6 +454,8 @@ ALTER TABLE "similar_idea_taps" ADD CONSTRAINT "similar_idea_taps_conversation_i
 ALTER TABLE "saved_tasks" ADD CONSTRAINT "saved_tasks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_tasks" ADD CONSTRAINT "saved_tasks_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "email_changes_user_id_index" ON "email_changes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "email_changes_notice_due_at_index" ON "email_changes" USING btree ("notice_due_at") WHERE notice_due_at is not null;--> statement-breakpoint
 CREATE INDEX "attachments_conversation_id_index" ON "attachments" USING btree ("conversation_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "attachments_uploader_id_index" ON "attachments" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "email_codes_email_hash_index" ON "email_codes" USING btree ("email_hash");--> statement-breakpoint

@@ -13,6 +13,8 @@ const configSchema = z.object({
   AUTH_SECRET: z.string().min(32),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
   TRUSTED_PROXY_COUNT: z.string().regex(/^\d+$/, 'expected a whole number').transform(Number),
+  /** Shown on the contact page. Defaults to the address in MAIL_FROM. */
+  CONTACT_EMAIL: z.email().optional(),
   HOST: z.string().default('0.0.0.0'),
   PORT: portSchema.default(3000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),

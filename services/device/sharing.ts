@@ -8,7 +8,14 @@ function getShareDirectory(): Directory {
   return new Directory(Paths.cache, 'shared');
 }
 
+async function deleteSharedFile(): Promise<void> {
+  const directory = getShareDirectory();
+  if (directory.exists) directory.delete();
+}
+
 export const sharing: Sharing = {
+  deleteSharedFile,
+
   async shareLink({ url, title }) {
     // Android ignores `url` and shares only `message`.
     await Share.share(Platform.OS === 'ios' ? { url, title } : { message: url, title });
@@ -17,8 +24,8 @@ export const sharing: Sharing = {
   async shareFile({ name, mimeType, bytes }) {
     // On Android the receiving app reads the file after `shareAsync` resolves, so each call deletes
     // the previous file instead of its own.
+    await deleteSharedFile();
     const directory = getShareDirectory();
-    if (directory.exists) directory.delete();
     directory.create();
 
     // `name` can come from another user and must not be interpreted as a path.

@@ -1,5 +1,6 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { Pool, type PoolClient } from 'pg';
+import { DatabaseError, Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config.ts';
 
@@ -48,4 +49,12 @@ export function getFirstRow<Row>(rows: Row[]): Row {
     throw new Error('query returned 0 rows, expected at least 1');
   }
   return row;
+}
+
+export function isUniqueViolation(error: unknown, constraintName: string): boolean {
+  return (
+    error instanceof DrizzleQueryError &&
+    error.cause instanceof DatabaseError &&
+    error.cause.constraint === constraintName
+  );
 }

@@ -32,17 +32,22 @@ export function convertToApiError(error: unknown): ApiError {
   });
 }
 
-export function sendErrorResponse(error: Error, c: RequestContext): Response {
-  const { code, status, userMessage, fieldErrors, retryAfterSeconds, cause } =
-    convertToApiError(error);
-  if (status >= 500) {
+/** Converts `error`, logs it if it is the server's fault, and sets the Retry-After header. */
+export function reportError(error: unknown, c: RequestContext): ApiError {
+  const apiError = convertToApiError(error);
+  if (apiError.status >= 500) {
     c.var.context.logger.error(
-      { error: cause ?? error, requestId: c.var.requestId },
+      { error: apiError.cause ?? error, requestId: c.var.requestId },
       'request failed',
     );
   }
-  if (retryAfterSeconds !== undefined) {
-    c.header('Retry-After', String(retryAfterSeconds));
+  if (apiError.retryAfterSeconds !== undefined) {
+    c.header('Retry-After', String(apiError.retryAfterSeconds));
   }
+  return apiError;
+}
+
+export function sendErrorResponse(error: Error, c: RequestContext): Response {
+  const { code, status, userMessage, fieldErrors } = reportError(error, c);
   return c.json({ code, message: userMessage, fieldErrors }, status);
 }

@@ -1,3 +1,4 @@
+export * from './account.ts';
 export * from './attachments.ts';
 export * from './auth.ts';
 export * from './collaborations.ts';

@@ -1,3 +1,9 @@
-import type { ScheduledJob } from '../../jobs/job.ts';
+import { DAILY_CRON, type ScheduledJob } from '../../jobs/job.ts';
+import { purgeEmailChanges, sendDueChangeNotices } from './emailChangeNotices.ts';
+import { purgeRetainedEmailHashes } from './retainedEmailHashes.ts';
 
-export const accountJobs: ScheduledJob[] = [];
+export const accountJobs: ScheduledJob[] = [
+  { name: 'send-email-change-notices', cron: '*/5 * * * *', run: sendDueChangeNotices },
+  { name: 'purge-email-changes', cron: DAILY_CRON, run: purgeEmailChanges },
+  { name: 'purge-retained-email-hashes', cron: DAILY_CRON, run: purgeRetainedEmailHashes },
+];

@@ -5,7 +5,7 @@ import { consumeRateLimit, refundRateLimit, type RateLimitName } from '../../db/
 import { emailCodes } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError, createFieldError } from '../../errors.ts';
-import { renderEmail } from '../../mail/renderEmail.ts';
+import { renderEmail, type EmailContent } from '../../mail/renderEmail.ts';
 import { computeKeyedHash } from '../../utils/hash.ts';
 import { addMilliseconds, MINUTE_MS } from '../../utils/time.ts';
 
@@ -33,14 +33,29 @@ function hashCode(context: Context, { email, purpose }: CodeTarget, code: string
   return computeKeyedHash(context.config, 'code', purpose, email, code);
 }
 
+async function consumeSendLimits(
+  context: Context,
+  { email, clientAddress }: CodeTarget,
+): Promise<void> {
+  await consumeRateLimit(context, 'codesPerEmailAndIp', `${email} ${clientAddress}`);
+  await consumeRateLimit(context, 'codesPerIp', clientAddress);
+}
+
+async function sendEmail(context: Context, email: string, content: EmailContent): Promise<void> {
+  await context.mailer.send(renderEmail(email, content)).catch((cause: unknown) => {
+    throw new ApiError('unavailable', 'We couldn’t send the email. Try again in a moment.', {
+      cause,
+    });
+  });
+}
+
 /** Earlier codes stay valid, so that a stranger cannot cancel them by requesting another. */
 export async function sendEmailCode(context: Context, target: CodeTarget): Promise<void> {
-  const { email, purpose, clientAddress } = target;
+  const { email, purpose } = target;
   const code = String(randomInt(1_000_000)).padStart(6, '0');
 
   await runTransaction(context, async (context) => {
-    await consumeRateLimit(context, 'codesPerEmailAndIp', `${email} ${clientAddress}`);
-    await consumeRateLimit(context, 'codesPerIp', clientAddress);
+    await consumeSendLimits(context, target);
     await context.db.insert(emailCodes).values({
       emailHash: hashEmail(context, email),
       purpose,
@@ -49,7 +64,7 @@ export async function sendEmailCode(context: Context, target: CodeTarget): Promi
     });
   });
 
-  const message = renderEmail(email, {
+  await sendEmail(context, email, {
     subject: `${code} is your Etal code`,
     heading: HEADINGS[purpose],
     code,
@@ -57,11 +72,20 @@ export async function sendEmailCode(context: Context, target: CodeTarget): Promi
       'It works once, for 10 minutes. If you didn’t ask for it, you can ignore this email.',
     ],
   });
-  await context.mailer.send(message).catch((cause: unknown) => {
-    throw new ApiError('unavailable', 'We couldn’t send the email. Try again in a moment.', {
-      cause,
-    });
-  });
+}
+
+/** Sends `content` instead of a code. To the requester it is indistinguishable from `sendEmailCode`. */
+export async function sendCodeRefusal(
+  context: Context,
+  target: CodeTarget,
+  content: EmailContent,
+): Promise<void> {
+  await runTransaction(context, (context) => consumeSendLimits(context, target));
+  await sendEmail(context, target.email, content);
+}
+
+export function createWrongCodeError(): ApiError {
+  return createFieldError('code', 'That code is wrong or has expired');
 }
 
 /**
@@ -98,7 +122,7 @@ export async function consumeEmailCode(
       ),
     );
   if (!rowCount) {
-    throw createFieldError('code', 'That code is wrong or has expired');
+    throw createWrongCodeError();
   }
 
   await context.db.delete(emailCodes).where(isForTarget);

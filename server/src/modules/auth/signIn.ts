@@ -1,21 +1,30 @@
-import { eq } from 'drizzle-orm';
+import { isNotNull } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
-import { users } from '../../db/schema/index.ts';
+import { users, type UserRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import { inheritModerationRecord } from '../account/retainedEmailHashes.ts';
 import { getMe } from '../users/getMe.ts';
 import { consumeEmailCode } from './emailCodes.ts';
 import type { SignInRequest, SignInResult } from './schemas.ts';
 import { createSession } from './sessions.ts';
 
-async function findOrCreateUser(context: Context, email: string): Promise<string> {
-  await context.db
-    .insert(users)
-    .values({ email, createdAt: context.clock.now() })
-    .onConflictDoNothing();
+/**
+ * The redundant update locks an existing user. A concurrent deletion or change of address therefore
+ * either commits first and frees the address, or waits and then sees the new session.
+ */
+async function lockOrCreateUser(context: Context, email: string): Promise<UserRow> {
   return getFirstRow(
-    await context.db.select({ id: users.id }).from(users).where(eq(users.email, email)),
-  ).id;
+    await context.db
+      .insert(users)
+      .values({ email, createdAt: context.clock.now() })
+      .onConflictDoUpdate({
+        target: users.email,
+        targetWhere: isNotNull(users.email),
+        set: { email },
+      })
+      .returning(),
+  );
 }
 
 /** The first sign-in with an address creates the account. */
@@ -28,8 +37,9 @@ export async function signIn(
   await consumeEmailCode(context, { email, purpose: 'sign_in', clientAddress }, code);
 
   return runTransaction(context, async (context) => {
-    const userId = await findOrCreateUser(context, email);
-    const token = await createSession(context, userId, deviceName);
-    return { token, user: await getMe(context, userId) };
+    const user = await lockOrCreateUser(context, email);
+    await inheritModerationRecord(context, user, email);
+    const token = await createSession(context, user.id, deviceName);
+    return { token, user: await getMe(context, user.id) };
   });
 }

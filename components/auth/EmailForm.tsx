@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Api } from '@/api';
+import { limits } from '@/api/generated/limits';
+import { StackFormScreen } from '@/components/common/StackScreen';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useSubmit } from '@/components/forms/useSubmit';
+import { validateEmail } from '@/components/forms/validation';
+
+interface EmailFormProps {
+  title: string;
+  subtitle: string;
+  label: string;
+  offlineMessage?: string;
+  sendCode(api: Api, email: string): Promise<unknown>;
+  onCodeSent(email: string): void;
+  /** Shown below the field. */
+  children: ReactNode;
+}
+
+/** A whole screen that asks for an address and sends a code to it. */
+export function EmailForm({
+  label,
+  sendCode,
+  onCodeSent,
+  children,
+  ...screenProps
+}: EmailFormProps): ReactElement {
+  const { t } = useTranslation('auth');
+  const form = useForm({ defaultValues: { email: '' } });
+  const submission = useSubmit(
+    form,
+    async (api, values) => {
+      const email = values.email.trim().toLowerCase();
+      await sendCode(api, email);
+      return email;
+    },
+    { onSuccess: onCodeSent },
+  );
+
+  return (
+    <StackFormScreen
+      {...screenProps}
+      footer={
+        <SubmitButton
+          submission={submission}
+          label={t('email.submit')}
+          trailingIcon="arrow_forward"
+        />
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={label}
+        placeholder={t('email.placeholder')}
+        icon="mail"
+        limits={limits.CodeRequest.email}
+        validate={validateEmail}
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        inputMode="email"
+        enterKeyHint="send"
+        onSubmitEditing={submission.submit}
+      />
+      {children}
+    </StackFormScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useWrite } from '@/api';
+import { removeCachedSessions, type DeviceSession } from '@/api/devices';
+import { IconAvatar } from '@/ui/Avatar';
+import { Chip } from '@/ui/Chip';
+import { useDialog } from '@/ui/Dialog';
+import { IconButton } from '@/ui/IconButton';
+import { ListRow } from '@/ui/ListRow';
+import { showToast } from '@/ui/Toast';
+import { formatDate, formatRelativeDate } from '@/utils/dates';
+
+export function DeviceRow({ session }: { session: DeviceSession }): ReactElement {
+  const { t } = useTranslation('settings');
+  const dialog = useDialog();
+  const name = session.deviceName ?? t('devices.unknown');
+  const revocation = useWrite(
+    (api) => api.delete('/me/sessions/{id}', { path: { id: session.id } }),
+    {
+      invalidates: ['/me/sessions'],
+      onSuccess: () => {
+        removeCachedSessions(({ id }) => id === session.id);
+        showToast(t('devices.revoked', { name }));
+      },
+    },
+  );
+
+  function confirmRevocation(): void {
+    void dialog.confirm({
+      title: t('devices.revokeTitle', { name }),
+      message: t('devices.revokeMessage'),
+      confirmLabel: t('devices.revoke'),
+      onConfirm: () => revocation.run(),
+    });
+  }
+
+  const signedIn = t('devices.signedIn', { date: formatDate(session.createdAt) });
+  const lastUsed = t('devices.lastUsed', { date: formatRelativeDate(session.lastUsedAt) });
+  return (
+    <ListRow
+      title={name}
+      subtitle={session.isCurrent ? signedIn : `${lastUsed}\n${signedIn}`}
+      subtitleLines={3}
+      leading={<IconAvatar icon="mobile" hue={session.isCurrent ? 'mint' : 'gray'} size={52} />}
+      trailing={session.isCurrent && <Chip label={t('devices.current')} hue="mint" size="small" />}
+      actions={
+        !session.isCurrent && (
+          <IconButton
+            icon="logout"
+            accessibilityLabel={t('devices.revokeLabel', { name })}
+            onPress={confirmRevocation}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { sql } from 'drizzle-orm';
+import type { Context } from '../../../context.ts';
+import { lockUsers } from '../../../db/locks.ts';
+import {
+  blocks,
+  collaborations,
+  connections,
+  follows,
+  invitations,
+  proposals,
+  questions,
+  similarIdeaTaps,
+  tasks,
+  type TaskRow,
+  type UserRow,
+} from '../../../db/schema/index.ts';
+
+// Every write that relates the user to another user or to a task holds the user's lock. Both sets
+// below are therefore stable once the deletion holds that lock, and can grow until then.
+
+/** Returns the users whose counters or shared rows the deletion changes. */
+async function findRelatedUserIds({ db }: Context, userId: string): Promise<string[]> {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select followee_id as id from ${follows} where follower_id = ${userId}
+    union select follower_id from ${follows} where followee_id = ${userId}
+    union select addressee_id from ${connections} where requester_id = ${userId}
+    union select requester_id from ${connections} where addressee_id = ${userId}
+    union select blocked_id from ${blocks} where blocker_id = ${userId}
+    union select blocker_id from ${blocks} where blocked_id = ${userId}
+    union select collaborator_id from ${collaborations} where owner_id = ${userId}
+    union select owner_id from ${collaborations} where collaborator_id = ${userId}`);
+  return rows.map((row) => row.id);
+}
+
+/**
+ * Locks the user with every related user and returns the user. Returns undefined if another user
+ * became related while the locks were awaited: locking that user now would break the lock order, so
+ * the caller must end the transaction and start again.
+ */
+export async function tryLockRelatedUsers(
+  context: Context,
+  userId: string,
+): Promise<UserRow | undefined> {
+  const lockedUsers = await lockUsers(context, [
+    userId,
+    ...(await findRelatedUserIds(context, userId)),
+  ]);
+  const lockedIds = new Set(lockedUsers.map((user) => user.id));
+  if (!lockedIds.has(userId)) {
+    throw new Error(`user ${userId} does not exist`);
+  }
+  const currentIds = await findRelatedUserIds(context, userId);
+  return currentIds.every((id) => lockedIds.has(id))
+    ? lockedUsers.find((user) => user.id === userId)
+    : undefined;
+}
+
+/** Locks the user's tasks and those on which they have a row. A task's lock guards those rows. */
+export function lockRelatedTasks({ db }: Context, userId: string): Promise<TaskRow[]> {
+  const taskIds = sql`
+    select own.id from ${tasks} own where own.owner_id = ${userId}
+    union select task_id from ${proposals} where proposer_id = ${userId}
+    union select task_id from ${questions} where asker_id = ${userId}
+    union select task_id from ${similarIdeaTaps} where user_id = ${userId}
+    union select task_id from ${invitations} where user_id = ${userId}`;
+  return db
+    .select()
+    .from(tasks)
+    .where(sql`${tasks.id} = any(array(${taskIds}))`)
+    .orderBy(tasks.id)
+    .for('no key update');
+}

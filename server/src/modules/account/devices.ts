@@ -1,0 +1,72 @@
+import { and, desc, eq, gt, ne, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { lockActor } from '../../db/locks.ts';
+import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
+import { sessions } from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { createNotFoundError } from '../../errors.ts';
+import { addMilliseconds } from '../../utils/time.ts';
+import { revokeSessions, SESSION_IDLE_TIMEOUT_MS } from '../auth/sessions.ts';
+import type { Viewer } from '../auth/viewer.ts';
+import type { Session } from './schemas.ts';
+
+function isLiveSession(context: Context, viewer: Viewer): SQL | undefined {
+  const cutoff = addMilliseconds(context.clock.now(), -SESSION_IDLE_TIMEOUT_MS);
+  return and(eq(sessions.userId, viewer.id), gt(sessions.lastUsedAt, cutoff));
+}
+
+/** Lists the viewer's sessions, the latest sign-in first. */
+export async function listSessions(
+  context: Context,
+  viewer: Viewer,
+  { cursor, limit }: PageRequest,
+): Promise<Page<Session>> {
+  const rows = await context.db
+    .select()
+    .from(sessions)
+    .where(
+      and(
+        isLiveSession(context, viewer),
+        isAfterTimeCursor(cursor, sessions.createdAt, sessions.id),
+      ),
+    )
+    .orderBy(desc(sessions.createdAt), desc(sessions.id))
+    .limit(limit + 1);
+  return buildPage(
+    rows,
+    limit,
+    (row) => [row.createdAt, row.id],
+    (row) => ({
+      id: row.id,
+      deviceName: row.deviceName || null,
+      createdAt: row.createdAt.toISOString(),
+      lastUsedAt: row.lastUsedAt.toISOString(),
+      isCurrent: row.id === viewer.sessionId,
+    }),
+  );
+}
+
+export async function revokeOwnSession(
+  context: Context,
+  viewer: Viewer,
+  sessionId: string,
+): Promise<void> {
+  const isOwnSession = and(isLiveSession(context, viewer), eq(sessions.id, sessionId));
+  if ((await context.db.$count(sessions, isOwnSession)) === 0) {
+    throw createNotFoundError('device', sessionId);
+  }
+  await revokeSessions(context, viewer.id, sessionId);
+}
+
+export function revokeOtherSessions(context: Context, viewer: Viewer): Promise<void> {
+  return runTransaction(context, async (context) => {
+    await lockActor(context, viewer.id);
+    const otherSessions = await context.db
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(and(eq(sessions.userId, viewer.id), ne(sessions.id, viewer.sessionId)));
+    for (const session of otherSessions) {
+      await revokeSessions(context, viewer.id, session.id);
+    }
+  });
+}

@@ -1,0 +1,74 @@
+import { eq } from 'drizzle-orm';
+import {
+  emailChanges,
+  notifications,
+  publications,
+  reports,
+  sessions,
+} from '../../../db/schema/index.ts';
+import { getPreferences } from '../../notifications/preferences.ts';
+import { getMe } from '../../users/getMe.ts';
+import type { SectionLoader } from './section.ts';
+
+export const ACCOUNT_SECTIONS: Record<string, SectionLoader> = {
+  profile: getMe,
+
+  publications: ({ db }, userId) =>
+    db
+      .select({
+        title: publications.title,
+        venue: publications.venue,
+        year: publications.year,
+        doi: publications.doi,
+        url: publications.url,
+      })
+      .from(publications)
+      .where(eq(publications.userId, userId))
+      .orderBy(publications.year, publications.id),
+
+  previousEmails: ({ db }, userId) =>
+    db
+      .select({ email: emailChanges.previousEmail, changedAt: emailChanges.createdAt })
+      .from(emailChanges)
+      .where(eq(emailChanges.userId, userId))
+      .orderBy(emailChanges.sequence),
+
+  devices: ({ db }, userId) =>
+    db
+      .select({
+        deviceName: sessions.deviceName,
+        createdAt: sessions.createdAt,
+        lastUsedAt: sessions.lastUsedAt,
+      })
+      .from(sessions)
+      .where(eq(sessions.userId, userId))
+      .orderBy(sessions.createdAt),
+
+  notificationPreferences: getPreferences,
+
+  notifications: ({ db }, userId) =>
+    db
+      .select({
+        type: notifications.type,
+        read: notifications.read,
+        createdAt: notifications.createdAt,
+      })
+      .from(notifications)
+      .where(eq(notifications.userId, userId))
+      .orderBy(notifications.createdAt),
+
+  // The snapshot is another user's content.
+  reports: ({ db }, userId) =>
+    db
+      .select({
+        targetType: reports.targetType,
+        targetId: reports.targetId,
+        reason: reports.reason,
+        details: reports.details,
+        status: reports.status,
+        createdAt: reports.createdAt,
+      })
+      .from(reports)
+      .where(eq(reports.reporterId, userId))
+      .orderBy(reports.sequence),
+};

@@ -1,0 +1,68 @@
+import { and, eq } from 'drizzle-orm';
+import { collaborations, milestones, reviews } from '../../../db/schema/index.ts';
+import { isReviewPublic } from '../../../db/visibility.ts';
+import { isCollaborationMember } from '../../collaborations/members.ts';
+import { selectPerson, type SectionLoader } from './section.ts';
+
+const reviewColumns = {
+  collaborationId: reviews.collaborationId,
+  rating: reviews.rating,
+  comment: reviews.comment,
+  submittedAt: reviews.submittedAt,
+  releasedAt: reviews.releasedAt,
+};
+
+export const COLLABORATION_SECTIONS: Record<string, SectionLoader> = {
+  collaborations: ({ db }, userId) =>
+    db
+      .select({
+        id: collaborations.id,
+        owner: selectPerson(userId, collaborations.ownerId),
+        collaborator: selectPerson(userId, collaborations.collaboratorId),
+        conversationId: collaborations.conversationId,
+        status: collaborations.status,
+        title: collaborations.title,
+        deliverables: collaborations.deliverables,
+        approach: collaborations.approach,
+        terms: collaborations.terms,
+        dueDate: collaborations.dueDate,
+        createdAt: collaborations.createdAt,
+        completedAt: collaborations.completedAt,
+        cancelledAt: collaborations.cancelledAt,
+        cancellationReason: collaborations.cancellationReason,
+      })
+      .from(collaborations)
+      .where(isCollaborationMember(userId))
+      .orderBy(collaborations.createdAt),
+
+  milestones: ({ db }, userId) =>
+    db
+      .select({
+        collaborationId: milestones.collaborationId,
+        title: milestones.title,
+        dueDate: milestones.dueDate,
+        done: milestones.done,
+      })
+      .from(milestones)
+      .innerJoin(collaborations, eq(collaborations.id, milestones.collaborationId))
+      .where(isCollaborationMember(userId))
+      .orderBy(milestones.collaborationId, milestones.position),
+
+  reviewsWritten: ({ db }, userId) =>
+    db
+      .select({
+        ...reviewColumns,
+        subject: selectPerson(userId, reviews.subjectId),
+        hiddenReason: reviews.hiddenReason,
+      })
+      .from(reviews)
+      .where(eq(reviews.authorId, userId))
+      .orderBy(reviews.submittedAt),
+
+  reviewsReceived: ({ db }, userId) =>
+    db
+      .select({ ...reviewColumns, author: selectPerson(userId, reviews.authorId) })
+      .from(reviews)
+      .where(and(eq(reviews.subjectId, userId), isReviewPublic()))
+      .orderBy(reviews.releasedAt),
+};

@@ -1,0 +1,68 @@
+import { ReadableStream } from 'node:stream/web';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../../context.ts';
+import { attachments } from '../../../db/schema/index.ts';
+import { ACCOUNT_SECTIONS } from './accountSections.ts';
+import { COLLABORATION_SECTIONS } from './collaborationSections.ts';
+import { CONTACT_SECTIONS } from './contactSections.ts';
+import { TASK_SECTIONS } from './taskSections.ts';
+
+const SECTIONS = {
+  ...ACCOUNT_SECTIONS,
+  ...TASK_SECTIONS,
+  ...COLLABORATION_SECTIONS,
+  ...CONTACT_SECTIONS,
+};
+
+function formatJson(value: unknown): string {
+  return JSON.stringify(value, null, 2);
+}
+
+/** Yields the items of a JSON array. It reads one file at a time and holds no connection between. */
+async function* generateFileItems({ db }: Context, userId: string): AsyncGenerator<string> {
+  const fileIds = await db
+    .select({ id: attachments.id })
+    .from(attachments)
+    .where(eq(attachments.uploaderId, userId))
+    .orderBy(attachments.createdAt);
+  let separator = '';
+  for (const { id } of fileIds) {
+    const [file] = await db.select().from(attachments).where(eq(attachments.id, id));
+    // The user can delete a file during the download.
+    if (file) {
+      const { conversationId, messageId, fileName, mediaType, createdAt } = file;
+      const base64Content = file.content.toString('base64');
+      yield separator +
+        formatJson({ conversationId, messageId, fileName, mediaType, createdAt, base64Content });
+      separator = ',\n';
+    }
+  }
+}
+
+async function* generateDocument(
+  records: Record<string, unknown>,
+  fileItems: AsyncIterable<string>,
+): AsyncGenerator<Uint8Array> {
+  yield Buffer.from('{\n');
+  for (const [name, value] of Object.entries(records)) {
+    yield Buffer.from(`"${name}": ${formatJson(value)},\n`);
+  }
+  yield Buffer.from('"files": [');
+  for await (const item of fileItems) {
+    yield Buffer.from(item);
+  }
+  yield Buffer.from(']\n}\n');
+}
+
+/** Returns the export as a stream of JSON. Everything but the files is read before it starts. */
+export async function exportAccount(
+  context: Context,
+  userId: string,
+): Promise<globalThis.ReadableStream<Uint8Array>> {
+  const records: Record<string, unknown> = { exportedAt: context.clock.now() };
+  for (const [name, loadSection] of Object.entries(SECTIONS)) {
+    records[name] = await loadSection(context, userId);
+  }
+  const chunks = generateDocument(records, generateFileItems(context, userId));
+  return ReadableStream.from(chunks) as globalThis.ReadableStream<Uint8Array>;
+}

@@ -1,0 +1,68 @@
+import type { PageContent } from '../../web/renderPage.ts';
+
+// Update this text with any change to what is stored, who can read it or how long it is kept.
+export const PRIVACY_PAGE: PageContent = {
+  title: 'Privacy',
+  paragraphs: [
+    'Etal stores what it needs to connect you with other researchers. It shows no adverts, has no tracking or analytics, and doesn’t sell your data.',
+  ],
+  sections: [
+    {
+      heading: 'What we store',
+      paragraphs: [
+        'Your email address and what you add: your profile, publications, tasks, proposals, questions, messages, files, milestones, reviews and reports. Also whom you follow, connect with, invite or block, the tasks you save or tap “Similar idea” on, and your notifications and their settings.',
+        'For each signed-in device, its model name and when it was last used. To limit abuse, we count sign-in attempts under a keyed hash of your email and IP address, for up to two days.',
+        'Drafts and unsent messages stay on your phone, with a copy of what you last viewed. Signing out erases them.',
+      ],
+    },
+    {
+      heading: 'Who can see it',
+      paragraphs: [
+        'Signed-in researchers can see your profile, publications, tasks, answered questions, completed collaborations and released reviews. Nothing is shown on the open web.',
+        'Other researchers never see your email address. They see its domain only if you turn on the badge.',
+        'A proposal is for you and the task’s owner. Messages, files, milestones and agreed terms are for you and the other person. They are not end-to-end encrypted, so the people who run the server could technically read them.',
+        'Nobody else can read a review you wrote until it is released.',
+      ],
+    },
+    {
+      heading: 'Reports',
+      paragraphs: [
+        'A report saves a copy of the reported content for our moderators. For a message, that includes its file and the five messages before it. Moderators see no other private text, and the reported person isn’t told who reported them.',
+        'The copy is erased 90 days after the report is resolved. A log of each decision and its reason is kept.',
+      ],
+    },
+    {
+      heading: 'Emails',
+      paragraphs: [
+        'We email you codes, and a notice if your address is changed. Your previous address is kept for about 7 days, so that you can undo the change.',
+        'Activity you haven’t read is emailed at most once an hour, without message or proposal text. The weekly email of matching tasks is off until you turn it on. Both have an unsubscribe link. Our mail provider handles these emails to deliver them.',
+      ],
+    },
+    {
+      heading: 'Crash reports',
+      paragraphs: [
+        'The app may send Sentry a report when it crashes, and a note of whether each session ended in a crash. A report has the place in the code, your device model, the system and app versions and a random installation number. It has no name, email address, typed text or recording of your screen.',
+      ],
+    },
+    {
+      heading: 'Getting a copy',
+      paragraphs: [
+        'In Settings, “Export my data” gives you everything you stored as one JSON file, your files included. It leaves out what other people sent you in private.',
+      ],
+    },
+    {
+      heading: 'Deleting your account: what goes',
+      paragraphs: [
+        'Your email address, profile, publications, tasks, proposals, questions, messages, files, follows, connections, blocks and “Similar idea” taps are erased at once, and so are the reviews about you. Proposals on your open tasks are declined. Active collaborations are cancelled, and your partners are told.',
+      ],
+    },
+    {
+      heading: 'Deleting your account: what stays',
+      paragraphs: [
+        'Reviews you wrote stay, signed “Former researcher”. Each partner keeps your collaboration’s title, milestones and agreement, and the messages and files that they sent. A field, method or instrument that you added stays in the shared list, with no link to you.',
+        'Reports and their copies stay as described above. While you are suspended or have an open report, we keep a keyed hash of your address, so that a suspension also applies to a new account. It is dropped within a day of no longer being needed.',
+      ],
+    },
+  ],
+  link: { label: 'Delete your account', url: '/web/delete-account' },
+};
