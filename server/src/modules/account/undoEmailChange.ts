@@ -53,7 +53,10 @@ export async function undoEmailChange(context: Context, token: string): Promise<
       return 'invalid_token';
     }
     await revokeSessions(context, user.id);
-    if (user.email !== change.previousEmail && (await isEmailTaken(context, change.previousEmail))) {
+    if (
+      user.email !== change.previousEmail &&
+      (await isEmailTaken(context, change.previousEmail))
+    ) {
       return 'address_taken';
     }
     await setUserEmail(context, user, change.previousEmail);

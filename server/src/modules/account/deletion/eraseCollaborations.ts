@@ -2,10 +2,7 @@ import { and, eq, inArray, isNotNull, ne, or } from 'drizzle-orm';
 import type { Context } from '../../../context.ts';
 import { collaborations, milestones, reviews, users } from '../../../db/schema/index.ts';
 import { cancelLockedCollaboration } from '../../collaborations/cancelCollaboration.ts';
-import {
-  isCollaborationMember,
-  publishCollaborationChange,
-} from '../../collaborations/members.ts';
+import { isCollaborationMember, publishCollaborationChange } from '../../collaborations/members.ts';
 
 /** An agreement is kept for the other member, so it goes when both members are deleted. */
 async function eraseUnreadableAgreements({ db }: Context, userId: string): Promise<void> {

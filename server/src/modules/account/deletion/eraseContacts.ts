@@ -46,7 +46,9 @@ async function eraseFollows({ db }: Context, userId: string): Promise<void> {
     .set({ followingCount: sql`${users.followingCount} - 1` })
     .from(follows)
     .where(and(eq(follows.followeeId, userId), eq(follows.followerId, users.id)));
-  await db.delete(follows).where(or(eq(follows.followerId, userId), eq(follows.followeeId, userId)));
+  await db
+    .delete(follows)
+    .where(or(eq(follows.followerId, userId), eq(follows.followeeId, userId)));
 }
 
 async function eraseConnections(context: Context, userId: string): Promise<void> {

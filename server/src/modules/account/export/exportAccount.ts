@@ -32,8 +32,10 @@ async function* generateFileItems({ db }: Context, userId: string): AsyncGenerat
     if (file) {
       const { conversationId, messageId, fileName, mediaType, createdAt } = file;
       const base64Content = file.content.toString('base64');
-      yield separator +
-        formatJson({ conversationId, messageId, fileName, mediaType, createdAt, base64Content });
+      yield (
+        separator +
+        formatJson({ conversationId, messageId, fileName, mediaType, createdAt, base64Content })
+      );
       separator = ',\n';
     }
   }

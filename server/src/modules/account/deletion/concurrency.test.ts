@@ -1,0 +1,172 @@
+import { eq, sql } from 'drizzle-orm';
+import { describe, expect, test, vi } from 'vitest';
+import { createAccountFixture } from '../../../../test/accountFixtures.ts';
+import { getUserRow } from '../../../../test/collaborationFixtures.ts';
+import { createConversationPair, createMessage } from '../../../../test/conversationFactories.ts';
+import { createProposal, createTask, createUser } from '../../../../test/factories.ts';
+import { setUpTestServer } from '../../../../test/testServer.ts';
+import { lockTask, lockUsers } from '../../../db/locks.ts';
+import { collaborations, follows, messages, tasks } from '../../../db/schema/index.ts';
+import { runTransaction } from '../../../db/transaction.ts';
+import { ApiError } from '../../../errors.ts';
+
+const server = setUpTestServer();
+
+async function waitForBlockedQueries(expectedCount: number): Promise<void> {
+  await vi.waitFor(
+    async () => {
+      const { rowCount } = await server.context.db.execute(
+        sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+      );
+      expect(rowCount).toBe(expectedCount);
+    },
+    { timeout: 10_000, interval: 5 },
+  );
+}
+
+/** Starts each operation while `lock` is held, so that they overlap in the given order. */
+async function runOverlapping(lock, operations): Promise<number[]> {
+  const results = [];
+  await runTransaction(server.context, async (context) => {
+    await lock(context);
+    for (const operation of operations) {
+      results.push(operation());
+      await waitForBlockedQueries(results.length);
+    }
+  });
+  return (await Promise.all(results)).map((result) => result.status);
+}
+
+function countActiveCollaborations(): Promise<number> {
+  return server.context.db.$count(collaborations, eq(collaborations.status, 'active'));
+}
+
+describe.each(['before', 'after'])('deleteAccount queued %s', (order) => {
+  /** A deadlock would abort one of the two with a 500. */
+  async function raceDeletion(user, operation, lock = (context) => lockUsers(context, [user.id])) {
+    const operations = [() => server.as(user).delete('/me'), operation];
+    const arrange = (items) => (order === 'before' ? items : items.toReversed());
+    const [deletionStatus, status] = arrange(await runOverlapping(lock, arrange(operations)));
+    expect(deletionStatus).toBe(204);
+    expect(status).toBeLessThan(order === 'before' ? 500 : 300);
+  }
+
+  test.each(['owner', 'proposer'])(
+    'an accept leaves no active collaboration when the %s is deleted',
+    async (role) => {
+      const owner = await createUser(server.context);
+      const proposer = await createUser(server.context);
+      const task = await createTask(server.context, owner);
+      const proposal = await createProposal(server.context, task, proposer);
+
+      await raceDeletion({ owner, proposer }[role], () =>
+        server.as(owner).post(`/proposals/${proposal.id}/accept`, { version: 1 }),
+      );
+
+      expect(await countActiveCollaborations()).toBe(0);
+      expect(await server.context.db.select().from(tasks)).toMatchObject([
+        { status: role === 'owner' ? 'closed' : 'open' },
+      ]);
+    },
+  );
+
+  test('the user’s own send leaves no message text', async () => {
+    const { ada, conversationId } = await createConversationPair(server.context);
+
+    await raceDeletion(ada, () =>
+      createMessage(server.context, conversationId, ada).then(
+        () => ({ status: 200 }),
+        (error) => ({ status: error instanceof ApiError ? error.status : 500 }),
+      ),
+    );
+
+    expect(await server.context.db.$count(messages, sql`body <> ''`)).toBe(0);
+  });
+
+  test('the user’s own tap leaves similarCount at 0', async () => {
+    const user = await createUser(server.context);
+    const task = await createTask(server.context, await createUser(server.context));
+
+    await raceDeletion(user, () =>
+      server.as(user).post(`/tasks/${task.id}/similar`, { active: true }),
+    );
+
+    expect(await server.context.db.select().from(tasks)).toMatchObject([{ similarCount: 0 }]);
+  });
+
+  test('a tap that would pair with the user leaves similarCount at 1', async () => {
+    const [owner, user, tapper] = await Promise.all(
+      [1, 2, 3].map(() => createUser(server.context)),
+    );
+    const task = await createTask(server.context, owner);
+    const path = `/tasks/${task.id}/similar`;
+    await server.as(user).post(path, { active: true });
+
+    await raceDeletion(
+      user,
+      () => server.as(tapper).post(path, { active: true }),
+      (context) => lockTask(context, task.id),
+    );
+
+    expect(await server.context.db.select().from(tasks)).toMatchObject([{ similarCount: 1 }]);
+  });
+
+  test('a follow of the user leaves no follow and no count', async () => {
+    const user = await createUser(server.context);
+    const follower = await createUser(server.context);
+
+    await raceDeletion(user, () => server.as(follower).put(`/users/${user.id}/follow`));
+
+    expect(await server.context.db.$count(follows)).toBe(0);
+    expect((await getUserRow(server.context, follower)).followingCount).toBe(0);
+  });
+
+  test('a block of the user leaves the blocker’s list empty', async () => {
+    const user = await createUser(server.context);
+    const blocker = await createUser(server.context);
+
+    await raceDeletion(user, () => server.as(blocker).put(`/users/${user.id}/block`));
+
+    expect((await server.as(blocker).get('/me/export')).body.blocks).toEqual([]);
+  });
+
+  test('the partner’s deletion leaves no active collaboration', async () => {
+    const { user, partner } = await createAccountFixture(server);
+
+    await raceDeletion(user, () => server.as(partner).delete('/me'));
+
+    expect(await countActiveCollaborations()).toBe(0);
+    expect(await getUserRow(server.context, user)).toMatchObject({ followerCount: 0 });
+  });
+});
+
+test('deleteAccount releases its locks and starts again when a follower appears while it waits', async () => {
+  const follower = await createUser(server.context, { id: '00000000-0000-4000-8000-000000000001' });
+  const user = await createUser(server.context, { id: '00000000-0000-4000-8000-000000000002' });
+
+  // The unfollow holds the follower's lock and needs the user's. Had the deletion kept the user's
+  // lock and then asked for the follower's, the two would deadlock.
+  const statuses = await runOverlapping(
+    (context) => lockUsers(context, [user.id]),
+    [
+      () => server.as(follower).put(`/users/${user.id}/follow`),
+      () => server.as(user).delete('/me'),
+      () => server.as(follower).delete(`/users/${user.id}/follow`),
+    ],
+  );
+
+  expect(statuses).toEqual([204, 204, 204]);
+  expect((await getUserRow(server.context, follower)).followingCount).toBe(0);
+});
+
+test('deleteAccount succeeds twice when two requests of the user overlap', async () => {
+  const user = await createUser(server.context);
+  const sendDeletion = () => server.as(user).delete('/me');
+
+  const statuses = await runOverlapping(
+    (context) => lockUsers(context, [user.id]),
+    [sendDeletion, sendDeletion],
+  );
+
+  expect(statuses).toEqual([204, 204]);
+});
