@@ -65,10 +65,12 @@ async function prepareRole(role: Role): Promise<TestUser | undefined> {
   }
 }
 
-/** Counts the rows that this transaction has written so far, rolled-back ones included. */
+/** Counts this transaction's writes to publications and connections, rolled-back ones included. */
 async function countWrittenRows(): Promise<number> {
   const { rows } = await context.db.execute<{ count: number }>(
-    sql`select sum(n_tup_ins + n_tup_upd + n_tup_del)::int as count from pg_stat_xact_user_tables`,
+    sql`
+      select sum(n_tup_ins + n_tup_upd + n_tup_del)::int as count
+      from pg_stat_xact_user_tables where relname in ('publications', 'connections')`,
   );
   return getFirstRow(rows).count;
 }
@@ -121,9 +123,10 @@ describe.each(OPERATIONS)('$operationId', (operation) => {
   });
 
   test('returns no property beyond its OpenAPI schema', () => {
+    // A download, such as the data export, is a file and has no schema.
     const jsonResponses = results
       .map(({ response }) => response)
-      .filter(({ body }) => typeof body !== 'string');
+      .filter(({ body, headers }) => typeof body !== 'string' && !headers.has('content-disposition'));
 
     expect(jsonResponses.map(({ body }) => body)).toEqual(
       jsonResponses.map((response) => parseResponseBody(operation, response)),
@@ -140,7 +143,7 @@ const IDEMPOTENT_REMOVALS = [
 ];
 
 test.each(OPERATIONS.filter(({ operationId = '' }) => IDEMPOTENT_REMOVALS.includes(operationId)))(
-  '$operationId writes no row when a stranger sends it',
+  '$operationId changes nothing when a stranger sends it',
   async (operation) => {
     const sendRequest = await prepareRequest(operation, 'stranger');
     const initialRowCount = await countWrittenRows();

@@ -43,6 +43,16 @@ test('suspendUser closes the user’s sockets and refuses new ones', async () =>
   await expect(connectSocket(server.url, fixture.author)).rejects.toThrow('403');
 });
 
+test('suspendUser makes the other member’s open chat refetch', async () => {
+  const fixture = await createOpenCase(server.context, 'user');
+  const socket = await connectSocket(server.url, fixture.reader);
+
+  await suspend(fixture);
+
+  const [frame] = await socket.waitForFrames('resource.changed');
+  expect(frame).toMatchObject({ resource: 'conversation', id: fixture.conversationId });
+});
+
 test('suspendUser unlists the user and their open tasks', async () => {
   const fixture = await createOpenCase(server.context, 'task');
 

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { collaborations, type CollaborationRow } from '../../db/schema/index.ts';
+import { collaborations, conversationMembers, type CollaborationRow } from '../../db/schema/index.ts';
 import { publishEvents } from '../../realtime/events.ts';
 import {
   getPartnerId,
@@ -19,6 +19,18 @@ function listActiveCollaborations(context: Context, userId: string): Promise<Col
     .where(and(eq(collaborations.status, 'active'), isCollaborationMember(userId)));
 }
 
+/** Makes the other members' open threads refetch whether they are read-only. */
+async function publishConversationChanges(context: Context, userId: string): Promise<void> {
+  const memberships = await context.db
+    .select({ id: conversationMembers.conversationId, otherUserId: conversationMembers.otherUserId })
+    .from(conversationMembers)
+    .where(eq(conversationMembers.userId, userId));
+  await publishEvents(
+    context,
+    memberships.map(({ id, otherUserId }) => ({ type: 'resource.changed', resource: 'conversation', id, userIds: [otherUserId] })),
+  );
+}
+
 /** Keeps the user's sessions, so that they can read the reason, export and delete the account. */
 export async function suspendUser(context: Context, userId: string, reason: string): Promise<void> {
   await updateListing(context, userId, {
@@ -26,6 +38,7 @@ export async function suspendUser(context: Context, userId: string, reason: stri
     suspensionReason: reason,
   });
   await publishEvents(context, [{ type: 'sockets.close', userIds: [userId] }]);
+  await publishConversationChanges(context, userId);
   for (const collaboration of await listActiveCollaborations(context, userId)) {
     await notifyUsers(context, [getPartnerId(collaboration, userId)], {
       type: 'partner_suspended',
@@ -38,6 +51,7 @@ export async function suspendUser(context: Context, userId: string, reason: stri
 
 export async function reinstateUser(context: Context, userId: string): Promise<void> {
   await updateListing(context, userId, { suspendedAt: null, suspensionReason: null });
+  await publishConversationChanges(context, userId);
   for (const collaboration of await listActiveCollaborations(context, userId)) {
     await publishCollaborationChange(context, collaboration);
   }
