@@ -6,6 +6,7 @@ import { setQueryData, useMe, useWrite } from '@/api';
 import type { ScreenProps } from '@/app/navigation/types';
 import { useSignOut } from '@/components/auth/useSignOut';
 import { StackScrollScreen } from '@/components/common/StackScreen';
+import { ExportRow } from '@/components/settings/ExportRow';
 import { IconAvatar } from '@/ui/Avatar';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Layout';
@@ -50,6 +51,7 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>): React
           busy={statusCheck.isPending}
           onPress={() => void statusCheck.run()}
         />
+        <ExportRow />
         <SettingsRow
           icon="logout"
           label={t('suspended.signOut')}

@@ -126,7 +126,9 @@ describe.each(OPERATIONS)('$operationId', (operation) => {
     // A download, such as the data export, is a file and has no schema.
     const jsonResponses = results
       .map(({ response }) => response)
-      .filter(({ body, headers }) => typeof body !== 'string' && !headers.has('content-disposition'));
+      .filter(
+        ({ body, headers }) => typeof body !== 'string' && !headers.has('content-disposition'),
+      );
 
     expect(jsonResponses.map(({ body }) => body)).toEqual(
       jsonResponses.map((response) => parseResponseBody(operation, response)),

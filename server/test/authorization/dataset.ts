@@ -36,6 +36,7 @@ export interface Dataset {
   unreleasedReviewId: string;
   publicationId: string;
   notificationId: string;
+  sessionId: string;
   /** The member's open report of the owner's message. */
   reportId: string;
   /** A resolved report whose target is hidden. */
@@ -126,6 +127,7 @@ export async function createDataset(context: Context, baseUrl: string): Promise<
       targetId: messageId,
     }),
     upheldReportId,
+    sessionId: (await ownerClient.get('/me/sessions')).body.items[0].id,
     notificationId: (await ownerClient.get('/notifications')).body.items[0].id,
   };
 }

@@ -33,6 +33,13 @@ export const EXPECTED_STATUSES = {
   // Account                    anonymous stranger  member    owner     blocked   suspended moderator
   getMe:                       [401,      200,      200,      200,      200,      200,      200],
   updateMe:                    [401,      200,      200,      200,      200,      403,      200],
+  listSessions:                [401,      200,      200,      200,      200,      403,      200],
+  revokeSession:               [401,      404,      404,      204,      404,      403,      404],
+  revokeOtherSessions:         [401,      204,      204,      204,      204,      403,      204],
+  requestEmailChange:          [401,      204,      204,      204,      204,      403,      204],
+  changeEmail:                 [401,      200,      200,      200,      200,      403,      200],
+  exportAccount:               [401,      200,      200,      200,      200,      200,      200],
+  deleteAccount:               [401,      204,      204,      204,      204,      204,      204],
 
   // Profiles                   anonymous stranger  member    owner     blocked   suspended moderator
   getProfile:                  [401,      200,      200,      200,      404,      403,      200],

@@ -1,6 +1,6 @@
 import type { Context } from '../../src/context.ts';
 import { connections } from '../../src/db/schema/index.ts';
-import { sendEmailCode } from '../../src/modules/auth/emailCodes.ts';
+import { sendEmailCode, type CodeTarget } from '../../src/modules/auth/emailCodes.ts';
 import { REVIEW_INPUT } from '../collaborationFixtures.ts';
 import { getFutureDate } from '../factories.ts';
 import type { FakeMailer } from '../fakes.ts';
@@ -31,6 +31,13 @@ function targetResource(name: ResourceName, body?: object): RequestBuilder {
   return (inputs) => ({ path: { id: inputs[name] }, body });
 }
 
+function enterEmailCode(purpose: CodeTarget['purpose']): RequestBuilder {
+  return async ({ context, mailer }) => {
+    await sendEmailCode(context, { email: NEW_EMAIL, purpose, clientAddress: '127.0.0.1' });
+    return { body: { email: NEW_EMAIL, code: mailer.getLatestCode(NEW_EMAIL) } };
+  };
+}
+
 const targetOwner: RequestBuilder = ({ users }) => ({ path: { id: users.owner.id } });
 
 /** Turns the connection into the member's pending request to the owner. */
@@ -42,15 +49,11 @@ const targetConnectionRequest: RequestBuilder = async ({ context, connectionId }
 /** An operation without an entry is sent with no parameters and no body. */
 export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
   requestSignInCode: () => ({ body: { email: NEW_EMAIL } }),
-  signIn: async ({ context, mailer }) => {
-    await sendEmailCode(context, {
-      email: NEW_EMAIL,
-      purpose: 'sign_in',
-      clientAddress: '127.0.0.1',
-    });
-    return { body: { email: NEW_EMAIL, code: mailer.getLatestCode(NEW_EMAIL) } };
-  },
+  signIn: enterEmailCode('sign_in'),
   updateMe: () => ({ body: { bio: 'Solid-state chemist.' } }),
+  revokeSession: targetResource('sessionId'),
+  requestEmailChange: () => ({ body: { email: NEW_EMAIL } }),
+  changeEmail: enterEmailCode('change_email'),
 
   getProfile: targetOwner,
   listUserTasks: targetOwner,

@@ -1,6 +1,10 @@
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { collaborations, conversationMembers, type CollaborationRow } from '../../db/schema/index.ts';
+import {
+  collaborations,
+  conversationMembers,
+  type CollaborationRow,
+} from '../../db/schema/index.ts';
 import { publishEvents } from '../../realtime/events.ts';
 import {
   getPartnerId,
@@ -22,12 +26,20 @@ function listActiveCollaborations(context: Context, userId: string): Promise<Col
 /** Makes the other members' open threads refetch whether they are read-only. */
 async function publishConversationChanges(context: Context, userId: string): Promise<void> {
   const memberships = await context.db
-    .select({ id: conversationMembers.conversationId, otherUserId: conversationMembers.otherUserId })
+    .select({
+      id: conversationMembers.conversationId,
+      otherUserId: conversationMembers.otherUserId,
+    })
     .from(conversationMembers)
     .where(eq(conversationMembers.userId, userId));
   await publishEvents(
     context,
-    memberships.map(({ id, otherUserId }) => ({ type: 'resource.changed', resource: 'conversation', id, userIds: [otherUserId] })),
+    memberships.map(({ id, otherUserId }) => ({
+      type: 'resource.changed',
+      resource: 'conversation',
+      id,
+      userIds: [otherUserId],
+    })),
   );
 }
 
