@@ -13,7 +13,7 @@ import { formatShortTimestamp } from '@/utils/dates';
 import { CATEGORY_STYLES } from './categoryStyles';
 
 const AVATAR_SIZE = 52;
-const CATEGORY_BADGE_SIZE = 26;
+const CATEGORY_BADGE_SIZE = 22;
 
 function NotificationAvatar({ actor, category }: Notification): ReactElement {
   const styles = useStyles();

@@ -21,7 +21,7 @@ export interface EmailContent {
 const FONT = 'font-family:Jost,Helvetica,Arial,sans-serif';
 const STYLES = {
   body: `margin:0;padding:32px 20px;background:#f9fefd;color:#16433c;font-size:16px;line-height:1.5;${FONT}`,
-  column: 'max-width:480px;margin:0 auto',
+  column: 'max-width:480px;margin:0 auto;overflow-wrap:anywhere',
   brand: 'color:#027864;font-size:12px;font-weight:700;letter-spacing:1px',
   heading: 'margin:10px 0;font-size:28px;line-height:1.15',
   code: 'padding:20px;border-radius:20px;background:#ddf9f2;font-size:34px;font-weight:700;letter-spacing:8px;text-align:center',
@@ -29,6 +29,7 @@ const STYLES = {
   action:
     'display:block;margin:20px 0;padding:16px;border-radius:29px;background:#16433c;color:#f9fefd;font-weight:700;text-align:center;text-decoration:none',
   secondary: 'display:block;color:#027864;font-size:14px',
+  footerLink: 'display:block;padding:6px;color:#027864;font-size:14px;text-align:center',
 };
 
 function renderText({
@@ -61,6 +62,10 @@ function renderHtml({
   );
   return html`<!doctype html>
     <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+      </head>
       <body style="${STYLES.body}">
         <div style="${STYLES.column}">
           <div style="${STYLES.brand}">ETAL</div>
@@ -68,7 +73,7 @@ function renderHtml({
           ${code && html`<p style="${STYLES.code}">${code}</p>`}
           ${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)} ${itemElements}
           ${action && html`<a href="${action.url}" style="${STYLES.action}">${action.label}</a>`}
-          ${footerLinks.map((link) => html`<a href="${link.url}" style="${STYLES.secondary}">${link.label}</a>`)}
+          ${footerLinks.map((link) => html`<a href="${link.url}" style="${STYLES.footerLink}">${link.label}</a>`)}
         </div>
       </body>
     </html>`.toString();
