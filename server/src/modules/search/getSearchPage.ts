@@ -34,8 +34,8 @@ function buildTextRanking(condition: SQL, text: SearchText, corrections?: Correc
   const tsquery = buildTsquery(text, corrections);
   return {
     tiers: [
-      sql`${condition} and ${titleKey} = ${text.titleKey}`,
-      sql`${condition} and ${titleKey} <> ${text.titleKey} and ${lexemes} @@ ${tsquery}`,
+      text.titleKey === null ? null : sql`${condition} and ${titleKey} = ${text.titleKey}`,
+      sql`${condition} and ${titleKey} is distinct from ${text.titleKey} and ${lexemes} @@ ${tsquery}`,
     ],
     rank: sql<number>`ts_rank(${lexemes}, ${tsquery})`,
   };

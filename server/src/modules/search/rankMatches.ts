@@ -26,8 +26,11 @@ type Window = z.infer<typeof windowSchema>;
 export type Match = z.infer<typeof matchSchema>;
 
 export interface Ranking {
-  /** Disjoint conditions on `searchDocuments`. All matches of a tier precede those of the next. */
-  tiers: SQL[];
+  /**
+   * Disjoint conditions on `searchDocuments`, or null for a tier that is known to be empty. All
+   * matches of a tier precede those of the next.
+   */
+  tiers: (SQL | null)[];
   /** Orders the matches inside a window. Without it they are ordered newest first. */
   rank?: SQL<number>;
 }
@@ -56,12 +59,16 @@ async function readWindow(
   windowSize: number,
 ): Promise<{ matches: Match[]; nextWindow: Window }> {
   const { tierIndex, after, through } = window;
+  const tier = tiers[tierIndex];
+  if (!tier) {
+    return { matches: [], nextWindow: { tierIndex: tierIndex + 1 } };
+  }
   const rows = await context.db
     .select({ id: searchDocuments.id, createdAt: searchDocuments.createdAt, rank })
     .from(searchDocuments)
     .where(
       and(
-        tiers[tierIndex],
+        tier,
         after && isOlderThan(after),
         through && sql`not ${isOlderThan(through)}`,
       ),
@@ -93,7 +100,7 @@ export async function rankMatches(
   const matches: Match[] = [];
   let window: Window = { tierIndex: 0 };
 
-  if (previousMatch && previousMatch.window.tierIndex < ranking.tiers.length) {
+  if (previousMatch) {
     const result = await readWindow(context, ranking, previousMatch.window, windowSize);
     matches.push(...result.matches.filter((match) => compareMatches(previousMatch, match) < 0));
     window = result.nextWindow;

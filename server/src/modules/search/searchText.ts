@@ -1,7 +1,7 @@
 import { and, arrayOverlaps, inArray, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
-import { tagKind, tags } from '../../db/schema/index.ts';
+import { searchDocuments, tagKind, tags } from '../../db/schema/index.ts';
 import { foldTagKey } from '../tags/foldTagKey.ts';
 
 const MAX_TEXT_LENGTH = 200;
@@ -14,7 +14,8 @@ interface Term {
 }
 
 export interface SearchText {
-  titleKey: string;
+  /** Null when no document has the text as its title or name. */
+  titleKey: string | null;
   /** Empty when the text has no letter or digit. */
   terms: Term[];
 }
@@ -60,9 +61,9 @@ function groupTerms(words: string[], namedTags: NamedTag[]): Term[] {
 /** Accepts any string. What exceeds `MAX_TEXT_LENGTH` or `MAX_WORD_COUNT` is ignored. */
 export async function parseSearchText(context: Context, typedText: string): Promise<SearchText> {
   const text = [...typedText.replaceAll('\0', ' ')].slice(0, MAX_TEXT_LENGTH).join('');
-  const { rows } = await context.db.execute<{ words: string[]; titleKey: string }>(sql`
+  const { rows } = await context.db.execute<{ words: string[]; titleKey: string | null }>(sql`
     select string_to_array(search_normalize(${text}), ' ') as words,
-      search_title_key(${text}) as "titleKey"`);
+      (select min(title_key) from ${searchDocuments} where title_key = search_title_key(${text})) as "titleKey"`);
   const { words: allWords, titleKey } = getFirstRow(rows);
   const words = allWords.slice(0, MAX_WORD_COUNT);
   const namedTags = words.length === 0 ? [] : await selectNamedTags(context, words);
