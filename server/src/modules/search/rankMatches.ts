@@ -66,13 +66,7 @@ async function readWindow(
   const rows = await context.db
     .select({ id: searchDocuments.id, createdAt: searchDocuments.createdAt, rank })
     .from(searchDocuments)
-    .where(
-      and(
-        tier,
-        after && isOlderThan(after),
-        through && sql`not ${isOlderThan(through)}`,
-      ),
-    )
+    .where(and(tier, after && isOlderThan(after), through && sql`not ${isOlderThan(through)}`))
     .orderBy(desc(searchDocuments.createdAt), desc(searchDocuments.id))
     // A window that was read before can have gained matches since.
     .limit(through ? 2 * RANKED_WINDOW_SIZE : windowSize);
