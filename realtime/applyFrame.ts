@@ -15,7 +15,7 @@ const PATHS_BY_RESOURCE: Record<FrameOfType<'resource.changed'>['resource'], Pat
   conversation: ['/conversations*', '/attachments*'],
   connection: ['/connections*', '/users/{id}', '/me/*', ...CONVERSATION_STATE_PATHS],
   notification: ['/notifications*'],
-  user: ['/me*', '/users*', ...CONVERSATION_STATE_PATHS],
+  user: ['/me*', '/users*', '/connections*', ...CONVERSATION_STATE_PATHS],
 };
 
 /** Updates the cache and the outbox, so that open screens change without a refresh. */

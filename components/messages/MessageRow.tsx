@@ -55,15 +55,12 @@ export const MessageRow = memo(function MessageRow({
     if (placeholder) return;
     playLightHaptic();
     // A screen reader cannot reach a link inside the bubble, so the menu repeats the links.
-    const linkActions = splitLinks(body).flatMap(({ text, url }) =>
-      url
-        ? {
-            label: t('actions.openLink', { link: text }),
-            icon: 'open_in_new' as const,
-            onPress: () => void openExternalUrl(url),
-          }
-        : [],
-    );
+    const urls = new Set(splitLinks(body).flatMap(({ url }) => url ?? []));
+    const linkActions = [...urls].map((url) => ({
+      label: t('actions.openLink', { link: url }),
+      icon: 'open_in_new' as const,
+      onPress: () => void openExternalUrl(url),
+    }));
     actionMenu.show({
       actions: [
         body !== '' && {
