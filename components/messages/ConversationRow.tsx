@@ -12,7 +12,7 @@ import { Chip } from '@/ui/Chip';
 import { Column, Row } from '@/ui/Layout';
 import { PressableScale } from '@/ui/PressableScale';
 import { Text } from '@/ui/Text';
-import { spacing, type Hue } from '@/ui/theme';
+import { spacing, useIsNarrowScreen, type Hue } from '@/ui/theme';
 import { formatShortTimestamp } from '@/utils/dates';
 
 import { describeMessage } from './describeMessage';
@@ -49,6 +49,7 @@ export const ConversationRow = memo(function ConversationRow({
 }): ReactElement {
   const navigation = useNavigation();
   const me = useMe();
+  const isNarrow = useIsNarrowScreen();
   const { id, kind, otherMember, unreadCount } = conversation;
   const draft = useMessageDraft(id).trim();
   const unsentEntry = useOutboxStore(({ entries }) =>
@@ -59,6 +60,11 @@ export const ConversationRow = memo(function ConversationRow({
   const time = formatShortTimestamp(conversation.lastMessageAt);
   const unreadLabel = unreadCount > 0 && t('messages:preview.unread', { count: unreadCount });
   const defaultTone = unreadCount > 0 ? 'default' : 'secondary';
+  const kindChip = (
+    <Row gap="none" style={styles.fixed}>
+      <Chip label={kindLabel} hue={HUE_BY_KIND[kind]} size="small" />
+    </Row>
+  );
 
   function openThread(): void {
     setQueryData('/conversations/{id}', { path: { id } }, conversation);
@@ -80,15 +86,14 @@ export const ConversationRow = memo(function ConversationRow({
             <Text variant="rowTitle" numberOfLines={1}>
               {otherMember.displayName}
             </Text>
-            <Row gap="none" style={styles.fixed}>
-              <Chip label={kindLabel} hue={HUE_BY_KIND[kind]} size="small" />
-            </Row>
+            {!isNarrow && kindChip}
           </Row>
           <Text variant="secondary" style={styles.fixed}>
             {time}
           </Text>
         </Row>
-        <Row>
+        <Row gap="sm">
+          {isNarrow && kindChip}
           <Text
             variant="secondary"
             tone={unsentEntry?.status === 'failed' ? 'danger' : defaultTone}
