@@ -1,10 +1,14 @@
 import { migrateDatabase } from '../src/db/migrate.ts';
+import { users } from '../src/db/schema/index.ts';
 import { startJobRunner } from '../src/jobs/jobRunner.ts';
 import {
   createDevDatabaseIfMissing,
   describeConnectionError,
   DEV_DATABASE_URL,
 } from './devDatabase.ts';
+import { getNetworkHostname } from './getNetworkHostname.ts';
+import { printTestLogins } from './printTestLogins.ts';
+import { seedCommunity } from './seed/seedCommunity.ts';
 import { createDevContext, startDevServer } from './startDevServer.ts';
 
 await createDevDatabaseIfMissing().catch((error: Error) => {
@@ -12,15 +16,24 @@ await createDevDatabaseIfMissing().catch((error: Error) => {
   process.exit(1);
 });
 
-const { pool } = createDevContext({ databaseUrl: DEV_DATABASE_URL });
+const { context, pool } = createDevContext({ databaseUrl: DEV_DATABASE_URL });
 await migrateDatabase(pool);
+if ((await context.db.$count(users)) === 0) {
+  console.log('Seeding the sample community…');
+  await seedCommunity(context);
+}
 await pool.end();
 
+// A phone on the same network has to reach the API and open the links in printed emails.
+const port = Number(process.env.PORT ?? 3000);
 const server = await startDevServer({
   databaseUrl: DEV_DATABASE_URL,
-  port: Number(process.env.PORT ?? 3000),
-  // A phone on the same network has to reach the API.
-  environment: { HOST: process.env.HOST ?? '0.0.0.0' },
+  port,
+  environment: {
+    HOST: process.env.HOST ?? '0.0.0.0',
+    PUBLIC_URL: process.env.PUBLIC_URL ?? `http://${getNetworkHostname()}:${port}`,
+  },
 });
 await startJobRunner(server.context);
-console.log(`Etal API: ${server.url}`);
+console.log(`Etal API: ${server.context.config.PUBLIC_URL}`);
+printTestLogins();

@@ -1,3 +1,4 @@
+import { diffractionPlot, diffractionTable } from './attachments.ts';
 import type { SeedTask } from './types.ts';
 
 export const inProgressTasks: SeedTask[] = [
@@ -63,7 +64,9 @@ export const inProgressTasks: SeedTask[] = [
           sender: 'maya',
           daysAgo: 1.1,
           body: 'First result: the 160 °C film has an extra peak near 12.8° that the 100 °C film lacks.',
+          attachment: diffractionPlot,
         },
+        { sender: 'maya', daysAgo: 1.099, body: '', attachment: diffractionTable },
         {
           sender: 'lena',
           daysAgo: 0.06,

@@ -62,10 +62,17 @@ export interface SeedResearcher {
   deletedDaysAgo?: number;
 }
 
+export interface SeedAttachment {
+  fileName: string;
+  mediaType: string;
+  content: Buffer;
+}
+
 export interface SeedMessage {
   sender: ResearcherKey;
   daysAgo: number;
   body: string;
+  attachment?: SeedAttachment;
   /** The recipient has not read it. Set only on the last messages of a conversation. */
   isUnread?: boolean;
 }

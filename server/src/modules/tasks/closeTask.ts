@@ -3,7 +3,6 @@ import type { Context } from '../../context.ts';
 import { tasks, type TaskRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { publishEvents } from '../../realtime/events.ts';
-import type { Viewer } from '../auth/viewer.ts';
 import { declinePendingProposals } from '../proposals/declinePendingProposals.ts';
 import { assertTaskAction, lockVisibleTask } from './taskActions.ts';
 
@@ -17,7 +16,7 @@ export async function closeLockedTask(context: Context, task: TaskRow): Promise<
 }
 
 /** Repeating the request has no effect. */
-export function closeTask(context: Context, viewer: Viewer, taskId: string): Promise<void> {
+export function closeTask(context: Context, viewer: { id: string }, taskId: string): Promise<void> {
   return runTransaction(context, async (context) => {
     const task = await lockVisibleTask(context, viewer.id, taskId);
     if (task.status === 'closed' && task.ownerId === viewer.id) {

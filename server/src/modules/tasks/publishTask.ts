@@ -4,14 +4,13 @@ import { lockActor } from '../../db/locks.ts';
 import { consumeRateLimit } from '../../db/rateLimits.ts';
 import { tasks } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import type { Viewer } from '../auth/viewer.ts';
 import type { CreateTaskRequest } from './schemas.ts';
 import { assertValidTimeline, resolveTaskColumns } from './taskInput.ts';
 
 /** Creates an open task and returns its id. */
 export function publishTask(
   context: Context,
-  viewer: Viewer,
+  viewer: { id: string },
   request: CreateTaskRequest,
 ): Promise<string> {
   return runTransaction(context, async (context) => {

@@ -9,7 +9,7 @@ import type { Viewer } from '../auth/viewer.ts';
 import { assertTaskAction, getVisibleTask } from './taskActions.ts';
 import { addTaskSummaries, type TaskSummary } from './taskSummary.ts';
 
-export function saveTask(context: Context, viewer: Viewer, taskId: string): Promise<void> {
+export function saveTask(context: Context, viewer: { id: string }, taskId: string): Promise<void> {
   return runTransaction(context, async (context) => {
     await lockActor(context, viewer.id);
     assertTaskAction(await getVisibleTask(context, viewer.id, taskId), viewer.id, 'save');
@@ -20,7 +20,11 @@ export function saveTask(context: Context, viewer: Viewer, taskId: string): Prom
   });
 }
 
-export async function unsaveTask(context: Context, viewer: Viewer, taskId: string): Promise<void> {
+export async function unsaveTask(
+  context: Context,
+  viewer: { id: string },
+  taskId: string,
+): Promise<void> {
   await context.db
     .delete(savedTasks)
     .where(and(eq(savedTasks.userId, viewer.id), eq(savedTasks.taskId, taskId)));

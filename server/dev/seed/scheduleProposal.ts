@@ -1,0 +1,49 @@
+import { openConversation } from '../../src/modules/conversations/openConversation.ts';
+import { acceptProposal } from '../../src/modules/proposals/acceptProposal.ts';
+import { declineProposal, withdrawProposal } from '../../src/modules/proposals/endProposal.ts';
+import { sendProposal } from '../../src/modules/proposals/writeProposal.ts';
+import type { SeedProposal, SeedTask } from './data/types.ts';
+import { scheduleCollaboration } from './scheduleCollaboration.ts';
+import { scheduleMessages } from './scheduleMessages.ts';
+import type { Timeline } from './Timeline.ts';
+
+const UNEDITED_VERSION = 1;
+
+function scheduleDecision(
+  timeline: Timeline,
+  task: SeedTask,
+  { proposer, outcome, decidedDaysAgo: daysAgo }: SeedProposal,
+  proposalId: string,
+): void {
+  if (daysAgo === undefined) {
+    return;
+  }
+  const owner = timeline.getUser(task.owner);
+  timeline.schedule(daysAgo, async (context) => {
+    if (outcome === 'withdrawn') {
+      await withdrawProposal(context, timeline.getUser(proposer).id, proposalId);
+    } else if (outcome === 'declined') {
+      await declineProposal(context, owner.id, proposalId);
+    } else if (outcome === 'accepted') {
+      const collaborationId = await acceptProposal(context, owner.id, proposalId, UNEDITED_VERSION);
+      if (task.collaboration) {
+        scheduleCollaboration(timeline, task.collaboration, { collaborationId, owner, daysAgo });
+      }
+    }
+  });
+}
+
+export function scheduleProposal(timeline: Timeline, task: SeedTask, proposal: SeedProposal): void {
+  timeline.schedule(proposal.daysAgo, async (context) => {
+    const proposerId = timeline.getUser(proposal.proposer).id;
+    const proposalId = await sendProposal(context, proposerId, timeline.getTaskId(task.key), {
+      approach: proposal.approach,
+      terms: proposal.terms,
+      estimatedDate: timeline.getDate(proposal.estimatedInDays),
+    });
+    scheduleMessages(timeline, proposal.messages, (context) =>
+      openConversation(context, proposerId, { proposalId }),
+    );
+    scheduleDecision(timeline, task, proposal, proposalId);
+  });
+}

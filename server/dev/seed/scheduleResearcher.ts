@@ -1,0 +1,33 @@
+import { getFirstRow } from '../../src/db/database.ts';
+import { users } from '../../src/db/schema/index.ts';
+import { deleteAccount } from '../../src/modules/account/deletion/deleteAccount.ts';
+import { setModeratorRole } from '../../src/modules/moderation/moderatorRole.ts';
+import { importPublications } from '../../src/modules/publications/savePublications.ts';
+import { profileUpdateSchema } from '../../src/modules/users/schemas.ts';
+import { updateProfile } from '../../src/modules/users/updateProfile.ts';
+import type { SeedResearcher } from './data/types.ts';
+import type { Timeline } from './Timeline.ts';
+
+export function scheduleResearcher(timeline: Timeline, researcher: SeedResearcher): void {
+  const { key, email, joinedDaysAgo, publications, isModerator, deletedDaysAgo, ...profile } =
+    researcher;
+
+  timeline.schedule(joinedDaysAgo, async (context) => {
+    // Signing in would also leave a session in the user's list of devices.
+    const user = getFirstRow(
+      await context.db.insert(users).values({ email, createdAt: context.clock.now() }).returning(),
+    );
+    timeline.userIds.set(key, user.id);
+    await updateProfile(context, user, profileUpdateSchema.parse(profile));
+    await importPublications(context, user, publications);
+    if (isModerator) {
+      await setModeratorRole(context, email, true);
+    }
+  });
+
+  if (deletedDaysAgo !== undefined) {
+    timeline.schedule(deletedDaysAgo, (context) =>
+      deleteAccount(context, timeline.getUser(key).id),
+    );
+  }
+}
