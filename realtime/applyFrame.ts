@@ -1,4 +1,4 @@
-import { invalidate } from '@/api';
+import { invalidate, type Schemas } from '@/api';
 import type { PathPattern } from '@/api/cache/updates';
 
 import { applyMessage, applyReadSequence, insertConversation } from './conversationCache';
@@ -8,15 +8,53 @@ import { removeOutboxEntry } from './outbox';
 /** Whether a conversation is read-only depends on connections, proposals, blocks and accounts. */
 const CONVERSATION_STATE_PATHS: PathPattern[] = ['/conversations', '/conversations/{id}'];
 
-const PATHS_BY_RESOURCE: Record<FrameOfType<'resource.changed'>['resource'], PathPattern[]> = {
+type Resource = FrameOfType<'resource.changed'>['resource'] | 'moderation';
+
+const PATHS_BY_RESOURCE: Record<Resource, PathPattern[]> = {
   task: ['/tasks*', '/feed', '/me/*', '/proposals*', '/users/{id}/tasks'],
   proposal: ['/proposals*', '/tasks*', '/me/*', ...CONVERSATION_STATE_PATHS],
   collaboration: ['/collaborations*', '/users/{id}/collaborations'],
   conversation: ['/conversations*', '/attachments*'],
   connection: ['/connections*', '/users/{id}', '/me/*', ...CONVERSATION_STATE_PATHS],
+  moderation: ['/moderation*'],
   notification: ['/notifications*'],
   user: ['/me*', '/users*', '/connections*', ...CONVERSATION_STATE_PATHS],
 };
+
+/** What has changed when a notification arrives. A message has a frame of its own. */
+const RESOURCES_BY_NOTIFICATION_TYPE: Record<Schemas['Notification']['type'], Resource[]> = {
+  proposal_received: ['proposal'],
+  proposal_declined: ['proposal'],
+  proposal_accepted: ['collaboration', 'proposal', 'task'],
+  confirmation_needed: ['collaboration'],
+  collaboration_completed: ['collaboration', 'proposal', 'task'],
+  collaboration_cancelled: ['collaboration', 'proposal', 'task'],
+  partner_suspended: ['collaboration', 'user'],
+  review_due: ['collaboration'],
+  review_released: ['collaboration', 'user'],
+  task_edited: ['task'],
+  task_closed: ['task'],
+  task_overdue: ['task'],
+  task_expired: ['task'],
+  task_reopened: ['task'],
+  invitation: ['task'],
+  question_asked: ['task'],
+  question_answered: ['task'],
+  message: [],
+  similar_idea_match: ['task'],
+  connection_request: ['connection'],
+  connection_accepted: ['connection'],
+  report_received: ['moderation'],
+  report_actioned: ['moderation'],
+  report_dismissed: ['moderation'],
+  content_hidden: ['task', 'proposal', 'collaboration', 'conversation', 'user'],
+  content_restored: ['task', 'proposal', 'collaboration', 'conversation', 'user'],
+};
+
+// A newer server can name a resource or a notification type that this version of the app lacks.
+function invalidateResources(resources: Resource[]): void {
+  void invalidate(...resources.flatMap((resource) => PATHS_BY_RESOURCE[resource] ?? []));
+}
 
 /** Updates the cache and the outbox, so that open screens change without a refresh. */
 export function applyFrame(frame: ServerFrame, viewerId: string): void {
@@ -37,11 +75,13 @@ export function applyFrame(frame: ServerFrame, viewerId: string): void {
       applyReadSequence(frame, viewerId);
       break;
     case 'notification.new':
-      void invalidate('/notifications*');
+      invalidateResources([
+        'notification',
+        ...(RESOURCES_BY_NOTIFICATION_TYPE[frame.notification.type] ?? []),
+      ]);
       break;
     case 'resource.changed':
-      // A newer server can name a resource that this version of the app does not show.
-      void invalidate(...(PATHS_BY_RESOURCE[frame.resource] ?? []));
+      invalidateResources([frame.resource]);
       break;
   }
 }
