@@ -7,13 +7,14 @@ import { changeEmail, requestEmailChange } from './changeEmail.ts';
 import { deleteAccount } from './deletion/deleteAccount.ts';
 import { deviceRouter } from './deviceRoutes.ts';
 import { exportAccount } from './export/exportAccount.ts';
+import { deletionPageRouter } from './pages/deletionRoutes.ts';
 import { legalPageRouter } from './pages/legalRoutes.ts';
 import { undoPageRouter } from './pages/undoRoutes.ts';
 import { emailChangeRequestSchema } from './schemas.ts';
 
 export const accountRouter = createRouter();
 
-for (const router of [deviceRouter, legalPageRouter, undoPageRouter]) {
+for (const router of [deviceRouter, deletionPageRouter, legalPageRouter, undoPageRouter]) {
   accountRouter.route('/', router);
 }
 

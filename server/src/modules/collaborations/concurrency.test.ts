@@ -1,5 +1,4 @@
-import { sql } from 'drizzle-orm';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   countNotificationEvents,
   createActiveCollaboration,
@@ -8,43 +7,20 @@ import {
   REVIEW_INPUT,
   type CollaborationFixture,
 } from '../../../test/collaborationFixtures.ts';
+import { runBehindLocks } from '../../../test/overlap.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { lockTask, lockUsers } from '../../db/locks.ts';
-import { runTransaction } from '../../db/transaction.ts';
 import { addMilliseconds, DAY_MS } from '../../utils/time.ts';
 import { releaseDueReviews } from '../reviews/releaseReviews.ts';
 
 const server = setUpTestServer();
 
-async function waitForBlockedQueries(expectedCount: number): Promise<void> {
-  await vi.waitFor(
-    async () => {
-      const { rowCount } = await server.context.db.execute(
-        sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-      );
-      expect(rowCount).toBe(expectedCount);
-    },
-    { timeout: 10_000, interval: 5 },
-  );
-}
-
-/**
- * Starts the operations while the members are locked, so that all have read the same state before
- * any of them writes. PostgreSQL then grants the lock in the order of `operations`.
- */
-async function runOverlapping<Result>(
+function runOverlapping<Result>(
   { owner, collaborator }: CollaborationFixture,
   operations: (() => Promise<Result>)[],
 ): Promise<Result[]> {
-  const results: Promise<Result>[] = [];
-  await runTransaction(server.context, async (context) => {
-    await lockUsers(context, [owner.id, collaborator.id]);
-    for (const operation of operations) {
-      results.push(operation());
-      await waitForBlockedQueries(results.length);
-    }
-  });
-  return Promise.all(results);
+  const memberIds = [owner.id, collaborator.id];
+  return runBehindLocks(server.context, (context) => lockUsers(context, memberIds), operations);
 }
 
 /** Runs the release job as a process whose clock has reached the deadline before the API's. */

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
-import { expect, test, vi } from 'vitest';
+import { eq } from 'drizzle-orm';
+import { expect, test } from 'vitest';
 import { createConversationPair, createMessage } from '../../../test/conversationFactories.ts';
 import { createBlock, createUser } from '../../../test/factories.ts';
+import { waitForBlockedQueries } from '../../../test/overlap.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { lockActor } from '../../db/locks.ts';
 import {
@@ -17,18 +18,6 @@ import { sendMessage } from './sendMessage.ts';
 import { MAX_MESSAGES_PER_MINUTE } from './storeMessage.ts';
 
 const server = setUpTestServer();
-
-async function waitForBlockedStatement() {
-  await vi.waitUntil(
-    async () => {
-      const { rowCount } = await server.context.db.execute(
-        sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-      );
-      return rowCount === 1;
-    },
-    { timeout: 20_000 },
-  );
-}
 
 test('sendMessage stores one message when a clientId is repeated, also concurrently', async () => {
   const { ada, conversationId } = await createConversationPair(server.context);
@@ -118,7 +107,7 @@ test('sendMessage stores nothing when the sender’s deletion commits while it w
   const { outcome } = await runTransaction(server.context, async (context) => {
     await lockActor(context, ada.id);
     const outcome = createMessage(server.context, conversationId, ada).catch((error) => error);
-    await waitForBlockedStatement();
+    await waitForBlockedQueries(server.context, 1);
     await context.db.update(users).set({ deletedAt: new Date() }).where(eq(users.id, ada.id));
     return { outcome };
   });

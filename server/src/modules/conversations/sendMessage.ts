@@ -1,7 +1,6 @@
-import { and, DrizzleQueryError, eq, isNull, sql } from 'drizzle-orm';
-import { DatabaseError } from 'pg';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { getFirstRow } from '../../db/database.ts';
+import { getFirstRow, isUniqueViolation } from '../../db/database.ts';
 import { lockActor } from '../../db/locks.ts';
 import { attachments } from '../../db/schema/index.ts';
 import { ApiError, createNotFoundError } from '../../errors.ts';
@@ -16,15 +15,6 @@ import {
   storeMessage,
   type NewMessage,
 } from './storeMessage.ts';
-
-/** Two sockets sent the same `clientId` at once, and the other one committed first. */
-function isRepeatedClientId(error: unknown): boolean {
-  return (
-    error instanceof DrizzleQueryError &&
-    error.cause instanceof DatabaseError &&
-    error.cause.constraint === 'messages_sender_id_client_id_key'
-  );
-}
 
 async function assertUnsentAttachment(
   context: Context,
@@ -86,7 +76,8 @@ export async function sendMessage(
   message: NewMessage,
 ): Promise<Message> {
   await storeMessage(context, senderId, message).catch((error: unknown) => {
-    if (!isRepeatedClientId(error)) {
+    // Two sockets can send the same `clientId` at once. The other one then committed first.
+    if (!isUniqueViolation(error, 'messages_sender_id_client_id_key')) {
       throw error;
     }
   });

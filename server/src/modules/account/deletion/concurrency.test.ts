@@ -1,40 +1,20 @@
 import { eq, sql } from 'drizzle-orm';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createAccountFixture } from '../../../../test/accountFixtures.ts';
 import { getUserRow } from '../../../../test/collaborationFixtures.ts';
 import { createConversationPair, createMessage } from '../../../../test/conversationFactories.ts';
 import { createProposal, createTask, createUser } from '../../../../test/factories.ts';
+import { runBehindLocks } from '../../../../test/overlap.ts';
 import { setUpTestServer } from '../../../../test/testServer.ts';
 import { lockTask, lockUsers } from '../../../db/locks.ts';
 import { collaborations, follows, messages, tasks } from '../../../db/schema/index.ts';
-import { runTransaction } from '../../../db/transaction.ts';
 import { ApiError } from '../../../errors.ts';
 
 const server = setUpTestServer();
 
-async function waitForBlockedQueries(expectedCount: number): Promise<void> {
-  await vi.waitFor(
-    async () => {
-      const { rowCount } = await server.context.db.execute(
-        sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-      );
-      expect(rowCount).toBe(expectedCount);
-    },
-    { timeout: 10_000, interval: 5 },
-  );
-}
-
-/** Starts each operation while `lock` is held, so that they overlap in the given order. */
-async function runOverlapping(lock, operations): Promise<number[]> {
-  const results = [];
-  await runTransaction(server.context, async (context) => {
-    await lock(context);
-    for (const operation of operations) {
-      results.push(operation());
-      await waitForBlockedQueries(results.length);
-    }
-  });
-  return (await Promise.all(results)).map((result) => result.status);
+async function runOverlapping(acquireLocks, operations): Promise<number[]> {
+  const responses = await runBehindLocks(server.context, acquireLocks, operations);
+  return responses.map((response) => response.status);
 }
 
 function countActiveCollaborations(): Promise<number> {

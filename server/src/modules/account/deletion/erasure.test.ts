@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { createAccountFixture, MARKERS } from '../../../../test/accountFixtures.ts';
+import { createAccountFixture, MARKERS, PARTNER_MARKER } from '../../../../test/accountFixtures.ts';
 import { setUpTestServer } from '../../../../test/testServer.ts';
 import { startJobRunner } from '../../../jobs/jobRunner.ts';
 import { DAY_MS } from '../../../utils/time.ts';
@@ -18,7 +18,7 @@ async function findColumnsContaining(texts: string[]): Promise<Record<string, st
       and relnamespace::regnamespace::text not in ('pg_catalog', 'information_schema')`);
   const cells = tables.map(
     ({ name }) =>
-      `select '${name}.' || key as name, value from ${name} record, jsonb_each_text(to_jsonb(record))`,
+      `select '${name}.' || entry.key as name, entry.value from ${name} record, jsonb_each_text(to_jsonb(record)) entry`,
   );
   // A bytea value is rendered in hexadecimal.
   const { rows } = await db.execute<{ needle: string; names: string[] }>(sql`
@@ -99,5 +99,5 @@ test('no text remains once both members are deleted and the report snapshots hav
   server.clock.advance(90 * DAY_MS);
   await runDailyJobs(server.context);
 
-  expect(await findColumnsContaining(['zqx'])).toEqual({});
+  expect(await findColumnsContaining([...Object.values(MARKERS), PARTNER_MARKER])).toEqual({});
 });
