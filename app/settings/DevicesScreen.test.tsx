@@ -41,7 +41,9 @@ test('DevicesScreen revokes one device once the user confirms', async () => {
 
   await confirmRevocation('Sign out iPad Air');
 
-  expect(api.getRequests('delete', '/me/sessions/{id}')).toMatchObject([{ path: { id: 'tablet' } }]);
+  expect(api.getRequests('delete', '/me/sessions/{id}')).toMatchObject([
+    { path: { id: 'tablet' } },
+  ]);
 });
 
 test('DevicesScreen revokes all other devices once the user confirms', async () => {

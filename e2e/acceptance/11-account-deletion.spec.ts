@@ -1,5 +1,8 @@
 import { createAccountFixture, MARKERS } from '../../server/test/accountFixtures';
-import { createCompletedCollaboration, REVIEW_INPUT } from '../../server/test/collaborationFixtures';
+import {
+  createCompletedCollaboration,
+  REVIEW_INPUT,
+} from '../../server/test/collaborationFixtures';
 import { confirmDeletion } from '../steps/settings';
 import { expect, test } from '../support/fixtures';
 
@@ -43,11 +46,11 @@ test('check 11: every screen of the other party opens after a deletion', async (
     '': 'For You',
     messages: 'Former researcher',
     [`conversations/${ids.directConversationId}`]: 'This message was deleted',
-    collaborations: 'Former researcher',
+    collaborations: 'Finished',
     'collaborations?segment=tasks': 'Task about oxides',
     'collaborations?segment=proposals': 'Declined',
     ...Object.fromEntries(
-      collaborations.map(({ id }) => [`collaborations/${id}`, `Terms of ${MARKERS.agreement}`]),
+      collaborations.map(({ id }) => [`collaborations/${id}`, 'Post the samples']),
     ),
     [`proposals/${declinedProposal?.id}`]: 'Declined',
     [`tasks/${ids.partnerTaskId}`]: 'Task about oxides',

@@ -93,11 +93,14 @@ async function sendProposal(
 /** Returns the collaboration's API path and its task's id. */
 async function startCollaboration(
   server: Server,
-  owner: TestUser,
-  collaborator: TestUser,
+  user: TestUser,
+  partner: TestUser,
+  userRole: 'owner' | 'collaborator',
 ): Promise<{ path: string; taskId: string }> {
-  const taskId = await createMarkedTask(server, owner, MARKERS.agreement);
-  const proposalId = await sendProposal(server, collaborator, taskId, MARKERS.agreement);
+  const [owner, collaborator] = userRole === 'owner' ? [user, partner] : [partner, user];
+  const getMarker = (author: TestUser): string => (author === user ? MARKERS.agreement : 'quartz');
+  const taskId = await createMarkedTask(server, owner, getMarker(owner));
+  const proposalId = await sendProposal(server, collaborator, taskId, getMarker(collaborator));
   const ownerApi = createStrictClient(server, owner);
   const { body } = await ownerApi.post(`/proposals/${proposalId}/accept`, { version: 1 });
   await ownerApi.post(`/collaborations/${body.id}/milestones`, { title: 'Post the samples' });
@@ -204,7 +207,7 @@ async function createCollaborations(
 ): Promise<string> {
   const userApi = createStrictClient(server, user);
   const partnerApi = createStrictClient(server, partner);
-  const completed = await startCollaboration(server, user, partner);
+  const completed = await startCollaboration(server, user, partner, 'owner');
   for (const api of [userApi, partnerApi]) {
     await api.post(`${completed.path}/confirm`);
   }
@@ -216,10 +219,10 @@ async function createCollaborations(
     rating: 3,
     comment: `Working with ${MARKERS.name} went well.`,
   });
-  const cancelled = await startCollaboration(server, partner, user);
+  const cancelled = await startCollaboration(server, user, partner, 'collaborator');
   await userApi.post(`${cancelled.path}/cancel`, { reason: MARKERS.cancellation });
-  await startCollaboration(server, user, partner);
-  return (await startCollaboration(server, partner, user)).taskId;
+  await startCollaboration(server, user, partner, 'owner');
+  return (await startCollaboration(server, user, partner, 'collaborator')).taskId;
 }
 
 /** Creates a user who has used every feature, most of them with `partner`. */
