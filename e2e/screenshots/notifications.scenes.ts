@@ -12,6 +12,7 @@ import {
 } from '../../server/test/factories';
 import { createOpenCase } from '../../server/test/moderationFactories';
 import { sendProposal } from '../steps/proposals';
+import { addTag } from '../steps/tags';
 import { defineScenes, type SceneSetup } from './harness/defineScenes';
 
 /** Creates a user whose notifications span three weeks. `actorName` sends the newest one. */
@@ -108,6 +109,21 @@ defineScenes('notifications', [
         link: `tasks/${task.id}`,
         steps: (app) => sendProposal(app, getFutureDate(server.context, 20)),
       };
+    },
+  },
+  {
+    name: 'weekly-offer',
+    isStatic: true,
+    setup: async ({ server }) => {
+      const profile = { displayName: '', fields: [], profileCompletedAt: null };
+      return { user: await createUser(server.context, profile) };
+    },
+    steps: async (app) => {
+      await app.getByRole('textbox', { name: 'Name' }).fill('Maya Okafor');
+      await app.getByRole('button', { name: 'Next' }).click();
+      await addTag(app, 'Fields', 'Materials chemistry');
+      await app.getByRole('button', { name: 'Finish now' }).click();
+      await app.getByRole('button', { name: 'Email me weekly' }).waitFor();
     },
   },
 ]);

@@ -32,3 +32,10 @@ test('showToast runs the action and dismisses the toast when the action is press
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Deleted')).toBeNull();
 });
+
+test('showToast drops a low-priority toast while a normal one is visible', async () => {
+  await act(async () => showToast('Not saved'));
+  await act(async () => showToast('New message', { isLowPriority: true }));
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+  expect(screen.queryByText('New message')).toBeNull();
+});
