@@ -61,7 +61,7 @@ test('blocking a collaborator offers to cancel the work, and unblocking brings b
   const blocked = await openApp({ user: collaborator, link: `collaborations/${collaboration.id}` });
   await expect(blocked.getByText('Cancelled', { exact: true })).toBeVisible();
   await blocked.launch(`users/${owner.id}`);
-  await expect(blocked.getByText(/no longer available/i).first()).toBeVisible();
+  await expect(blocked.getByText('This profile isn’t available')).toBeVisible();
 
   await app.launch('settings');
   await app.getByRole('button', { name: /^Blocked/ }).click();
