@@ -70,7 +70,7 @@ test('blocking a collaborator offers to cancel the work, and unblocking brings b
   await expect(app.getByText('No one is blocked')).toBeVisible();
 
   await blocked.launch(`users/${owner.id}`);
-  await expect(blocked.getByRole('button', { name: 'Follow', exact: true })).toBeVisible();
+  await expect(blocked.getByRole('button', { name: 'Follow Lena Brandt' })).toBeVisible();
 });
 
 test('a suspension replaces the open app with its reason until the user is reinstated', async ({

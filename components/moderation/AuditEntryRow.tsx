@@ -25,6 +25,7 @@ export function AuditEntryRow({ entry, onPress }: AuditEntryRowProps): ReactElem
         target: t(`targetNouns.${targetType}`),
       })}
       subtitle={`${signature}\n${t('audit.reason', { reason })}`}
+      titleLines={4}
       subtitleLines={onPress ? 4 : 0}
       leading={<IconAvatar {...ACTION_APPEARANCE[action]} />}
       onPress={onPress}

@@ -10,6 +10,7 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { useSubmit } from '@/components/forms/useSubmit';
+import { FieldError } from '@/ui/Field';
 import { RadioGroup } from '@/ui/RadioGroup';
 
 import { REASON_ICONS } from './appearance';
@@ -45,7 +46,13 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
       overline={t('report.overline', { target: t(`targetNouns.${target.targetType}`) })}
       title={t('report.title')}
       subtitle={t(target.targetType === 'message' ? 'report.messagePrivacy' : 'report.privacy')}
-      footer={<SubmitButton submission={submission} icon="flag" label={t('report.submit')} />}
+      footer={
+        <>
+          {/* On a small phone the end of the list of reasons is below the fold. */}
+          <FieldError message={fieldState.error?.message} />
+          <SubmitButton submission={submission} icon="flag" label={t('report.submit')} />
+        </>
+      }
     >
       <RadioGroup
         variant="rows"
@@ -57,7 +64,6 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
         }))}
         value={field.value}
         onChange={field.onChange}
-        error={fieldState.error?.message}
       />
       <FormTextField
         control={form.control}
