@@ -67,6 +67,9 @@ export function DeleteAccountScreen(): ReactElement {
         />
       }
     >
+      <SettingsGroup label={t('deletion.before')}>
+        <ExportRow />
+      </SettingsGroup>
       {CONSEQUENCE_GROUPS.map((group) => (
         <SettingsGroup key={group.name} label={t(`deletion.${group.name}`)}>
           {group.items.map(({ name, icon }) => (
@@ -79,9 +82,6 @@ export function DeleteAccountScreen(): ReactElement {
           ))}
         </SettingsGroup>
       ))}
-      <SettingsGroup label={t('deletion.before')}>
-        <ExportRow />
-      </SettingsGroup>
     </StackScrollScreen>
   );
 }

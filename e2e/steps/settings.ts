@@ -10,6 +10,7 @@ export async function openSettings(app: Device): Promise<void> {
 export async function confirmDeletion(app: Device): Promise<void> {
   await app.getByRole('button', { name: 'Delete account' }).click();
   await app.getByRole('button', { name: 'Delete for good' }).click();
+  await expect(app.getByText('Your account is deleted')).toBeVisible();
   await expect(app.getByRole('button', { name: 'Continue with email' })).toBeVisible();
 }
 

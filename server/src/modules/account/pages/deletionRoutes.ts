@@ -45,7 +45,7 @@ function buildCodePage(email: string): PageContent {
     ],
     submitLabel: 'Delete my account',
     link: { label: 'Start again', url: PATH },
-    note: 'Your account is deleted at once. This can’t be undone.',
+    note: 'Your account will be deleted at once. This can’t be undone.',
   };
 }
 
