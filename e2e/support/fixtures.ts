@@ -16,9 +16,19 @@ export interface Fixtures {
   openApp: (options?: DeviceOptions & { link?: string }) => Promise<Device>;
 }
 
-export const test = baseTest.extend<Fixtures>({
-  server: async ({}, use) => {
-    const server = await startTestServer();
+interface WorkerFixtures {
+  /** The database that each test's server starts from. By default it has only the vocabulary. */
+  templateDatabaseUrl: string;
+}
+
+export const test = baseTest.extend<Fixtures, WorkerFixtures>({
+  templateDatabaseUrl: [
+    ({}, use) => use(process.env.E2E_TEMPLATE_DATABASE_URL ?? ''),
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  server: async ({ templateDatabaseUrl }, use) => {
+    const server = await startTestServer(templateDatabaseUrl);
     await use(server);
     await server.stop();
   },

@@ -8,8 +8,8 @@ export interface TestServer extends DevServer {
 }
 
 /** Starts the server on a clone of the template database, which `stop` drops. */
-export async function startTestServer(): Promise<TestServer> {
-  const databaseUrl = await cloneDatabase(process.env.E2E_TEMPLATE_DATABASE_URL ?? '');
+export async function startTestServer(templateDatabaseUrl: string): Promise<TestServer> {
+  const databaseUrl = await cloneDatabase(templateDatabaseUrl);
   const clock = new TestClock();
   const mailer = new FakeMailer();
   const server = await startDevServer({ databaseUrl, clock, mailer });

@@ -2,19 +2,12 @@ import { migrateDatabase } from '../src/db/migrate.ts';
 import { users } from '../src/db/schema/index.ts';
 import { startJobRunner } from '../src/jobs/jobRunner.ts';
 import {
-  createDevDatabaseIfMissing,
-  describeConnectionError,
   DEV_DATABASE_URL,
 } from './devDatabase.ts';
 import { getNetworkHostname } from './getNetworkHostname.ts';
 import { printTestLogins } from './printTestLogins.ts';
 import { seedCommunity } from './seed/seedCommunity.ts';
 import { createDevContext, startDevServer } from './startDevServer.ts';
-
-await createDevDatabaseIfMissing().catch((error: Error) => {
-  console.error(describeConnectionError(error));
-  process.exit(1);
-});
 
 const { context, pool } = createDevContext({ databaseUrl: DEV_DATABASE_URL });
 await migrateDatabase(pool);
