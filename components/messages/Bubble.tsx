@@ -39,6 +39,7 @@ export function Bubble({
       style={({ pressed }) => [
         styles.bubble,
         styles[variant],
+        isFlush && styles.flush,
         isOwn ? styles.own : styles.other,
         pressed && styles.pressed,
       ]}
@@ -60,6 +61,8 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  // Plots and scans are often white, like the screen behind them.
+  flush: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.control },
   own: { alignSelf: 'flex-end', borderBottomRightRadius: TAIL_RADIUS },
   other: { alignSelf: 'flex-start', borderBottomLeftRadius: TAIL_RADIUS },
   received: { backgroundColor: colors.control },

@@ -8,7 +8,7 @@ import { Text } from '@/ui/Text';
 
 import { EducationRow } from './EducationRow';
 
-const COLLAPSED_TAG_COUNT = 12;
+const COLLAPSED_TAG_COUNT = 8;
 const COLLAPSED_BIO_LENGTH = 280;
 const COLLAPSED_BIO_LINE_COUNT = 4;
 

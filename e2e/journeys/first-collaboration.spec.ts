@@ -22,7 +22,11 @@ test('two new researchers go from a fresh install to a collaboration', async ({
 }) => {
   const ownerApp = await openApp({});
   await test.step('the owner signs up and posts a task', async () => {
-    await signUp(ownerApp, server, { email: 'lena@example.org', name: 'Lena Brandt', field: FIELD });
+    await signUp(ownerApp, server, {
+      email: 'lena@example.org',
+      name: 'Lena Brandt',
+      field: FIELD,
+    });
     await fillWizardUntilExpertise(ownerApp, {
       title: TITLE,
       type: 'Instrument run',

@@ -61,11 +61,11 @@ test('a historian matches a co-author across spellings, compares proposals and a
   await test.step('the historian compares the two proposals', async () => {
     await historianApp.getByRole('button', { name: /^2 proposals/ }).click();
     await historianApp.getByRole('button', { name: 'Compare' }).click();
-    await expect(historianApp.getByLabel('Rachel Stone, Shared expertise')).toContainText(
-      'Palaeography',
-    );
-    await expect(historianApp.getByLabel('Yusuf Demir, Terms')).toContainText(OTHER_TERMS);
-    await expect(historianApp.getByLabel('Yusuf Demir, Done by')).toContainText('After due date');
+    const getCell = (label: string) => historianApp.getByLabel(label).locator('..');
+    await expect(getCell('Rachel Stone, Shared expertise')).toContainText('Palaeography');
+    await expect(getCell('Yusuf Demir, Shared expertise')).toContainText('None listed');
+    await expect(getCell('Yusuf Demir, Terms')).toContainText(OTHER_TERMS);
+    await expect(getCell('Yusuf Demir, Done by')).toContainText('After due date');
   });
 
   await test.step('accepting the co-author declines the other proposal', async () => {

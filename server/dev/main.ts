@@ -1,10 +1,9 @@
 import { migrateDatabase } from '../src/db/migrate.ts';
 import { users } from '../src/db/schema/index.ts';
 import { startJobRunner } from '../src/jobs/jobRunner.ts';
-import {
-  DEV_DATABASE_URL,
-} from './devDatabase.ts';
+import { DEV_DATABASE_URL } from './devDatabase.ts';
 import { getNetworkHostname } from './getNetworkHostname.ts';
+import { createPreviewLinkMiddleware } from './previewLinks.ts';
 import { printTestLogins } from './printTestLogins.ts';
 import { seedCommunity } from './seed/seedCommunity.ts';
 import { createDevContext, startDevServer } from './startDevServer.ts';
@@ -22,6 +21,7 @@ const port = Number(process.env.PORT ?? 3000);
 const server = await startDevServer({
   databaseUrl: DEV_DATABASE_URL,
   port,
+  middleware: [createPreviewLinkMiddleware(Number(process.env.RCT_METRO_PORT ?? 8081))],
   environment: {
     HOST: process.env.HOST ?? '0.0.0.0',
     PUBLIC_URL: process.env.PUBLIC_URL ?? `http://${getNetworkHostname()}:${port}`,

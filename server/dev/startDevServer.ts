@@ -1,3 +1,4 @@
+import type { MiddlewareHandler } from 'hono';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { parseConfig } from '../src/config.ts';
@@ -15,6 +16,7 @@ export interface DevServerOptions {
   clock?: Clock;
   mailer?: Mailer;
   logger?: Logger;
+  middleware?: MiddlewareHandler[];
   /** Overrides configuration variables. */
   environment?: Record<string, string | undefined>;
 }
@@ -52,7 +54,7 @@ export function createDevContext(options: DevServerOptions): { context: Context;
 /** Serves the API on a migrated database. It runs no scheduled jobs. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const { context, pool } = createDevContext(options);
-  const server = await startServer(context, browserMiddleware);
+  const server = await startServer(context, [...browserMiddleware, ...(options.middleware ?? [])]);
   const url = `http://127.0.0.1:${server.port}`;
   context.config.PUBLIC_URL = options.environment?.PUBLIC_URL ?? url;
   return {

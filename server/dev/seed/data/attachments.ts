@@ -14,7 +14,7 @@ const PEAKS = [
 ];
 const SAMPLE_COUNT = 720;
 
-const PLOT_HEIGHT = 480;
+const PLOT_HEIGHT = 540;
 const PLOT_MAX_COUNTS = 1050;
 const PLOT_COLOR = [32, 92, 176, 255];
 

@@ -11,7 +11,7 @@ export const openHeritageTasks: SeedTask[] = [
       'A white crust is spreading over the blue areas of two panels. XRF finds lead, potassium and sulphur, and the infrared spectra are ambiguous. I have five scrapings, each smaller than a grain of salt.',
     deliverables: 'Phase identification for each scraping. The samples must come back.',
     fields: ['Heritage science', 'Materials chemistry'],
-    techniques: ['X-ray diffraction', 'Raman spectroscopy', 'Pigment analysis'],
+    techniques: ['X-ray diffraction', 'Raman spectroscopy'],
     instruments: ['Diffractometer', 'Raman spectrometer'],
     daysAgo: 5,
     startInDays: 10,
