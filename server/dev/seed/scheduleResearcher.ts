@@ -3,6 +3,7 @@ import { users } from '../../src/db/schema/index.ts';
 import { deleteAccount } from '../../src/modules/account/deletion/deleteAccount.ts';
 import { setModeratorRole } from '../../src/modules/moderation/moderatorRole.ts';
 import { importPublications } from '../../src/modules/publications/savePublications.ts';
+import { publicationInputSchema } from '../../src/modules/publications/schemas.ts';
 import { profileUpdateSchema } from '../../src/modules/users/schemas.ts';
 import { updateProfile } from '../../src/modules/users/updateProfile.ts';
 import type { SeedResearcher } from './data/types.ts';
@@ -19,7 +20,7 @@ export function scheduleResearcher(timeline: Timeline, researcher: SeedResearche
     );
     timeline.userIds.set(key, user.id);
     await updateProfile(context, user, profileUpdateSchema.parse(profile));
-    await importPublications(context, user, publications);
+    await importPublications(context, user, publicationInputSchema.array().parse(publications));
     if (isModerator) {
       await setModeratorRole(context, email, true);
     }
