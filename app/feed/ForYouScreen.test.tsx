@@ -4,7 +4,7 @@ import { getQueryData, type Schemas } from '@/api';
 import { updateCachedTask } from '@/api/tasks';
 import * as tagChipsModule from '@/components/tags/TagChips';
 import { acceptSimilarIdeaExplanation } from '@/stores/similarIdea';
-import { FakeApi } from '@/test/FakeApi';
+import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import { createTask } from '@/test/fixtures/tasks';
 import { createMe } from '@/test/fixtures/users';
 import { renderScreen } from '@/test/renderScreen';
@@ -112,4 +112,18 @@ test('ForYouScreen renders only the affected card when a lightbulb is tapped', a
 
   expect(await screen.findByText('7')).toBeOnTheScreen();
   expect(getRenderedCards()).toEqual(new Set(['History']));
+});
+
+test.each([
+  ['has tasks', createFeedApi([MATCH]), 'Matching task'],
+  ['is empty', createFeedApi([]), PROMPT],
+  ['is loading', new FakeApi().on('get', '/feed', createPendingReply), 'Open tasks'],
+  ['failed', new FakeApi().on('get', '/feed', createErrorResponse(500)), 'Retry'],
+])('ForYouScreen opens Saved tasks when the feed %s', async (_, api, expectedText) => {
+  const { getCurrentRoute } = await renderScreen(ForYouScreen, { api, me: EXPERT });
+  await screen.findByText(expectedText);
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Saved tasks' }));
+
+  expect(getCurrentRoute()?.name).toBe('SavedTasks');
 });

@@ -58,11 +58,18 @@ export function ForYouScreen({ navigation }: ScreenProps<'ForYou'>): ReactElemen
         }
         ItemSeparatorComponent={CardSeparator}
         header={
-          showsPrompt ? (
-            <View style={styles.prompt}>
-              <Notice {...prompt} />
-            </View>
-          ) : null
+          <>
+            {showsPrompt && (
+              <View style={styles.prompt}>
+                <Notice {...prompt} />
+              </View>
+            )}
+            {!firstTask && (
+              <SectionLabel padded action={savedTasksLink}>
+                {t('sections.all')}
+              </SectionLabel>
+            )}
+          </>
         }
         skeleton={<CardsSkeleton count={3} />}
         empty={<EmptyState {...prompt} message={t('prompt.noTasks')} />}
