@@ -44,7 +44,7 @@ function EditTaskForm({ task }: { task: Task }): ReactElement {
     {
       invalidates: OWN_TASK_PATHS,
       onSuccess: (updatedTask) => {
-        navigation.goBack();
+        if (navigation.isFocused()) navigation.goBack();
         updateCachedTask(task.id, updatedTask);
         showToast(t('edit.saved'));
       },

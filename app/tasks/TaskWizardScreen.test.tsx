@@ -150,3 +150,18 @@ test('TaskWizardScreen copies a closed task without its dates', async () => {
 
   expect(getDraft()?.values).toEqual({ ...getTaskValues(TASK), startDate: '', dueDate: '' });
 });
+
+test('TaskWizardScreen leaves the tabs in place when the response arrives after it was closed', async () => {
+  const response = Promise.withResolvers<typeof TASK>();
+  const api = new FakeApi().on('post', '/tasks', () => response.promise);
+  const { getCurrentRoute } = await renderDraft('review', {}, api);
+  await pressButton('Publish');
+  await pressButton('Close');
+  await fireEvent.press(screen.getByRole('button', { name: /^Keep/ }));
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Tabs'));
+
+  await act(() => response.resolve(TASK));
+
+  await waitFor(() => expect(getDraft()).toBeNull());
+  expect(getCurrentRoute()?.name).toBe('Tabs');
+});

@@ -16,7 +16,8 @@ export function TaskWizardScreen({ route, navigation }: ScreenProps<'TaskWizard'
   const promptForPushPermission = usePushPermissionPrompt();
 
   function handlePublished(task: Task): void {
-    navigation.replace('Task', { taskId: task.id });
+    // `replace` acts on the top route, which is another screen if the wizard was closed meanwhile.
+    if (navigation.isFocused()) navigation.replace('Task', { taskId: task.id });
     showToast(t('wizard.published'));
     promptForPushPermission();
   }

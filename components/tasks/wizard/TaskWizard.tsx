@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,14 +22,15 @@ import { useTaskWizard } from './useTaskWizard';
 
 /** Android's back button opens the previous step, if there is one. */
 function useHardwareBack(goBack: (() => void) | undefined): void {
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (Platform.OS !== 'android' || !goBack) return undefined;
+    if (Platform.OS !== 'android' || !isFocused || !goBack) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       goBack();
       return true;
     });
     return () => subscription.remove();
-  }, [goBack]);
+  }, [isFocused, goBack]);
 }
 
 function useCloseWizard(hasDraft: boolean): () => void {
