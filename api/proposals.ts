@@ -12,7 +12,10 @@ export const PROPOSAL_DEPENDENT_PATHS: PathPattern[] = [
   '/tasks*',
   '/me/proposals',
   '/me/tasks',
+  '/me/saved-tasks',
+  '/users/{id}/tasks',
   '/feed',
+  '/search',
   '/conversations*',
 ];
 

@@ -9,7 +9,12 @@ export type Task = Schemas['Task'];
 export type TaskSummary = Schemas['TaskSummary'];
 
 /** The reads that change when the viewer publishes, edits or closes a task. */
-export const OWN_TASK_PATHS: PathPattern[] = ['/tasks*', '/me/tasks', '/users/{id}/tasks'];
+export const OWN_TASK_PATHS: PathPattern[] = [
+  '/tasks*',
+  '/me/tasks',
+  '/users/{id}/tasks',
+  '/search',
+];
 
 /** A null `taskId` disables the request. */
 export function useTask(taskId: string | null): Query<Task> {
@@ -42,7 +47,7 @@ export function updateCachedTask(taskId: string, changes: Partial<Task>): () => 
 
 export function useCloseTask(taskId: string): Write<[]> {
   return useWrite((api) => api.post('/tasks/{id}/close', { path: { id: taskId } }), {
-    invalidates: [...OWN_TASK_PATHS, '/proposals*'],
+    invalidates: [...OWN_TASK_PATHS, '/proposals*', '/conversations*'],
     onSuccess: (task) => updateCachedTask(taskId, task),
   });
 }
