@@ -1,3 +1,6 @@
+import { randomUUID } from 'expo-crypto';
+
+import { saveFormDraft, type FormDraft, type FormDraftsState } from './formDrafts';
 import { createUserStore } from './userStores';
 
 export interface ProposalValues {
@@ -7,29 +10,23 @@ export interface ProposalValues {
   estimatedDate: string;
 }
 
-interface ProposalDraft {
+interface ProposalDraft extends FormDraft<ProposalValues> {
   taskTitle: string;
-  values: ProposalValues;
-  idempotencyKey: string;
 }
 
-interface ProposalDraftsState {
-  /** Keyed by task id. */
-  drafts: Record<string, ProposalDraft>;
-}
-
-export const useProposalDraftsStore = createUserStore<ProposalDraftsState>({
+/** Keyed by task id. */
+export const useProposalDraftsStore = createUserStore<FormDraftsState<ProposalDraft>>({
   name: 'proposalDrafts',
   initialState: { drafts: {} },
   hasUnsentWork: ({ drafts }) => Object.keys(drafts).length > 0,
 });
 
-export function saveProposalDraft(taskId: string, draft: ProposalDraft): void {
-  useProposalDraftsStore.setState(({ drafts }) => ({ drafts: { ...drafts, [taskId]: draft } }));
-}
-
-export function deleteProposalDraft(taskId: string): void {
-  useProposalDraftsStore.setState(({ drafts }) => ({
-    drafts: Object.fromEntries(Object.entries(drafts).filter(([id]) => id !== taskId)),
-  }));
+/**
+ * A draft outlives a request whose response was lost. Once that proposal is withdrawn, the draft
+ * needs a new Idempotency-Key, or sending it would return the withdrawn proposal.
+ */
+export function renewProposalDraftKey(taskId: string): void {
+  const draft = useProposalDraftsStore.getState().drafts[taskId];
+  if (!draft) return;
+  saveFormDraft(useProposalDraftsStore, taskId, { ...draft, idempotencyKey: randomUUID() });
 }

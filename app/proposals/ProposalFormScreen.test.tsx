@@ -1,6 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { saveProposalDraft, useProposalDraftsStore } from '@/stores/proposalDrafts';
+import { cacheProposal } from '@/api/proposals';
+import { saveFormDraft } from '@/stores/formDrafts';
+import { useProposalDraftsStore } from '@/stores/proposalDrafts';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createProposal } from '@/test/fixtures/proposals';
 import { createTask } from '@/test/fixtures/tasks';
@@ -25,7 +27,7 @@ function renderDraft(api) {
   return renderScreen(ProposalFormScreen, {
     params: { taskId: task.id },
     api,
-    beforeRender: () => saveProposalDraft(task.id, draft),
+    beforeRender: () => saveFormDraft(useProposalDraftsStore, task.id, draft),
   });
 }
 
@@ -89,4 +91,29 @@ test('ProposalFormScreen prefills a proposal that is being resent', async () => 
   });
 
   expect(await screen.findByDisplayValue(approach)).toBeOnTheScreen();
+});
+
+test('ProposalFormScreen leaves the tabs in place when the response arrives after it was closed', async () => {
+  const response = Promise.withResolvers<typeof proposal>();
+  const { getCurrentRoute } = await renderDraft(
+    createApi().on('post', '/tasks/{id}/proposals', () => response.promise),
+  );
+  await pressButton('Send proposal');
+  await pressButton('Close');
+
+  await act(() => response.resolve(proposal));
+
+  expect(await screen.findByText('Proposal sent')).toBeOnTheScreen();
+  expect(getCurrentRoute()?.name).toBe('Tabs');
+});
+
+test('ProposalFormScreen updates an untouched field when the edited proposal changes elsewhere', async () => {
+  const params = { taskId: task.id, proposalId: proposal.id };
+  await renderScreen(ProposalFormScreen, { params, api: createApi() });
+  await fireEvent.changeText(await screen.findByLabelText('Your approach'), 'Typed here');
+
+  await act(() => cacheProposal({ ...proposal, terms: 'Changed elsewhere' }));
+
+  expect(await screen.findByDisplayValue('Changed elsewhere')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Typed here')).toBeOnTheScreen();
 });

@@ -16,7 +16,12 @@ import { pickProposalValues } from './useNewProposalForm';
 export function EditProposalForm({ proposal }: { proposal: Proposal }): ReactElement {
   const { t } = useTranslation('proposals');
   const navigation = useNavigation();
-  const form = useForm({ mode: 'onTouched', defaultValues: pickProposalValues(proposal) });
+  // Untouched fields follow the proposal, which can be an outdated cached copy at first.
+  const form = useForm({
+    mode: 'onTouched',
+    values: pickProposalValues(proposal),
+    resetOptions: { keepDirtyValues: true },
+  });
   useDiscardGuard(form);
   const submission = useSubmit(
     form,

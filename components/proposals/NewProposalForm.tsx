@@ -4,11 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import {
-  deleteProposalDraft,
-  useProposalDraftsStore,
-  type ProposalValues,
-} from '@/stores/proposalDrafts';
+import { deleteFormDraft } from '@/stores/formDrafts';
+import { useProposalDraftsStore, type ProposalValues } from '@/stores/proposalDrafts';
 import { Button } from '@/ui/Button';
 import { useDialog } from '@/ui/Dialog';
 
@@ -43,7 +40,7 @@ export function NewProposalForm({
       destructive: true,
     });
     if (!isConfirmed) return;
-    deleteProposalDraft(taskId);
+    deleteFormDraft(useProposalDraftsStore, taskId);
     navigation.goBack();
   }
 

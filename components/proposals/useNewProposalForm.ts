@@ -1,19 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { cacheProposal, PROPOSAL_DEPENDENT_PATHS } from '@/api/proposals';
 import { updateCachedTask } from '@/api/tasks';
 import { useSubmit, type Submission } from '@/components/forms/useSubmit';
 import { usePushPermissionPrompt } from '@/components/notifications/usePushPermissionPrompt';
-import {
-  deleteProposalDraft,
-  saveProposalDraft,
-  useProposalDraftsStore,
-  type ProposalValues,
-} from '@/stores/proposalDrafts';
+import { deleteFormDraft, useDraftForm } from '@/stores/formDrafts';
+import { useProposalDraftsStore, type ProposalValues } from '@/stores/proposalDrafts';
 import { playHeavyHaptic } from '@/ui/theme';
+import { showToast } from '@/ui/Toast';
 
 interface NewProposalFormState {
   form: UseFormReturn<ProposalValues>;
@@ -34,30 +30,14 @@ export function useNewProposalForm(
   taskTitle: string,
   prefill: ProposalValues | undefined,
 ): NewProposalFormState {
+  const { t } = useTranslation('proposals');
   const navigation = useNavigation();
   const promptForPushPermission = usePushPermissionPrompt();
-  const [initialDraft] = useState(() => useProposalDraftsStore.getState().drafts[taskId]);
-  const [idempotencyKey] = useState(() => initialDraft?.idempotencyKey ?? randomUUID());
-  const form = useForm({
-    mode: 'onTouched',
-    defaultValues: pickProposalValues(initialDraft?.values ?? prefill),
-  });
-
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values, type }) => {
-          if (type === 'change')
-            saveProposalDraft(taskId, {
-              taskTitle,
-              values: pickProposalValues(values),
-              idempotencyKey,
-            });
-        },
-      }),
-    [subscribe, taskId, taskTitle, idempotencyKey],
+  const { form, idempotencyKey } = useDraftForm(
+    useProposalDraftsStore,
+    taskId,
+    pickProposalValues(prefill),
+    { taskTitle },
   );
 
   const submission = useSubmit(
@@ -68,14 +48,16 @@ export function useNewProposalForm(
       invalidates: PROPOSAL_DEPENDENT_PATHS,
       onSuccess: (proposal) => {
         const { id, status, declineCause } = proposal;
-        deleteProposalDraft(taskId);
+        deleteFormDraft(useProposalDraftsStore, taskId);
         cacheProposal(proposal);
         updateCachedTask(taskId, {
           viewerProposal: { id, status, declineCause },
           hasApplied: true,
         });
         playHeavyHaptic();
-        navigation.dispatch(StackActions.popTo('Task', { taskId }));
+        // popTo replaces the top route, which is another screen if the form was closed meanwhile.
+        if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('Task', { taskId }));
+        else showToast(t('form.sent'));
         promptForPushPermission();
       },
     },

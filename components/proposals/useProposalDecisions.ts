@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/api';
 import { setCachedCollaboration } from '@/api/collaborations';
 import { cacheProposal, PROPOSAL_DEPENDENT_PATHS, type Proposal } from '@/api/proposals';
+import { renewProposalDraftKey } from '@/stores/proposalDrafts';
 import { useDialog } from '@/ui/Dialog';
 import { playHeavyHaptic } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
@@ -50,6 +51,7 @@ export function useEndProposal(proposal: Proposal, action: 'decline' | 'withdraw
       invalidates: PROPOSAL_DEPENDENT_PATHS,
       onSuccess: (endedProposal) => {
         cacheProposal(endedProposal);
+        if (action === 'withdraw') renewProposalDraftKey(proposal.taskId);
         showToast(t(`${action}.done`), { tone: 'info' });
       },
     },

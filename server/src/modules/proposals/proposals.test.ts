@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import {
   createBlock,
@@ -7,7 +8,7 @@ import {
   getFutureDate,
 } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
-import { notifications } from '../../db/schema/index.ts';
+import { notifications, tasks } from '../../db/schema/index.ts';
 import { DAY_MS, MINUTE_MS } from '../../utils/time.ts';
 
 const server = setUpTestServer();
@@ -168,5 +169,24 @@ test('listOwnProposals omits the task when its owner has blocked the proposer', 
 
   expect((await server.as(proposer).get('/me/proposals')).body.items).toMatchObject([
     { task: null, allowedActions: ['withdraw'] },
+  ]);
+});
+
+test('listOwnProposals omits the task and allows only withdrawal when the task is hidden', async () => {
+  await sendProposal();
+  const hiddenAt = server.clock.now();
+  await server.context.db.update(tasks).set({ hiddenAt }).where(eq(tasks.id, task.id));
+
+  expect((await server.as(proposer).get('/me/proposals')).body.items).toMatchObject([
+    { task: null, status: 'pending', allowedActions: ['withdraw'] },
+  ]);
+});
+
+test('listOwnProposals returns a declined proposal without its task when the owner is deleted', async () => {
+  await sendProposal();
+  await server.as(owner).delete('/me');
+
+  expect((await server.as(proposer).get('/me/proposals')).body.items).toMatchObject([
+    { task: null, status: 'declined', declineCause: 'task_closed', allowedActions: [] },
   ]);
 });
