@@ -125,7 +125,10 @@ BEGIN
     FROM search_documents
     WHERE (scope = 'tasks' OR scope = 'researchers')
       AND lexemes @@ array_to_tsvector(ARRAY[removed_word])::text::tsquery
-    LIMIT 1;
+      -- Concurrent writers of a new word each store a row for it, so another row can remain.
+      AND NOT EXISTS (SELECT FROM search_words known WHERE known.word = removed_word)
+    LIMIT 1
+    ON CONFLICT DO NOTHING;
   END LOOP;
 END $$;
 

@@ -10,7 +10,7 @@ import {
 } from '../../../../test/collaborationFixtures.ts';
 import { createTask, createUser } from '../../../../test/factories.ts';
 import { setUpTestServer } from '../../../../test/testServer.ts';
-import { tags } from '../../../db/schema/index.ts';
+import { searchWords, tags } from '../../../db/schema/index.ts';
 import { runDailyJobs } from '../../../jobs/scheduledJobs.ts';
 import { DAY_MS } from '../../../utils/time.ts';
 
@@ -185,4 +185,13 @@ test('deleteAccount changes nothing when its last step fails', async () => {
   expect(response.status).toBe(500);
   expect((await server.as(user).get('/me')).body.bio).toBe(MARKERS.bio);
   expect((await server.as(partner).get(`/tasks/${partnerTaskId}`)).body.proposalCount).toBe(1);
+});
+
+test('deleteAccount succeeds when another document already has a row for a search word', async () => {
+  const user = await createUser(server.context);
+  const otherUser = await createUser(server.context);
+  // Two profiles that are saved simultaneously each store the words that are new.
+  await server.context.db.insert(searchWords).values({ documentId: otherUser.id, word: 'example' });
+
+  expect((await server.as(user).delete('/me')).status).toBe(204);
 });
