@@ -10,7 +10,7 @@ import { createSocketRouter } from './realtime/routes.ts';
 import type { SocketHub } from './realtime/SocketHub.ts';
 import { createApiRouter } from './routes.ts';
 
-/** `entryMiddleware` runs before every route. The production entry passes none. */
+/** `entryMiddleware` runs before every route. */
 export function createApp(
   context: Context,
   socketHub: SocketHub,

@@ -7,6 +7,7 @@ import { runDailyJobs } from './jobs/scheduledJobs.ts';
 import { createLogger } from './logger.ts';
 import { setModeratorRole } from './modules/moderation/moderatorRole.ts';
 import { createProductionContext } from './productionContext.ts';
+import { describeError } from './utils/describeError.ts';
 
 async function runWithContext(command: (context: Context) => Promise<void>): Promise<void> {
   const { context, pool } = createProductionContext();
@@ -49,4 +50,4 @@ program
   .argument('<email>')
   .action((email: string) => runWithContext((context) => setModeratorRole(context, email, false)));
 
-await program.parseAsync().catch((error: Error) => program.error(error.message));
+await program.parseAsync().catch((error: unknown) => program.error(describeError(error)));

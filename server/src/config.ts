@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-const portSchema = z.coerce.number().int().min(0).max(65_535);
+const wholeNumberSchema = z.string().regex(/^\d+$/, 'expected a whole number').transform(Number);
+
+const portSchema = wholeNumberSchema.pipe(z.number().max(65_535));
 
 export const databaseUrlSchema = z
   .string()
@@ -12,14 +14,17 @@ const configSchema = z.object({
   MAIL_FROM: z.string().includes('@'),
   AUTH_SECRET: z.string().min(32),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
-  TRUSTED_PROXY_COUNT: z.string().regex(/^\d+$/, 'expected a whole number').transform(Number),
+  TRUSTED_PROXY_COUNT: wholeNumberSchema,
   /** Shown on the contact page. Defaults to the address in MAIL_FROM. */
   CONTACT_EMAIL: z.email().optional(),
   HOST: z.string().default('0.0.0.0'),
   PORT: portSchema.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  /** Metrics are off if it is unset. */
+  METRICS_PORT: portSchema.optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
-  ATTACHMENT_TOTAL_MB: z.coerce.number().int().min(0).default(10_000),
+  ATTACHMENT_TOTAL_MB: wholeNumberSchema.default(10_000),
 });
 
 export type Config = z.infer<typeof configSchema>;
@@ -28,7 +33,11 @@ export type Config = z.infer<typeof configSchema>;
 export function parseConfig(environment: Record<string, string | undefined>): Config {
   const result = configSchema.safeParse(environment);
   if (!result.success) {
-    throw new Error(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
+    const lines = result.error.issues.map(({ path, message }) => {
+      const name = String(path[0]);
+      return `  ${name}: ${environment[name] === undefined ? 'not set' : message}`;
+    });
+    throw new Error(['Invalid environment variables:', ...lines].join('\n'));
   }
   return result.data;
 }

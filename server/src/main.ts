@@ -1,18 +1,42 @@
 import { once } from 'node:events';
+import type { Pool } from 'pg';
+import type { Config } from './config.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import { startJobRunner } from './jobs/jobRunner.ts';
+import type { MetricsServer } from './metrics/startMetricsServer.ts';
 import { createProductionContext } from './productionContext.ts';
 import { startServer } from './startServer.ts';
+import { describeError } from './utils/describeError.ts';
 
-const { context, pool } = createProductionContext();
+/** Without METRICS_PORT, prom-client is not even loaded. */
+async function startOptionalMetricsServer(
+  { METRICS_HOST, METRICS_PORT }: Config,
+  pool: Pool,
+): Promise<MetricsServer | undefined> {
+  if (METRICS_PORT === undefined) {
+    return undefined;
+  }
+  const { startMetricsServer } = await import('./metrics/startMetricsServer.ts');
+  return startMetricsServer(pool, METRICS_HOST, METRICS_PORT);
+}
 
-await migrateDatabase(pool);
-const jobRunner = await startJobRunner(context);
-const server = await startServer(context);
-const shutdownSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-context.logger.info({ port: server.port }, 'server listening');
+async function runUntilShutdownSignal(): Promise<void> {
+  const { context, pool } = createProductionContext();
+  await migrateDatabase(pool);
+  const metrics = await startOptionalMetricsServer(context.config, pool);
+  const jobRunner = await startJobRunner(context, metrics?.recordJobResult);
+  const server = await startServer(context, metrics ? [metrics.measureRequest] : []);
+  metrics?.trackSocketCount(server.getSocketCount);
+  const shutdownSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  context.logger.info({ port: server.port, metricsPort: metrics?.port }, 'server listening');
 
-await shutdownSignal;
-context.logger.info('server stopping');
-await Promise.all([server.stop(), jobRunner.stop()]);
-await pool.end();
+  await shutdownSignal;
+  context.logger.info('server stopping');
+  await Promise.all([server.stop(), jobRunner.stop(), metrics?.stop()]);
+  await pool.end();
+}
+
+await runUntilShutdownSignal().catch((error: unknown) => {
+  console.error(describeError(error));
+  process.exit(1);
+});

@@ -11,10 +11,13 @@ import { MAX_FRAME_BYTES } from './realtime/frames.ts';
 import { SocketHub } from './realtime/SocketHub.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+// Frees a response that the client never reads. ws disables it on upgraded connections.
+const INACTIVITY_TIMEOUT_MS = 120_000;
 const SOCKET_OPTIONS = { noServer: true, maxPayload: MAX_FRAME_BYTES, closeTimeout: 5_000 };
 
 export interface RunningServer {
   port: number;
+  getSocketCount(): number;
   /** Stops accepting connections and resolves once the requests and frames in progress have ended. */
   stop(): Promise<void>;
 }
@@ -26,16 +29,19 @@ export async function startServer(
   const socketHub = new SocketHub(context);
   const eventListener = await startEventListener(context, socketHub);
   const app = createApp(context, socketHub, entryMiddleware);
+  const socketServer = new WebSocketServer(SOCKET_OPTIONS);
   const server = serve({
     fetch: app.fetch,
     hostname: context.config.HOST,
     port: context.config.PORT,
-    websocket: { server: new WebSocketServer(SOCKET_OPTIONS) },
+    websocket: { server: socketServer },
   }) as Server;
+  server.timeout = INACTIVITY_TIMEOUT_MS;
   await once(server, 'listening');
 
   return {
     port: (server.address() as AddressInfo).port,
+    getSocketCount: () => socketServer.clients.size,
     async stop() {
       const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
       await Promise.all([server[Symbol.asyncDispose](), socketHub.stop(), eventListener.stop()]);

@@ -1,7 +1,8 @@
+import { spawnSync } from 'node:child_process';
 import { expect, onTestFinished, test } from 'vitest';
 import { createApiClient } from './apiClient.ts';
 import { createEmptyDatabase, dropDatabase } from './databases.ts';
-import { startProductionProcess } from './productionProcess.ts';
+import { MAIN_PATH, startProductionProcess } from './productionProcess.ts';
 import { startSmtpServer } from './smtpServer.ts';
 
 async function createTemporaryDatabase() {
@@ -38,4 +39,16 @@ test('two production servers start together on an empty database and exit with 0
   ]);
 
   expect(await Promise.all(servers.map((server) => server.stop()))).toEqual([0, 0]);
+});
+
+test('the production server exits with 1 and names each bad variable, without a stack trace', () => {
+  const { status, stderr } = spawnSync(process.execPath, [MAIN_PATH], {
+    encoding: 'utf8',
+    env: { PORT: 'eighty' },
+  });
+
+  expect(status).toBe(1);
+  expect(stderr).toContain('  AUTH_SECRET: not set\n');
+  expect(stderr).toContain('  PORT: expected a whole number\n');
+  expect(stderr).not.toContain('config.ts');
 });

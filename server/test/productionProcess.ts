@@ -3,10 +3,13 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-const MAIN_PATH = fileURLToPath(new URL('../src/main.ts', import.meta.url));
+export const MAIN_PATH = fileURLToPath(new URL('../src/main.ts', import.meta.url));
 
 export interface ProductionProcess {
   url: string;
+  port: number;
+  /** Set if the environment has METRICS_PORT. */
+  metricsPort: number | undefined;
   pid: number | undefined;
   /** Resolves to the exit code, or to null if the signal killed the process. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
@@ -29,15 +32,19 @@ export async function startProductionProcess(
       ...environment,
     },
   });
-  const exit = once(child, 'exit');
+  const killChild = (): void => void child.kill('SIGKILL');
+  process.once('exit', killChild);
+  const exit = once(child, 'exit').finally(() => process.off('exit', killChild));
 
   for await (const line of createInterface(child.stdout)) {
-    const entry = JSON.parse(line) as { msg: string; port: number };
+    const entry = JSON.parse(line) as { msg: string; port: number; metricsPort?: number };
     if (entry.msg === 'server listening') {
       // The process would block on a full pipe if its later log lines were not read.
       setImmediate(() => child.stdout.resume());
       return {
         url: `http://127.0.0.1:${entry.port}`,
+        port: entry.port,
+        metricsPort: entry.metricsPort,
         pid: child.pid,
         async stop(signal = 'SIGTERM') {
           child.kill(signal);

@@ -16,6 +16,9 @@ export function createPool(
     connectionString: config.DATABASE_URL,
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Without probes, a query waits forever for a database host that vanished.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
   // An "error" event without a listener ends the process. The pool repeats the event of an idle
   // client, so only the client's listener logs it.

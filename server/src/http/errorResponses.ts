@@ -1,5 +1,6 @@
 import { HTTPException } from 'hono/http-exception';
 import type { ZodError } from 'zod';
+import { isDatabaseUnavailable } from '../db/isDatabaseUnavailable.ts';
 import { ApiError } from '../errors.ts';
 import type { RequestContext } from './environment.ts';
 
@@ -26,6 +27,11 @@ export function convertToApiError(error: unknown): ApiError {
   }
   if (error instanceof HTTPException && error.status === 400) {
     return new ApiError('malformed_request', 'The request body could not be read');
+  }
+  if (isDatabaseUnavailable(error)) {
+    return new ApiError('unavailable', 'Etal is unavailable right now. Try again in a moment.', {
+      cause: error,
+    });
   }
   return new ApiError('internal_error', 'Something went wrong on our side. Try again.', {
     cause: error,

@@ -1,6 +1,6 @@
 import type { MiddlewareHandler } from 'hono';
-import { routePath } from 'hono/route';
 import type { Environment } from './environment.ts';
+import { getRoutePattern } from './routePattern.ts';
 
 /** Logs the route pattern and not the URL, which can hold search text or a link's token. */
 export const logRequest: MiddlewareHandler<Environment> = async (c, next) => {
@@ -10,7 +10,7 @@ export const logRequest: MiddlewareHandler<Environment> = async (c, next) => {
     {
       requestId: c.var.requestId,
       method: c.req.method,
-      route: routePath(c),
+      route: getRoutePattern(c),
       status: c.res.status,
       durationMs: Math.round(performance.now() - startTime),
     },

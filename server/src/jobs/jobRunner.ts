@@ -4,12 +4,14 @@ import { runJob, SCHEDULED_JOBS } from './scheduledJobs.ts';
 
 const POLLING_INTERVAL_SECONDS = 10;
 
+export type JobResult = 'success' | 'failure';
+
 export interface JobRunner {
   stop(): Promise<void>;
 }
 
 /** Runs the scheduled jobs. pg-boss gives each run to one process and retries a failed run. */
-export async function startJobRunner(context: Context): Promise<JobRunner> {
+export async function startJobRunner(context: Context, onJobResult?: (jobName: string, result: JobResult) => void): Promise<JobRunner> {
   const boss = new PgBoss({ connectionString: context.config.DATABASE_URL, max: 2 });
   boss.on('error', (error) => context.logger.error({ error }, 'job runner failed'));
   await boss.start();
@@ -24,7 +26,13 @@ export async function startJobRunner(context: Context): Promise<JobRunner> {
     });
     await boss.schedule(job.name, job.cron);
     await boss.work(job.name, { pollingIntervalSeconds: POLLING_INTERVAL_SECONDS }, () =>
-      runJob(context, job),
+      runJob(context, job).then(
+        () => onJobResult?.(job.name, 'success'),
+        (error: unknown) => {
+          onJobResult?.(job.name, 'failure');
+          throw error;
+        },
+      ),
     );
     // Catches up on whatever fell due while no process was running.
     await boss.send(job.name);

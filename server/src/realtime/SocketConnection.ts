@@ -1,5 +1,6 @@
 import type { WebSocket } from 'ws';
 import type { Context } from '../context.ts';
+import type { ErrorCode } from '../errors.ts';
 import type { Viewer } from '../modules/auth/viewer.ts';
 import { CLOSE_CODES, type ServerFrame } from './frames.ts';
 import { handleFrame } from './handleFrame.ts';
@@ -9,6 +10,8 @@ export const MAX_BUFFERED_BYTES = 512 * 1024;
 
 /** Past this, the socket is not read, so that TCP flow control slows the client down. */
 export const MAX_PENDING_FRAME_COUNT = 8;
+
+const SERVER_FAILURE_CODES: ErrorCode[] = ['internal_error', 'unavailable'];
 
 /** One client's socket. It handles frames one at a time and delivers events in commit order. */
 export class SocketConnection {
@@ -89,7 +92,7 @@ export class SocketConnection {
     const reply = await handleFrame(this.context, this.viewer.id, text);
     this.send(reply);
     // The client will repeat the failed frame, and the frames behind it must not overtake it.
-    if (reply?.type === 'message.error' && reply.error.code === 'internal_error') {
+    if (reply?.type === 'message.error' && SERVER_FAILURE_CODES.includes(reply.error.code)) {
       this.close(CLOSE_CODES.interrupted);
     }
   }
