@@ -11,7 +11,10 @@ export interface JobRunner {
 }
 
 /** Runs the scheduled jobs. pg-boss gives each run to one process and retries a failed run. */
-export async function startJobRunner(context: Context, onJobResult?: (jobName: string, result: JobResult) => void): Promise<JobRunner> {
+export async function startJobRunner(
+  context: Context,
+  onJobResult?: (jobName: string, result: JobResult) => void,
+): Promise<JobRunner> {
   const boss = new PgBoss({ connectionString: context.config.DATABASE_URL, max: 2 });
   boss.on('error', (error) => context.logger.error({ error }, 'job runner failed'));
   await boss.start();

@@ -35,7 +35,9 @@ export class Deployment {
     this.context = context;
     await migrateDatabase(pool);
     this.smtpServer = await startSmtpServer();
-    const smtpProxy = new TcpProxy(() => (this.isSmtpUp ? { port: this.smtpServer.port } : undefined));
+    const smtpProxy = new TcpProxy(() =>
+      this.isSmtpUp ? { port: this.smtpServer.port } : undefined,
+    );
     this.smtpUrl = `smtp://127.0.0.1:${await smtpProxy.start()}`;
     this.url = `http://127.0.0.1:${await this.loadBalancer.start()}`;
   }

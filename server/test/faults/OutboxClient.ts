@@ -48,7 +48,7 @@ export class OutboxClient {
   /** Returns the received messages up to the first missing sequence. */
   getThread(): Message[] {
     const thread: Message[] = [];
-    for (let message; (message = this.messagesBySequence.get(thread.length + 1)); ) {
+    for (let message; (message = this.messagesBySequence.get(thread.length + 1));) {
       thread.push(message);
     }
     return thread;
@@ -108,7 +108,10 @@ export class OutboxClient {
   private handleFrame(frame: ServerFrame): void {
     if (frame.type === 'message.new') {
       this.recordMessage(frame.message);
-    } else if (frame.type === 'message.ack' && frame.clientId === this.getOldestPending()?.clientId) {
+    } else if (
+      frame.type === 'message.ack' &&
+      frame.clientId === this.getOldestPending()?.clientId
+    ) {
       this.acknowledgedMessages.push(frame.message);
       this.sendOldestPending();
     } else if (frame.type === 'message.error') {
@@ -148,7 +151,11 @@ export class OutboxClient {
       if (!response || response.status === 503) {
         return this.isStopped;
       }
-      assert.equal(response.status, 200, `GET ${path} returned ${response.status}, expected 200 or 503`);
+      assert.equal(
+        response.status,
+        200,
+        `GET ${path} returned ${response.status}, expected 200 or 503`,
+      );
       response.body.items.forEach((message: Message) => this.recordMessage(message));
       cursor = response.body.nextCursor;
     } while (cursor);

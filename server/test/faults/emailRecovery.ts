@@ -28,7 +28,9 @@ export async function createEmailRecipients(context: Context): Promise<TestUser[
 export function waitForEmailFailure({ processes }: Deployment): Promise<void> {
   return waitUntil(`job ${JOB_NAME} has failed`, async () => {
     const scrapes = await Promise.all(processes.values().map(scrapeMetrics));
-    return scrapes.some((metrics) => metrics[`etal_job_runs_total{name="${JOB_NAME}",result="failure"}`]);
+    return scrapes.some(
+      (metrics) => metrics[`etal_job_runs_total{name="${JOB_NAME}",result="failure"}`],
+    );
   });
 }
 
@@ -63,5 +65,7 @@ export async function checkEmailDelivery(
     );
   await waitUntil('every recipient has an email', () => !getEmailCounts().includes(0));
   assert.deepEqual(getEmailCounts(), Array(recipients.length).fill(1));
-  console.log(`ok: ${recipients.length} emails that failed during the SMTP outage arrived once each`);
+  console.log(
+    `ok: ${recipients.length} emails that failed during the SMTP outage arrived once each`,
+  );
 }

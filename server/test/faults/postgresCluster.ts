@@ -25,10 +25,13 @@ function findBinDirectory(): string {
     ...globSync('/usr/lib/postgresql/*/bin').sort().reverse(),
   ];
   const directory = candidates.find(
-    (path) => path && ['initdb', 'pg_ctl', 'postgres'].every((name) => existsSync(join(path, name))),
+    (path) =>
+      path && ['initdb', 'pg_ctl', 'postgres'].every((name) => existsSync(join(path, name))),
   );
   if (!directory) {
-    throw new Error('initdb, pg_ctl and postgres are not on PATH, in pg_config --bindir or in /usr/lib/postgresql');
+    throw new Error(
+      'initdb, pg_ctl and postgres are not on PATH, in pg_config --bindir or in /usr/lib/postgresql',
+    );
   }
   return directory;
 }

@@ -38,8 +38,13 @@ export async function checkStalledReaders(deployment: Deployment): Promise<void>
   let peakGrowthMb = 0;
   async function sampleMetrics(): Promise<Record<string, number>> {
     const metrics = await scrapeMetrics(serverProcess);
-    const growth = metrics.process_resident_memory_bytes - initialMetrics.process_resident_memory_bytes;
+    const growth =
+      metrics.process_resident_memory_bytes - initialMetrics.process_resident_memory_bytes;
     peakGrowthMb = Math.max(peakGrowthMb, Math.round(growth / MEGABYTE));
+    assert.ok(
+      peakGrowthMb < MAX_MEMORY_GROWTH_MB,
+      `resident memory grew by ${peakGrowthMb} MB, expected under ${MAX_MEMORY_GROWTH_MB} MB`,
+    );
     return metrics;
   }
   for (let index = 0; index < MESSAGE_COUNT; index += 1) {
@@ -55,10 +60,6 @@ export async function checkStalledReaders(deployment: Deployment): Promise<void>
   clearInterval(pongTimer);
   sockets.forEach((socket) => socket.terminate());
 
-  assert.ok(
-    peakGrowthMb < MAX_MEMORY_GROWTH_MB,
-    `resident memory grew by ${peakGrowthMb} MB, expected under ${MAX_MEMORY_GROWTH_MB} MB`,
-  );
   const addressedMb = (SOCKET_COUNT * MESSAGE_COUNT * Buffer.byteLength(LARGEST_BODY)) / MEGABYTE;
   console.log(
     `ok: ${SOCKET_COUNT} sockets that never read were closed; ${Math.round(addressedMb)} MB ` +
