@@ -1,12 +1,17 @@
-import { findListItem } from './cache/updates';
-import type { QueryParams, Schemas } from './types';
+import { useEffect } from 'react';
+
+import { createCacheKey, readCacheData, type CachedList } from './cache/entries';
+import { commitCacheData, findListItem } from './cache/updates';
+import { api } from './client';
+import type { Page, QueryParams, Schemas } from './types';
 import type { Query } from './useCachedRequest';
 import { usePagedList, type PagedList } from './usePagedList';
 import { useQuery } from './useQuery';
 
 type Conversation = Schemas['Conversation'];
+type Message = Schemas['Message'];
 
-const MESSAGE_PAGE_SIZE = 40;
+export const MESSAGE_PAGE_SIZE = 40;
 
 export function useConversations(kind?: Conversation['kind']): PagedList<Conversation> {
   return usePagedList('/conversations', { query: { kind } });
@@ -23,7 +28,37 @@ export function getMessageListParams(id: string): QueryParams<'/conversations/{i
   return { path: { id }, query: { limit: MESSAGE_PAGE_SIZE } };
 }
 
-/** The messages are newest first. */
-export function useMessages(conversationId: string): PagedList<Schemas['Message']> {
-  return usePagedList('/conversations/{id}/messages', getMessageListParams(conversationId));
+/** Requests the newest page of the messages whose sequence is greater than `afterSequence`. */
+export function fetchMessagesAfter(id: string, afterSequence: number): Promise<Page<Message>> {
+  return api.get('/conversations/{id}/messages', {
+    path: { id },
+    query: { afterSequence, limit: MESSAGE_PAGE_SIZE },
+  });
+}
+
+/** Keeps the newest page in the cache. The list has no cursor until it is revalidated. */
+function truncateThread(id: string): void {
+  const key = createCacheKey('list', '/conversations/{id}/messages', getMessageListParams(id));
+  const list = readCacheData<CachedList>(key);
+  if (!list || list.items.length <= MESSAGE_PAGE_SIZE) return;
+  const items = list.items.slice(0, MESSAGE_PAGE_SIZE);
+  commitCacheData(key, { items, nextCursor: null, pageCount: 1 });
+}
+
+/**
+ * The messages are newest first. A revalidation refetches every loaded page, because any message
+ * can have been hidden or erased. Unmounting drops the older pages, so reopening takes one request.
+ */
+export function useMessages(conversationId: string): PagedList<Message> {
+  const list = usePagedList('/conversations/{id}/messages', getMessageListParams(conversationId));
+  const { refresh } = list;
+  useEffect(
+    () => () => {
+      truncateThread(conversationId);
+      // Without a subscriber this sends no request, and makes the next mount revalidate.
+      void refresh();
+    },
+    [conversationId, refresh],
+  );
+  return list;
 }

@@ -6,7 +6,7 @@ import {
   updateListItems,
   type Schemas,
 } from '@/api';
-import { getMessageListParams } from '@/api/conversations';
+import { fetchMessagesAfter, getMessageListParams } from '@/api/conversations';
 
 import type { FrameOfType } from './frames';
 
@@ -43,18 +43,37 @@ function getLastSequence({ lastMessage }: Conversation): number {
   return lastMessage?.sequence ?? 0;
 }
 
-function insertIntoThread(message: Message): void {
-  let hasGap = false;
-  updateListItems(
-    '/conversations/{id}/messages',
-    getMessageListParams(message.conversationId),
-    (items) => {
-      if (items.some(({ id }) => id === message.id)) return items;
-      hasGap = message.sequence > (items[0]?.sequence ?? 0) + 1;
-      return [message, ...items].sort((left, right) => right.sequence - left.sequence);
-    },
+/** Returns the messages of both lists once each, newest first. */
+function mergeMessages(cachedMessages: Message[], newMessages: Message[]): Message[] {
+  const cachedIds = new Set(cachedMessages.map(({ id }) => id));
+  const addedMessages = newMessages.filter(({ id }) => !cachedIds.has(id));
+  if (addedMessages.length === 0) return cachedMessages;
+  return [...addedMessages, ...cachedMessages].sort(
+    (left, right) => right.sequence - left.sequence,
   );
-  if (hasGap) void invalidate('/conversations/{id}/messages');
+}
+
+function updateThread(conversationId: string, update: (items: Message[]) => Message[]): void {
+  updateListItems('/conversations/{id}/messages', getMessageListParams(conversationId), update);
+}
+
+/** Revalidates the thread instead if the request fails or more than a page is missing. */
+async function insertMissedMessages(conversationId: string, afterSequence: number): Promise<void> {
+  const page = await fetchMessagesAfter(conversationId, afterSequence).catch(() => undefined);
+  if (page?.nextCursor === null) {
+    updateThread(conversationId, (items) => mergeMessages(items, page.items));
+  } else {
+    await invalidate('/conversations/{id}/messages');
+  }
+}
+
+function insertIntoThread(message: Message): void {
+  const { conversationId, sequence } = message;
+  updateThread(conversationId, (items) => {
+    const cachedSequence = items[0]?.sequence ?? 0;
+    if (sequence > cachedSequence + 1) void insertMissedMessages(conversationId, cachedSequence);
+    return mergeMessages(items, [message]);
+  });
 }
 
 function withLastMessage(current: Conversation, message: Message, isOwn: boolean): Conversation {

@@ -8,7 +8,7 @@ import type { Services } from '@/services';
 
 import { FakeApi } from './FakeApi';
 import { FakeSocketServer } from './FakeSocketServer';
-import { CONVERSATION_ID, createConversation } from './fixtures/messages';
+import { CONVERSATION_ID, createConversation, createMessagePage } from './fixtures/messages';
 import { renderScreen } from './renderScreen';
 
 export function withRealtime<Props extends object>(
@@ -43,10 +43,9 @@ export async function renderConversation({
     .on('get', '/conversations/{id}', () =>
       createConversation({ lastMessage: socketServer.messages.at(-1) ?? null, ...conversation }),
     )
-    .on('get', '/conversations/{id}/messages', () => ({
-      items: [...socketServer.messages].reverse(),
-      nextCursor: null,
-    }));
+    .on('get', '/conversations/{id}/messages', ({ query }) =>
+      createMessagePage(socketServer.messages, query),
+    );
   const rendered = await renderScreen(withRealtime(ConversationScreen), {
     params: { conversationId: CONVERSATION_ID },
     api,

@@ -4,7 +4,7 @@ const SILENCED_PATTERNS = [
   // sonner-native and @gorhom/bottom-sheet pass dependency arrays to Reanimated's hooks.
   /\[Reanimated\] Dependencies should only be used/,
   // FlashList updates its own state in an animation frame that a test cannot await.
-  /An update to (ForwardRef\(FlashList\)|ViewHolderCollection) inside a test/,
+  /An update to (ForwardRef\(FlashList\)|ViewHolderCollection|ScrollAnchor) inside a test/,
 ];
 
 failOnConsole({
