@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
+import { ScrollView } from 'react-native';
 
 import { hasUnsentUserWork } from '@/stores/userStores';
 import { CONVERSATION_ID, createMessage } from '@/test/fixtures/messages';
@@ -35,6 +36,12 @@ function getRenderedBodies() {
 async function sendMessage(text: string) {
   await fireEvent.changeText(screen.getByLabelText('Message'), text);
   await fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+}
+
+async function shrinkList() {
+  await fireEvent(screen.getByTestId('message-list'), 'layout', {
+    nativeEvent: { layout: { x: 0, y: 0, width: 400, height: 300 } },
+  });
 }
 
 describe('ConversationScreen', () => {
@@ -95,6 +102,15 @@ describe('ConversationScreen', () => {
     socketServer.addIncomingMessage({ body: 'Missed' });
 
     expect(await screen.findByText('Missed', {}, { timeout: 20_000 })).toBeOnTheScreen();
+  });
+
+  test('scrolls to the latest message when the keyboard shrinks the list', async () => {
+    await renderConversation({ messages: [createMessage(1)] });
+    const scrollToEnd = jest.mocked(ScrollView.prototype.scrollToEnd).mockClear();
+
+    await shrinkList();
+
+    await waitFor(() => expect(scrollToEnd).toHaveBeenCalled());
   });
 
   test('fetches the messages before an event that skips a sequence', async () => {

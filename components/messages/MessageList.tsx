@@ -124,10 +124,20 @@ export function MessageList({ conversation, messages }: MessageListProps): React
     [],
   );
 
+  function scrollToLatest(): void {
+    void listRef.current?.scrollToEnd({ animated: false });
+  }
+
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
     setIsFollowing(distanceToEnd < layoutMeasurement.height * FOLLOW_THRESHOLD);
+  }
+
+  // The keyboard and a growing composer shrink the list. FlashList tests its autoscroll threshold
+  // against the new height, so it stops following when the height drops by more than that at once.
+  function handleLayout(): void {
+    if (isFollowing) scrollToLatest();
   }
 
   function renderRow({ item: row }: { item: ThreadRow }): ReactElement {
@@ -172,6 +182,7 @@ export function MessageList({ conversation, messages }: MessageListProps): React
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onLayout={handleLayout}
         onScroll={handleScroll}
         onStartReached={messages.loadMore}
         onStartReachedThreshold={1}
@@ -183,7 +194,7 @@ export function MessageList({ conversation, messages }: MessageListProps): React
             icon="arrow_downward"
             variant="secondary"
             accessibilityLabel={t('thread.latest')}
-            onPress={() => listRef.current?.scrollToEnd({ animated: false })}
+            onPress={scrollToLatest}
           />
         </View>
       )}
