@@ -51,7 +51,8 @@ export async function toggleSimilarIdea(task: SimilarIdeaTask): Promise<string |
       });
     }
   } catch (error) {
-    void invalidate('/tasks/{id}');
+    // The server can have stored the tap although its response was lost.
+    void invalidate('/tasks/{id}', '/feed', '/search', '/users/{id}/tasks');
     throw error;
   } finally {
     pendingTogglesByTaskId.delete(task.id);

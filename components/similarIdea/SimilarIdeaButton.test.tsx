@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { type Schemas, useQuery } from '@/api';
+import { type Schemas, usePagedList, useQuery } from '@/api';
 import { acceptSimilarIdeaExplanation } from '@/stores/similarIdea';
 import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import { createTask } from '@/test/fixtures/tasks';
@@ -22,6 +22,11 @@ function SimilarIdeaControls() {
       </>
     )
   );
+}
+
+function FeedCardButton() {
+  const task = usePagedList('/feed', {}).data?.items[0];
+  return task && <SimilarIdeaButton task={task} variant="card" />;
 }
 
 function createState(active: boolean): Schemas['SimilarIdeaState'] {
@@ -92,6 +97,21 @@ test('SimilarIdeaButton restores the count and shows the reason when the tap is 
 
   expect(await screen.findByText('This task is no longer open')).toBeOnTheScreen();
   expect(screen.getByText('Similar idea · 3')).toBeOnTheScreen();
+});
+
+test('SimilarIdeaButton shows a tap on a feed card when only its response was lost', async () => {
+  let task = createTask({ similarCount: 3 });
+  const api = new FakeApi()
+    .on('get', '/feed', () => ({ items: [{ ...task, score: 0 }], nextCursor: null }))
+    .on('post', SIMILAR_PATH, () => {
+      task = createTask({ similarCount: 5, similarIdea: { active: true, conversationId: null } });
+      return new Error('Connection reset');
+    });
+  await renderComponent(<FeedCardButton />, { api, beforeRender: acceptSimilarIdeaExplanation });
+
+  await pressLightbulb();
+
+  expect(await screen.findByText('5')).toBeOnTheScreen();
 });
 
 test('SimilarIdeaButton sends nothing while offline', async () => {
