@@ -1,15 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
 import type { Schemas } from '@/api';
 import { clearUnreadCount } from '@/realtime/conversationCache';
 import { queueReadSequence } from '@/realtime/outbox';
-
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
+import { useIsInBackground } from '@/utils/useIsInBackground';
 
 /** Marks the conversation as read while its latest message is loaded and the thread is on screen. */
 export function useMarkAsRead(
@@ -17,10 +12,7 @@ export function useMarkAsRead(
   loadedMessages: Schemas['Message'][] | undefined,
 ): void {
   const isFocused = useIsFocused();
-  const isInBackground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState === 'background',
-  );
+  const isInBackground = useIsInBackground();
   const loadedSequence = loadedMessages?.[0]?.sequence ?? 0;
   const isLatestLoaded = loadedSequence >= (lastMessage?.sequence ?? 0);
   const shouldMark = isFocused && !isInBackground && isLatestLoaded && unreadCount > 0;

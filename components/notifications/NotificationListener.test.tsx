@@ -133,6 +133,18 @@ describe('marking as read', () => {
       ]),
     );
   });
+
+  test('NotificationListener marks them when the app returns from the background', async () => {
+    const { api } = await renderListener('granted');
+    AppState.currentState = 'background';
+    await pressButton('Open proposal');
+    expect(api.getRequests('post', '/notifications/read')).toEqual([]);
+
+    AppState.currentState = 'active';
+    await act(async () => jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active'));
+
+    await waitFor(() => expect(api.getRequests('post', '/notifications/read')).toHaveLength(1));
+  });
 });
 
 describe('prompts', () => {

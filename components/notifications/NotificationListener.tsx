@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
-import { AppState } from 'react-native';
 
 import { markNotificationRead, markResourceRead, refreshNotifications } from '@/api/notifications';
 import { subscribeToFrames } from '@/realtime/frames';
 import { useServices } from '@/services';
 import { usePushTapStore } from '@/stores/pushTaps';
+import { useIsInBackground } from '@/utils/useIsInBackground';
 
 import { NotificationPrompts } from './NotificationPrompts';
 import { showAlert } from './showAlert';
@@ -38,11 +38,10 @@ function useMarkTappedRead(): void {
 /** A user who reaches a target by any route, such as an email's link, has seen its notifications. */
 function useMarkResourceRead(resourceId: string | undefined): void {
   const unreadCount = useUnreadNotificationCount();
+  const isInBackground = useIsInBackground();
   useEffect(() => {
-    if (resourceId && unreadCount > 0 && AppState.currentState === 'active') {
-      void markResourceRead(resourceId);
-    }
-  }, [resourceId, unreadCount]);
+    if (resourceId && unreadCount > 0 && !isInBackground) void markResourceRead(resourceId);
+  }, [resourceId, unreadCount, isInBackground]);
 }
 
 /** Mounted while the account is active, inside the navigation container. */
