@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
 import { describe, expect, test } from 'vitest';
@@ -8,6 +9,7 @@ import { attachments, connections, messages } from '../../db/schema/index.ts';
 import { DAY_MS } from '../../utils/time.ts';
 import { purgeUnsentUploads } from './jobs.ts';
 import { BYTES_PER_MB, MAX_ATTACHMENT_BYTES } from './schemas.ts';
+import { CHUNK_BYTES, streamAttachmentContent } from './streamAttachmentContent.ts';
 
 const server = setUpTestServer({ ATTACHMENT_TOTAL_MB: '150' });
 
@@ -146,7 +148,28 @@ describe('sendMessage with an attachment', () => {
   });
 });
 
+test('streamAttachmentContent fails when the file is deleted before its next chunk is read', async () => {
+  const { message } = await createSentFile({ content: Buffer.alloc(3 * CHUNK_BYTES) });
+  const reader = streamAttachmentContent(server.context, message.attachment).getReader();
+  await reader.read();
+
+  await server.context.db.delete(attachments);
+
+  await expect(reader.read()).rejects.toMatchObject({ code: 'not_found' });
+});
+
 describe('GET /attachments/:id/content', () => {
+  test('returns every byte of a file that spans several chunks', async () => {
+    const content = randomBytes(2 * CHUNK_BYTES + 1);
+    const { ben, path } = await createSentFile({ content });
+
+    const response = await fetch(`${server.url}${path}/content`, {
+      headers: { authorization: `Bearer ${ben.token}` },
+    });
+
+    expect(content.equals(await response.bytes())).toBe(true);
+  });
+
   test('serves a page as a download that a browser cannot run', async () => {
     const { ben, path } = await createSentFile({ fileName: 'page.html', mediaType: 'text/html' });
 

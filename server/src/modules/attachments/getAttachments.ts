@@ -33,22 +33,6 @@ export async function getAttachment(
   return buildAttachment(row);
 }
 
-export async function getAttachmentContent(
-  context: Context,
-  viewerId: string,
-  attachmentId: string,
-): Promise<{ attachment: Attachment; content: Buffer }> {
-  const [row] = await context.db
-    .select({ ...attachmentColumns, content: attachments.content })
-    .from(attachments)
-    .leftJoin(messages, eq(messages.id, attachments.messageId))
-    .where(isReadableAttachment(viewerId, attachmentId));
-  if (!row) {
-    throw createNotFoundError('file', attachmentId);
-  }
-  return { attachment: buildAttachment(row), content: row.content };
-}
-
 /** Lists the files that were sent in a conversation, newest first. */
 export async function getAttachmentPage(
   context: Context,

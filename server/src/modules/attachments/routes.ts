@@ -4,8 +4,9 @@ import { createOnce, idempotencyHeadersSchema } from '../../http/idempotency.ts'
 import { createRouter, defineRoute, describeJson } from '../../http/router.ts';
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '../../http/schemas.ts';
 import { deleteAttachment } from './deleteAttachment.ts';
-import { getAttachment, getAttachmentContent, getAttachmentPage } from './getAttachments.ts';
+import { getAttachment, getAttachmentPage } from './getAttachments.ts';
 import { attachmentSchema, MAX_ATTACHMENT_BYTES, uploadQuerySchema } from './schemas.ts';
+import { streamAttachmentContent } from './streamAttachmentContent.ts';
 import { assertCanUpload, uploadAttachment } from './uploadAttachment.ts';
 
 const binaryContent = {
@@ -86,8 +87,9 @@ attachmentsRouter.openapi(
   async (c) => {
     const { context, viewer } = c.var;
     const { id } = c.req.valid('param');
-    const { attachment, content } = await getAttachmentContent(context, viewer.id, id);
-    return c.body(new Uint8Array(content), 200, {
+    const attachment = await getAttachment(context, viewer.id, id);
+    return c.body(streamAttachmentContent(context, attachment), 200, {
+      'Content-Length': String(attachment.byteCount),
       'Content-Type': attachment.isImage ? attachment.mediaType : 'application/octet-stream',
       'Content-Disposition': createContentDisposition(attachment.fileName),
       'Content-Security-Policy': "default-src 'none'; sandbox",

@@ -1,0 +1,36 @@
+import { ReadableStream } from 'node:stream/web';
+import { eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { attachments } from '../../db/schema/index.ts';
+import { createNotFoundError } from '../../errors.ts';
+import { BYTES_PER_MB, type Attachment } from './schemas.ts';
+
+export const CHUNK_BYTES = BYTES_PER_MB;
+
+async function* generateChunks(
+  { db }: Context,
+  { id, byteCount }: Attachment,
+): AsyncGenerator<Uint8Array> {
+  for (let offset = 0; offset < byteCount; offset += CHUNK_BYTES) {
+    const [row] = await db
+      .select({ chunk: sql<Buffer>`substr(${attachments.content}, ${offset + 1}, ${CHUNK_BYTES})` })
+      .from(attachments)
+      .where(eq(attachments.id, id));
+    if (!row) {
+      throw createNotFoundError('file', id);
+    }
+    yield row.chunk;
+  }
+}
+
+/**
+ * Loads each chunk only when the client has taken the one before, so a client that stops reading
+ * holds one chunk and no database connection. It does not check who may read `attachment`.
+ */
+export function streamAttachmentContent(
+  context: Context,
+  attachment: Attachment,
+): globalThis.ReadableStream<Uint8Array> {
+  const chunks = generateChunks(context, attachment);
+  return ReadableStream.from(chunks) as globalThis.ReadableStream<Uint8Array>;
+}
