@@ -9,7 +9,7 @@ export {
 export { api, type Api } from './client';
 export { ApiError, getUserMessage } from './errors';
 export { useMe } from './me';
-export type { ListItem, QueryData, Schemas } from './types';
+export type { ListItem, Schemas } from './types';
 export type { Query } from './useCachedRequest';
 export { usePagedList, type PagedList } from './usePagedList';
 export { useQuery } from './useQuery';

@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api';
+import { getScreenComponent } from '@/app/navigation/screens';
 import { FakeApi } from '@/test/FakeApi';
 import { createCase, createCaseReport } from '@/test/fixtures/moderation';
 import { createMe } from '@/test/fixtures/users';
 import { renderScreen } from '@/test/renderScreen';
 
-import { moderationScreens } from './screens';
-
-const { Staff, StaffCase } = moderationScreens;
+const Staff = getScreenComponent('Staff');
+const StaffCase = getScreenComponent('StaffCase');
 const me = createMe({ isModerator: true });
 const params = { targetType: 'task', targetId: 'task-1' } as const;
 

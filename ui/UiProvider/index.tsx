@@ -8,7 +8,7 @@ import { ToastHost } from '@/ui/Toast';
 
 import { type PlatformComponents, PlatformComponentsContext } from './platformComponents';
 
-export type { DatePickerProps, SheetTextInputProps } from './platformComponents';
+export type { DatePickerProps } from './platformComponents';
 
 interface UiProviderProps extends PlatformComponents {
   colorScheme: ColorScheme;

@@ -3,6 +3,7 @@ import type { Request } from '@playwright/test';
 import type { Device, DeviceOptions } from '../../support/Device';
 import { test, type Fixtures } from '../../support/fixtures';
 import { captureScreen, createIdleWaiter } from './captureScreen';
+import { createPhoneResizer, SELECTED_PHONES } from './phones';
 import { isSelected, readSettings } from './settings';
 
 interface SceneStart extends Pick<DeviceOptions, 'user' | 'pushPermission'> {
@@ -31,85 +32,71 @@ export interface Scene {
 
 const DEFAULT_REQUEST_PATTERN = /^(?!\/me$)/;
 const SERVER_ERROR = { code: 'internal_error', message: 'Something went wrong. Please try again.' };
-const PHONES = [
-  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
-  { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
-];
 
-type Phone = (typeof PHONES)[number];
+/** States that follow one another in a single launch of the app, which is the costly step. */
+type StateSequence = [firstState: string, ...laterStates: string[]];
 
 const settings = readSettings();
 
-/** Declares one Playwright test for each selected state of each selected scene. */
+/** Declares one Playwright test for each launch that the selected scenes and states need. */
 export function defineScenes(area: string, scenes: Scene[]): void {
-  const phones = PHONES.filter(({ width }) => isSelected(settings.widths, String(width)));
-
   for (const scene of scenes.filter(({ name }) => isSelected(settings.scenes, name))) {
-    for (const [state, setup] of getSelectedStates(scene)) {
-      test(`${area} ${scene.name} ${state}`, async ({ server, apiAs, createDevice }) => {
-        const start = await setup({ server, apiAs });
-        for (const phone of phones) {
-          const device = await createPhoneDevice(createDevice, phone, start);
-          await showState(device, { ...scene, ...start }, state);
-          await captureScreen(device, `${area}/${scene.name}.${state}.${phone.width}`);
-          await device.page.close();
-        }
+    for (const states of getSelectedSequences(scene)) {
+      test(`${area} ${scene.name} ${states.join(', ')}`, async ({ server, apiAs, createDevice }) => {
+        const start = await (scene.variants?.[states[0]] ?? scene.setup)({ server, apiAs });
+        const device = await createDevice({
+          user: start.user,
+          pushPermission: start.pushPermission,
+          contextOptions: { deviceScaleFactor: Number(settings.scale ?? 1) },
+        });
+        await captureStates(device, `${area}/${scene.name}`, { ...scene, ...start }, states);
       });
     }
   }
 }
 
-function getSelectedStates({ setup, isStatic, variants }: Scene): [string, SceneSetup][] {
-  const networkStates = isStatic ? {} : { loading: setup, failed: setup, offline: setup };
-  return Object.entries({ filled: setup, ...variants, ...networkStates }).filter(([state]) =>
-    isSelected(settings.states, state),
+function getSelectedSequences({ isStatic, variants = {} }: Scene): StateSequence[] {
+  const sequences: StateSequence[] = isStatic
+    ? [['filled']]
+    : [['filled', 'offline'], ['loading', 'failed']];
+  return [...sequences, ...Object.keys(variants).map((state): StateSequence => [state])].filter((states) =>
+    states.some((state) => isSelected(settings.states, state)),
   );
 }
 
-async function createPhoneDevice(
-  createDevice: Fixtures['createDevice'],
-  phone: Phone,
-  { user, pushPermission }: SceneStart,
-): Promise<Device> {
-  const device = await createDevice({
-    user,
-    pushPermission,
-    contextOptions: {
-      viewport: { width: phone.width, height: Number(settings.height ?? phone.height) },
-      deviceScaleFactor: Number(settings.scale ?? 1),
-    },
-  });
-  const session = await device.page.context().newCDPSession(device.page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
-  return device;
-}
-
-async function showState(device: Device, scene: Scene & SceneStart, state: string): Promise<void> {
+async function captureStates(device: Device, fileStem: string, scene: Scene & SceneStart, states: StateSequence): Promise<void> {
   const requestPattern = scene.requests ?? DEFAULT_REQUEST_PATTERN;
   const isIntercepted = (request: Request): boolean => {
     const url = new URL(request.url());
     return (
-      (state === 'loading' || state === 'failed') &&
+      states[0] === 'loading' &&
       request.method() === 'GET' &&
       url.origin === device.apiUrl &&
       requestPattern.test(url.pathname)
     );
   };
+  // An intercepted request stays pending until the failed state begins.
+  const failedState = Promise.withResolvers<void>();
   await device.page.route(`${device.apiUrl}/**`, async (route, request) => {
-    if (!isIntercepted(request)) await route.continue();
-    else if (state === 'failed') await route.fulfill({ status: 500, json: SERVER_ERROR });
-    // In the loading state an intercepted request stays pending.
+    if (!isIntercepted(request)) return route.continue();
+    await failedState.promise;
+    await route.fulfill({ status: 500, json: SERVER_ERROR });
   });
   const waitUntilIdle = createIdleWaiter(device.page, isIntercepted);
+  const applyPhoneSize = await createPhoneResizer(device.page);
 
   await device.launch(scene.link);
   await waitUntilIdle();
-  if (scene.steps) {
-    await scene.steps(device);
-    await waitUntilIdle();
+  await scene.steps?.(device);
+
+  for (const state of states.filter((name) => isSelected(settings.states, name))) {
+    if (state === 'offline') await device.goOffline();
+    if (state === 'failed') failedState.resolve();
+    for (const phone of SELECTED_PHONES) {
+      await applyPhoneSize(phone);
+      await waitUntilIdle();
+      await captureScreen(device, `${fileStem}.${state}.${phone.width}`);
+    }
   }
-  if (state === 'offline') {
-    await device.goOffline();
-    await waitUntilIdle();
-  }
+  await device.page.unrouteAll({ behavior: 'ignoreErrors' });
 }

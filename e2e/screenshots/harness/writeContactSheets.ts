@@ -6,7 +6,7 @@ import { chromium } from '@playwright/test';
 import { getChromiumLaunchOptions } from '../../../scripts/chromium';
 import { COLOR_SCHEMES, OUTPUT_DIRECTORY } from './settings';
 
-const COLUMN_COUNT = 4;
+const COLUMN_COUNT = 6;
 const LIGHT_SUFFIX = '.light.png';
 const SHEET_STYLE = `
   body { display: inline-flex; gap: 16px; margin: 0; padding: 16px; background: #8b8d98; font: 600 15px sans-serif }
