@@ -42,7 +42,11 @@ const settings = readSettings();
 export function defineScenes(area: string, scenes: Scene[]): void {
   for (const scene of scenes.filter(({ name }) => isSelected(settings.scenes, name))) {
     for (const states of getSelectedSequences(scene)) {
-      test(`${area} ${scene.name} ${states.join(', ')}`, async ({ server, apiAs, createDevice }) => {
+      test(`${area} ${scene.name} ${states.join(', ')}`, async ({
+        server,
+        apiAs,
+        createDevice,
+      }) => {
         const start = await (scene.variants?.[states[0]] ?? scene.setup)({ server, apiAs });
         const device = await createDevice({
           user: start.user,
@@ -58,13 +62,21 @@ export function defineScenes(area: string, scenes: Scene[]): void {
 function getSelectedSequences({ isStatic, variants = {} }: Scene): StateSequence[] {
   const sequences: StateSequence[] = isStatic
     ? [['filled']]
-    : [['filled', 'offline'], ['loading', 'failed']];
-  return [...sequences, ...Object.keys(variants).map((state): StateSequence => [state])].filter((states) =>
-    states.some((state) => isSelected(settings.states, state)),
+    : [
+        ['filled', 'offline'],
+        ['loading', 'failed'],
+      ];
+  return [...sequences, ...Object.keys(variants).map((state): StateSequence => [state])].filter(
+    (states) => states.some((state) => isSelected(settings.states, state)),
   );
 }
 
-async function captureStates(device: Device, fileStem: string, scene: Scene & SceneStart, states: StateSequence): Promise<void> {
+async function captureStates(
+  device: Device,
+  fileStem: string,
+  scene: Scene & SceneStart,
+  states: StateSequence,
+): Promise<void> {
   const requestPattern = scene.requests ?? DEFAULT_REQUEST_PATTERN;
   const isIntercepted = (request: Request): boolean => {
     const url = new URL(request.url());

@@ -13,7 +13,9 @@ const SMALL_PHONE: Phone = { width: 320, height: 568, insets: { top: 20, bottom:
 
 const settings = readSettings();
 
-export const SELECTED_PHONES = [DEFAULT_PHONE, SMALL_PHONE].filter(({ width }) => isSelected(settings.widths, String(width)));
+export const SELECTED_PHONES = [DEFAULT_PHONE, SMALL_PHONE].filter(({ width }) =>
+  isSelected(settings.widths, String(width)),
+);
 
 /** Gives `page` the default phone's size and safe area, and returns a function that changes them. */
 export async function createPhoneResizer(page: Page): Promise<(phone: Phone) => Promise<void>> {
