@@ -6,6 +6,11 @@ import type { Config } from '../config.ts';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+// PostgreSQL's defaults suit long queries on spinning disks. Ours read a few cached rows, so
+// compiling them, or trying every order of more than four joins, takes longer than running them.
+// In such a query, write the most selective table first.
+const PLANNER_SETTINGS = 'set random_page_cost = 1.1; set jit = off; set join_collapse_limit = 4';
+
 export type Database = NodePgDatabase & { $client: Pool | PoolClient };
 
 export function createPool(
@@ -19,6 +24,7 @@ export function createPool(
     // Without probes, a query waits forever for a database host that vanished.
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+    onConnect: (client) => client.query(PLANNER_SETTINGS),
   });
   // An "error" event without a listener ends the process. The pool repeats the event of an idle
   // client, so only the client's listener logs it.

@@ -1,5 +1,4 @@
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { buildPage, isAfterTimeCursor, type Page } from '../../db/pagination.ts';
@@ -20,7 +19,10 @@ import { buildMessage } from './getMessages.ts';
 import { readOnlyReason } from './readOnlyReason.ts';
 import type { Conversation, ConversationQuery } from './schemas.ts';
 
-const otherMembers = alias(conversationMembers, 'other_members');
+// As a join, this makes the planner expect one row, and sort all conversations to find a page.
+const otherLastReadSequence = sql<number>`(
+  select other_member.last_read_sequence from ${conversationMembers} other_member
+  where other_member.conversation_id = ${conversations.id} and other_member.user_id = ${users.id})`;
 
 /** Returns the viewer's conversations that satisfy `condition`, most recently active first. */
 async function selectConversations(
@@ -34,7 +36,7 @@ async function selectConversations(
       member: conversationMembers,
       kind: conversations.kind,
       otherUser: userSummaryColumns,
-      otherLastReadSequence: otherMembers.lastReadSequence,
+      otherLastReadSequence,
       task: { id: tasks.id, title: tasks.title },
       collaboration: { id: collaborations.id, title: collaborations.title },
       message: messages,
@@ -44,10 +46,6 @@ async function selectConversations(
     .from(conversationMembers)
     .innerJoin(conversations, eq(conversations.id, conversationMembers.conversationId))
     .innerJoin(users, eq(users.id, conversationMembers.otherUserId))
-    .innerJoin(
-      otherMembers,
-      and(eq(otherMembers.conversationId, conversations.id), eq(otherMembers.userId, users.id)),
-    )
     .leftJoin(tasks, and(eq(tasks.id, conversations.taskId), isTaskVisible(viewerId)))
     .leftJoin(collaborations, eq(collaborations.conversationId, conversations.id))
     .leftJoin(

@@ -1,7 +1,7 @@
-import { and, arrayOverlaps, inArray, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, not, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { getFirstRow } from '../../db/database.ts';
-import { searchDocuments, tagKind, tags } from '../../db/schema/index.ts';
+import { cachePreparedQuery, getFirstRow } from '../../db/database.ts';
+import { searchDocuments, tags } from '../../db/schema/index.ts';
 import { foldTagKey } from '../tags/foldTagKey.ts';
 
 const MAX_TEXT_LENGTH = 200;
@@ -30,20 +30,25 @@ function listPrefixes(words: string[]): string[][] {
   return words.map((_, index) => words.slice(0, words.length - index));
 }
 
-function selectNamedTags(context: Context, words: string[]): Promise<NamedTag[]> {
-  const keys = words
-    .flatMap((_, index) => listPrefixes(words.slice(index)))
-    .map((sequence) => foldTagKey(sequence.join('')));
-  return context.db
+const getNamedTagsQuery = cachePreparedQuery((db) => {
+  const keys = sql`${sql.placeholder('keys')}::text[]`;
+  return db
     .select({ label: tags.label, key: tags.key, aliasKeys: tags.aliasKeys })
     .from(tags)
     .where(
       and(
         not(tags.isCustom),
-        inArray(tags.kind, tagKind.enumValues),
-        or(inArray(tags.key, keys), arrayOverlaps(tags.aliasKeys, keys)),
+        sql`(${tags.kind} = any(enum_range(null::tag_kind)) and ${tags.key} = any(${keys}) or ${tags.aliasKeys} && ${keys})`,
       ),
-    );
+    )
+    .prepare('get_named_tags');
+});
+
+function selectNamedTags(context: Context, words: string[]): Promise<NamedTag[]> {
+  const keys = words
+    .flatMap((_, index) => listPrefixes(words.slice(index)))
+    .map((sequence) => foldTagKey(sequence.join('')));
+  return getNamedTagsQuery(context.db).execute({ keys });
 }
 
 /** Takes, from the left, the longest sequence of words that names a tag, or else one word. */
@@ -58,12 +63,22 @@ function groupTerms(words: string[], namedTags: NamedTag[]): Term[] {
   return term ? [term, ...groupTerms(words.slice(term.words.length), namedTags)] : [];
 }
 
+const getNormalizedTextQuery = cachePreparedQuery((db) =>
+  db
+    .select({
+      words: sql<string[]>`string_to_array(search_normalize(typed_text), ' ')`,
+      titleKey: sql<string | null>`(
+        select title_key from ${searchDocuments} where title_key = search_title_key(typed_text)
+        order by title_key limit 1)`,
+    })
+    .from(sql`cast(${sql.placeholder('text')} as text) typed_text`)
+    .prepare('normalize_search_text'),
+);
+
 /** Accepts any string. What exceeds `MAX_TEXT_LENGTH` or `MAX_WORD_COUNT` is ignored. */
 export async function parseSearchText(context: Context, typedText: string): Promise<SearchText> {
   const text = [...typedText.replaceAll('\0', ' ')].slice(0, MAX_TEXT_LENGTH).join('');
-  const { rows } = await context.db.execute<{ words: string[]; titleKey: string | null }>(sql`
-    select string_to_array(search_normalize(${text}), ' ') as words,
-      (select min(title_key) from ${searchDocuments} where title_key = search_title_key(${text})) as "titleKey"`);
+  const rows = await getNormalizedTextQuery(context.db).execute({ text });
   const { words: allWords, titleKey } = getFirstRow(rows);
   const words = allWords.slice(0, MAX_WORD_COUNT);
   const namedTags = words.length === 0 ? [] : await selectNamedTags(context, words);
