@@ -4,6 +4,7 @@ import { WebSocket } from 'ws';
 import { createConversationPair, createMessage } from '../conversationFactories.ts';
 import { scrapeMetrics } from '../scrapeMetrics.ts';
 import type { Deployment } from './Deployment.ts';
+import { OutboxClient } from './OutboxClient.ts';
 import { waitUntil } from './waitUntil.ts';
 
 const MEGABYTE = 2 ** 20;
@@ -22,7 +23,7 @@ async function openStalledSocket(url: string, token: string): Promise<WebSocket>
   return socket;
 }
 
-/** Sends the largest legal messages to sockets that never read. */
+/** Sends the largest legal messages to a user with one socket that reads and many that never do. */
 export async function checkStalledReaders(deployment: Deployment): Promise<void> {
   const serverProcess = deployment.getProcess(0);
   const { ada, ben, conversationId } = await createConversationPair(deployment.context);
@@ -32,8 +33,7 @@ export async function checkStalledReaders(deployment: Deployment): Promise<void>
   const initialMetrics = await scrapeMetrics(serverProcess);
   assert.ok(initialMetrics.etal_open_sockets >= SOCKET_COUNT, 'the server closed a socket early');
 
-  // The pongs satisfy the heartbeat, so that only the buffer limit can close a socket.
-  const pongTimer = setInterval(() => sockets.forEach((socket) => socket.pong()), 1000);
+  const reader = new OutboxClient(serverProcess.url, ben, conversationId);
 
   let peakGrowthMb = 0;
   async function sampleMetrics(): Promise<Record<string, number>> {
@@ -53,11 +53,15 @@ export async function checkStalledReaders(deployment: Deployment): Promise<void>
       await sampleMetrics();
     }
   }
+  // Every socket has now been offered every message. Waiting longer would let the heartbeat close
+  // the stalled ones, and hide a missing buffer limit.
   await waitUntil(
-    'the server has closed every stalled socket',
-    async () => (await sampleMetrics()).etal_open_sockets === 0,
+    'the reader has every message',
+    () => reader.getThread().length === MESSAGE_COUNT,
   );
-  clearInterval(pongTimer);
+  const socketCount = (await sampleMetrics()).etal_open_sockets;
+  assert.ok(socketCount <= 1, `${socketCount} sockets are open, expected only the reader's`);
+  reader.stop();
   sockets.forEach((socket) => socket.terminate());
 
   const addressedMb = (SOCKET_COUNT * MESSAGE_COUNT * Buffer.byteLength(LARGEST_BODY)) / MEGABYTE;
