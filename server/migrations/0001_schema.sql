@@ -309,8 +309,7 @@ CREATE TABLE "search_documents" (
 --> statement-breakpoint
 CREATE TABLE "search_words" (
 	"document_id" uuid NOT NULL,
-	"word" text NOT NULL,
-	CONSTRAINT "search_words_document_id_word_pk" PRIMARY KEY("document_id","word")
+	"word" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "similar_idea_taps" (
@@ -502,6 +501,7 @@ CREATE INDEX "search_documents_created_at_index" ON "search_documents" USING btr
 CREATE INDEX "search_documents_title_key_index" ON "search_documents" USING btree ("title_key");--> statement-breakpoint
 CREATE INDEX "search_documents_tasks_lexemes_index" ON "search_documents" USING gin ("lexemes") WHERE scope = 'tasks';--> statement-breakpoint
 CREATE INDEX "search_documents_researchers_lexemes_index" ON "search_documents" USING gin ("lexemes") WHERE scope = 'researchers';--> statement-breakpoint
+CREATE INDEX "search_words_document_id_index" ON "search_words" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "search_words_word_index" ON "search_words" USING btree ("word");--> statement-breakpoint
 CREATE INDEX "search_words_trigram_index" ON "search_words" USING gist ("word" gist_trgm_ops);--> statement-breakpoint
 CREATE INDEX "similar_idea_taps_user_id_index" ON "similar_idea_taps" USING btree ("user_id");--> statement-breakpoint

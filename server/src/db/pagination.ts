@@ -12,9 +12,9 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-/** An instant inside a cursor. PostgreSQL has no year 0000. */
+/** An instant inside a cursor. PostgreSQL rejects the year 0000 and a very long fraction. */
 export const cursorInstantSchema = z.iso
-  .datetime()
+  .datetime({ precision: 3 })
   .refine((instant) => !instant.startsWith('0000'));
 
 const timeCursorSchema = z.tuple([cursorInstantSchema, z.guid()]);

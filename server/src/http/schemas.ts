@@ -1,6 +1,9 @@
 import { z } from '@hono/zod-openapi';
 import { ERROR_CODES } from '../errors.ts';
 
+/** The largest value of a PostgreSQL integer column. */
+export const MAX_INTEGER = 2 ** 31 - 1;
+
 export const idSchema = z.guid().toLowerCase();
 
 export const idParamsSchema = z.object({ id: idSchema });

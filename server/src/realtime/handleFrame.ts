@@ -38,14 +38,14 @@ async function runFrame(
 }
 
 function buildErrorFrame(context: Context, error: unknown, input: unknown): ServerFrame {
-  const { code, status, userMessage, retryAfterSeconds } = convertToApiError(error);
+  const { code, status, userMessage, fieldErrors, retryAfterSeconds } = convertToApiError(error);
   if (status >= 500) {
     context.logger.error({ error }, 'socket frame failed');
   }
   return {
     type: 'message.error',
     clientId: clientIdSchema.safeParse(input).data?.clientId ?? null,
-    error: { code, message: userMessage },
+    error: { code, message: userMessage, fieldErrors },
     retryAfterSeconds: status >= 500 ? FAILURE_RETRY_SECONDS : retryAfterSeconds,
   };
 }

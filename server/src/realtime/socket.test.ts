@@ -74,10 +74,10 @@ describe('GET /ws', () => {
       {
         type: 'message.error',
         clientId: null,
-        error: {
+        error: expect.objectContaining({
           code: expect.stringMatching(/malformed_request|invalid_input/),
           message: expect.any(String),
-        },
+        }),
       },
     ]);
   });

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { customType, index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { customType, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from './columns.ts';
 
 // Only the triggers of migrations/0002_search_triggers.sql add to these tables.
@@ -33,14 +33,14 @@ export const searchDocuments = pgTable(
 
 /**
  * The words that a misspelling can be corrected to. Each row names one document that contains the
- * word, and only the writer of that document deletes the row. `word` is deliberately not unique:
- * concurrent writers of a new word would otherwise wait for each other and could deadlock.
+ * word, and only the writer of that document deletes the row. The table deliberately has no unique
+ * key: concurrent writers of one word would otherwise conflict or deadlock.
  */
 export const searchWords = pgTable(
   'search_words',
   { documentId: uuid().notNull(), word: text().notNull() },
   (table) => [
-    primaryKey({ columns: [table.documentId, table.word] }),
+    index('search_words_document_id_index').on(table.documentId),
     index('search_words_word_index').on(table.word),
     index('search_words_trigram_index').using('gist', table.word.op('gist_trgm_ops')),
   ],

@@ -1,11 +1,11 @@
 import { z } from '@hono/zod-openapi';
 import { conversationKind } from '../../db/schema/index.ts';
-import { idSchema, instantSchema, pageQuerySchema } from '../../http/schemas.ts';
+import { idSchema, instantSchema, pageQuerySchema, MAX_INTEGER } from '../../http/schemas.ts';
 import { attachmentSchema } from '../attachments/schemas.ts';
 import { participantSchema } from '../users/userSummary.ts';
 import { READ_ONLY_REASONS } from './readOnlyReason.ts';
 
-export const sequenceSchema = z.int32().min(0);
+export const sequenceSchema = z.int().min(0).max(MAX_INTEGER);
 
 export const messageSchema = z
   .object({
@@ -47,23 +47,22 @@ export const conversationSchema = z
   })
   .openapi('Conversation');
 
+// The properties are checked before the union, whose error cannot name the invalid one.
 export const openConversationRequestSchema = z
-  .union(
-    [z.strictObject({ userId: idSchema }), z.strictObject({ proposalId: idSchema })],
-    'Choose either a person or a proposal',
+  .object({ userId: idSchema.optional(), proposalId: idSchema.optional() })
+  .pipe(
+    z.union(
+      [z.strictObject({ userId: z.string() }), z.strictObject({ proposalId: z.string() })],
+      'Choose either a person or a proposal',
+    ),
   )
-  .openapi('OpenConversationRequest');
+  .openapi('OpenConversationRequest', { description: 'Send exactly one of the properties.' });
 
 export const conversationQuerySchema = pageQuerySchema.extend({ kind: kindSchema.optional() });
 
 export const messageQuerySchema = pageQuerySchema.extend({
   /** Limits the list to the messages that a client has missed. */
-  afterSequence: z.coerce
-    .number()
-    .int()
-    .min(0)
-    .max(2 ** 31 - 1)
-    .default(0),
+  afterSequence: z.coerce.number().int().min(0).max(MAX_INTEGER).default(0),
 });
 
 export const unreadMessageCountSchema = z.object({ unreadCount: z.int() });

@@ -61,7 +61,7 @@ export function updatePreferences(
       .from(users)
       .where(eq(users.id, userId))
       .for('no key update');
-    if (!user || user.deletedAt) {
+    if (!user || user.deletedAt || Object.keys(changes).length === 0) {
       return;
     }
     const row = await findPreferencesRow(context, userId);

@@ -3,12 +3,15 @@ import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { createConversationPair, createMessage } from '../../../test/conversationFactories.ts';
 import { createBlock, createUser } from '../../../test/factories.ts';
 import { createProposalNotification } from '../../../test/notificationFactories.ts';
+import { runBehindLocks } from '../../../test/overlap.ts';
 import { startSmtpServer } from '../../../test/smtpServer.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import type { Context } from '../../context.ts';
-import { tasks, users } from '../../db/schema/index.ts';
+import { lockUsers } from '../../db/locks.ts';
+import { notificationPreferences, tasks, users } from '../../db/schema/index.ts';
 import { createSmtpMailer } from '../../mail/mailer.ts';
 import { HOUR_MS, MINUTE_MS } from '../../utils/time.ts';
+import { deleteAccount } from '../account/deletion/deleteAccount.ts';
 import { CLAIM_DURATION_MS } from './deliverEmail.ts';
 import { updatePreferences } from './preferences.ts';
 import { sendActivityEmails } from './sendActivityEmails.ts';
@@ -186,4 +189,15 @@ test('sendActivityEmails does not retry an address that SMTP rejects for good', 
   await runJobAfter(2 * HOUR_MS);
 
   expect(server.mailer.sentEmails).toEqual([]);
+});
+
+test('sendActivityEmails stores no preferences when the recipient is deleted during the run', async () => {
+  const { owner } = await createProposalNotification(server.context);
+
+  await runBehindLocks(server.context, (context) => lockUsers(context, [owner.id]), [
+    () => deleteAccount(server.context, owner.id),
+    () => runJobAfter(EMAIL_DELAY_MS),
+  ]);
+
+  expect(await server.context.db.select().from(notificationPreferences)).toEqual([]);
 });

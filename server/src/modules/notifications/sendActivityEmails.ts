@@ -1,12 +1,14 @@
 import { and, desc, eq, exists, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Config } from '../../config.ts';
 import type { Context } from '../../context.ts';
+import { lockUsers } from '../../db/locks.ts';
 import {
   notificationPreferences,
   notifications,
   users,
   type NotificationCategory,
 } from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { processEach } from '../../jobs/job.ts';
 import type { EmailContent } from '../../mail/renderEmail.ts';
 import { addMilliseconds, HOUR_MS } from '../../utils/time.ts';
@@ -53,23 +55,29 @@ async function findRecipientIds(context: Context): Promise<string[]> {
   return rows.map((row) => row.id);
 }
 
-/** Returns undefined if another process has claimed the user or has emailed them since. */
-async function claimRecipient(
+/** Returns undefined if the user is deleted, or another process has claimed or emailed them since. */
+function claimRecipient(
   context: Context,
   userId: string,
   now: Date,
 ): Promise<{ mutedEmailCategories: NotificationCategory[] } | undefined> {
-  const claim = { nextActivityEmailAt: addMilliseconds(now, CLAIM_DURATION_MS) };
-  const [preferences] = await context.db
-    .insert(notificationPreferences)
-    .values({ userId, ...claim })
-    .onConflictDoUpdate({
-      target: notificationPreferences.userId,
-      set: claim,
-      setWhere: canReceiveEmail(now),
-    })
-    .returning();
-  return preferences;
+  return runTransaction(context, async (context) => {
+    const [user] = await lockUsers(context, [userId]);
+    if (!user || user.deletedAt) {
+      return undefined;
+    }
+    const claim = { nextActivityEmailAt: addMilliseconds(now, CLAIM_DURATION_MS) };
+    const [preferences] = await context.db
+      .insert(notificationPreferences)
+      .values({ userId, ...claim })
+      .onConflictDoUpdate({
+        target: notificationPreferences.userId,
+        set: claim,
+        setWhere: canReceiveEmail(now),
+      })
+      .returning();
+    return preferences;
+  });
 }
 
 /** Only a moderation outcome is worth an email when it has nothing to open. */

@@ -7,6 +7,7 @@ import {
   idSchema,
   instantSchema,
   pageQuerySchema,
+  MAX_INTEGER,
 } from '../../http/schemas.ts';
 import { taskStatusSchema, taskTypeSchema } from '../tasks/schemas.ts';
 import { userSummarySchema } from '../users/userSummary.ts';
@@ -24,7 +25,9 @@ export const newProposalSchema = proposalInputSchema.openapi('NewProposal');
 
 export const proposalChangesSchema = proposalInputSchema.partial().openapi('ProposalChanges');
 
-export const acceptRequestSchema = z.object({ version: z.int32().min(1) }).openapi('AcceptRequest');
+export const acceptRequestSchema = z
+  .object({ version: z.int().min(1).max(MAX_INTEGER) })
+  .openapi('AcceptRequest');
 
 export const proposalListQuerySchema = pageQuerySchema.extend({
   status: proposalStatusSchema.optional(),

@@ -89,6 +89,20 @@ describe('the search triggers', () => {
 
     expect((await server.as(owner).get('/search?q=xylofage')).body.items).toHaveLength(2);
   });
+
+  it('let a task close when another task added the same new word simultaneously', async () => {
+    const owner = await createUser(server.context);
+    const task = await runTransaction(server.context, async (context) => {
+      const firstTask = await createTask(context, owner, { title: 'Xylophage survey' });
+      await createTask(server.context, owner, { title: 'Xylophage census' });
+      return firstTask;
+    });
+
+    const response = await server.as(owner).post(`/tasks/${task.id}/close`);
+
+    expect(response.status).toBe(200);
+    expect((await server.as(owner).get('/search?q=xylofage')).body.items).toHaveLength(1);
+  });
 });
 
 describe('deleteOrphanedSearchWords', () => {
