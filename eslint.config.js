@@ -82,6 +82,14 @@ module.exports = defineConfig([
         { basePath: __dirname, zones: [...layerZones, productionZone] },
       ],
       'no-console': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'zustand/middleware',
+          message:
+            'Persist state with createUserStore, which versions it and erases it at sign-out.',
+        },
+      ],
       'no-restricted-syntax': [
         'error',
         {
@@ -94,6 +102,10 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['stores/userStores.ts', 'stores/preferences.ts'],
+    rules: { 'no-restricted-imports': 'off' },
   },
   {
     files: ['e2e/**'],

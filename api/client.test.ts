@@ -90,3 +90,11 @@ test('api.get keeps the current session when the 401 belongs to an earlier token
 
   expect(useSessionStore.getState().token).toBe('new-token');
 });
+
+test('api.delete succeeds when the resource is already gone', async () => {
+  await setUpSession({
+    api: new FakeApi().on('delete', '/questions/{id}', createErrorResponse(404)),
+  });
+
+  await expect(api.delete('/questions/{id}', { path: { id: 'q1' } })).resolves.toBeUndefined();
+});

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { FileContent } from '@/services';
 
+import { ApiError } from './errors';
 import { buildRelativeUrl, sendRequest, type TransportRequest } from './transport';
 import type {
   HttpMethod,
@@ -35,8 +36,17 @@ export type Api = { [Method in HttpMethod]: ApiMethod<Method> } & {
 /** Returns the Idempotency-Key header for a POST request. */
 export type IdempotencyKeySource = (url: string, body: unknown) => string;
 
+/** A resource that is already gone counts as deleted, so a retry after a lost response succeeds. */
+async function sendDeletion(request: TransportRequest): Promise<void> {
+  await sendRequest(request).catch((error: unknown) => {
+    if (!(error instanceof ApiError && error.status === 404)) throw error;
+  });
+}
+
 export function createApi(getIdempotencyKey: IdempotencyKeySource): Api {
   function send(request: TransportRequest): Promise<unknown> {
+    if (request.method === 'delete' && request.pathTemplate.endsWith('/{id}'))
+      return sendDeletion(request);
     if (request.method !== 'post') return sendRequest(request);
     const url = buildRelativeUrl(request.pathTemplate, request.params);
     const headers = { ...request.headers, 'Idempotency-Key': getIdempotencyKey(url, request.body) };

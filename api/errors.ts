@@ -10,6 +10,7 @@ interface ApiErrorDetails {
   userMessage: string;
   fieldErrors?: Record<string, string>;
   retryAfterSeconds?: number;
+  createdId?: string;
 }
 
 export class ApiError extends Error {
@@ -21,6 +22,8 @@ export class ApiError extends Error {
   /** User-facing messages by the dotted path of the request property. */
   readonly fieldErrors: Record<string, string>;
   readonly retryAfterSeconds: number | undefined;
+  /** With `idempotency_key_reused`: the id of what the earlier request created. */
+  readonly createdId: string | undefined;
 
   constructor(details: ApiErrorDetails, options?: ErrorOptions) {
     super(`API request failed with status ${details.status} and code "${details.code}"`, options);
@@ -29,6 +32,7 @@ export class ApiError extends Error {
     this.userMessage = details.userMessage;
     this.fieldErrors = details.fieldErrors ?? {};
     this.retryAfterSeconds = details.retryAfterSeconds;
+    this.createdId = details.createdId;
   }
 
   /** True when repeating the same request can succeed. */
@@ -53,6 +57,7 @@ interface ErrorBody {
   code: string;
   message: string;
   fieldErrors?: Record<string, string>;
+  createdId?: string;
 }
 
 /** A proxy in front of the API can answer with any body. */
@@ -61,7 +66,7 @@ function isErrorBody(body: unknown): body is ErrorBody {
 }
 
 export function createResponseError(response: Response, body: unknown): ApiError {
-  const { code, message, fieldErrors }: ErrorBody = isErrorBody(body)
+  const { code, message, fieldErrors, createdId }: ErrorBody = isErrorBody(body)
     ? body
     : { code: 'unexpected_response', message: t('common:errors.unexpected') };
   const retryAfterSeconds = Number(response.headers.get('Retry-After')) || undefined;
@@ -75,6 +80,7 @@ export function createResponseError(response: Response, body: unknown): ApiError
     userMessage,
     fieldErrors,
     retryAfterSeconds,
+    createdId,
   });
 }
 

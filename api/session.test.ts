@@ -6,12 +6,13 @@ import { useSessionStore } from '@/stores/session';
 import { createUserStore } from '@/stores/userStores';
 import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import { createMe } from '@/test/fixtures/users';
-import { setUpSession, TEST_TOKEN } from '@/test/session';
+import { setOnline, setUpSession, TEST_TOKEN } from '@/test/session';
 
 import { unloadCache } from './cache/persistence';
 import { getQueryData } from './cache/updates';
 import { api } from './client';
 import { restoreSession, signOut, startSession } from './session';
+import { startTokenRevocation } from './tokenRevocation';
 
 const useDraftStore = createUserStore({ name: 'draft', initialState: { text: '' } });
 
@@ -91,4 +92,76 @@ test('restoreSession asks the server for the user when only the token is stored'
   await restoreSession(services);
 
   expect(useSessionStore.getState().userId).toBe('user-me');
+});
+
+test('signOut deletes cached files and dismisses displayed notifications', async () => {
+  const services = await setUpSession();
+  const dismissAll = jest.spyOn(services.pushGateway, 'dismissAll');
+  jest.clearAllMocks();
+
+  await signOut(services);
+
+  expect(services.deleteCachedFiles).toHaveBeenCalled();
+  expect(services.sharing.deleteSharedFile).toHaveBeenCalled();
+  expect(dismissAll).toHaveBeenCalled();
+});
+
+test.each<[string, (services: Services) => Promise<void>]>([
+  ['the user signs out', signOut],
+  [
+    'another user signs in',
+    (services) =>
+      startSession(services, { token: 'other-token', user: createMe({ id: 'user-other' }) }),
+  ],
+])('a download in flight is aborted when %s', async (_condition, endSession) => {
+  let signal: AbortSignal | undefined;
+  const server = new FakeApi().on('get', '/me/export', createPendingReply);
+  const fetch = (request: Request): Promise<Response> => {
+    signal ??= request.signal;
+    return server.fetch(request);
+  };
+  const services = await setUpSession({ api: server, services: { fetch } });
+  const download = api.download('/me/export', {}).catch((error: unknown) => error);
+  await waitFor(() => expect(signal).toBeDefined());
+
+  await endSession(services);
+
+  expect(signal?.aborted).toBe(true);
+  expect(await download).toMatchObject({ status: 0 });
+});
+
+async function signOutWithoutServer(server: FakeApi): Promise<Services> {
+  const services = await setUpSession({
+    api: server.on('post', '/auth/signout', new Error('Offline')),
+  });
+  await signOut(services);
+  return services;
+}
+
+test('startTokenRevocation revokes the signed-out token, not the current one, on reconnect', async () => {
+  const server = new FakeApi();
+  const services = await signOutWithoutServer(server);
+  await startSession(services, { token: 'other-token', user: createMe({ id: 'user-other' }) });
+  const stopRevocation = startTokenRevocation(services);
+  await setOnline(false);
+  server.on('post', '/auth/signout', undefined);
+
+  await setOnline(true);
+
+  await waitFor(async () => expect(await services.signedOutTokenStorage.getToken()).toBeNull());
+  stopRevocation();
+  const retry = server.getRequests('post', '/auth/signout')[1];
+  expect(retry?.headers.get('Authorization')).toBe(`Bearer ${TEST_TOKEN}`);
+});
+
+test('restoreSession forgets a signed-out token that the server has already revoked', async () => {
+  const server = new FakeApi();
+  const services = await signOutWithoutServer(server);
+  expect(await services.signedOutTokenStorage.getToken()).toBe(TEST_TOKEN);
+  server.on('post', '/auth/signout', createErrorResponse(401));
+
+  await restoreSession(services);
+
+  await waitFor(async () => expect(await services.signedOutTokenStorage.getToken()).toBeNull());
+  expect(useSessionStore.getState().hasExpired).toBe(false);
 });

@@ -8,21 +8,28 @@ import { eraseCache, loadCache, saveCache } from './cache/persistence';
 import { invalidate, setQueryData } from './cache/updates';
 import { api } from './client';
 import { ApiError } from './errors';
-import { configureTransport } from './transport';
+import { queueTokenRevocation, revokeQueuedTokens } from './tokenRevocation';
+import { abortPendingRequests, configureTransport } from './transport';
 import type { Schemas } from './types';
 
 /** Holds the id of the user who owns the device's drafts and outbox. It outlives a 401. */
 const OWNER_STORAGE_KEY = 'ownerUserId';
 
+async function deleteUserFiles(services: Services): Promise<void> {
+  await Promise.all([services.sharing.deleteSharedFile(), services.deleteCachedFiles()]);
+}
+
 export async function startSession(
-  { tokenStorage }: Services,
+  services: Services,
   { token, user }: { token: string; user: Schemas['Me'] },
 ): Promise<void> {
   if ((await AsyncStorage.getItem(OWNER_STORAGE_KEY)) !== user.id) {
-    await eraseUserStores();
+    // A 401 leaves the previous user's requests running, and a download can have finished since.
+    abortPendingRequests();
+    await Promise.all([eraseUserStores(), deleteUserFiles(services)]);
     await AsyncStorage.setItem(OWNER_STORAGE_KEY, user.id);
   }
-  await Promise.all([tokenStorage.setToken(token), loadCache(user.id), loadUserStores()]);
+  await Promise.all([services.tokenStorage.setToken(token), loadCache(user.id), loadUserStores()]);
   setQueryData('/me', {}, user);
   await saveCache();
   useSessionStore.setState({ token, userId: user.id, hasExpired: false });
@@ -34,12 +41,13 @@ async function closeSession(services: Services, hasExpired: boolean): Promise<vo
     eraseCache(),
     services.tokenStorage.deleteToken(),
     services.pushGateway.dismissAll(),
-    services.sharing.deleteSharedFile(),
+    deleteUserFiles(services),
   ]);
 }
 
 /** Returns to Welcome and erases all of the user's data from the device, without a request. */
 export async function eraseSession(services: Services): Promise<void> {
+  abortPendingRequests();
   await Promise.all([
     closeSession(services, false),
     eraseUserStores(),
@@ -51,10 +59,11 @@ function ignoreApiError(error: unknown): undefined {
   if (!(error instanceof ApiError)) throw error;
 }
 
-/** Signs out on the device even when the server is unreachable; the token then expires unused. */
+/** Signs out on the device at once. The server revokes the token as soon as it can be reached. */
 export async function signOut(services: Services): Promise<void> {
-  await api.post('/auth/signout').catch(ignoreApiError);
-  await eraseSession(services);
+  const { token } = useSessionStore.getState();
+  await Promise.all([token && queueTokenRevocation(services, token), eraseSession(services)]);
+  await revokeQueuedTokens(services);
 }
 
 /** Connects the API client to `services` and resumes the stored session, if there is one. */
@@ -65,6 +74,7 @@ export async function restoreSession(services: Services): Promise<void> {
     onUnauthorized: () => void closeSession(services, true),
     onSuspended: () => void invalidate('/me'),
   });
+  void revokeQueuedTokens(services);
 
   const [token, userId] = await Promise.all([
     services.tokenStorage.getToken(),

@@ -26,6 +26,8 @@ export interface TransportRequest {
   body?: unknown;
   headers?: Record<string, string | undefined>;
   parseAs?: 'json' | 'arrayBuffer';
+  /** Replaces the current session's token. */
+  token?: string;
 }
 
 /** client.ts applies the generated types. This layer handles all operations alike. */
@@ -35,9 +37,14 @@ type AnyPaths = Record<
 >;
 
 let config: TransportConfig | undefined;
+const pendingControllers = new Set<AbortController>();
 
 export function configureTransport(nextConfig: TransportConfig): void {
   config = nextConfig;
+}
+
+export function abortPendingRequests(): void {
+  pendingControllers.forEach((controller) => controller.abort());
 }
 
 /** Returns the path and query string of a request, without the origin. */
@@ -60,6 +67,7 @@ async function fetchWithTimeout(
     () => controller.abort(),
     isFileTransfer ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
   );
+  pendingControllers.add(controller);
   try {
     return await createClient<AnyPaths>({ baseUrl: apiUrl, fetch }).request(method, pathTemplate, {
       params,
@@ -74,6 +82,7 @@ async function fetchWithTimeout(
     throw createConnectionError(controller.signal.aborted ? 'timeout' : 'network_error', cause);
   } finally {
     clearTimeout(timer);
+    pendingControllers.delete(controller);
   }
 }
 
@@ -81,7 +90,7 @@ async function fetchWithTimeout(
 export async function sendRequest(request: TransportRequest): Promise<unknown> {
   if (!config) throw new Error('sendRequest was called before configureTransport');
 
-  const { token } = useSessionStore.getState();
+  const token = request.token ?? useSessionStore.getState().token;
   const headers = { ...request.headers, Authorization: token ? `Bearer ${token}` : undefined };
   const result = await fetchWithTimeout(config, { ...request, headers });
   if (result.response.ok) return result.data;

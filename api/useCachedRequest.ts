@@ -1,9 +1,9 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import useSWR, { type SWRConfiguration } from 'swr';
 
 import { useConnectivityStore } from '@/stores/connectivity';
 
-import { recordCacheChange } from './cache/persistence';
+import { recordCacheChange, retainCacheEntry } from './cache/persistence';
 import type { ApiError } from './errors';
 
 export interface QueryOptions {
@@ -38,6 +38,7 @@ export function useCachedRequest<Data>(
 ): Query<Data> {
   const config = { ...SWR_CONFIG, ...options } as SWRConfiguration<Data, ApiError>;
   const { data, error, mutate } = useSWR<Data, ApiError>(key, fetchData, config);
+  useEffect(() => (key ? retainCacheEntry(key) : undefined), [key]);
   const refresh = useCallback(async () => void (await mutate()), [mutate]);
   return { data: error?.isUnavailable ? undefined : data, error, refresh };
 }

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { startCacheRevalidation } from '@/api/cache/revalidation';
 import { restoreSession } from '@/api/session';
+import { startTokenRevocation } from '@/api/tokenRevocation';
 import type { Services } from '@/services';
 import { startConnectivityMonitor } from '@/stores/connectivity';
 import { usePreferencesStore } from '@/stores/preferences';
@@ -29,6 +30,7 @@ export function useStartup(services: Services): boolean {
 
   useEffect(() => startConnectivityMonitor(), []);
   useEffect(() => startCacheRevalidation(), []);
+  useEffect(() => startTokenRevocation(services), [services]);
   useEffect(() => startDeepLinkListener(), []);
   useEffect(() => services.pushGateway.onTap(openPushMessage), [services]);
   useEffect(() => {

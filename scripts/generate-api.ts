@@ -1,4 +1,5 @@
 /** Generates api/generated/ from server/openapi.json. */
+import { hash } from 'node:crypto';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -23,10 +24,12 @@ async function generateApi(): Promise<void> {
   ].join('\n');
   // A request property with a default stays optional for the caller.
   const schemaSource = astToString(await openapiTS(document, { defaultNonNullable: false }));
+  const hashSource = formatConstant('SCHEMA_HASH', hash('sha256', schemaSource).slice(0, 16));
 
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await writeFile(path.join(OUTPUT_DIRECTORY, 'schema.ts'), HEADER + schemaSource);
   await writeFile(path.join(OUTPUT_DIRECTORY, 'limits.ts'), HEADER + limitsSource);
+  await writeFile(path.join(OUTPUT_DIRECTORY, 'schemaHash.ts'), HEADER + hashSource);
 }
 
 void generateApi();

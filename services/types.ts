@@ -76,8 +76,12 @@ export interface Services extends PlatformComponents {
   /** Returns a WebSocket class whose handshake is authenticated with `token`. */
   createWebSocketClass(token: string): new (url: string) => WebSocket;
   tokenStorage: TokenStorage;
+  /** Holds the tokens that were signed out on the device until the server has revoked them. */
+  signedOutTokenStorage: TokenStorage;
   pushGateway: PushGateway;
   crashReporter: CrashReporter;
   filePicker: FilePicker;
   sharing: Sharing;
+  /** Deletes the copies that picking and displaying files leave on the device. */
+  deleteCachedFiles(): Promise<void>;
 }

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
+import { readChunkedItem, writeChunkedItem } from './chunkedStorage';
+
 const STORAGE_KEY_PREFIX = 'user:';
 
 interface UserStoreOptions<State> {
@@ -30,8 +32,8 @@ const registeredStores = new Map<string, RegisteredStore>();
 let isErased = false;
 
 const storage: StateStorage = {
-  getItem: (key) => AsyncStorage.getItem(key),
-  setItem: (key, value) => (isErased ? undefined : AsyncStorage.setItem(key, value)),
+  getItem: readChunkedItem,
+  setItem: (key, value) => (isErased ? undefined : writeChunkedItem(key, value)),
   removeItem: (key) => AsyncStorage.removeItem(key),
 };
 

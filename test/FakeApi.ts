@@ -24,7 +24,12 @@ interface Route {
 
 export function createErrorResponse(
   status: number,
-  body: { code?: string; message?: string; fieldErrors?: Record<string, string> } = {},
+  body: {
+    code?: string;
+    message?: string;
+    fieldErrors?: Record<string, string>;
+    createdId?: string;
+  } = {},
   headers?: Record<string, string>,
 ): Response {
   const errorBody = { code: 'error', message: `Failed with ${status}`, ...body };

@@ -47,3 +47,7 @@ export function writeCacheData(key: string, data: unknown): void {
   // SWR discards the response of a request that overlaps a write, so such a request is repeated.
   void mutate(key, () => data, { revalidate: cache.get(key)?.isValidating === true });
 }
+
+export function deleteCacheEntry(key: string): void {
+  cache.delete(key);
+}

@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createCacheKey, listCacheEntries, readCacheData } from './entries';
+import { createCacheKey, listCacheEntries, readCacheData, type CachedList } from './entries';
 import {
-  CACHE_VERSION,
   eraseCache,
   loadCache,
+  MAX_ENTRIES_IN_MEMORY,
   MAX_ENTRIES_PER_TYPEAHEAD_PATH,
   MAX_LIST_ITEMS,
+  retainCacheEntry,
   saveCache,
 } from './persistence';
 import { commitCacheData } from './updates';
@@ -48,7 +49,7 @@ test('loadCache restores nothing for another user', async () => {
 test.each([
   [
     'has another version',
-    JSON.stringify({ version: CACHE_VERSION + 1, userId: 'user-1', entries: [[feedKey, feed]] }),
+    JSON.stringify({ version: '1:older-schema', userId: 'user-1', entries: [[feedKey, feed]] }),
   ],
   ['is corrupt', '{"version":'],
 ])('loadCache restores nothing when the stored cache %s', async (_condition, storedCache) => {
@@ -102,4 +103,36 @@ test('saveCache truncates a long list and drops its cursor', async () => {
     nextCursor: null,
     pageCount: 1,
   });
+});
+
+test('saveCache keeps the start of a feed whose tasks all have the longest text', async () => {
+  const items = Array.from({ length: 50 }, (_, index) => ({
+    id: `task-${index}`,
+    text: '研'.repeat(8_000),
+  }));
+  commitCacheData(feedKey, { ...feed, items });
+
+  await saveAndReload();
+
+  expect(readCacheData<CachedList>(feedKey)?.items.slice(0, 5)).toEqual(items.slice(0, 5));
+});
+
+test('saveCache evicts the oldest entries from memory, except the feed and retained ones', async () => {
+  const getTaskKey = (id: number): string =>
+    createCacheKey('query', '/tasks/{id}', { path: { id } });
+  const releaseEntry = retainCacheEntry(getTaskKey(0));
+  commitCacheData(feedKey, feed);
+  for (let id = 0; id < 2 * MAX_ENTRIES_IN_MEMORY; id += 1) commitCacheData(getTaskKey(id), { id });
+  // SWR finishes each write in a microtask, which would add an evicted key again.
+  await new Promise((resolve) => setTimeout(resolve));
+
+  await saveCache();
+  releaseEntry();
+
+  expect(listCacheEntries()).toHaveLength(MAX_ENTRIES_IN_MEMORY + 1);
+  expect([feedKey, getTaskKey(0), getTaskKey(1)].map(readCacheData)).toEqual([
+    feed,
+    { id: 0 },
+    undefined,
+  ]);
 });

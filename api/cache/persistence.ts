@@ -1,19 +1,32 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { unload } from 'swr';
 
-import { listCacheEntries, writeCacheData, type CachedList, type CacheEntry } from './entries';
+import { SCHEMA_HASH } from '../generated/schemaHash';
+import {
+  deleteCacheEntry,
+  listCacheEntries,
+  writeCacheData,
+  type CachedList,
+  type CacheEntry,
+} from './entries';
 
 const STORAGE_KEY = 'apiCache';
 
-/** Increment when a response type changes incompatibly. A cache of another version is dropped. */
-export const CACHE_VERSION = 1;
+/** Increment when the stored format or the cache keys change. */
+const FORMAT_VERSION = 1;
+
+/** A cache of another version is dropped, so no screen reads a response of an older API shape. */
+export const CACHE_VERSION = `${FORMAT_VERSION}:${SCHEMA_HASH}`;
 
 /**
  * Android reads a row of at most 2 MB and stores 6 MB in total. A UTF-16 code unit takes at most
  * 3 bytes in UTF-8, so the cache stays under 1.8 MB.
  */
 export const MAX_CACHE_LENGTH = 600_000;
-const MAX_ENTRY_LENGTH = MAX_CACHE_LENGTH / 4;
+/** Leaves room for an entry of each of `PRIORITY_PATHS`. */
+const MAX_ENTRY_LENGTH = MAX_CACHE_LENGTH / 6;
+/** Entries that a mounted screen reads are kept beyond this count. */
+export const MAX_ENTRIES_IN_MEMORY = 300;
 export const MAX_ENTRIES_PER_PATH = 30;
 export const MAX_LIST_ITEMS = 50;
 const SAVE_DELAY_MS = 500;
@@ -28,7 +41,7 @@ export const MAX_ENTRIES_PER_TYPEAHEAD_PATH = 5;
 type StoredEntry = [key: string, data: unknown];
 
 interface StoredCache {
-  version: number;
+  version: string;
   userId: string;
   /** Most recently used first. */
   entries: StoredEntry[];
@@ -38,6 +51,7 @@ let ownerId: string | null = null;
 let saveTimer: ReturnType<typeof setTimeout> | undefined;
 let useCounter = 0;
 const lastUseByKey = new Map<string, number>();
+const readerCountByKey = new Map<string, number>();
 
 function compareByImportance(left: CacheEntry, right: CacheEntry): number {
   return (
@@ -48,9 +62,39 @@ function compareByImportance(left: CacheEntry, right: CacheEntry): number {
 }
 
 /** A truncated list has no valid cursor. It gets one when it is revalidated on mount. */
-function truncateList(list: CachedList): CachedList {
-  if (list.items.length <= MAX_LIST_ITEMS) return list;
-  return { ...list, items: list.items.slice(0, MAX_LIST_ITEMS), nextCursor: null, pageCount: 1 };
+function truncateList(list: CachedList, itemCount: number): CachedList {
+  if (list.items.length <= itemCount) return list;
+  return { ...list, items: list.items.slice(0, itemCount), nextCursor: null, pageCount: 1 };
+}
+
+/** Halves a list of long items until it fits, so that its first items still open offline. */
+function fitList(key: string, list: CachedList): CachedList {
+  let fittedList = truncateList(list, MAX_LIST_ITEMS);
+  while (
+    fittedList.items.length > 1 &&
+    JSON.stringify([key, fittedList]).length > MAX_ENTRY_LENGTH
+  ) {
+    fittedList = truncateList(fittedList, Math.ceil(fittedList.items.length / 2));
+  }
+  return fittedList;
+}
+
+function evictUnusedEntries(): void {
+  for (const { key } of listCacheEntries().sort(compareByImportance).slice(MAX_ENTRIES_IN_MEMORY)) {
+    if (readerCountByKey.has(key)) continue;
+    deleteCacheEntry(key);
+    lastUseByKey.delete(key);
+  }
+}
+
+/** Protects the entry at `key` from eviction until the result is called. */
+export function retainCacheEntry(key: string): () => void {
+  readerCountByKey.set(key, (readerCountByKey.get(key) ?? 0) + 1);
+  return () => {
+    const readerCount = (readerCountByKey.get(key) ?? 1) - 1;
+    if (readerCount > 0) readerCountByKey.set(key, readerCount);
+    else readerCountByKey.delete(key);
+  };
 }
 
 function selectEntriesToStore(): StoredEntry[] {
@@ -66,7 +110,7 @@ function selectEntriesToStore(): StoredEntry[] {
     const isTypeahead = TYPEAHEAD_PATH_PATTERN.test(pathTemplate);
     if (count >= (isTypeahead ? MAX_ENTRIES_PER_TYPEAHEAD_PATH : MAX_ENTRIES_PER_PATH)) continue;
 
-    const entry: StoredEntry = [key, kind === 'list' ? truncateList(data as CachedList) : data];
+    const entry: StoredEntry = [key, kind === 'list' ? fitList(key, data as CachedList) : data];
     const { length } = JSON.stringify(entry);
     if (length > Math.min(remainingLength, MAX_ENTRY_LENGTH)) continue;
 
@@ -81,6 +125,7 @@ export async function saveCache(): Promise<void> {
   clearTimeout(saveTimer);
   saveTimer = undefined;
   if (!ownerId) return;
+  evictUnusedEntries();
   const storedCache: StoredCache = {
     version: CACHE_VERSION,
     userId: ownerId,

@@ -8,6 +8,7 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
+import { useFormRecovery } from '@/components/forms/useFormRecovery';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { EducationField } from '@/components/profile/EducationField';
 import {
@@ -45,6 +46,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const form = useForm({ mode: 'onTouched', defaultValues: initialValues });
   const { control } = form;
   useDiscardGuard(form);
+  useFormRecovery(form, 'profile');
 
   const submission = useSubmit(
     form,

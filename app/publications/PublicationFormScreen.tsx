@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { updateListItems, useWrite } from '@/api';
+import { updateListItems, useWrite, type Schemas } from '@/api';
 import { limits } from '@/api/generated/limits';
 import {
   PUBLICATION_DEPENDENT_PATHS,
@@ -17,6 +17,7 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { FormYearField } from '@/components/forms/FormYearField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
+import { useFormRecovery } from '@/components/forms/useFormRecovery';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { useDialog } from '@/ui/Dialog';
 import { IconButton } from '@/ui/IconButton';
@@ -28,6 +29,12 @@ const LINK_INPUT_PROPS = {
   autoCapitalize: 'none',
   autoCorrect: false,
 } as const;
+
+function buildRequestBody(
+  values: Record<'title' | 'venue' | 'year' | 'doi' | 'url', string>,
+): Schemas['PublicationInput'] {
+  return { ...values, year: Number(values.year) };
+}
 
 function DeleteButton({
   publication,
@@ -80,16 +87,19 @@ function PublicationForm({ publication }: { publication?: Publication }): ReactE
   });
   const { control } = form;
   useDiscardGuard(form);
+  useFormRecovery(form, `publication:${publication?.id ?? 'new'}`);
 
   const submission = useSubmit(
     form,
     (api, values) => {
-      const body = { ...values, year: Number(values.year) };
+      const body = buildRequestBody(values);
       return publication
         ? api.patch('/me/publications/{id}', { path: { id: publication.id }, body })
         : api.post('/me/publications', { body });
     },
     {
+      updateCreated: (api, id, values) =>
+        api.patch('/me/publications/{id}', { path: { id }, body: buildRequestBody(values) }),
       invalidates: PUBLICATION_DEPENDENT_PATHS,
       onSuccess: () => {
         showToast(t('form.saved'));

@@ -10,6 +10,7 @@ import { StackFormScreen } from '@/components/common/StackScreen';
 import { UnavailableScreen } from '@/components/common/UnavailableScreen';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
+import { useFormRecovery } from '@/components/forms/useFormRecovery';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { BasicsFields } from '@/components/tasks/form/BasicsFields';
 import { DateFields } from '@/components/tasks/form/DateFields';
@@ -37,6 +38,7 @@ function EditTaskForm({ task }: { task: Task }): ReactElement {
   });
   const { control } = form;
   useDiscardGuard(form);
+  useFormRecovery(form, `task:${task.id}`);
   const submission = useSubmit(
     form,
     (api, values) =>

@@ -10,6 +10,7 @@ import {
 import { limits } from '@/api/generated/limits';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useFormRecovery } from '@/components/forms/useFormRecovery';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/Layout';
@@ -31,6 +32,7 @@ export function CancellationSheet({
   const { t } = useTranslation('collaborations');
   const name = partner.displayName;
   const form = useForm({ mode: 'onTouched', defaultValues: { reason: '' } });
+  useFormRecovery(form, `cancellation:${id}`);
   const submission = useSubmit(
     form,
     (api, body) => api.post('/collaborations/{id}/cancel', { path: { id }, body }),

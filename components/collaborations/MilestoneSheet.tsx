@@ -7,6 +7,7 @@ import { limits } from '@/api/generated/limits';
 import { FormDateField } from '@/components/forms/FormDateField';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useFormRecovery } from '@/components/forms/useFormRecovery';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { Sheet } from '@/ui/Sheet';
 
@@ -33,6 +34,7 @@ export function MilestoneSheet({
   const form = useForm<MilestoneValues>({
     values: milestone ? { title: milestone.title, dueDate: milestone.dueDate } : EMPTY_VALUES,
   });
+  useFormRecovery(form, `milestone:${milestone?.id ?? collaborationId}`);
   const submission = useSubmit(
     form,
     (api, body) =>
@@ -40,6 +42,7 @@ export function MilestoneSheet({
         ? api.patch('/milestones/{id}', { path: { id: milestone.id }, body })
         : api.post('/collaborations/{id}/milestones', { path: { id: collaborationId }, body }),
     {
+      updateCreated: (api, id, body) => api.patch('/milestones/{id}', { path: { id }, body }),
       invalidates: ['/collaborations*'],
       onSuccess: (saved) => {
         updateCachedMilestones(collaborationId, (items) => upsertMilestone(items, saved));

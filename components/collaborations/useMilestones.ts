@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, ApiError, getUserMessage, invalidate } from '@/api';
+import { api, getUserMessage, invalidate } from '@/api';
 import {
   updateCachedMilestones,
   upsertMilestone,
@@ -19,12 +19,6 @@ export interface MilestoneControls {
   milestones: Milestone[];
   setDone(milestone: Milestone, done: boolean): void;
   deleteMilestone(milestone: Milestone): void;
-}
-
-async function deleteIfPresent(id: string): Promise<void> {
-  await api.delete('/milestones/{id}', { path: { id } }).catch((error: unknown) => {
-    if (!(error instanceof ApiError && error.status === 404)) throw error;
-  });
 }
 
 /**
@@ -71,7 +65,7 @@ export function useMilestones({ id, milestones }: Collaboration): MilestoneContr
   function deleteMilestone(milestone: Milestone): void {
     const isQueued = enqueueUpdate(
       (items) => items.filter((item) => item.id !== milestone.id),
-      () => deleteIfPresent(milestone.id),
+      () => api.delete('/milestones/{id}', { path: { id: milestone.id } }),
     );
     if (!isQueued) return;
     showToast(t('milestones.deleted'), {

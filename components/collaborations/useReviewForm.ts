@@ -61,6 +61,8 @@ export function useReviewForm({
         : api.post('/collaborations/{id}/reviews', { path: { id }, body }),
     {
       idempotencyKey,
+      updateCreated: (api, reviewId, body) =>
+        api.patch('/reviews/{id}', { path: { id: reviewId }, body }),
       invalidates: COLLABORATION_DEPENDENT_PATHS,
       onSuccess: (review) => {
         deleteReviewDraft(id);

@@ -2,11 +2,19 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
-import { useWrite, type Api, type ApiError, type WriteOptions } from '@/api';
+import { ApiError, useWrite, type Api, type WriteOptions } from '@/api';
 
-interface SubmitOptions<Data> extends Omit<WriteOptions<Data>, 'getIdempotencyKey' | 'onError'> {
+interface SubmitOptions<Values, Data> extends Omit<
+  WriteOptions<Data>,
+  'getIdempotencyKey' | 'onError'
+> {
   /** A key stored with a draft, so that a retry after a restart creates nothing twice. */
   idempotencyKey?: string;
+  /**
+   * Applies `values` to the resource that an earlier attempt created, when that attempt's response
+   * was lost and the form has been edited since.
+   */
+  updateCreated?(api: Api, id: string, values: Values): Promise<Data>;
   /** Called after the error has been shown in the form. */
   onError?(error: ApiError): void;
 }
@@ -33,10 +41,40 @@ function findFieldName(values: FieldValues, propertyPath: string): string | unde
 export function useSubmit<Values extends FieldValues, Data>(
   form: UseFormReturn<Values>,
   write: (api: Api, values: Values) => Promise<Data>,
-  { idempotencyKey, invalidates, onSuccess, onError }: SubmitOptions<Data> = {},
+  {
+    idempotencyKey,
+    updateCreated,
+    invalidates,
+    onSuccess,
+    onError,
+  }: SubmitOptions<Values, Data> = {},
 ): Submission {
   const [failure, setFailure] = useState<Submission['failure']>();
   const [submissionId, setSubmissionId] = useState(randomUUID);
+  // A counter instead of a new UUID, so that a draft arrives at the same keys after a restart.
+  const [keyIndex, setKeyIndex] = useState(0);
+
+  async function createOrUpdate(api: Api, values: Values): Promise<Data> {
+    try {
+      return await write(api, values);
+    } catch (error) {
+      if (!(error instanceof ApiError && error.code === 'idempotency_key_reused')) throw error;
+      return updateEarlierResult(api, values, error);
+    }
+  }
+
+  /** If the result cannot be changed, the user is told and the next attempt gets a new key. */
+  async function updateEarlierResult(api: Api, values: Values, conflict: ApiError): Promise<Data> {
+    try {
+      if (!updateCreated || !conflict.createdId) throw conflict;
+      return await updateCreated(api, conflict.createdId, values);
+    } catch (error) {
+      if (!(error instanceof ApiError && (error.isUnavailable || error.status === 409)))
+        throw error;
+      setKeyIndex(keyIndex + 1);
+      throw conflict;
+    }
+  }
 
   function showError(error: ApiError): void {
     const fieldErrors = Object.entries(error.fieldErrors);
@@ -50,9 +88,9 @@ export function useSubmit<Values extends FieldValues, Data>(
     onError?.(error);
   }
 
-  const { run, isPending } = useWrite(write, {
+  const { run, isPending } = useWrite(createOrUpdate, {
     invalidates,
-    getIdempotencyKey: (url) => `${idempotencyKey ?? submissionId}:${url}`,
+    getIdempotencyKey: (url) => `${idempotencyKey ?? submissionId}:${keyIndex}:${url}`,
     onError: showError,
     onSuccess: (data) => {
       setSubmissionId(randomUUID());

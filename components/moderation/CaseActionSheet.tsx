@@ -6,6 +6,7 @@ import { limits } from '@/api/generated/limits';
 import { setCachedCase, type ModerationAction, type ModerationCase } from '@/api/moderation';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useFormRecovery } from '@/components/forms/useFormRecovery';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/Layout';
@@ -34,6 +35,7 @@ export function CaseActionSheet({
   const names = { name: author.displayName, target: t(`targetNouns.${targetType}`) };
   const isReasonShownToAuthor = action === 'hide' || action === 'suspend';
   const form = useForm({ defaultValues: { reason: '' } });
+  useFormRecovery(form, `caseAction:${id}:${action}`);
   const submission = useSubmit(
     form,
     (api, { reason }) =>

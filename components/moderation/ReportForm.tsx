@@ -9,6 +9,7 @@ import { StackFormScreen } from '@/components/common/StackScreen';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
+import { useFormRecovery } from '@/components/forms/useFormRecovery';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { FieldError } from '@/ui/Field';
 import { RadioGroup } from '@/ui/RadioGroup';
@@ -39,6 +40,7 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
     { onSuccess: onSent },
   );
   useDiscardGuard(form);
+  useFormRecovery(form, `report:${target.targetId}`);
 
   return (
     <StackFormScreen

@@ -8,11 +8,13 @@ import { browserFilePicker } from './browserFilePicker';
 import { BrowserSharing } from './BrowserSharing';
 import { PUSH_PERMISSION_STORAGE_KEY, TOKEN_STORAGE_KEY } from './previewWindow';
 
-const tokenStorage: TokenStorage = {
-  getToken: async () => localStorage.getItem(TOKEN_STORAGE_KEY),
-  setToken: async (token) => localStorage.setItem(TOKEN_STORAGE_KEY, token),
-  deleteToken: async () => localStorage.removeItem(TOKEN_STORAGE_KEY),
-};
+function createTokenStorage(key: string): TokenStorage {
+  return {
+    getToken: async () => localStorage.getItem(key),
+    setToken: async (token) => localStorage.setItem(key, token),
+    deleteToken: async () => localStorage.removeItem(key),
+  };
+}
 
 export function createPreviewServices(defaultApiUrl: string): Services {
   const pushGateway = createPushGateway();
@@ -24,11 +26,14 @@ export function createPreviewServices(defaultApiUrl: string): Services {
     deviceName: 'Browser preview',
     fetch: (request) => fetch(request),
     createWebSocketClass,
-    tokenStorage,
+    tokenStorage: createTokenStorage(TOKEN_STORAGE_KEY),
+    signedOutTokenStorage: createTokenStorage('etal.signedOutTokens'),
     pushGateway,
     crashReporter: { captureException: (error) => console.error(error) },
     filePicker: browserFilePicker,
     sharing,
+    // A page keeps no copy of a picked file.
+    deleteCachedFiles: async () => undefined,
     DatePicker: BrowserDatePicker,
     SheetTextInput: TextInput,
   };

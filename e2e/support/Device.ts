@@ -53,6 +53,26 @@ export class Device {
     await this.page.goto(`/${link.replace(/^(etal:\/\/|\/)/, '')}`);
   }
 
+  /** Opens a deep link in the running app. expo-linking reads the address on a window message. */
+  async openLink(link: string): Promise<void> {
+    await this.page.evaluate((path) => {
+      history.replaceState(null, '', path);
+      window.dispatchEvent(new MessageEvent('message'));
+    }, `/${link}`);
+  }
+
+  /** Lets the next request to `path` reach the server, and fails it on the device. */
+  async dropNextResponse(path: string): Promise<void> {
+    await this.page.route(
+      this.apiUrl + path,
+      async (route) => {
+        await route.fetch();
+        await route.abort('connectionreset');
+      },
+      { times: 1 },
+    );
+  }
+
   /** Airplane mode: drops open connections and notifies NetInfo. The app can still be launched. */
   goOffline(): Promise<void> {
     return this.setOnline(false);

@@ -26,16 +26,19 @@ interface ApiErrorOptions {
   detail?: string;
   fieldErrors?: Record<string, string>;
   retryAfterSeconds?: number;
+  /** With `idempotency_key_reused`: the id of what the earlier request created. */
+  createdId?: string;
   cause?: unknown;
 }
 
-/** A refusal. The client receives `code`, `userMessage` and `fieldErrors`. */
+/** A refusal. The client receives `code`, `userMessage`, `fieldErrors` and `createdId`. */
 export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly status: (typeof STATUS_BY_CODE)[ErrorCode];
   readonly userMessage: string;
   readonly fieldErrors?: Record<string, string>;
   readonly retryAfterSeconds?: number;
+  readonly createdId?: string;
 
   constructor(code: ErrorCode, userMessage: string, options: ApiErrorOptions = {}) {
     super(options.detail ?? code, { cause: options.cause });
@@ -45,6 +48,7 @@ export class ApiError extends Error {
     this.userMessage = userMessage;
     this.fieldErrors = options.fieldErrors;
     this.retryAfterSeconds = options.retryAfterSeconds;
+    this.createdId = options.createdId;
   }
 }
 

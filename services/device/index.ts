@@ -2,12 +2,13 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { modelName } from 'expo-device';
 
 import type { Services } from '../types';
+import { deleteCachedFiles } from './cachedFiles';
 import { createCrashReporter } from './crashReporter';
 import { DatePicker } from './DatePicker';
 import { filePicker } from './filePicker';
 import { createPushGateway } from './pushGateway';
 import { sharing } from './sharing';
-import { tokenStorage } from './tokenStorage';
+import { createTokenStorage } from './tokenStorage';
 import { createWebSocketClass } from './webSocket';
 
 export function createDeviceServices(apiUrl: string): Services {
@@ -16,11 +17,13 @@ export function createDeviceServices(apiUrl: string): Services {
     deviceName: modelName ?? undefined,
     fetch: (request) => fetch(request),
     createWebSocketClass,
-    tokenStorage,
+    tokenStorage: createTokenStorage('sessionToken'),
+    signedOutTokenStorage: createTokenStorage('signedOutTokens'),
     pushGateway: createPushGateway(),
     crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     filePicker,
     sharing,
+    deleteCachedFiles,
     DatePicker,
     // The library types its ref as the TextInput component instead of the instance.
     SheetTextInput: BottomSheetTextInput as Services['SheetTextInput'],

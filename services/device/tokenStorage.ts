@@ -2,13 +2,13 @@ import * as SecureStore from 'expo-secure-store';
 
 import type { TokenStorage } from '../types';
 
-const TOKEN_KEY = 'sessionToken';
-
 /** Excludes the token from backups that are restored to another device. */
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export const tokenStorage: TokenStorage = {
-  getToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
-  setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
-  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
-};
+export function createTokenStorage(key: string): TokenStorage {
+  return {
+    getToken: () => SecureStore.getItemAsync(key, OPTIONS),
+    setToken: (token) => SecureStore.setItemAsync(key, token, OPTIONS),
+    deleteToken: () => SecureStore.deleteItemAsync(key, OPTIONS),
+  };
+}

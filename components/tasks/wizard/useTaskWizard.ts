@@ -47,7 +47,7 @@ export function useTaskWizard(
 ): TaskWizardState {
   const [draft] = useState(() => loadDraft(initialValues));
   const [step, setStep] = useState(draft.step);
-  const [idempotencyKey, setIdempotencyKey] = useState(draft.idempotencyKey);
+  const { idempotencyKey } = draft;
   const [returnsToReview, setReturnsToReview] = useState(false);
   const form = useForm({ mode: 'onTouched', defaultValues: draft.values });
   const { getValues, subscribe } = form;
@@ -73,8 +73,6 @@ export function useTaskWizard(
   }
 
   function handleError(error: ApiError): void {
-    // An earlier attempt published different content. The user is told and can still publish this.
-    if (error.code === 'idempotency_key_reused') setIdempotencyKey(randomUUID());
     const invalidStep = findStepOfProperties(Object.keys(error.fieldErrors));
     if (invalidStep) goToStep(invalidStep, true);
   }
@@ -84,6 +82,8 @@ export function useTaskWizard(
     (api, values) => api.post('/tasks', { body: buildTaskRequest(values) }),
     {
       idempotencyKey,
+      updateCreated: (api, id, values) =>
+        api.patch('/tasks/{id}', { path: { id }, body: buildTaskRequest(values) }),
       invalidates: OWN_TASK_PATHS,
       onError: handleError,
       onSuccess: (task) => {

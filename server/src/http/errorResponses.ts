@@ -54,6 +54,6 @@ export function reportError(error: unknown, c: RequestContext): ApiError {
 }
 
 export function sendErrorResponse(error: Error, c: RequestContext): Response {
-  const { code, status, userMessage, fieldErrors } = reportError(error, c);
-  return c.json({ code, message: userMessage, fieldErrors }, status);
+  const { code, status, userMessage, fieldErrors, createdId } = reportError(error, c);
+  return c.json({ code, message: userMessage, fieldErrors, createdId }, status);
 }

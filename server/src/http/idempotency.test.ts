@@ -43,10 +43,13 @@ test('createOnce creates one row when a request is sent 20 times at once', async
   expect(results).toEqual(Array(20).fill(storedTasks[0]));
 });
 
-test('createOnce refuses a key that was used with another body', async () => {
-  await postTask(user, 'First');
+test('createOnce returns 409 with the created id when the key was used with another body', async () => {
+  const { taskId } = await postTask(user, 'First');
 
-  expect((await postTask(user, 'Second')).code).toBe('idempotency_key_reused');
+  expect(await postTask(user, 'Second')).toMatchObject({
+    code: 'idempotency_key_reused',
+    createdId: taskId,
+  });
 });
 
 test('createOnce frees the key and stores nothing when the request is refused', async () => {

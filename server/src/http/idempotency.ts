@@ -47,6 +47,7 @@ export async function createOnce(
         'Your earlier attempt went through, without these last changes',
         {
           detail: `Idempotency-Key ${key} was used with a different request`,
+          createdId: z.uuid().safeParse(stored.result).data,
         },
       );
     }

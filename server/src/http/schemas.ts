@@ -53,5 +53,9 @@ export const errorSchema = z
     code: z.enum(ERROR_CODES),
     message: z.string(),
     fieldErrors: z.record(z.string(), z.string()).optional(),
+    createdId: z
+      .uuid()
+      .optional()
+      .describe('With idempotency_key_reused: what the earlier request created'),
   })
   .openapi('Error');

@@ -1,20 +1,14 @@
 import type { RouteConfig } from '@hono/zod-openapi';
 import { sql } from 'drizzle-orm';
-import { beforeAll, describe, expect, inject, test } from 'vitest';
-import { createDevContext } from '../../dev/startDevServer.ts';
-import type { Context } from '../../src/context.ts';
-import { createDatabase, getFirstRow } from '../../src/db/database.ts';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { getFirstRow } from '../../src/db/database.ts';
 import { blockUser } from '../../src/modules/blocks/blocks.ts';
 import { suspendUser } from '../../src/modules/moderation/suspendUser.ts';
-import { startServer } from '../../src/startServer.ts';
 import { createApiClient, type ApiResponse } from '../apiClient.ts';
-import { cloneDatabase, dropDatabase } from '../databases.ts';
 import type { TestUser } from '../factories.ts';
-import { FakeMailer } from '../fakes.ts';
-import { createDataset, type Dataset } from './dataset.ts';
+import { setUpDatasetServer } from './datasetServer.ts';
 import { EXPECTED_STATUSES, ROLES, type OperationId, type Role } from './expectedStatuses.ts';
 import { OPERATIONS, parseResponseBody, sendOperation } from './operations.ts';
-import { REQUEST_BUILDERS } from './requests.ts';
 
 interface Result {
   role: Role;
@@ -22,35 +16,12 @@ interface Result {
   response: ApiResponse;
 }
 
-const mailer = new FakeMailer();
-let context: Context;
-let baseUrl: string;
-let dataset: Dataset;
-
-// The server runs on one connection inside one transaction. A rollback to a savepoint then gives
-// every request the same data, which is much faster than creating it again.
-beforeAll(async () => {
-  const databaseUrl = await cloneDatabase(inject('templateDatabaseUrl'));
-  const { context: poolContext, pool } = createDevContext({ databaseUrl, mailer });
-  const connection = await pool.connect();
-  context = { ...poolContext, db: createDatabase(connection) };
-  const server = await startServer(context);
-  baseUrl = `http://127.0.0.1:${server.port}`;
-  await context.db.execute(sql`begin`);
-  dataset = await createDataset(context, baseUrl);
-  await context.db.execute(sql`savepoint dataset`);
-
-  return async () => {
-    await server.stop();
-    connection.release(true);
-    await pool.end();
-    await dropDatabase(databaseUrl);
-  };
-});
+const server = setUpDatasetServer();
 
 /** Puts the user of `role` into that role's state and returns them. */
 async function prepareRole(role: Role): Promise<TestUser | undefined> {
-  const { users } = dataset;
+  const { context } = server;
+  const { users } = server.dataset;
   switch (role) {
     case 'anonymous':
       return undefined;
@@ -67,7 +38,7 @@ async function prepareRole(role: Role): Promise<TestUser | undefined> {
 
 /** Counts this transaction's writes to publications and connections, rolled-back ones included. */
 async function countWrittenRows(): Promise<number> {
-  const { rows } = await context.db.execute<{ count: number }>(
+  const { rows } = await server.context.db.execute<{ count: number }>(
     sql`
       select sum(n_tup_ins + n_tup_upd + n_tup_del)::int as count
       from pg_stat_xact_user_tables where relname in ('publications', 'connections')`,
@@ -77,11 +48,9 @@ async function countWrittenRows(): Promise<number> {
 
 /** Resets the data and returns a function that sends the operation as `role`. */
 async function prepareRequest(operation: RouteConfig, role: Role): Promise<() => Promise<Result>> {
-  await context.db.execute(sql`rollback to savepoint dataset`);
-  const buildRequest = REQUEST_BUILDERS[operation.operationId as OperationId];
-  const request = (await buildRequest?.({ ...dataset, context, mailer })) ?? {};
+  const request = await server.resetAndBuildRequest(operation);
   const user = await prepareRole(role);
-  const client = createApiClient(baseUrl, user?.token);
+  const client = createApiClient(server.url, user?.token);
   return async () => ({ role, user, response: await sendOperation(client, operation, request) });
 }
 
@@ -112,7 +81,7 @@ describe.each(OPERATIONS)('$operationId', (operation) => {
 
   test('returns no email address of another user', () => {
     for (const { role, user, response } of results) {
-      const otherUsers = Object.values(dataset.users).filter(({ id }) => id !== user?.id);
+      const otherUsers = Object.values(server.dataset.users).filter(({ id }) => id !== user?.id);
       const text = JSON.stringify(response.body);
 
       expect(

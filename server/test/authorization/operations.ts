@@ -13,6 +13,7 @@ export function sendOperation(
   client: ApiClient,
   operation: RouteConfig,
   { path = {}, query, body }: OperationRequest,
+  headers?: Record<string, string>,
 ): Promise<ApiResponse> {
   const pathname = operation.path.replace(/\{(\w+)\}/g, (_match, name: string) => {
     const value = path[name];
@@ -21,12 +22,12 @@ export function sendOperation(
     }
     return value;
   });
-  const headers =
+  const bodyHeaders =
     body instanceof Uint8Array ? { 'content-type': 'application/octet-stream' } : undefined;
   return client[operation.method as keyof ApiClient](
     `${pathname}?${new URLSearchParams(query)}`,
     body,
-    headers,
+    { ...bodyHeaders, ...headers },
   );
 }
 

@@ -1,0 +1,132 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { StoreApi } from 'zustand';
+
+import { useOutboxStore } from '@/realtime/outbox';
+import storedUserData from '@/test/fixtures/storedUserData.json';
+
+import { useInterruptedFormsStore } from './interruptedForms';
+import { useMessageDraftStore } from './messageDrafts';
+import { useNotificationPromptsStore } from './notificationPrompts';
+import { useProfileSetupDraftStore } from './profileSetupDraft';
+import { useProposalDraftsStore } from './proposalDrafts';
+import { useRecentSearchesStore } from './recentSearches';
+import { useReviewDraftsStore } from './reviewDrafts';
+import { useSimilarIdeaStore } from './similarIdea';
+import { useTaskDraftStore } from './taskDraft';
+import { eraseUserStores, loadUserStores } from './userStores';
+
+// storedUserData.json is what phones hold from the first release, so its entries never change.
+// When a state's type changes, update its expected state here and append a migration to its store.
+
+function createCase<State>(
+  name: string,
+  store: StoreApi<State>,
+  expectedState: NoInfer<State>,
+): { name: string; getState(): unknown; expectedState: unknown } {
+  return { name, getState: store.getState, expectedState };
+}
+
+const CASES = [
+  createCase('outbox', useOutboxStore, {
+    entries: [
+      {
+        clientId: 'm1',
+        conversationId: 'c1',
+        body: 'See the scan',
+        createdAt: '2027-01-10T09:00:00.000Z',
+        status: 'failed',
+        failureMessage: 'Not sent',
+        file: { fileName: 'scan.csv', byteCount: 12 },
+        attachmentId: 'a1',
+      },
+    ],
+    readSequences: { c1: 4 },
+  }),
+  createCase('messageDrafts', useMessageDraftStore, {
+    drafts: { c1: 'Half a thought' },
+    hasSeenPatientDataNotice: true,
+  }),
+  createCase('taskDraft', useTaskDraftStore, {
+    draft: {
+      values: {
+        title: 'Raman maps',
+        type: 'instrument_run',
+        objective: 'Identify the blue.',
+        techniques: ['Raman spectroscopy'],
+        fields: ['Archaeology'],
+        instruments: [],
+        deliverables: 'Spectra.',
+        startDate: '2027-02-01',
+        dueDate: '',
+        openTo: [],
+        workMode: null,
+        country: null,
+      },
+      step: 'timeline',
+      idempotencyKey: 'k1',
+    },
+  }),
+  createCase('proposalDrafts', useProposalDraftsStore, {
+    drafts: {
+      t1: {
+        taskTitle: 'Raman maps',
+        values: {
+          approach: 'I can map them.',
+          terms: 'Co-authorship.',
+          estimatedDate: '2027-03-01',
+        },
+        idempotencyKey: 'k2',
+      },
+    },
+  }),
+  createCase('reviewDrafts', useReviewDraftsStore, {
+    drafts: {
+      c1: {
+        rating: 4,
+        comment: 'Careful work.',
+        idempotencyKey: 'k3',
+        expiresAt: '2027-01-24T09:00:00.000Z',
+      },
+    },
+  }),
+  createCase('profileSetupDraft', useProfileSetupDraftStore, {
+    values: {
+      displayName: 'Maya',
+      careerStage: 'postdoc',
+      affiliation: '',
+      bio: '',
+      orcid: '',
+      showsEmailDomain: true,
+      fields: ['Archaeology'],
+      methods: [],
+      instruments: [],
+      skills: ['R'],
+      capabilities: [],
+      education: [{ degree: 'PhD', institution: 'Lund', startYear: 2019, endYear: null }],
+      pendingText: { skills: 'Pyth', capabilities: '' },
+    },
+    stepIndex: 2,
+  }),
+  createCase('interruptedForms', useInterruptedFormsStore, {
+    forms: { profile: { bio: 'I study pigments.' } },
+  }),
+  createCase('recentSearches', useRecentSearchesStore, { texts: ['raman'] }),
+  createCase('notificationPrompts', useNotificationPromptsStore, {
+    pushPrompt: 'answered',
+    isWeeklyEmailOfferOpen: true,
+  }),
+  createCase('similarIdea', useSimilarIdeaStore, { hasAcceptedExplanation: true }),
+];
+
+beforeEach(() =>
+  AsyncStorage.multiSet(
+    Object.entries(storedUserData).map(([key, row]) => [key, JSON.stringify(row)]),
+  ),
+);
+afterEach(eraseUserStores);
+
+test.each(CASES)('loadUserStores opens version 0 of $name', async ({ getState, expectedState }) => {
+  await loadUserStores();
+
+  expect(getState()).toEqual(expectedState);
+});
