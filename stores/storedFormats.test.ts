@@ -82,8 +82,7 @@ const CASES = [
   createCase('reviewDrafts', useReviewDraftsStore, {
     drafts: {
       c1: {
-        rating: 4,
-        comment: 'Careful work.',
+        values: { rating: 4, comment: 'Careful work.' },
         idempotencyKey: 'k3',
         expiresAt: '2027-01-24T09:00:00.000Z',
       },

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { patchEntity, type Schemas } from '@/api';
 import { COLLABORATION_DEPENDENT_PATHS, type Collaboration } from '@/api/collaborations';
 import { useSubmit, type Submission } from '@/components/forms/useSubmit';
-import { deleteReviewDraft, saveReviewDraft, useReviewDraftsStore } from '@/stores/reviewDrafts';
+import { deleteFormDraft, useDraftForm } from '@/stores/formDrafts';
+import { useReviewDraftsStore } from '@/stores/reviewDrafts';
 import { playHeavyHaptic } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
 
@@ -33,24 +32,11 @@ export function useReviewForm({
   const { t } = useTranslation('collaborations');
   const navigation = useNavigation();
   const hasDraft = useReviewDraftsStore(({ drafts }) => id in drafts);
-  const [initialDraft] = useState(() => useReviewDraftsStore.getState().drafts[id]);
-  const [idempotencyKey] = useState(() => initialDraft?.idempotencyKey ?? randomUUID());
-  const form = useForm({
-    mode: 'onTouched',
-    defaultValues: pickValues(initialDraft ?? viewerReview),
-  });
-
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values, type }) => {
-          if (type !== 'change') return;
-          saveReviewDraft(id, { ...values, idempotencyKey, expiresAt: reviewDeadline });
-        },
-      }),
-    [subscribe, id, idempotencyKey, reviewDeadline],
+  const { form, idempotencyKey } = useDraftForm(
+    useReviewDraftsStore,
+    id,
+    pickValues(viewerReview),
+    { expiresAt: reviewDeadline },
   );
 
   const submission = useSubmit(
@@ -65,7 +51,7 @@ export function useReviewForm({
         api.patch('/reviews/{id}', { path: { id: reviewId }, body }),
       invalidates: COLLABORATION_DEPENDENT_PATHS,
       onSuccess: (review) => {
-        deleteReviewDraft(id);
+        deleteFormDraft(useReviewDraftsStore, id);
         patchEntity<Collaboration>(id, { viewerReview: review });
         playHeavyHaptic();
         showToast(review.releasedAt ? t('reviewForm.released') : t('reviewForm.submitted'));
@@ -76,7 +62,7 @@ export function useReviewForm({
 
   function discardDraft(): void {
     form.reset(pickValues(viewerReview));
-    deleteReviewDraft(id);
+    deleteFormDraft(useReviewDraftsStore, id);
   }
 
   return { form, submission, hasDraft, discardDraft };
