@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { createAccountFixture, MARKERS } from '../../../../test/accountFixtures.ts';
 import {
@@ -172,7 +172,19 @@ test('deleteAccount does not lower similarCount for a tap that was already withd
   expect((await server.as(owner).get(path)).body.similarCount).toBe(1);
 });
 
-test('deleteAccount changes nothing when its last step fails', async () => {
+test('deleteAccount keeps only the custom tags that another user also has', async () => {
+  const user = await createUser(server.context, { methods: ['Shared method', 'Own method'] });
+  await createTask(server.context, user, { techniques: ['Own technique'] });
+  await createUser(server.context, { methods: ['Shared method'] });
+
+  await server.as(user).delete('/me');
+
+  expect(await server.context.db.select().from(tags).where(eq(tags.isCustom, true))).toMatchObject([
+    { label: 'Shared method', userCount: 1 },
+  ]);
+});
+
+test('deleteAccount changes nothing when a late step fails', async () => {
   const { user, partner, partnerTaskId } = await createAccountFixture(server);
   const { db } = server.context;
   await db.execute(

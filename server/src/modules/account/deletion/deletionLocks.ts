@@ -32,12 +32,8 @@ async function findRelatedUserIds({ db }: Context, userId: string): Promise<stri
   return rows.map((row) => row.id);
 }
 
-/**
- * Locks the user with every related user and returns the user. Returns undefined if another user
- * became related while the locks were awaited: locking that user now would break the lock order, so
- * the caller must end the transaction and start again.
- */
-export async function tryLockRelatedUsers(
+/** Returns the user, or undefined if another user became related while the locks were awaited. */
+async function tryLockRelatedUsers(
   context: Context,
   userId: string,
 ): Promise<UserRow | undefined> {
@@ -53,6 +49,21 @@ export async function tryLockRelatedUsers(
   return currentIds.every((id) => lockedIds.has(id))
     ? lockedUsers.find((user) => user.id === userId)
     : undefined;
+}
+
+/**
+ * Locks the user with every related user and returns the user. Locking a newly related user would
+ * break the lock order, so a rollback to the savepoint releases the locks before the next attempt.
+ */
+export async function lockRelatedUsers(context: Context, userId: string): Promise<UserRow> {
+  await context.db.execute(sql`savepoint related_users`);
+  let user = await tryLockRelatedUsers(context, userId);
+  while (!user) {
+    await context.db.execute(sql`rollback to savepoint related_users`);
+    user = await tryLockRelatedUsers(context, userId);
+  }
+  await context.db.execute(sql`release savepoint related_users`);
+  return user;
 }
 
 /** Locks the user's tasks and those on which they have a row. A task's lock guards those rows. */

@@ -12,7 +12,7 @@ export const PRIVACY_PAGE: PageContent = {
       paragraphs: [
         'Your email address and what you add: your profile, publications, tasks, proposals, questions, messages, files, milestones, reviews and reports. Also whom you follow, connect with, invite or block, the tasks you save or tap “Similar idea” on, and your notifications and their settings.',
         'For each signed-in device, its model name and when it was last used. To limit abuse, we count sign-in attempts under a keyed hash of your email and IP address, for up to two days.',
-        'Drafts and unsent messages stay on your phone, with a copy of what you last viewed. Signing out erases them.',
+        'Drafts, unsent messages and recent searches stay on your phone, with a copy of what you last viewed. Signing out erases them.',
       ],
     },
     {
@@ -20,7 +20,7 @@ export const PRIVACY_PAGE: PageContent = {
       paragraphs: [
         'Signed-in researchers can see your profile, publications, tasks, answered questions, completed collaborations and released reviews. Nothing is shown on the open web.',
         'Other researchers never see your email address. They see its domain only if you turn on the badge.',
-        'A proposal is for you and the task’s owner. Messages, files, milestones and agreed terms are for you and the other person. They are not end-to-end encrypted, so the people who run the server could technically read them.',
+        'A proposal, or a question that has no answer yet, is for you and the task’s owner. Messages, files, milestones and agreed terms are for you and the other person. They are not end-to-end encrypted, so the people who run the server could technically read them.',
         'Nobody else can read a review you wrote until it is released.',
       ],
     },
@@ -41,7 +41,7 @@ export const PRIVACY_PAGE: PageContent = {
     {
       heading: 'Crash reports',
       paragraphs: [
-        'The app may send Sentry a report when it crashes, and a note of whether each session ended in a crash. A report has the place in the code, your device model, the system and app versions and a random installation number. It has no name, email address, typed text or recording of your screen.',
+        'The app may send Sentry a report when it crashes, freezes or meets an unexpected error, and a note of whether each session ended in a crash. A report has the place in the code, your device model, the system and app versions and a random installation number. It has no name, email address, typed text or recording of your screen.',
       ],
     },
     {
@@ -59,7 +59,7 @@ export const PRIVACY_PAGE: PageContent = {
     {
       heading: 'Deleting your account: what stays',
       paragraphs: [
-        'Reviews you wrote stay, signed “Former researcher”. Each partner keeps your collaboration’s title, milestones and agreement, and the messages and files that they sent. A field, method or instrument that you added stays in the shared list, with no link to you.',
+        'Reviews you wrote stay, signed “Former researcher”. Each partner keeps your collaboration’s title, milestones and agreement (the deliverables and the accepted proposal’s approach and terms), and the messages and files that they sent. A field, method or instrument that you added stays only while someone else uses it, with no link to you.',
         'Reports and their copies stay as described above. While you are suspended or have an open report, we keep a keyed hash of your address, so that a suspension also applies to a new account. It is dropped within a day of no longer being needed.',
       ],
     },
