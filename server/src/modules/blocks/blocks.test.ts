@@ -8,7 +8,9 @@ import {
 import { createConversationPair } from '../../../test/conversationFactories.ts';
 import { createBlock, createProposal, createTask, createUser } from '../../../test/factories.ts';
 import { createReviewTarget } from '../../../test/moderationFactories.ts';
+import { runBehindLocks } from '../../../test/overlap.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
+import { lockUsers } from '../../db/locks.ts';
 
 const server = setUpTestServer();
 
@@ -120,32 +122,48 @@ test('listBlockedUsers pages newest first', async () => {
   ]);
 });
 
-test(
-  'blockUser racing acceptProposal either reports the collaboration or prevents it',
-  { repeats: 9 },
-  async () => {
+test.each([
+  {
+    order: 'before',
+    expected: {
+      acceptStatus: 404,
+      collaborationCount: 0,
+      proposalStatus: 'withdrawn',
+      taskStatus: 'open',
+    },
+  },
+  {
+    order: 'after',
+    expected: {
+      acceptStatus: 200,
+      collaborationCount: 1,
+      proposalStatus: 'accepted',
+      taskStatus: 'in_progress',
+    },
+  },
+])(
+  'blockUser queued $order acceptProposal leaves the proposal $expected.proposalStatus',
+  async ({ order, expected }) => {
     const { ada: owner, ben: proposer } = await createConversationPair(server.context);
     const task = await createTask(server.context, owner);
     const proposal = await createProposal(server.context, task, proposer);
+    const arrangeItems = (items) => (order === 'before' ? items : items.toReversed());
 
-    const [acceptance, block] = await Promise.all([
-      server.as(owner).post(`/proposals/${proposal.id}/accept`, { version: 1 }),
-      server.as(proposer).put(`/users/${owner.id}/block`),
-    ]);
+    const responses = await runBehindLocks(
+      server.context,
+      (context) => lockUsers(context, [owner.id, proposer.id]),
+      arrangeItems([
+        () => server.as(proposer).put(`/users/${owner.id}/block`),
+        () => server.as(owner).post(`/proposals/${proposal.id}/accept`, { version: 1 }),
+      ]),
+    );
 
-    expect([
-      {
-        isAccepted: true,
-        collaborationCount: 1,
-        proposalStatus: 'accepted',
-        taskStatus: 'in_progress',
-      },
-      { isAccepted: false, collaborationCount: 0, proposalStatus: 'withdrawn', taskStatus: 'open' },
-    ]).toContainEqual({
-      isAccepted: acceptance.status !== 404,
+    const [block, acceptance] = arrangeItems(responses);
+    expect({
+      acceptStatus: acceptance.status,
       collaborationCount: block.body.activeCollaborations.length,
       proposalStatus: (await server.as(proposer).get(`/proposals/${proposal.id}`)).body.status,
       taskStatus: (await server.as(owner).get(`/tasks/${task.id}`)).body.status,
-    });
+    }).toEqual(expected);
   },
 );

@@ -1,4 +1,4 @@
-import { and, eq, isNull, not, notExists, sql } from 'drizzle-orm';
+import { and, eq, isNull, notExists, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { lockActor } from '../../db/locks.ts';
@@ -13,9 +13,8 @@ import {
 } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
-import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { captureTarget } from './captureTarget.ts';
-import { isOwnCase } from './caseConditions.ts';
+import { notifyModerators } from './moderatorNotifications.ts';
 import type { Report, ReportInput } from './schemas.ts';
 
 async function copyReportedAttachment({ db }: Context, report: ReportRow): Promise<void> {
@@ -25,17 +24,6 @@ async function copyReportedAttachment({ db }: Context, report: ReportRow): Promi
       .from(attachments)
       .where(eq(attachments.messageId, report.targetId)),
   );
-}
-
-async function notifyModerators(context: Context, report: ReportRow): Promise<void> {
-  const moderators = await context.db
-    .select({ id: users.id })
-    .from(users)
-    .where(
-      and(sql`${users.isModerator}`, isNull(users.suspendedAt), not(isOwnCase(users.id, report))),
-    );
-  const moderatorIds = moderators.map((moderator) => moderator.id);
-  await notifyUsers(context, moderatorIds, { type: 'report_received', refId: report.id });
 }
 
 /** Returns the report's id. */

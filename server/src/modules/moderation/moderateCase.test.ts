@@ -35,6 +35,17 @@ test.each([
   },
 );
 
+test('resolveReport leaves another moderator only the notifications of open cases unread', async () => {
+  const otherModerator = await createModerator(server.context);
+  const { moderator, resolvePath } = await createOpenCase(server.context, 'task');
+  const openCase = await createOpenCase(server.context, 'user');
+
+  await server.as(moderator).post(resolvePath, { action: 'dismiss', reason });
+
+  const { items } = (await server.as(otherModerator).get('/notifications')).body;
+  expect(items.filter((item) => !item.read)).toMatchObject([{ refId: openCase.reportId }]);
+});
+
 test('resolveReport with "dismiss" leaves the target visible', async () => {
   const { moderator, reader, resolvePath, taskId } = await createOpenCase(server.context, 'task');
 

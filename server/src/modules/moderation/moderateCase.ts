@@ -9,6 +9,7 @@ import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { getCaseActions, getCaseState, type CaseState } from './caseActions.ts';
 import { isOwnCase, isSameTarget } from './caseConditions.ts';
 import { hideTarget, restoreTarget } from './hideTarget.ts';
+import { markResolvedReportsRead } from './moderatorNotifications.ts';
 import type { ModerationAction, Target } from './schemas.ts';
 import { reinstateUser, suspendUser } from './suspendUser.ts';
 
@@ -111,11 +112,7 @@ async function applyAction(
   }
 }
 
-/**
- * Logs and applies a decision on the case that `reportId` belongs to, and returns the case's target.
- * A moderator who repeats the case's latest action changes nothing.
- */
-export function moderateCase(
+function decideCase(
   context: Context,
   moderator: { id: string },
   reportId: string,
@@ -154,4 +151,20 @@ export function moderateCase(
     await applyAction(context, logged, state);
     return target;
   });
+}
+
+/**
+ * Logs and applies a decision on the case that `reportId` belongs to, and returns the case's target.
+ * A moderator who repeats the case's latest action changes nothing.
+ */
+export async function moderateCase(
+  context: Context,
+  moderator: { id: string },
+  reportId: string,
+  decision: Decision,
+): Promise<Target> {
+  const target = await decideCase(context, moderator, reportId, decision);
+  // After the commit, because the decision does not lock the other moderators.
+  await markResolvedReportsRead(context, target);
+  return target;
 }
