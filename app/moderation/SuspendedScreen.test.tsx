@@ -1,10 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
 
 import { FakeApi } from '@/test/FakeApi';
 import { createMe } from '@/test/fixtures/users';
 import { renderScreen } from '@/test/renderScreen';
 
 import { SuspendedScreen } from './SuspendedScreen';
+
+jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 
 const me = createMe({ suspension: { reason: 'Repeated advertising.' } });
 
@@ -28,4 +31,12 @@ test('SuspendedScreen leads to account deletion', async () => {
   await fireEvent.press(screen.getByRole('button', { name: 'Delete account' }));
 
   expect(getCurrentRoute()).toMatchObject({ name: 'DeleteAccount' });
+});
+
+test('SuspendedScreen opens the contact page, where a user can dispute the decision', async () => {
+  const { services } = await renderScreen(SuspendedScreen, { me });
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Contact us' }));
+
+  expect(openURL).toHaveBeenCalledWith(`${services.apiUrl}/web/contact`);
 });

@@ -7,6 +7,7 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { useSignOut } from '@/components/auth/useSignOut';
 import { StackScrollScreen } from '@/components/common/StackScreen';
 import { ExportRow } from '@/components/settings/ExportRow';
+import { WebPageRow } from '@/components/settings/WebPageRow';
 import { IconAvatar } from '@/ui/Avatar';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Layout';
@@ -51,6 +52,7 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>): React
           busy={statusCheck.isPending}
           onPress={() => void statusCheck.run()}
         />
+        <WebPageRow page="contact" />
         <ExportRow />
         <SettingsRow
           icon="logout"

@@ -4,6 +4,8 @@ import { createCrashReporter, redactEvent } from './crashReporter';
 
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 
+beforeEach(() => jest.clearAllMocks());
+
 test('createCrashReporter does not use Sentry without a DSN', () => {
   createCrashReporter(undefined).captureException(new Error('Failure'));
 
@@ -24,4 +26,20 @@ test('redactEvent keeps the stack trace and removes every free-text property', (
   });
 
   expect(event).toEqual({ exception: { values: [{ type: 'TypeError', stacktrace }] } });
+});
+
+test('createCrashReporter with a DSN redacts events and enables no replay or other recording', () => {
+  const dsn = 'https://key@sentry.example.org/1';
+
+  createCrashReporter(dsn);
+
+  expect(Sentry.init).toHaveBeenCalledWith({
+    dsn,
+    sendDefaultPii: false,
+    maxBreadcrumbs: 0,
+    attachScreenshot: false,
+    attachViewHierarchy: false,
+    enableCaptureFailedRequests: false,
+    beforeSend: redactEvent,
+  });
 });
