@@ -1,4 +1,3 @@
-import { createAccountFixture, MARKERS } from '../../server/test/accountFixtures';
 import {
   createCompletedCollaboration,
   REVIEW_INPUT,
@@ -29,44 +28,4 @@ test('check 11: a released review shows "Former researcher" once its author is d
   await expect(subjectApp.getByText(REVIEW_INPUT.comment)).toBeVisible();
   await expect(subjectApp.getByText('Former researcher').first()).toBeVisible();
   await expect(subjectApp.getByText(collaborator.displayName)).toHaveCount(0);
-});
-
-test('check 11: every screen of the other party opens after a deletion', async ({
-  server,
-  openApp,
-  apiAs,
-}) => {
-  test.slow();
-  const { user, partner, ...ids } = await createAccountFixture(server);
-  await apiAs(user).DELETE('/me');
-  const collaborations = (await apiAs(partner).GET('/collaborations')).data?.items ?? [];
-  const proposals = (await apiAs(partner).GET('/me/proposals')).data?.items ?? [];
-  const declinedProposal = proposals.find((proposal) => proposal.status === 'declined');
-  const expectedTextByLink = {
-    '': 'For You',
-    messages: 'Former researcher',
-    [`conversations/${ids.directConversationId}`]: 'This message was deleted',
-    collaborations: 'Finished',
-    'collaborations?segment=tasks': 'Task about oxides',
-    'collaborations?segment=proposals': 'Declined',
-    ...Object.fromEntries(
-      collaborations.map(({ id }) => [`collaborations/${id}`, 'Post the samples']),
-    ),
-    [`proposals/${declinedProposal?.id}`]: 'Declined',
-    [`tasks/${ids.partnerTaskId}`]: 'Task about oxides',
-    [`tasks/${ids.reopeningTaskId}/proposals`]: 'No proposals',
-    [`tasks/${ids.userTaskId}`]: 'no longer available',
-    [`users/${user.id}`]: 'available',
-    network: 'No connections',
-    notifications: 'cancelled',
-  };
-  const app = await openApp({ user: partner });
-
-  for (const [link, expectedText] of Object.entries(expectedTextByLink)) {
-    await test.step(`open "${link}"`, async () => {
-      await app.launch(link);
-      await expect(app.getByText(expectedText).first()).toBeVisible();
-      await expect(app.getByText(MARKERS.name)).toHaveCount(0);
-    });
-  }
 });

@@ -33,10 +33,7 @@ async function findRelatedUserIds({ db }: Context, userId: string): Promise<stri
 }
 
 /** Returns the user, or undefined if another user became related while the locks were awaited. */
-async function tryLockRelatedUsers(
-  context: Context,
-  userId: string,
-): Promise<UserRow | undefined> {
+async function tryLockRelatedUsers(context: Context, userId: string): Promise<UserRow | undefined> {
   const lockedUsers = await lockUsers(context, [
     userId,
     ...(await findRelatedUserIds(context, userId)),
