@@ -1,6 +1,6 @@
 import { collaborations, proposals, tasks } from '../../server/src/db/schema';
 import { createProposal, createTask, createUser, getFutureDate } from '../../server/test/factories';
-import { fillProposal } from '../steps/proposals';
+import { acceptProposal, fillProposal } from '../steps/proposals';
 import { fillWizardUntilTimeline, pickDate } from '../steps/tasks';
 import { expect, test } from '../support/fixtures';
 
@@ -21,7 +21,7 @@ test('publishing leaves one task, with the edit, when the draft is edited after 
 
   await app.launch();
   await app.getByRole('button', { name: 'Post a task' }).click();
-  await app.getByRole('button', { name: 'Back' }).click();
+  await app.getByRole('button', { name: 'Edit Timeline' }).click();
   await pickDate(app, 'Due date', dueDate);
   await app.getByRole('button', { name: 'Review' }).click();
   await app.getByRole('button', { name: 'Publish' }).click();
@@ -60,9 +60,9 @@ test('accepting leaves one collaboration when it is retried after a lost respons
   await app.dropNextResponse(`/proposals/${proposal.id}/accept`);
   await app.getByRole('button', { name: 'Accept proposal' }).click();
   await expect(app.page.getByText(/^We couldn’t reach Etal/)).toBeVisible();
+  await expect(app.getByRole('button', { name: 'Accept proposal' })).toHaveCount(0);
 
-  await app.getByRole('button', { name: 'Accept proposal' }).click();
+  await acceptProposal(app);
 
-  await expect(app.getByRole('button', { name: 'Confirm completion' })).toBeVisible();
   expect(await server.context.db.$count(collaborations)).toBe(1);
 });

@@ -124,7 +124,11 @@ export async function createScreenVisits({
     ProfileCollaborations: { link: profile, buttons: [/, Completed$/], content: OWN_TASK_TITLE },
     Publications: { link: profile, buttons: [/, Publication$/], content: publication },
     PublicationForm: { link: profile, buttons: [/, Publication$/, publication], content: 'DOI' },
-    ImportPublications: { link: profile, buttons: [/^Import/], content: 'Or paste entries' },
+    ImportPublications: {
+      link: profile,
+      buttons: [/, Publication$/, /^Import/],
+      content: 'Or paste entries',
+    },
     Network: { link: 'network', content: 'Max Member' },
 
     Report: {
