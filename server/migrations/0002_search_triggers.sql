@@ -120,13 +120,16 @@ BEGIN
 
   -- A removed word stays only if another document has it. The scopes name both partial indexes.
   FOREACH removed_word IN ARRAY removed_words LOOP
+    -- MATERIALIZED hides the LIMIT, for which the planner would scan documents until one matches.
+    WITH matches AS MATERIALIZED (
+      SELECT id FROM search_documents
+      WHERE (scope = 'tasks' OR scope = 'researchers')
+        AND lexemes @@ array_to_tsvector(ARRAY[removed_word])::text::tsquery
+    )
     INSERT INTO search_words (document_id, word)
-    SELECT id, removed_word
-    FROM search_documents
-    WHERE (scope = 'tasks' OR scope = 'researchers')
-      AND lexemes @@ array_to_tsvector(ARRAY[removed_word])::text::tsquery
-      -- Concurrent writers of a new word each store a row for it, so another row can remain.
-      AND NOT EXISTS (SELECT FROM search_words known WHERE known.word = removed_word)
+    SELECT id, removed_word FROM matches
+    -- Concurrent writers of a new word each store a row for it, so another row can remain.
+    WHERE NOT EXISTS (SELECT FROM search_words known WHERE known.word = removed_word)
     LIMIT 1
     ON CONFLICT DO NOTHING;
   END LOOP;

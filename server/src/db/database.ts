@@ -24,6 +24,7 @@ export function createPool(
     // Without probes, a query waits forever for a database host that vanished.
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, though its type says void.
     onConnect: (client) => client.query(PLANNER_SETTINGS),
   });
   // An "error" event without a listener ends the process. The pool repeats the event of an idle
