@@ -22,7 +22,7 @@ export function ChangeEmailCodeScreen({
         setQueryData('/me', {}, me);
         void invalidate('/users/{id}');
         showToast(t('email.done', { email }));
-        navigation.popTo('Settings');
+        if (navigation.isFocused()) navigation.popTo('Settings');
       }}
     />
   );

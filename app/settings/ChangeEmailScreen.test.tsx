@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getQueryData } from '@/api';
+import type { ScreenProps } from '@/app/navigation/types';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createMe } from '@/test/fixtures/users';
 import { renderScreen } from '@/test/renderScreen';
@@ -49,4 +50,24 @@ test('ChangeEmailCodeScreen stores the new address and returns to Settings', asy
 
   await waitFor(() => expect(getCurrentRoute()).toMatchObject({ name: 'Settings' }));
   expect(getQueryData('/me', {})?.email).toBe(email);
+});
+
+test('ChangeEmailCodeScreen does not navigate when the user has left before the response', async () => {
+  let openNotifications = () => {};
+  function Screen(props: ScreenProps<'ChangeEmailCode'>) {
+    openNotifications = () => props.navigation.navigate('Notifications');
+    return <ChangeEmailCodeScreen {...props} />;
+  }
+  const { getCurrentRoute } = await renderScreen(Screen, {
+    params: { email },
+    api: new FakeApi().on('post', '/me/email', () => {
+      openNotifications();
+      return createMe({ email });
+    }),
+  });
+
+  await fireEvent.changeText(screen.getByLabelText('Six-digit code'), '004217');
+
+  await screen.findByText(`Your email is now ${email}`);
+  expect(getCurrentRoute()).toMatchObject({ name: 'Notifications' });
 });

@@ -15,7 +15,9 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
       subtitle={t('email.subtitle', { email: me.email })}
       label={t('email.label')}
       sendCode={(api, email) => api.post('/me/email/code', { body: { email } })}
-      onCodeSent={(email) => navigation.navigate('ChangeEmailCode', { email })}
+      onCodeSent={(email) => {
+        if (navigation.isFocused()) navigation.navigate('ChangeEmailCode', { email });
+      }}
     >
       <Notice icon="undo" variant="outlined">
         {t('email.undoNotice')}
