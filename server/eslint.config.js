@@ -42,8 +42,7 @@ export default defineConfig(
   },
   {
     files: ['src/modules/**/*.ts', 'src/db/**/*.ts'],
-    // renderPage writes the response of the routes that serve browsers, so it is in their layer.
-    ignores: [...testFiles, '**/routes.ts', '**/*Routes.ts', 'src/modules/web/renderPage.ts'],
+    ignores: [...testFiles, '**/routes.ts', '**/*Routes.ts'],
     rules: { 'no-restricted-imports': ['error', { patterns: [developmentImports, httpImports] }] },
   },
 );

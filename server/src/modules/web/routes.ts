@@ -1,7 +1,7 @@
+import { renderPage } from '../../http/renderPage.ts';
 import { createRouter } from '../../http/router.ts';
 import { TITLES_BY_LINK_PATTERN } from './appLinks.ts';
 import { ASSETS } from './assets.ts';
-import { renderPage } from './renderPage.ts';
 import { unsubscribeRouter } from './unsubscribeRoutes.ts';
 
 // These routes serve browsers, so they are not part of the OpenAPI document.

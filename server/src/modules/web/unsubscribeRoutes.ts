@@ -1,10 +1,10 @@
+import { renderPage, type PageContent } from '../../http/renderPage.ts';
 import { createRouter } from '../../http/router.ts';
 import {
   unsubscribeUser,
   verifyUnsubscribeToken,
   type MailingList,
 } from '../notifications/unsubscribe.ts';
-import { renderPage, type PageContent } from './renderPage.ts';
 
 const SETTINGS_LINK = { label: 'Choose in the app', url: 'etal://settings/notifications' };
 

@@ -2,10 +2,10 @@ import type { z } from 'zod';
 import type { RequestContext } from '../../../http/environment.ts';
 import { getClientAddress } from '../../../http/clientAddress.ts';
 import { createValidationError, reportError } from '../../../http/errorResponses.ts';
+import { renderPage, type PageContent } from '../../../http/renderPage.ts';
 import { createRouter, limitBodySize } from '../../../http/router.ts';
 import { consumeEmailCode, sendEmailCode, type CodeTarget } from '../../auth/emailCodes.ts';
 import { codeSchema, emailSchema } from '../../auth/schemas.ts';
-import { renderPage, type PageContent } from '../../web/renderPage.ts';
 import { deleteAccount } from '../deletion/deleteAccount.ts';
 import { findUserByEmail } from '../emailOwner.ts';
 

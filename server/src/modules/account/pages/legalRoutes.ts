@@ -1,7 +1,7 @@
 import addressparser from 'nodemailer/lib/addressparser';
 import type { Config } from '../../../config.ts';
+import { renderPage } from '../../../http/renderPage.ts';
 import { createRouter } from '../../../http/router.ts';
-import { renderPage } from '../../web/renderPage.ts';
 import { PRIVACY_PAGE } from './privacy.ts';
 import { TERMS_PAGE } from './terms.ts';
 

@@ -1,4 +1,4 @@
-import type { PageContent } from '../../web/renderPage.ts';
+import type { PageContent } from '../../../http/renderPage.ts';
 
 // Update this text with any change to what is stored, who can read it or how long it is kept.
 export const PRIVACY_PAGE: PageContent = {

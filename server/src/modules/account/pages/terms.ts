@@ -1,4 +1,4 @@
-import type { PageContent } from '../../web/renderPage.ts';
+import type { PageContent } from '../../../http/renderPage.ts';
 
 export const TERMS_PAGE: PageContent = {
   title: 'Terms of use',

@@ -1,5 +1,5 @@
+import { renderPage, type PageContent } from '../../../http/renderPage.ts';
 import { createRouter } from '../../../http/router.ts';
-import { renderPage, type PageContent } from '../../web/renderPage.ts';
 import { findUndoableChange, undoEmailChange } from '../undoEmailChange.ts';
 
 const INVALID_LINK_PAGE: PageContent = {
