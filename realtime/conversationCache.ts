@@ -76,7 +76,7 @@ function insertIntoThread(message: Message): void {
   });
 }
 
-function withLastMessage(current: Conversation, message: Message, isOwn: boolean): Conversation {
+function applyLastMessage(current: Conversation, message: Message, isOwn: boolean): Conversation {
   if (message.sequence <= getLastSequence(current)) return current;
   const previousUnreadCount = current.lastMessage ? current.unreadCount : 0;
   return {
@@ -93,10 +93,10 @@ export function applyMessage(message: Message, viewerId: string): void {
   const isOwn = message.senderId === viewerId;
   const previous = findConversation(conversationId);
   insertIntoThread(message);
-  updateConversation(conversationId, (current) => withLastMessage(current, message, isOwn));
+  updateConversation(conversationId, (current) => applyLastMessage(current, message, isOwn));
 
   if (previous && message.sequence <= getLastSequence(previous) + 1) {
-    insertConversation(withLastMessage(previous, message, isOwn));
+    insertConversation(applyLastMessage(previous, message, isOwn));
   } else {
     void invalidate('/conversations', '/conversations/{id}');
   }

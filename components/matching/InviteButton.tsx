@@ -25,7 +25,7 @@ export function InviteButton({
   const { t } = useTranslation('matching');
   const invitation = useInviteResearcher();
 
-  async function invite(): Promise<void> {
+  async function sendInvitation(): Promise<void> {
     if (await invitation.run(taskId, user.id)) {
       showToast(t('invitation.sent', { name: user.displayName }));
     }
@@ -42,7 +42,7 @@ export function InviteButton({
       variant="secondary"
       size="small"
       busy={invitation.isPending}
-      onPress={invite}
+      onPress={sendInvitation}
     />
   );
 }

@@ -36,7 +36,7 @@ export function useFileSelection(): FileSelection {
     }
   }
 
-  function awaitFile(pick: Promise<PickedFile | null>): void {
+  function handlePickerResult(pick: Promise<PickedFile | null>): void {
     pick.then(acceptFile, () => showToast(t('files.pickFailed'), { tone: 'error' }));
   }
 
@@ -61,13 +61,13 @@ export function useFileSelection(): FileSelection {
           label: t('composer.photo'),
           description,
           icon: 'image',
-          onPress: () => awaitFile(filePicker.pickImage()),
+          onPress: () => handlePickerResult(filePicker.pickImage()),
         },
         {
           label: t('composer.document'),
           description,
           icon: 'description',
-          onPress: () => awaitFile(filePicker.pickDocument()),
+          onPress: () => handlePickerResult(filePicker.pickDocument()),
         },
       ],
     });

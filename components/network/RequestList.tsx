@@ -52,7 +52,7 @@ export function RequestList(): ReactElement {
     ...(isReceivedComplete ? buildSection('sent', sent) : []),
   ];
 
-  async function refreshBoth(): Promise<void> {
+  async function refreshLists(): Promise<void> {
     await Promise.all([received.refresh(), sent.refresh()]);
   }
 
@@ -70,7 +70,7 @@ export function RequestList(): ReactElement {
 
   return (
     <PagedListView
-      list={{ ...(isReceivedComplete ? sent : received), refresh: refreshBoth }}
+      list={{ ...(isReceivedComplete ? sent : received), refresh: refreshLists }}
       rows={rows}
       renderItem={({ item }) => renderRow(item)}
       skeleton={<RowsSkeleton count={4} />}

@@ -38,7 +38,7 @@ export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps)
     onError: (error) => setFailure({ message: error.userMessage, canRetry: error.isTransient }),
   });
 
-  function parse(nextSource: Source): void {
+  function parseSource(nextSource: Source): void {
     setSource(nextSource);
     setFailure(undefined);
     void parsing.run(nextSource);
@@ -49,15 +49,18 @@ export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps)
     const file = await filePicker.pickDocument();
     if (!file) return;
     if (file.size > MAX_FILE_BYTES) setFailure({ message: t('source.tooLarge'), canRetry: false });
-    else parse(file);
+    else parseSource(file);
   }
 
   const parsePastedText = pasteForm.handleSubmit(({ text }) =>
-    parse({ name: t('source.pastedText'), readBytes: async () => new TextEncoder().encode(text) }),
+    parseSource({
+      name: t('source.pastedText'),
+      readBytes: async () => new TextEncoder().encode(text),
+    }),
   );
   const retryAction =
     source && failure?.canRetry
-      ? { label: t('common:actions.retry'), onPress: () => parse(source) }
+      ? { label: t('common:actions.retry'), onPress: () => parseSource(source) }
       : undefined;
 
   return (

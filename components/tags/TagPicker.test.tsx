@@ -51,10 +51,10 @@ test('TagPicker adds the label of a typed alias and offers no custom tag', async
 });
 
 test('TagPicker adds nothing on return when the alias is ambiguous', async () => {
-  const meanings = ['Scanning electron microscopy', 'Structural equation modelling'].map((label) =>
-    createTag({ label, isExactMatch: true }),
+  const candidateTags = ['Scanning electron microscopy', 'Structural equation modelling'].map(
+    (label) => createTag({ label, isExactMatch: true }),
   );
-  await openPicker(createTagApi({ SEM: meanings }), 'SEM');
+  await openPicker(createTagApi({ SEM: candidateTags }), 'SEM');
   await screen.findByText(/can mean several things/);
 
   await fireEvent(screen.getByLabelText('Search Methods'), 'submitEditing');

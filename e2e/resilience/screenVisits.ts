@@ -41,7 +41,7 @@ export async function createScreenVisits({
   url,
 }: TestServer): Promise<{ user: TestUser; visits: ScreenVisits }> {
   const dataset = await createDataset(context, url);
-  const { owner: user, member, stranger, bystander } = dataset.users;
+  const { owner: user, member, stranger, thirdParty } = dataset.users;
   const { taskId, conversationId } = dataset;
   await updateUser(context, user, { isModerator: true });
   await createProposal(context, { id: taskId }, stranger);
@@ -49,10 +49,10 @@ export async function createScreenVisits({
 
   const otherTask = await createTask(context, stranger, { title: OTHER_TASK_TITLE });
   await saveTask(context, user, otherTask.id);
-  await createSpamReport(context, bystander, { targetType: 'task', targetId: otherTask.id });
+  await createSpamReport(context, thirdParty, { targetType: 'task', targetId: otherTask.id });
   const reportId = await createSpamReport(context, stranger, {
     targetType: 'user',
-    targetId: bystander.id,
+    targetId: thirdParty.id,
   });
   await moderateCase(context, user, reportId, { action: 'dismiss', reason: 'Nothing wrong here.' });
 

@@ -38,16 +38,16 @@ function useCloseWizard(hasDraft: boolean): () => void {
   const navigation = useNavigation();
   const actionMenu = useActionMenu();
 
-  function close(): void {
+  function closeWizard(): void {
     if (navigation.isFocused()) navigation.goBack();
   }
 
   function discardDraft(): void {
     clearTaskDraft();
-    close();
+    closeWizard();
   }
 
-  if (!hasDraft) return close;
+  if (!hasDraft) return closeWizard;
   return () =>
     actionMenu.show({
       title: t('wizard.closeTitle'),
@@ -56,7 +56,7 @@ function useCloseWizard(hasDraft: boolean): () => void {
           label: t('wizard.keepDraft'),
           description: t('wizard.keepDraftDescription'),
           icon: 'draft',
-          onPress: close,
+          onPress: closeWizard,
         },
         {
           label: t('wizard.discardDraft'),
@@ -80,7 +80,7 @@ export function TaskWizard({ initialValues, onPublished }: TaskWizardProps): Rea
   const { form, step, nextStep, goBack } = wizard;
   const values = useWatch({ control: form.control }) as TaskFormValues;
   const hasDraft = useTaskDraftStore((state) => state.draft !== null);
-  const close = useCloseWizard(hasDraft);
+  const closeWizard = useCloseWizard(hasDraft);
   useHardwareBack(goBack);
 
   const stepNumber = Math.min(STEP_NAMES.indexOf(step) + 1, STEP_COUNT);
@@ -123,7 +123,7 @@ export function TaskWizard({ initialValues, onPublished }: TaskWizardProps): Rea
   return (
     <StackFormScreen
       modal
-      onClose={close}
+      onClose={closeWizard}
       headerContent={
         <ProgressPills accessibilityLabel={stepLabel} value={stepNumber} total={STEP_COUNT} />
       }

@@ -17,7 +17,7 @@ import { createFileMessage, createModerator, createSpamReport } from '../moderat
 
 /** Everything belongs to `owner`. `member` is their connection, proposer, asker and collaborator. */
 export interface Dataset {
-  users: Record<'owner' | 'member' | 'stranger' | 'moderator' | 'bystander', TestUser>;
+  users: Record<'owner' | 'member' | 'stranger' | 'moderator' | 'thirdParty', TestUser>;
   /** Has the member's pending proposal and unanswered question. */
   taskId: string;
   /** Has no proposal, question or invitation. */
@@ -56,7 +56,7 @@ export async function createDataset(context: Context, baseUrl: string): Promise<
   const owner = await createUser(context, { displayName: 'Olive Owner' });
   const member = await createUser(context, { displayName: 'Max Member' });
   const stranger = await createUser(context, { displayName: 'Sam Stranger' });
-  const bystander = await createUser(context, { displayName: 'Bea Bystander' });
+  const thirdParty = await createUser(context, { displayName: 'Bea Novak' });
   const moderator = await createModerator(context);
   const ownerClient = createApiClient(baseUrl, owner.token);
   const memberClient = createApiClient(baseUrl, member.token);
@@ -87,7 +87,7 @@ export async function createDataset(context: Context, baseUrl: string): Promise<
   await createResource(memberClient, reviewsPath, REVIEW_INPUT);
   await memberClient.put(`/users/${owner.id}/follow`);
   await memberClient.put(`/me/saved-tasks/${task.id}`);
-  await createBlock(context, member, bystander);
+  await createBlock(context, member, thirdParty);
 
   const hiddenTask = await createTask(context, owner);
   const upheldReportId = await createSpamReport(context, stranger, {
@@ -97,7 +97,7 @@ export async function createDataset(context: Context, baseUrl: string): Promise<
   await moderateCase(context, moderator, upheldReportId, { action: 'hide', reason: 'Spam.' });
 
   return {
-    users: { owner, member, stranger, moderator, bystander },
+    users: { owner, member, stranger, moderator, thirdParty },
     taskId: task.id,
     newTaskId: (await createTask(context, owner)).id,
     proposalId: (await createProposal(context, task, member)).id,

@@ -27,7 +27,7 @@ type ResourceName = Exclude<keyof Dataset, 'users'>;
 const NEW_EMAIL = 'new@example.org';
 const PUBLICATION = { title: 'Tides of the northern shelf', year: 2021 };
 
-function targetResource(name: ResourceName, body?: object): RequestBuilder {
+function createRequestBuilder(name: ResourceName, body?: object): RequestBuilder {
   return (inputs) => ({ path: { id: inputs[name] }, body });
 }
 
@@ -38,10 +38,10 @@ function enterEmailCode(purpose: CodeTarget['purpose']): RequestBuilder {
   };
 }
 
-const targetOwner: RequestBuilder = ({ users }) => ({ path: { id: users.owner.id } });
+const buildOwnerRequest: RequestBuilder = ({ users }) => ({ path: { id: users.owner.id } });
 
 /** Turns the connection into the member's pending request to the owner. */
-const targetConnectionRequest: RequestBuilder = async ({ context, connectionId }) => {
+const buildPendingConnectionRequest: RequestBuilder = async ({ context, connectionId }) => {
   await context.db.update(connections).set({ status: 'pending', respondedAt: null });
   return { path: { id: connectionId } };
 };
@@ -51,42 +51,42 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
   requestSignInCode: () => ({ body: { email: NEW_EMAIL } }),
   signIn: enterEmailCode('sign_in'),
   updateMe: () => ({ body: { bio: 'Solid-state chemist.' } }),
-  revokeSession: targetResource('sessionId'),
+  revokeSession: createRequestBuilder('sessionId'),
   requestEmailChange: () => ({ body: { email: NEW_EMAIL } }),
   changeEmail: enterEmailCode('change_email'),
 
-  getProfile: targetOwner,
-  listUserTasks: targetOwner,
-  listUserReviews: targetOwner,
-  listUserCollaborations: targetOwner,
-  listPublications: targetOwner,
+  getProfile: buildOwnerRequest,
+  listUserTasks: buildOwnerRequest,
+  listUserReviews: buildOwnerRequest,
+  listUserCollaborations: buildOwnerRequest,
+  listPublications: buildOwnerRequest,
   createPublication: () => ({ body: PUBLICATION }),
-  getPublication: targetResource('publicationId'),
-  updatePublication: targetResource('publicationId', PUBLICATION),
-  deletePublication: targetResource('publicationId'),
+  getPublication: createRequestBuilder('publicationId'),
+  updatePublication: createRequestBuilder('publicationId', PUBLICATION),
+  deletePublication: createRequestBuilder('publicationId'),
   parsePublications: () => ({ body: Buffer.from('@article{a,title={Tides},year=2021}') }),
   importPublications: () => ({ body: { items: [PUBLICATION] } }),
 
-  followUser: targetOwner,
-  unfollowUser: targetOwner,
+  followUser: buildOwnerRequest,
+  unfollowUser: buildOwnerRequest,
   requestConnection: async ({ context, users }) => {
     await context.db.delete(connections);
     return { body: { addresseeId: users.owner.id } };
   },
-  acceptConnection: targetConnectionRequest,
-  declineConnection: targetConnectionRequest,
-  withdrawConnection: targetConnectionRequest,
-  removeConnection: targetResource('connectionId'),
+  acceptConnection: buildPendingConnectionRequest,
+  declineConnection: buildPendingConnectionRequest,
+  withdrawConnection: buildPendingConnectionRequest,
+  removeConnection: createRequestBuilder('connectionId'),
 
   search: () => ({ query: { scope: 'researchers' } }),
   listTags: () => ({ query: { kind: 'field' } }),
-  listSuggestedResearchers: targetResource('newTaskId'),
+  listSuggestedResearchers: createRequestBuilder('newTaskId'),
   inviteResearcher: ({ newTaskId, users }) => ({
     path: { id: newTaskId },
-    body: { userId: users.bystander.id },
+    body: { userId: users.thirdParty.id },
   }),
-  listInvitableTasks: targetOwner,
-  setSimilarIdea: targetResource('taskId', { active: true }),
+  listInvitableTasks: buildOwnerRequest,
+  setSimilarIdea: createRequestBuilder('taskId', { active: true }),
 
   publishTask: ({ context }) => ({
     body: {
@@ -99,16 +99,16 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
       dueDate: getFutureDate(context, 9),
     },
   }),
-  getTask: targetResource('taskId'),
-  updateTask: targetResource('taskId', { title: 'Phase analysis of nine powders' }),
-  closeTask: targetResource('taskId'),
-  saveTask: targetResource('taskId'),
-  unsaveTask: targetResource('taskId'),
+  getTask: createRequestBuilder('taskId'),
+  updateTask: createRequestBuilder('taskId', { title: 'Phase analysis of nine powders' }),
+  closeTask: createRequestBuilder('taskId'),
+  saveTask: createRequestBuilder('taskId'),
+  unsaveTask: createRequestBuilder('taskId'),
 
-  listQuestions: targetResource('taskId'),
-  askQuestion: targetResource('newTaskId', { body: 'How much of each powder is there?' }),
-  answerQuestion: targetResource('questionId', { answer: 'Two of them are.' }),
-  deleteQuestion: targetResource('questionId'),
+  listQuestions: createRequestBuilder('taskId'),
+  askQuestion: createRequestBuilder('newTaskId', { body: 'How much of each powder is there?' }),
+  answerQuestion: createRequestBuilder('questionId', { answer: 'Two of them are.' }),
+  deleteQuestion: createRequestBuilder('questionId'),
 
   sendProposal: ({ context, newTaskId }) => ({
     path: { id: newTaskId },
@@ -117,47 +117,50 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
       estimatedDate: getFutureDate(context, 14),
     },
   }),
-  listTaskProposals: targetResource('taskId'),
-  getProposal: targetResource('proposalId'),
-  editProposal: targetResource('proposalId', { terms: 'Co-authorship.' }),
-  acceptProposal: targetResource('proposalId', { version: 1 }),
-  declineProposal: targetResource('proposalId'),
-  withdrawProposal: targetResource('proposalId'),
+  listTaskProposals: createRequestBuilder('taskId'),
+  getProposal: createRequestBuilder('proposalId'),
+  editProposal: createRequestBuilder('proposalId', { terms: 'Co-authorship.' }),
+  acceptProposal: createRequestBuilder('proposalId', { version: 1 }),
+  declineProposal: createRequestBuilder('proposalId'),
+  withdrawProposal: createRequestBuilder('proposalId'),
 
-  getCollaboration: targetResource('activeCollaborationId'),
-  confirmCompletion: targetResource('activeCollaborationId'),
-  withdrawConfirmation: targetResource('activeCollaborationId'),
-  cancelCollaboration: targetResource('activeCollaborationId', {}),
-  createMilestone: targetResource('activeCollaborationId', { title: 'Patterns fitted' }),
-  updateMilestone: targetResource('milestoneId', { done: true }),
-  deleteMilestone: targetResource('milestoneId'),
-  submitReview: targetResource('completedCollaborationId', REVIEW_INPUT),
-  updateReview: targetResource('unreleasedReviewId', { rating: 5 }),
+  getCollaboration: createRequestBuilder('activeCollaborationId'),
+  confirmCompletion: createRequestBuilder('activeCollaborationId'),
+  withdrawConfirmation: createRequestBuilder('activeCollaborationId'),
+  cancelCollaboration: createRequestBuilder('activeCollaborationId', {}),
+  createMilestone: createRequestBuilder('activeCollaborationId', { title: 'Patterns fitted' }),
+  updateMilestone: createRequestBuilder('milestoneId', { done: true }),
+  deleteMilestone: createRequestBuilder('milestoneId'),
+  submitReview: createRequestBuilder('completedCollaborationId', REVIEW_INPUT),
+  updateReview: createRequestBuilder('unreleasedReviewId', { rating: 5 }),
 
   openConversation: ({ users }) => ({ body: { userId: users.owner.id } }),
-  getConversation: targetResource('conversationId'),
-  listMessages: targetResource('conversationId'),
-  listAttachments: targetResource('conversationId'),
+  getConversation: createRequestBuilder('conversationId'),
+  listMessages: createRequestBuilder('conversationId'),
+  listAttachments: createRequestBuilder('conversationId'),
   uploadAttachment: ({ conversationId }) => ({
     path: { id: conversationId },
     query: { fileName: 'notes.txt' },
     body: Buffer.from('Notes'),
   }),
-  getAttachment: targetResource('attachmentId'),
-  downloadAttachment: targetResource('attachmentId'),
-  deleteAttachment: targetResource('attachmentId'),
+  getAttachment: createRequestBuilder('attachmentId'),
+  downloadAttachment: createRequestBuilder('attachmentId'),
+  deleteAttachment: createRequestBuilder('attachmentId'),
 
   markNotificationsRead: () => ({ body: {} }),
-  markNotificationRead: targetResource('notificationId'),
+  markNotificationRead: createRequestBuilder('notificationId'),
   updateNotificationPreferences: () => ({ body: { weeklyEmail: true } }),
 
-  blockUser: targetOwner,
-  unblockUser: targetOwner,
+  blockUser: buildOwnerRequest,
+  unblockUser: buildOwnerRequest,
   createReport: ({ taskId }) => ({
     body: { targetType: 'task', targetId: taskId, reason: 'spam' },
   }),
   getModerationCase: ({ messageId }) => ({ path: { targetType: 'message', targetId: messageId } }),
-  resolveReport: targetResource('reportId', { action: 'hide', reason: 'Spam.' }),
-  reverseResolution: targetResource('upheldReportId', { action: 'restore', reason: 'A mistake.' }),
-  downloadReportedAttachment: targetResource('reportId'),
+  resolveReport: createRequestBuilder('reportId', { action: 'hide', reason: 'Spam.' }),
+  reverseResolution: createRequestBuilder('upheldReportId', {
+    action: 'restore',
+    reason: 'A mistake.',
+  }),
+  downloadReportedAttachment: createRequestBuilder('reportId'),
 };

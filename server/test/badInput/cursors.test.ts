@@ -33,7 +33,7 @@ const WRONG_STRINGS = [
 /** One decoded cursor for each structure that a list has returned. */
 const positionsByStructure = new Map<string, unknown>();
 
-function withCursor(request: RawRequest, json: string): RawRequest {
+function addCursor(request: RawRequest, json: string): RawRequest {
   const cursor = Buffer.from(json).toString('base64url');
   return { ...request, query: { ...request.query, cursor } };
 }
@@ -96,12 +96,12 @@ async function listMutatedCursorCases(request: RawRequest): Promise<RequestCase[
   for (const position of positionsByStructure.values()) {
     const response = await sendRawRequest(
       harness.url,
-      withCursor(request, JSON.stringify(position)),
+      addCursor(request, JSON.stringify(position)),
     );
     expect([200, 422]).toContain(response.status);
     for (const mutation of response.status === 200 ? listMutations(position) : []) {
       const json = JSON.stringify(mutation);
-      cases.push({ name: json, request: withCursor(request, json), expected: 'noChange' });
+      cases.push({ name: json, request: addCursor(request, json), expected: 'noChange' });
     }
   }
   return cases;
@@ -115,7 +115,7 @@ test.each(LIST_OPERATIONS)(
       const undecodableCases = ['{', 'null', '{}', DEEPLY_NESTED_JSON.slice(0, 1000)].map(
         (json): RequestCase => ({
           name: json.slice(0, 10),
-          request: withCursor(request, json),
+          request: addCursor(request, json),
           expected: 'refusal',
           fieldName: 'cursor',
         }),

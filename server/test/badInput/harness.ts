@@ -126,9 +126,9 @@ export async function findDefects(harness: Harness, cases: RequestCase[]): Promi
   }
 
   // One comparison covers all the cases that must store nothing.
-  const mayStore = ({ expected, request }: RequestCase): boolean =>
+  const canWriteRows = ({ expected, request }: RequestCase): boolean =>
     expected === 'noFailure' && request.method !== 'GET';
-  const readOnlyCases = cases.filter((requestCase) => !mayStore(requestCase));
+  const readOnlyCases = cases.filter((requestCase) => !canWriteRows(requestCase));
   for (let index = 0; index < readOnlyCases.length; index += BATCH_SIZE) {
     await Promise.all(readOnlyCases.slice(index, index + BATCH_SIZE).map(sendCase));
   }
@@ -136,7 +136,7 @@ export async function findDefects(harness: Harness, cases: RequestCase[]): Promi
     defects.push(`a request that must store nothing changed ${table}`);
   }
 
-  for (const requestCase of cases.filter(mayStore)) {
+  for (const requestCase of cases.filter(canWriteRows)) {
     const { status } = await sendCase(requestCase);
     const changedTables = await harness.restoreSnapshot(snapshot);
     if (status >= 400 && changedTables.length > 0) {

@@ -63,7 +63,7 @@ export function buildExample(schema: Schema): unknown {
   }
 }
 
-function labelValues(isInvalid: boolean, values: unknown[]): TestValue[] {
+function createTestValues(isInvalid: boolean, values: unknown[]): TestValue[] {
   return values.map((value) => ({
     name: String(JSON.stringify(value)).slice(0, 40),
     value,
@@ -84,15 +84,18 @@ function listStringValues(schema: Schema): TestValue[] {
   const longestLength = maxLength ?? 500;
   const hasLimits = hasFixedSyntax || maxLength !== undefined;
   return [
-    ...labelValues(hasLimits, [`a\0${padding}`, `a\ud800${padding}`]),
-    ...labelValues(hasLimits, ['a'.repeat(longestLength + 1)]),
-    ...labelValues(hasFixedSyntax || minLength > 0, ['', ' \t\n\u00a0\u3000'.padEnd(minLength)]),
-    ...labelValues(true, minLength > 1 ? ['😀'.repeat(minLength - 1)] : []),
-    ...labelValues(true, VALUES_BY_FORMAT[format]?.invalid ?? []),
-    ...labelValues(false, VALUES_BY_FORMAT[format]?.extreme ?? []),
+    ...createTestValues(hasLimits, [`a\0${padding}`, `a\ud800${padding}`]),
+    ...createTestValues(hasLimits, ['a'.repeat(longestLength + 1)]),
+    ...createTestValues(hasFixedSyntax || minLength > 0, [
+      '',
+      ' \t\n\u00a0\u3000'.padEnd(minLength),
+    ]),
+    ...createTestValues(true, minLength > 1 ? ['😀'.repeat(minLength - 1)] : []),
+    ...createTestValues(true, VALUES_BY_FORMAT[format]?.invalid ?? []),
+    ...createTestValues(false, VALUES_BY_FORMAT[format]?.extreme ?? []),
     ...(hasFixedSyntax
-      ? labelValues(true, ['constructor'])
-      : labelValues(false, [
+      ? createTestValues(true, ['constructor'])
+      : createTestValues(false, [
           `'"\\%_{,}:*&|!(<${padding}`,
           '\u200b\u0301'.repeat(minLength || 1),
           buildIncompressibleText(longestLength),
@@ -104,19 +107,19 @@ function listStringValues(schema: Schema): TestValue[] {
 
 function listIntegerValues({ minimum, maximum }: Schema): TestValue[] {
   return [
-    ...labelValues(true, [(minimum ?? 0) + 0.5, 1e308, -1e308]),
-    ...labelValues(minimum !== undefined, [(minimum ?? -(2 ** 31)) - 1]),
-    ...labelValues(maximum !== undefined, [(maximum ?? 2 ** 31) + 1]),
-    ...labelValues(false, [minimum ?? 0, maximum ?? Number.MAX_SAFE_INTEGER]),
+    ...createTestValues(true, [(minimum ?? 0) + 0.5, 1e308, -1e308]),
+    ...createTestValues(minimum !== undefined, [(minimum ?? -(2 ** 31)) - 1]),
+    ...createTestValues(maximum !== undefined, [(maximum ?? 2 ** 31) + 1]),
+    ...createTestValues(false, [minimum ?? 0, maximum ?? Number.MAX_SAFE_INTEGER]),
   ];
 }
 
 function listArrayValues({ items = {}, minItems = 0, maxItems }: Schema): TestValue[] {
   const buildArray = (length: number): unknown[] => Array(length).fill(buildExample(items));
   return [
-    ...labelValues(minItems > 0, [[]]),
-    ...labelValues(maxItems !== undefined, [buildArray((maxItems ?? 1000) + 1)]),
-    ...labelValues(false, [buildArray(2)]),
+    ...createTestValues(minItems > 0, [[]]),
+    ...createTestValues(maxItems !== undefined, [buildArray((maxItems ?? 1000) + 1)]),
+    ...createTestValues(false, [buildArray(2)]),
   ];
 }
 
@@ -143,10 +146,10 @@ export function listWrongTypeValues(schema: Schema): TestValue[] {
     ([type]) => type !== getBaseType(schema),
   );
   return [
-    ...labelValues(
+    ...createTestValues(
       true,
       examples.map(([, example]) => example),
     ),
-    ...labelValues(![schema.type].flat().includes('null'), [null]),
+    ...createTestValues(![schema.type].flat().includes('null'), [null]),
   ];
 }

@@ -13,7 +13,7 @@ import { CHUNK_BYTES, streamAttachmentContent } from './streamAttachmentContent.
 
 const server = setUpTestServer({ ATTACHMENT_TOTAL_MB: '150' });
 
-function upload(
+function uploadFile(
   user: { token: string },
   conversationId: string,
   {
@@ -30,9 +30,9 @@ function upload(
   });
 }
 
-async function createSentFile(file?: Parameters<typeof upload>[2]) {
+async function createSentFile(file?: Parameters<typeof uploadFile>[2]) {
   const pair = await createConversationPair(server.context);
-  const { body } = await upload(pair.ada, pair.conversationId, file);
+  const { body } = await uploadFile(pair.ada, pair.conversationId, file);
   const message = await createMessage(server.context, pair.conversationId, pair.ada, '', body.id);
   return { ...pair, message, path: `/attachments/${body.id}` };
 }
@@ -41,7 +41,7 @@ describe('POST /conversations/:id/attachments', () => {
   test('accepts a file of exactly 10 MB', async () => {
     const { ada, conversationId } = await createConversationPair(server.context);
 
-    const response = await upload(ada, conversationId, {
+    const response = await uploadFile(ada, conversationId, {
       content: Buffer.alloc(MAX_ATTACHMENT_BYTES),
     });
 
@@ -75,28 +75,28 @@ describe('POST /conversations/:id/attachments', () => {
   ])('returns 422 for %s', async (_condition, file) => {
     const { ada, conversationId } = await createConversationPair(server.context);
 
-    expect((await upload(ada, conversationId, file)).status).toBe(422);
+    expect((await uploadFile(ada, conversationId, file)).status).toBe(422);
   });
 
   test('returns 404 to a non-member', async () => {
     const { conversationId } = await createConversationPair(server.context);
 
-    expect((await upload(await createUser(server.context), conversationId)).status).toBe(404);
+    expect((await uploadFile(await createUser(server.context), conversationId)).status).toBe(404);
   });
 
   test('returns 403 in a read-only conversation', async () => {
     const { ada, conversationId } = await createConversationPair(server.context);
     await server.context.db.delete(connections);
 
-    expect((await upload(ada, conversationId)).status).toBe(403);
+    expect((await uploadFile(ada, conversationId)).status).toBe(403);
   });
 
   test('stores one file when the Idempotency-Key is repeated', async () => {
     const { ada, conversationId } = await createConversationPair(server.context);
     const file = { headers: { 'idempotency-key': 'key' } };
 
-    await upload(ada, conversationId, file);
-    await upload(ada, conversationId, file);
+    await uploadFile(ada, conversationId, file);
+    await uploadFile(ada, conversationId, file);
 
     expect(await server.context.db.$count(attachments)).toBe(1);
   });
@@ -105,18 +105,18 @@ describe('POST /conversations/:id/attachments', () => {
     const { ada, ben, conversationId } = await createSentFile();
     await server.context.db.update(attachments).set({ byteCount: 100 * BYTES_PER_MB });
 
-    expect(await upload(ada, conversationId)).toMatchObject({
+    expect(await uploadFile(ada, conversationId)).toMatchObject({
       status: 413,
       body: { message: expect.stringContaining('100 MB') },
     });
-    expect((await upload(ben, conversationId)).status).toBe(201);
+    expect((await uploadFile(ben, conversationId)).status).toBe(201);
   });
 
   test('returns 413 when the server stores ATTACHMENT_TOTAL_MB', async () => {
     const { ben, conversationId } = await createSentFile();
     await server.context.db.update(attachments).set({ byteCount: 150 * BYTES_PER_MB });
 
-    expect((await upload(ben, conversationId)).status).toBe(413);
+    expect((await uploadFile(ben, conversationId)).status).toBe(413);
   });
 });
 
@@ -140,7 +140,7 @@ describe('sendMessage with an attachment', () => {
 
   test('refuses another user’s upload', async () => {
     const { ada, ben, conversationId } = await createConversationPair(server.context);
-    const { body } = await upload(ada, conversationId);
+    const { body } = await uploadFile(ada, conversationId);
 
     await expect(
       createMessage(server.context, conversationId, ben, '', body.id),
@@ -203,7 +203,7 @@ describe('GET /attachments/:id/content', () => {
 
   test('returns 404 to the other member until the file is sent', async () => {
     const { ada, ben, conversationId } = await createConversationPair(server.context);
-    const { body } = await upload(ada, conversationId);
+    const { body } = await uploadFile(ada, conversationId);
 
     expect((await server.as(ben).get(`/attachments/${body.id}/content`)).status).toBe(404);
   });
@@ -229,9 +229,9 @@ test('DELETE /attachments/:id deletes the file for its uploader only', async () 
 
 test('purgeUnsentUploads deletes only uploads that stayed unsent for a week', async () => {
   const { ada, conversationId } = await createSentFile({ fileName: 'sent.csv' });
-  await upload(ada, conversationId, { fileName: 'abandoned.csv' });
+  await uploadFile(ada, conversationId, { fileName: 'abandoned.csv' });
   server.clock.advance(8 * DAY_MS);
-  await upload(ada, conversationId, { fileName: 'recent.csv' });
+  await uploadFile(ada, conversationId, { fileName: 'recent.csv' });
 
   await purgeUnsentUploads(server.context);
 

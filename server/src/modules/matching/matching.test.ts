@@ -22,7 +22,7 @@ beforeEach(async () => {
   task = await createTask(server.context, owner, { techniques: ['XRD'] });
 });
 
-function invite(user: { id: string }, actor = owner): Promise<ApiResponse> {
+function inviteUser(user: { id: string }, actor = owner): Promise<ApiResponse> {
   return server.as(actor).post(`/tasks/${task.id}/invitations`, { userId: user.id });
 }
 
@@ -77,7 +77,7 @@ describe('GET /tasks/{id}/suggested-researchers', () => {
 
 describe('POST /tasks/{id}/invitations', () => {
   it('notifies the researcher once for simultaneous invitations', async () => {
-    const [first, second] = await Promise.all([invite(chemist), invite(chemist)]);
+    const [first, second] = await Promise.all([inviteUser(chemist), inviteUser(chemist)]);
 
     expect(first).toMatchObject({ status: 201, body: second.body as object });
     expect(await server.context.db.select().from(notifications)).toMatchObject([
@@ -86,33 +86,33 @@ describe('POST /tasks/{id}/invitations', () => {
   });
 
   it('marks the researcher as invited in the suggestions', async () => {
-    await invite(chemist);
+    await inviteUser(chemist);
 
     expect((await listSuggestions()).body.items).toMatchObject([{ invitationState: 'invited' }]);
   });
 
   it('returns 403 to anyone but the owner', async () => {
-    expect((await invite(await createUser(server.context), chemist)).status).toBe(403);
+    expect((await inviteUser(await createUser(server.context), chemist)).status).toBe(403);
   });
 
   it('returns 422 when the owner invites themselves', async () => {
-    expect((await invite(owner)).status).toBe(422);
+    expect((await inviteUser(owner)).status).toBe(422);
   });
 
   it('returns 404 when the researcher has blocked the owner', async () => {
     await createBlock(server.context, chemist, owner);
 
-    expect((await invite(chemist)).status).toBe(404);
+    expect((await inviteUser(chemist)).status).toBe(404);
   });
 
   it('returns 404 when the researcher does not exist', async () => {
-    expect((await invite({ id: task.id })).status).toBe(404);
+    expect((await inviteUser({ id: task.id })).status).toBe(404);
   });
 
   it('returns 409 when the task is closed', async () => {
     await server.context.db.update(tasks).set({ status: 'closed' });
 
-    expect((await invite(chemist)).body.code).toBe('task_not_open');
+    expect((await inviteUser(chemist)).body.code).toBe('task_not_open');
   });
 
   it('returns 409 when the owner has declined the researcher', async () => {
@@ -121,7 +121,7 @@ describe('POST /tasks/{id}/invitations', () => {
       declineCause: 'owner',
     });
 
-    expect((await invite(chemist)).status).toBe(409);
+    expect((await inviteUser(chemist)).status).toBe(409);
   });
 
   it('returns 429 for the 51st invitation of a day', async () => {
@@ -129,13 +129,13 @@ describe('POST /tasks/{id}/invitations', () => {
       await consumeRateLimit(server.context, 'invitations', owner.id);
     }
 
-    expect((await invite(chemist)).status).toBe(429);
+    expect((await inviteUser(chemist)).status).toBe(429);
   });
 });
 
 describe('GET /users/{id}/invitable-tasks', () => {
   it('lists the open tasks of the viewer with the state of that user', async () => {
-    await invite(chemist);
+    await inviteUser(chemist);
     server.clock.advance(1000);
     const newerTask = await createTask(server.context, owner);
     await createTask(server.context, owner, { status: 'closed' });

@@ -39,9 +39,9 @@ beforeEach(async () => {
   }
 });
 
-function rankByFormula(needs: Expertise): RankedResearcher[] {
+function rankByFormula(taskExpertise: Expertise): RankedResearcher[] {
   const countShared = (user: Expertise, kind: keyof Expertise): number =>
-    user[kind].filter((label) => needs[kind].includes(label)).length;
+    user[kind].filter((label) => taskExpertise[kind].includes(label)).length;
   return listedUsers
     .map((user) => ({
       id: user.id,
@@ -62,11 +62,11 @@ function rankByFormula(needs: Expertise): RankedResearcher[] {
 
 it('countAudience equals the number of users with an overlap for any tags', async () => {
   await fc.assert(
-    fc.asyncProperty(expertiseArbitrary, async (needs) => {
-      const query = { ...needs, techniques: needs.methods };
+    fc.asyncProperty(expertiseArbitrary, async (taskExpertise) => {
+      const query = { ...taskExpertise, techniques: taskExpertise.methods };
 
       expect(await countAudience(server.context, owner.id, query)).toBe(
-        rankByFormula(needs).length,
+        rankByFormula(taskExpertise).length,
       );
     }),
     { seed: 2, numRuns: 30 },
@@ -80,8 +80,11 @@ it('rankResearchers equals the formula over all pages for any tags, page and sam
       expertiseArbitrary,
       sizeArbitrary,
       sizeArbitrary,
-      async ({ methods, ...needs }, rowCount, sampleUserCount) => {
-        const task = await createTask(server.context, owner, { ...needs, techniques: methods });
+      async ({ methods, ...taskExpertise }, rowCount, sampleUserCount) => {
+        const task = await createTask(server.context, owner, {
+          ...taskExpertise,
+          techniques: methods,
+        });
         const ranked: RankedResearcher[] = [];
         let page: RankedResearcher[];
         do {
@@ -90,7 +93,7 @@ it('rankResearchers equals the formula over all pages for any tags, page and sam
           ranked.push(...page);
         } while (page.length === rowCount);
 
-        expect(ranked).toEqual(rankByFormula({ ...needs, methods }));
+        expect(ranked).toEqual(rankByFormula({ ...taskExpertise, methods }));
       },
     ),
     { seed: 3, numRuns: 30 },

@@ -12,13 +12,13 @@ const server = setUpTestServer();
 
 const reason = 'Advertising is not allowed.';
 
-async function hide({ moderator, resolvePath }: CaseFixture): Promise<void> {
+async function hideContent({ moderator, resolvePath }: CaseFixture): Promise<void> {
   expect((await server.as(moderator).post(resolvePath, { action: 'hide', reason })).status).toBe(
     200,
   );
 }
 
-async function restore({ moderator, reversePath }: CaseFixture): Promise<void> {
+async function restoreContent({ moderator, reversePath }: CaseFixture): Promise<void> {
   const response = await server
     .as(moderator)
     .post(reversePath, { action: 'restore', reason: 'A mistake.' });
@@ -31,9 +31,9 @@ async function measureAroundHiding<Value>(
   measure: () => Promise<Value>,
 ): Promise<Value[]> {
   const before = await measure();
-  await hide(fixture);
+  await hideContent(fixture);
   const whileHidden = await measure();
-  await restore(fixture);
+  await restoreContent(fixture);
   return [before, whileHidden, await measure()];
 }
 
@@ -64,7 +64,7 @@ test.each<[TargetType, string, (fixture: CaseFixture) => string]>([
 test('hideTarget replaces a message with a placeholder', async () => {
   const fixture = await createOpenCase(server.context, 'message');
 
-  await hide(fixture);
+  await hideContent(fixture);
 
   const response = await server
     .as(fixture.reader)
@@ -76,7 +76,7 @@ test('hideTarget makes the open chat of a hidden message refetch', async () => {
   const fixture = await createOpenCase(server.context, 'message');
   const socket = await connectSocket(server.url, fixture.reader);
 
-  await hide(fixture);
+  await hideContent(fixture);
 
   const [frame] = await socket.waitForFrames('resource.changed');
   expect(frame).toMatchObject({ resource: 'conversation', id: fixture.conversationId });
@@ -86,7 +86,7 @@ test('hideTarget makes a task refuse proposals and taps', async () => {
   const fixture = await createOpenCase(server.context, 'task');
   const client = server.as(fixture.reader);
 
-  await hide(fixture);
+  await hideContent(fixture);
 
   const proposal = {
     approach: 'x'.repeat(50),
@@ -145,8 +145,8 @@ test.each(reportTargetType.enumValues)(
   async (targetType) => {
     const fixture = await createOpenCase(server.context, targetType);
 
-    await hide(fixture);
-    await restore(fixture);
+    await hideContent(fixture);
+    await restoreContent(fixture);
 
     expect(await countNotificationEvents(server.context, fixture.author, 'content_hidden')).toBe(1);
     expect(await countNotificationEvents(server.context, fixture.author, 'content_restored')).toBe(
@@ -160,7 +160,7 @@ test.each(reportTargetType.enumValues)(
   async (targetType) => {
     const fixture = await createOpenCase(server.context, targetType);
 
-    await hide(fixture);
+    await hideContent(fixture);
 
     const response = await server.as(fixture.author).get('/notifications');
     expect(JSON.stringify(response.body)).toContain(reason);

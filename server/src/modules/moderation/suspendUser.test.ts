@@ -18,7 +18,7 @@ const server = setUpTestServer();
 
 const reason = 'Repeated advertising.';
 
-async function suspend({ moderator, resolvePath }: CaseFixture): Promise<void> {
+async function suspendAuthor({ moderator, resolvePath }: CaseFixture): Promise<void> {
   expect((await server.as(moderator).post(resolvePath, { action: 'suspend', reason })).status).toBe(
     200,
   );
@@ -27,7 +27,7 @@ async function suspend({ moderator, resolvePath }: CaseFixture): Promise<void> {
 test('suspendUser lets the user read the reason and refuses their other requests', async () => {
   const fixture = await createOpenCase(server.context, 'user');
 
-  await suspend(fixture);
+  await suspendAuthor(fixture);
 
   expect((await server.as(fixture.author).get('/me')).body.suspension).toEqual({ reason });
   expect((await server.as(fixture.author).get('/feed')).body.code).toBe('account_suspended');
@@ -37,7 +37,7 @@ test('suspendUser closes the user’s sockets and refuses new ones', async () =>
   const fixture = await createOpenCase(server.context, 'user');
   const socket = await connectSocket(server.url, fixture.author);
 
-  await suspend(fixture);
+  await suspendAuthor(fixture);
 
   expect(await socket.closed).toBe(CLOSE_CODES.sessionEnded);
   await expect(connectSocket(server.url, fixture.author)).rejects.toThrow('403');
@@ -47,7 +47,7 @@ test('suspendUser makes the other member’s open chat refetch', async () => {
   const fixture = await createOpenCase(server.context, 'user');
   const socket = await connectSocket(server.url, fixture.reader);
 
-  await suspend(fixture);
+  await suspendAuthor(fixture);
 
   const [frame] = await socket.waitForFrames('resource.changed');
   expect(frame).toMatchObject({ resource: 'conversation', id: fixture.conversationId });
@@ -56,7 +56,7 @@ test('suspendUser makes the other member’s open chat refetch', async () => {
 test('suspendUser unlists the user and their open tasks', async () => {
   const fixture = await createOpenCase(server.context, 'task');
 
-  await suspend(fixture);
+  await suspendAuthor(fixture);
 
   expect((await server.as(fixture.reader).get('/feed')).body.items).toEqual([]);
   expect((await server.as(fixture.reader).get(`/users/${fixture.author.id}`)).status).toBe(404);
@@ -66,7 +66,7 @@ test('suspendUser unlists and uncounts the user’s pending proposals', async ()
   const fixture = await createOpenCase(server.context, 'proposal');
   const owner = server.as(fixture.reader);
 
-  await suspend(fixture);
+  await suspendAuthor(fixture);
 
   expect((await owner.get(`/tasks/${fixture.taskId}/proposals`)).body.items).toEqual([]);
   expect((await owner.get(`/tasks/${fixture.taskId}`)).body.proposalCount).toBe(0);
@@ -80,7 +80,7 @@ test('suspendUser tells the partner of an active collaboration', async () => {
     fixture.author,
   );
 
-  await suspend(fixture);
+  await suspendAuthor(fixture);
 
   expect(await countNotificationEvents(server.context, fixture.reader, 'partner_suspended')).toBe(
     1,
@@ -91,7 +91,7 @@ test('suspendUser suspends an author who has deleted their account', async () =>
   const fixture = await createOpenCase(server.context, 'message');
   await markUserDeleted(server.context, fixture.author);
 
-  await suspend(fixture);
+  await suspendAuthor(fixture);
 
   expect((await getUserRow(server.context, fixture.author)).suspensionReason).toBe(reason);
 });
@@ -102,7 +102,7 @@ test('resolveReport keeps the first reason when a second case suspends the same 
     targetType: 'user',
     targetId: fixture.author.id,
   });
-  await suspend(fixture);
+  await suspendAuthor(fixture);
 
   const response = await server
     .as(fixture.moderator)
@@ -116,7 +116,7 @@ test('resolveReport keeps the first reason when a second case suspends the same 
 
 test('reinstateUser gives back access and relists pending proposals', async () => {
   const fixture = await createOpenCase(server.context, 'proposal');
-  await suspend(fixture);
+  await suspendAuthor(fixture);
 
   await server
     .as(fixture.moderator)

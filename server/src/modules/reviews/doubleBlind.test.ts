@@ -82,7 +82,7 @@ async function runAllJobsAfter(delayMs: number): Promise<void> {
 }
 
 /** Replaces the values that are random in every run. A known id becomes its index in `ids`. */
-function normalize(value: unknown, ids: string[]): string {
+function normalizeOutput(value: unknown, ids: string[]): string {
   return JSON.stringify(value)
     .replace(UUID_PATTERN, (id) => `<id ${ids.indexOf(id)}>`)
     .replace(TOKEN_PATTERN, '<token>');
@@ -127,10 +127,13 @@ async function observeUnreleasedReview(review: NewReview): Promise<Observation> 
   const responses = (await Promise.all(observers.map((user) => readEveryPath(user, ids)))).flat();
   return {
     responses: Object.fromEntries(
-      responses.map(([name, response]) => [normalize(name, ids), normalize(response, ids)]),
+      responses.map(([name, response]) => [
+        normalizeOutput(name, ids),
+        normalizeOutput(response, ids),
+      ]),
     ),
-    frames: frames.map((frame) => normalize(frame, ids)).sort(),
-    emails: server.mailer.sentEmails.map((email) => normalize(email, ids)).sort(),
+    frames: frames.map((frame) => normalizeOutput(frame, ids)).sort(),
+    emails: server.mailer.sentEmails.map((email) => normalizeOutput(email, ids)).sort(),
   };
 }
 

@@ -17,12 +17,12 @@ beforeEach(async () => {
   owner = await createUser(server.context, { displayName: 'Omar Owner' });
 });
 
-function search(query: Record<string, string>): Promise<ApiResponse> {
+function requestSearch(query: Record<string, string>): Promise<ApiResponse> {
   return server.as(viewer).get(`/search?${new URLSearchParams(query).toString()}`);
 }
 
 async function searchIds(query: Record<string, string>): Promise<string[]> {
-  const { items } = (await search(query)).body as { items: { id: string }[] };
+  const { items } = (await requestSearch(query)).body as { items: { id: string }[] };
   return items.map((item) => item.id);
 }
 
@@ -64,7 +64,7 @@ describe('GET /search for tasks', () => {
     await createTask(server.context, owner, { title: 'Thin firms' });
     const task = await createTask(server.context, owner, { title: 'Thin films' });
 
-    expect((await search({ q: 'films' })).body).toMatchObject({
+    expect((await requestSearch({ q: 'films' })).body).toMatchObject({
       items: [{ id: task.id }],
       isCorrected: false,
     });
@@ -73,9 +73,9 @@ describe('GET /search for tasks', () => {
   it('keeps the correction on later pages', async () => {
     await createTask(server.context, owner, { title: 'Perovskite films' });
     await createTask(server.context, owner, { title: 'Perovskite cells' });
-    const cursor = (await search({ q: 'perovskyte', limit: '1' })).body.nextCursor as string;
+    const cursor = (await requestSearch({ q: 'perovskyte', limit: '1' })).body.nextCursor as string;
 
-    expect((await search({ q: 'perovskyte', cursor })).body).toMatchObject({
+    expect((await requestSearch({ q: 'perovskyte', cursor })).body).toMatchObject({
       items: [{}],
       isCorrected: true,
     });
@@ -85,7 +85,7 @@ describe('GET /search for tasks', () => {
     const olderTask = await createTask(server.context, owner);
     server.clock.advance(1000);
     const newerTask = await createTask(server.context, owner);
-    const cursor = (await search({ limit: '1' })).body.nextCursor as string;
+    const cursor = (await requestSearch({ limit: '1' })).body.nextCursor as string;
 
     expect(await searchIds({ limit: '1' })).toEqual([newerTask.id]);
     expect(await searchIds({ cursor })).toEqual([olderTask.id]);
@@ -133,7 +133,11 @@ describe('GET /search for tasks', () => {
     await createTask(server.context, blocker, { title });
     await createBlock(server.context, blocker, viewer);
 
-    expect((await search({ q })).body).toEqual({ items: [], nextCursor: null, isCorrected: false });
+    expect((await requestSearch({ q })).body).toEqual({
+      items: [],
+      nextCursor: null,
+      isCorrected: false,
+    });
   });
 
   it('finds an edited task by its new title only', async () => {
@@ -174,7 +178,11 @@ describe('GET /search with more matches than one ranked window', () => {
     const ids: string[] = [];
     let cursor: string | null = null;
     do {
-      const { body } = await search({ q: 'soil cores', limit: '50', ...(cursor && { cursor }) });
+      const { body } = await requestSearch({
+        q: 'soil cores',
+        limit: '50',
+        ...(cursor && { cursor }),
+      });
       ids.push(...(body.items as { id: string }[]).map((item) => item.id));
       cursor = body.nextCursor as string | null;
       server.clock.advance(60_000);
@@ -207,7 +215,7 @@ describe('GET /search for researchers', () => {
   ])('finds "%s" in %o', async (q, overrides) => {
     const user = await createUser(server.context, overrides);
 
-    expect((await search({ scope: 'researchers', q })).body).toMatchObject({
+    expect((await requestSearch({ scope: 'researchers', q })).body).toMatchObject({
       items: [{ id: user.id }],
       isCorrected: false,
     });
@@ -225,7 +233,7 @@ describe('GET /search for researchers', () => {
     server.clock.advance(1000);
     const historian = await createUser(server.context, { fields: ['History'] });
 
-    expect((await search({ scope: 'researchers' })).body.items).toMatchObject([
+    expect((await requestSearch({ scope: 'researchers' })).body.items).toMatchObject([
       { id: owner.id, sharedTags: ['Materials chemistry'] },
       { id: historian.id, sharedTags: [] },
     ]);
@@ -248,7 +256,7 @@ describe('GET /search for researchers', () => {
   });
 
   it('returns no email address', async () => {
-    const { body } = await search({ scope: 'researchers', q: 'omar' });
+    const { body } = await requestSearch({ scope: 'researchers', q: 'omar' });
 
     expect(JSON.stringify(body)).not.toContain(owner.email);
   });
@@ -259,7 +267,7 @@ describe('GET /search input', () => {
     const examples = ["a' & !(b:* <-> \\", '\0', '%_', 'ŉ ʼ', '\u0301', 'ﷺ'.repeat(300), 'the of'];
     await fc.assert(
       fc.asyncProperty(fc.oneof(fc.string(), fc.string({ unit: 'binary' })), async (q) => {
-        expect((await search({ q })).status).toBe(200);
+        expect((await requestSearch({ q })).status).toBe(200);
       }),
       { seed: 1, numRuns: 80, examples: examples.map((text): [string] => [text]) },
     );
@@ -268,7 +276,7 @@ describe('GET /search input', () => {
   it.each(['scope', 'type', 'dueBefore', 'country', 'cursor'])(
     'returns 422 when %s is invalid',
     async (name) => {
-      const { status, body } = await search({ [name]: 'nonsense' });
+      const { status, body } = await requestSearch({ [name]: 'nonsense' });
 
       expect(status).toBe(422);
       expect(body.fieldErrors).toHaveProperty(name);

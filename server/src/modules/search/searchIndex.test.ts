@@ -59,13 +59,13 @@ describe('the search triggers', () => {
 
   it('keep a word of a deleted user that another document has', async () => {
     const user = await createUser(server.context, { displayName: 'Ana Quillon' });
-    const namesake = await createUser(server.context, { displayName: 'Ben Quillon' });
+    const sameNameUser = await createUser(server.context, { displayName: 'Ben Quillon' });
 
     await markDeleted(user);
 
     expect(
       await server.context.db.select().from(searchWords).where(eq(searchWords.word, 'quillon')),
-    ).toEqual([{ documentId: namesake.id, word: 'quillon' }]);
+    ).toEqual([{ documentId: sameNameUser.id, word: 'quillon' }]);
   });
 
   it('index 2,000 publications whose distinct words exceed the size of a tsvector', async () => {
@@ -108,10 +108,10 @@ describe('the search triggers', () => {
 describe('deleteOrphanedSearchWords', () => {
   it('deletes the word that two users had when they were deleted simultaneously', async () => {
     const user = await createUser(server.context, { displayName: 'Ana Quillon' });
-    const namesake = await createUser(server.context, { displayName: 'Ben Quillon' });
+    const sameNameUser = await createUser(server.context, { displayName: 'Ben Quillon' });
     await createUser(server.context, { displayName: 'Cleo Marsh' });
     await runTransaction(server.context, async ({ db }) => {
-      await db.update(users).set({ deletedAt: new Date() }).where(eq(users.id, namesake.id));
+      await db.update(users).set({ deletedAt: new Date() }).where(eq(users.id, sameNameUser.id));
       await markDeleted(user);
     });
 

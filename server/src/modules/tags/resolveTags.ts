@@ -36,12 +36,12 @@ export async function findTagIds(
     }
     const matches = candidates.filter((tag) => tag.key === key || tag.aliasKeys.includes(key));
     if (matches.length > 1) {
-      const meanings = matches
+      const candidateLabels = matches
         .filter((tag) => !tag.isCustom)
         .map((tag) => tag.label)
         .sort()
         .join(' or ');
-      throw createFieldError(fieldName, `“${label}” can mean ${meanings}. Choose one.`);
+      throw createFieldError(fieldName, `“${label}” can mean ${candidateLabels}. Choose one.`);
     }
     return matches[0]?.id;
   });

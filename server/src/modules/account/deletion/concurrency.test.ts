@@ -29,8 +29,8 @@ describe.each(['before', 'after'])('deleteAccount queued %s', (order) => {
   /** A deadlock would abort one of the two with a 500. */
   async function raceDeletion(user, operation, lock = (context) => lockUsers(context, [user.id])) {
     const operations = [() => server.as(user).delete('/me'), operation];
-    const arrange = (items) => (order === 'before' ? items : items.toReversed());
-    const [deletionStatus, status] = arrange(await runOverlapping(lock, arrange(operations)));
+    const applyOrder = (items) => (order === 'before' ? items : items.toReversed());
+    const [deletionStatus, status] = applyOrder(await runOverlapping(lock, applyOrder(operations)));
     expect(deletionStatus).toBe(204);
     expect(status).toBeLessThan(order === 'before' ? 500 : 300);
   }

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { parseBibliography } from './parseBibliography.ts';
 
-function parse(content: string | Buffer, existingWorks = []) {
+function parseContent(content: string | Buffer, existingWorks = []) {
   return parseBibliography({ bytes: Buffer.from(content), existingWorks });
 }
 
@@ -65,17 +65,21 @@ describe('parseBibliography with BibTeX', () => {
     ['{A 50% cut saves $5 at ~3 K}', 'A 50% cut saves $5 at ∼3 K'],
     ['{深層}学習 и язык', '深層学習 и язык'],
   ])('converts the title %s to plain text', (latex, expectedTitle) => {
-    expect(getTitles(parse(`@article{a,title={${latex}},year=2020}`))).toEqual([expectedTitle]);
+    expect(getTitles(parseContent(`@article{a,title={${latex}},year=2020}`))).toEqual([
+      expectedTitle,
+    ]);
   });
 
   test('reads the date and journaltitle of biblatex', () => {
-    const { items } = parse('@article{a,title={Tides},date={2021-03},journaltitle={Ocean Notes}}');
+    const { items } = parseContent(
+      '@article{a,title={Tides},date={2021-03},journaltitle={Ocean Notes}}',
+    );
 
     expect(items).toMatchObject([{ year: 2021, venue: 'Ocean Notes' }]);
   });
 
   test('reads a Scopus export', () => {
-    expect(parse(SCOPUS_BIBTEX).items).toMatchObject([
+    expect(parseContent(SCOPUS_BIBTEX).items).toMatchObject([
       {
         title: 'Peat loss of 12% and CO2 flux at p < 0.05',
         venue: 'Wetland Letters',
@@ -87,7 +91,7 @@ describe('parseBibliography with BibTeX', () => {
   });
 
   test('reads a Web of Science export', () => {
-    expect(parse(WEB_OF_SCIENCE_BIBTEX).items).toMatchObject([
+    expect(parseContent(WEB_OF_SCIENCE_BIBTEX).items).toMatchObject([
       {
         title: 'Salt marsh accretion under rising seas',
         venue: 'COASTAL NOTES & REVIEWS',
@@ -98,7 +102,7 @@ describe('parseBibliography with BibTeX', () => {
   });
 
   test('expands the journal macro of an ADS export', () => {
-    const { items } = parse(
+    const { items } = parseContent(
       String.raw`@ARTICLE{2020A&A...1..2X, title = "{Dust}", journal = {\mnras}, year = 2020}`,
     );
 
@@ -106,7 +110,7 @@ describe('parseBibliography with BibTeX', () => {
   });
 
   test('resolves @string and ignores @comment', () => {
-    const result = parse(
+    const result = parseContent(
       '@string{on = "Ocean Notes"}\n@Comment{x}\n@article{a,title={T},journal=on,year=2020}',
     );
 
@@ -114,7 +118,7 @@ describe('parseBibliography with BibTeX', () => {
   });
 
   test('takes the venue and year from a crossref', () => {
-    const { items } = parse(
+    const { items } = parseContent(
       '@inproceedings{a,title={Talk},crossref={Conf}}\n@proceedings{conf,title={Meeting},year=2018}',
     );
 
@@ -122,7 +126,7 @@ describe('parseBibliography with BibTeX', () => {
   });
 
   test('skips a broken entry with its line and keeps the others', () => {
-    const result = parse(
+    const result = parseContent(
       '@article{a,title={One},year=2020}\n@article{b,year=2020,title={Two,\n@article{c,title={Three},year=2020}',
     );
 
@@ -135,17 +139,19 @@ describe('parseBibliography with BibTeX', () => {
     ['@article{a,title={T},year={in press}}', 'It has no year of publication.'],
     [`@article{a,title={${'x'.repeat(1001)}},year=2020}`, 'Its title is over 1,000 characters.'],
   ])('skips an incomplete entry with its reason (%#)', (text, expectedReason) => {
-    expect(parse(text)).toMatchObject({ items: [], skipped: [{ reason: expectedReason }] });
+    expect(parseContent(text)).toMatchObject({ items: [], skipped: [{ reason: expectedReason }] });
   });
 
   test('discards a URL that is not http(s)', () => {
-    expect(parse('@misc{a,title={T},year=2020,url={javascript:alert(1)}}').items[0].url).toBeNull();
+    expect(
+      parseContent('@misc{a,title={T},year=2020,url={javascript:alert(1)}}').items[0].url,
+    ).toBeNull();
   });
 });
 
 describe('parseBibliography with RIS', () => {
   test('reads a file with a byte order mark and CRLF', () => {
-    const result = parse('\uFEFFTY  - JOUR\r\nTI  - One\r\nPY  - 2020\r\nER  - \r\n');
+    const result = parseContent('\uFEFFTY  - JOUR\r\nTI  - One\r\nPY  - 2020\r\nER  - \r\n');
 
     expect(result.items).toEqual([
       { title: 'One', venue: '', year: 2020, doi: null, url: null, duplicateIn: null },
@@ -153,7 +159,7 @@ describe('parseBibliography with RIS', () => {
   });
 
   test('reads a Scopus export', () => {
-    expect(parse(SCOPUS_RIS).items).toMatchObject([
+    expect(parseContent(SCOPUS_RIS).items).toMatchObject([
       {
         title: 'CO2 flux in Sphagnum & sedge',
         venue: 'Wetland Letters',
@@ -163,13 +169,13 @@ describe('parseBibliography with RIS', () => {
   });
 
   test('reads a Web of Science export', () => {
-    expect(parse(WEB_OF_SCIENCE_RIS).items).toMatchObject([
+    expect(parseContent(WEB_OF_SCIENCE_RIS).items).toMatchObject([
       { title: 'Salt marsh accretion under rising seas', venue: 'COASTAL NOTES', year: 2019 },
     ]);
   });
 
   test('reads the older tags T1, JO and Y1', () => {
-    const { items } = parse(
+    const { items } = parseContent(
       buildRis('T1  - Tides', 'JO  - Ocean Notes', 'T2  - ', 'Y1  - 2001/05//'),
     );
 
@@ -177,17 +183,17 @@ describe('parseBibliography with RIS', () => {
   });
 
   test('keeps a title that contains two spaces and a hyphen', () => {
-    expect(getTitles(parse(buildRis('TI  - Tides  - a review', 'PY  - 2020')))).toEqual([
+    expect(getTitles(parseContent(buildRis('TI  - Tides  - a review', 'PY  - 2020')))).toEqual([
       'Tides - a review',
     ]);
   });
 
   test('reads tags that a word processor gave a dash or a no-break space', () => {
-    expect(getTitles(parse(buildRis('TI  – Tides', 'PY\u00a0 - 2020')))).toEqual(['Tides']);
+    expect(getTitles(parseContent(buildRis('TI  – Tides', 'PY\u00a0 - 2020')))).toEqual(['Tides']);
   });
 
   test('takes the DOI from a doi.org URL', () => {
-    const { items } = parse(
+    const { items } = parseContent(
       buildRis('TI  - T', 'PY  - 2020', 'UR  - http://dx.doi.org/10.5555%2FX'),
     );
 
@@ -198,7 +204,7 @@ describe('parseBibliography with RIS', () => {
     ['TY', 'TI  - Two\nPY  - 2020\nER  - \n'],
     ['ER', 'TY  - JOUR\nPY  - 2020\nTI  - Tw'],
   ])('skips a record without its %s line', (tag, record) => {
-    const result = parse(buildRis('TI  - One', 'PY  - 2020') + record);
+    const result = parseContent(buildRis('TI  - One', 'PY  - 2020') + record);
 
     expect(getTitles(result)).toEqual(['One']);
     expect(result.skipped).toMatchObject([{ line: 5, reason: expect.stringContaining(tag) }]);
@@ -211,7 +217,7 @@ describe('parseBibliography', () => {
     (lineEnd) => {
       const text = SCOPUS_BIBTEX + WEB_OF_SCIENCE_BIBTEX + SCOPUS_RIS;
 
-      expect(parse(text.replaceAll('\n', lineEnd)).items).toEqual(parse(text).items);
+      expect(parseContent(text.replaceAll('\n', lineEnd)).items).toEqual(parseContent(text).items);
     },
   );
 
@@ -224,13 +230,13 @@ describe('parseBibliography', () => {
       buildRis('TI  - Tides', 'PY  - 2021'),
     ].join('');
 
-    const { items } = parse(text, [{ title: 'Stored', year: 2018, doi: '10.5555/abc' }]);
+    const { items } = parseContent(text, [{ title: 'Stored', year: 2018, doi: '10.5555/abc' }]);
 
     expect(items.map((item) => item.duplicateIn)).toEqual(['profile', null, null, 'file', null]);
   });
 
   test.each(['latin1', 'utf16le'] as const)('refuses a file encoded as %s', (encoding) => {
-    const result = parse(Buffer.from('@article{a,title={Über},year=2020}', encoding));
+    const result = parseContent(Buffer.from('@article{a,title={Über},year=2020}', encoding));
 
     expect(result.refusal).toContain('not UTF-8');
   });
@@ -238,11 +244,11 @@ describe('parseBibliography', () => {
   test.each(['', 'title,year\nTides,2020\n', '[{"title":"Tides"}]'])(
     'refuses the other format %j',
     (text) => {
-      expect(parse(text).refusal).toContain('not BibTeX or RIS');
+      expect(parseContent(text).refusal).toContain('not BibTeX or RIS');
     },
   );
 
   test('refuses more than 5,000 entries', () => {
-    expect(parse(buildRis('TI  - T').repeat(5001)).refusal).toContain('5,000');
+    expect(parseContent(buildRis('TI  - T').repeat(5001)).refusal).toContain('5,000');
   });
 });
