@@ -38,7 +38,7 @@ export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps)
     onError: (error) => setFailure({ message: error.userMessage, canRetry: error.isTransient }),
   });
 
-  function parseSource(nextSource: Source): void {
+  function startParsing(nextSource: Source): void {
     setSource(nextSource);
     setFailure(undefined);
     void parsing.run(nextSource);
@@ -49,18 +49,18 @@ export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps)
     const file = await filePicker.pickDocument();
     if (!file) return;
     if (file.size > MAX_FILE_BYTES) setFailure({ message: t('source.tooLarge'), canRetry: false });
-    else parseSource(file);
+    else startParsing(file);
   }
 
   const parsePastedText = pasteForm.handleSubmit(({ text }) =>
-    parseSource({
+    startParsing({
       name: t('source.pastedText'),
       readBytes: async () => new TextEncoder().encode(text),
     }),
   );
   const retryAction =
     source && failure?.canRetry
-      ? { label: t('common:actions.retry'), onPress: () => parseSource(source) }
+      ? { label: t('common:actions.retry'), onPress: () => startParsing(source) }
       : undefined;
 
   return (
