@@ -1,6 +1,6 @@
 import '@/locales/i18n';
 
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -19,6 +19,10 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = usePreferencesStore((state) => state.appearance);
   const theme = themes[appearance === 'system' ? systemColorScheme : appearance];
+
+  useEffect(() => {
+    services.setNativeColorScheme(appearance === 'system' ? 'auto' : appearance);
+  }, [appearance, services]);
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -75,6 +75,8 @@ export interface Services extends PlatformComponents {
   fetch(request: Request): Promise<Response>;
   /** Returns a WebSocket class whose handshake is authenticated with `token`. */
   createWebSocketClass(token: string): new (url: string) => WebSocket;
+  /** Sets the theme of what the system draws for the app, such as pickers and the share sheet. */
+  setNativeColorScheme(colorScheme: 'light' | 'dark' | 'auto'): void;
   tokenStorage: TokenStorage;
   /** Holds the tokens that were signed out on the device until the server has revoked them. */
   signedOutTokenStorage: TokenStorage;

@@ -33,6 +33,7 @@ export function createTestServices(api: FakeApi, overrides: Partial<Services> = 
     deviceName: 'Test phone',
     fetch: api.fetch,
     createWebSocketClass: () => PendingWebSocket as unknown as typeof WebSocket,
+    setNativeColorScheme: jest.fn(),
     tokenStorage: createTokenStorage(),
     signedOutTokenStorage: createTokenStorage(),
     pushGateway: new FakePushGateway(),

@@ -1,5 +1,6 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { RealtimeConnection } from '@/components/messages/RealtimeConnection';
@@ -16,7 +17,8 @@ const Stack = createStackNavigator<RootStackParamList>();
 function getScreenOptions(name: StackScreenName, isMotionReduced: boolean): StackNavigationOptions {
   const options: StackNavigationOptions = MODAL_SCREEN_NAMES.includes(name)
     ? { animation: 'slide_from_bottom', gestureEnabled: false }
-    : {};
+    : // By default, `animation: 'none'` also disables swiping back.
+      { gestureEnabled: Platform.OS === 'ios' };
   return isMotionReduced ? { ...options, animation: 'none' } : options;
 }
 

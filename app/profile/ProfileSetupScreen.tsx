@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 
 import { useMe } from '@/api';
 import { setCachedMe } from '@/api/users';
@@ -25,21 +24,10 @@ import { IconButton } from '@/ui/IconButton';
 import { Column, Row } from '@/ui/Layout';
 import { ProgressPills } from '@/ui/Progress';
 import { Text } from '@/ui/Text';
+import { useAndroidBack } from '@/ui/useAndroidBack';
 
 function showStep(stepIndex: number): void {
   saveProfileSetupDraft({ stepIndex });
-}
-
-function useHardwareBackToPreviousStep(stepIndex: number): void {
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isFocused || stepIndex === 0) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      showStep(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isFocused, stepIndex]);
 }
 
 export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>): ReactElement {
@@ -55,7 +43,9 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
   const stepIndex = useProfileSetupDraftStore((state) => state.stepIndex);
   const step = SETUP_STEPS[stepIndex] ?? SETUP_STEPS[0];
   const isLastStep = stepIndex === SETUP_STEPS.length - 1;
-  useHardwareBackToPreviousStep(stepIndex);
+  const showPreviousStep = stepIndex > 0 ? () => showStep(stepIndex - 1) : undefined;
+  const isFocused = useIsFocused();
+  useAndroidBack(isFocused ? showPreviousStep : undefined);
 
   useEffect(
     () =>
@@ -127,7 +117,7 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
   return (
     <StackFormScreen
       contentKey={step.key}
-      onBack={stepIndex > 0 ? () => showStep(stepIndex - 1) : undefined}
+      onBack={showPreviousStep}
       headerContent={
         <ProgressPills
           accessibilityLabel={t('setup.progress')}

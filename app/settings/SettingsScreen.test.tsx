@@ -34,13 +34,14 @@ test('SettingsScreen has no Staff row when the user is not a moderator', async (
   expect(screen.queryByText('Staff')).toBeNull();
 });
 
-test('SettingsScreen stores the appearance that the user chooses', async () => {
-  await renderScreen(SettingsScreen);
+test('SettingsScreen stores and applies the appearance that the user chooses', async () => {
+  const { services } = await renderScreen(SettingsScreen);
 
   await pressButton('Appearance, System');
   await fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
 
   expect(usePreferencesStore.getState().appearance).toBe('dark');
+  expect(services.setNativeColorScheme).toHaveBeenLastCalledWith('dark');
 });
 
 test('SettingsScreen shares the export as a JSON file', async () => {

@@ -41,6 +41,7 @@ export function CodeField({ label, value, onChange, error }: CodeFieldProps): Re
           keyboardAppearance: colorScheme,
           maxLength: undefined,
           onChangeText: handleTextChange,
+          style: styles.input,
         }}
         theme={{
           containerStyle: styles.boxes,
@@ -63,6 +64,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.control,
     backgroundColor: colors.control,
   },
+  // The default opacity on Android is 0, and TalkBack skips a fully transparent view.
+  input: { opacity: 0.02, color: 'transparent' },
   invalidBox: { borderColor: colors.danger },
   digit: { ...typography.title, color: colors.text },
 }));

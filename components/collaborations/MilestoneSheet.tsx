@@ -64,7 +64,6 @@ export function MilestoneSheet({
         label={t('milestones.titleLabel')}
         placeholder={t('milestones.titlePlaceholder')}
         limits={limits.NewMilestone.title}
-        returnKeyType="done"
         onSubmitEditing={submission.submit}
       />
       <FormDateField

@@ -7,6 +7,7 @@ import type { ImportPreview } from '@/api/publications';
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useServices, type PickedFile } from '@/services';
+import { useAnnouncement } from '@/ui/accessibility/useAnnouncement';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
@@ -62,6 +63,8 @@ export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps)
     source && failure?.canRetry
       ? { label: t('common:actions.retry'), onPress: () => startParsing(source) }
       : undefined;
+
+  useAnnouncement(failure?.message);
 
   return (
     <StackFormScreen

@@ -28,6 +28,7 @@ export function createPreviewServices(defaultApiUrl: string): Services {
     createWebSocketClass,
     tokenStorage: createTokenStorage(TOKEN_STORAGE_KEY),
     signedOutTokenStorage: createTokenStorage('etal.signedOutTokens'),
+    setNativeColorScheme: () => undefined,
     pushGateway,
     crashReporter: { captureException: (error) => console.error(error) },
     filePicker: browserFilePicker,

@@ -1,10 +1,10 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
+import { Column } from '@/ui/Layout';
 import { useTheme } from '@/ui/theme';
 import { getToday, toDateString, toLocalDate } from '@/utils/dates';
 
@@ -24,7 +24,7 @@ function IosDatePicker(props: DatePickerProps): ReactElement {
   const { colorScheme, colors } = useTheme();
   const [date, setDate] = useState(() => getInitialDate(props));
   return (
-    <Card>
+    <Column>
       <DateTimePicker
         mode="date"
         display="inline"
@@ -34,6 +34,7 @@ function IosDatePicker(props: DatePickerProps): ReactElement {
         value={date}
         minimumDate={props.minimumDate ? toLocalDate(props.minimumDate) : undefined}
         onValueChange={(_event, selectedDate) => setDate(selectedDate)}
+        style={styles.calendar}
       />
       <Button
         label={t('actions.done')}
@@ -41,7 +42,7 @@ function IosDatePicker(props: DatePickerProps): ReactElement {
         size="small"
         onPress={() => props.onChange(toDateString(date))}
       />
-    </Card>
+    </Column>
   );
 }
 
@@ -68,3 +69,8 @@ function AndroidDatePicker(props: DatePickerProps): ReactElement {
 }
 
 export const DatePicker = Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;
+
+const styles = StyleSheet.create({
+  // The calendar sets its own width, whatever space its parent has.
+  calendar: { alignSelf: 'center', maxWidth: '100%' },
+});

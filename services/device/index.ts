@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { modelName } from 'expo-device';
+import { Appearance } from 'react-native';
 
 import type { Services } from '../types';
 import { deleteCachedFiles } from './cachedFiles';
@@ -19,6 +20,7 @@ export function createDeviceServices(apiUrl: string): Services {
     createWebSocketClass,
     tokenStorage: createTokenStorage('sessionToken'),
     signedOutTokenStorage: createTokenStorage('signedOutTokens'),
+    setNativeColorScheme: Appearance.setColorScheme,
     pushGateway: createPushGateway(),
     crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     filePicker,

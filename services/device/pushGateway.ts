@@ -67,7 +67,8 @@ export function createPushGateway(): PushGateway {
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: false,
+      // Android shows no banner for a silent notification.
+      shouldPlaySound: Platform.OS === 'android',
       shouldSetBadge: false,
     }),
   });

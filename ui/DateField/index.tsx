@@ -1,9 +1,8 @@
 import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
-import { Button } from '@/ui/Button';
 import { Field, FieldBox, type FieldProps } from '@/ui/Field';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
@@ -20,12 +19,6 @@ export interface DateFieldProps extends FieldProps {
   onClear?: () => void;
   minimumDate?: string;
   placeholder?: string;
-}
-
-/** The date that a picker highlights when the field is empty. */
-function getDefaultDate(minimumDate: string | undefined): string {
-  const today = dayjs().format('YYYY-MM-DD');
-  return minimumDate && minimumDate > today ? minimumDate : today;
 }
 
 function formatDate(date: string): string {
@@ -45,9 +38,6 @@ export function DateField({
   const [isOpen, setIsOpen] = useState(false);
   const { label, error } = fieldProps;
   const displayText = value ? formatDate(value) : (placeholder ?? t('chooseDate'));
-  const defaultDate = getDefaultDate(minimumDate);
-  // The iOS calendar reports no change when the user taps the date that it already highlights.
-  const offersDefaultDate = isOpen && !value && Platform.OS === 'ios';
 
   function togglePicker(): void {
     Keyboard.dismiss();
@@ -89,14 +79,6 @@ export function DateField({
           minimumDate={minimumDate}
           onChange={selectDate}
           onDismiss={() => setIsOpen(false)}
-        />
-      )}
-      {offersDefaultDate && (
-        <Button
-          size="small"
-          variant="secondary"
-          label={t('selectDate', { date: formatDate(defaultDate) })}
-          onPress={() => selectDate(defaultDate)}
         />
       )}
     </Field>

@@ -13,6 +13,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/ui/accessibility/useAnnouncement';
 import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE, createStyles, spacing, useIsNarrowScreen, useTheme } from '@/ui/theme';
 
@@ -50,6 +51,7 @@ function ScreenFrame({
   const insets = useSafeAreaInsets();
   return (
     <View
+      onAccessibilityEscape={headerProps.onBack ?? headerProps.onClose}
       style={[
         styles.frame,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
@@ -182,7 +184,7 @@ export function ScrollScreen({
 }
 
 interface FormScreenProps extends ScreenProps {
-  /** The scroll position returns to the top when this changes, as between wizard steps. */
+  /** Identifies a wizard step. Each step starts scrolled to the top and announces its title. */
   contentKey?: string | number;
 }
 
@@ -201,6 +203,7 @@ export function FormScreen({
   const contentStyle = useListContentStyle();
   const [footerHeight, setFooterHeight] = useState(0);
   const [caretClearance, setCaretClearance] = useState(CARET_CLEARANCE);
+  useAnnouncement(contentKey === undefined ? undefined : title);
   return (
     <ScreenFrame {...headerProps}>
       <KeyboardAwareScrollView

@@ -5,9 +5,9 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/ui/IconButton';
@@ -15,8 +15,10 @@ import { Row } from '@/ui/Layout';
 import { ScreenFooter } from '@/ui/Screen/ScreenFooter';
 import { Text } from '@/ui/Text';
 import { createStyles, radii, spacing } from '@/ui/theme';
+import { useAndroidBack } from '@/ui/useAndroidBack';
 
 import { IsInsideSheetContext } from './context';
+import { SheetLayer } from './layers';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
@@ -59,15 +61,6 @@ function SheetHandle(): ReactElement {
   return <View style={styles.handle} />;
 }
 
-/** Confines VoiceOver to the sheet. */
-function SheetContainer({ children }: { children?: ReactNode }): ReactElement {
-  return (
-    <View accessibilityViewIsModal style={containerStyles.container}>
-      {children}
-    </View>
-  );
-}
-
 function OpenSheet({
   title,
   hidesTitle = false,
@@ -89,14 +82,7 @@ function OpenSheet({
     return () => modal?.dismiss();
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useAndroidBack(onClose);
 
   // The modal also reports a dismissal after it unmounts, by when another sheet may be open.
   function handleDismiss(): void {
@@ -115,7 +101,7 @@ function OpenSheet({
       snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
-      containerComponent={SheetContainer}
+      containerComponent={SheetLayer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -151,10 +137,6 @@ export function Sheet({
 }: OpenSheetProps & { isOpen: boolean }): ReactElement | null {
   return isOpen ? <OpenSheet {...sheetProps} /> : null;
 }
-
-const containerStyles = StyleSheet.create({
-  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-});
 
 const useStyles = createStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.scrim },

@@ -1,5 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  PixelRatio,
+  StyleSheet,
+} from 'react-native';
 
 import { fontFamilies, type Hue, type Theme, typography, useTheme } from '@/ui/theme';
 
@@ -23,6 +28,13 @@ const HEADING_VARIANTS: readonly TextVariant[] = ['hero', 'title', 'name', 'head
 const MAX_FONT_SCALE = 2;
 /** At 200%, one long word of a heading is wider than a phone. */
 const MAX_HEADING_FONT_SCALE = 1.4;
+const MAX_SCALED_LINE_COUNT = 5;
+
+/** Raises a small line limit with the font scale, so that larger text is not truncated earlier. */
+function scaleLineCount(lineCount: number, maxFontScale: number): number {
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontScale);
+  return Math.max(lineCount, Math.min(Math.round(lineCount * fontScale), MAX_SCALED_LINE_COUNT));
+}
 
 function getTextColor({ colors, hues }: Theme, tone: TextTone, hue: Hue): string {
   const colorByTone = {
@@ -41,15 +53,20 @@ export function Text({
   weight,
   align,
   grow = false,
+  numberOfLines,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: TextProps): ReactElement {
   const theme = useTheme();
   const isHeading = HEADING_VARIANTS.includes(variant);
+  const maxFontScale =
+    maxFontSizeMultiplier ?? (isHeading ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE);
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
-      maxFontSizeMultiplier={isHeading ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
+      numberOfLines={numberOfLines && scaleLineCount(numberOfLines, maxFontScale)}
       {...textProps}
       style={[
         typography[variant],

@@ -51,6 +51,8 @@ export function TextField({
           <TextInput
             aria-label={label}
             accessibilityHint={error ?? hint}
+            // This also gives the iOS number pad, which has no return key, a Done button.
+            enterKeyHint={inputProps.multiline ? undefined : 'done'}
             {...inputProps}
             onFocus={(event) => {
               setIsFocused(true);

@@ -83,6 +83,8 @@ export function ToastHost(): ReactElement {
       position="top-center"
       offset={insets.top + sizes.touchTarget + spacing.gutter}
       animation={ANIMATION}
+      // On iOS the overlay is modal, and would confine VoiceOver to the toast.
+      fullWindowOverlay={false}
     />
   );
 }

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
 import { type ActionMenu, ActionMenuContext, ActionMenuSheet } from '@/ui/ActionMenu';
 import { DialogProvider } from '@/ui/Dialog';
+import { ScreenLayer, SheetStackProvider } from '@/ui/Sheet/layers';
 import { type ColorScheme, ThemeContext, themes } from '@/ui/theme';
 import { ToastHost } from '@/ui/Toast';
 
@@ -36,12 +37,14 @@ export function UiProvider({
       <PlatformComponentsContext value={platformComponents}>
         <DialogProvider>
           <ActionMenuContext value={setActionMenu}>
-            <BottomSheetModalProvider>
-              {children}
-              {actionMenu && (
-                <ActionMenuSheet menu={actionMenu} onClose={() => setActionMenu(null)} />
-              )}
-            </BottomSheetModalProvider>
+            <SheetStackProvider>
+              <BottomSheetModalProvider>
+                <ScreenLayer>{children}</ScreenLayer>
+                {actionMenu && (
+                  <ActionMenuSheet menu={actionMenu} onClose={() => setActionMenu(null)} />
+                )}
+              </BottomSheetModalProvider>
+            </SheetStackProvider>
           </ActionMenuContext>
         </DialogProvider>
         <ToastHost />

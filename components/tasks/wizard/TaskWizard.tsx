@@ -1,8 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 
 import type { Task } from '@/api/tasks';
 import { StackFormScreen } from '@/components/common/StackScreen';
@@ -13,25 +12,13 @@ import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Layout';
 import { ProgressPills } from '@/ui/Progress';
+import { useAndroidBack } from '@/ui/useAndroidBack';
 
 import { findTimelineErrors } from '../form/taskFormValues';
 import { ReviewStep } from './ReviewStep';
 import { StepFields } from './StepFields';
 import { STEP_COUNT, STEP_NAMES } from './steps';
 import { useTaskWizard } from './useTaskWizard';
-
-/** Android's back button opens the previous step, if there is one. */
-function useHardwareBack(goBack: (() => void) | undefined): void {
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isFocused || !goBack) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      goBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isFocused, goBack]);
-}
 
 function useCloseWizard(hasDraft: boolean): () => void {
   const { t } = useTranslation('tasks');
@@ -81,7 +68,8 @@ export function TaskWizard({ initialValues, onPublished }: TaskWizardProps): Rea
   const values = useWatch({ control: form.control }) as TaskFormValues;
   const hasDraft = useTaskDraftStore((state) => state.draft !== null);
   const closeWizard = useCloseWizard(hasDraft);
-  useHardwareBack(goBack);
+  const isFocused = useIsFocused();
+  useAndroidBack(isFocused ? goBack : undefined);
 
   const stepNumber = Math.min(STEP_NAMES.indexOf(step) + 1, STEP_COUNT);
   const stepLabel =
