@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/ui/Icon';
 import { PressableScale } from '@/ui/PressableScale';
 import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
-import { DISABLED_OPACITY, radii, sizes, spacing, useIsNarrowScreen, useTheme } from '@/ui/theme';
+import { radii, sizes, spacing, useIsNarrowScreen, useTheme } from '@/ui/theme';
 
 import { type ButtonVariant, getButtonColors } from './variants';
 
@@ -42,7 +42,7 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
-  const colors = getButtonColors(useTheme(), variant);
+  const colors = getButtonColors(useTheme(), disabled ? 'disabled' : variant);
   const isNarrow = useIsNarrowScreen();
   const hasLargeLabel = size === 'large' && !(grow && isNarrow);
   const iconSize = hasLargeLabel ? 24 : 20;
@@ -61,7 +61,6 @@ export function Button({
           styles[size],
           grow && styles.narrowPadding,
           { backgroundColor: colors.background, borderColor: colors.border ?? 'transparent' },
-          disabled && styles.disabled,
         ]}
       >
         <View style={[styles.content, busy && styles.hidden]}>
@@ -104,5 +103,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   hidden: { opacity: 0 },
-  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -10,8 +10,14 @@ interface ButtonColors {
   icon: string;
 }
 
-export function getButtonColors({ colors, hues }: Theme, variant: ButtonVariant): ButtonColors {
+export function getButtonColors(
+  { colors, hues }: Theme,
+  variant: ButtonVariant | 'disabled',
+): ButtonColors {
   switch (variant) {
+    case 'disabled':
+      // The gray icon distinguishes a disabled IconButton from a tonal one.
+      return { background: colors.control, label: colors.textSecondary, icon: hues.gray.icon };
     case 'primary':
       return { background: colors.primary, label: colors.onPrimary, icon: colors.onPrimary };
     case 'secondary':

@@ -6,7 +6,7 @@ import { type ButtonVariant, getButtonColors } from '@/ui/Button/variants';
 import { Icon, type IconName } from '@/ui/Icon';
 import { PressableScale } from '@/ui/PressableScale';
 import { Spinner } from '@/ui/Spinner';
-import { DISABLED_OPACITY, radii, sizes, useTheme } from '@/ui/theme';
+import { radii, sizes, useTheme } from '@/ui/theme';
 
 interface IconButtonProps {
   icon: IconName;
@@ -32,7 +32,7 @@ export function IconButton({
   disabled = false,
   selected,
 }: IconButtonProps): ReactElement {
-  const colors = getButtonColors(useTheme(), variant);
+  const colors = getButtonColors(useTheme(), disabled ? 'disabled' : variant);
   const label = useBadgeLabel(accessibilityLabel, badgeCount);
   return (
     <PressableScale
@@ -47,7 +47,6 @@ export function IconButton({
           styles.circle,
           styles[size],
           { backgroundColor: colors.background, borderColor: colors.border ?? 'transparent' },
-          disabled && styles.disabled,
         ]}
       >
         {busy ? <Spinner color={colors.icon} /> : <Icon name={icon} color={colors.icon} />}
@@ -66,6 +65,5 @@ const styles = StyleSheet.create({
   },
   small: { width: sizes.touchTarget, height: sizes.touchTarget },
   large: { width: sizes.button, height: sizes.button },
-  disabled: { opacity: DISABLED_OPACITY },
   badge: { position: 'absolute', top: -3, right: -4 },
 });
