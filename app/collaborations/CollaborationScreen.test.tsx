@@ -2,6 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { invalidate } from '@/api';
 import type { Collaboration } from '@/api/collaborations';
+import { saveFormDraft } from '@/stores/formDrafts';
+import { useReviewDraftsStore } from '@/stores/reviewDrafts';
 import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import {
   createCollaboration,
@@ -151,3 +153,23 @@ test('CollaborationScreen opens Report for the review of the partner', async () 
     params: { targetType: 'review', targetId: 'review-1' },
   });
 });
+
+test.each([
+  { outcome: 'keeps', status: 'unreleased', releasedAt: null, draftCount: 1 },
+  { outcome: 'deletes', status: 'released', releasedAt: '2099-01-10T09:00:00.000Z', draftCount: 0 },
+])(
+  'CollaborationScreen $outcome the review draft when the review is $status',
+  async ({ releasedAt, draftCount }) => {
+    await renderCollaboration({ ...REVIEW_DUE, viewerReview: createReview({ releasedAt }) });
+
+    await act(() =>
+      saveFormDraft(useReviewDraftsStore, 'collaboration-1', {
+        values: { rating: 3, comment: 'An unsent edit.' },
+        idempotencyKey: 'key-1',
+        expiresAt: null,
+      }),
+    );
+
+    expect(Object.keys(useReviewDraftsStore.getState().drafts)).toHaveLength(draftCount);
+  },
+);

@@ -105,3 +105,23 @@ test('ReviewFormScreen explains instead of showing the form when reviewing has c
 
   expect(await screen.findByText('Reviewing has closed')).toBeOnTheScreen();
 });
+
+test('ReviewFormScreen stops offering to save when the review is released during an edit', async () => {
+  const { api } = await renderReviewForm({
+    viewerReview: createReview({ releasedAt: null }),
+    allowedActions: ['edit_review'],
+  });
+  await fillForm();
+  const released = createCollaboration({
+    ...REVIEW_DUE,
+    viewerReview: createReview(),
+    partnerReviewStatus: 'released',
+    allowedActions: [],
+  });
+  api.on('get', '/collaborations/{id}', released);
+
+  await act(() => invalidate('/collaborations*'));
+
+  expect(await screen.findByText('Your review is published')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save changes' })).toBeNull();
+});

@@ -3,19 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useCollaboration, type Collaboration } from '@/api/collaborations';
 import type { ScreenProps } from '@/app/navigation/types';
-import { canWriteReview } from '@/components/collaborations/describeCollaboration';
+import { canWriteReview, getReviewUnavailableReason } from '@/components/collaborations/describeCollaboration';
 import { ReviewForm } from '@/components/collaborations/ReviewForm';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { StackScrollScreen } from '@/components/common/StackScreen';
 import { EmptyState } from '@/ui/EmptyState';
-
-type UnavailableReason = 'active' | 'cancelled' | 'released' | 'deleted' | 'closed';
-
-function getUnavailableReason({ status, viewerReview, partner }: Collaboration): UnavailableReason {
-  if (status !== 'completed') return status;
-  if (viewerReview?.releasedAt) return 'released';
-  return partner.id === null ? 'deleted' : 'closed';
-}
 
 interface ReviewFormGateProps {
   collaboration: Collaboration;
@@ -29,7 +21,7 @@ function ReviewFormGate({ collaboration, onOpenCollaboration }: ReviewFormGatePr
   if (!isFormShown && canWriteReview(collaboration)) setIsFormShown(true);
   if (isFormShown) return <ReviewForm collaboration={collaboration} />;
 
-  const reason = getUnavailableReason(collaboration);
+  const reason = getReviewUnavailableReason(collaboration);
   return (
     <StackScrollScreen modal>
       <EmptyState

@@ -15,15 +15,22 @@ import { Notice } from '@/ui/Notice';
 import { Strong, Text } from '@/ui/Text';
 import { formatLongDate } from '@/utils/dates';
 
+import { canWriteReview, getReviewUnavailableReason } from './describeCollaboration';
 import { RatingField } from './RatingField';
 import { useReviewForm } from './useReviewForm';
 
-function ReleaseNotice({
-  collaboration: { partner, partnerReviewStatus, reviewDeadline },
-}: {
-  collaboration: Collaboration;
-}): ReactElement {
+function ReleaseNotice({ collaboration }: { collaboration: Collaboration }): ReactElement {
   const { t } = useTranslation('collaborations');
+  const { partner, partnerReviewStatus, reviewDeadline } = collaboration;
+  if (!canWriteReview(collaboration)) {
+    const reason = getReviewUnavailableReason(collaboration);
+    return (
+      <Notice icon="lock" hue="amber">
+        <Strong>{t(`reviewForm.unavailable.${reason}.title`)}</Strong>
+        {`\n${t(`reviewForm.unavailable.${reason}.message`)}`}
+      </Notice>
+    );
+  }
   if (partnerReviewStatus !== 'none') {
     return (
       <Notice icon="visibility" variant="outlined">
@@ -74,10 +81,10 @@ export function ReviewForm({ collaboration }: { collaboration: Collaboration }):
         )
       }
       footer={
-        <SubmitButton
+        canWriteReview(collaboration) && (<SubmitButton
           submission={submission}
           label={viewerReview ? t('reviewForm.save') : t('reviewForm.submit')}
-        />
+        />)
       }
     >
       <Column align="center">

@@ -20,3 +20,14 @@ export function isAwaitingPartner({ allowedActions }: AnyCollaboration): boolean
 export function canWriteReview({ allowedActions }: AnyCollaboration): boolean {
   return allowedActions.includes('review') || allowedActions.includes('edit_review');
 }
+
+/** Only meaningful when `canWriteReview` is false. */
+export function getReviewUnavailableReason({
+  status,
+  viewerReview,
+  partner,
+}: Collaboration): 'active' | 'cancelled' | 'released' | 'deleted' | 'closed' {
+  if (status !== 'completed') return status;
+  if (viewerReview?.releasedAt) return 'released';
+  return partner.id === null ? 'deleted' : 'closed';
+}
