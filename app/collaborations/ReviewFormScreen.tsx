@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useCollaboration, type Collaboration } from '@/api/collaborations';
 import type { ScreenProps } from '@/app/navigation/types';
-import { canWriteReview, getReviewUnavailableReason } from '@/components/collaborations/describeCollaboration';
+import {
+  canWriteReview,
+  getReviewUnavailableReason,
+} from '@/components/collaborations/describeCollaboration';
 import { ReviewForm } from '@/components/collaborations/ReviewForm';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { StackScrollScreen } from '@/components/common/StackScreen';

@@ -53,6 +53,7 @@ export function CancellationSheet({
         control={form.control}
         name="reason"
         label={t('cancellation.reasonLabel')}
+        placeholder={t('cancellation.reasonPlaceholder')}
         hint={t('cancellation.reasonHint', { name })}
         limits={limits.CancellationRequest.reason}
         optional

@@ -40,8 +40,8 @@ export function ReviewCard({ review, hidesTaskTitle = false }: ReviewCardProps):
         subtitle={isOwn ? `${t('reviews.yours')} · ${date}` : date}
         actions={
           <>
-            <StarRating rating={review.rating} />
             {!isOwn && reportButton}
+            <StarRating rating={review.rating} />
           </>
         }
       />

@@ -33,7 +33,7 @@ function ReleaseNotice({ collaboration }: { collaboration: Collaboration }): Rea
   }
   if (partnerReviewStatus !== 'none') {
     return (
-      <Notice icon="visibility" variant="outlined">
+      <Notice icon="visibility" hue="amber">
         {t('reviewForm.immediate', { name: partner.displayName })}
       </Notice>
     );
@@ -53,8 +53,11 @@ function ReleaseNotice({ collaboration }: { collaboration: Collaboration }): Rea
 export function ReviewForm({ collaboration }: { collaboration: Collaboration }): ReactElement {
   const { t } = useTranslation(['collaborations', 'common']);
   const dialog = useDialog();
-  const { partner, viewerReview } = collaboration;
+  const { partner, viewerReview, partnerReviewStatus } = collaboration;
   const { form, submission, hasDraft, discardDraft } = useReviewForm(collaboration);
+  const notice = <ReleaseNotice collaboration={collaboration} />;
+  // A warning goes above the comment, because on a small screen the footer covers what is below it.
+  const isNoticeWarning = partnerReviewStatus !== 'none' || !canWriteReview(collaboration);
 
   function confirmDiscard(): void {
     void dialog.confirm({
@@ -81,10 +84,12 @@ export function ReviewForm({ collaboration }: { collaboration: Collaboration }):
         )
       }
       footer={
-        canWriteReview(collaboration) && (<SubmitButton
-          submission={submission}
-          label={viewerReview ? t('reviewForm.save') : t('reviewForm.submit')}
-        />)
+        canWriteReview(collaboration) && (
+          <SubmitButton
+            submission={submission}
+            label={viewerReview ? t('reviewForm.save') : t('reviewForm.submit')}
+          />
+        )
       }
     >
       <Column align="center">
@@ -95,6 +100,7 @@ export function ReviewForm({ collaboration }: { collaboration: Collaboration }):
         <RatingField control={form.control} />
       </Column>
       <Column gap="lg">
+        {isNoticeWarning && notice}
         <FormTextField
           control={form.control}
           name="comment"
@@ -106,7 +112,7 @@ export function ReviewForm({ collaboration }: { collaboration: Collaboration }):
           minLines={5}
           alwaysShowsCounter
         />
-        <ReleaseNotice collaboration={collaboration} />
+        {!isNoticeWarning && notice}
         {hasDraft && (
           <Row justify="center">
             <IconLine icon="draft">{t('reviewForm.draftSaved')}</IconLine>
