@@ -1,4 +1,4 @@
-import { createUser } from '../server/test/factories';
+import { createConnection, createUser } from '../server/test/factories';
 import { expect, test } from './support/fixtures';
 
 test('Follow counts the follower and lists the user under Following', async ({
@@ -40,4 +40,50 @@ test('Message opens a direct conversation once the request is accepted', async (
   await benApp.getByRole('tab', { name: 'Connections' }).click();
   await benApp.getByRole('button', { name: 'Message Ada Example' }).click();
   await expect(benApp.getByText('Hello Ben')).toBeVisible();
+});
+
+test('Find researchers opens Search on researchers when the network is empty', async ({ server, openApp }) => {
+  const app = await openApp({ user: await createUser(server.context), link: 'network' });
+
+  await app.getByRole('button', { name: 'Find researchers' }).click();
+
+  await expect(app.getByRole('searchbox', { name: 'Search researchers' })).toBeVisible();
+});
+
+test('Decline removes a received request', async ({ server, openApp, apiAs }) => {
+  const ada = await createUser(server.context);
+  const ben = await createUser(server.context, { displayName: 'Ben Osei' });
+  await apiAs(ben).POST('/connections', { body: { addresseeId: ada.id } });
+  const app = await openApp({ user: ada, link: 'network?segment=requests' });
+
+  await app.getByRole('button', { name: 'Decline Ben Osei' }).click();
+
+  await expect(app.getByText('No requests')).toBeVisible();
+  expect((await apiAs(ada).GET('/connections/counts')).data?.incomingCount).toBe(0);
+});
+
+test('Withdraw removes a sent request for its addressee', async ({ server, openApp, apiAs }) => {
+  const ada = await createUser(server.context);
+  const ben = await createUser(server.context, { displayName: 'Ben Osei' });
+  await apiAs(ada).POST('/connections', { body: { addresseeId: ben.id } });
+  const app = await openApp({ user: ada, link: 'network?segment=requests' });
+
+  await app.getByRole('button', { name: 'Withdraw request to Ben Osei' }).click();
+  await app.getByRole('button', { name: 'Withdraw', exact: true }).click();
+
+  await expect(app.getByText('No requests')).toBeVisible();
+  expect((await apiAs(ben).GET('/connections/counts')).data?.incomingCount).toBe(0);
+});
+
+test('Remove ends a connection for both members', async ({ server, openApp, apiAs }) => {
+  const ada = await createUser(server.context);
+  const ben = await createUser(server.context, { displayName: 'Ben Osei' });
+  await createConnection(server.context, ada, ben);
+  const app = await openApp({ user: ada, link: 'network' });
+
+  await app.getByRole('button', { name: 'Remove Ben Osei' }).click();
+  await app.getByRole('button', { name: 'Remove', exact: true }).click();
+
+  await expect(app.getByText('No connections yet')).toBeVisible();
+  expect((await apiAs(ben).GET('/connections/counts')).data?.connectionCount).toBe(0);
 });

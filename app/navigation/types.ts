@@ -10,7 +10,7 @@ type ReportTarget = {
 
 export type TabParamList = {
   ForYou: undefined;
-  Search: undefined;
+  Search: { scope?: 'tasks' | 'researchers' } | undefined;
   Messages: undefined;
   Collaborations: { segment?: 'projects' | 'tasks' | 'proposals' } | undefined;
 };

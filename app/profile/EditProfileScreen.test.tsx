@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import type { Schemas } from '@/api';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createMe } from '@/test/fixtures/users';
 import { renderScreen } from '@/test/renderScreen';
@@ -83,5 +84,20 @@ test('EditProfileScreen opens DeleteAccount from "Delete account"', async () => 
 
   await press('Delete account');
 
+  expect(getCurrentRoute()).toMatchObject({ name: 'DeleteAccount' });
+});
+
+test('EditProfileScreen keeps the top route when a save succeeds while another screen is open', async () => {
+  let resolveReply: (me: Schemas['Me']) => void = () => undefined;
+  const reply = new Promise<Schemas['Me']>((resolve) => (resolveReply = resolve));
+  const api = new FakeApi().on('patch', '/me', () => reply);
+  const { getCurrentRoute } = await renderScreen(EditProfileScreen, { api });
+  await fill('Bio', 'I grow crystals.');
+  await expectSavedBody(api, { bio: 'I grow crystals.' });
+  await press('Delete account');
+
+  await act(() => resolveReply(createMe()));
+
+  expect(await screen.findByText('Profile saved')).toBeOnTheScreen();
   expect(getCurrentRoute()).toMatchObject({ name: 'DeleteAccount' });
 });

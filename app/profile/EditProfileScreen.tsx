@@ -42,21 +42,23 @@ function ErrorSummary({ control }: ProfileFieldProps): ReactElement {
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
   const { t } = useTranslation('profile');
   const me = useMe();
-  const [initialValues] = useState(() => buildFormValues(me));
-  const form = useForm({ mode: 'onTouched', defaultValues: initialValues });
+  const [savedValues, setSavedValues] = useState(() => buildFormValues(me));
+  const form = useForm({ mode: 'onTouched', defaultValues: savedValues });
   const { control } = form;
   useDiscardGuard(form);
   useFormRecovery(form, 'profile');
 
   const submission = useSubmit(
     form,
-    (api, values) => api.patch('/me', { body: buildProfileChanges(initialValues, values) }),
+    (api, values) => api.patch('/me', { body: buildProfileChanges(savedValues, values) }),
     {
       invalidates: PROFILE_DEPENDENT_PATHS,
       onSuccess: (updatedMe) => {
         setCachedMe(updatedMe);
+        setSavedValues(buildFormValues(updatedMe));
         showToast(t('edit.saved'));
-        navigation.goBack();
+        // `goBack` removes the top route, which can be another screen when the response arrives.
+        if (navigation.isFocused()) navigation.goBack();
       },
     },
   );

@@ -89,6 +89,16 @@ function PublicationForm({ publication }: { publication?: Publication }): ReactE
   useDiscardGuard(form);
   useFormRecovery(form, `publication:${publication?.id ?? 'new'}`);
 
+  function closeScreen(): void {
+    // `goBack` removes the top route, which can be another screen when the response arrives.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  function closeWithoutSaving(): void {
+    form.reset();
+    closeScreen();
+  }
+
   const submission = useSubmit(
     form,
     (api, values) => {
@@ -103,21 +113,16 @@ function PublicationForm({ publication }: { publication?: Publication }): ReactE
       invalidates: PUBLICATION_DEPENDENT_PATHS,
       onSuccess: () => {
         showToast(t('form.saved'));
-        navigation.goBack();
+        closeScreen();
       },
     },
   );
-
-  function leaveWithoutSaving(): void {
-    form.reset();
-    navigation.goBack();
-  }
 
   return (
     <StackFormScreen
       title={t(publication ? 'form.editTitle' : 'add')}
       actions={
-        publication && <DeleteButton publication={publication} onDeleted={leaveWithoutSaving} />
+        publication && <DeleteButton publication={publication} onDeleted={closeWithoutSaving} />
       }
       footer={<SubmitButton submission={submission} label={t('common:actions.save')} />}
     >

@@ -4,6 +4,7 @@ import { useDebounce } from 'use-debounce';
 
 import { enumValues } from '@/api/generated/limits';
 import type { SearchFilters, SearchScope } from '@/api/search';
+import type { ScreenProps } from '@/app/navigation/types';
 import { TabScreen } from '@/components/common/TabScreen';
 import { SearchEmptyState } from '@/components/search/SearchEmptyState';
 import { getScopeFilters, listActiveFilters } from '@/components/search/searchFilters';
@@ -22,9 +23,10 @@ const DEBOUNCE_MS = 250;
 /** The server ignores the rest, and a long paste would exceed the size of a URL. */
 const MAX_TEXT_LENGTH = 200;
 
-export function SearchScreen(): ReactElement {
+export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): ReactElement {
   const { t } = useTranslation('search');
-  const [scope, setScope] = useState<SearchScope>('tasks');
+  // A deep link can carry any value.
+  const scope = route.params?.scope === 'researchers' ? 'researchers' : 'tasks';
   const [input, setInput] = useState('');
   const [filters, setFilters] = useState<SearchFilters>({});
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
@@ -34,6 +36,10 @@ export function SearchScreen(): ReactElement {
   const scopeFilters = getScopeFilters(scope, filters);
   const activeFilters = listActiveFilters(scopeFilters);
   const hasFilters = activeFilters.length > 0;
+
+  function setScope(nextScope: SearchScope): void {
+    navigation.setParams({ scope: nextScope });
+  }
 
   function submitText(): void {
     debounce.flush();

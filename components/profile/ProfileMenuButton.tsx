@@ -16,6 +16,10 @@ export function ProfileMenuButton({ profile }: { profile: Profile }): ReactEleme
   const blockUser = useBlockUser();
   const { allowedActions } = profile;
 
+  function closeScreen(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   function showMenu(): void {
     actionMenu.show({
       title: profile.displayName,
@@ -35,7 +39,7 @@ export function ProfileMenuButton({ profile }: { profile: Profile }): ReactEleme
           label: t('actions.block'),
           icon: 'block',
           destructive: true,
-          onPress: () => blockUser(profile, () => navigation.goBack()),
+          onPress: () => blockUser(profile, closeScreen),
         },
       ],
     });

@@ -52,13 +52,13 @@ export function buildProfileUpdate({
 
 /** Omits unchanged properties, so that a save keeps what another device has changed meanwhile. */
 export function buildProfileChanges(
-  initialValues: ProfileFormValues,
+  savedValues: ProfileFormValues,
   values: ProfileFormValues,
 ): Schemas['ProfileUpdate'] {
-  const initialUpdate: Record<string, unknown> = buildProfileUpdate(initialValues);
+  const savedUpdate: Record<string, unknown> = buildProfileUpdate(savedValues);
   return Object.fromEntries(
     Object.entries(buildProfileUpdate(values)).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialUpdate[name]),
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(savedUpdate[name]),
     ),
   );
 }

@@ -6,7 +6,7 @@ import { formatPersonDetails, PersonRow } from '@/components/common/PersonRow';
 import { TagChips } from '@/components/tags/TagChips';
 import { Card } from '@/ui/Card';
 
-const VISIBLE_TAG_COUNT = 4;
+const VISIBLE_TAG_COUNT = 3;
 
 interface ResearcherCardProps {
   researcher: Schemas['ResearcherSummary'];

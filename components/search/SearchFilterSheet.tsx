@@ -24,7 +24,7 @@ function TaskFilterControls({ filters, onChange }: FilterControlsProps): ReactEl
   const { t } = useTranslation(['search', 'tasks']);
   return (
     <>
-      {/* The searchable filters come first, where the keyboard leaves their results visible. */}
+      {/* The searchable filters stay near the top, where the keyboard leaves their results visible. */}
       <CountryPicker
         label={t('tasks:labels.country')}
         value={filters.country ?? null}
@@ -91,14 +91,6 @@ export function SearchFilterSheet({
       onClose={onClose}
     >
       <Column gap="gutter">
-        <TagPicker
-          kind="field"
-          label={t('filters.field')}
-          maxCount={1}
-          value={filters.field ? [filters.field] : []}
-          onChange={([field]) => onChange({ ...filters, field })}
-        />
-        {scope === 'tasks' && <TaskFilterControls filters={filters} onChange={onChange} />}
         <SettingsGroup>
           <SettingsSwitchRow
             icon="person_check"
@@ -107,6 +99,14 @@ export function SearchFilterSheet({
             onChange={(isOn) => onChange({ ...filters, following: isOn ? 'true' : undefined })}
           />
         </SettingsGroup>
+        <TagPicker
+          kind="field"
+          label={t('filters.field')}
+          maxCount={1}
+          value={filters.field ? [filters.field] : []}
+          onChange={([field]) => onChange({ ...filters, field })}
+        />
+        {scope === 'tasks' && <TaskFilterControls filters={filters} onChange={onChange} />}
       </Column>
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createBlock, createConnection, createUser } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
-import { recomputeEmailDomain } from './emailDomain.ts';
+import { getBadgeDomain, recomputeEmailDomain } from './emailDomain.ts';
 
 const server = setUpTestServer();
 const DEGREE = { degree: 'PhD', institution: 'Example University', startYear: 2015, endYear: 2019 };
@@ -104,6 +104,17 @@ test('updateMe refuses the badge and saves nothing for a public mail provider', 
 
   expect(response.status).toBe(422);
   expect((await api.get('/me')).body).toMatchObject({ availableEmailDomain: null, education: [] });
+});
+
+test.each([
+  ['ada@nus.edu.sg', 'nus.edu.sg'],
+  ['ada@unican.es', 'unican.es'],
+  ['ada@tuta.io', null],
+  ['ada@fastmail.com', null],
+  // A public provider under an academic suffix.
+  ['ada@australia.edu', null],
+])('getBadgeDomain maps %s to %s', (email, expectedDomain) => {
+  expect(getBadgeDomain(email)).toBe(expectedDomain);
 });
 
 test.each([
