@@ -42,7 +42,10 @@ test('Message opens a direct conversation once the request is accepted', async (
   await expect(benApp.getByText('Hello Ben')).toBeVisible();
 });
 
-test('Find researchers opens Search on researchers when the network is empty', async ({ server, openApp }) => {
+test('Find researchers opens Search on researchers when the network is empty', async ({
+  server,
+  openApp,
+}) => {
   const app = await openApp({ user: await createUser(server.context), link: 'network' });
 
   await app.getByRole('button', { name: 'Find researchers' }).click();

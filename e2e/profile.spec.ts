@@ -96,7 +96,11 @@ test('Import adds the chosen entries of a file and lists the broken one', async 
   await expect(app.getByRole('button', { name: '1, Publication' })).toBeVisible();
 });
 
-test('Publications lists an edited title and drops a deleted publication', async ({ server, openApp, apiAs }) => {
+test('Publications lists an edited title and drops a deleted publication', async ({
+  server,
+  openApp,
+  apiAs,
+}) => {
   const user = await createUser(server.context);
   await apiAs(user).POST('/me/publications', { body: { title: 'Tithes', year: 2022 } });
   const app = await openApp({ user, link: `users/${user.id}` });

@@ -22,7 +22,10 @@ export function NetworkEmptyState({ segment }: { segment: keyof typeof ICONS }):
       action={{
         label: t('findPeople'),
         icon: 'search',
-        onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Search', params: { scope: 'researchers' } })),
+        onPress: () =>
+          navigation.dispatch(
+            StackActions.popTo('Tabs', { screen: 'Search', params: { scope: 'researchers' } }),
+          ),
       }}
     />
   );

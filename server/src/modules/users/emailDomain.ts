@@ -2,10 +2,38 @@ import providerDomains from 'email-providers/all.json' with { type: 'json' };
 import type { UserRow } from '../../db/schema/index.ts';
 
 /** Universities that `email-providers` lists as public providers. */
-const INSTITUTION_DOMAINS = ['live.mdx.ac.uk', 'live.vu.edu.au', 'mail.bcu.ac.uk', 'nus.edu.sg', 'unican.es'];
+const INSTITUTION_DOMAINS = [
+  'live.mdx.ac.uk',
+  'live.vu.edu.au',
+  'mail.bcu.ac.uk',
+  'nus.edu.sg',
+  'unican.es',
+];
 
 /** Public providers and forwarding services that `email-providers` omits. */
-const ADDITIONAL_PROVIDER_DOMAINS = ['disroot.org', 'duck.com', 'fastmail.com', 'kakao.com', 'keemail.me', 'mailfence.com', 'mozmail.com', 'passmail.net', 'posteo.de', 'posteo.net', 'riseup.net', 'simplelogin.com', 'startmail.com', 'tuta.com', 'tuta.io', 'tutamail.com', 'tutanota.com', 'tutanota.de', 'zohomail.com', 'zohomail.eu', 'zohomail.in'];
+const ADDITIONAL_PROVIDER_DOMAINS = [
+  'disroot.org',
+  'duck.com',
+  'fastmail.com',
+  'kakao.com',
+  'keemail.me',
+  'mailfence.com',
+  'mozmail.com',
+  'passmail.net',
+  'posteo.de',
+  'posteo.net',
+  'riseup.net',
+  'simplelogin.com',
+  'startmail.com',
+  'tuta.com',
+  'tuta.io',
+  'tutamail.com',
+  'tutanota.com',
+  'tutanota.de',
+  'zohomail.com',
+  'zohomail.eu',
+  'zohomail.in',
+];
 
 const PUBLIC_PROVIDER_DOMAINS = new Set([
   ...providerDomains.filter((domain) => !INSTITUTION_DOMAINS.includes(domain)),

@@ -17,7 +17,7 @@ export interface ParseRequest {
   existingWorks: Work[];
 }
 
-/** A refusal is a value, because an error loses its class on the way out of a worker thread. */
+/** A refusal is a value, because an error loses its class in a message between processes. */
 export type ParseResult = ImportPreview | { refusal: string };
 
 function decodeUtf8(bytes: Uint8Array): string | null {
@@ -43,7 +43,7 @@ function markDuplicates(citations: Citation[], existingWorks: Work[]): ParsedPub
   });
 }
 
-/** The worker thread's entry point. It blocks its thread for milliseconds per entry. */
+/** Blocks the event loop for milliseconds per entry, so the server calls it through `ParserPool`. */
 export function parseBibliography({ bytes, existingWorks }: ParseRequest): ParseResult {
   const text = decodeUtf8(bytes);
   // UTF-16 without a byte order mark can be valid UTF-8, with a NUL beside each letter.
