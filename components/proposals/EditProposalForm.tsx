@@ -7,6 +7,7 @@ import { cacheProposal, PROPOSAL_DEPENDENT_PATHS, type Proposal } from '@/api/pr
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
+import { useFormRecovery } from '@/components/forms/useFormRecovery';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { showToast } from '@/ui/Toast';
 
@@ -23,6 +24,7 @@ export function EditProposalForm({ proposal }: { proposal: Proposal }): ReactEle
     resetOptions: { keepDirtyValues: true },
   });
   useDiscardGuard(form);
+  useFormRecovery(form, `proposal:${proposal.id}`);
   const submission = useSubmit(
     form,
     (api, body) => api.patch('/proposals/{id}', { path: { id: proposal.id }, body }),

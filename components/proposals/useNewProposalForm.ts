@@ -45,6 +45,7 @@ export function useNewProposalForm(
     (api, body) => api.post('/tasks/{id}/proposals', { path: { id: taskId }, body }),
     {
       idempotencyKey,
+      updateCreated: (api, id, body) => api.patch('/proposals/{id}', { path: { id }, body }),
       invalidates: PROPOSAL_DEPENDENT_PATHS,
       onSuccess: (proposal) => {
         const { id, status, declineCause } = proposal;

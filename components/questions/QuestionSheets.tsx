@@ -7,6 +7,7 @@ import { limits } from '@/api/generated/limits';
 import { QUESTION_DEPENDENT_PATHS, type Question } from '@/api/questions';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useFormRecovery } from '@/components/forms/useFormRecovery';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { Card } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
@@ -21,14 +22,23 @@ interface SheetProps {
 
 interface TextSheetProps extends SheetProps {
   mode: 'ask' | 'answer';
+  formId: string;
   question?: Question;
   sendText(api: Api, text: string): Promise<Question>;
 }
 
 /** Keeps its text while it is closed, so that an accidental swipe loses nothing. */
-function TextSheet({ mode, question, sendText, isOpen, onClose }: TextSheetProps): ReactElement {
+function TextSheet({
+  mode,
+  formId,
+  question,
+  sendText,
+  isOpen,
+  onClose,
+}: TextSheetProps): ReactElement {
   const { t } = useTranslation('questions');
   const form = useForm({ mode: 'onTouched', defaultValues: { text: '' } });
+  useFormRecovery(form, formId);
   const submission = useSubmit(form, (api, { text }) => sendText(api, text), {
     invalidates: QUESTION_DEPENDENT_PATHS,
     onSuccess: (savedQuestion) => {
@@ -71,6 +81,7 @@ export function AskSheet({ taskId, ...sheetProps }: SheetProps & { taskId: strin
     <TextSheet
       {...sheetProps}
       mode="ask"
+      formId={`question:${taskId}`}
       sendText={(api, body) =>
         api.post('/tasks/{id}/questions', { path: { id: taskId }, body: { body } })
       }
@@ -86,6 +97,7 @@ export function AnswerSheet({
     <TextSheet
       {...sheetProps}
       mode="answer"
+      formId={`answer:${question.id}`}
       question={question}
       sendText={(api, answer) =>
         api.post('/questions/{id}/answer', { path: { id: question.id }, body: { answer } })
