@@ -12,6 +12,7 @@ import {
   REVIEW_DUE,
 } from '@/test/fixtures/collaborations';
 import { createMe, createUserSummary } from '@/test/fixtures/users';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import { setOnline } from '@/test/session';
 
@@ -30,10 +31,6 @@ async function renderCollaboration(
   });
   await screen.findByText(collaboration.title);
   return { api, ...rendered };
-}
-
-async function pressButton(name: string): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function getCheckbox(): ReturnType<typeof screen.getByRole> {

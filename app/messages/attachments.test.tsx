@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { useMessageDraftStore } from '@/stores/messageDrafts';
 import { FakeApi } from '@/test/FakeApi';
 import { CONVERSATION_ID, createAttachment, createMessage } from '@/test/fixtures/messages';
 import { createMe } from '@/test/fixtures/users';
+import { pressButton } from '@/test/pressButton';
 import { renderConversation } from '@/test/renderConversation';
 import { renderScreen } from '@/test/renderScreen';
 
@@ -24,10 +25,6 @@ beforeEach(() => {
   FakeXmlHttpRequest.requests = [];
   Object.assign(globalThis, { XMLHttpRequest: FakeXmlHttpRequest });
 });
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function waitForUpload(index: number) {
   return waitFor(() => {

@@ -6,6 +6,7 @@ import { useProposalDraftsStore } from '@/stores/proposalDrafts';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createProposal } from '@/test/fixtures/proposals';
 import { createTask } from '@/test/fixtures/tasks';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 
 import { ProposalFormScreen } from './ProposalFormScreen';
@@ -29,10 +30,6 @@ function renderDraft(api) {
     api,
     beforeRender: () => saveFormDraft(useProposalDraftsStore, task.id, draft),
   });
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('ProposalFormScreen shows an error and sends nothing when the approach is too short', async () => {

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { cacheProposal } from '@/api/proposals';
 import { saveFormDraft } from '@/stores/formDrafts';
 import { useProposalDraftsStore } from '@/stores/proposalDrafts';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createProposal } from '@/test/fixtures/proposals';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 
 import { ProposalScreen } from './ProposalScreen';
@@ -14,10 +15,6 @@ function renderProposal(proposal, api = new FakeApi()) {
     params: { proposalId: proposal.id },
     api: api.on('get', '/proposals/{id}', proposal),
   });
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('ProposalScreen opens the collaboration once the owner confirms the acceptance', async () => {

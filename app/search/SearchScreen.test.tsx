@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createResearcher } from '@/test/fixtures/search';
 import { createTask } from '@/test/fixtures/tasks';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 
 import { SearchScreen } from './SearchScreen';
@@ -23,10 +24,6 @@ async function renderSearch() {
 
 function typeText(text: string) {
   return fireEvent.changeText(screen.getByLabelText('Search tasks'), text);
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function filterByCoauthor() {

@@ -3,13 +3,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { usePreferencesStore } from '@/stores/preferences';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createMe } from '@/test/fixtures/users';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 
 import { SettingsScreen } from './SettingsScreen';
-
-function pressButton(name: string) {
-  return fireEvent.press(screen.getByRole('button', { name }));
-}
 
 test.each([
   ['Notifications', 'NotificationSettings'],

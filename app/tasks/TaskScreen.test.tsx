@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { cacheTask, type Task } from '@/api/tasks';
 import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import { createOwnedTask, createTask } from '@/test/fixtures/tasks';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 
 import { TaskScreen } from './TaskScreen';
@@ -12,10 +13,6 @@ async function renderTask(task: Task, api = new FakeApi()): ReturnType<typeof re
   const result = await renderScreen(TaskScreen, { params: { taskId: task.id }, api });
   await screen.findByText(task.title);
   return result;
-}
-
-function pressButton(name: string | RegExp): Promise<unknown> {
-  return fireEvent.press(screen.getByRole('button', { name }));
 }
 
 test('TaskScreen renders a list item’s content while the request is pending', async () => {

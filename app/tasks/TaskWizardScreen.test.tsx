@@ -9,6 +9,7 @@ import {
 } from '@/stores/taskDraft';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createOwnedTask } from '@/test/fixtures/tasks';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import { setOnline } from '@/test/session';
 import { addDays, getToday } from '@/utils/dates';
@@ -27,10 +28,6 @@ function renderDraft(
     api,
     beforeRender: () => saveTaskDraft({ values, step, idempotencyKey: 'draft-key' }),
   });
-}
-
-function pressButton(name: string): Promise<unknown> {
-  return fireEvent.press(screen.getByRole('button', { name }));
 }
 
 function getDraft(): TaskDraft | null {

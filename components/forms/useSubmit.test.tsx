@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 
 import { FormTextField } from './FormTextField';
@@ -35,10 +36,6 @@ async function renderForm(reply: Response | Error | undefined, text = 'abc') {
   const { getCurrentRoute } = await renderScreen(ExampleForm, { api });
   await fireEvent.changeText(screen.getByLabelText('Email'), text);
   return { api, getCurrentRoute };
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('FormTextField refuses text over the limit', async () => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { AppState } from 'react-native';
 
@@ -11,6 +11,7 @@ import { useDeepLinkStore } from '@/stores/deepLinks';
 import { openPushMessage } from '@/stores/pushTaps';
 import { FakeApi } from '@/test/FakeApi';
 import { createNotification, createNotificationPreferences } from '@/test/fixtures/notifications';
+import { pressButton } from '@/test/pressButton';
 import { renderComponent } from '@/test/renderScreen';
 import { Button } from '@/ui/Button';
 
@@ -49,10 +50,6 @@ async function renderListener(
 function receiveNotification(overrides?: Partial<Notification>): Promise<void> {
   const notification = createNotification(overrides);
   return act(async () => publishFrame({ type: 'notification.new', notification }));
-}
-
-async function pressButton(name: string): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(() => {
