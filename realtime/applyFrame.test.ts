@@ -7,6 +7,7 @@ jest.mock('@/api', () => ({ invalidate: jest.fn() }));
 test.each([
   ['question_answered', '/tasks*'],
   ['proposal_declined', '/proposals*'],
+  ['task_closed', '/conversations/{id}'],
   ['connection_request', '/connections*'],
   ['review_released', '/collaborations*'],
 ] as const)('applyFrame refetches, for the notification %s, the list and %s', (type, path) => {

@@ -33,7 +33,7 @@ const RESOURCES_BY_NOTIFICATION_TYPE: Record<Schemas['Notification']['type'], Re
   review_due: ['collaboration'],
   review_released: ['collaboration', 'user'],
   task_edited: ['task'],
-  task_closed: ['task'],
+  task_closed: ['proposal', 'task'],
   task_overdue: ['task'],
   task_expired: ['task'],
   task_reopened: ['task'],
