@@ -134,6 +134,16 @@ test('SimilarIdeaButton shows only the count on a card that the viewer cannot ta
   expect(screen.queryByRole('button')).toBeNull();
 });
 
+test('SimilarIdeaButton keeps its accessible name when the footer is compact', async () => {
+  const task = createTask({ similarCount: 4 });
+  await renderComponent(<SimilarIdeaButton task={task} variant="compactFooter" />);
+
+  expect(
+    screen.getByRole('button', { name: 'Similar idea, who’s in? 4 researchers' }),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('4')).toBeOnTheScreen();
+});
+
 test('SimilarIdeaStatus opens the conversation of a match', async () => {
   const task = createTask({ similarIdea: { active: true, conversationId: 'conversation-1' } });
   const { getCurrentRoute } = await renderComponent(<SimilarIdeaStatus task={task} />);

@@ -15,7 +15,8 @@ import { SimilarIdeaSheet } from './SimilarIdeaSheet';
 
 interface SimilarIdeaButtonProps {
   task: SimilarIdeaTask;
-  variant: 'card' | 'footer';
+  /** `compactFooter` shows only the lightbulb and the count. */
+  variant: 'card' | 'footer' | 'compactFooter';
 }
 
 /** The lightbulb toggle. Where the viewer cannot tap, a card shows the count and a footer nothing. */
@@ -83,9 +84,9 @@ export function SimilarIdeaButton({ task, variant }: SimilarIdeaButtonProps): Re
       ) : (
         <Button
           {...controlProps}
-          label={t('footerLabel', { count })}
+          label={variant === 'footer' ? t('footerLabel', { count }) : String(count)}
           variant={similarIdea.active ? 'amber' : 'outlined'}
-          grow
+          grow={variant === 'footer'}
         />
       )}
       {explainedTaskId === task.id && (

@@ -6,11 +6,14 @@ import type { Task } from '@/api/tasks';
 import { SimilarIdeaButton } from '@/components/similarIdea/SimilarIdeaButton';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Layout';
+import { useIsNarrowScreen } from '@/ui/theme';
 
 export function VisitorActions({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
   const isPending = task.viewerProposal?.status === 'pending';
+  const hasProposalButton = isPending || task.allowedActions.includes('propose');
+  const isCompact = useIsNarrowScreen() && hasProposalButton;
 
   function openProposalForm(): void {
     navigation.navigate('ProposalForm', {
@@ -21,8 +24,8 @@ export function VisitorActions({ task }: { task: Task }): ReactElement {
 
   return (
     <Row>
-      <SimilarIdeaButton task={task} variant="footer" />
-      {(isPending || task.allowedActions.includes('propose')) && (
+      <SimilarIdeaButton task={task} variant={isCompact ? 'compactFooter' : 'footer'} />
+      {hasProposalButton && (
         <Button
           grow
           label={t(isPending ? 'detail.proposalPending' : 'detail.sendProposal')}
