@@ -116,7 +116,13 @@ defineScenes('tasks', [
       return { user: await createUser(server.context) };
     },
   },
-  { name: 'saved', setup: setUpFeed(), steps: pressButton('Saved tasks'), requests: /saved-tasks/ },
+  {
+    name: 'saved',
+    setup: setUpFeed(),
+    steps: pressButton('Saved tasks'),
+    requests: /saved-tasks/,
+    variants: { empty: setUpNewUser },
+  },
   {
     name: 'my-tasks',
     setup: async ({ server: { context } }) => {
