@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createBlock, createTask, createUser } from '../../../test/factories.ts';
+import { connectSocket } from '../../../test/socketClient.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { notifications } from '../../db/schema/index.ts';
 
@@ -99,6 +100,18 @@ test('deleteQuestion removes the question and its notification', async () => {
 
   expect((await listQuestions(owner)).items).toEqual([]);
   expect(await server.context.db.$count(notifications)).toBe(0);
+});
+
+test('deleteQuestion tells the owner’s devices to refetch the task and the notifications', async () => {
+  const { body: question } = await askQuestion();
+  const socket = await connectSocket(server.url, owner);
+
+  await server.as(asker).delete(`/questions/${question.id}`);
+
+  expect(await socket.waitForFrames('resource.changed', 2)).toMatchObject([
+    { resource: 'task', id: task.id },
+    { resource: 'notification' },
+  ]);
 });
 
 test('listQuestions leaves out a question whose asker the viewer has blocked', async () => {

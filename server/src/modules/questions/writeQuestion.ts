@@ -5,6 +5,7 @@ import { consumeRateLimit } from '../../db/rateLimits.ts';
 import { notifications, questions } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
+import { publishEvents } from '../../realtime/events.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { assertTaskAction, lockVisibleTask } from '../tasks/taskActions.ts';
 import { getQuestionRecord, hasUnansweredQuestion, type QuestionRecord } from './getQuestions.ts';
@@ -91,11 +92,15 @@ export function deleteQuestion(
     const record = await lockQuestion(context, viewerId, questionId);
     assertQuestionAction(record, viewerId, 'delete');
 
+    const { askerId, taskId } = record.question;
+    const { ownerId } = record.task;
     await context.db.delete(questions).where(eq(questions.id, questionId));
     await context.db
       .delete(notifications)
-      .where(
-        and(eq(notifications.userId, record.task.ownerId), eq(notifications.refId, questionId)),
-      );
+      .where(and(eq(notifications.userId, ownerId), eq(notifications.refId, questionId)));
+    await publishEvents(context, [
+      { type: 'resource.changed', userIds: [askerId, ownerId], resource: 'task', id: taskId },
+      { type: 'resource.changed', userIds: [ownerId], resource: 'notification', id: questionId },
+    ]);
   });
 }
