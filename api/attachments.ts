@@ -43,6 +43,10 @@ export function uploadAttachment({
     query: { fileName: file.name, mediaType: file.mimeType },
   });
   return new Promise((resolve, reject) => {
+    if (signal.aborted) {
+      reject(createConnectionError('network_error'));
+      return;
+    }
     const request = new XMLHttpRequest();
     request.open('POST', apiUrl + relativeUrl);
     request.responseType = 'json';
