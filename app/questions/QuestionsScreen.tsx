@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMe } from '@/api';
 import { useQuestions } from '@/api/questions';
 import { useTask } from '@/api/tasks';
 import type { ScreenProps } from '@/app/navigation/types';
@@ -17,6 +18,7 @@ export function QuestionsScreen({ route, navigation }: ScreenProps<'Questions'>)
   const { t } = useTranslation('questions');
   const { taskId } = route.params;
   const task = useTask(taskId).data;
+  const isOwner = useMe().id === task?.ownerId;
   const list = useQuestions(taskId);
   const { sheets, openAskSheet, openAnswerSheet } = useQuestionSheets(taskId);
 
@@ -45,7 +47,13 @@ export function QuestionsScreen({ route, navigation }: ScreenProps<'Questions'>)
         renderItem={({ item }) => <QuestionCard question={item} onAnswer={openAnswerSheet} />}
         ItemSeparatorComponent={CardSeparator}
         skeleton={<CardsSkeleton count={3} />}
-        empty={<EmptyState icon="help" title={t('emptyTitle')} message={t('emptyMessage')} />}
+        empty={
+          <EmptyState
+            icon="help"
+            title={t('emptyTitle')}
+            message={t(isOwner ? 'emptyOwnerMessage' : 'emptyMessage')}
+          />
+        }
       />
       {sheets}
     </StackScreen>

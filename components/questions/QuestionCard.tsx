@@ -12,7 +12,7 @@ import { Card } from '@/ui/Card';
 import { useDialog } from '@/ui/Dialog';
 import { IconButton } from '@/ui/IconButton';
 import { IconLine } from '@/ui/IconLine';
-import { Column, Divider, Row } from '@/ui/Layout';
+import { Divider, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 import { formatDate } from '@/utils/dates';
@@ -82,18 +82,17 @@ export function QuestionCard({ question, onAnswer }: QuestionCardProps): ReactEl
   return (
     <Card testID="question-card">
       <Row align="flex-start">
-        <Column grow gap="sm">
-          <Text variant="rowTitle" selectable>
-            {question.body}
-          </Text>
-          <Row gap="sm">
-            <Avatar id={asker.id} name={asker.displayName} size={26} />
-            <Text variant="secondary" numberOfLines={1} grow>
-              {t('askedBy', { name: asker.displayName, date: formatDate(question.createdAt) })}
-            </Text>
-          </Row>
-        </Column>
+        <Text variant="rowTitle" selectable grow>
+          {question.body}
+        </Text>
         <QuestionMenuButton question={question} />
+      </Row>
+      <Row gap="sm">
+        <Avatar id={asker.id} name={asker.displayName} size={26} />
+        <Text variant="secondary" numberOfLines={1} grow>
+          {asker.displayName}
+        </Text>
+        <Text variant="secondary">{formatDate(question.createdAt)}</Text>
       </Row>
       {hiddenReason !== null && <HiddenNotice reason={hiddenReason} />}
       {answer !== null && (

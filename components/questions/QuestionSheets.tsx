@@ -64,6 +64,7 @@ function TextSheet({
         control={form.control}
         name="text"
         label={t(`${mode}.label`)}
+        placeholder={t(`${mode}.placeholder`)}
         limits={mode === 'ask' ? limits.NewQuestion.body : limits.NewAnswer.answer}
         multiline
         minLines={3}
