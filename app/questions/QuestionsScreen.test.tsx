@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '@/test/FakeApi';
-import { createUserSummary } from '@/test/fixtures/users';
+import { createTask } from '@/test/fixtures/tasks';
+import { createMe, createUserSummary } from '@/test/fixtures/users';
 import { renderScreen } from '@/test/renderScreen';
 
 import { QuestionsScreen } from './QuestionsScreen';
@@ -29,6 +30,15 @@ test('QuestionsScreen tells an asker that the question becomes public once answe
   await fireEvent.press(await screen.findByRole('button', { name: 'Ask a question' }));
 
   expect(screen.getByText(/everyone can read your question/)).toBeOnTheScreen();
+});
+
+test('QuestionsScreen promises the asker no answer when the task is closed', async () => {
+  const api = new FakeApi().on('get', '/tasks/{id}', createTask({ status: 'closed' }));
+  const asker = createUserSummary({ id: createMe().id });
+  const ownQuestion = { ...question, asker, allowedActions: ['delete'] };
+  await renderQuestions({ items: [ownQuestion], canAsk: false }, api);
+
+  expect(await screen.findByText('Not answered while the task was open.')).toBeOnTheScreen();
 });
 
 test('QuestionsScreen sends the owner’s answer', async () => {

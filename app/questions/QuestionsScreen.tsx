@@ -19,6 +19,7 @@ export function QuestionsScreen({ route, navigation }: ScreenProps<'Questions'>)
   const { taskId } = route.params;
   const task = useTask(taskId).data;
   const isOwner = useMe().id === task?.ownerId;
+  const isTaskOpen = !task || task.status === 'open';
   const list = useQuestions(taskId);
   const { sheets, openAskSheet, openAnswerSheet } = useQuestionSheets(taskId);
 
@@ -44,7 +45,9 @@ export function QuestionsScreen({ route, navigation }: ScreenProps<'Questions'>)
     >
       <PagedListView
         list={list}
-        renderItem={({ item }) => <QuestionCard question={item} onAnswer={openAnswerSheet} />}
+        renderItem={({ item }) => (
+          <QuestionCard question={item} isTaskOpen={isTaskOpen} onAnswer={openAnswerSheet} />
+        )}
         ItemSeparatorComponent={CardSeparator}
         skeleton={<CardsSkeleton count={3} />}
         empty={

@@ -19,6 +19,8 @@ import { formatDate } from '@/utils/dates';
 
 interface QuestionCardProps {
   question: Question;
+  /** False once the owner can no longer answer. */
+  isTaskOpen: boolean;
   onAnswer(question: Question): void;
 }
 
@@ -75,7 +77,7 @@ function QuestionMenuButton({
   );
 }
 
-export function QuestionCard({ question, onAnswer }: QuestionCardProps): ReactElement {
+export function QuestionCard({ question, isTaskOpen, onAnswer }: QuestionCardProps): ReactElement {
   const { t } = useTranslation('questions');
   const { asker, answer, hiddenReason } = question;
   const isAsker = useMe().id === asker.id;
@@ -103,7 +105,9 @@ export function QuestionCard({ question, onAnswer }: QuestionCardProps): ReactEl
         </>
       )}
       {answer === null && isAsker && hiddenReason === null && (
-        <IconLine icon="hourglass_top">{t('waitingForAnswer')}</IconLine>
+        <IconLine icon={isTaskOpen ? 'hourglass_top' : 'info'}>
+          {t(isTaskOpen ? 'waitingForAnswer' : 'neverAnswered')}
+        </IconLine>
       )}
       {question.allowedActions.includes('answer') && (
         <Button

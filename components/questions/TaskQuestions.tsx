@@ -34,7 +34,12 @@ export function TaskQuestions({ task }: { task: Task }): ReactElement | null {
     >
       {questions.length === 0 && <Text variant="secondary">{t('noneYet')}</Text>}
       {questions.slice(0, PREVIEW_COUNT).map((question) => (
-        <QuestionCard key={question.id} question={question} onAnswer={openAnswerSheet} />
+        <QuestionCard
+          key={question.id}
+          question={question}
+          isTaskOpen={task.status === 'open'}
+          onAnswer={openAnswerSheet}
+        />
       ))}
       {canAsk && (
         <Button
