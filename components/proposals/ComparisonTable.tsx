@@ -9,13 +9,15 @@ import { Button } from '@/ui/Button';
 import { IconLine } from '@/ui/IconLine';
 import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
-import { createStyles, radii, spacing } from '@/ui/theme';
+import { createStyles, radii, spacing, useIsNarrowScreen } from '@/ui/theme';
 import { formatDate } from '@/utils/dates';
 
 import { useOpenProposal } from './useOpenProposal';
 
 // With three or more proposals the third column peeks in, which shows that the table scrolls.
 const PEEK_WIDTH = 18;
+// A narrower column breaks words such as "acknowledgement".
+const MIN_COLUMN_WIDTH = 136;
 
 interface TableRowProps {
   proposals: Proposal[];
@@ -29,13 +31,18 @@ function TableRow({ proposals, label, edge, children }: TableRowProps): ReactEle
   const { t } = useTranslation('proposals');
   const styles = useStyles();
   const { width: windowWidth, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
+  const gap = isNarrow ? 'sm' : 'md';
   const visibleWidth =
-    windowWidth - 2 * spacing.gutter - spacing.md - (proposals.length > 2 ? PEEK_WIDTH : 0);
-  const width = (visibleWidth / 2) * Math.max(1, fontScale);
+    windowWidth - 2 * spacing.gutter - spacing[gap] - (proposals.length > 2 ? PEEK_WIDTH : 0);
+  const width = Math.max(visibleWidth / 2, MIN_COLUMN_WIDTH) * Math.max(1, fontScale);
   return (
-    <Row align="stretch">
+    <Row align="stretch" gap={gap}>
       {proposals.map((proposal) => (
-        <View key={proposal.id} style={[styles.cell, edge && styles[edge], { width }]}>
+        <View
+          key={proposal.id}
+          style={[styles.cell, isNarrow && styles.narrowCell, edge && styles[edge], { width }]}
+        >
           {label && (
             <Text
               variant="label"
@@ -86,7 +93,9 @@ export function ComparisonTable({ proposals }: { proposals: Proposal[] }): React
       <TableRow proposals={proposals} label={t('compare.terms')}>
         {({ terms }) =>
           terms ? (
-            <Text numberOfLines={6}>{terms}</Text>
+            <Text variant="secondary" tone="default" numberOfLines={6}>
+              {terms}
+            </Text>
           ) : (
             <Text variant="secondary">{t('compare.noTerms')}</Text>
           )
@@ -143,6 +152,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  narrowCell: { paddingHorizontal: spacing.md },
   top: {
     paddingTop: spacing.card,
     borderTopWidth: 1,

@@ -28,16 +28,12 @@ function TaskLink({ proposal: { task, taskId } }: ProposalProps): ReactElement {
   const { t } = useTranslation('proposals');
   const navigation = useNavigation();
   return (
-    <Section label={t('detail.forTask')}>
-      <Card>
-        <ListRow
-          compact
-          title={task?.title ?? t('unavailableTask')}
-          trailing={task ? <Icon name="chevron_right" /> : undefined}
-          onPress={task ? () => navigation.navigate('Task', { taskId }) : undefined}
-        />
-      </Card>
-    </Section>
+    <ListRow
+      compact
+      title={task?.title ?? t('unavailableTask')}
+      trailing={task ? <Icon name="chevron_right" /> : undefined}
+      onPress={task ? () => navigation.navigate('Task', { taskId }) : undefined}
+    />
   );
 }
 
@@ -68,7 +64,10 @@ export function ProposalDetails({ proposal }: ProposalProps): ReactElement {
           })}
         </Text>
       </Row>
-      <Text variant="title">{t(isProposer ? 'detail.ownTitle' : 'detail.title')}</Text>
+      <Column gap="xxs">
+        <Text variant="title">{t(isProposer ? 'detail.ownTitle' : 'detail.title')}</Text>
+        <TaskLink proposal={proposal} />
+      </Column>
       {hiddenReason !== null && <HiddenNotice reason={hiddenReason} />}
       {isProposer && declineCause && (
         <Notice icon="info" hue="gray">
@@ -99,7 +98,6 @@ export function ProposalDetails({ proposal }: ProposalProps): ReactElement {
           <TagChips tags={sharedTags} sharedTags={sharedTags} />
         </Section>
       )}
-      <TaskLink proposal={proposal} />
     </>
   );
 }
