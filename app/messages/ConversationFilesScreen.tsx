@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConversationFiles } from '@/api/attachments';
+import { useConversation } from '@/api/conversations';
 import type { ScreenProps } from '@/app/navigation/types';
 import { PagedListView } from '@/components/common/PagedListView';
 import { StackScreen } from '@/components/common/StackScreen';
@@ -16,9 +17,10 @@ export function ConversationFilesScreen({
   const { t } = useTranslation('messages');
   const { conversationId } = route.params;
   const files = useConversationFiles(conversationId);
+  const name = useConversation(conversationId).data?.otherMember.displayName;
 
   return (
-    <StackScreen title={t('files.title')}>
+    <StackScreen title={t('files.title')} subtitle={name && t('files.sharedWith', { name })}>
       <PagedListView
         list={files}
         renderItem={({ item }) => (

@@ -26,16 +26,21 @@ export function FileRow({
   const { t } = useTranslation('messages');
   const me = useMe();
   const { isDownloading, openFile, deleteFile } = useAttachmentActions(conversationId);
+  const isOwn = attachment.uploaderId === me.id;
+  const subtitle = t(isOwn ? 'files.sent' : 'files.received', {
+    size: formatFileSize(attachment.byteCount),
+    date: formatDate(attachment.createdAt),
+  });
   return (
     <ListRow
       title={attachment.fileName}
-      subtitle={`${formatFileSize(attachment.byteCount)} · ${formatDate(attachment.createdAt)}`}
+      subtitle={subtitle}
       leading={<IconAvatar icon={attachment.isImage ? 'image' : 'description'} />}
       trailing={isDownloading && <Spinner />}
       onPress={() => openFile(attachment)}
       actions={
         allowsDeletion &&
-        attachment.uploaderId === me.id && (
+        isOwn && (
           <IconButton
             icon="delete"
             variant="text"

@@ -9,8 +9,7 @@ import { useServices } from '@/services';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
-import { IconButton } from '@/ui/IconButton';
-import { Row } from '@/ui/Layout';
+import { Column, Row } from '@/ui/Layout';
 import { ProgressBar } from '@/ui/Progress';
 import { Text } from '@/ui/Text';
 import { playLightHaptic, spacing, useTheme } from '@/ui/theme';
@@ -40,38 +39,41 @@ function OutboxStatusLine({ entry }: { entry: OutboxEntry }): ReactElement {
   const hasFailed = status === 'failed';
   const label = t(`status.${status}`);
   return (
-    <Row gap="xs" justify="flex-end" style={styles.status}>
-      <Icon
-        name={hasFailed ? 'error' : 'schedule'}
-        size={16}
-        color={hasFailed ? colors.danger : colors.accent}
-      />
-      <Text
-        variant="caption"
-        tone={hasFailed ? 'danger' : 'secondary'}
-        role={hasFailed ? 'alert' : undefined}
-      >
-        {hasFailed && failureMessage ? `${label}. ${failureMessage}` : label}
-      </Text>
-      {hasFailed && (
-        <IconButton
-          icon="delete"
-          variant="text"
-          accessibilityLabel={t('actions.discard')}
-          onPress={() => discardMessage(entry.clientId)}
+    <Column gap="sm" align="flex-end" style={styles.status}>
+      <Row gap="xs" style={styles.statusLine}>
+        <Icon
+          name={hasFailed ? 'error' : 'schedule'}
+          size={16}
+          color={hasFailed ? colors.danger : colors.accent}
         />
-      )}
+        <Text
+          variant="caption"
+          tone={hasFailed ? 'danger' : 'secondary'}
+          role={hasFailed ? 'alert' : undefined}
+        >
+          {hasFailed && failureMessage ? `${label}. ${failureMessage}` : label}
+        </Text>
+      </Row>
       {(hasFailed || status === 'delayed') && (
-        <Button
-          label={t('common:actions.retry')}
-          icon="refresh"
-          variant="tonal"
-          size="small"
-          style={styles.retry}
-          onPress={() => retryMessage(apiUrl, entry.clientId)}
-        />
+        <Row gap="sm" justify="flex-end" wrap>
+          {hasFailed && (
+            <Button
+              label={t('actions.discard')}
+              variant="text"
+              size="small"
+              onPress={() => discardMessage(entry.clientId)}
+            />
+          )}
+          <Button
+            label={t('common:actions.retry')}
+            icon="refresh"
+            variant="tonal"
+            size="small"
+            onPress={() => retryMessage(apiUrl, entry.clientId)}
+          />
+        </Row>
       )}
-    </Row>
+    </Column>
   );
 }
 
@@ -123,5 +125,5 @@ export const OutboxRow = memo(function OutboxRow({ entry }: { entry: OutboxEntry
 
 const styles = StyleSheet.create({
   status: { marginTop: spacing.sm },
-  retry: { flexShrink: 0 },
+  statusLine: { maxWidth: '80%' },
 });
