@@ -6,14 +6,26 @@ import { QueryView } from '@/components/common/QueryView';
 import { StackScrollScreen } from '@/components/common/StackScreen';
 import { CategorySwitches } from '@/components/notifications/CategorySwitches';
 import { PermissionNotice } from '@/components/notifications/PermissionNotice';
+import { Column, Row } from '@/ui/Layout';
 import { SettingsGroup, SettingsSwitchRow } from '@/ui/Settings';
 import { Skeleton, SkeletonBlock } from '@/ui/Skeleton';
+
+const SKELETON_ROW_COUNT = 8;
 
 function PreferencesSkeleton(): ReactElement {
   return (
     <Skeleton>
       <SkeletonBlock width={90} height={14} />
-      <SkeletonBlock width="100%" height={420} radius="card" />
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <Row key={index}>
+          <Column grow gap="sm">
+            <SkeletonBlock width="50%" height={16} />
+            <SkeletonBlock width="75%" height={12} />
+          </Column>
+          <SkeletonBlock width={50} height={30} />
+          <SkeletonBlock width={50} height={30} />
+        </Row>
+      ))}
     </Skeleton>
   );
 }
