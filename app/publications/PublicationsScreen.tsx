@@ -35,6 +35,8 @@ export function PublicationsScreen({
     navigation.navigate('PublicationForm', { publicationId: publication.id });
   }
 
+  const ownSubtitle =
+    me.publicationCount > 0 ? t('ownCount', { count: me.publicationCount }) : undefined;
   const ownActions = (
     <>
       <IconButton icon="upload_file" accessibilityLabel={t('import')} onPress={openImport} />
@@ -49,7 +51,7 @@ export function PublicationsScreen({
   return (
     <StackScreen
       title={t('title')}
-      subtitle={isOwn ? t('ownCount', { count: me.publicationCount }) : otherUser?.displayName}
+      subtitle={isOwn ? ownSubtitle : otherUser?.displayName}
       actions={isOwn ? ownActions : undefined}
     >
       <PagedListView

@@ -35,7 +35,7 @@ export function FollowButton({ user, isFollowing, grow }: FollowButtonProps): Re
     <Button
       grow={grow}
       size="small"
-      variant={isFollowing ? 'tonal' : 'secondary'}
+      variant={isFollowing ? 'outlined' : 'secondary'}
       label={t(`actions.${labelKey}`)}
       accessibilityLabel={t(`actions.${labelKey}Label`, { name: user.displayName })}
       onPress={() => void follow.run(user.id, !isFollowing)}

@@ -73,7 +73,7 @@ export function ProfileSkeleton(): ReactElement {
         <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} radius="pill" />
         <SkeletonBlock width="60%" height={34} />
         <SkeletonBlock width="45%" height={16} />
-        <Row gap="gutter">
+        <Row gap="lg">
           {[1, 2, 3, 4].map((key) => (
             <SkeletonBlock key={key} width={54} height={40} />
           ))}

@@ -10,11 +10,11 @@ import { StackScreen } from '@/components/common/StackScreen';
 import { Button } from '@/ui/Button';
 import { Checkbox } from '@/ui/Checkbox';
 import { Icon } from '@/ui/Icon';
-import { Column } from '@/ui/Layout';
-import { ListRow } from '@/ui/ListRow';
+import { Column, Row } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { useListContentStyle } from '@/ui/Screen';
 import { SectionLabel } from '@/ui/Section';
+import { Text } from '@/ui/Text';
 import { spacing, useTheme } from '@/ui/theme';
 
 import { ImportFooter } from './ImportFooter';
@@ -33,6 +33,27 @@ interface ImportPreviewListProps {
 
 function buildSection(label: string, rows: PreviewRow[]): PreviewRow[] {
   return rows.length === 0 ? [] : [label, ...rows];
+}
+
+interface ExcludedRowProps {
+  icon: ReactElement;
+  title: string;
+  reason: string;
+}
+
+/** An entry that cannot be selected. */
+function ExcludedRow({ icon, title, reason }: ExcludedRowProps): ReactElement {
+  return (
+    <Row style={styles.excludedRow}>
+      {icon}
+      <Column grow gap="none">
+        <Text tone="secondary" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="secondary">{reason}</Text>
+      </Column>
+    </Row>
+  );
 }
 
 /** Lets the user choose among a file's new works, above its duplicates and unreadable entries. */
@@ -68,20 +89,19 @@ export function ImportPreviewList({
     }
     if ('reason' in row) {
       return (
-        <ListRow
-          leading={<Icon name="error" color={colors.danger} />}
+        <ExcludedRow
+          icon={<Icon name="error" color={colors.danger} />}
           title={row.label}
-          subtitle={t('preview.skippedReason', row)}
-          subtitleLines={4}
+          reason={t('preview.skippedReason', row)}
         />
       );
     }
     if (row.duplicateIn) {
       return (
-        <ListRow
-          leading={<Icon name="content_copy" />}
+        <ExcludedRow
+          icon={<Icon name="content_copy" />}
           title={row.title}
-          subtitle={t(`preview.duplicateIn.${row.duplicateIn}`)}
+          reason={t(`preview.duplicateIn.${row.duplicateIn}`)}
         />
       );
     }
@@ -154,5 +174,6 @@ export function ImportPreviewList({
 
 const styles = StyleSheet.create({
   header: { paddingVertical: spacing.md },
+  excludedRow: { gap: 12, paddingVertical: spacing.sm },
   label: { paddingTop: spacing.gutter },
 });
