@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api';
 import { FakeApi } from '@/test/FakeApi';
 import { createConnection, createUserSummary } from '@/test/fixtures/users';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 
 import { NetworkScreen } from './NetworkScreen';
@@ -12,10 +13,6 @@ function createApi(itemsByFilter: Record<string, Schemas['Connection'][]>): Fake
     items: itemsByFilter[query.filter] ?? [],
     nextCursor: null,
   }));
-}
-
-async function press(name: string): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('NetworkScreen offers Accept on a received request and Withdraw on a sent one', async () => {
@@ -41,7 +38,7 @@ test('NetworkScreen shows the empty state after the last request is declined', a
   });
   await renderScreen(NetworkScreen, { params: { segment: 'requests' }, api });
 
-  await press('Decline Lena Brandt');
+  await pressButton('Decline Lena Brandt');
 
   expect(await screen.findByText('No requests')).toBeOnTheScreen();
 });
@@ -51,9 +48,9 @@ test('NetworkScreen removes a connection only after a confirmation', async () =>
   const api = createApi({ accepted: [connection] }).on('delete', '/connections/{id}', undefined);
   await renderScreen(NetworkScreen, { api });
 
-  await press('Remove Lena Brandt');
+  await pressButton('Remove Lena Brandt');
   expect(api.getRequests('delete', '/connections/{id}')).toEqual([]);
-  await press('Remove');
+  await pressButton('Remove');
 
   await waitFor(() => expect(api.getRequests('delete', '/connections/{id}')).toHaveLength(1));
 });
@@ -67,7 +64,7 @@ test('NetworkScreen follows a follower back', async () => {
     .on('put', '/users/{id}/follow', undefined);
   await renderScreen(NetworkScreen, { params: { segment: 'followers' }, api });
 
-  await press('Follow Lena Brandt');
+  await pressButton('Follow Lena Brandt');
 
   expect(await screen.findByRole('button', { name: 'Unfollow Lena Brandt' })).toBeOnTheScreen();
 });

@@ -3,20 +3,17 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Schemas } from '@/api';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createMe } from '@/test/fixtures/users';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 
 import { EditProfileScreen } from './EditProfileScreen';
 
-async function press(name: string): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function fill(label: string, text: string): Promise<void> {
+async function fillField(label: string, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 async function expectSavedBody(api: FakeApi, expectedBody: object): Promise<void> {
-  await press('Save changes');
+  await pressButton('Save changes');
   await waitFor(() => expect(api.getRequests('patch', '/me')[0]?.body).toEqual(expectedBody));
 }
 
@@ -24,7 +21,7 @@ test('EditProfileScreen sends only the changed properties', async () => {
   const api = new FakeApi().on('patch', '/me', createMe());
   await renderScreen(EditProfileScreen, { api });
 
-  await fill('Bio', 'I grow crystals.');
+  await fillField('Bio', 'I grow crystals.');
 
   await expectSavedBody(api, { bio: 'I grow crystals.' });
 });
@@ -33,7 +30,7 @@ test('EditProfileScreen saves a skill that was typed but not added', async () =>
   const api = new FakeApi().on('patch', '/me', createMe());
   await renderScreen(EditProfileScreen, { api, me: createMe({ skills: ['R'] }) });
 
-  await fill('Skills', 'Python');
+  await fillField('Skills', 'Python');
 
   await expectSavedBody(api, { skills: ['R', 'Python'] });
 });
@@ -41,16 +38,16 @@ test('EditProfileScreen saves a skill that was typed but not added', async () =>
 test('EditProfileScreen adds an education entry once its years are in order', async () => {
   const api = new FakeApi().on('patch', '/me', createMe());
   await renderScreen(EditProfileScreen, { api });
-  await press('Add education');
-  await fill('Degree', 'PhD');
-  await fill('Institution', 'Example University');
-  await fill('Start year', '2019');
-  await fill('End year', '2018');
+  await pressButton('Add education');
+  await fillField('Degree', 'PhD');
+  await fillField('Institution', 'Example University');
+  await fillField('Start year', '2019');
+  await fillField('End year', '2018');
 
-  await press('Done');
+  await pressButton('Done');
   expect(await screen.findByText('Can’t be before the start year')).toBeOnTheScreen();
-  await fill('End year', '');
-  await press('Done');
+  await fillField('End year', '');
+  await pressButton('Done');
 
   await expectSavedBody(api, {
     education: [
@@ -62,9 +59,9 @@ test('EditProfileScreen adds an education entry once its years are in order', as
 test('EditProfileScreen shows a refused ORCID iD beside its field and keeps the text', async () => {
   const refusal = createErrorResponse(422, { fieldErrors: { orcid: 'This iD has a typo' } });
   await renderScreen(EditProfileScreen, { api: new FakeApi().on('patch', '/me', refusal) });
-  await fill('ORCID iD', '0000-0000-0000-1081');
+  await fillField('ORCID iD', '0000-0000-0000-1081');
 
-  await press('Save changes');
+  await pressButton('Save changes');
 
   expect(await screen.findByText('This iD has a typo')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('0000-0000-0000-1081')).toBeOnTheScreen();
@@ -82,7 +79,7 @@ test('EditProfileScreen offers no badge for a public mail provider', async () =>
 test('EditProfileScreen opens DeleteAccount from "Delete account"', async () => {
   const { getCurrentRoute } = await renderScreen(EditProfileScreen, {});
 
-  await press('Delete account');
+  await pressButton('Delete account');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'DeleteAccount' });
 });
@@ -92,9 +89,9 @@ test('EditProfileScreen keeps the top route when a save succeeds while another s
   const reply = new Promise<Schemas['Me']>((resolve) => (resolveReply = resolve));
   const api = new FakeApi().on('patch', '/me', () => reply);
   const { getCurrentRoute } = await renderScreen(EditProfileScreen, { api });
-  await fill('Bio', 'I grow crystals.');
+  await fillField('Bio', 'I grow crystals.');
   await expectSavedBody(api, { bio: 'I grow crystals.' });
-  await press('Delete account');
+  await pressButton('Delete account');
 
   await act(() => resolveReply(createMe()));
 

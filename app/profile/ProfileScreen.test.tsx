@@ -25,7 +25,7 @@ function renderProfile(api: FakeApi): ReturnType<typeof renderScreen> {
   return renderScreen(ProfileScreen, { params: { userId: 'user-lena' }, api });
 }
 
-async function press(name: string | RegExp, role = 'button'): Promise<void> {
+async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   await fireEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -38,7 +38,7 @@ test('ProfileScreen says "No reviews yet" when no review is released', async () 
 test('ProfileScreen opens the ORCID record when its chip is pressed', async () => {
   await renderProfile(createApi({ orcid: '0000-0000-0000-108X' }));
 
-  await press(/ORCID/, 'link');
+  await pressControl(/ORCID/, 'link');
 
   expect(openURL).toHaveBeenCalledWith('https://orcid.org/0000-0000-0000-108X');
 });
@@ -52,7 +52,7 @@ test('ProfileScreen opens the link of a publication when it is pressed', async (
     createApi().on('get', '/users/{id}/publications', { items, nextCursor: null }),
   );
 
-  await press(/Tides/, 'link');
+  await pressControl(/Tides/, 'link');
 
   expect(openURL).toHaveBeenCalledWith(link);
 });
@@ -61,7 +61,7 @@ test('ProfileScreen restores Follow when the request fails', async () => {
   const api = createApi().on('put', '/users/{id}/follow', createErrorResponse(500));
   await renderProfile(api);
 
-  await press('Follow Lena Brandt');
+  await pressControl('Follow Lena Brandt');
 
   await waitFor(() => expect(api.getRequests('put', '/users/{id}/follow')).toHaveLength(1));
   expect(await screen.findByRole('button', { name: 'Follow Lena Brandt' })).toBeOnTheScreen();
@@ -76,7 +76,7 @@ test('ProfileScreen offers to connect when Message is pressed for a stranger', a
   );
   await renderProfile(api);
 
-  await press('Message');
+  await pressControl('Message');
   const dialog = within(await screen.findByLabelText('Connect to message?'));
   await fireEvent.press(dialog.getByRole('button', { name: 'Connect' }));
 
@@ -97,7 +97,7 @@ test('ProfileScreen shows Accept instead of Connect for an incoming request', as
 test('ProfileScreen shares the address of the profile’s web page', async () => {
   const { services } = await renderProfile(createApi());
 
-  await press('Share profile');
+  await pressControl('Share profile');
 
   expect(services.sharing.shareLink).toHaveBeenCalledWith({
     url: `${services.apiUrl}/web/users/user-lena`,
@@ -108,8 +108,8 @@ test('ProfileScreen shares the address of the profile’s web page', async () =>
 test('ProfileScreen opens Report for the user from the menu', async () => {
   const { getCurrentRoute } = await renderProfile(createApi());
 
-  await press('More actions');
-  await press('Report');
+  await pressControl('More actions');
+  await pressControl('Report');
 
   await waitFor(() =>
     expect(getCurrentRoute()).toMatchObject({
@@ -127,7 +127,7 @@ test('ProfileScreen opens the requests from the own profile when one is waiting'
   const { getCurrentRoute } = await renderProfile(api);
 
   await screen.findByText('1 request');
-  await press(/Network/);
+  await pressControl(/Network/);
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Network', params: { segment: 'requests' } });
 });

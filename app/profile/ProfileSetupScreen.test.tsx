@@ -4,15 +4,12 @@ import { buildFormValues } from '@/components/profile/profileForm';
 import { saveProfileSetupDraft, useProfileSetupDraftStore } from '@/stores/profileSetupDraft';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createMe } from '@/test/fixtures/users';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 
 import { ProfileSetupScreen } from './ProfileSetupScreen';
 
 const me = createMe({ displayName: '', fields: [], emailDomain: null, isProfileComplete: false });
-
-async function press(name: string): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderFieldsStep(api: FakeApi, fields: string[]): Promise<void> {
   const values = { ...buildFormValues(me), displayName: 'Ada Example', fields };
@@ -27,7 +24,7 @@ test('ProfileSetupScreen stays on the first step while the name is too short', a
   await renderScreen(ProfileSetupScreen, { me });
   await fireEvent.changeText(await screen.findByLabelText('Name'), 'A');
 
-  await press('Next');
+  await pressButton('Next');
 
   expect(await screen.findByText('Use at least 2 characters')).toBeOnTheScreen();
 });
@@ -44,7 +41,7 @@ test('ProfileSetupScreen does not finish without a field', async () => {
   const api = new FakeApi();
   await renderFieldsStep(api, []);
 
-  await press('Finish now');
+  await pressButton('Finish now');
 
   expect(await screen.findByText('Choose at least 1')).toBeOnTheScreen();
   expect(api.getRequests('patch', '/me')).toEqual([]);
@@ -54,7 +51,7 @@ test('ProfileSetupScreen returns to the step of a property that the server refus
   const refusal = createErrorResponse(422, { fieldErrors: { orcid: 'This iD has a typo' } });
   await renderFieldsStep(new FakeApi().on('patch', '/me', refusal), ['History']);
 
-  await press('Finish now');
+  await pressButton('Finish now');
 
   expect(await screen.findByText('This iD has a typo')).toBeOnTheScreen();
 });
@@ -62,7 +59,7 @@ test('ProfileSetupScreen returns to the step of a property that the server refus
 test('ProfileSetupScreen keeps the draft and offers Retry when the save fails', async () => {
   await renderFieldsStep(new FakeApi().on('patch', '/me', new Error('offline')), ['History']);
 
-  await press('Finish now');
+  await pressButton('Finish now');
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(useProfileSetupDraftStore.getState().values?.fields).toEqual(['History']);

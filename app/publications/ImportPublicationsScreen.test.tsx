@@ -20,7 +20,7 @@ function createApi(preview: Partial<ImportPreview>): FakeApi {
     .on('post', '/me/publications/import', { importedCount: 1, duplicateCount: 0 });
 }
 
-async function press(name: string, role = 'button'): Promise<void> {
+async function pressControl(name: string, role = 'button'): Promise<void> {
   await fireEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -33,7 +33,7 @@ async function pickFile(api: FakeApi, { size = 100, me = createMe() } = {}): Pro
   };
   const filePicker = { pickDocument: async () => file, pickImage: async () => null };
   await renderScreen(ImportPublicationsScreen, { api, me, services: { filePicker } });
-  await press('Choose a file');
+  await pressControl('Choose a file');
 }
 
 test('ImportPublicationsScreen saves only the selected new works', async () => {
@@ -42,8 +42,8 @@ test('ImportPublicationsScreen saves only the selected new works', async () => {
   });
   await pickFile(api);
 
-  await press('Waves', 'checkbox');
-  await press('Add 1 publication');
+  await pressControl('Waves', 'checkbox');
+  await pressControl('Add 1 publication');
 
   await waitFor(() =>
     expect(api.getRequests('post', '/me/publications/import')).toMatchObject([
@@ -69,7 +69,7 @@ test('ImportPublicationsScreen shows progress between batches', async () => {
   );
   await pickFile(api);
 
-  await press('Add 300 publications');
+  await pressControl('Add 300 publications');
 
   expect(await screen.findByText('Added 250 of 300')).toBeOnTheScreen();
 });
@@ -100,7 +100,7 @@ test('ImportPublicationsScreen keeps pasted text when the server refuses it', as
   await renderScreen(ImportPublicationsScreen, { api });
   await fireEvent.changeText(await screen.findByLabelText('Or paste entries'), 'title,year');
 
-  await press('Preview pasted entries');
+  await pressControl('Preview pasted entries');
 
   expect(await screen.findByText('This is not BibTeX')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('title,year')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '@/test/FakeApi';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 
 import { PublicationFormScreen } from './PublicationFormScreen';
@@ -15,10 +16,6 @@ const publication = {
   link: null,
 };
 
-async function press(name: string): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function renderEditor(api: FakeApi): ReturnType<typeof renderScreen> {
   api.on('get', '/me/publications/{id}', publication);
   return renderScreen(PublicationFormScreen, { params: { publicationId: 'p1' }, api });
@@ -29,7 +26,7 @@ test('PublicationFormScreen asks for a year before it creates a publication', as
   await renderScreen(PublicationFormScreen, { api });
   await fireEvent.changeText(await screen.findByLabelText('Title'), 'Tides');
 
-  await press('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText('Enter a year, like 2024')).toBeOnTheScreen();
   expect(api.getRequests('post', '/me/publications')).toEqual([]);
@@ -40,7 +37,7 @@ test('PublicationFormScreen sends an edited year as a number', async () => {
   await renderEditor(api);
   await fireEvent.changeText(await screen.findByLabelText('Year'), '2021');
 
-  await press('Save');
+  await pressButton('Save');
 
   await waitFor(() =>
     expect(api.getRequests('patch', '/me/publications/{id}')).toMatchObject([
@@ -54,8 +51,8 @@ test('PublicationFormScreen goes back after a confirmed deletion', async () => {
     new FakeApi().on('delete', '/me/publications/{id}', undefined),
   );
 
-  await press('Delete publication');
-  await press('Delete');
+  await pressButton('Delete publication');
+  await pressButton('Delete');
 
   await waitFor(() => expect(getCurrentRoute()).toMatchObject({ name: 'Tabs' }));
 });
