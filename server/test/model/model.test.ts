@@ -4,8 +4,10 @@ import { setUpTestServer } from '../testServer.ts';
 import { runScenario, scenarioArbitrary, type ScenarioResult } from './runScenario.ts';
 
 // A longer run: MODEL_RUN_COUNT=200 MODEL_SEED=7 npx vitest run test/model --reporter=verbose
-const RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 5);
+const MIN_RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 5);
 const SEED = Number(process.env.MODEL_SEED ?? 1);
+// The states that a run reaches depend on the interleaving, so runs are added until all are reached.
+const MAX_RUN_COUNT = MIN_RUN_COUNT + 25;
 const TIMEOUT_PER_RUN_MS = 30_000;
 
 const server = setUpTestServer();
@@ -18,28 +20,43 @@ function sumCounts(entries: [name: string, count: number][]): Record<string, num
   return totals;
 }
 
+function sumStateCounts(results: ScenarioResult[]): Record<string, number> {
+  return sumCounts(results.flatMap((result) => Object.entries(result.stateCounts)));
+}
+
+function listUnreachedStates(results: ScenarioResult[]): string[] {
+  return Object.entries(sumStateCounts(results))
+    .filter(([, count]) => count === 0)
+    .map(([name]) => name);
+}
+
+function formatSummary(results: ScenarioResult[]): string {
+  const commandResults = results.flatMap((result) => result.commandResults);
+  return JSON.stringify({
+    runCount: results.length,
+    commandCount: commandResults.length,
+    successCounts: sumCounts(commandResults.map(({ name, status }) => [name, Number(status < 300)])),
+    stateCounts: sumStateCounts(results),
+  });
+}
+
 test(
   'the server keeps its invariants when random commands run concurrently',
-  { timeout: RUN_COUNT * TIMEOUT_PER_RUN_MS },
+  { timeout: MAX_RUN_COUNT * TIMEOUT_PER_RUN_MS },
   async ({ annotate }) => {
     const results: ScenarioResult[] = [];
 
     await fc.assert(
       fc.asyncProperty(scenarioArbitrary, async (steps) => {
-        results.push(await runScenario(server, steps));
+        if (results.length < MIN_RUN_COUNT || listUnreachedStates(results).length > 0) {
+          results.push(await runScenario(server, steps));
+        }
       }),
       // The seed fixes the choices but not the order within a step, so shrinking is unreliable.
-      { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true },
+      { seed: SEED, numRuns: MAX_RUN_COUNT, endOnFailure: true },
     );
 
-    const commandResults = results.flatMap((result) => result.commandResults);
-    const successCounts = sumCounts(
-      commandResults.map(({ name, status }) => [name, Number(status < 300)]),
-    );
-    const stateCounts = sumCounts(results.flatMap((result) => Object.entries(result.stateCounts)));
-    await annotate(
-      JSON.stringify({ commandCount: commandResults.length, successCounts, stateCounts }),
-    );
-    expect(Object.keys(stateCounts).filter((name) => stateCounts[name] === 0)).toEqual([]);
+    await annotate(formatSummary(results));
+    expect(listUnreachedStates(results)).toEqual([]);
   },
 );
