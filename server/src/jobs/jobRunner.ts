@@ -28,6 +28,9 @@ export async function startJobRunner(
       heartbeatSeconds: 30,
     });
     await boss.schedule(job.name, job.cron);
+    // Catches up on whatever fell due while no process was running. Queued before the worker starts,
+    // the job is found by its first poll.
+    await boss.send(job.name);
     await boss.work(job.name, { pollingIntervalSeconds: POLLING_INTERVAL_SECONDS }, () =>
       runJob(context, job).then(
         () => onJobResult?.(job.name, 'success'),
@@ -37,8 +40,6 @@ export async function startJobRunner(
         },
       ),
     );
-    // Catches up on whatever fell due while no process was running.
-    await boss.send(job.name);
   }
   return { stop: () => boss.stop() };
 }

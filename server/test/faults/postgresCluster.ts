@@ -79,7 +79,7 @@ export async function createPostgresCluster(): Promise<PostgresCluster> {
   }
   execFileSync(
     join(binDirectory, 'initdb'),
-    ['--username=postgres', '--auth=trust', '--encoding=UTF8', '--locale=C'],
+    ['--username=postgres', '--auth=trust', '--encoding=UTF8', '--locale=C', '--no-sync'],
     spawnOptions,
   );
 

@@ -35,7 +35,9 @@ function formatSummary(results: ScenarioResult[]): string {
   return JSON.stringify({
     runCount: results.length,
     commandCount: commandResults.length,
-    successCounts: sumCounts(commandResults.map(({ name, status }) => [name, Number(status < 300)])),
+    successCounts: sumCounts(
+      commandResults.map(({ name, status }) => [name, Number(status < 300)]),
+    ),
     stateCounts: sumStateCounts(results),
   });
 }
