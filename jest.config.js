@@ -32,6 +32,8 @@ function createProject(platform) {
 /** @type {import('jest').Config} */
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // The default leaves one core free, which halves the speed on two cores.
+  maxWorkers: '100%',
   // The first render in a file transpiles React Native's lazily required modules.
   testTimeout: 60_000,
 };

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from './scripts/chromium';
@@ -6,6 +8,8 @@ export default defineConfig({
   globalSetup: ['./e2e/support/setUpDatabase.ts', './e2e/support/setUpPreview.ts'],
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.
+  workers: Math.min(availableParallelism(), 4),
   retries: 0,
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -16,7 +16,7 @@ const { values } = parseArgs({
     width: { type: 'string' },
     height: { type: 'string' },
     scale: { type: 'string' },
-    workers: { type: 'string', default: '1' },
+    workers: { type: 'string' },
   },
 });
 
@@ -28,11 +28,12 @@ const settings: ScreenshotSettings = {
   scale: values.scale,
 };
 const fileFilters = values.area?.split(',').map((area) => `screenshots/${area}.scenes.ts`) ?? [];
+const workerOptions = values.workers ? [`--workers=${values.workers}`] : [];
 
 const startTime = new Date();
 const { status } = spawnSync(
   'npx',
-  ['playwright', 'test', '--project=screenshots', `--workers=${values.workers}`, ...fileFilters],
+  ['playwright', 'test', '--project=screenshots', ...workerOptions, ...fileFilters],
   { stdio: 'inherit', env: { ...process.env, SCREENSHOT_SETTINGS: JSON.stringify(settings) } },
 );
 
