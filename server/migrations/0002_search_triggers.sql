@@ -120,7 +120,7 @@ BEGIN
 
   -- A removed word stays only if another document has it. The scopes name both partial indexes.
   FOREACH removed_word IN ARRAY removed_words LOOP
-    -- MATERIALIZED hides the LIMIT, for which the planner would scan documents until one matches.
+    -- MATERIALIZED hides the LIMIT, for which the planner could scan documents until one matches.
     WITH matches AS MATERIALIZED (
       SELECT id FROM search_documents
       WHERE (scope = 'tasks' OR scope = 'researchers')

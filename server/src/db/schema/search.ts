@@ -42,7 +42,11 @@ export const searchWords = pgTable(
   (table) => [
     index('search_words_document_id_index').on(table.documentId),
     index('search_words_word_index').on(table.word),
-    index('search_words_trigram_index').using('gist', table.word.op('gist_trgm_ops')),
+    // Partial, so that only a query with this predicate can use it. The planner would otherwise
+    // choose it for equality too, which is far slower on it than on the B-tree.
+    index('search_words_trigram_index')
+      .using('gist', table.word.op('gist_trgm_ops'))
+      .where(sql`word <> ''`),
   ],
 );
 

@@ -39,6 +39,7 @@ export async function findCorrections(context: Context, text: SearchText): Promi
         select word, 1 as distance from ${searchWords} where word = any(typed.swaps)
         union
         (select word, levenshtein(word, unaccent(typed.word)) from ${searchWords}
+          where word <> '' -- The predicate of search_words_trigram_index.
           order by word <-> unaccent(typed.word) limit ${CANDIDATE_COUNT})
       ) candidate
       where distance between 1 and typed.edits
