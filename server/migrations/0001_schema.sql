@@ -503,7 +503,7 @@ CREATE INDEX "search_documents_tasks_lexemes_index" ON "search_documents" USING 
 CREATE INDEX "search_documents_researchers_lexemes_index" ON "search_documents" USING gin ("lexemes") WHERE scope = 'researchers';--> statement-breakpoint
 CREATE INDEX "search_words_document_id_index" ON "search_words" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "search_words_word_index" ON "search_words" USING btree ("word");--> statement-breakpoint
-CREATE INDEX "search_words_trigram_index" ON "search_words" USING gist ("word" gist_trgm_ops);--> statement-breakpoint
+CREATE INDEX "search_words_trigram_index" ON "search_words" USING gist ("word" gist_trgm_ops) WHERE word <> '';--> statement-breakpoint
 CREATE INDEX "similar_idea_taps_user_id_index" ON "similar_idea_taps" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tags_alias_keys_index" ON "tags" USING gin ("alias_keys");--> statement-breakpoint
 CREATE INDEX "tasks_owner_id_index" ON "tasks" USING btree ("owner_id","created_at","id");--> statement-breakpoint

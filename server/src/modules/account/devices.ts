@@ -4,6 +4,7 @@ import { lockActor } from '../../db/locks.ts';
 import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
 import { sessions } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import { publishEvents } from '../../realtime/events.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { addMilliseconds } from '../../utils/time.ts';
 import { revokeSessions, SESSION_IDLE_TIMEOUT_MS } from '../auth/sessions.ts';
@@ -61,12 +62,17 @@ export async function revokeOwnSession(
 export function revokeOtherSessions(context: Context, viewer: Viewer): Promise<void> {
   return runTransaction(context, async (context) => {
     await lockActor(context, viewer.id);
-    const otherSessions = await context.db
-      .select({ id: sessions.id })
-      .from(sessions)
-      .where(and(eq(sessions.userId, viewer.id), ne(sessions.id, viewer.sessionId)));
-    for (const session of otherSessions) {
-      await revokeSessions(context, viewer.id, session.id);
-    }
+    const revokedSessions = await context.db
+      .delete(sessions)
+      .where(and(eq(sessions.userId, viewer.id), ne(sessions.id, viewer.sessionId)))
+      .returning({ id: sessions.id });
+    await publishEvents(
+      context,
+      revokedSessions.map(({ id }) => ({
+        type: 'sockets.close',
+        userIds: [viewer.id],
+        sessionId: id,
+      })),
+    );
   });
 }
