@@ -1,4 +1,6 @@
-import { expect, test } from 'vitest';
+import { once } from 'node:events';
+import { Agent, request } from 'node:http';
+import { expect, onTestFinished, test } from 'vitest';
 import { createUser } from '../../test/factories.ts';
 import { setUpTestServer } from '../../test/testServer.ts';
 
@@ -52,3 +54,20 @@ test.each(['/healthz', '/readyz', '/openapi.json'])(
     expect((await server.anonymous.get(path)).status).toBe(200);
   },
 );
+
+test('a connection serves the next request after its body was refused with 413', async () => {
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+  onTestFinished(() => agent.destroy());
+  async function postBody(body) {
+    const clientRequest = request(`${server.url}/auth/code`, {
+      agent,
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+    }).end(body);
+    const [response] = await once(clientRequest, 'response');
+    await once(response.resume(), 'end');
+    return response.statusCode;
+  }
+
+  expect([await postBody('a'.repeat(500_000)), await postBody('{}')]).toEqual([413, 422]);
+});

@@ -56,14 +56,16 @@ export function limitBodySize({
   maxBytes,
   userMessage,
 }: BodySizeLimit = DEFAULT_BODY_SIZE_LIMIT): MiddlewareHandler {
-  return bodyLimit({
-    maxSize: maxBytes,
-    onError: () => {
-      throw new ApiError('payload_too_large', userMessage, {
-        detail: `request body exceeds ${maxBytes} bytes`,
-      });
-    },
-  });
+  function refuseBody(): never {
+    throw new ApiError('payload_too_large', userMessage, {
+      detail: `request body exceeds ${maxBytes} bytes`,
+    });
+  }
+  const limitStreamedBody = bodyLimit({ maxSize: maxBytes, onError: refuseBody });
+  // `bodyLimit` opens the body's stream before it reads Content-Length. Node then cannot discard a
+  // refused body, and closes the connection while the client may be sending its next request on it.
+  return async (c, next) =>
+    Number(c.req.header('content-length')) > maxBytes ? refuseBody() : limitStreamedBody(c, next);
 }
 
 /** Adds to a route its access check, its body size limit and the error response. */
