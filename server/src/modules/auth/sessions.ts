@@ -25,15 +25,13 @@ export async function createSession(
 ): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   const now = context.clock.now();
-  await context.db
-    .insert(sessions)
-    .values({
-      userId,
-      tokenHash: hashSessionToken(token),
-      deviceName,
-      createdAt: now,
-      lastUsedAt: now,
-    });
+  await context.db.insert(sessions).values({
+    userId,
+    tokenHash: hashSessionToken(token),
+    deviceName,
+    createdAt: now,
+    lastUsedAt: now,
+  });
   return token;
 }
 
