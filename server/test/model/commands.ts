@@ -278,5 +278,3 @@ export const COMMANDS = {
   runJobs: defineCommand(1, 'userPairs', runJobs),
   advanceClock: defineCommand(2, 'userPairs', advanceClock),
 } satisfies Record<string, Command>;
-
-export type CommandName = keyof typeof COMMANDS;
