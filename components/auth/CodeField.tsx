@@ -1,4 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
 import { Field } from '@/ui/Field';
@@ -15,6 +16,7 @@ interface CodeFieldProps {
 
 /** Six boxes for an emailed code, over one text input that supports autofill and paste. */
 export function CodeField({ label, value, onChange, error }: CodeFieldProps): ReactElement {
+  const { t } = useTranslation('auth');
   const styles = useStyles();
   const { colorScheme, colors } = useTheme();
   const inputRef = useRef<OtpInputRef>(null);
@@ -35,7 +37,11 @@ export function CodeField({ label, value, onChange, error }: CodeFieldProps): Re
         focusColor={colors.accent}
         // The caret blinks regardless of the reduced-motion setting. The focus ring replaces it.
         hideStick
-        textProps={{ maxFontSizeMultiplier: COMPACT_FONT_SCALE }}
+        // Each box is a Pressable without props of its own, which takes its label from this text.
+        textProps={{
+          'aria-label': t('code.digitLabel'),
+          maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+        }}
         textInputProps={{
           'aria-label': label,
           keyboardAppearance: colorScheme,
