@@ -8,7 +8,7 @@ import { removeOutboxEntry } from './outbox';
 /** Whether a conversation is read-only depends on connections, proposals, blocks and accounts. */
 const CONVERSATION_STATE_PATHS: PathPattern[] = ['/conversations', '/conversations/{id}'];
 
-type Resource = FrameOfType<'resource.changed'>['resource'] | 'moderation';
+type Resource = FrameOfType<'resource.changed'>['resource'];
 
 const PATHS_BY_RESOURCE: Record<Resource, PathPattern[]> = {
   task: ['/tasks*', '/feed', '/me/*', '/proposals*', '/users/{id}/tasks'],
@@ -16,6 +16,7 @@ const PATHS_BY_RESOURCE: Record<Resource, PathPattern[]> = {
   collaboration: ['/collaborations*', '/users/{id}/collaborations'],
   conversation: ['/conversations*', '/attachments*'],
   connection: ['/connections*', '/users/{id}', '/me/*', ...CONVERSATION_STATE_PATHS],
+  account: ['/me', '/me/sessions', '/notification-preferences'],
   moderation: ['/moderation*'],
   notification: ['/notifications*'],
   user: ['/me*', '/users*', '/connections*', ...CONVERSATION_STATE_PATHS],

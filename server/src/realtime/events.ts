@@ -5,13 +5,21 @@ export const EVENT_CHANNEL = 'etal_events';
 
 /** The kinds of resource that a client refetches when told that one has changed. */
 export const CHANGED_RESOURCES = [
+  /** Also its questions, invitations, lightbulb and whether the user saved it. */
   'task',
   'proposal',
+  /** Also its milestones and reviews. */
   'collaboration',
+  /** Also its files and whether it is read-only. */
   'conversation',
   'connection',
   'notification',
+  /** A profile, with its publications, follows and blocks. */
   'user',
+  /** What only its user reads: address, sessions and notification preferences. */
+  'account',
+  /** Reports, cases and the audit log. */
+  'moderation',
 ] as const;
 
 /** Events carry ids only, because a NOTIFY payload is limited to 8,000 bytes. */
