@@ -1,0 +1,1 @@
+CREATE INDEX "notifications_unread_ref_id_index" ON "notifications" USING btree ("ref_id") WHERE not read;
