@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import type { ScreenName } from '../../app/navigation/types';
-import { uploadAttachment } from '../../server/src/modules/attachments/uploadAttachment';
+import { uploadAttachment } from '../../server/src/modules/conversations/attachments/uploadAttachment';
 import { moderateCase } from '../../server/src/modules/moderation/moderateCase';
 import { saveTask } from '../../server/src/modules/tasks/savedTasks';
 import { updateUser } from '../../server/src/modules/users/updateUser';

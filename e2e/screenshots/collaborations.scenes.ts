@@ -2,7 +2,7 @@ import type { Context } from '../../server/src/context';
 import { cancelCollaboration } from '../../server/src/modules/collaborations/cancelCollaboration';
 import { confirmCompletion } from '../../server/src/modules/collaborations/confirmCompletion';
 import { createMilestone } from '../../server/src/modules/collaborations/editMilestones';
-import { submitReview } from '../../server/src/modules/reviews/writeReview';
+import { submitReview } from '../../server/src/modules/collaborations/reviews/writeReview';
 import { markUserDeleted } from '../../server/test/collaborationFixtures';
 import {
   createCollaboration,

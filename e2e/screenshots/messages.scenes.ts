@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import type { Context } from '../../server/src/context';
-import { uploadAttachment } from '../../server/src/modules/attachments/uploadAttachment';
+import { uploadAttachment } from '../../server/src/modules/conversations/attachments/uploadAttachment';
 import { createConversation } from '../../server/src/modules/conversations/createConversation';
 import { markConversationRead } from '../../server/src/modules/conversations/markConversationRead';
 import { createConversationPair, createMessage } from '../../server/test/conversationFactories';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { updatePreferences } from '../../server/src/modules/notifications/preferences';
 import { sendActivityEmails } from '../../server/src/modules/notifications/sendActivityEmails';
-import { sendWeeklyEmails } from '../../server/src/modules/notifications/sendWeeklyEmails';
+import { sendWeeklyEmails } from '../../server/src/modules/feed/sendWeeklyEmails';
 import { DAY_MS } from '../../server/src/utils/time';
 import { createConversationPair, createMessage } from '../../server/test/conversationFactories';
 import { createTask } from '../../server/test/factories';

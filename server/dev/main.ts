@@ -1,4 +1,4 @@
-import { migrateDatabase } from '../src/db/migrate.ts';
+import { migrateDatabase } from '../src/migrate.ts';
 import { users } from '../src/db/schema/index.ts';
 import { startJobRunner } from '../src/jobs/jobRunner.ts';
 import { DEV_DATABASE_URL } from './devDatabase.ts';

@@ -5,6 +5,7 @@ import { ApiError } from './errors.ts';
 import type { Environment } from './http/environment.ts';
 import { sendErrorResponse } from './http/errorResponses.ts';
 import { logRequest } from './http/requestLog.ts';
+import { authenticateToken } from './modules/auth/sessions.ts';
 import { buildOpenApiDocument } from './openapi.ts';
 import { createSocketRouter } from './realtime/routes.ts';
 import type { SocketHub } from './realtime/SocketHub.ts';
@@ -21,6 +22,7 @@ export function createApp(
 
   app.use(async (c, next) => {
     c.set('context', context);
+    c.set('authenticateToken', authenticateToken);
     c.header('Cache-Control', 'no-store');
     c.header('X-Content-Type-Options', 'nosniff');
     await next();

@@ -2,7 +2,7 @@ import { Command } from 'commander';
 import { databaseUrlSchema } from './config.ts';
 import type { Context } from './context.ts';
 import { createPool } from './db/database.ts';
-import { migrateDatabase } from './db/migrate.ts';
+import { migrateDatabase } from './migrate.ts';
 import { runDailyJobs } from './jobs/scheduledJobs.ts';
 import { createLogger } from './logger.ts';
 import { setModeratorRole } from './modules/moderation/moderatorRole.ts';

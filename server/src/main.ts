@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { Pool } from 'pg';
 import type { Config } from './config.ts';
-import { migrateDatabase } from './db/migrate.ts';
+import { migrateDatabase } from './migrate.ts';
 import { startJobRunner } from './jobs/jobRunner.ts';
 import type { MetricsServer } from './metrics/startMetricsServer.ts';
 import { createProductionContext } from './productionContext.ts';

@@ -2,7 +2,6 @@ import type { OpenAPIHono } from '@hono/zod-openapi';
 import type { Environment } from './http/environment.ts';
 import { createRouter } from './http/router.ts';
 import { accountRouter } from './modules/account/routes.ts';
-import { attachmentsRouter } from './modules/attachments/routes.ts';
 import { authRouter } from './modules/auth/routes.ts';
 import { blocksRouter } from './modules/blocks/routes.ts';
 import { collaborationsRouter } from './modules/collaborations/routes.ts';
@@ -13,20 +12,18 @@ import { matchingRouter } from './modules/matching/routes.ts';
 import { moderationRouter } from './modules/moderation/routes.ts';
 import { networkRouter } from './modules/network/routes.ts';
 import { notificationsRouter } from './modules/notifications/routes.ts';
+import { profilesRouter } from './modules/profiles/routes.ts';
 import { proposalsRouter } from './modules/proposals/routes.ts';
 import { publicationsRouter } from './modules/publications/routes.ts';
 import { questionsRouter } from './modules/questions/routes.ts';
-import { reviewsRouter } from './modules/reviews/routes.ts';
 import { searchRouter } from './modules/search/routes.ts';
 import { similarIdeasRouter } from './modules/similarIdeas/routes.ts';
 import { tagsRouter } from './modules/tags/routes.ts';
 import { tasksRouter } from './modules/tasks/routes.ts';
-import { usersRouter } from './modules/users/routes.ts';
 import { webRouter } from './modules/web/routes.ts';
 
 const MODULE_ROUTERS = [
   accountRouter,
-  attachmentsRouter,
   authRouter,
   blocksRouter,
   collaborationsRouter,
@@ -37,15 +34,14 @@ const MODULE_ROUTERS = [
   moderationRouter,
   networkRouter,
   notificationsRouter,
+  profilesRouter,
   proposalsRouter,
   publicationsRouter,
   questionsRouter,
-  reviewsRouter,
   searchRouter,
   similarIdeasRouter,
   tagsRouter,
   tasksRouter,
-  usersRouter,
   webRouter,
 ];
 

@@ -1,5 +1,5 @@
 import type { Context } from '../src/context.ts';
-import { uploadAttachment } from '../src/modules/attachments/uploadAttachment.ts';
+import { uploadAttachment } from '../src/modules/conversations/attachments/uploadAttachment.ts';
 import { updatePreferences } from '../src/modules/notifications/preferences.ts';
 import { createApiClient, type ApiClient, type ApiResponse } from './apiClient.ts';
 import { createMessage } from './conversationFactories.ts';

@@ -9,7 +9,7 @@ import {
 } from '../dev/devDatabase.ts';
 import { createDevContext } from '../dev/startDevServer.ts';
 import type { Context } from '../src/context.ts';
-import { migrateDatabase } from '../src/db/migrate.ts';
+import { migrateDatabase } from '../src/migrate.ts';
 
 async function createDatabaseFrom(templateName: string): Promise<string> {
   const name = `etal_test_${randomBytes(6).toString('hex')}`;

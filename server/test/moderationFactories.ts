@@ -1,10 +1,10 @@
 import type { Context } from '../src/context.ts';
 import { getFirstRow } from '../src/db/database.ts';
 import { questions, reviews, type ReviewRow } from '../src/db/schema/index.ts';
-import { uploadAttachment } from '../src/modules/attachments/uploadAttachment.ts';
+import { uploadAttachment } from '../src/modules/conversations/attachments/uploadAttachment.ts';
 import { createReport } from '../src/modules/moderation/createReport.ts';
 import type { TargetType } from '../src/modules/moderation/schemas.ts';
-import { recomputeUserRating } from '../src/modules/reviews/recomputeUserRating.ts';
+import { recomputeUserRating } from '../src/modules/collaborations/reviews/recomputeUserRating.ts';
 import { createCompletedCollaboration, REVIEW_INPUT } from './collaborationFixtures.ts';
 import { createConversationPair, createMessage } from './conversationFactories.ts';
 import { createProposal, createTask, createUser, type TestUser } from './factories.ts';

@@ -5,7 +5,7 @@ import { collaborations } from '../../src/db/schema/index.ts';
 import { cancelCollaboration } from '../../src/modules/collaborations/cancelCollaboration.ts';
 import { confirmCompletion } from '../../src/modules/collaborations/confirmCompletion.ts';
 import { createMilestone } from '../../src/modules/collaborations/editMilestones.ts';
-import { submitReview } from '../../src/modules/reviews/writeReview.ts';
+import { submitReview } from '../../src/modules/collaborations/reviews/writeReview.ts';
 import type { SeedCollaboration } from './data/types.ts';
 import { scheduleMessages } from './scheduleMessages.ts';
 import type { Timeline } from './Timeline.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../src/context.ts';
-import { uploadAttachment } from '../../src/modules/attachments/uploadAttachment.ts';
+import { uploadAttachment } from '../../src/modules/conversations/attachments/uploadAttachment.ts';
 import { markConversationRead } from '../../src/modules/conversations/markConversationRead.ts';
 import { getMemberIds } from '../../src/modules/conversations/membership.ts';
 import { sendMessage } from '../../src/modules/conversations/sendMessage.ts';

@@ -4,8 +4,8 @@ import { deleteAccount } from '../../src/modules/account/deletion/deleteAccount.
 import { setModeratorRole } from '../../src/modules/moderation/moderatorRole.ts';
 import { importPublications } from '../../src/modules/publications/savePublications.ts';
 import { publicationInputSchema } from '../../src/modules/publications/schemas.ts';
-import { profileUpdateSchema } from '../../src/modules/users/schemas.ts';
-import { updateProfile } from '../../src/modules/users/updateProfile.ts';
+import { profileUpdateSchema } from '../../src/modules/profiles/schemas.ts';
+import { updateProfile } from '../../src/modules/profiles/updateProfile.ts';
 import type { SeedResearcher } from './data/types.ts';
 import type { Timeline } from './Timeline.ts';
 

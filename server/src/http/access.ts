@@ -1,7 +1,6 @@
 import type { MiddlewareHandler } from 'hono';
 import { ApiError } from '../errors.ts';
-import { authenticateToken } from '../modules/auth/sessions.ts';
-import type { Viewer } from '../modules/auth/viewer.ts';
+import type { Viewer } from './viewer.ts';
 import type { Environment } from './environment.ts';
 
 /**
@@ -34,7 +33,7 @@ export function requireAccess(
 ): MiddlewareHandler<Environment> {
   return async (c, next) => {
     const token = c.req.header('authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-    const viewer = token ? await authenticateToken(c.var.context, token) : undefined;
+    const viewer = token ? await c.var.authenticateToken(c.var.context, token) : undefined;
     if (!viewer) {
       throw new ApiError('unauthenticated', 'Sign in to continue');
     }

@@ -1,26 +1,43 @@
 import type { Context } from '../context.ts';
-import { accountJobs } from '../modules/account/jobs.ts';
-import { attachmentsJobs } from '../modules/attachments/jobs.ts';
-import { authJobs } from '../modules/auth/jobs.ts';
-import { collaborationsJobs } from '../modules/collaborations/jobs.ts';
-import { moderationJobs } from '../modules/moderation/jobs.ts';
-import { notificationsJobs } from '../modules/notifications/jobs.ts';
-import { reviewsJobs } from '../modules/reviews/jobs.ts';
-import { searchJobs } from '../modules/search/jobs.ts';
-import { tasksJobs } from '../modules/tasks/jobs.ts';
+import { purgeEmailChanges, sendDueChangeNotices } from '../modules/account/emailChangeNotices.ts';
+import { purgeEmailCodes, purgeSessions } from '../modules/auth/purgeCredentials.ts';
+import { purgeRetainedEmailHashes } from '../modules/auth/retainedEmailHashes.ts';
+import {
+  sendConfirmationReminders,
+  sendReviewReminders,
+} from '../modules/collaborations/reminders.ts';
+import { releaseDueReviews } from '../modules/collaborations/reviews/releaseReviews.ts';
+import { sendWeeklyEmails } from '../modules/feed/sendWeeklyEmails.ts';
+import { purgeUnsentUploads } from '../modules/files/purgeOrphanedFiles.ts';
+import { eraseExpiredSnapshots } from '../modules/moderation/eraseExpiredSnapshots.ts';
+import { sendActivityEmails } from '../modules/notifications/sendActivityEmails.ts';
+import { deleteOrphanedSearchWords } from '../modules/search/deleteOrphanedSearchWords.ts';
+import { deleteUnusedCustomTags } from '../modules/tags/deleteUnusedCustomTags.ts';
+import { closeExpiredTasks, remindOverdueTaskOwners } from '../modules/tasks/overdueTasks.ts';
 import { DAILY_CRON, processEach, type ScheduledJob } from './job.ts';
 import { requestJobs } from './requestJobs.ts';
 
+const EVERY_MINUTE_CRON = '* * * * *';
+const EVERY_FIVE_MINUTES_CRON = '*/5 * * * *';
+
 export const SCHEDULED_JOBS: ScheduledJob[] = [
-  ...accountJobs,
-  ...attachmentsJobs,
-  ...authJobs,
-  ...collaborationsJobs,
-  ...moderationJobs,
-  ...notificationsJobs,
-  ...reviewsJobs,
-  ...searchJobs,
-  ...tasksJobs,
+  { name: 'send-activity-emails', cron: EVERY_MINUTE_CRON, run: sendActivityEmails },
+  { name: 'send-weekly-emails', cron: EVERY_MINUTE_CRON, run: sendWeeklyEmails },
+  { name: 'send-email-change-notices', cron: EVERY_FIVE_MINUTES_CRON, run: sendDueChangeNotices },
+  { name: 'purge-email-changes', cron: DAILY_CRON, run: purgeEmailChanges },
+  { name: 'purge-retained-email-hashes', cron: DAILY_CRON, run: purgeRetainedEmailHashes },
+  // Covers the tags that were locked during an account's deletion.
+  { name: 'delete-unused-custom-tags', cron: DAILY_CRON, run: deleteUnusedCustomTags },
+  { name: 'purge-unsent-uploads', cron: DAILY_CRON, run: purgeUnsentUploads },
+  { name: 'purge-email-codes', cron: DAILY_CRON, run: purgeEmailCodes },
+  { name: 'purge-sessions', cron: DAILY_CRON, run: purgeSessions },
+  { name: 'send-confirmation-reminders', cron: DAILY_CRON, run: sendConfirmationReminders },
+  { name: 'send-review-reminders', cron: DAILY_CRON, run: sendReviewReminders },
+  { name: 'erase-expired-snapshots', cron: DAILY_CRON, run: eraseExpiredSnapshots },
+  { name: 'release-reviews', cron: DAILY_CRON, run: releaseDueReviews },
+  { name: 'delete-orphaned-search-words', cron: DAILY_CRON, run: deleteOrphanedSearchWords },
+  { name: 'remind-overdue-task-owners', cron: DAILY_CRON, run: remindOverdueTaskOwners },
+  { name: 'close-expired-tasks', cron: DAILY_CRON, run: closeExpiredTasks },
   ...requestJobs,
 ];
 

@@ -1,7 +1,7 @@
 import type { WebSocket } from 'ws';
 import type { Context } from '../context.ts';
 import type { ErrorCode } from '../errors.ts';
-import type { Viewer } from '../modules/auth/viewer.ts';
+import type { Viewer } from '../http/viewer.ts';
 import { CLOSE_CODES, type ServerFrame } from './frames.ts';
 import { handleFrame } from './handleFrame.ts';
 

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { WebSocket } from 'ws';
 import type { Context } from '../context.ts';
 import { sessions } from '../db/schema/index.ts';
-import type { Viewer } from '../modules/auth/viewer.ts';
+import type { Viewer } from '../http/viewer.ts';
 import type { EventSubscriber } from './eventListener.ts';
 import type { ServerEvent } from './events.ts';
 import { CLOSE_CODES } from './frames.ts';

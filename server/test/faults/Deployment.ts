@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { createDevContext } from '../../dev/startDevServer.ts';
 import type { Context } from '../../src/context.ts';
-import { migrateDatabase } from '../../src/db/migrate.ts';
+import { migrateDatabase } from '../../src/migrate.ts';
 import { createLogger } from '../../src/logger.ts';
 import { startProductionProcess, type ProductionProcess } from '../productionProcess.ts';
 import { startSmtpServer, type TestSmtpServer } from '../smtpServer.ts';

@@ -8,7 +8,7 @@ import { publishEvents } from '../../realtime/events.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { addMilliseconds } from '../../utils/time.ts';
 import { revokeSessions, SESSION_IDLE_TIMEOUT_MS } from '../auth/sessions.ts';
-import type { Viewer } from '../auth/viewer.ts';
+import type { Viewer } from '../../http/viewer.ts';
 import type { Session } from './schemas.ts';
 
 function isLiveSession(context: Context, viewer: Viewer): SQL | undefined {

@@ -4,7 +4,7 @@ import { users, type UserRow } from '../../db/schema/index.ts';
 import { recomputeEmailDomain } from '../users/emailDomain.ts';
 import { updateUser } from '../users/updateUser.ts';
 import { publishEvents } from '../../realtime/events.ts';
-import { findRetainedUserId } from './retainedEmailHashes.ts';
+import { findRetainedUserId } from '../auth/retainedEmailHashes.ts';
 
 export async function findUserByEmail(
   context: Context,

@@ -1,8 +1,8 @@
 import { getClientAddress } from '../../http/clientAddress.ts';
 import { createRouter, defineRoute, describeJson, describeJsonBody } from '../../http/router.ts';
 import { codeRequestSchema } from '../auth/schemas.ts';
-import { getMe } from '../users/getMe.ts';
-import { meSchema } from '../users/schemas.ts';
+import { getMe } from '../profiles/getMe.ts';
+import { meSchema } from '../profiles/schemas.ts';
 import { changeEmail, requestEmailChange } from './changeEmail.ts';
 import { deleteAccount } from './deletion/deleteAccount.ts';
 import { deviceRouter } from './deviceRoutes.ts';

@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { createTextSchema } from '../../http/schemas.ts';
-import { meSchema } from '../users/schemas.ts';
+import { meSchema } from '../profiles/schemas.ts';
 
 export const emailSchema = z
   .string()

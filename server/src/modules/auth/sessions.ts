@@ -6,7 +6,7 @@ import { sessions, users } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { publishEvents } from '../../realtime/events.ts';
 import { DAY_MS, HOUR_MS } from '../../utils/time.ts';
-import type { Viewer } from './viewer.ts';
+import type { Viewer } from '../../http/viewer.ts';
 
 export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 

@@ -8,7 +8,7 @@ import { ApiError, createNotFoundError } from '../../errors.ts';
 import { publishEvents } from '../../realtime/events.ts';
 import { isCollaborationMember } from '../collaborations/members.ts';
 import { removeRelations } from '../network/removeRelations.ts';
-import { withdrawLockedProposal } from '../proposals/declinePendingProposals.ts';
+import { withdrawLockedProposal } from '../tasks/declinePendingProposals.ts';
 import type { BlockedUser, BlockResult } from './schemas.ts';
 
 async function assertBlockable(

@@ -11,7 +11,7 @@ import { runBehindLocks } from '../../../test/overlap.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { lockTask, lockUsers } from '../../db/locks.ts';
 import { addMilliseconds, DAY_MS } from '../../utils/time.ts';
-import { releaseDueReviews } from '../reviews/releaseReviews.ts';
+import { releaseDueReviews } from './reviews/releaseReviews.ts';
 
 const server = setUpTestServer();
 

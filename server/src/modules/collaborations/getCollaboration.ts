@@ -1,5 +1,5 @@
 import type { Context } from '../../context.ts';
-import { listCollaborationReviews } from '../reviews/getReviews.ts';
+import { listCollaborationReviews } from './reviews/getReviews.ts';
 import {
   buildCommonProperties,
   getCollaborationRecord,

@@ -5,6 +5,7 @@ import { confirmCompletion, withdrawConfirmation } from './confirmCompletion.ts'
 import { getCollaboration } from './getCollaboration.ts';
 import { listCollaborations, listUserCollaborations } from './listCollaborations.ts';
 import { milestonesRouter } from './milestoneRoutes.ts';
+import { reviewsRouter } from './reviews/routes.ts';
 import {
   cancellationRequestSchema,
   collaborationSchema,
@@ -17,6 +18,7 @@ export const collaborationsRouter = createRouter();
 const collaborationResponses = { 200: describeJson(collaborationSchema, 'The collaboration') };
 
 collaborationsRouter.route('/', milestonesRouter);
+collaborationsRouter.route('/', reviewsRouter);
 
 collaborationsRouter.openapi(
   defineRoute({

@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { collaborationStatus, taskType } from '../../db/schema/index.ts';
 import { createTextSchema, dateSchema, idSchema, instantSchema } from '../../http/schemas.ts';
-import { reviewSchema } from '../reviews/schemas.ts';
+import { reviewSchema } from './reviews/schemas.ts';
 import { participantSchema } from '../users/userSummary.ts';
 import { COLLABORATION_ACTIONS } from './collaborationActions.ts';
 

@@ -13,7 +13,7 @@ import {
 } from '../../db/schema/index.ts';
 import { isTaskVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
-import { attachmentColumns } from '../attachments/schemas.ts';
+import { attachmentColumns } from '../files/schemas.ts';
 import { buildParticipant, userSummaryColumns } from '../users/userSummary.ts';
 import { buildMessage } from './getMessages.ts';
 import { readOnlyReason } from './readOnlyReason.ts';

@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import { cachePreparedQuery } from '../../db/database.ts';
 import { buildPage, decodeCursor, type Page } from '../../db/pagination.ts';
 import { attachments, messages } from '../../db/schema/index.ts';
-import { attachmentColumns, buildAttachment, type AttachmentRow } from '../attachments/schemas.ts';
+import { attachmentColumns, buildAttachment, type AttachmentRow } from '../files/schemas.ts';
 import { assertMember } from './membership.ts';
 import { sequenceSchema, type Message, type MessageQuery } from './schemas.ts';
 

@@ -1,6 +1,7 @@
 import { createOnce, idempotencyHeadersSchema } from '../../http/idempotency.ts';
 import { createRouter, defineRoute, describeJson, describeJsonBody } from '../../http/router.ts';
 import { createPageSchema, idParamsSchema } from '../../http/schemas.ts';
+import { attachmentsRouter } from './attachments/routes.ts';
 import { countUnreadMessages, getConversation, getConversationPage } from './getConversations.ts';
 import { getMessagePage } from './getMessages.ts';
 import { openConversation } from './openConversation.ts';
@@ -14,6 +15,8 @@ import {
 } from './schemas.ts';
 
 export const conversationsRouter = createRouter();
+
+conversationsRouter.route('/', attachmentsRouter);
 
 conversationsRouter.openapi(
   defineRoute({

@@ -20,11 +20,11 @@ import {
   isUserVisible,
 } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
-import { attachmentColumns } from '../attachments/schemas.ts';
+import { attachmentColumns } from '../files/schemas.ts';
 import { buildMessage } from '../conversations/getMessages.ts';
 import { isMember } from '../conversations/membership.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
-import { listEducation } from '../users/education.ts';
+import { listEducation } from '../profiles/education.ts';
 import type { Snapshot, Target, TargetType } from './schemas.ts';
 
 const PRECEDING_MESSAGE_COUNT = 5;

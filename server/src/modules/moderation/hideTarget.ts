@@ -5,8 +5,8 @@ import { lockTask } from '../../db/locks.ts';
 import { messages, proposals, questions, reviews, tasks } from '../../db/schema/index.ts';
 import { publishEvents, type CHANGED_RESOURCES } from '../../realtime/events.ts';
 import { getMemberIds } from '../conversations/membership.ts';
-import { updateProposalCount } from '../proposals/proposalCount.ts';
-import { recomputeUserRating } from '../reviews/recomputeUserRating.ts';
+import { updateProposalCount } from '../tasks/proposalCount.ts';
+import { recomputeUserRating } from '../collaborations/reviews/recomputeUserRating.ts';
 import type { Target, TargetType } from './schemas.ts';
 import { updateListing } from './updateListing.ts';
 

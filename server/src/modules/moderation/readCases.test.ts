@@ -12,7 +12,7 @@ import { setUpTestServer } from '../../../test/testServer.ts';
 import { reportAttachments } from '../../db/schema/index.ts';
 import { DAY_MS } from '../../utils/time.ts';
 import { createReport } from './createReport.ts';
-import { eraseExpiredSnapshots } from './jobs.ts';
+import { eraseExpiredSnapshots } from './eraseExpiredSnapshots.ts';
 import { moderateCase } from './moderateCase.ts';
 import { setModeratorRole } from './moderatorRole.ts';
 import { getCase, getReportedAttachment } from './readCases.ts';

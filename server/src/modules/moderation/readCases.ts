@@ -9,7 +9,7 @@ import {
   type ReportRow,
 } from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../errors.ts';
-import type { Attachment } from '../attachments/schemas.ts';
+import type { Attachment } from '../files/schemas.ts';
 import { buildParticipant, userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
 import { getAuditPage } from './auditLog.ts';
 import { getCaseActions, getCaseState } from './caseActions.ts';

@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { proposals, tasks, users, type UserRow } from '../../db/schema/index.ts';
 import { publishEvents } from '../../realtime/events.ts';
-import { updateProposalCount } from '../proposals/proposalCount.ts';
+import { updateProposalCount } from '../tasks/proposalCount.ts';
 import { updateUser } from '../users/updateUser.ts';
 
 type ListingChanges = Partial<

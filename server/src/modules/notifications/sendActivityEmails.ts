@@ -12,7 +12,7 @@ import { runTransaction } from '../../db/transaction.ts';
 import { processEach } from '../../jobs/job.ts';
 import type { EmailContent } from '../../mail/renderEmail.ts';
 import { addMilliseconds, HOUR_MS } from '../../utils/time.ts';
-import { buildWebUrl } from '../web/appLinks.ts';
+import { buildWebUrl } from '../../mail/appLinks.ts';
 import { CLAIM_DURATION_MS, deliverEmail, MAX_RECIPIENTS_PER_RUN } from './deliverEmail.ts';
 import { buildNotification } from './getNotification.ts';
 import { isNotificationVisible, selectNotificationRows } from './notificationRows.ts';

@@ -6,7 +6,7 @@ import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
 import { createConversation } from '../conversations/createConversation.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
-import { declinePendingProposals } from './declinePendingProposals.ts';
+import { declinePendingProposals } from '../tasks/declinePendingProposals.ts';
 import { assertProposalAction } from './proposalActions.ts';
 import { lockProposal, type ProposalRecord } from './proposalRecords.ts';
 

@@ -3,9 +3,9 @@ import type { Context } from '../../context.ts';
 import { proposals } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
-import { withdrawLockedProposal } from './declinePendingProposals.ts';
+import { withdrawLockedProposal } from '../tasks/declinePendingProposals.ts';
 import { assertProposalAction } from './proposalActions.ts';
-import { updateProposalCount } from './proposalCount.ts';
+import { updateProposalCount } from '../tasks/proposalCount.ts';
 import { lockProposal } from './proposalRecords.ts';
 
 // Repeating either request changes nothing and succeeds, so a client can retry after a lost response.

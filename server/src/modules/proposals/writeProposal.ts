@@ -10,7 +10,7 @@ import { getEarliestCurrentDate } from '../../utils/time.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { assertTaskAction, lockVisibleTask } from '../tasks/taskActions.ts';
 import { assertProposalAction } from './proposalActions.ts';
-import { updateProposalCount } from './proposalCount.ts';
+import { updateProposalCount } from '../tasks/proposalCount.ts';
 import { lockProposal } from './proposalRecords.ts';
 import type { NewProposal, ProposalChanges } from './schemas.ts';
 

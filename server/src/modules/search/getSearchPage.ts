@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../../context.ts';
 import { buildPage, decodeCursor } from '../../db/pagination.ts';
 import { searchDocuments, users } from '../../db/schema/index.ts';
-import type { Viewer } from '../auth/viewer.ts';
+import type { Viewer } from '../../http/viewer.ts';
 import { addTaskSummaries } from '../tasks/taskSummary.ts';
 import { buildSearchCondition } from './buildSearchCondition.ts';
 import { findCorrections } from './findCorrections.ts';

@@ -5,7 +5,7 @@ import { createTask, createUser } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { publications, searchDocuments, searchWords, tasks, users } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { deleteOrphanedSearchWords } from './jobs.ts';
+import { deleteOrphanedSearchWords } from './deleteOrphanedSearchWords.ts';
 
 const server = setUpTestServer();
 

@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import { tasks, type TaskRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { publishEvents } from '../../realtime/events.ts';
-import { declinePendingProposals } from '../proposals/declinePendingProposals.ts';
+import { declinePendingProposals } from './declinePendingProposals.ts';
 import { assertTaskAction, lockVisibleTask } from './taskActions.ts';
 
 /** Closes a locked open task and declines its pending proposals, with notice. */

@@ -10,7 +10,7 @@ import {
 } from '../../db/pagination.ts';
 import { proposals, questions, tasks } from '../../db/schema/index.ts';
 import { isProposalVisible, isQuestionVisible } from '../../db/visibility.ts';
-import type { Viewer } from '../auth/viewer.ts';
+import type { Viewer } from '../../http/viewer.ts';
 import { isTaskOverdue } from './overdueTasks.ts';
 import { addTaskSummaries, taskSummaryShape } from './taskSummary.ts';
 

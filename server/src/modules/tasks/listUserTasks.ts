@@ -4,7 +4,7 @@ import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../..
 import { tasks, users } from '../../db/schema/index.ts';
 import { isTaskListed, isUserVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
-import type { Viewer } from '../auth/viewer.ts';
+import type { Viewer } from '../../http/viewer.ts';
 import { addTaskSummaries, type TaskSummary } from './taskSummary.ts';
 
 /** Lists the open tasks on a user's profile, newest first. */

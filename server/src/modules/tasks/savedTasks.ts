@@ -5,7 +5,7 @@ import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../..
 import { savedTasks, tasks } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { isTaskListed } from '../../db/visibility.ts';
-import type { Viewer } from '../auth/viewer.ts';
+import type { Viewer } from '../../http/viewer.ts';
 import { assertTaskAction, getVisibleTask } from './taskActions.ts';
 import { addTaskSummaries, type TaskSummary } from './taskSummary.ts';
 

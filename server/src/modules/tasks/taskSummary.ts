@@ -6,7 +6,7 @@ import { cachePreparedQuery } from '../../db/database.ts';
 import { savedTasks, similarIdeaTaps, tasks, users } from '../../db/schema/index.ts';
 import type { UserIdExpression } from '../../db/visibility.ts';
 import { createPageSchema, dateSchema, idSchema, instantSchema } from '../../http/schemas.ts';
-import type { Viewer } from '../auth/viewer.ts';
+import type { Viewer } from '../../http/viewer.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
 import { buildUserSummary, userSummaryColumns, userSummarySchema } from '../users/userSummary.ts';
 import { taskOfferSchema, taskStatusSchema, taskTypeSchema, workModeSchema } from './schemas.ts';

@@ -4,7 +4,7 @@ import type { Context } from '../../context.ts';
 import { proposals, tasks, type TaskRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { publishEvents } from '../../realtime/events.ts';
-import type { Viewer } from '../auth/viewer.ts';
+import type { Viewer } from '../../http/viewer.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import type { UpdateTaskRequest } from './schemas.ts';
 import { assertTaskAction, lockVisibleTask } from './taskActions.ts';

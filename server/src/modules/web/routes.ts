@@ -1,6 +1,6 @@
 import { renderPage } from '../../http/renderPage.ts';
 import { createRouter } from '../../http/router.ts';
-import { TITLES_BY_LINK_PATTERN } from './appLinks.ts';
+import { TITLES_BY_LINK_PATTERN } from '../../mail/appLinks.ts';
 import { ASSETS } from './assets.ts';
 import { unsubscribeRouter } from './unsubscribeRoutes.ts';
 

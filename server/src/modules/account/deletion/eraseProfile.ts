@@ -15,7 +15,7 @@ import {
 import { hashEmail } from '../../auth/emailCodes.ts';
 import { revokeSessions } from '../../auth/sessions.ts';
 import { updateUser } from '../../users/updateUser.ts';
-import { retainEmailHash } from '../retainedEmailHashes.ts';
+import { retainEmailHash } from '../../auth/retainedEmailHashes.ts';
 
 /** Keeps the row, which other rows reference, and its suspension. */
 export async function eraseProfile(context: Context, user: UserRow): Promise<void> {

@@ -10,7 +10,7 @@ import {
   type TaskRow,
 } from '../../../db/schema/index.ts';
 import { publishEvents } from '../../../realtime/events.ts';
-import { updateProposalCount } from '../../proposals/proposalCount.ts';
+import { updateProposalCount } from '../../tasks/proposalCount.ts';
 import { closeLockedTask } from '../../tasks/closeTask.ts';
 
 /** Keeps the rows, which other users' proposals, collaborations and conversations reference. */

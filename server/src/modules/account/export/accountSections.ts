@@ -7,7 +7,7 @@ import {
   sessions,
 } from '../../../db/schema/index.ts';
 import { getPreferences } from '../../notifications/preferences.ts';
-import { getMe } from '../../users/getMe.ts';
+import { getMe } from '../../profiles/getMe.ts';
 import type { SectionLoader } from './section.ts';
 
 export const ACCOUNT_SECTIONS: Record<string, SectionLoader> = {

@@ -1,0 +1,114 @@
+import { z } from '@hono/zod-openapi';
+import { create as createContentDisposition } from 'content-disposition';
+import { createOnce, idempotencyHeadersSchema } from '../../../http/idempotency.ts';
+import { createRouter, defineRoute, describeJson } from '../../../http/router.ts';
+import { createPageSchema, idParamsSchema, pageQuerySchema } from '../../../http/schemas.ts';
+import { deleteAttachment } from './deleteAttachment.ts';
+import { getAttachment, getAttachmentPage } from './getAttachments.ts';
+import { attachmentSchema, MAX_ATTACHMENT_BYTES, uploadQuerySchema } from '../../files/schemas.ts';
+import { streamAttachmentContent } from '../../files/streamFileContent.ts';
+import { assertCanUpload, uploadAttachment } from './uploadAttachment.ts';
+
+const binaryContent = {
+  'application/octet-stream': { schema: z.string().openapi({ format: 'binary' }) },
+};
+
+export const attachmentsRouter = createRouter();
+
+attachmentsRouter.openapi(
+  defineRoute({
+    operationId: 'uploadAttachment',
+    summary: 'Upload a file for a later message.send frame to carry',
+    method: 'post',
+    path: '/conversations/{id}/attachments',
+    access: 'member',
+    bodySizeLimit: { maxBytes: MAX_ATTACHMENT_BYTES, userMessage: 'A file can be up to 10 MB' },
+    request: {
+      params: idParamsSchema,
+      query: uploadQuerySchema,
+      headers: idempotencyHeadersSchema,
+      body: { required: true, content: binaryContent },
+    },
+    responses: { 201: describeJson(attachmentSchema, 'The stored file') },
+  }),
+  async (c) => {
+    const { context, viewer } = c.var;
+    const file = { ...c.req.valid('query'), conversationId: c.req.valid('param').id };
+    await assertCanUpload(context, viewer.id, file);
+    const content = Buffer.from(await c.req.arrayBuffer());
+    const id = await createOnce(c, (context) =>
+      uploadAttachment(context, viewer.id, { ...file, content }),
+    );
+    return c.json(await getAttachment(context, viewer.id, id), 201);
+  },
+);
+
+attachmentsRouter.openapi(
+  defineRoute({
+    operationId: 'listAttachments',
+    summary: 'List the files of a conversation, newest first',
+    method: 'get',
+    path: '/conversations/{id}/attachments',
+    access: 'member',
+    request: { params: idParamsSchema, query: pageQuerySchema },
+    responses: { 200: describeJson(createPageSchema(attachmentSchema), 'A page of files') },
+  }),
+  async (c) => {
+    const { context, viewer } = c.var;
+    const { id } = c.req.valid('param');
+    return c.json(await getAttachmentPage(context, viewer.id, id, c.req.valid('query')), 200);
+  },
+);
+
+attachmentsRouter.openapi(
+  defineRoute({
+    operationId: 'getAttachment',
+    summary: 'Get the name, type and size of a file',
+    method: 'get',
+    path: '/attachments/{id}',
+    access: 'member',
+    request: { params: idParamsSchema },
+    responses: { 200: describeJson(attachmentSchema, 'The file') },
+  }),
+  async (c) =>
+    c.json(await getAttachment(c.var.context, c.var.viewer.id, c.req.valid('param').id), 200),
+);
+
+attachmentsRouter.openapi(
+  defineRoute({
+    operationId: 'downloadAttachment',
+    summary: 'Download a file',
+    method: 'get',
+    path: '/attachments/{id}/content',
+    access: 'member',
+    request: { params: idParamsSchema },
+    responses: { 200: { description: 'The bytes of the file', content: binaryContent } },
+  }),
+  async (c) => {
+    const { context, viewer } = c.var;
+    const { id } = c.req.valid('param');
+    const attachment = await getAttachment(context, viewer.id, id);
+    return c.body(streamAttachmentContent(context, attachment), 200, {
+      'Content-Length': String(attachment.byteCount),
+      'Content-Type': attachment.isImage ? attachment.mediaType : 'application/octet-stream',
+      'Content-Disposition': createContentDisposition(attachment.fileName),
+      'Content-Security-Policy': "default-src 'none'; sandbox",
+    });
+  },
+);
+
+attachmentsRouter.openapi(
+  defineRoute({
+    operationId: 'deleteAttachment',
+    summary: 'Delete a file that the viewer uploaded',
+    method: 'delete',
+    path: '/attachments/{id}',
+    access: 'member',
+    request: { params: idParamsSchema },
+    responses: { 204: { description: 'The file is deleted' } },
+  }),
+  async (c) => {
+    await deleteAttachment(c.var.context, c.var.viewer.id, c.req.valid('param').id);
+    return c.body(null, 204);
+  },
+);

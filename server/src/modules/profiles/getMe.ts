@@ -1,0 +1,24 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { getFirstRow } from '../../db/database.ts';
+import { users } from '../../db/schema/index.ts';
+import { listEducation } from './education.ts';
+import { getBadgeDomain } from '../users/emailDomain.ts';
+import { buildProfileDetails, profileDetailsColumns } from './profileDetails.ts';
+import type { Me } from './schemas.ts';
+
+export async function getMe(context: Context, userId: string): Promise<Me> {
+  const row = getFirstRow(
+    await context.db.select(profileDetailsColumns).from(users).where(eq(users.id, userId)),
+  );
+  const { user } = row;
+  const email = user.email ?? '';
+  return {
+    ...buildProfileDetails(row, await listEducation(context, userId)),
+    email,
+    availableEmailDomain: getBadgeDomain(email),
+    isProfileComplete: user.profileCompletedAt !== null,
+    isModerator: user.isModerator,
+    suspension: user.suspendedAt ? { reason: user.suspensionReason ?? '' } : null,
+  };
+}

@@ -1,0 +1,41 @@
+import { users, type UserRow } from '../../db/schema/index.ts';
+import { selectTagLabels } from '../tags/tagLabels.ts';
+import type { Education, ProfileDetails } from './schemas.ts';
+import { buildUserSummary } from '../users/userSummary.ts';
+
+/** The columns to select for `buildProfileDetails`. */
+export const profileDetailsColumns = {
+  user: users,
+  fields: selectTagLabels(users.fieldIds),
+  methods: selectTagLabels(users.methodIds),
+  instruments: selectTagLabels(users.instrumentIds),
+};
+
+interface ProfileDetailsRow {
+  user: UserRow;
+  fields: string[];
+  methods: string[];
+  instruments: string[];
+}
+
+export function buildProfileDetails(
+  row: ProfileDetailsRow,
+  education: Education[],
+): ProfileDetails {
+  const { user, fields, methods, instruments } = row;
+  return {
+    ...buildUserSummary(user),
+    bio: user.bio,
+    orcid: user.orcid,
+    fields,
+    methods,
+    instruments,
+    skills: user.skills,
+    capabilities: user.capabilities,
+    education,
+    completedCount: user.completedCount,
+    publicationCount: user.publicationCount,
+    followerCount: user.followerCount,
+    createdAt: user.createdAt.toISOString(),
+  };
+}
