@@ -8,16 +8,14 @@ import { createCacheKey } from '@/api/cache/entries';
 import { MeContext } from '@/api/me';
 import { AppProviders } from '@/app/AppProviders';
 import { NavigationRoot } from '@/app/navigation/NavigationRoot';
-import { SCREEN_NAMES_BY_ACCOUNT_STATE } from '@/app/navigation/routes';
 import type { RootStackParamList } from '@/app/navigation/types';
 import type { Services } from '@/services';
 import { useSessionStore } from '@/stores/session';
 
 import { setUpSession, type SessionOptions } from './session';
-import { TestStack } from './TestStack';
+import { OTHER_ROUTE_NAME, TestStack, unwrapRoute } from './TestStack';
 
 const TESTED_ROUTE_NAME = 'ScreenUnderTest';
-const OTHER_ROUTE_NAMES = new Set(['Tabs', ...Object.values(SCREEN_NAMES_BY_ACCOUNT_STATE).flat()]);
 
 interface RenderOptions extends SessionOptions {
   /** Runs after sign-in and before the first render, to fill the cache or a user store. */
@@ -68,16 +66,15 @@ export async function renderScreen<Props>(
       <MeProvider isSignedIn={sessionOptions.me !== null}>
         <NavigationRoot ref={navigationRef} initialState={{ routes }}>
           <TestStack.Navigator>
-            {[...OTHER_ROUTE_NAMES].map((name) => (
-              <TestStack.Screen key={name} name={name} component={EmptyScreen} />
-            ))}
+            <TestStack.Screen name="Tabs" component={EmptyScreen} />
+            <TestStack.Screen name={OTHER_ROUTE_NAME} component={EmptyScreen} />
             <TestStack.Screen name={TESTED_ROUTE_NAME} component={Screen as ComponentType} />
           </TestStack.Navigator>
         </NavigationRoot>
       </MeProvider>
     </AppProviders>,
   );
-  return { services, getCurrentRoute: () => navigationRef.getCurrentRoute() };
+  return { services, getCurrentRoute: () => unwrapRoute(navigationRef.getCurrentRoute()) };
 }
 
 /** Renders a part of a screen with the same providers as `renderScreen`. */

@@ -1,11 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api';
-import { getScreenComponent } from '@/app/navigation/screens';
+import { getScreens } from '@/app/navigation/screens';
 import { FakeApi } from '@/test/FakeApi';
 import { createCase, createCaseReport } from '@/test/fixtures/moderation';
 import { createMe } from '@/test/fixtures/users';
 import { renderScreen } from '@/test/renderScreen';
+
+function getScreenComponent(screenName: string) {
+  return getScreens('active').find(({ name }) => name === screenName)!.component;
+}
 
 const Staff = getScreenComponent('Staff');
 const StaffCase = getScreenComponent('StaffCase');

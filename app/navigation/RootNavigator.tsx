@@ -6,16 +6,23 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { RealtimeConnection } from '@/components/messages/RealtimeConnection';
 import { NotificationListener } from '@/components/notifications/NotificationListener';
 
+import type { AccountState } from './accountState';
 import { usePendingDeepLink } from './linking';
-import { MODAL_SCREEN_NAMES, SCREEN_NAMES_BY_ACCOUNT_STATE, type AccountState } from './routes';
-import { getScreenComponent } from './screens';
+import { getScreens } from './screens';
 import { TabNavigator } from './TabNavigator';
-import type { RootStackParamList, StackScreenName } from './types';
+import type { RootStackParamList } from './types';
 
 const Stack = createStackNavigator<RootStackParamList>();
 
-function getScreenOptions(name: StackScreenName, isMotionReduced: boolean): StackNavigationOptions {
-  const options: StackNavigationOptions = MODAL_SCREEN_NAMES.includes(name)
+const INITIAL_ROUTE_NAMES: Record<AccountState, keyof RootStackParamList> = {
+  signedOut: 'Welcome',
+  suspended: 'Suspended',
+  profileIncomplete: 'ProfileSetup',
+  active: 'Tabs',
+};
+
+function getScreenOptions(isModal: boolean, isMotionReduced: boolean): StackNavigationOptions {
+  const options: StackNavigationOptions = isModal
     ? { animation: 'slide_from_bottom', gestureEnabled: false }
     : // By default, `animation: 'none'` also disables swiping back.
       { gestureEnabled: Platform.OS === 'ios' };
@@ -49,17 +56,22 @@ export function RootNavigator({ accountState, isReady }: RootNavigatorProps): Re
   const isActive = accountState === 'active';
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+      <Stack.Navigator
+        initialRouteName={INITIAL_ROUTE_NAMES[accountState]}
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+      >
         {isActive && <Stack.Screen name="Tabs" component={TabNavigator} />}
-        {SCREEN_NAMES_BY_ACCOUNT_STATE[accountState].map((name) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={getScreenComponent(name)}
-            getId={getScreenId}
-            options={getScreenOptions(name, isMotionReduced)}
-          />
-        ))}
+        {getScreens(accountState)
+          .filter((screen) => screen.presentation !== 'tab')
+          .map(({ name, component, presentation }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              getId={getScreenId}
+              options={getScreenOptions(presentation === 'modal', isMotionReduced)}
+            />
+          ))}
       </Stack.Navigator>
       {isActive && isReady && <BackgroundTasks />}
     </>

@@ -7,9 +7,9 @@ import { useSessionStore } from '@/stores/session';
 import { Screen } from '@/ui/Screen';
 import { CardsSkeleton } from '@/ui/Skeleton';
 
+import { getAccountState, type AccountState } from './accountState';
 import { NavigationRoot } from './NavigationRoot';
 import { RootNavigator } from './RootNavigator';
-import { getAccountState, type AccountState } from './routes';
 
 function AccountNavigator({ accountState }: { accountState: AccountState }): ReactElement {
   const [isReady, setIsReady] = useState(false);

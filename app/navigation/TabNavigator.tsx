@@ -3,20 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUnreadMessageCount } from '@/components/messages/useUnreadMessageCount';
-import type { IconName } from '@/ui/Icon';
 import { TabBar } from '@/ui/TabBar';
 
-import { getScreenComponent } from './screens';
+import { getScreens } from './screens';
 import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const TABS: { key: keyof TabParamList; icon: IconName; selectedIcon?: IconName }[] = [
-  { key: 'ForYou', icon: 'sparkles', selectedIcon: 'sparkles-fill' },
-  { key: 'Search', icon: 'search' },
-  { key: 'Messages', icon: 'forum', selectedIcon: 'forum-fill' },
-  { key: 'Collaborations', icon: 'handshake', selectedIcon: 'handshake-fill' },
-];
+const TABS = getScreens('active').filter((screen) => screen.presentation === 'tab');
 
 function AppTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -31,10 +25,12 @@ function AppTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
   return (
     <TabBar
-      items={TABS.map((tab) => ({
-        ...tab,
-        label: t(`tabs.${tab.key}`),
-        badgeCount: tab.key === 'Messages' ? unreadMessageCount : 0,
+      items={TABS.map(({ name, icon, selectedIcon }) => ({
+        key: name,
+        icon,
+        selectedIcon,
+        label: t(`tabs.${name}`),
+        badgeCount: name === 'Messages' ? unreadMessageCount : 0,
       }))}
       selectedKey={state.routeNames[state.index] ?? 'ForYou'}
       onSelect={selectTab}
@@ -49,8 +45,8 @@ export function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <AppTabBar {...props} />}
     >
-      {TABS.map(({ key }) => (
-        <Tab.Screen key={key} name={key} component={getScreenComponent(key)} />
+      {TABS.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
       ))}
     </Tab.Navigator>
   );

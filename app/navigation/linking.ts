@@ -4,7 +4,6 @@ import {
   StackActions,
   useNavigation,
   type NavigationAction,
-  type PathConfigMap,
 } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { useEffect } from 'react';
@@ -12,44 +11,26 @@ import { useEffect } from 'react';
 import type { Unsubscribe } from '@/services';
 import { openDeepLink, useDeepLinkStore } from '@/stores/deepLinks';
 
-import type { RootStackParamList } from './types';
+import { getScreens } from './screens';
 
 // NavigationContainer's `linking` prop drops a link whose screen is not mounted yet. Links are held
 // in a store instead, and opened on top of the tabs once the account is active.
 
 const URL_PREFIX_PATTERN = /^(etal:\/\/|https?:\/\/[^/]+)/;
 
-const screens: PathConfigMap<RootStackParamList> = {
-  Tabs: {
-    screens: {
-      ForYou: 'feed',
-      Search: 'search',
-      Messages: 'messages',
-      Collaborations: 'collaborations',
-    },
-  },
-  Task: 'tasks/:taskId',
-  Proposals: 'tasks/:taskId/proposals',
-  Questions: 'tasks/:taskId/questions',
-  Proposal: 'proposals/:proposalId',
-  Conversation: 'conversations/:conversationId',
-  Collaboration: 'collaborations/:collaborationId',
-  ReviewForm: 'collaborations/:collaborationId/review',
-  Profile: 'users/:userId',
-  Network: 'network',
-  Notifications: 'notifications',
-  Settings: 'settings',
-  NotificationSettings: 'settings/notifications',
-  Staff: 'staff',
-};
+const LINKS = Object.fromEntries(
+  getScreens('active').flatMap(({ name, link }) => (link ? [[name, link]] : [])),
+);
 
 /** Returns undefined when `url` names no screen. */
 export function getDeepLinkAction(url: string): NavigationAction | undefined {
-  const route = getStateFromPath(url.replace(URL_PREFIX_PATTERN, ''), { screens })?.routes[0];
+  const route = getStateFromPath(url.replace(URL_PREFIX_PATTERN, ''), { screens: LINKS })
+    ?.routes[0];
   if (!route) return undefined;
-  if (route.name !== 'Tabs') return CommonActions.navigate(route.name, route.params);
-  const tab = route.state?.routes[0];
-  return tab && StackActions.popTo('Tabs', { screen: tab.name, params: tab.params });
+  const screen = getScreens('active').find(({ name }) => name === route.name);
+  return screen?.presentation === 'tab'
+    ? StackActions.popTo('Tabs', { screen: route.name, params: route.params })
+    : CommonActions.navigate(route.name, route.params);
 }
 
 /** Receives the URL that launched the app and every URL opened while it runs. */

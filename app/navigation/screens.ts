@@ -1,5 +1,3 @@
-import type { ComponentType } from 'react';
-
 import { SignInCodeScreen } from '@/app/auth/SignInCodeScreen';
 import { SignInEmailScreen } from '@/app/auth/SignInEmailScreen';
 import { WelcomeScreen } from '@/app/auth/WelcomeScreen';
@@ -47,57 +45,121 @@ import { TaskScreen } from '@/app/tasks/TaskScreen';
 import { TaskWizardScreen } from '@/app/tasks/TaskWizardScreen';
 import { requireModerator } from '@/components/moderation/requireModerator';
 
-import type { ScreenName, ScreenRegistry } from './types';
+import type { AccountState } from './accountState';
+import type { ScreenDefinition, ScreenTable } from './types';
 
-const screens: ScreenRegistry = {
-  AuditLog: requireModerator(AuditLogScreen),
-  BlockedUsers: BlockedUsersScreen,
-  ChangeEmail: ChangeEmailScreen,
-  ChangeEmailCode: ChangeEmailCodeScreen,
-  Collaboration: CollaborationScreen,
-  Collaborations: CollaborationsScreen,
-  CompareProposals: CompareProposalsScreen,
-  Conversation: ConversationScreen,
-  ConversationFiles: ConversationFilesScreen,
-  DeleteAccount: DeleteAccountScreen,
-  Devices: DevicesScreen,
-  EditProfile: EditProfileScreen,
-  EditTask: EditTaskScreen,
-  ForYou: ForYouScreen,
-  ImagePreview: ImagePreviewScreen,
-  ImportPublications: ImportPublicationsScreen,
-  Messages: MessagesScreen,
-  Network: NetworkScreen,
-  NotificationSettings: NotificationSettingsScreen,
-  Notifications: NotificationsScreen,
-  Profile: ProfileScreen,
-  ProfileCollaborations: ProfileCollaborationsScreen,
-  ProfileReviews: ProfileReviewsScreen,
-  ProfileSetup: ProfileSetupScreen,
-  ProfileTasks: ProfileTasksScreen,
-  Proposal: ProposalScreen,
-  ProposalForm: ProposalFormScreen,
-  Proposals: ProposalsScreen,
-  PublicationForm: PublicationFormScreen,
-  Publications: PublicationsScreen,
-  Questions: QuestionsScreen,
-  Report: ReportScreen,
-  ReviewForm: ReviewFormScreen,
-  SavedTasks: SavedTasksScreen,
-  Search: SearchScreen,
-  Settings: SettingsScreen,
-  SignInCode: SignInCodeScreen,
-  SignInEmail: SignInEmailScreen,
-  Staff: requireModerator(StaffScreen),
-  StaffCase: requireModerator(StaffCaseScreen),
-  SuggestedResearchers: SuggestedResearchersScreen,
-  Suspended: SuspendedScreen,
-  Task: TaskScreen,
-  TaskWizard: TaskWizardScreen,
-  Welcome: WelcomeScreen,
+/** Every route of `types.ts` needs a row. The tabs appear in the order of theirs. */
+const SCREENS: ScreenTable = {
+  ForYou: {
+    component: ForYouScreen,
+    access: ['active'],
+    presentation: 'tab',
+    icon: 'sparkles',
+    selectedIcon: 'sparkles-fill',
+    link: 'feed',
+  },
+  Search: {
+    component: SearchScreen,
+    access: ['active'],
+    presentation: 'tab',
+    icon: 'search',
+    link: 'search',
+  },
+  Messages: {
+    component: MessagesScreen,
+    access: ['active'],
+    presentation: 'tab',
+    icon: 'forum',
+    selectedIcon: 'forum-fill',
+    link: 'messages',
+  },
+  Collaborations: {
+    component: CollaborationsScreen,
+    access: ['active'],
+    presentation: 'tab',
+    icon: 'handshake',
+    selectedIcon: 'handshake-fill',
+    link: 'collaborations',
+  },
+
+  Welcome: { component: WelcomeScreen, access: ['signedOut'] },
+  SignInEmail: { component: SignInEmailScreen, access: ['signedOut'] },
+  SignInCode: { component: SignInCodeScreen, access: ['signedOut'] },
+  ProfileSetup: { component: ProfileSetupScreen, access: ['profileIncomplete'] },
+  Suspended: { component: SuspendedScreen, access: ['suspended'] },
+
+  TaskWizard: { component: TaskWizardScreen, access: ['active'], presentation: 'modal' },
+  Task: { component: TaskScreen, access: ['active'], link: 'tasks/:taskId' },
+  EditTask: { component: EditTaskScreen, access: ['active'] },
+  SavedTasks: { component: SavedTasksScreen, access: ['active'] },
+  Questions: { component: QuestionsScreen, access: ['active'], link: 'tasks/:taskId/questions' },
+  SuggestedResearchers: { component: SuggestedResearchersScreen, access: ['active'] },
+
+  ProposalForm: { component: ProposalFormScreen, access: ['active'], presentation: 'modal' },
+  Proposals: { component: ProposalsScreen, access: ['active'], link: 'tasks/:taskId/proposals' },
+  Proposal: { component: ProposalScreen, access: ['active'], link: 'proposals/:proposalId' },
+  CompareProposals: { component: CompareProposalsScreen, access: ['active'] },
+
+  Conversation: {
+    component: ConversationScreen,
+    access: ['active'],
+    link: 'conversations/:conversationId',
+  },
+  ImagePreview: { component: ImagePreviewScreen, access: ['active'], presentation: 'modal' },
+  ConversationFiles: { component: ConversationFilesScreen, access: ['active'] },
+
+  Collaboration: {
+    component: CollaborationScreen,
+    access: ['active'],
+    link: 'collaborations/:collaborationId',
+  },
+  ReviewForm: {
+    component: ReviewFormScreen,
+    access: ['active'],
+    presentation: 'modal',
+    link: 'collaborations/:collaborationId/review',
+  },
+
+  Notifications: { component: NotificationsScreen, access: ['active'], link: 'notifications' },
+  NotificationSettings: {
+    component: NotificationSettingsScreen,
+    access: ['active'],
+    link: 'settings/notifications',
+  },
+
+  Profile: { component: ProfileScreen, access: ['active'], link: 'users/:userId' },
+  EditProfile: { component: EditProfileScreen, access: ['active'] },
+  ProfileReviews: { component: ProfileReviewsScreen, access: ['active'] },
+  ProfileTasks: { component: ProfileTasksScreen, access: ['active'] },
+  ProfileCollaborations: { component: ProfileCollaborationsScreen, access: ['active'] },
+  Publications: { component: PublicationsScreen, access: ['profileIncomplete', 'active'] },
+  PublicationForm: { component: PublicationFormScreen, access: ['profileIncomplete', 'active'] },
+  ImportPublications: {
+    component: ImportPublicationsScreen,
+    access: ['profileIncomplete', 'active'],
+  },
+  Network: { component: NetworkScreen, access: ['active'], link: 'network' },
+
+  Report: { component: ReportScreen, access: ['active'], presentation: 'modal' },
+  Staff: { component: requireModerator(StaffScreen), access: ['active'], link: 'staff' },
+  StaffCase: { component: requireModerator(StaffCaseScreen), access: ['active'] },
+  AuditLog: { component: requireModerator(AuditLogScreen), access: ['active'] },
+  BlockedUsers: { component: BlockedUsersScreen, access: ['active'] },
+
+  Settings: { component: SettingsScreen, access: ['active'], link: 'settings' },
+  ChangeEmail: { component: ChangeEmailScreen, access: ['active'] },
+  ChangeEmailCode: { component: ChangeEmailCodeScreen, access: ['active'] },
+  Devices: { component: DevicesScreen, access: ['active'] },
+  DeleteAccount: {
+    component: DeleteAccountScreen,
+    access: ['suspended', 'profileIncomplete', 'active'],
+  },
 };
 
-export function getScreenComponent(name: ScreenName): ComponentType {
-  // ScreenRegistry has checked each component's props against its route.
-  return screens[name] as ComponentType;
+/** Returns the screens that an account in `accountState` can open. */
+export function getScreens(accountState: AccountState): ScreenDefinition[] {
+  // ScreenTable has checked each name, and each component's props against its route.
+  return Object.entries(SCREENS)
+    .map(([name, definition]) => ({ name, ...definition }) as ScreenDefinition)
+    .filter(({ access }) => access.includes(accountState));
 }

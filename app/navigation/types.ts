@@ -3,6 +3,10 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
 
+import type { IconName } from '@/ui/Icon';
+
+import type { AccountState } from './accountState';
+
 type ReportTarget = {
   targetType: 'task' | 'user' | 'message' | 'proposal' | 'review' | 'question';
   targetId: string;
@@ -70,7 +74,7 @@ export type RootStackParamList = {
   DeleteAccount: undefined;
 };
 
-export type StackScreenName = Exclude<keyof RootStackParamList, 'Tabs'>;
+type StackScreenName = Exclude<keyof RootStackParamList, 'Tabs'>;
 export type ScreenName = StackScreenName | keyof TabParamList;
 
 export type ScreenProps<Name extends ScreenName> = Name extends keyof TabParamList
@@ -82,7 +86,34 @@ export type ScreenProps<Name extends ScreenName> = Name extends keyof TabParamLi
     ? StackScreenProps<RootStackParamList, Name>
     : never;
 
-export type ScreenRegistry = { [Name in ScreenName]: ComponentType<ScreenProps<Name>> };
+interface CommonDefinition {
+  /** The states of the account in which the route exists. */
+  access: [AccountState, ...AccountState[]];
+  /** The path pattern of its deep link, which opens once the account is active. */
+  link?: string;
+}
+
+interface TabDefinition extends CommonDefinition {
+  name: keyof TabParamList;
+  presentation: 'tab';
+  icon: IconName;
+  selectedIcon?: IconName;
+}
+
+interface StackDefinition extends CommonDefinition {
+  name: StackScreenName;
+  /** A card is the default. A modal slides up and cannot be swiped away. */
+  presentation?: 'card' | 'modal';
+}
+
+export type ScreenDefinition = (TabDefinition | StackDefinition) & { component: ComponentType };
+
+export type ScreenTable = {
+  [Name in ScreenName]: { component: ComponentType<ScreenProps<Name>> } & Omit<
+    Name extends keyof TabParamList ? TabDefinition : StackDefinition,
+    'name'
+  >;
+};
 
 declare global {
   namespace ReactNavigation {
