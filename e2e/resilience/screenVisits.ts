@@ -48,13 +48,16 @@ export async function createScreenVisits({
   await createBlock(context, user, await createUser(context, { displayName: 'Victor Spam' }));
 
   const otherTask = await createTask(context, stranger, { title: OTHER_TASK_TITLE });
-  await saveTask(context, user, otherTask.id);
+  await saveTask(context, user.id, otherTask.id);
   await createSpamReport(context, thirdParty, { targetType: 'task', targetId: otherTask.id });
   const reportId = await createSpamReport(context, stranger, {
     targetType: 'user',
     targetId: thirdParty.id,
   });
-  await moderateCase(context, user, reportId, { action: 'dismiss', reason: 'Nothing wrong here.' });
+  await moderateCase(context, user.id, reportId, {
+    action: 'dismiss',
+    reason: 'Nothing wrong here.',
+  });
 
   const image = {
     fileName: 'holder.png',

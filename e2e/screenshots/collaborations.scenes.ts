@@ -64,7 +64,7 @@ async function createAtStage(
     terms: 'Co-authorship on the resubmission. Lena covers postage.',
   });
   for (const [index, milestoneTitle] of milestones.entries()) {
-    await createMilestone(context, viewer, id, {
+    await createMilestone(context, viewer.id, id, {
       title: milestoneTitle,
       dueDate: getFutureDate(context, index * 7 - 9),
       done: index < milestones.length / 2,
@@ -75,20 +75,20 @@ async function createAtStage(
   if (stage === 'cancelled') {
     await cancelCollaboration(
       context,
-      partner,
+      partner.id,
       id,
       'The films degraded before we could ship them.',
     );
     return id;
   }
-  if (stage !== 'partnerConfirmed') await confirmCompletion(context, viewer, id);
-  if (stage !== 'viewerConfirmed') await confirmCompletion(context, partner, id);
+  if (stage !== 'partnerConfirmed') await confirmCompletion(context, viewer.id, id);
+  if (stage !== 'viewerConfirmed') await confirmCompletion(context, partner.id, id);
   if (stage === 'viewerReviewed' || stage === 'released') {
-    await submitReview(context, viewer, id, { rating: 4, comment: COMMENT });
+    await submitReview(context, viewer.id, id, { rating: 4, comment: COMMENT });
   }
   if (stage === 'partnerReviewed' || stage === 'released') {
     const comment = 'Careful measurements and clear notes, a week early.';
-    await submitReview(context, partner, id, { rating: 5, comment });
+    await submitReview(context, partner.id, id, { rating: 5, comment });
   }
   if (stage === 'partnerDeleted') await markUserDeleted(context, partner);
   return id;

@@ -39,8 +39,8 @@ async function createCases(context: Context, authorName = 'Victor Hale'): Promis
     deliverables: 'Payment before the proofs are returned.',
   });
   const target = { targetType: 'task', targetId: task.id } as const;
-  await createReport(context, lena, { ...target, reason: 'spam' });
-  const taskReportId = await createReport(context, kwame, {
+  await createReport(context, lena.id, { ...target, reason: 'spam' });
+  const taskReportId = await createReport(context, kwame.id, {
     ...target,
     reason: 'authorship_for_sale',
     details: 'It offers author positions for money.',
@@ -54,7 +54,7 @@ async function createCases(context: Context, authorName = 'Victor Hale'): Promis
   await createMessage(context, conversationId, author, 'Need more papers before your defence?');
   await createMessage(context, conversationId, lena, 'No, thank you. Please don’t write again.');
   const { messageId } = await createFileMessage(context, conversationId, author, 'price-list.txt');
-  const messageReportId = await createReport(context, lena, {
+  const messageReportId = await createReport(context, lena.id, {
     targetType: 'message',
     targetId: messageId,
     reason: 'harassment',
@@ -73,15 +73,15 @@ function setUpOpenCases(authorName?: string): SceneSetup {
 function setUpResolvedCases(authorName?: string): SceneSetup {
   return async ({ server: { context } }) => {
     const { moderator, taskReportId, messageReportId } = await createCases(context, authorName);
-    await moderateCase(context, moderator, messageReportId, {
+    await moderateCase(context, moderator.id, messageReportId, {
       action: 'dismiss',
       reason: 'Handled with the task.',
     });
-    await moderateCase(context, moderator, taskReportId, {
+    await moderateCase(context, moderator.id, taskReportId, {
       action: 'suspend',
       reason: 'Repeated advertising.',
     });
-    await moderateCase(context, moderator, taskReportId, {
+    await moderateCase(context, moderator.id, taskReportId, {
       action: 'hide',
       reason: 'Authorship cannot be bought or sold on Etal.',
     });

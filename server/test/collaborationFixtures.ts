@@ -37,8 +37,8 @@ export async function createCompletedCollaboration(
   context: Context,
 ): Promise<CollaborationFixture> {
   const fixture = await createActiveCollaboration(context);
-  await confirmCompletion(context, fixture.owner, fixture.collaboration.id);
-  await confirmCompletion(context, fixture.collaborator, fixture.collaboration.id);
+  await confirmCompletion(context, fixture.owner.id, fixture.collaboration.id);
+  await confirmCompletion(context, fixture.collaborator.id, fixture.collaboration.id);
   return fixture;
 }
 

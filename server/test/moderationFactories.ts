@@ -111,7 +111,7 @@ export function createSpamReport(
   reporter: { id: string },
   { targetType, targetId }: Pick<ReportableTarget, 'targetType' | 'targetId'>,
 ): Promise<string> {
-  return createReport(context, reporter, {
+  return createReport(context, reporter.id, {
     targetType,
     targetId,
     reason: 'spam',

@@ -29,24 +29,24 @@ export function scheduleCollaboration(
   for (const { title, dueInDays, isDone } of milestones) {
     const dueDate = dueInDays === undefined ? undefined : timeline.getDate(dueInDays);
     timeline.schedule(startDaysAgo, (context) =>
-      createMilestone(context, owner, collaborationId, { title, dueDate, done: isDone }),
+      createMilestone(context, owner.id, collaborationId, { title, dueDate, done: isDone }),
     );
   }
   scheduleMessages(timeline, messages, (context) => getConversationId(context, collaborationId));
   for (const { researcher, daysAgo } of confirmations) {
     timeline.schedule(daysAgo, (context) =>
-      confirmCompletion(context, timeline.getUser(researcher), collaborationId),
+      confirmCompletion(context, timeline.getUser(researcher).id, collaborationId),
     );
   }
   if (cancellation) {
     const { researcher, daysAgo, reason } = cancellation;
     timeline.schedule(daysAgo, (context) =>
-      cancelCollaboration(context, timeline.getUser(researcher), collaborationId, reason),
+      cancelCollaboration(context, timeline.getUser(researcher).id, collaborationId, reason),
     );
   }
   for (const { author, daysAgo, ...review } of reviews) {
     timeline.schedule(daysAgo, (context) =>
-      submitReview(context, timeline.getUser(author), collaborationId, review),
+      submitReview(context, timeline.getUser(author).id, collaborationId, review),
     );
   }
 }

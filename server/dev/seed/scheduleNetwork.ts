@@ -10,7 +10,7 @@ import type { Timeline } from './Timeline.ts';
 export function scheduleFollow(timeline: Timeline, follow: SeedFollow): void {
   for (const followee of follow.followees) {
     timeline.schedule(follow.daysAgo, (context) =>
-      followUser(context, timeline.getUser(follow.follower), timeline.getUser(followee).id),
+      followUser(context, timeline.getUser(follow.follower).id, timeline.getUser(followee).id),
     );
   }
 }
@@ -19,11 +19,11 @@ export function scheduleConnection(timeline: Timeline, connection: SeedConnectio
   timeline.schedule(connection.daysAgo, async (context) => {
     const requester = timeline.getUser(connection.requester);
     const addressee = timeline.getUser(connection.addressee);
-    const connectionId = await requestConnection(context, requester, addressee.id);
+    const connectionId = await requestConnection(context, requester.id, addressee.id);
 
     if (connection.acceptedDaysAgo !== undefined) {
       timeline.schedule(connection.acceptedDaysAgo, (context) =>
-        changeConnection(context, addressee, connectionId, 'accept'),
+        changeConnection(context, addressee.id, connectionId, 'accept'),
       );
     }
     scheduleMessages(timeline, connection.messages, (context) =>
@@ -34,6 +34,6 @@ export function scheduleConnection(timeline: Timeline, connection: SeedConnectio
 
 export function scheduleBlock(timeline: Timeline, block: SeedBlock): void {
   timeline.schedule(block.daysAgo, (context) =>
-    blockUser(context, timeline.getUser(block.blocker), timeline.getUser(block.blocked).id),
+    blockUser(context, timeline.getUser(block.blocker).id, timeline.getUser(block.blocked).id),
   );
 }

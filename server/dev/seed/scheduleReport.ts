@@ -43,7 +43,7 @@ async function getTargetId(
 
 export function scheduleReport(timeline: Timeline, report: SeedReport): void {
   timeline.schedule(report.daysAgo, async (context) => {
-    await createReport(context, timeline.getUser(report.reporter), {
+    await createReport(context, timeline.getUser(report.reporter).id, {
       targetType: report.target.type,
       targetId: await getTargetId(context, timeline, report),
       reason: report.reason,

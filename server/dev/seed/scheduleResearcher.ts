@@ -19,8 +19,8 @@ export function scheduleResearcher(timeline: Timeline, researcher: SeedResearche
       await context.db.insert(users).values({ email, createdAt: context.clock.now() }).returning(),
     );
     timeline.userIds.set(key, user.id);
-    await updateProfile(context, user, profileUpdateSchema.parse(profile));
-    await importPublications(context, user, publicationInputSchema.array().parse(publications));
+    await updateProfile(context, user.id, profileUpdateSchema.parse(profile));
+    await importPublications(context, user.id, publicationInputSchema.array().parse(publications));
     if (isModerator) {
       await setModeratorRole(context, email, true);
     }

@@ -46,10 +46,10 @@ export function scheduleTask(timeline: Timeline, task: SeedTask): void {
 
   timeline.schedule(task.daysAgo, async (context) => {
     const owner = timeline.getUser(task.owner);
-    const taskId = await publishTask(context, owner, request);
+    const taskId = await publishTask(context, owner.id, request);
     timeline.taskIds.set(task.key, taskId);
     for (const researcher of task.savedBy ?? []) {
-      await saveTask(context, timeline.getUser(researcher), taskId);
+      await saveTask(context, timeline.getUser(researcher).id, taskId);
     }
 
     for (const { invitee, daysAgo } of task.invitations ?? []) {
@@ -61,7 +61,7 @@ export function scheduleTask(timeline: Timeline, task: SeedTask): void {
     scheduleSimilarIdeas(timeline, task, taskId);
     task.proposals?.forEach((proposal) => scheduleProposal(timeline, task, proposal));
     if (task.closedDaysAgo !== undefined) {
-      timeline.schedule(task.closedDaysAgo, (context) => closeTask(context, owner, taskId));
+      timeline.schedule(task.closedDaysAgo, (context) => closeTask(context, owner.id, taskId));
     }
   });
 }

@@ -1,10 +1,8 @@
-/** The authenticated user of a request or socket. */
+/** The authenticated user of a request or socket. Use cases receive only its `id`. */
 export interface Viewer {
   id: string;
   sessionId: string;
   isProfileComplete: boolean;
   isSuspended: boolean;
   isModerator: boolean;
-  /** The ids of the viewer's fields, methods and instruments. A tag id is unique across kinds. */
-  tagIds: number[];
 }

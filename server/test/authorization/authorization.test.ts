@@ -26,7 +26,7 @@ async function prepareRole(role: Role): Promise<TestUser | undefined> {
     case 'anonymous':
       return undefined;
     case 'blocked':
-      await blockUser(context, users.owner, users.member.id);
+      await blockUser(context, users.owner.id, users.member.id);
       return users.member;
     case 'suspended':
       await suspendUser(context, users.owner.id, 'Spam.');

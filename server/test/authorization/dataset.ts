@@ -63,8 +63,8 @@ export async function createDataset(context: Context, baseUrl: string): Promise<
 
   async function createCompletedCollaborationId(): Promise<string> {
     const { id } = await createCollaboration(context, await createTask(context, owner), member);
-    await confirmCompletion(context, owner, id);
-    await confirmCompletion(context, member, id);
+    await confirmCompletion(context, owner.id, id);
+    await confirmCompletion(context, member.id, id);
     return id;
   }
 
@@ -94,7 +94,7 @@ export async function createDataset(context: Context, baseUrl: string): Promise<
     targetType: 'task',
     targetId: hiddenTask.id,
   });
-  await moderateCase(context, moderator, upheldReportId, { action: 'hide', reason: 'Spam.' });
+  await moderateCase(context, moderator.id, upheldReportId, { action: 'hide', reason: 'Spam.' });
 
   return {
     users: { owner, member, stranger, moderator, thirdParty },

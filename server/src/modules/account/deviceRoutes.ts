@@ -15,7 +15,16 @@ deviceRouter.openapi(
     request: { query: pageQuerySchema },
     responses: { 200: describeJson(createPageSchema(sessionSchema), 'The latest sign-in first') },
   }),
-  async (c) => c.json(await listSessions(c.var.context, c.var.viewer, c.req.valid('query')), 200),
+  async (c) =>
+    c.json(
+      await listSessions(
+        c.var.context,
+        c.var.viewer.id,
+        c.var.viewer.sessionId,
+        c.req.valid('query'),
+      ),
+      200,
+    ),
 );
 
 deviceRouter.openapi(
@@ -28,7 +37,7 @@ deviceRouter.openapi(
     responses: { 204: { description: 'Only the current session remains' } },
   }),
   async (c) => {
-    await revokeOtherSessions(c.var.context, c.var.viewer);
+    await revokeOtherSessions(c.var.context, c.var.viewer.id, c.var.viewer.sessionId);
     return c.body(null, 204);
   },
 );
@@ -44,7 +53,7 @@ deviceRouter.openapi(
     responses: { 204: { description: 'The session has ended' } },
   }),
   async (c) => {
-    await revokeOwnSession(c.var.context, c.var.viewer, c.req.valid('param').id);
+    await revokeOwnSession(c.var.context, c.var.viewer.id, c.req.valid('param').id);
     return c.body(null, 204);
   },
 );

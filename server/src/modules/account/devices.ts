@@ -8,18 +8,18 @@ import { publishEvents } from '../../realtime/events.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { addMilliseconds } from '../../utils/time.ts';
 import { revokeSessions, SESSION_IDLE_TIMEOUT_MS } from '../auth/sessions.ts';
-import type { Viewer } from '../../http/viewer.ts';
 import type { Session } from './schemas.ts';
 
-function isLiveSession(context: Context, viewer: Viewer): SQL | undefined {
+function isLiveSession(context: Context, viewerId: string): SQL | undefined {
   const cutoff = addMilliseconds(context.clock.now(), -SESSION_IDLE_TIMEOUT_MS);
-  return and(eq(sessions.userId, viewer.id), gt(sessions.lastUsedAt, cutoff));
+  return and(eq(sessions.userId, viewerId), gt(sessions.lastUsedAt, cutoff));
 }
 
 /** Lists the viewer's sessions, the latest sign-in first. */
 export async function listSessions(
   context: Context,
-  viewer: Viewer,
+  viewerId: string,
+  currentSessionId: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<Session>> {
   const rows = await context.db
@@ -27,7 +27,7 @@ export async function listSessions(
     .from(sessions)
     .where(
       and(
-        isLiveSession(context, viewer),
+        isLiveSession(context, viewerId),
         isAfterTimeCursor(cursor, sessions.createdAt, sessions.id),
       ),
     )
@@ -42,35 +42,39 @@ export async function listSessions(
       deviceName: row.deviceName || null,
       createdAt: row.createdAt.toISOString(),
       lastUsedAt: row.lastUsedAt.toISOString(),
-      isCurrent: row.id === viewer.sessionId,
+      isCurrent: row.id === currentSessionId,
     }),
   );
 }
 
 export async function revokeOwnSession(
   context: Context,
-  viewer: Viewer,
+  viewerId: string,
   sessionId: string,
 ): Promise<void> {
-  const isOwnSession = and(isLiveSession(context, viewer), eq(sessions.id, sessionId));
+  const isOwnSession = and(isLiveSession(context, viewerId), eq(sessions.id, sessionId));
   if ((await context.db.$count(sessions, isOwnSession)) === 0) {
     throw createNotFoundError('device', sessionId);
   }
-  await revokeSessions(context, viewer.id, sessionId);
+  await revokeSessions(context, viewerId, sessionId);
 }
 
-export function revokeOtherSessions(context: Context, viewer: Viewer): Promise<void> {
+export function revokeOtherSessions(
+  context: Context,
+  viewerId: string,
+  currentSessionId: string,
+): Promise<void> {
   return runTransaction(context, async (context) => {
-    await lockActor(context, viewer.id);
+    await lockActor(context, viewerId);
     const revokedSessions = await context.db
       .delete(sessions)
-      .where(and(eq(sessions.userId, viewer.id), ne(sessions.id, viewer.sessionId)))
+      .where(and(eq(sessions.userId, viewerId), ne(sessions.id, currentSessionId)))
       .returning({ id: sessions.id });
     await publishEvents(
       context,
       revokedSessions.map(({ id }) => ({
         type: 'sockets.close',
-        userIds: [viewer.id],
+        userIds: [viewerId],
         sessionId: id,
       })),
     );

@@ -44,7 +44,6 @@ const getSessionQuery = cachePreparedQuery((db) =>
       isProfileComplete: sql<boolean>`${users.profileCompletedAt} is not null`,
       isSuspended: sql<boolean>`${users.suspendedAt} is not null`,
       isModerator: users.isModerator,
-      tagIds: users.tagIds,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))

@@ -20,8 +20,8 @@ describe.each(['blocker', 'blocked user'])('a block, for the %s,', (viewerRole) 
 
   function applyBlock(): Promise<unknown> {
     return viewerRole === 'blocker'
-      ? blockUser(server.context, viewer, other.id)
-      : blockUser(server.context, other, viewer.id);
+      ? blockUser(server.context, viewer.id, other.id)
+      : blockUser(server.context, other.id, viewer.id);
   }
 
   beforeEach(async () => {

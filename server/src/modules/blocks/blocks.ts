@@ -11,12 +11,8 @@ import { removeRelations } from '../network/removeRelations.ts';
 import { withdrawLockedProposal } from '../tasks/declinePendingProposals.ts';
 import type { BlockedUser, BlockResult } from './schemas.ts';
 
-async function assertBlockable(
-  context: Context,
-  viewer: { id: string },
-  userId: string,
-): Promise<void> {
-  if (userId === viewer.id) {
+async function assertBlockable(context: Context, viewerId: string, userId: string): Promise<void> {
+  if (userId === viewerId) {
     throw new ApiError('forbidden', 'You can’t block yourself');
   }
   // Not isUserVisible: a user who blocked the viewer first, or is suspended, can be blocked too.
@@ -57,29 +53,29 @@ async function withdrawProposalsBetween(
 
 async function publishBlockChange(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   userId: string,
 ): Promise<void> {
   await publishEvents(context, [
-    { type: 'resource.changed', resource: 'user', id: userId, userIds: [viewer.id] },
+    { type: 'resource.changed', resource: 'user', id: userId, userIds: [viewerId] },
   ]);
 }
 
 export function blockUser(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   userId: string,
 ): Promise<BlockResult> {
   return runTransaction(context, async (context) => {
-    await lockActor(context, viewer.id, [userId]);
-    await assertBlockable(context, viewer, userId);
+    await lockActor(context, viewerId, [userId]);
+    await assertBlockable(context, viewerId, userId);
     await context.db
       .insert(blocks)
-      .values({ blockerId: viewer.id, blockedId: userId, createdAt: context.clock.now() })
+      .values({ blockerId: viewerId, blockedId: userId, createdAt: context.clock.now() })
       .onConflictDoNothing();
-    await withdrawProposalsBetween(context, viewer.id, userId);
-    await removeRelations(context, viewer.id, userId);
-    await publishBlockChange(context, viewer, userId);
+    await withdrawProposalsBetween(context, viewerId, userId);
+    await removeRelations(context, viewerId, userId);
+    await publishBlockChange(context, viewerId, userId);
 
     const activeCollaborations = await context.db
       .select({ id: collaborations.id, title: collaborations.title })
@@ -87,7 +83,7 @@ export function blockUser(
       .where(
         and(
           eq(collaborations.status, 'active'),
-          isCollaborationMember(viewer.id),
+          isCollaborationMember(viewerId),
           isCollaborationMember(userId),
         ),
       )
@@ -97,23 +93,19 @@ export function blockUser(
 }
 
 /** Restores no follow, connection or proposal. */
-export function unblockUser(
-  context: Context,
-  viewer: { id: string },
-  userId: string,
-): Promise<void> {
+export function unblockUser(context: Context, viewerId: string, userId: string): Promise<void> {
   return runTransaction(context, async (context) => {
-    await lockActor(context, viewer.id, [userId]);
+    await lockActor(context, viewerId, [userId]);
     await context.db
       .delete(blocks)
-      .where(and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, userId)));
-    await publishBlockChange(context, viewer, userId);
+      .where(and(eq(blocks.blockerId, viewerId), eq(blocks.blockedId, userId)));
+    await publishBlockChange(context, viewerId, userId);
   });
 }
 
 export async function listBlockedUsers(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<BlockedUser>> {
   const rows = await context.db
@@ -122,7 +114,7 @@ export async function listBlockedUsers(
     .innerJoin(users, eq(users.id, blocks.blockedId))
     .where(
       and(
-        eq(blocks.blockerId, viewer.id),
+        eq(blocks.blockerId, viewerId),
         isNull(users.deletedAt),
         isAfterTimeCursor(cursor, blocks.createdAt, blocks.blockedId),
       ),

@@ -15,7 +15,8 @@ blocksRouter.openapi(
     request: { params: idParamsSchema },
     responses: { 200: describeJson(blockResultSchema, 'The viewer has blocked the user') },
   }),
-  async (c) => c.json(await blockUser(c.var.context, c.var.viewer, c.req.valid('param').id), 200),
+  async (c) =>
+    c.json(await blockUser(c.var.context, c.var.viewer.id, c.req.valid('param').id), 200),
 );
 
 blocksRouter.openapi(
@@ -29,7 +30,7 @@ blocksRouter.openapi(
     responses: { 204: { description: 'The viewer has not blocked the user' } },
   }),
   async (c) => {
-    await unblockUser(c.var.context, c.var.viewer, c.req.valid('param').id);
+    await unblockUser(c.var.context, c.var.viewer.id, c.req.valid('param').id);
     return c.body(null, 204);
   },
 );
@@ -45,5 +46,5 @@ blocksRouter.openapi(
     responses: { 200: describeJson(blockedUserPageSchema, 'Blocked users, newest first') },
   }),
   async (c) =>
-    c.json(await listBlockedUsers(c.var.context, c.var.viewer, c.req.valid('query')), 200),
+    c.json(await listBlockedUsers(c.var.context, c.var.viewer.id, c.req.valid('query')), 200),
 );

@@ -102,18 +102,18 @@ export async function cancelLockedCollaboration(
 /** Cancelling a cancelled collaboration changes nothing. */
 export function cancelCollaboration(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   collaborationId: string,
   reason?: string,
 ): Promise<void> {
   return runTransaction(context, async (context) => {
-    const state = await lockCollaborationAsMember(context, viewer.id, collaborationId);
+    const state = await lockCollaborationAsMember(context, viewerId, collaborationId);
     if (state.collaboration.status === 'cancelled') {
       return;
     }
     assertActionAllowed(state, 'cancel');
     await cancelLockedCollaboration(context, state.collaboration, {
-      cancelledById: viewer.id,
+      cancelledById: viewerId,
       reason,
     });
   });

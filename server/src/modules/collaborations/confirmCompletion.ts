@@ -55,19 +55,19 @@ async function completeLockedCollaboration(
 /** Records the viewer's confirmation; the second one completes the work. A repeat changes nothing. */
 export function confirmCompletion(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   collaborationId: string,
 ): Promise<void> {
   return runTransaction(context, async (context) => {
-    const state = await lockCollaborationAsMember(context, viewer.id, collaborationId);
+    const state = await lockCollaborationAsMember(context, viewerId, collaborationId);
     const { collaboration, now } = state;
-    if (hasConfirmed(collaboration, viewer.id) && collaboration.status !== 'cancelled') {
+    if (hasConfirmed(collaboration, viewerId) && collaboration.status !== 'cancelled') {
       return;
     }
     assertActionAllowed(state, 'confirm');
-    await setConfirmation(context, collaboration, viewer.id, now);
+    await setConfirmation(context, collaboration, viewerId, now);
 
-    const partnerId = getPartnerId(collaboration, viewer.id);
+    const partnerId = getPartnerId(collaboration, viewerId);
     const isComplete = hasConfirmed(collaboration, partnerId);
     if (isComplete) {
       await completeLockedCollaboration(context, collaboration, now);
@@ -76,7 +76,7 @@ export function confirmCompletion(
       type: isComplete ? 'collaboration_completed' : 'confirmation_needed',
       refId: collaboration.id,
       taskId: collaboration.taskId,
-      actorId: viewer.id,
+      actorId: viewerId,
     });
   });
 }
@@ -84,16 +84,16 @@ export function confirmCompletion(
 /** A repeat changes nothing. */
 export function withdrawConfirmation(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   collaborationId: string,
 ): Promise<void> {
   return runTransaction(context, async (context) => {
-    const state = await lockCollaborationAsMember(context, viewer.id, collaborationId);
+    const state = await lockCollaborationAsMember(context, viewerId, collaborationId);
     const { collaboration } = state;
-    if (!hasConfirmed(collaboration, viewer.id)) {
+    if (!hasConfirmed(collaboration, viewerId)) {
       return;
     }
     assertActionAllowed(state, 'withdraw_confirmation');
-    await setConfirmation(context, collaboration, viewer.id, null);
+    await setConfirmation(context, collaboration, viewerId, null);
   });
 }

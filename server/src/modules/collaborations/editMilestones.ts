@@ -33,11 +33,11 @@ function runMilestoneEdit<Result>(
 /** Returns the id of the new milestone. */
 export function createMilestone(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   collaborationId: string,
   { id, title, dueDate, done, position }: NewMilestone,
 ): Promise<string> {
-  return runMilestoneEdit(context, viewer.id, collaborationId, async (context, record) => {
+  return runMilestoneEdit(context, viewerId, collaborationId, async (context, record) => {
     if (record.milestoneCount >= MAX_MILESTONE_COUNT) {
       throw new ApiError(
         'invalid_input',
@@ -72,26 +72,26 @@ export function createMilestone(
 
 export async function updateMilestone(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   milestoneId: string,
   changes: MilestoneChanges,
 ): Promise<Milestone> {
-  const { collaborationId } = await getMilestone(context, viewer.id, milestoneId);
-  return runMilestoneEdit(context, viewer.id, collaborationId, async (context) => {
+  const { collaborationId } = await getMilestone(context, viewerId, milestoneId);
+  return runMilestoneEdit(context, viewerId, collaborationId, async (context) => {
     if (Object.keys(changes).length > 0) {
       await context.db.update(milestones).set(changes).where(eq(milestones.id, milestoneId));
     }
-    return getMilestone(context, viewer.id, milestoneId);
+    return getMilestone(context, viewerId, milestoneId);
   });
 }
 
 export async function deleteMilestone(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   milestoneId: string,
 ): Promise<void> {
-  const { collaborationId } = await getMilestone(context, viewer.id, milestoneId);
-  await runMilestoneEdit(context, viewer.id, collaborationId, (context) =>
+  const { collaborationId } = await getMilestone(context, viewerId, milestoneId);
+  await runMilestoneEdit(context, viewerId, collaborationId, (context) =>
     context.db.delete(milestones).where(eq(milestones.id, milestoneId)),
   );
 }

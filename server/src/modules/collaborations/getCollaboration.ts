@@ -21,33 +21,33 @@ function getPartnerReviewStatus(record: CollaborationRecord): Collaboration['par
 /** Only the two members can read a collaboration. A block, suspension or deletion keeps it readable. */
 export async function getCollaboration(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   collaborationId: string,
 ): Promise<Collaboration> {
-  const record = await getCollaborationRecord(context, viewer.id, collaborationId);
+  const record = await getCollaborationRecord(context, viewerId, collaborationId);
   const { collaboration } = record;
   const common = buildCommonProperties(record);
   const isOwner = common.viewerRole === 'owner';
   const milestones = await listMilestones(context, collaborationId);
-  const visibleReviews = await listCollaborationReviews(context, viewer.id, collaborationId);
+  const visibleReviews = await listCollaborationReviews(context, viewerId, collaborationId);
   return {
     ...common,
     proposalId: collaboration.proposalId,
-    ownerId: isOwner ? viewer.id : common.partner.id,
-    collaboratorId: isOwner ? common.partner.id : viewer.id,
+    ownerId: isOwner ? viewerId : common.partner.id,
+    collaboratorId: isOwner ? common.partner.id : viewerId,
     deliverables: collaboration.deliverables,
     approach: collaboration.approach,
     terms: collaboration.terms,
     milestones,
     cancellation: collaboration.cancelledAt && {
-      isByViewer: collaboration.cancelledById === viewer.id,
+      isByViewer: collaboration.cancelledById === viewerId,
       reason: collaboration.cancellationReason,
     },
     isTaskVisible: record.isTaskVisible,
     isPartnerVisible: record.isPartnerVisible,
     isPartnerSuspended: record.partner.suspendedAt !== null && record.partner.deletedAt === null,
-    viewerReview: visibleReviews.find((review) => review.subjectId !== viewer.id) ?? null,
-    partnerReview: visibleReviews.find((review) => review.subjectId === viewer.id) ?? null,
+    viewerReview: visibleReviews.find((review) => review.subjectId !== viewerId) ?? null,
+    partnerReview: visibleReviews.find((review) => review.subjectId === viewerId) ?? null,
     partnerReviewStatus: getPartnerReviewStatus(record),
   };
 }

@@ -24,7 +24,7 @@ milestonesRouter.openapi(
   async (c) => {
     const { viewer } = c.var;
     const milestoneId = await createOnce(c, (context) =>
-      createMilestone(context, viewer, c.req.valid('param').id, c.req.valid('json')),
+      createMilestone(context, viewer.id, c.req.valid('param').id, c.req.valid('json')),
     );
     return c.json(await getMilestone(c.var.context, viewer.id, milestoneId), 201);
   },
@@ -43,7 +43,7 @@ milestonesRouter.openapi(
   async (c) => {
     const { context, viewer } = c.var;
     const { id } = c.req.valid('param');
-    return c.json(await updateMilestone(context, viewer, id, c.req.valid('json')), 200);
+    return c.json(await updateMilestone(context, viewer.id, id, c.req.valid('json')), 200);
   },
 );
 
@@ -58,7 +58,7 @@ milestonesRouter.openapi(
     responses: { 204: { description: 'The milestone was deleted' } },
   }),
   async (c) => {
-    await deleteMilestone(c.var.context, c.var.viewer, c.req.valid('param').id);
+    await deleteMilestone(c.var.context, c.var.viewer.id, c.req.valid('param').id);
     return c.body(null, 204);
   },
 );

@@ -47,7 +47,7 @@ collaborationsRouter.openapi(
     responses: collaborationResponses,
   }),
   async (c) =>
-    c.json(await getCollaboration(c.var.context, c.var.viewer, c.req.valid('param').id), 200),
+    c.json(await getCollaboration(c.var.context, c.var.viewer.id, c.req.valid('param').id), 200),
 );
 
 collaborationsRouter.openapi(
@@ -63,8 +63,8 @@ collaborationsRouter.openapi(
   async (c) => {
     const { context, viewer } = c.var;
     const { id } = c.req.valid('param');
-    await confirmCompletion(context, viewer, id);
-    return c.json(await getCollaboration(context, viewer, id), 200);
+    await confirmCompletion(context, viewer.id, id);
+    return c.json(await getCollaboration(context, viewer.id, id), 200);
   },
 );
 
@@ -81,8 +81,8 @@ collaborationsRouter.openapi(
   async (c) => {
     const { context, viewer } = c.var;
     const { id } = c.req.valid('param');
-    await withdrawConfirmation(context, viewer, id);
-    return c.json(await getCollaboration(context, viewer, id), 200);
+    await withdrawConfirmation(context, viewer.id, id);
+    return c.json(await getCollaboration(context, viewer.id, id), 200);
   },
 );
 
@@ -102,8 +102,8 @@ collaborationsRouter.openapi(
   async (c) => {
     const { context, viewer } = c.var;
     const { id } = c.req.valid('param');
-    await cancelCollaboration(context, viewer, id, c.req.valid('json').reason);
-    return c.json(await getCollaboration(context, viewer, id), 200);
+    await cancelCollaboration(context, viewer.id, id, c.req.valid('json').reason);
+    return c.json(await getCollaboration(context, viewer.id, id), 200);
   },
 );
 

@@ -7,7 +7,8 @@ import {
   type Page,
   type PageRequest,
 } from '../../db/pagination.ts';
-import { addTaskSummaries, taskSummaryShape, type TaskViewer } from '../tasks/taskSummary.ts';
+import { addTaskSummaries, taskSummaryShape } from '../tasks/taskSummary.ts';
+import { getUserTagIds } from '../users/userTagIds.ts';
 import { rankFeed } from './rankFeed.ts';
 
 export const feedTaskSchema = z.object({ ...taskSummaryShape, score: z.int() }).openapi('FeedTask');
@@ -27,19 +28,20 @@ const feedCursorSchema = z.object({
 /** The cursor carries the first page's time, so that scores do not change between pages. */
 export async function getFeedPage(
   context: Context,
-  viewer: TaskViewer,
+  viewerId: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<FeedTask>> {
   const { rankedAt, after } =
     cursor === undefined
       ? { rankedAt: context.clock.now(), after: undefined }
       : decodeCursor(cursor, feedCursorSchema);
-  const rows = await rankFeed(context, { viewer, rankedAt, after, rowCount: limit + 1 });
+  const tagIds = await getUserTagIds(context, viewerId);
+  const rows = await rankFeed(context, { viewerId, tagIds, rankedAt, after, rowCount: limit + 1 });
   const page = buildPage(
     rows,
     limit,
     (row) => ({ rankedAt, after: row }),
     ({ id, score }) => ({ id, score }),
   );
-  return { ...page, items: await addTaskSummaries(context, viewer, page.items) };
+  return { ...page, items: await addTaskSummaries(context, viewerId, page.items) };
 }

@@ -3,9 +3,8 @@ import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { createBlock, createUser } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
-import { tags, tasks, type TagKind, type TaskRow } from '../../db/schema/index.ts';
+import { tags, tasks, users, type TagKind, type TaskRow } from '../../db/schema/index.ts';
 import { addMilliseconds, HOUR_MS } from '../../utils/time.ts';
-import type { TaskViewer } from '../tasks/taskSummary.ts';
 import { getFeedPage } from './getFeedPage.ts';
 
 const server = setUpTestServer();
@@ -89,12 +88,12 @@ async function replaceTasks(generatedTasks: GeneratedTask[]): Promise<void> {
 }
 
 /** Advances the clock between pages, which must not affect the result. */
-async function readAllPages(viewer: TaskViewer, limit: number): Promise<FeedEntry[]> {
+async function readAllPages(viewerId: string, limit: number): Promise<FeedEntry[]> {
   server.clock.freeze(NOW);
   const entries: FeedEntry[] = [];
   let cursor: string | undefined;
   do {
-    const page = await getFeedPage(server.context, viewer, { cursor, limit });
+    const page = await getFeedPage(server.context, viewerId, { cursor, limit });
     entries.push(...page.items.map(({ id, score }) => ({ id, score })));
     cursor = page.nextCursor ?? undefined;
     server.clock.advance(HOUR_MS);
@@ -134,14 +133,16 @@ it('getFeedPage equals the formula over all pages for any tasks, expertise and l
     fc.integer({ min: 1, max: 6 }),
     async (generatedTasks, expertise, limit) => {
       await replaceTasks(generatedTasks);
+      const { fieldIds, techniqueIds: methodIds, instrumentIds } = expertise;
+      await server.context.db
+        .update(users)
+        .set({ fieldIds, methodIds, instrumentIds })
+        .where(eq(users.id, viewer.id));
       const listedTasks = generatedTasks.filter(
         (task) => task.status === 'open' && task.ownerId === owner.id && !task.hiddenAt,
       );
 
-      const entries = await readAllPages(
-        { id: viewer.id, tagIds: Object.values(expertise).flat() },
-        limit,
-      );
+      const entries = await readAllPages(viewer.id, limit);
 
       expect(entries).toEqual(rankByFormula(listedTasks, expertise));
     },

@@ -11,7 +11,6 @@ import {
   TAG_WEIGHTS,
   type TagFrequency,
 } from '../tags/tagOverlap.ts';
-import type { TaskViewer } from '../tasks/taskSummary.ts';
 
 // The feed is ordered by score, then createdAt, then id, all descending. Scoring every open task is
 // too slow, so `rankFeed` reads three disjoint sets and skips the tasks that cannot reach the page.
@@ -31,7 +30,9 @@ export interface RankedTask {
 }
 
 export interface FeedRequest {
-  viewer: TaskViewer;
+  viewerId: string;
+  /** The viewer's fields, methods and instruments. */
+  tagIds: number[];
   /** The instant at which recency is judged. Tasks published after it are left out. */
   rankedAt: Date;
   /** The last task of the previous page. */
@@ -43,12 +44,12 @@ function getRecencyCutoff({ rankedAt }: FeedRequest): Date {
   return addMilliseconds(rankedAt, -RECENCY_WINDOW_MS);
 }
 
-function isCandidate({ viewer, rankedAt }: FeedRequest): SQL | undefined {
+function isCandidate({ viewerId, rankedAt }: FeedRequest): SQL | undefined {
   return and(
     sql`${tasks.status} = 'open'`,
-    ne(tasks.ownerId, viewer.id),
+    ne(tasks.ownerId, viewerId),
     lte(tasks.createdAt, rankedAt),
-    isTaskListed(viewer.id),
+    isTaskListed(viewerId),
   );
 }
 
@@ -74,11 +75,8 @@ function rankRecentMatches(context: Context, request: FeedRequest): Promise<Rank
   return selectTopScores(
     context,
     request,
-    sql<number>`${selectOverlapScore(TAG_COLUMNS, request.viewer.tagIds)} + ${RECENCY_BONUS}`,
-    and(
-      gte(tasks.createdAt, getRecencyCutoff(request)),
-      hasAnyTag(tasks.tagIds, request.viewer.tagIds),
-    ),
+    sql<number>`${selectOverlapScore(TAG_COLUMNS, request.tagIds)} + ${RECENCY_BONUS}`,
+    and(gte(tasks.createdAt, getRecencyCutoff(request)), hasAnyTag(tasks.tagIds, request.tagIds)),
   );
 }
 
@@ -107,12 +105,12 @@ async function rankOlderMatches(
   request: FeedRequest,
   threshold: number,
 ): Promise<RankedTask[]> {
-  const viewerTags = await selectTagFrequencies(context, request.viewer.tagIds);
+  const viewerTags = await selectTagFrequencies(context, request.tagIds);
   const candidateConditions = getCandidateConditions(viewerTags, threshold);
   if (candidateConditions.length === 0) {
     return [];
   }
-  const score = selectOverlapScore(TAG_COLUMNS, request.viewer.tagIds);
+  const score = selectOverlapScore(TAG_COLUMNS, request.tagIds);
   return selectTopScores(
     context,
     request,
@@ -137,7 +135,7 @@ async function rankMatches(context: Context, request: FeedRequest): Promise<Rank
 
 /** Without overlap the score is the recency bonus or 0, so the order by score is newest first. */
 function rankNonMatches(context: Context, request: FeedRequest): Promise<RankedTask[]> {
-  const { viewer, after, rowCount } = request;
+  const { tagIds, after, rowCount } = request;
   const isRecent = gte(tasks.createdAt, getRecencyCutoff(request));
   return context.db
     .select({
@@ -149,7 +147,7 @@ function rankNonMatches(context: Context, request: FeedRequest): Promise<RankedT
     .where(
       and(
         isCandidate(request),
-        sql`not ${hasAnyTag(tasks.tagIds, viewer.tagIds)}`,
+        sql`not ${hasAnyTag(tasks.tagIds, tagIds)}`,
         after && sql`(${tasks.createdAt}, ${tasks.id}) < (${after.createdAt}, ${after.id})`,
       ),
     )

@@ -14,5 +14,5 @@ feedRouter.openapi(
     request: { query: pageQuerySchema },
     responses: { 200: describeJson(createPageSchema(feedTaskSchema), 'A page of ranked tasks') },
   }),
-  async (c) => c.json(await getFeedPage(c.var.context, c.var.viewer, c.req.valid('query')), 200),
+  async (c) => c.json(await getFeedPage(c.var.context, c.var.viewer.id, c.req.valid('query')), 200),
 );

@@ -43,7 +43,7 @@ async function findNewMatches(context: Context, user: UserRow, now: Date): Promi
     )
     .orderBy(desc(score), desc(tasks.createdAt), desc(tasks.id))
     .limit(MAX_LISTED_TASKS);
-  return addTaskSummaries(context, user, rows);
+  return addTaskSummaries(context, user.id, rows);
 }
 
 function buildContent(config: Config, matches: TaskSummary[]): EmailContent {

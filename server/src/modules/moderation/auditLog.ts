@@ -50,8 +50,8 @@ export async function getAuditPage(
 
 export function listAuditLog(
   context: Context,
-  moderator: { id: string },
+  viewerId: string,
   request: PageRequest,
 ): Promise<Page<AuditEntry>> {
-  return getAuditPage(context, not(isOwnCase(moderator.id, moderationActions)), request);
+  return getAuditPage(context, not(isOwnCase(viewerId, moderationActions)), request);
 }

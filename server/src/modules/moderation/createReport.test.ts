@@ -161,7 +161,7 @@ test('createReport captures a message with the five before it and no others', as
 
   const moderationCase = await getCase(
     server.context,
-    await createModerator(server.context),
+    (await createModerator(server.context)).id,
     target,
   );
   expect(moderationCase.reports[0]?.snapshot?.messages).toMatchObject([

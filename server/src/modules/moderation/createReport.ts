@@ -29,22 +29,22 @@ async function copyReportedAttachment({ db }: Context, report: ReportRow): Promi
 /** Returns the report's id. */
 export function createReport(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   input: ReportInput,
 ): Promise<string> {
   const { targetType, targetId, reason, details } = input;
   return runTransaction(context, async (context) => {
-    const { authorId } = await captureTarget(context, viewer.id, input);
-    if (authorId === viewer.id) {
+    const { authorId } = await captureTarget(context, viewerId, input);
+    if (authorId === viewerId) {
       throw new ApiError('forbidden', 'You can’t report your own content');
     }
     // The author's lock orders this report against the deletion of their account.
-    await lockActor(context, viewer.id, authorId ? [authorId] : []);
-    const { snapshot, affectedUserId } = await captureTarget(context, viewer.id, input);
+    await lockActor(context, viewerId, authorId ? [authorId] : []);
+    const { snapshot, affectedUserId } = await captureTarget(context, viewerId, input);
     const [report] = await context.db
       .insert(reports)
       .values({
-        reporterId: viewer.id,
+        reporterId: viewerId,
         targetType,
         targetId,
         targetUserId: authorId,
@@ -58,10 +58,10 @@ export function createReport(
       .returning();
     if (!report) {
       throw new ApiError('conflict', 'You’ve already reported this. We’ll tell you the outcome.', {
-        detail: `user ${viewer.id} has an open report of ${targetType} ${targetId}`,
+        detail: `user ${viewerId} has an open report of ${targetType} ${targetId}`,
       });
     }
-    await consumeRateLimit(context, 'reports', viewer.id);
+    await consumeRateLimit(context, 'reports', viewerId);
     if (targetType === 'message') {
       await copyReportedAttachment(context, report);
     }
@@ -72,13 +72,13 @@ export function createReport(
 
 export async function getOwnReport(
   { db }: Context,
-  viewer: { id: string },
+  viewerId: string,
   reportId: string,
 ): Promise<Report> {
   const viewerBlock = db
     .select()
     .from(blocks)
-    .where(and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, users.id)));
+    .where(and(eq(blocks.blockerId, viewerId), eq(blocks.blockedId, users.id)));
   const row = getFirstRow(
     await db
       .select({
@@ -95,7 +95,7 @@ export async function getOwnReport(
         users,
         and(eq(users.id, reports.targetUserId), isNull(users.deletedAt), notExists(viewerBlock)),
       )
-      .where(and(eq(reports.id, reportId), eq(reports.reporterId, viewer.id))),
+      .where(and(eq(reports.id, reportId), eq(reports.reporterId, viewerId))),
   );
   return { ...row, createdAt: row.createdAt.toISOString() };
 }

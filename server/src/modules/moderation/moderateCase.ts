@@ -114,12 +114,12 @@ async function applyAction(
 
 function decideCase(
   context: Context,
-  moderator: { id: string },
+  viewerId: string,
   reportId: string,
   { action, reason }: Decision,
 ): Promise<Target> {
   return runTransaction(context, async (context) => {
-    const report = await lockCase(context, moderator.id, reportId);
+    const report = await lockCase(context, viewerId, reportId);
     const target = { targetType: report.targetType, targetId: report.targetId };
     const openCount = await context.db.$count(
       reports,
@@ -128,7 +128,7 @@ function decideCase(
     const state = await getCaseState(context, report, openCount > 0);
     const allowedActions = getCaseActions(state);
     if (!allowedActions.includes(action)) {
-      if (await isRepeatedAction(context, moderator.id, target, action)) {
+      if (await isRepeatedAction(context, viewerId, target, action)) {
         return target;
       }
       throw new ApiError('conflict', CASE_CHANGED_MESSAGE, {
@@ -141,7 +141,7 @@ function decideCase(
         .values({
           ...target,
           targetUserId: report.targetUserId,
-          moderatorId: moderator.id,
+          moderatorId: viewerId,
           action,
           reason,
           createdAt: context.clock.now(),
@@ -159,11 +159,11 @@ function decideCase(
  */
 export async function moderateCase(
   context: Context,
-  moderator: { id: string },
+  viewerId: string,
   reportId: string,
   decision: Decision,
 ): Promise<Target> {
-  const target = await decideCase(context, moderator, reportId, decision);
+  const target = await decideCase(context, viewerId, reportId, decision);
   // After the commit, because the decision does not lock the other moderators.
   await markResolvedReportsRead(context, target);
   return target;

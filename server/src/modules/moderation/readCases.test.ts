@@ -52,7 +52,7 @@ async function createFileCase(): Promise<FileCase> {
 
 test('listModerationCases groups the reports of one target', async () => {
   const { moderator, targetType, targetId } = await createOpenCase(server.context, 'task');
-  await createReport(server.context, await createUser(server.context), {
+  await createReport(server.context, (await createUser(server.context)).id, {
     targetType,
     targetId,
     reason: 'harassment',
@@ -67,7 +67,7 @@ test('listModerationCases groups the reports of one target', async () => {
 
 test('listModerationCases moves a decided case from open to resolved', async () => {
   const { moderator, reportId } = await createOpenCase(server.context, 'task');
-  await moderateCase(server.context, moderator, reportId, DISMISSAL);
+  await moderateCase(server.context, moderator.id, reportId, DISMISSAL);
 
   const open = await server.as(moderator).get('/moderation/reports?status=open');
   const resolved = await server.as(moderator).get('/moderation/reports?status=resolved');
@@ -78,7 +78,7 @@ test('listModerationCases moves a decided case from open to resolved', async () 
 
 test('listModerationCases lists a case only as open when it is reported again', async () => {
   const fixture = await createOpenCase(server.context, 'task');
-  await moderateCase(server.context, fixture.moderator, fixture.reportId, DISMISSAL);
+  await moderateCase(server.context, fixture.moderator.id, fixture.reportId, DISMISSAL);
   await createSpamReport(server.context, fixture.reader, fixture);
 
   const open = await server.as(fixture.moderator).get('/moderation/reports?status=open');
@@ -103,7 +103,7 @@ test('listModerationCases pages newest first', async () => {
 
 test('staff reads omit a case when the moderator is its author', async () => {
   const { moderator, author, reportId, casePath } = await createOpenCase(server.context, 'task');
-  await moderateCase(server.context, moderator, reportId, DISMISSAL);
+  await moderateCase(server.context, moderator.id, reportId, DISMISSAL);
   await setModeratorRole(server.context, author.email, true);
 
   expect((await server.as(author).get('/moderation/reports?status=resolved')).body.items).toEqual(
@@ -123,8 +123,8 @@ test('listModerationCases omits a review when the moderator is its subject', asy
 
 test('listAuditLog pages the actions with their moderator and reason, newest first', async () => {
   const { moderator, author, reportId } = await createOpenCase(server.context, 'task');
-  await moderateCase(server.context, moderator, reportId, { action: 'hide', reason: 'Spam.' });
-  await moderateCase(server.context, moderator, reportId, {
+  await moderateCase(server.context, moderator.id, reportId, { action: 'hide', reason: 'Spam.' });
+  await moderateCase(server.context, moderator.id, reportId, {
     action: 'restore',
     reason: 'A mistake.',
   });
@@ -168,13 +168,13 @@ test.each([
       server.context,
       'task',
     );
-    await moderateCase(server.context, moderator, reportId, DISMISSAL);
+    await moderateCase(server.context, moderator.id, reportId, DISMISSAL);
     server.clock.advance(dayCount * DAY_MS);
 
     await eraseExpiredSnapshots(server.context);
 
     expect(
-      (await getCase(server.context, moderator, { targetType, targetId })).reports,
+      (await getCase(server.context, moderator.id, { targetType, targetId })).reports,
     ).toMatchObject([expected]);
   },
 );
@@ -185,14 +185,14 @@ test('eraseExpiredSnapshots keeps the file of an open report, however old', asyn
 
   await eraseExpiredSnapshots(server.context);
 
-  expect(String((await getReportedAttachment(server.context, moderator, reportId)).content)).toBe(
-    'reported.txt',
-  );
+  expect(
+    String((await getReportedAttachment(server.context, moderator.id, reportId)).content),
+  ).toBe('reported.txt');
 });
 
 test('eraseExpiredSnapshots deletes the copy of a reported file', async () => {
   const { moderator, reportId } = await createFileCase();
-  await moderateCase(server.context, moderator, reportId, DISMISSAL);
+  await moderateCase(server.context, moderator.id, reportId, DISMISSAL);
   server.clock.advance(90 * DAY_MS);
 
   await eraseExpiredSnapshots(server.context);

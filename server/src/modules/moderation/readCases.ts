@@ -99,14 +99,14 @@ function buildCaseSummary({
 /** Lists the cases with `status`, most recently reported or resolved first. */
 export async function listCases(
   context: Context,
-  moderator: { id: string },
+  viewerId: string,
   { status, cursor, limit }: CaseQuery,
 ): Promise<Page<CaseSummary>> {
   const condition = and(
     eq(reports.status, status),
     isAfterTimeCursor(cursor, changedAt, reports.id),
   );
-  const rows = await selectCases(context, moderator.id, condition, limit + 1);
+  const rows = await selectCases(context, viewerId, condition, limit + 1);
   return buildPage(
     rows,
     limit,
@@ -136,10 +136,10 @@ async function listCaseReports(context: Context, target: Target): Promise<CaseRe
 
 export async function getCase(
   context: Context,
-  moderator: { id: string },
+  viewerId: string,
   target: Target,
 ): Promise<ModerationCase> {
-  const [row] = await selectCases(context, moderator.id, isSameTarget(reports, target), 1);
+  const [row] = await selectCases(context, viewerId, isSameTarget(reports, target), 1);
   if (!row) {
     throw createNotFoundError('case', target.targetId);
   }
@@ -161,14 +161,14 @@ export async function getCase(
 /** Returns the file of the reported message. The files of the messages before it are not stored. */
 export async function getReportedAttachment(
   context: Context,
-  moderator: { id: string },
+  viewerId: string,
   reportId: string,
 ): Promise<{ attachment: Attachment; content: Buffer }> {
   const [row] = await context.db
     .select({ report: reports, content: reportAttachments.content })
     .from(reports)
     .innerJoin(reportAttachments, eq(reportAttachments.reportId, reports.id))
-    .where(and(eq(reports.id, reportId), not(isOwnCase(moderator.id, reports))));
+    .where(and(eq(reports.id, reportId), not(isOwnCase(viewerId, reports))));
   const attachment =
     row && parseSnapshot(row.report)?.messages.find((message) => message.isReported)?.attachment;
   if (!attachment) {

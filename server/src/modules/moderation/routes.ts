@@ -33,8 +33,10 @@ moderationRouter.openapi(
   }),
   async (c) => {
     const { context, viewer } = c.var;
-    const id = await createOnce(c, (context) => createReport(context, viewer, c.req.valid('json')));
-    return c.json(await getOwnReport(context, viewer, id), 201);
+    const id = await createOnce(c, (context) =>
+      createReport(context, viewer.id, c.req.valid('json')),
+    );
+    return c.json(await getOwnReport(context, viewer.id, id), 201);
   },
 );
 
@@ -48,7 +50,7 @@ moderationRouter.openapi(
     request: { query: caseQuerySchema },
     responses: { 200: describeJson(casePageSchema, 'The cases that do not involve the viewer') },
   }),
-  async (c) => c.json(await listCases(c.var.context, c.var.viewer, c.req.valid('query')), 200),
+  async (c) => c.json(await listCases(c.var.context, c.var.viewer.id, c.req.valid('query')), 200),
 );
 
 moderationRouter.openapi(
@@ -61,7 +63,7 @@ moderationRouter.openapi(
     request: { params: targetSchema },
     responses: { 200: describeJson(caseSchema, 'The case') },
   }),
-  async (c) => c.json(await getCase(c.var.context, c.var.viewer, c.req.valid('param')), 200),
+  async (c) => c.json(await getCase(c.var.context, c.var.viewer.id, c.req.valid('param')), 200),
 );
 
 moderationRouter.openapi(
@@ -78,11 +80,11 @@ moderationRouter.openapi(
     const { context, viewer } = c.var;
     const target = await moderateCase(
       context,
-      viewer,
+      viewer.id,
       c.req.valid('param').id,
       c.req.valid('json'),
     );
-    return c.json(await getCase(context, viewer, target), 200);
+    return c.json(await getCase(context, viewer.id, target), 200);
   },
 );
 
@@ -100,11 +102,11 @@ moderationRouter.openapi(
     const { context, viewer } = c.var;
     const target = await moderateCase(
       context,
-      viewer,
+      viewer.id,
       c.req.valid('param').id,
       c.req.valid('json'),
     );
-    return c.json(await getCase(context, viewer, target), 200);
+    return c.json(await getCase(context, viewer.id, target), 200);
   },
 );
 
@@ -129,7 +131,7 @@ moderationRouter.openapi(
     const { context, viewer } = c.var;
     const { attachment, content } = await getReportedAttachment(
       context,
-      viewer,
+      viewer.id,
       c.req.valid('param').id,
     );
     return c.body(new Uint8Array(content), 200, {
@@ -151,5 +153,6 @@ moderationRouter.openapi(
       200: describeJson(auditPageSchema, 'The actions on cases that do not involve the viewer'),
     },
   }),
-  async (c) => c.json(await listAuditLog(c.var.context, c.var.viewer, c.req.valid('query')), 200),
+  async (c) =>
+    c.json(await listAuditLog(c.var.context, c.var.viewer.id, c.req.valid('query')), 200),
 );

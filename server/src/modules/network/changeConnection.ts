@@ -42,13 +42,13 @@ async function lockConnection(
 /** Applies `action` for the viewer. Repeating an action that has succeeded does nothing. */
 export function changeConnection(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   connectionId: string,
   action: ConnectionAction,
 ): Promise<void> {
   return runTransaction(context, async (context) => {
-    const row = await lockConnection(context, viewer.id, connectionId);
-    const state = row && getConnectionState(row, viewer.id);
+    const row = await lockConnection(context, viewerId, connectionId);
+    const state = row && getConnectionState(row, viewerId);
     if (!row || !state) {
       // The other three actions aim at the row's absence, which already holds.
       if (action === 'accept') {
@@ -56,7 +56,7 @@ export function changeConnection(
       }
       return;
     }
-    if (action === 'accept' && row.status === 'accepted' && row.addresseeId === viewer.id) {
+    if (action === 'accept' && row.status === 'accepted' && row.addresseeId === viewerId) {
       return;
     }
     assertConnectionAction(state, action);

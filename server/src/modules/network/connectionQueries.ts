@@ -36,11 +36,11 @@ export function selectConnections(
 
 export async function getConnection(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   connectionId: string,
 ): Promise<Connection> {
-  const [row] = await selectConnections(context, viewer.id, eq(connections.id, connectionId), 1);
-  const state = row && getConnectionState(row.connection, viewer.id);
+  const [row] = await selectConnections(context, viewerId, eq(connections.id, connectionId), 1);
+  const state = row && getConnectionState(row.connection, viewerId);
   if (!row || !state) {
     throw createNotFoundError('request', connectionId);
   }
@@ -49,15 +49,15 @@ export async function getConnection(
 
 export async function listConnections(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   { filter, cursor, limit }: PageRequest & { filter: ConnectionFilter },
 ): Promise<Page<Connection>> {
   const condition = and(
-    matchesConnectionFilter(viewer.id, filter),
+    matchesConnectionFilter(viewerId, filter),
     isAfterTimeCursor(cursor, connections.createdAt, connections.id),
   );
   return buildPage(
-    await selectConnections(context, viewer.id, condition, limit + 1),
+    await selectConnections(context, viewerId, condition, limit + 1),
     limit,
     ({ connection }) => [connection.createdAt, connection.id],
     (row) => ({
@@ -67,13 +67,10 @@ export async function listConnections(
   );
 }
 
-export async function getNetworkCounts(
-  context: Context,
-  viewer: { id: string },
-): Promise<NetworkCounts> {
-  const isListed = isUserListed(viewer.id, selectOtherMemberId(viewer.id));
+export async function getNetworkCounts(context: Context, viewerId: string): Promise<NetworkCounts> {
+  const isListed = isUserListed(viewerId, selectOtherMemberId(viewerId));
   const countConnections = (filter: ConnectionFilter): Promise<number> =>
-    context.db.$count(connections, and(matchesConnectionFilter(viewer.id, filter), isListed));
+    context.db.$count(connections, and(matchesConnectionFilter(viewerId, filter), isListed));
   return {
     connectionCount: await countConnections('accepted'),
     incomingCount: await countConnections('incoming'),

@@ -16,7 +16,7 @@ followRouter.openapi(
     responses: { 204: { description: 'The viewer follows the user' } },
   }),
   async (c) => {
-    await followUser(c.var.context, c.var.viewer, c.req.valid('param').id);
+    await followUser(c.var.context, c.var.viewer.id, c.req.valid('param').id);
     return c.body(null, 204);
   },
 );
@@ -32,7 +32,7 @@ followRouter.openapi(
     responses: { 204: { description: 'The viewer does not follow the user' } },
   }),
   async (c) => {
-    await unfollowUser(c.var.context, c.var.viewer, c.req.valid('param').id);
+    await unfollowUser(c.var.context, c.var.viewer.id, c.req.valid('param').id);
     return c.body(null, 204);
   },
 );
@@ -48,7 +48,10 @@ followRouter.openapi(
     responses: { 200: describeJson(followPageSchema, 'Followers, newest first') },
   }),
   async (c) =>
-    c.json(await listFollows(c.var.context, c.var.viewer, 'followers', c.req.valid('query')), 200),
+    c.json(
+      await listFollows(c.var.context, c.var.viewer.id, 'followers', c.req.valid('query')),
+      200,
+    ),
 );
 
 followRouter.openapi(
@@ -62,5 +65,8 @@ followRouter.openapi(
     responses: { 200: describeJson(followPageSchema, 'Followed users, newest first') },
   }),
   async (c) =>
-    c.json(await listFollows(c.var.context, c.var.viewer, 'following', c.req.valid('query')), 200),
+    c.json(
+      await listFollows(c.var.context, c.var.viewer.id, 'following', c.req.valid('query')),
+      200,
+    ),
 );

@@ -47,42 +47,38 @@ export async function deleteFollow(
   }
 }
 
-export function followUser(
-  context: Context,
-  viewer: { id: string },
-  followeeId: string,
-): Promise<void> {
+export function followUser(context: Context, viewerId: string, followeeId: string): Promise<void> {
   return runTransaction(context, async (context) => {
-    await lockActor(context, viewer.id, [followeeId]);
-    if (followeeId === viewer.id) {
+    await lockActor(context, viewerId, [followeeId]);
+    if (followeeId === viewerId) {
       throw new ApiError('forbidden', 'You cannot follow yourself');
     }
-    await assertUserVisible(context, viewer.id, followeeId);
+    await assertUserVisible(context, viewerId, followeeId);
     const { rowCount } = await context.db
       .insert(follows)
-      .values({ followerId: viewer.id, followeeId, createdAt: context.clock.now() })
+      .values({ followerId: viewerId, followeeId, createdAt: context.clock.now() })
       .onConflictDoNothing();
     if (rowCount === 1) {
-      await adjustFollowCounts(context, viewer.id, followeeId, 1);
+      await adjustFollowCounts(context, viewerId, followeeId, 1);
     }
   });
 }
 
 export function unfollowUser(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   followeeId: string,
 ): Promise<void> {
   return runTransaction(context, async (context) => {
-    await lockActor(context, viewer.id, [followeeId]);
-    await deleteFollow(context, viewer.id, followeeId);
+    await lockActor(context, viewerId, [followeeId]);
+    await deleteFollow(context, viewerId, followeeId);
   });
 }
 
 /** Lists the viewer's followers, or the users whom the viewer follows, newest first. */
 export async function listFollows(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   direction: 'followers' | 'following',
   { cursor, limit }: PageRequest,
 ): Promise<Page<Follow>> {
@@ -94,14 +90,14 @@ export async function listFollows(
     .select({
       user: userSummaryColumns,
       createdAt: follows.createdAt,
-      isFollowing: selectIsFollowing(viewer.id, users.id),
+      isFollowing: selectIsFollowing(viewerId, users.id),
     })
     .from(follows)
     .innerJoin(users, eq(users.id, otherColumn))
     .where(
       and(
-        eq(viewerColumn, viewer.id),
-        isUserListed(viewer.id, otherColumn),
+        eq(viewerColumn, viewerId),
+        isUserListed(viewerId, otherColumn),
         isAfterTimeCursor(cursor, follows.createdAt, otherColumn),
       ),
     )

@@ -73,23 +73,23 @@ async function createRequest(
 /** Returns the id of the pair's row. Crossed requests accept each other. */
 export function requestConnection(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   addresseeId: string,
 ): Promise<string> {
   return runTransaction(context, async (context) => {
-    const requester = await lockActor(context, viewer.id, [addresseeId]);
-    if (addresseeId === viewer.id) {
+    const requester = await lockActor(context, viewerId, [addresseeId]);
+    if (addresseeId === viewerId) {
       throw new ApiError('forbidden', 'You cannot connect with yourself');
     }
-    await assertUserVisible(context, viewer.id, addresseeId);
+    await assertUserVisible(context, viewerId, addresseeId);
     const [row] = await context.db
       .select()
       .from(connections)
-      .where(isConnectionBetween(viewer.id, addresseeId));
+      .where(isConnectionBetween(viewerId, addresseeId));
     if (!row || row.withdrawnAt) {
       return createRequest(context, requester, addresseeId, row);
     }
-    if (row.status !== 'accepted' && row.addresseeId === viewer.id) {
+    if (row.status !== 'accepted' && row.addresseeId === viewerId) {
       await acceptLockedRequest(context, row);
     } else if (row.status === 'declined' && !isInCooldown(context, row)) {
       await context.db

@@ -28,7 +28,7 @@ networkRouter.openapi(
     responses: { 200: describeJson(connectionPageSchema, 'Connections, newest first') },
   }),
   async (c) =>
-    c.json(await listConnections(c.var.context, c.var.viewer, c.req.valid('query')), 200),
+    c.json(await listConnections(c.var.context, c.var.viewer.id, c.req.valid('query')), 200),
 );
 
 networkRouter.openapi(
@@ -40,7 +40,7 @@ networkRouter.openapi(
     access: 'member',
     responses: { 200: describeJson(networkCountsSchema, 'The counts') },
   }),
-  async (c) => c.json(await getNetworkCounts(c.var.context, c.var.viewer), 200),
+  async (c) => c.json(await getNetworkCounts(c.var.context, c.var.viewer.id), 200),
 );
 
 networkRouter.openapi(
@@ -55,9 +55,9 @@ networkRouter.openapi(
   }),
   async (c) => {
     const id = await createOnce(c, (context) =>
-      requestConnection(context, c.var.viewer, c.req.valid('json').addresseeId),
+      requestConnection(context, c.var.viewer.id, c.req.valid('json').addresseeId),
     );
-    return c.json(await getConnection(c.var.context, c.var.viewer, id), 201);
+    return c.json(await getConnection(c.var.context, c.var.viewer.id, id), 201);
   },
 );
 
@@ -73,8 +73,8 @@ networkRouter.openapi(
   }),
   async (c) => {
     const { id } = c.req.valid('param');
-    await changeConnection(c.var.context, c.var.viewer, id, 'accept');
-    return c.json(await getConnection(c.var.context, c.var.viewer, id), 200);
+    await changeConnection(c.var.context, c.var.viewer.id, id, 'accept');
+    return c.json(await getConnection(c.var.context, c.var.viewer.id, id), 200);
   },
 );
 
@@ -89,7 +89,7 @@ networkRouter.openapi(
     responses: { 204: { description: 'The request is no longer incoming' } },
   }),
   async (c) => {
-    await changeConnection(c.var.context, c.var.viewer, c.req.valid('param').id, 'decline');
+    await changeConnection(c.var.context, c.var.viewer.id, c.req.valid('param').id, 'decline');
     return c.body(null, 204);
   },
 );
@@ -105,7 +105,7 @@ networkRouter.openapi(
     responses: { 204: { description: 'The request is no longer outgoing' } },
   }),
   async (c) => {
-    await changeConnection(c.var.context, c.var.viewer, c.req.valid('param').id, 'withdraw');
+    await changeConnection(c.var.context, c.var.viewer.id, c.req.valid('param').id, 'withdraw');
     return c.body(null, 204);
   },
 );
@@ -121,7 +121,7 @@ networkRouter.openapi(
     responses: { 204: { description: 'The users are not connected' } },
   }),
   async (c) => {
-    await changeConnection(c.var.context, c.var.viewer, c.req.valid('param').id, 'remove');
+    await changeConnection(c.var.context, c.var.viewer.id, c.req.valid('param').id, 'remove');
     return c.body(null, 204);
   },
 );

@@ -3,9 +3,9 @@ import type { Context } from '../../context.ts';
 import { connections, users } from '../../db/schema/index.ts';
 import { isUserVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
-import type { Viewer } from '../../http/viewer.ts';
 import { getConnectionState, isConnectionBetween } from '../network/connectionState.ts';
 import { selectIsFollowing } from '../network/follows.ts';
+import { selectUserTagIds } from '../users/userTagIds.ts';
 import { listEducation } from './education.ts';
 import { getProfileActions } from './profileActions.ts';
 import { buildProfileDetails, profileDetailsColumns } from './profileDetails.ts';
@@ -13,28 +13,29 @@ import type { Profile } from './schemas.ts';
 
 export async function getProfile(
   context: Context,
-  viewer: Viewer,
+  viewerId: string,
   userId: string,
 ): Promise<Profile> {
   const [row] = await context.db
     .select({
       ...profileDetailsColumns,
+      viewerTagIds: selectUserTagIds(viewerId),
       connection: connections,
-      isFollowing: selectIsFollowing(viewer.id, userId),
-      followsViewer: selectIsFollowing(userId, viewer.id),
+      isFollowing: selectIsFollowing(viewerId, userId),
+      followsViewer: selectIsFollowing(userId, viewerId),
     })
     .from(users)
-    .leftJoin(connections, isConnectionBetween(viewer.id, userId))
-    .where(and(eq(users.id, userId), isUserVisible(viewer.id, users.id)));
+    .leftJoin(connections, isConnectionBetween(viewerId, userId))
+    .where(and(eq(users.id, userId), isUserVisible(viewerId, users.id)));
   if (!row) {
     throw createNotFoundError('profile', userId);
   }
   const { user, isFollowing, followsViewer } = row;
-  const isSelf = userId === viewer.id;
-  const connection = row.connection && getConnectionState(row.connection, viewer.id);
+  const isSelf = userId === viewerId;
+  const connection = row.connection && getConnectionState(row.connection, viewerId);
   // `users.tagIds` concatenates the three lists in this order.
   const sharedTags = [...row.fields, ...row.methods, ...row.instruments].filter(
-    (_, index) => !isSelf && viewer.tagIds.some((tagId) => tagId === user.tagIds[index]),
+    (_, index) => !isSelf && row.viewerTagIds.some((tagId) => tagId === user.tagIds[index]),
   );
   return {
     ...buildProfileDetails(row, await listEducation(context, userId)),

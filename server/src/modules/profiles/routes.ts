@@ -30,7 +30,7 @@ profilesRouter.openapi(
     responses: { 200: describeJson(meSchema, 'The signed-in user') },
   }),
   async (c) => {
-    await updateProfile(c.var.context, c.var.viewer, c.req.valid('json'));
+    await updateProfile(c.var.context, c.var.viewer.id, c.req.valid('json'));
     return c.json(await getMe(c.var.context, c.var.viewer.id), 200);
   },
 );
@@ -45,5 +45,6 @@ profilesRouter.openapi(
     request: { params: idParamsSchema },
     responses: { 200: describeJson(profileSchema, 'The profile') },
   }),
-  async (c) => c.json(await getProfile(c.var.context, c.var.viewer, c.req.valid('param').id), 200),
+  async (c) =>
+    c.json(await getProfile(c.var.context, c.var.viewer.id, c.req.valid('param').id), 200),
 );

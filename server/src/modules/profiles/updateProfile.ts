@@ -35,11 +35,11 @@ function resolveEmailDomain(user: UserRow, showsEmailDomain: boolean | undefined
 /** Changes the properties in `update`. The profile is complete once it has a name and a field. */
 export function updateProfile(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   update: ProfileUpdate,
 ): Promise<void> {
   return runTransaction(context, async (context) => {
-    const user = await lockActor(context, viewer.id);
+    const user = await lockActor(context, viewerId);
     const { fields, methods, instruments, skills, capabilities, education } = update;
     const displayName = update.displayName ?? user.displayName;
     const fieldIds = fields ? await resolveTags(context, 'field', fields, 'fields') : user.fieldIds;

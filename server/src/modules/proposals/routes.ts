@@ -124,7 +124,7 @@ proposalsRouter.openapi(
       c.req.valid('param').id,
       c.req.valid('json').version,
     );
-    return c.json(await getCollaboration(context, viewer, id), 200);
+    return c.json(await getCollaboration(context, viewer.id, id), 200);
   },
 );
 

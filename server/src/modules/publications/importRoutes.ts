@@ -35,7 +35,7 @@ importRouter.openapi(
   }),
   async (c) => {
     const bytes = new Uint8Array(await c.req.arrayBuffer());
-    return c.json(await previewImport(c.var.context, c.var.viewer, bytes), 200);
+    return c.json(await previewImport(c.var.context, c.var.viewer.id, bytes), 200);
   },
 );
 
@@ -52,7 +52,7 @@ importRouter.openapi(
   }),
   async (c) => {
     const resultJson = await createOnce(c, async (context) =>
-      JSON.stringify(await importPublications(context, c.var.viewer, c.req.valid('json').items)),
+      JSON.stringify(await importPublications(context, c.var.viewer.id, c.req.valid('json').items)),
     );
     return c.json(importResultSchema.parse(JSON.parse(resultJson)), 201);
   },

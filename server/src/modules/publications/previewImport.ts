@@ -19,10 +19,10 @@ const parserPool = new ParserPool({
 /** Reads a BibTeX or RIS file and marks the works that the viewer already has. Stores nothing. */
 export async function previewImport(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   bytes: Uint8Array,
 ): Promise<ImportPreview> {
-  const existingWorks = await selectAllPublications(context, viewer.id);
+  const existingWorks = await selectAllPublications(context, viewerId);
   const result = await parserPool.parseFile({ bytes, existingWorks });
   if ('refusal' in result) {
     throw new ApiError('invalid_input', result.refusal, { fieldErrors: { file: result.refusal } });

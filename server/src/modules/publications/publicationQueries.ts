@@ -28,13 +28,13 @@ export function selectAllPublications(context: Context, userId: string): Promise
 
 export async function getOwnPublication(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   publicationId: string,
 ): Promise<Publication> {
   const [row] = await context.db
     .select(publicationColumns)
     .from(publications)
-    .where(and(eq(publications.id, publicationId), eq(publications.userId, viewer.id)));
+    .where(and(eq(publications.id, publicationId), eq(publications.userId, viewerId)));
   if (!row) {
     throw createNotFoundError('publication', publicationId);
   }
@@ -44,11 +44,11 @@ export async function getOwnPublication(
 /** Lists a user's publications, the latest year first. */
 export async function listPublications(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   userId: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<Publication>> {
-  await assertUserVisible(context, viewer.id, userId);
+  await assertUserVisible(context, viewerId, userId);
   const position = cursor === undefined ? undefined : decodeCursor(cursor, cursorSchema);
   const rows = await context.db
     .select(publicationColumns)

@@ -29,7 +29,7 @@ publicationsRouter.openapi(
   async (c) => {
     const { id } = c.req.valid('param');
     return c.json(
-      await listPublications(c.var.context, c.var.viewer, id, c.req.valid('query')),
+      await listPublications(c.var.context, c.var.viewer.id, id, c.req.valid('query')),
       200,
     );
   },
@@ -47,9 +47,9 @@ publicationsRouter.openapi(
   }),
   async (c) => {
     const id = await createOnce(c, (context) =>
-      createPublication(context, c.var.viewer, c.req.valid('json')),
+      createPublication(context, c.var.viewer.id, c.req.valid('json')),
     );
-    return c.json(await getOwnPublication(c.var.context, c.var.viewer, id), 201);
+    return c.json(await getOwnPublication(c.var.context, c.var.viewer.id, id), 201);
   },
 );
 
@@ -64,7 +64,7 @@ publicationsRouter.openapi(
     responses: { 200: describeJson(publicationSchema, 'The publication') },
   }),
   async (c) =>
-    c.json(await getOwnPublication(c.var.context, c.var.viewer, c.req.valid('param').id), 200),
+    c.json(await getOwnPublication(c.var.context, c.var.viewer.id, c.req.valid('param').id), 200),
 );
 
 publicationsRouter.openapi(
@@ -79,8 +79,8 @@ publicationsRouter.openapi(
   }),
   async (c) => {
     const { id } = c.req.valid('param');
-    await updatePublication(c.var.context, c.var.viewer, id, c.req.valid('json'));
-    return c.json(await getOwnPublication(c.var.context, c.var.viewer, id), 200);
+    await updatePublication(c.var.context, c.var.viewer.id, id, c.req.valid('json'));
+    return c.json(await getOwnPublication(c.var.context, c.var.viewer.id, id), 200);
   },
 );
 
@@ -95,7 +95,7 @@ publicationsRouter.openapi(
     responses: { 204: { description: 'The viewer has no such publication' } },
   }),
   async (c) => {
-    await deletePublication(c.var.context, c.var.viewer, c.req.valid('param').id);
+    await deletePublication(c.var.context, c.var.viewer.id, c.req.valid('param').id);
     return c.body(null, 204);
   },
 );

@@ -53,14 +53,14 @@ async function insertPublications(
 /** Returns the new publication's id. */
 export function createPublication(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   input: PublicationInput,
 ): Promise<string> {
   return runTransaction(context, async (context) => {
-    await lockActor(context, viewer.id);
-    const existingRows = await selectAllPublications(context, viewer.id);
+    await lockActor(context, viewerId);
+    const existingRows = await selectAllPublications(context, viewerId);
     assertNotDuplicate(input, existingRows);
-    return getFirstRow(await insertPublications(context, viewer.id, existingRows.length, [input]))
+    return getFirstRow(await insertPublications(context, viewerId, existingRows.length, [input]))
       .id;
   });
 }
@@ -68,12 +68,12 @@ export function createPublication(
 /** Saves the inputs that are not duplicates, or none if they would exceed the limit. */
 export function importPublications(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   inputs: PublicationInput[],
 ): Promise<ImportResult> {
   return runTransaction(context, async (context) => {
-    await lockActor(context, viewer.id);
-    const existingRows = await selectAllPublications(context, viewer.id);
+    await lockActor(context, viewerId);
+    const existingRows = await selectAllPublications(context, viewerId);
     const index = new DuplicateIndex(existingRows);
     const newInputs: PublicationInput[] = [];
     for (const input of inputs) {
@@ -82,22 +82,22 @@ export function importPublications(
         newInputs.push(input);
       }
     }
-    await insertPublications(context, viewer.id, existingRows.length, newInputs);
+    await insertPublications(context, viewerId, existingRows.length, newInputs);
     return { importedCount: newInputs.length, duplicateCount: inputs.length - newInputs.length };
   });
 }
 
 export function updatePublication(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   publicationId: string,
   update: PublicationUpdate,
 ): Promise<void> {
   return runTransaction(context, async (context) => {
-    await lockActor(context, viewer.id);
-    const current = await getOwnPublication(context, viewer, publicationId);
+    await lockActor(context, viewerId);
+    const current = await getOwnPublication(context, viewerId, publicationId);
     const { title, venue, year, doi, url } = { ...current, ...update };
-    const existingRows = await selectAllPublications(context, viewer.id);
+    const existingRows = await selectAllPublications(context, viewerId);
     assertNotDuplicate(
       { title, year, doi },
       existingRows.filter((row) => row.id !== publicationId),
@@ -112,14 +112,14 @@ export function updatePublication(
 /** Does nothing if the viewer has no such publication, so that a retry is harmless. */
 export function deletePublication(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   publicationId: string,
 ): Promise<void> {
   return runTransaction(context, async (context) => {
-    await lockActor(context, viewer.id);
+    await lockActor(context, viewerId);
     await context.db
       .delete(publications)
-      .where(and(eq(publications.id, publicationId), eq(publications.userId, viewer.id)));
-    await updatePublicationCount(context, viewer.id);
+      .where(and(eq(publications.id, publicationId), eq(publications.userId, viewerId)));
+    await updatePublicationCount(context, viewerId);
   });
 }

@@ -1,15 +1,15 @@
 import { inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { users } from '../../db/schema/index.ts';
-import type { Viewer } from '../../http/viewer.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
 import { buildUserSummary, userSummaryColumns } from '../users/userSummary.ts';
+import { selectUserTagIds } from '../users/userTagIds.ts';
 import type { ResearcherSummary } from './schemas.ts';
 
 /** Keeps the order of `userIds`. The caller has checked that the viewer may see the users. */
 export async function getResearcherSummaries(
   context: Context,
-  viewer: Viewer,
+  viewerId: string,
   userIds: string[],
 ): Promise<ResearcherSummary[]> {
   const rows = await context.db
@@ -18,7 +18,7 @@ export async function getResearcherSummaries(
       fields: selectTagLabels(users.fieldIds),
       methods: selectTagLabels(users.methodIds),
       instruments: selectTagLabels(users.instrumentIds),
-      sharedTags: selectTagLabels(sql`${users.tagIds} & ${sql.param(viewer.tagIds)}::integer[]`),
+      sharedTags: selectTagLabels(sql`${users.tagIds} & ${selectUserTagIds(viewerId)}`),
     })
     .from(users)
     .where(inArray(users.id, userIds))
@@ -28,6 +28,6 @@ export async function getResearcherSummaries(
     fields: row.fields,
     methods: row.methods,
     instruments: row.instruments,
-    sharedTags: row.id === viewer.id ? [] : row.sharedTags,
+    sharedTags: row.id === viewerId ? [] : row.sharedTags,
   }));
 }

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import type { Context } from '../../context.ts';
 import { buildPage, decodeCursor } from '../../db/pagination.ts';
 import { searchDocuments, users } from '../../db/schema/index.ts';
-import type { Viewer } from '../../http/viewer.ts';
 import { addTaskSummaries } from '../tasks/taskSummary.ts';
+import { selectUserTagIds } from '../users/userTagIds.ts';
 import { buildSearchCondition } from './buildSearchCondition.ts';
 import { findCorrections } from './findCorrections.ts';
 import { getResearcherSummaries } from './getResearcherSummaries.ts';
@@ -14,16 +14,16 @@ import { buildTsquery, parseSearchText, type Corrections, type SearchText } from
 
 const searchCursorSchema = z.object({ match: matchSchema, isCorrected: z.boolean() });
 
-/** Without text: the newest tasks, or the other researchers who share the most tags with `viewer`. */
-function buildBlankRanking(condition: SQL, viewer: Viewer, query: SearchQuery): Ranking {
+/** Without text: the newest tasks, or the other researchers who share the most tags with the viewer. */
+function buildBlankRanking(condition: SQL, viewerId: string, query: SearchQuery): Ranking {
   if (query.scope === 'tasks') {
     return { tiers: [condition] };
   }
   const sharedTagCount = sql`
-    select icount(${users.tagIds} & ${sql.param(viewer.tagIds)}::integer[])
+    select icount(${users.tagIds} & ${selectUserTagIds(viewerId)})
     from ${users} where ${users.id} = ${searchDocuments.id}`;
   return {
-    tiers: [sql`${condition} and ${searchDocuments.id} <> ${viewer.id}`],
+    tiers: [sql`${condition} and ${searchDocuments.id} <> ${viewerId}`],
     rank: sql<number>`(${sharedTagCount})`,
   };
 }
@@ -44,17 +44,17 @@ function buildTextRanking(condition: SQL, text: SearchText, corrections?: Correc
 /** Returns `query.limit + 1` matches at most. Spelling is corrected only when nothing matches. */
 async function findMatches(
   context: Context,
-  viewer: Viewer,
+  viewerId: string,
   query: SearchQuery,
 ): Promise<{ matches: Match[]; isCorrected: boolean }> {
   const cursor =
     query.cursor === undefined ? undefined : decodeCursor(query.cursor, searchCursorSchema);
-  const condition = await buildSearchCondition(context, viewer.id, query);
+  const condition = await buildSearchCondition(context, viewerId, query);
   const readMatches = (ranking: Ranking): Promise<Match[]> =>
     rankMatches(context, ranking, query.limit + 1, cursor?.match);
 
   if (query.q.trim() === '') {
-    const matches = await readMatches(buildBlankRanking(condition, viewer, query));
+    const matches = await readMatches(buildBlankRanking(condition, viewerId, query));
     return { matches, isCorrected: false };
   }
   const text = await parseSearchText(context, query.q);
@@ -75,10 +75,10 @@ async function findMatches(
 
 export async function getSearchPage(
   context: Context,
-  viewer: Viewer,
+  viewerId: string,
   query: SearchQuery,
 ): Promise<SearchPage> {
-  const { matches, isCorrected } = await findMatches(context, viewer, query);
+  const { matches, isCorrected } = await findMatches(context, viewerId, query);
   const { items: ids, nextCursor } = buildPage(
     matches,
     query.limit,
@@ -89,9 +89,9 @@ export async function getSearchPage(
     query.scope === 'tasks'
       ? await addTaskSummaries(
           context,
-          viewer,
+          viewerId,
           ids.map((id) => ({ id })),
         )
-      : await getResearcherSummaries(context, viewer, ids);
+      : await getResearcherSummaries(context, viewerId, ids);
   return { items, nextCursor, isCorrected };
 }

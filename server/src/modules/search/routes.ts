@@ -14,5 +14,6 @@ searchRouter.openapi(
     request: { query: searchQuerySchema },
     responses: { 200: describeJson(searchPageSchema, 'The best matches first') },
   }),
-  async (c) => c.json(await getSearchPage(c.var.context, c.var.viewer, c.req.valid('query')), 200),
+  async (c) =>
+    c.json(await getSearchPage(c.var.context, c.var.viewer.id, c.req.valid('query')), 200),
 );

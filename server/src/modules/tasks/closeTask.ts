@@ -16,13 +16,13 @@ export async function closeLockedTask(context: Context, task: TaskRow): Promise<
 }
 
 /** Repeating the request has no effect. */
-export function closeTask(context: Context, viewer: { id: string }, taskId: string): Promise<void> {
+export function closeTask(context: Context, viewerId: string, taskId: string): Promise<void> {
   return runTransaction(context, async (context) => {
-    const task = await lockVisibleTask(context, viewer.id, taskId);
-    if (task.status === 'closed' && task.ownerId === viewer.id) {
+    const task = await lockVisibleTask(context, viewerId, taskId);
+    if (task.status === 'closed' && task.ownerId === viewerId) {
       return;
     }
-    assertTaskAction(task, viewer.id, 'close');
+    assertTaskAction(task, viewerId, 'close');
     await closeLockedTask(context, task);
   });
 }

@@ -6,12 +6,7 @@ import { collaborations, tasks, users } from '../../db/schema/index.ts';
 import { isTaskVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { idSchema } from '../../http/schemas.ts';
-import {
-  buildTaskSummary,
-  getTaskSummaryColumns,
-  taskSummaryShape,
-  type TaskViewer,
-} from './taskSummary.ts';
+import { buildTaskSummary, getTaskSummaryColumns, taskSummaryShape } from './taskSummary.ts';
 
 export const taskSchema = z
   .object({
@@ -39,10 +34,10 @@ const getTaskQuery = cachePreparedQuery((db) => {
     .prepare('get_task');
 });
 
-export async function getTask(context: Context, viewer: TaskViewer, taskId: string): Promise<Task> {
-  const [row] = await getTaskQuery(context.db).execute({ viewerId: viewer.id, taskId });
+export async function getTask(context: Context, viewerId: string, taskId: string): Promise<Task> {
+  const [row] = await getTaskQuery(context.db).execute({ viewerId, taskId });
   if (!row) {
     throw createNotFoundError('task', taskId);
   }
-  return { ...buildTaskSummary(row, viewer), collaborationId: row.collaborationId };
+  return { ...buildTaskSummary(row, viewerId), collaborationId: row.collaborationId };
 }

@@ -10,7 +10,6 @@ import {
 } from '../../db/pagination.ts';
 import { proposals, questions, tasks } from '../../db/schema/index.ts';
 import { isProposalVisible, isQuestionVisible } from '../../db/visibility.ts';
-import type { Viewer } from '../../http/viewer.ts';
 import { isTaskOverdue } from './overdueTasks.ts';
 import { addTaskSummaries, taskSummaryShape } from './taskSummary.ts';
 
@@ -47,19 +46,19 @@ function isAfterCursor(group: SQL, cursor: string | undefined): SQL | undefined 
 /** Lists the viewer's tasks by group, those that need the viewer first, and then newest first. */
 export async function listOwnTasks(
   context: Context,
-  viewer: Viewer,
+  viewerId: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<OwnTask>> {
   const isPendingProposal = and(
     eq(proposals.taskId, tasks.id),
     eq(proposals.status, 'pending'),
-    isProposalVisible(viewer.id),
+    isProposalVisible(viewerId),
   );
   const isUnansweredQuestion = and(
     eq(questions.taskId, tasks.id),
     eq(tasks.status, 'open'),
     isNull(questions.answeredAt),
-    isQuestionVisible(viewer.id),
+    isQuestionVisible(viewerId),
   );
   const pendingProposalCount = sql<number>`(select count(*)::int from ${proposals} where ${isPendingProposal})`;
   const unansweredQuestionCount = sql<number>`(select count(*)::int from ${questions} where ${isUnansweredQuestion})`;
@@ -81,7 +80,7 @@ export async function listOwnTasks(
       isOverdue,
     })
     .from(tasks)
-    .where(and(eq(tasks.ownerId, viewer.id), isAfterCursor(groupCase, cursor)))
+    .where(and(eq(tasks.ownerId, viewerId), isAfterCursor(groupCase, cursor)))
     .orderBy(desc(selectPriority(groupCase)), desc(tasks.createdAt), desc(tasks.id))
     .limit(limit + 1);
   const page = buildPage(
@@ -90,5 +89,5 @@ export async function listOwnTasks(
     (row) => [row.group, row.createdAt, row.id],
     (row) => row,
   );
-  return { ...page, items: await addTaskSummaries(context, viewer, page.items) };
+  return { ...page, items: await addTaskSummaries(context, viewerId, page.items) };
 }

@@ -17,7 +17,8 @@ taskListsRouter.openapi(
     request: { query: pageQuerySchema },
     responses: { 200: describeJson(createPageSchema(ownTaskSchema), 'A page of tasks') },
   }),
-  async (c) => c.json(await listOwnTasks(c.var.context, c.var.viewer, c.req.valid('query')), 200),
+  async (c) =>
+    c.json(await listOwnTasks(c.var.context, c.var.viewer.id, c.req.valid('query')), 200),
 );
 
 taskListsRouter.openapi(
@@ -33,7 +34,7 @@ taskListsRouter.openapi(
   async (c) => {
     const { context, viewer } = c.var;
     const { id } = c.req.valid('param');
-    return c.json(await listUserTasks(context, viewer, id, c.req.valid('query')), 200);
+    return c.json(await listUserTasks(context, viewer.id, id, c.req.valid('query')), 200);
   },
 );
 
@@ -47,7 +48,8 @@ taskListsRouter.openapi(
     request: { query: pageQuerySchema },
     responses: { 200: describeJson(taskSummaryPageSchema, 'A page of tasks, last saved first') },
   }),
-  async (c) => c.json(await listSavedTasks(c.var.context, c.var.viewer, c.req.valid('query')), 200),
+  async (c) =>
+    c.json(await listSavedTasks(c.var.context, c.var.viewer.id, c.req.valid('query')), 200),
 );
 
 taskListsRouter.openapi(
@@ -61,7 +63,7 @@ taskListsRouter.openapi(
     responses: { 204: { description: 'The task is saved' } },
   }),
   async (c) => {
-    await saveTask(c.var.context, c.var.viewer, c.req.valid('param').id);
+    await saveTask(c.var.context, c.var.viewer.id, c.req.valid('param').id);
     return c.body(null, 204);
   },
 );
@@ -77,7 +79,7 @@ taskListsRouter.openapi(
     responses: { 204: { description: 'The task is not saved' } },
   }),
   async (c) => {
-    await unsaveTask(c.var.context, c.var.viewer, c.req.valid('param').id);
+    await unsaveTask(c.var.context, c.var.viewer.id, c.req.valid('param').id);
     return c.body(null, 204);
   },
 );

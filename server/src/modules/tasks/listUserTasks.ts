@@ -4,17 +4,16 @@ import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../..
 import { tasks, users } from '../../db/schema/index.ts';
 import { isTaskListed, isUserVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
-import type { Viewer } from '../../http/viewer.ts';
 import { addTaskSummaries, type TaskSummary } from './taskSummary.ts';
 
 /** Lists the open tasks on a user's profile, newest first. */
 export async function listUserTasks(
   context: Context,
-  viewer: Viewer,
+  viewerId: string,
   userId: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<TaskSummary>> {
-  const isRequestedUser = and(eq(users.id, userId), isUserVisible(viewer.id, users.id));
+  const isRequestedUser = and(eq(users.id, userId), isUserVisible(viewerId, users.id));
   if ((await context.db.$count(users, isRequestedUser)) === 0) {
     throw createNotFoundError('profile', userId);
   }
@@ -25,7 +24,7 @@ export async function listUserTasks(
       and(
         eq(tasks.ownerId, userId),
         eq(tasks.status, 'open'),
-        isTaskListed(viewer.id),
+        isTaskListed(viewerId),
         isAfterTimeCursor(cursor, tasks.createdAt, tasks.id),
       ),
     )
@@ -37,5 +36,5 @@ export async function listUserTasks(
     (row) => [row.createdAt, row.id],
     ({ id }) => ({ id }),
   );
-  return { ...page, items: await addTaskSummaries(context, viewer, page.items) };
+  return { ...page, items: await addTaskSummaries(context, viewerId, page.items) };
 }

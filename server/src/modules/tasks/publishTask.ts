@@ -10,18 +10,18 @@ import { assertValidTimeline, resolveTaskColumns } from './taskInput.ts';
 /** Creates an open task and returns its id. */
 export function publishTask(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   request: CreateTaskRequest,
 ): Promise<string> {
   return runTransaction(context, async (context) => {
-    await lockActor(context, viewer.id);
+    await lockActor(context, viewerId);
     const now = context.clock.now();
     assertValidTimeline(now, request);
-    await consumeRateLimit(context, 'tasks', viewer.id);
+    await consumeRateLimit(context, 'tasks', viewerId);
     const columns = await resolveTaskColumns(context, request);
     const rows = await context.db
       .insert(tasks)
-      .values({ ...columns, ownerId: viewer.id, createdAt: now })
+      .values({ ...columns, ownerId: viewerId, createdAt: now })
       .returning({ id: tasks.id });
     return getFirstRow(rows).id;
   });

@@ -22,8 +22,10 @@ tasksRouter.openapi(
   }),
   async (c) => {
     const { context, viewer } = c.var;
-    const id = await createOnce(c, (context) => publishTask(context, viewer, c.req.valid('json')));
-    return c.json(await getTask(context, viewer, id), 201);
+    const id = await createOnce(c, (context) =>
+      publishTask(context, viewer.id, c.req.valid('json')),
+    );
+    return c.json(await getTask(context, viewer.id, id), 201);
   },
 );
 
@@ -37,7 +39,7 @@ tasksRouter.openapi(
     request: { params: idParamsSchema },
     responses: { 200: describeJson(taskSchema, 'The task') },
   }),
-  async (c) => c.json(await getTask(c.var.context, c.var.viewer, c.req.valid('param').id), 200),
+  async (c) => c.json(await getTask(c.var.context, c.var.viewer.id, c.req.valid('param').id), 200),
 );
 
 tasksRouter.openapi(
@@ -53,8 +55,8 @@ tasksRouter.openapi(
   async (c) => {
     const { context, viewer } = c.var;
     const { id } = c.req.valid('param');
-    await updateTask(context, viewer, id, c.req.valid('json'));
-    return c.json(await getTask(context, viewer, id), 200);
+    await updateTask(context, viewer.id, id, c.req.valid('json'));
+    return c.json(await getTask(context, viewer.id, id), 200);
   },
 );
 
@@ -71,8 +73,8 @@ tasksRouter.openapi(
   async (c) => {
     const { context, viewer } = c.var;
     const { id } = c.req.valid('param');
-    await closeTask(context, viewer, id);
-    return c.json(await getTask(context, viewer, id), 200);
+    await closeTask(context, viewer.id, id);
+    return c.json(await getTask(context, viewer.id, id), 200);
   },
 );
 

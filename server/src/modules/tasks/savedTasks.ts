@@ -5,35 +5,34 @@ import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../..
 import { savedTasks, tasks } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { isTaskListed } from '../../db/visibility.ts';
-import type { Viewer } from '../../http/viewer.ts';
 import { assertTaskAction, getVisibleTask } from './taskActions.ts';
 import { addTaskSummaries, type TaskSummary } from './taskSummary.ts';
 
-export function saveTask(context: Context, viewer: { id: string }, taskId: string): Promise<void> {
+export function saveTask(context: Context, viewerId: string, taskId: string): Promise<void> {
   return runTransaction(context, async (context) => {
-    await lockActor(context, viewer.id);
-    assertTaskAction(await getVisibleTask(context, viewer.id, taskId), viewer.id, 'save');
+    await lockActor(context, viewerId);
+    assertTaskAction(await getVisibleTask(context, viewerId, taskId), viewerId, 'save');
     await context.db
       .insert(savedTasks)
-      .values({ userId: viewer.id, taskId, createdAt: context.clock.now() })
+      .values({ userId: viewerId, taskId, createdAt: context.clock.now() })
       .onConflictDoNothing();
   });
 }
 
 export async function unsaveTask(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   taskId: string,
 ): Promise<void> {
   await context.db
     .delete(savedTasks)
-    .where(and(eq(savedTasks.userId, viewer.id), eq(savedTasks.taskId, taskId)));
+    .where(and(eq(savedTasks.userId, viewerId), eq(savedTasks.taskId, taskId)));
 }
 
 /** Most recently saved first. A task stays in the list after it closes. */
 export async function listSavedTasks(
   context: Context,
-  viewer: Viewer,
+  viewerId: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<TaskSummary>> {
   const rows = await context.db
@@ -42,8 +41,8 @@ export async function listSavedTasks(
     .innerJoin(tasks, eq(tasks.id, savedTasks.taskId))
     .where(
       and(
-        eq(savedTasks.userId, viewer.id),
-        isTaskListed(viewer.id),
+        eq(savedTasks.userId, viewerId),
+        isTaskListed(viewerId),
         isAfterTimeCursor(cursor, savedTasks.createdAt, savedTasks.taskId),
       ),
     )
@@ -55,5 +54,5 @@ export async function listSavedTasks(
     (row) => [row.savedAt, row.id],
     ({ id }) => ({ id }),
   );
-  return { ...page, items: await addTaskSummaries(context, viewer, page.items) };
+  return { ...page, items: await addTaskSummaries(context, viewerId, page.items) };
 }

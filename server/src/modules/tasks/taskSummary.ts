@@ -6,9 +6,9 @@ import { cachePreparedQuery } from '../../db/database.ts';
 import { savedTasks, similarIdeaTaps, tasks, users } from '../../db/schema/index.ts';
 import type { UserIdExpression } from '../../db/visibility.ts';
 import { createPageSchema, dateSchema, idSchema, instantSchema } from '../../http/schemas.ts';
-import type { Viewer } from '../../http/viewer.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
 import { buildUserSummary, userSummaryColumns, userSummarySchema } from '../users/userSummary.ts';
+import { selectUserTagIds } from '../users/userTagIds.ts';
 import { taskOfferSchema, taskStatusSchema, taskTypeSchema, workModeSchema } from './schemas.ts';
 import { getAllowedTaskActions, TASK_ACTIONS } from './taskActions.ts';
 import { selectViewerProposal, viewerProposalSchema } from './viewerProposal.ts';
@@ -56,8 +56,6 @@ export const taskSummaryPageSchema = createPageSchema(taskSummarySchema);
 
 export type TaskSummary = z.infer<typeof taskSummarySchema>;
 
-export type TaskViewer = Pick<Viewer, 'id' | 'tagIds'>;
-
 /** The columns for `buildTaskSummary`. The query must join `users` on `tasks.ownerId`. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the column types.
 export function getTaskSummaryColumns(viewerId: UserIdExpression) {
@@ -69,6 +67,7 @@ export function getTaskSummaryColumns(viewerId: UserIdExpression) {
     type: tasks.type,
     objective: tasks.objective,
     tagIds: tasks.tagIds,
+    viewerTagIds: selectUserTagIds(viewerId),
     fields: selectTagLabels(tasks.fieldIds),
     techniques: selectTagLabels(tasks.techniqueIds),
     instruments: selectTagLabels(tasks.instrumentIds),
@@ -95,17 +94,17 @@ export function getTaskSummaryColumns(viewerId: UserIdExpression) {
 
 export type TaskSummaryRow = SelectResultFields<ReturnType<typeof getTaskSummaryColumns>>;
 
-function getSharedTags(row: TaskSummaryRow, viewer: TaskViewer): string[] {
-  if (row.ownerId === viewer.id) {
+function getSharedTags(row: TaskSummaryRow, viewerId: string): string[] {
+  if (row.ownerId === viewerId) {
     return [];
   }
   // `tagIds` concatenates the three kinds in this order.
   const labels = [...row.fields, ...row.techniques, ...row.instruments];
-  const isShared = row.tagIds.map((tagId) => viewer.tagIds.includes(tagId));
+  const isShared = row.tagIds.map((tagId) => row.viewerTagIds.includes(tagId));
   return labels.filter((_, index) => isShared[index]);
 }
 
-export function buildTaskSummary(row: TaskSummaryRow, viewer: TaskViewer): TaskSummary {
+export function buildTaskSummary(row: TaskSummaryRow, viewerId: string): TaskSummary {
   const proposalStatus = row.viewerProposal?.status;
   return {
     id: row.id,
@@ -128,14 +127,14 @@ export function buildTaskSummary(row: TaskSummaryRow, viewer: TaskViewer): TaskS
     similarCount: row.similarCount,
     createdAt: row.createdAt.toISOString(),
     hiddenReason: row.hiddenAt ? (row.hiddenReason ?? '') : null,
-    sharedTags: getSharedTags(row, viewer),
+    sharedTags: getSharedTags(row, viewerId),
     isSaved: row.isSaved,
     // An accepted proposal on an open task belongs to a cancelled collaboration.
     hasApplied:
       proposalStatus === 'pending' || (proposalStatus === 'accepted' && row.status !== 'open'),
     similarIdea: row.similarIdea ?? { active: false, conversationId: null },
     viewerProposal: row.viewerProposal,
-    allowedActions: getAllowedTaskActions(row, viewer.id),
+    allowedActions: getAllowedTaskActions(row, viewerId),
   };
 }
 
@@ -154,16 +153,16 @@ const getTaskSummariesQuery = cachePreparedQuery((db) =>
  */
 export async function addTaskSummaries<Item extends { id: string }>(
   context: Context,
-  viewer: TaskViewer,
+  viewerId: string,
   items: Item[],
 ): Promise<(Omit<Item, keyof TaskSummary> & TaskSummary)[]> {
   const rows = await getTaskSummariesQuery(context.db).execute({
-    viewerId: viewer.id,
+    viewerId,
     taskIds: items.map((item) => item.id),
   });
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   return items.flatMap((item) => {
     const row = rowsById.get(item.id);
-    return row ? [{ ...item, ...buildTaskSummary(row, viewer) }] : [];
+    return row ? [{ ...item, ...buildTaskSummary(row, viewerId) }] : [];
   });
 }

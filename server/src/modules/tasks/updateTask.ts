@@ -4,7 +4,6 @@ import type { Context } from '../../context.ts';
 import { proposals, tasks, type TaskRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { publishEvents } from '../../realtime/events.ts';
-import type { Viewer } from '../../http/viewer.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import type { UpdateTaskRequest } from './schemas.ts';
 import { assertTaskAction, lockVisibleTask } from './taskActions.ts';
@@ -44,13 +43,13 @@ async function notifyPendingProposers(context: Context, task: TaskRow): Promise<
 /** A request that changes nothing, such as a retry, notifies nobody. */
 export function updateTask(
   context: Context,
-  viewer: Viewer,
+  viewerId: string,
   taskId: string,
   request: UpdateTaskRequest,
 ): Promise<void> {
   return runTransaction(context, async (context) => {
-    const task = await lockVisibleTask(context, viewer.id, taskId);
-    assertTaskAction(task, viewer.id, 'edit');
+    const task = await lockVisibleTask(context, viewerId, taskId);
+    assertTaskAction(task, viewerId, 'edit');
     const { startDate = task.startDate, dueDate = task.dueDate } = request;
     assertValidTimeline(context.clock.now(), { startDate, dueDate }, task);
 

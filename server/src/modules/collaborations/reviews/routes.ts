@@ -24,7 +24,7 @@ reviewsRouter.openapi(
   async (c) => {
     const { viewer } = c.var;
     const reviewId = await createOnce(c, (context) =>
-      submitReview(context, viewer, c.req.valid('param').id, c.req.valid('json')),
+      submitReview(context, viewer.id, c.req.valid('param').id, c.req.valid('json')),
     );
     return c.json(await getReview(c.var.context, viewer.id, reviewId), 201);
   },
@@ -43,7 +43,7 @@ reviewsRouter.openapi(
   async (c) => {
     const { context, viewer } = c.var;
     const { id } = c.req.valid('param');
-    await updateReview(context, viewer, id, c.req.valid('json'));
+    await updateReview(context, viewer.id, id, c.req.valid('json'));
     return c.json(await getReview(context, viewer.id, id), 200);
   },
 );

@@ -15,25 +15,25 @@ import type { NewReview, ReviewChanges } from './schemas.ts';
 /** Returns the id of the new review. The second review releases both. */
 export function submitReview(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   collaborationId: string,
   { rating, comment }: NewReview,
 ): Promise<string> {
   return runTransaction(context, async (context) => {
-    const state = await lockCollaborationAsMember(context, viewer.id, collaborationId);
+    const state = await lockCollaborationAsMember(context, viewerId, collaborationId);
     assertActionAllowed(state, 'review');
     const rows = await context.db
       .insert(reviews)
       .values({
         collaborationId,
-        authorId: viewer.id,
+        authorId: viewerId,
         subjectId: state.partner.id,
         rating,
         comment,
         submittedAt: state.now,
       })
       .returning({ id: reviews.id });
-    await markNotificationsRead(context, viewer.id, collaborationId);
+    await markNotificationsRead(context, viewerId, collaborationId);
     if (state.partnerReview) {
       await releaseLockedReviews(context, state.collaboration);
     } else {
@@ -46,14 +46,14 @@ export function submitReview(
 /** An edit that changes nothing succeeds even after release, so that a retry is harmless. */
 export async function updateReview(
   context: Context,
-  viewer: { id: string },
+  viewerId: string,
   reviewId: string,
   changes: ReviewChanges,
 ): Promise<void> {
-  const review = await getReview(context, viewer.id, reviewId);
-  if (review.authorId !== viewer.id) {
+  const review = await getReview(context, viewerId, reviewId);
+  if (review.authorId !== viewerId) {
     throw new ApiError('forbidden', 'Only its author can edit a review', {
-      detail: `user ${viewer.id} is not the author of review ${reviewId}`,
+      detail: `user ${viewerId} is not the author of review ${reviewId}`,
     });
   }
   const { rating = review.rating, comment = review.comment } = changes;
@@ -61,10 +61,10 @@ export async function updateReview(
     return;
   }
   await runTransaction(context, async (context) => {
-    const state = await lockCollaborationAsMember(context, viewer.id, review.collaborationId);
+    const state = await lockCollaborationAsMember(context, viewerId, review.collaborationId);
     assertActionAllowed(state, 'edit_review');
     await context.db.update(reviews).set(changes).where(eq(reviews.id, reviewId));
     // The subject must not learn that the review was edited.
-    await publishCollaborationChange(context, state.collaboration, [viewer.id]);
+    await publishCollaborationChange(context, state.collaboration, [viewerId]);
   });
 }
