@@ -1,0 +1,108 @@
+import { randomUUID } from 'expo-crypto';
+import type { FieldValues } from 'react-hook-form';
+
+import { createUserStore } from './userStores';
+
+/** The JSON length of all drafts together. The least recently edited drafts beyond it are deleted. */
+export const MAX_TOTAL_DRAFT_LENGTH = 1_000_000;
+
+/** A draft with a longer JSON text is not stored, so that one paste cannot evict all others. */
+export const MAX_DRAFT_LENGTH = MAX_TOTAL_DRAFT_LENGTH / 2;
+
+/** A form's name, then `:` and its subject if it has one. Ids are stored, so they never change. */
+export type DraftId = string;
+
+export type CreateAttempt =
+  | {
+      /** No response arrived, so only the server knows whether it created anything. */
+      status: 'unconfirmed';
+      /** Null in a draft of version 0.1.0, which did not record whether it was sent. */
+      sentAt: string | null;
+      isEditedSince: boolean;
+    }
+  /** It was created, and the draft remains because it holds later text. */
+  | { status: 'created'; createdId: string | null }
+  /** The server no longer keeps idempotency keys of that age. */
+  | { status: 'expired' };
+
+export interface DraftContent {
+  /** JSON. Only the fields that differ from the form's saved values. */
+  values: FieldValues;
+  /** The saved lists that the lists in `values` were edited from. */
+  baseLists?: FieldValues;
+  /** Names the draft in a list. */
+  title?: string;
+  /** The name of a wizard's current step. */
+  step?: string;
+  /** The instant after which the draft can no longer be sent. */
+  expiresAt?: string | null;
+}
+
+export interface Draft extends DraftContent {
+  idempotencyKey: string;
+  attempt?: CreateAttempt;
+}
+
+export interface DraftsState {
+  /** The most recently edited first. */
+  drafts: Record<DraftId, Draft>;
+}
+
+function isUnsentWork({ values, expiresAt }: Draft): boolean {
+  const isExpired = expiresAt && new Date(expiresAt) <= new Date();
+  return !isExpired && Object.values(values).some((value) => String(value).trim() !== '');
+}
+
+/** Forms write to it through `useDraftForm`. */
+export const useDraftStore = createUserStore<DraftsState>({
+  name: 'drafts',
+  initialState: { drafts: {} },
+  hasUnsentWork: ({ drafts }) => Object.values(drafts).some(isUnsentWork),
+});
+
+export function getDraft(id: DraftId): Draft | undefined {
+  return useDraftStore.getState().drafts[id];
+}
+
+export function useDraft(id: DraftId): Draft | undefined {
+  return useDraftStore(({ drafts }) => drafts[id]);
+}
+
+export function deleteDraft(id: DraftId): void {
+  const { [id]: deletedDraft, ...drafts } = useDraftStore.getState().drafts;
+  if (deletedDraft) useDraftStore.setState({ drafts });
+}
+
+/** Has no effect if there is no draft `id`. */
+export function updateDraft(id: DraftId, changes: Partial<Draft>): void {
+  const { drafts } = useDraftStore.getState();
+  const draft = drafts[id];
+  if (draft) useDraftStore.setState({ drafts: { ...drafts, [id]: { ...draft, ...changes } } });
+}
+
+function limitTotalLength(drafts: DraftsState['drafts']): DraftsState['drafts'] {
+  let totalLength = 0;
+  return Object.fromEntries(
+    Object.entries(drafts).filter((entry) => {
+      totalLength += JSON.stringify(entry).length;
+      return totalLength <= MAX_TOTAL_DRAFT_LENGTH;
+    }),
+  );
+}
+
+/** Stores a user's edit. A draft without values is deleted. */
+export function saveDraft(id: DraftId, content: DraftContent): void {
+  const { [id]: previousDraft, ...otherDrafts } = useDraftStore.getState().drafts;
+  const draft: Draft = { idempotencyKey: randomUUID(), ...previousDraft, ...content };
+  if (draft.attempt?.status === 'unconfirmed') {
+    draft.attempt = { ...draft.attempt, isEditedSince: true };
+  }
+  const isEmpty = Object.keys(draft.values).length === 0;
+  if (isEmpty || JSON.stringify(draft).length > MAX_DRAFT_LENGTH) deleteDraft(id);
+  else useDraftStore.setState({ drafts: limitTotalLength({ [id]: draft, ...otherDrafts }) });
+}
+
+/** Keeps the text of a draft whose key has created `createdId`, and gives it an unused key. */
+export function renewDraftKey(id: DraftId, createdId: string | null): void {
+  updateDraft(id, { idempotencyKey: randomUUID(), attempt: { status: 'created', createdId } });
+}
