@@ -14,6 +14,9 @@ export class OutboxSender {
   /** The acknowledgement timeout or the resend delay of the message in flight. */
   private timer: ReturnType<typeof setTimeout> | undefined;
 
+  /** The read positions sent on this connection, by conversation id. */
+  private readonly sentReadSequences = new Map<string, number>();
+
   constructor(private readonly socket: SocketClient) {}
 
   /** Sends what is due. Call it when the outbox changes and when the socket opens. */
@@ -42,8 +45,9 @@ export class OutboxSender {
     }
   }
 
-  /** Returns the message in flight to the queue. Call it when no answer to it can arrive. */
+  /** Makes everything that is unacknowledged due again. Call it when no answer can arrive. */
   reset(): void {
+    this.sentReadSequences.clear();
     clearTimeout(this.timer);
     const entry = useOutboxStore.getState().entries.find(isInFlight);
     if (entry) updateOutboxEntry(entry.clientId, { status: 'queued' });
@@ -56,11 +60,11 @@ export class OutboxSender {
   }
 
   private sendReadSequences(): void {
-    const reads = Object.entries(useOutboxStore.getState().readSequences);
-    if (reads.length === 0) return;
-    for (const [conversationId, sequence] of reads) {
+    const { readSequences } = useOutboxStore.getState();
+    for (const [conversationId, sequence] of Object.entries(readSequences)) {
+      if (this.sentReadSequences.get(conversationId) === sequence) continue;
+      this.sentReadSequences.set(conversationId, sequence);
       this.socket.send({ type: 'conversation.read', conversationId, sequence });
     }
-    useOutboxStore.setState({ readSequences: {} });
   }
 }

@@ -26,9 +26,12 @@ export interface OutboxEntry {
 interface OutboxState {
   /** In the order in which they were written. */
   entries: OutboxEntry[];
-  /** The read positions that the server has not been told, by conversation id. */
+  /** The read positions that the server has not acknowledged, by conversation id. */
   readSequences: Record<string, number>;
 }
+
+/** At 4,000 characters each, a full outbox takes under a third of Android's 6 MB of storage. */
+export const MAX_OUTBOX_ENTRY_COUNT = 100;
 
 export const useOutboxStore = createUserStore<OutboxState>({
   name: 'outbox',
@@ -38,6 +41,10 @@ export const useOutboxStore = createUserStore<OutboxState>({
 
 export function findOutboxEntry(clientId: string | null): OutboxEntry | undefined {
   return useOutboxStore.getState().entries.find((entry) => entry.clientId === clientId);
+}
+
+export function isOutboxFull(): boolean {
+  return useOutboxStore.getState().entries.length >= MAX_OUTBOX_ENTRY_COUNT;
 }
 
 /** Returns the entry's client id, by which the server recognises a repeated send. */
@@ -74,4 +81,12 @@ export function queueReadSequence(conversationId: string, sequence: number): voi
   useOutboxStore.setState(({ readSequences }) => ({
     readSequences: { ...readSequences, [conversationId]: sequence },
   }));
+}
+
+export function acknowledgeReadSequence(conversationId: string, sequence: number): void {
+  const { [conversationId]: queuedSequence, ...readSequences } =
+    useOutboxStore.getState().readSequences;
+  if (queuedSequence !== undefined && queuedSequence <= sequence) {
+    useOutboxStore.setState({ readSequences });
+  }
 }

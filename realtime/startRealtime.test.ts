@@ -11,7 +11,7 @@ import { createMe } from '@/test/fixtures/users';
 import { setUpSession, TEST_TOKEN } from '@/test/session';
 
 import { subscribeToFrames } from './frames';
-import { addOutboxEntry, useOutboxStore } from './outbox';
+import { addOutboxEntry, queueReadSequence, useOutboxStore } from './outbox';
 import { retryMessage } from './outboxActions';
 import { ACK_TIMEOUT_MS, RESEND_DELAY_MS } from './OutboxSender';
 import { HEARTBEAT_INTERVAL_MS, MAX_RECONNECT_DELAY_MS, REPLY_TIMEOUT_MS } from './SocketClient';
@@ -146,6 +146,34 @@ describe('outbox', () => {
     expect(useOutboxStore.getState().entries).toMatchObject([
       { body: 'Caption', status: 'failed' },
     ]);
+  });
+});
+
+describe('read position', () => {
+  test('reaches the server after a connection that died silently is replaced', async () => {
+    await startApp();
+    socketServer.isResponsive = false;
+    queueReadSequence(CONVERSATION_ID, 3);
+    await advanceTime(HEARTBEAT_INTERVAL_MS);
+    socketServer.isResponsive = true;
+
+    await advanceTime(REPLY_TIMEOUT_MS + 100);
+
+    expect(socketServer.lastReadSequence).toBe(3);
+  });
+
+  test('is sent once and leaves the outbox when the server acknowledges it', async () => {
+    await startApp();
+
+    queueReadSequence(CONVERSATION_ID, 3);
+    writeMessages('1');
+    await advanceTime();
+
+    const readFrames = socketServer.receivedFrames.filter(
+      ({ type }) => type === 'conversation.read',
+    );
+    expect(readFrames).toHaveLength(1);
+    expect(useOutboxStore.getState().readSequences).toEqual({});
   });
 });
 

@@ -6,7 +6,7 @@ import { useConnectivityStore } from '@/stores/connectivity';
 
 import { applyFrame } from './applyFrame';
 import { publishFrame } from './frames';
-import { useOutboxStore } from './outbox';
+import { acknowledgeReadSequence, useOutboxStore } from './outbox';
 import { OutboxSender } from './OutboxSender';
 import { SocketClient } from './SocketClient';
 import { failInterruptedUploads } from './uploads';
@@ -32,6 +32,9 @@ export function startRealtime(
     onFrame(frame) {
       if (frame.type === 'message.error') sender.handleError(frame);
       applyFrame(frame, userId);
+      if (frame.type === 'conversation.read' && frame.userId === userId) {
+        acknowledgeReadSequence(frame.conversationId, frame.sequence);
+      }
       publishFrame(frame);
     },
     onClose(code) {

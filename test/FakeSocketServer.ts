@@ -41,6 +41,7 @@ export class FakeSocketServer {
   readonly messages: Schemas['Message'][] = [];
   readonly receivedFrames: ClientFrame[] = [];
   readonly connectionAttempts: { url: string; token: string; time: number }[] = [];
+  lastReadSequence = 0;
   isReachable = true;
   /** While false, the connection stays open and nothing is answered. */
   isResponsive = true;
@@ -49,6 +50,12 @@ export class FakeSocketServer {
 
   get isConnected(): boolean {
     return this.socket?.readyState === OPEN;
+  }
+
+  get unreadCount(): number {
+    return this.messages.filter(
+      ({ sequence, senderId }) => sequence > this.lastReadSequence && senderId !== createMe().id,
+    ).length;
   }
 
   readonly createWebSocketClass: Services['createWebSocketClass'] = (token) => {
@@ -89,6 +96,10 @@ export class FakeSocketServer {
   private handleFrame(frame: ClientFrame): void {
     if (frame.type === 'ping') this.sendFrame({ type: 'pong' });
     if (frame.type === 'message.send') this.handleSend(frame);
+    if (frame.type === 'conversation.read') {
+      this.lastReadSequence = Math.max(this.lastReadSequence, frame.sequence);
+      this.sendFrame({ ...frame, userId: createMe().id, sequence: this.lastReadSequence });
+    }
   }
 
   private handleSend(frame: SendFrame): void {

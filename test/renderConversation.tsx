@@ -28,6 +28,8 @@ interface ConversationOptions {
   conversation?: Partial<Schemas['Conversation']>;
   /** Oldest first. */
   messages?: Schemas['Message'][];
+  /** By default every one of `messages` has been read. */
+  lastReadSequence?: number;
   services?: Partial<Services>;
 }
 
@@ -35,13 +37,20 @@ interface ConversationOptions {
 export async function renderConversation({
   conversation,
   messages = [],
+  lastReadSequence = messages.length,
   services,
 }: ConversationOptions = {}) {
   const socketServer = new FakeSocketServer();
   socketServer.messages.push(...messages);
+  socketServer.lastReadSequence = lastReadSequence;
   const api = new FakeApi()
     .on('get', '/conversations/{id}', () =>
-      createConversation({ lastMessage: socketServer.messages.at(-1) ?? null, ...conversation }),
+      createConversation({
+        lastMessage: socketServer.messages.at(-1) ?? null,
+        lastReadSequence: socketServer.lastReadSequence,
+        unreadCount: socketServer.unreadCount,
+        ...conversation,
+      }),
     )
     .on('get', '/conversations/{id}/messages', ({ query }) =>
       createMessagePage(socketServer.messages, query),

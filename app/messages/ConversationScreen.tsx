@@ -11,13 +11,11 @@ import { ConversationHeader } from '@/components/messages/ConversationHeader';
 import { MessageList } from '@/components/messages/MessageList';
 import { ReadOnlyNotice } from '@/components/messages/ReadOnlyNotice';
 import { ThreadSkeleton } from '@/components/messages/ThreadSkeleton';
-import { useMarkAsRead } from '@/components/messages/useMarkAsRead';
 
 function Thread({ conversation }: { conversation: Schemas['Conversation'] }): ReactElement {
   const { t } = useTranslation('messages');
   const { id, readOnlyReason, otherMember } = conversation;
   const messages = useMessages(id);
-  useMarkAsRead(conversation, messages.data?.items);
 
   return (
     <StackScreen

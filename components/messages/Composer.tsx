@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { limits } from '@/api/generated/limits';
-import { addOutboxEntry } from '@/realtime/outbox';
+import { addOutboxEntry, isOutboxFull, MAX_OUTBOX_ENTRY_COUNT } from '@/realtime/outbox';
 import { addFileMessage } from '@/realtime/uploads';
 import { useServices } from '@/services';
 import { useConnectivityStore } from '@/stores/connectivity';
@@ -38,6 +38,10 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
     const body = useMessageDraftStore.getState().drafts[conversationId]?.trim() ?? '';
     if (file && !useConnectivityStore.getState().isOnline) {
       showToast(t('common:errors.offline'), { tone: 'offline' });
+      return;
+    }
+    if (isOutboxFull()) {
+      showToast(t('composer.outboxFull', { count: MAX_OUTBOX_ENTRY_COUNT }), { tone: 'error' });
       return;
     }
     if (file) addFileMessage(apiUrl, { conversationId, body }, file);

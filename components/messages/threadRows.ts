@@ -10,6 +10,7 @@ const GROUP_INTERVAL_MS = 5 * 60_000;
 
 export type ThreadRow = { key: string } & (
   | { type: 'day'; timestamp: string }
+  | { type: 'unreadDivider' }
   | { type: 'message'; message: Message; isOwn: boolean; isRead: boolean; endsGroup: boolean }
   | { type: 'outbox'; entry: OutboxEntry }
 );
@@ -22,6 +23,8 @@ interface Thread {
   hasEarlierMessages: boolean;
   viewerId: string;
   otherLastReadSequence: number;
+  /** The sequence of the message that the "New" divider stands above. */
+  dividerSequence: number | undefined;
 }
 
 function isSameGroup(message: Message, newerMessage: Message): boolean {
@@ -39,6 +42,7 @@ export function buildThreadRows({
   hasEarlierMessages,
   viewerId,
   otherLastReadSequence,
+  dividerSequence,
 }: Thread): ThreadRow[] {
   // A message whose acknowledgement was lost is both in the history and in the outbox.
   const storedClientIds = new Set(
@@ -62,9 +66,10 @@ export function buildThreadRows({
     const startsDay = olderMessage
       ? !dayjs(olderMessage.sentAt).isSame(message.sentAt, 'day')
       : !hasEarlierMessages;
-    return startsDay
-      ? [row, { type: 'day', key: `day-${message.id}`, timestamp: message.sentAt }]
-      : [row];
+    const rows: ThreadRow[] = [row];
+    if (message.sequence === dividerSequence) rows.push({ type: 'unreadDivider', key: 'unread' });
+    if (startsDay) rows.push({ type: 'day', key: `day-${message.id}`, timestamp: message.sentAt });
+    return rows;
   });
 
   return [...messageRows.reverse(), ...outboxRows];
