@@ -52,7 +52,7 @@ export const MessageRow = memo(function MessageRow({
   const senderName = isOwn ? t('thread.you') : otherMemberName;
 
   function showMenu(): void {
-    if (placeholder) return;
+    if (body === '' && !attachment) return;
     playLightHaptic();
     // A screen reader cannot reach a link inside the bubble, so the menu repeats the links.
     const urls = new Set(splitLinks(body).flatMap(({ url }) => url ?? []));
@@ -114,14 +114,14 @@ export const MessageRow = memo(function MessageRow({
           )}
         </Bubble>
       )}
-      {body !== '' && (
-        <Bubble {...bubbleProps} accessibilityLabel={`${senderName}: ${body}`}>
-          <MessageText text={body} tone={isOwn ? 'onPrimary' : 'default'} onLongPress={showMenu} />
-        </Bubble>
-      )}
       {placeholder && (
         <Bubble {...bubbleProps} variant="placeholder" accessibilityLabel={placeholder}>
           <Text variant="secondary">{placeholder}</Text>
+        </Bubble>
+      )}
+      {body !== '' && (
+        <Bubble {...bubbleProps} accessibilityLabel={`${senderName}: ${body}`}>
+          <MessageText text={body} tone={isOwn ? 'onPrimary' : 'default'} onLongPress={showMenu} />
         </Bubble>
       )}
       {endsGroup && (

@@ -4,6 +4,7 @@ import { use, useCallback, useSyncExternalStore } from 'react';
 /** The parameter that identifies what a screen shows, for the screens that notifications open. */
 const ID_PARAMS_BY_SCREEN: Record<string, string | undefined> = {
   Task: 'taskId',
+  Questions: 'taskId',
   Proposal: 'proposalId',
   Conversation: 'conversationId',
   Collaboration: 'collaborationId',

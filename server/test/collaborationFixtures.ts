@@ -6,11 +6,11 @@ import {
   reviews,
   users,
   type CollaborationRow,
-  type NotificationType,
   type TaskRow,
   type UserRow,
 } from '../src/db/schema/index.ts';
 import { confirmCompletion } from '../src/modules/collaborations/confirmCompletion.ts';
+import type { NotificationType } from '../src/modules/notifications/notificationTypes.ts';
 import { updateUser } from '../src/modules/users/updateUser.ts';
 import { createCollaboration, createTask, createUser, type TestUser } from './factories.ts';
 

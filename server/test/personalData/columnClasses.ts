@@ -159,7 +159,7 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
     userIds: 'sender_id',
     exportedAndErased: 'body hidden_reason',
     exportedOnly: 'id conversation_id sender_id sent_at',
-    retained: 'client_id sequence hidden_at deleted_at',
+    retained: 'client_id sequence is_attachment_deleted hidden_at deleted_at',
   },
   {
     table: 'attachments',

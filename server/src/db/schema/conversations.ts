@@ -1,4 +1,5 @@
 import {
+  boolean,
   index,
   integer,
   pgEnum,
@@ -64,6 +65,7 @@ export const messages = pgTable(
     sequence: integer().notNull(),
     body: text().notNull(),
     sentAt: instantColumn().notNull(),
+    isAttachmentDeleted: boolean().notNull().default(false),
     ...moderationColumns(),
     /** Set, and `body` erased, when the sender deletes their account. */
     deletedAt: instantColumn(),

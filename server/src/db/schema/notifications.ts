@@ -1,46 +1,17 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgEnum, pgTable, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn } from './columns.ts';
 import { taskIdColumn } from './tasks.ts';
 import { userIdColumn, users } from './users.ts';
-
-/** Grouped by what `refId` identifies. */
-export const notificationType = pgEnum('notification_type', [
-  // A proposal.
-  'proposal_received',
-  'proposal_declined',
-  // A collaboration.
-  'proposal_accepted',
-  'confirmation_needed',
-  'collaboration_completed',
-  'collaboration_cancelled',
-  'partner_suspended',
-  'review_due',
-  'review_released',
-  // A task.
-  'task_edited',
-  'task_closed',
-  'task_overdue',
-  'task_expired',
-  'task_reopened',
-  'invitation',
-  // A question.
-  'question_asked',
-  'question_answered',
-  // A conversation.
-  'message',
-  'similar_idea_match',
-  // A connection.
-  'connection_request',
-  'connection_accepted',
-  // A report.
-  'report_received',
-  'report_actioned',
-  'report_dismissed',
-  // A moderation action.
-  'content_hidden',
-  'content_restored',
-]);
 
 /** Holds ids only. Names and titles are joined on read, so hiding or deleting them takes effect. */
 export const notifications = pgTable(
@@ -48,7 +19,8 @@ export const notifications = pgTable(
   {
     id: idColumn(),
     userId: userIdColumn(),
-    type: notificationType().notNull(),
+    /** A key of `NOTIFICATION_TYPES`, which also says what `refId` identifies. */
+    type: text().notNull(),
     refId: uuid().notNull(),
     actorId: uuid().references(() => users.id),
     taskId: taskIdColumn(),
@@ -110,4 +82,3 @@ export const notificationPreferences = pgTable(
 );
 
 export type NotificationCategory = (typeof notificationCategory.enumValues)[number];
-export type NotificationType = (typeof notificationType.enumValues)[number];

@@ -8,8 +8,9 @@ import {
 } from '../../../test/collaborationFixtures.ts';
 import { createBlock } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
-import { notifications, type NotificationType } from '../../db/schema/index.ts';
+import { notifications } from '../../db/schema/index.ts';
 import { DAY_MS } from '../../utils/time.ts';
+import type { NotificationType } from '../notifications/notificationTypes.ts';
 import { sendConfirmationReminders, sendReviewReminders } from './reminders.ts';
 
 const server = setUpTestServer();

@@ -32,6 +32,7 @@ export function buildMessage({ message, attachment }: MessageRow, viewerId: stri
     status,
     body: status === 'visible' ? message.body : '',
     attachment: status === 'visible' && attachment ? buildAttachment(attachment) : null,
+    isAttachmentDeleted: status === 'visible' && message.isAttachmentDeleted,
     hiddenReason:
       status === 'hidden' && message.senderId === viewerId ? message.hiddenReason : null,
     sentAt: message.sentAt.toISOString(),

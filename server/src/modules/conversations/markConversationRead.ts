@@ -6,7 +6,7 @@ import { runTransaction } from '../../db/transaction.ts';
 import { isUnblocked } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { publishEvents } from '../../realtime/events.ts';
-import { markNotificationsRead } from '../notifications/markNotificationsRead.ts';
+import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 import { isMemberRow } from './membership.ts';
 
 /**
@@ -52,7 +52,11 @@ export function markConversationRead(
       })
       .where(isMemberRow(userId, conversationId));
     if (sequence === member.lastSequence) {
-      await markNotificationsRead(context, userId, conversationId);
+      await resolveNotifications(context, {
+        types: ['message', 'similar_idea_match'],
+        refIds: [conversationId],
+        userIds: [userId],
+      });
     }
     const userIds = member.isUnblocked ? [userId, member.otherUserId] : [userId];
     await publishEvents(context, [

@@ -27,13 +27,26 @@ export async function getMemberIds(context: Context, conversationId: string): Pr
   return rows.map((row) => row.userId);
 }
 
-export async function assertMember(
+/** Throws a 404 unless the viewer is a member. */
+export async function getOtherMemberId(
   context: Context,
-  userId: string,
+  viewerId: string,
   conversationId: string,
-): Promise<void> {
-  const memberIds = await getMemberIds(context, conversationId);
-  if (!memberIds.includes(userId)) {
+): Promise<string> {
+  const [member] = await context.db
+    .select({ otherUserId: conversationMembers.otherUserId })
+    .from(conversationMembers)
+    .where(isMemberRow(viewerId, conversationId));
+  if (!member) {
     throw createNotFoundError('conversation', conversationId);
   }
+  return member.otherUserId;
+}
+
+export async function assertMember(
+  context: Context,
+  viewerId: string,
+  conversationId: string,
+): Promise<void> {
+  await getOtherMemberId(context, viewerId, conversationId);
 }

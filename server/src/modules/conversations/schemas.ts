@@ -19,6 +19,8 @@ export const messageSchema = z
     status: z.enum(['visible', 'hidden', 'deleted']),
     body: z.string(),
     attachment: z.union([attachmentSchema, z.null()]),
+    /** The message carried a file, which its sender has deleted since. */
+    isAttachmentDeleted: z.boolean(),
     /** Set only for the sender of a hidden message. */
     hiddenReason: z.string().nullable(),
     sentAt: instantSchema,

@@ -14,8 +14,7 @@ import {
   users,
 } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { sendMessage } from './sendMessage.ts';
-import { MAX_MESSAGES_PER_MINUTE } from './storeMessage.ts';
+import { MAX_MESSAGES_PER_MINUTE, sendMessage } from './sendMessage.ts';
 
 const server = setUpTestServer();
 

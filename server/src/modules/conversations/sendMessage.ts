@@ -1,49 +1,58 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { getFirstRow, isUniqueViolation } from '../../db/database.ts';
+import { cachePreparedQuery, getFirstRow } from '../../db/database.ts';
 import { lockActor } from '../../db/locks.ts';
-import { attachments } from '../../db/schema/index.ts';
-import { ApiError, createNotFoundError } from '../../errors.ts';
-import { MINUTE_MS } from '../../utils/time.ts';
-import { getConversation } from './getConversations.ts';
-import { findSentMessage } from './getMessages.ts';
-import { assertWritable } from './readOnlyReason.ts';
-import type { Message } from './schemas.ts';
 import {
-  MAX_MESSAGES_PER_MINUTE,
-  selectRateLimitStart,
-  storeMessage,
-  type NewMessage,
-} from './storeMessage.ts';
+  attachments,
+  conversationMembers,
+  conversations,
+  messages,
+  users,
+} from '../../db/schema/index.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { ApiError, createNotFoundError } from '../../errors.ts';
+import { publishEvents } from '../../realtime/events.ts';
+import { addMilliseconds, MINUTE_MS } from '../../utils/time.ts';
+import { attachmentColumns, type AttachmentRow } from '../files/schemas.ts';
+import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { buildMessage, findSentMessage, type MessageRow } from './getMessages.ts';
+import { getOtherMemberId, isMemberRow } from './membership.ts';
+import { assertWritable, readOnlyReason } from './readOnlyReason.ts';
+import type { Message } from './schemas.ts';
 
-async function assertUnsentAttachment(
-  context: Context,
-  senderId: string,
-  conversationId: string,
-  attachmentId: string,
-): Promise<void> {
-  const rowCount = await context.db.$count(
-    attachments,
-    and(
-      eq(attachments.id, attachmentId),
-      eq(attachments.uploaderId, senderId),
-      eq(attachments.conversationId, conversationId),
-      isNull(attachments.messageId),
-    ),
-  );
-  if (rowCount === 0) {
-    throw createNotFoundError('file', attachmentId);
-  }
+export const MAX_MESSAGES_PER_MINUTE = 600;
+
+interface NewMessage {
+  clientId: string;
+  conversationId: string;
+  body: string;
+  attachmentId?: string;
 }
 
-async function assertBelowRateLimit(context: Context, senderId: string): Promise<void> {
-  const now = context.clock.now();
-  const { rows } = await context.db.execute<{ start: string | null }>(
-    sql`select ${selectRateLimitStart(senderId, now)} as start`,
-  );
-  const { start } = getFirstRow(rows);
-  if (start !== null) {
-    const remainingMs = new Date(start).getTime() + MINUTE_MS - now.getTime();
+type StoredMessage = MessageRow['message'];
+
+// Prepared, because planning `readOnlyReason` takes longer than running it.
+const getConversationStateQuery = cachePreparedQuery((db) =>
+  db
+    .select({ id: conversations.id, taskId: conversations.taskId, readOnlyReason })
+    .from(conversationMembers)
+    .innerJoin(conversations, eq(conversations.id, conversationMembers.conversationId))
+    .innerJoin(users, eq(users.id, conversationMembers.otherUserId))
+    .where(isMemberRow(sql.placeholder('viewerId'), sql.placeholder('conversationId')))
+    .prepare('get_conversation_state'),
+);
+
+async function assertBelowRateLimit(context: Context, viewerId: string): Promise<void> {
+  const windowStart = addMilliseconds(context.clock.now(), -MINUTE_MS);
+  const [oldestCounted] = await context.db
+    .select({ sentAt: messages.sentAt })
+    .from(messages)
+    .where(and(eq(messages.senderId, viewerId), gt(messages.sentAt, windowStart)))
+    .orderBy(desc(messages.sentAt))
+    .offset(MAX_MESSAGES_PER_MINUTE - 1)
+    .limit(1);
+  if (oldestCounted) {
+    const remainingMs = oldestCounted.sentAt.getTime() - windowStart.getTime();
     throw new ApiError(
       'rate_limited',
       `You can send up to ${MAX_MESSAGES_PER_MINUTE} messages a minute`,
@@ -52,35 +61,93 @@ async function assertBelowRateLimit(context: Context, senderId: string): Promise
   }
 }
 
-/** Throws the error of the rule that made `storeMessage` store nothing. */
-async function throwRefusal(
-  context: Context,
+/** Appends the message to its conversation and updates both members' counters. */
+async function insertMessage(
+  { db, clock }: Context,
   senderId: string,
-  { clientId, conversationId, attachmentId }: NewMessage,
-): Promise<never> {
-  await lockActor(context, senderId);
-  assertWritable(await getConversation(context, senderId, conversationId));
-  if (attachmentId !== undefined) {
-    await assertUnsentAttachment(context, senderId, conversationId, attachmentId);
+  { clientId, conversationId, body }: NewMessage,
+): Promise<StoredMessage> {
+  const sentAt = clock.now();
+  const { sequence } = getFirstRow(
+    await db
+      .update(conversations)
+      .set({ lastSequence: sql`${conversations.lastSequence} + 1` })
+      .where(eq(conversations.id, conversationId))
+      .returning({ sequence: conversations.lastSequence }),
+  );
+  // The first message replaces the unread mark of a similar-idea match.
+  const previousUnreadCount = sequence === 1 ? sql`0` : conversationMembers.unreadCount;
+  await db
+    .update(conversationMembers)
+    .set({
+      lastMessageAt: sentAt,
+      unreadCount: sql`${previousUnreadCount} + (${conversationMembers.userId} <> ${senderId})::int`,
+    })
+    .where(eq(conversationMembers.conversationId, conversationId));
+  return getFirstRow(
+    await db
+      .insert(messages)
+      .values({ conversationId, senderId, clientId, sequence, body, sentAt })
+      .returning(),
+  );
+}
+
+/** Refuses a file that the sender did not upload to this conversation, or has already sent. */
+async function attachFile(
+  context: Context,
+  message: StoredMessage,
+  attachmentId: string,
+): Promise<AttachmentRow> {
+  const [attachment] = await context.db
+    .update(attachments)
+    .set({ messageId: message.id })
+    .where(
+      and(
+        eq(attachments.id, attachmentId),
+        eq(attachments.uploaderId, message.senderId),
+        eq(attachments.conversationId, message.conversationId),
+        isNull(attachments.messageId),
+      ),
+    )
+    .returning(attachmentColumns);
+  if (!attachment) {
+    throw createNotFoundError('file', attachmentId);
   }
-  await assertBelowRateLimit(context, senderId);
-  throw new ApiError('unavailable', 'This message wasn’t sent. Try again.', {
-    detail: `message ${clientId} was refused by a condition that no longer holds`,
-  });
+  return attachment;
 }
 
 /** Resolves after commit. A repeated `clientId` stores nothing and returns the stored message. */
-export async function sendMessage(
+export function sendMessage(
   context: Context,
-  senderId: string,
-  message: NewMessage,
+  viewerId: string,
+  newMessage: NewMessage,
 ): Promise<Message> {
-  await storeMessage(context, senderId, message).catch((error: unknown) => {
-    // Two sockets can send the same `clientId` at once. The other one then committed first.
-    if (!isUniqueViolation(error, 'messages_sender_id_client_id_key')) {
-      throw error;
+  const { clientId, conversationId, attachmentId } = newMessage;
+  return runTransaction(context, async (context) => {
+    const recipientId = await getOtherMemberId(context, viewerId, conversationId);
+    // The locks last until commit, so sequences and their events have the same order.
+    await lockActor(context, viewerId, [recipientId]);
+    const repeatedMessage = await findSentMessage(context, viewerId, clientId);
+    if (repeatedMessage) {
+      return repeatedMessage;
     }
+    const conversation = getFirstRow(
+      await getConversationStateQuery(context.db).execute({ viewerId, conversationId }),
+    );
+    assertWritable(conversation);
+    await assertBelowRateLimit(context, viewerId);
+
+    const message = await insertMessage(context, viewerId, newMessage);
+    const attachment = attachmentId ? await attachFile(context, message, attachmentId) : null;
+    await publishEvents(context, [
+      { type: 'message.new', userIds: [viewerId, recipientId], messageId: message.id },
+    ]);
+    await notifyUsers(context, [recipientId], {
+      type: 'message',
+      refId: conversationId,
+      actorId: viewerId,
+      taskId: conversation.taskId,
+    });
+    return buildMessage({ message, attachment }, viewerId);
   });
-  const storedMessage = await findSentMessage(context, senderId, message.clientId);
-  return storedMessage ?? throwRefusal(context, senderId, message);
 }

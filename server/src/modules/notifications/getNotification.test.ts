@@ -12,7 +12,8 @@ import {
 import { createOpenCase } from '../../../test/moderationFactories.ts';
 import { createProposalNotification } from '../../../test/notificationFactories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
-import { tasks, users, type NotificationType } from '../../db/schema/index.ts';
+import { tasks, users } from '../../db/schema/index.ts';
+import type { NotificationType } from './notificationTypes.ts';
 import { notifyUsers } from './notifyUsers.ts';
 import type { Notification } from './schemas.ts';
 

@@ -1,9 +1,21 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { notifications } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { createNotFoundError } from '../../errors.ts';
+import { NOTIFICATION_TYPE_NAMES, NOTIFICATION_TYPES } from './notificationTypes.ts';
 import { markMatchingNotificationsRead } from './resolveNotifications.ts';
+
+const TYPES_SHOWN_ON_TASK = NOTIFICATION_TYPE_NAMES.filter(
+  (type) => NOTIFICATION_TYPES[type].isShownOnTask,
+);
+
+function isAboutResource(id: string): SQL | undefined {
+  return or(
+    eq(notifications.refId, id),
+    and(eq(notifications.taskId, id), inArray(notifications.type, TYPES_SHOWN_ON_TASK)),
+  );
+}
 
 function markOwnRead(context: Context, viewerId: string, condition?: SQL): Promise<void> {
   return runTransaction(context, async (context) => {
@@ -20,7 +32,7 @@ export function markNotificationsRead(
   viewerId: string,
   refId?: string,
 ): Promise<void> {
-  const condition = refId === undefined ? undefined : eq(notifications.refId, refId);
+  const condition = refId === undefined ? undefined : isAboutResource(refId);
   return markOwnRead(context, viewerId, condition);
 }
 

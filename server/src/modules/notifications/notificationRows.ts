@@ -1,22 +1,7 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
-import {
-  collaborations,
-  moderationActions,
-  notificationPreferences,
-  notifications,
-  proposals,
-  questions,
-  reports,
-  tasks,
-  users,
-} from '../../db/schema/index.ts';
-import {
-  isProposalVisible,
-  isQuestionVisible,
-  isTaskVisible,
-  isUnblocked,
-} from '../../db/visibility.ts';
+import { notificationPreferences, notifications, tasks, users } from '../../db/schema/index.ts';
+import { isTaskVisible, isUnblocked } from '../../db/visibility.ts';
 
 const recipientId = notifications.userId;
 
@@ -25,9 +10,9 @@ export function isNotificationVisible(): SQL<boolean> {
   return isUnblocked(recipientId, notifications.actorId);
 }
 
-/** Joins each notification to its actor and to the one table that holds `refId`. */
+/** Joins what every type has: the actor, the task and the recipient's preferences. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the row type.
-export function selectNotificationRows(db: Database) {
+export function buildNotificationQuery(db: Database) {
   return db
     .select({
       id: notifications.id,
@@ -43,30 +28,13 @@ export function selectNotificationRows(db: Database) {
         isListed: users.isListed,
         deletedAt: users.deletedAt,
       },
-      // The members of a collaboration keep its title when they can no longer see its task.
-      taskTitle: sql<string | null>`case
-        when ${collaborations.id} is not null and ${tasks.hiddenAt} is null then ${collaborations.title}
-        when ${isTaskVisible(recipientId)} then ${tasks.title} end`,
-      isTaskVisible: sql<boolean>`${tasks.id} is not null and ${isTaskVisible(recipientId)}`,
-      isProposalVisible: sql<boolean>`${proposals.id} is not null and ${isProposalVisible(recipientId)}`,
-      isQuestionVisible: sql<boolean>`${questions.id} is not null and ${isQuestionVisible(recipientId)}`,
-      reportedType: reports.targetType,
-      moderation: {
-        targetType: moderationActions.targetType,
-        targetId: moderationActions.targetId,
-        reason: moderationActions.reason,
-      },
+      taskTitle: tasks.title,
       mutedAlertCategories: notificationPreferences.mutedAlertCategories,
     })
     .from(notifications)
     .leftJoin(users, eq(users.id, notifications.actorId))
-    .leftJoin(tasks, eq(tasks.id, notifications.taskId))
-    .leftJoin(proposals, eq(proposals.id, notifications.refId))
-    .leftJoin(questions, eq(questions.id, notifications.refId))
-    .leftJoin(collaborations, eq(collaborations.id, notifications.refId))
-    .leftJoin(reports, eq(reports.id, notifications.refId))
-    .leftJoin(moderationActions, eq(moderationActions.id, notifications.refId))
+    .leftJoin(tasks, and(eq(tasks.id, notifications.taskId), isTaskVisible(recipientId)))
     .leftJoin(notificationPreferences, eq(notificationPreferences.userId, recipientId));
 }
 
-export type NotificationRow = Awaited<ReturnType<typeof selectNotificationRows>>[number];
+export type NotificationRow = Awaited<ReturnType<typeof buildNotificationQuery>>[number];

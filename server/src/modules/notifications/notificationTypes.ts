@@ -1,173 +1,184 @@
-import type { NotificationCategory, NotificationType } from '../../db/schema/index.ts';
-import type { NotificationRow } from './notificationRows.ts';
+import type { NotificationCategory } from '../../db/schema/index.ts';
 import {
   createTarget,
-  getActorTarget,
-  getCollaborationTarget,
-  getConversationTarget,
-  getModeratedContentLink,
-  getProposalTarget,
-  getQuestionTarget,
-  getRequestTarget,
-  getTaskTarget,
+  createTargetIfVisible,
+  type LoadedNotification,
+  type SubjectKindName,
   type Target,
-} from './notificationTargets.ts';
+} from './subjectKinds.ts';
 
 interface TypeDefinition {
   category: NotificationCategory;
-  formatTitle(actorName: string, row: NotificationRow): string;
-  getTarget(row: NotificationRow): Target;
+  /** What `refId` identifies. */
+  subjectKind: SubjectKindName;
+  formatTitle(actorName: string, notification: LoadedNotification): string;
+  /** Shown before the link is opened. */
+  formatExplanation?(notification: LoadedNotification): string;
+  /** Replaces the target of `subjectKind`. */
+  getTarget?(notification: LoadedNotification): Target;
+  /** The task's screen shows the subject, so opening the task reads the notification. */
+  isShownOnTask?: boolean;
 }
 
 /** Names the reported or moderated content. */
-function getContentNoun(row: NotificationRow): string {
-  const targetType = row.moderation?.targetType ?? row.reportedType ?? 'content';
+function getContentNoun({ subject }: LoadedNotification): string {
+  const targetType = subject?.targetType ?? 'content';
   return targetType === 'user' ? 'profile' : targetType;
 }
 
-/** The wording and the target of each type, shared by the app's list, its alerts and the emails. */
-export const NOTIFICATION_TYPES: Record<NotificationType, TypeDefinition> = {
+// A key is stored in `notifications.type`, so renaming or removing one takes a migration.
+const DEFINITIONS = {
   proposal_received: {
     category: 'proposals',
+    subjectKind: 'proposal',
     formatTitle: (name) => `${name} sent you a proposal`,
-    getTarget: getProposalTarget,
   },
   proposal_accepted: {
     category: 'proposals',
+    subjectKind: 'collaboration',
     formatTitle: (name) => `${name} accepted your proposal`,
-    getTarget: getCollaborationTarget,
   },
   proposal_declined: {
     category: 'proposals',
+    subjectKind: 'proposal',
     formatTitle: () => 'Your proposal was declined',
-    getTarget: getProposalTarget,
   },
   task_edited: {
     category: 'proposals',
+    subjectKind: 'task',
     formatTitle: (name) => `${name} edited a task you sent a proposal for`,
-    getTarget: getTaskTarget,
   },
   task_closed: {
     category: 'proposals',
+    subjectKind: 'task',
     formatTitle: () => 'A task you sent a proposal for has closed',
-    getTarget: getTaskTarget,
   },
   task_reopened: {
     category: 'proposals',
+    subjectKind: 'task',
     formatTitle: () => 'A task is open again: you can resend your proposal',
-    getTarget: getTaskTarget,
   },
   task_overdue: {
     category: 'tasks',
+    subjectKind: 'task',
     formatTitle: () => 'Your task is overdue: move its due date to keep it open',
-    getTarget: getTaskTarget,
   },
   task_expired: {
     category: 'tasks',
+    subjectKind: 'task',
     formatTitle: () => 'Your overdue task was closed',
-    getTarget: getTaskTarget,
   },
   invitation: {
     category: 'tasks',
+    subjectKind: 'task',
     formatTitle: (name) => `${name} invited you to send a proposal`,
-    getTarget: getTaskTarget,
   },
   question_asked: {
     category: 'tasks',
+    subjectKind: 'question',
     formatTitle: (name) => `${name} asked a question about your task`,
-    getTarget: getQuestionTarget,
   },
   question_answered: {
     category: 'tasks',
+    subjectKind: 'question',
     formatTitle: (name) => `${name} answered your question`,
-    getTarget: getQuestionTarget,
+    isShownOnTask: true,
   },
   message: {
     category: 'messages',
+    subjectKind: 'conversation',
     formatTitle: (name, { eventCount }) =>
       `${name} sent you ${eventCount === 1 ? 'a message' : `${eventCount} messages`}`,
-    getTarget: getConversationTarget,
   },
   similar_idea_match: {
     category: 'similar_ideas',
+    subjectKind: 'conversation',
     formatTitle: (name) => `${name} has a similar idea`,
-    getTarget: getConversationTarget,
   },
   confirmation_needed: {
     category: 'collaborations',
+    subjectKind: 'collaboration',
     formatTitle: (name) => `${name} is waiting for you to confirm completion`,
-    getTarget: getCollaborationTarget,
   },
   collaboration_completed: {
     category: 'collaborations',
+    subjectKind: 'collaboration',
     formatTitle: (name) => `${name} confirmed too: your collaboration is complete`,
-    getTarget: getCollaborationTarget,
   },
   collaboration_cancelled: {
     category: 'collaborations',
+    subjectKind: 'collaboration',
     formatTitle: () => 'Your collaboration was cancelled',
-    getTarget: getCollaborationTarget,
   },
   partner_suspended: {
     category: 'collaborations',
+    subjectKind: 'collaboration',
     formatTitle: () => 'Your partner was suspended: you can cancel the collaboration',
-    getTarget: getCollaborationTarget,
   },
   review_due: {
     category: 'reviews',
+    subjectKind: 'collaboration',
     formatTitle: () => 'Write your review before reviewing closes',
     getTarget: ({ refId }) => createTarget(`collaborations/${refId}/review`),
   },
   review_released: {
     category: 'reviews',
+    subjectKind: 'collaboration',
     formatTitle: () => 'Your partner’s review is ready to read',
-    getTarget: getCollaborationTarget,
   },
   connection_request: {
     category: 'network',
+    subjectKind: 'connection',
     formatTitle: (name) => `${name} wants to connect`,
-    getTarget: getRequestTarget,
+    getTarget: ({ actor }) =>
+      createTargetIfVisible(actor?.isListed ?? false, 'network?segment=requests', 'request'),
   },
   connection_accepted: {
     category: 'network',
+    subjectKind: 'connection',
     formatTitle: (name) => `${name} accepted your connection request`,
-    getTarget: getActorTarget,
   },
   report_received: {
     category: 'moderation',
-    formatTitle: (_name, row) => `A ${getContentNoun(row)} was reported`,
+    subjectKind: 'report',
+    formatTitle: (_name, notification) => `A ${getContentNoun(notification)} was reported`,
     getTarget: () => createTarget('staff'),
   },
   report_actioned: {
     category: 'moderation',
+    subjectKind: 'report',
     formatTitle: () => 'Etal staff acted on your report',
-    getTarget: (row) => ({
-      link: null,
-      explanation: `We looked at the ${getContentNoun(row)} you reported and found that it breaks Etal’s rules. Thank you for telling us.`,
-    }),
+    formatExplanation: (notification) =>
+      `We looked at the ${getContentNoun(notification)} you reported and found that it breaks Etal’s rules. Thank you for telling us.`,
   },
   report_dismissed: {
     category: 'moderation',
+    subjectKind: 'report',
     formatTitle: () => 'Etal staff reviewed your report',
-    getTarget: (row) => ({
-      link: null,
-      explanation: `We looked at the ${getContentNoun(row)} you reported and found that it does not break Etal’s rules. You can block anyone you would rather not hear from.`,
-    }),
+    formatExplanation: (notification) =>
+      `We looked at the ${getContentNoun(notification)} you reported and found that it does not break Etal’s rules. You can block anyone you would rather not hear from.`,
   },
   content_hidden: {
     category: 'moderation',
-    formatTitle: (_name, row) => `Etal staff hid your ${getContentNoun(row)}`,
-    getTarget: (row) => ({
-      link: getModeratedContentLink(row),
-      explanation: `It was hidden from other researchers for this reason: ${row.moderation?.reason}`,
-    }),
+    subjectKind: 'moderationAction',
+    formatTitle: (_name, notification) => `Etal staff hid your ${getContentNoun(notification)}`,
+    formatExplanation: (notification) =>
+      `It was hidden from other researchers for this reason: ${notification.subject?.reason}`,
   },
   content_restored: {
     category: 'moderation',
-    formatTitle: (_name, row) => `Etal staff restored your ${getContentNoun(row)}`,
-    getTarget: (row) => ({
-      link: getModeratedContentLink(row),
-      explanation: 'We looked at it again and made it visible to other researchers.',
-    }),
+    subjectKind: 'moderationAction',
+    formatTitle: (_name, notification) =>
+      `Etal staff restored your ${getContentNoun(notification)}`,
+    formatExplanation: () => 'We looked at it again and made it visible to other researchers.',
   },
-};
+} satisfies Record<string, TypeDefinition>;
+
+export type NotificationType = keyof typeof DEFINITIONS;
+
+/** The wording and the target of each type, shared by the app's list, its alerts and the emails. */
+export const NOTIFICATION_TYPES: Record<NotificationType, TypeDefinition> = DEFINITIONS;
+
+export const NOTIFICATION_TYPE_NAMES = Object.keys(DEFINITIONS).filter(
+  (name): name is NotificationType => name in DEFINITIONS,
+);

@@ -1,68 +1,44 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { notifications, users, type NotificationType } from '../../db/schema/index.ts';
+import { notifications, users } from '../../db/schema/index.ts';
 import { isUnblocked } from '../../db/visibility.ts';
 import { publishEvents } from '../../realtime/events.ts';
+import { addMilliseconds, MINUTE_MS } from '../../utils/time.ts';
+import type { NotificationType } from './notificationTypes.ts';
 
-const EMAIL_DELAY = sql`interval '15 minutes'`;
+const EMAIL_DELAY_MS = 15 * MINUTE_MS;
 
 export interface NewNotification {
   type: NotificationType;
   refId: string;
   /** The user who caused it. Omit it for a notice that must arrive in spite of a block. */
   actorId?: string;
-  taskId?: string;
+  taskId?: string | null;
 }
 
-interface NotificationValues {
-  type: NotificationType;
-  refId: string | SQL;
-  actorId: string | SQL | null;
-  taskId: string | SQL | null;
-  now: Date | SQL;
-}
-
-/** Builds the INSERT of `notifyUsers` for the rows of `users` that satisfy `isRecipient`. */
-export function buildNotificationInsert(
-  isRecipient: SQL,
-  { type, refId, actorId, taskId, now }: NotificationValues,
-): SQL {
-  return sql`
+/** Like `notifyUsers` for notifications that differ. No `userId`, `type` and `refId` may repeat. */
+export async function sendNotifications(
+  context: Context,
+  newNotifications: (NewNotification & { userId: string })[],
+): Promise<void> {
+  if (newNotifications.length === 0) {
+    return;
+  }
+  const now = context.clock.now();
+  const emailDueAt = addMilliseconds(now, EMAIL_DELAY_MS);
+  const { rows } = await context.db.execute<{ id: string; userId: string }>(sql`
     insert into ${notifications} (user_id, type, ref_id, actor_id, task_id, created_at, email_due_at)
-    select ${users.id}, ${type}, ${refId}, ${actorId}, ${taskId}, ${now}, ${now}::timestamptz + ${EMAIL_DELAY}
-    from ${users}
-    where ${isRecipient} and ${users.deletedAt} is null
-      and ${actorId === null ? sql`true` : isUnblocked(actorId, users.id)}
-    order by ${users.id}
+    select "userId", type, "refId", "actorId", "taskId", ${now}, ${emailDueAt}
+    from json_to_recordset(${JSON.stringify(newNotifications)})
+      as item ("userId" uuid, type text, "refId" uuid, "actorId" uuid, "taskId" uuid)
+    join ${users} on ${users.id} = "userId"
+    where ${users.deletedAt} is null and ${isUnblocked(sql`"actorId"`, users.id)}
+    order by "userId", type, "refId"
     on conflict (user_id, type, ref_id) where not read do update set
       actor_id = excluded.actor_id,
       created_at = excluded.created_at,
       event_count = notifications.event_count + 1,
-      email_due_at = coalesce(notifications.email_due_at, excluded.email_due_at)`;
-}
-
-/**
- * Stores a notification for each user, in the caller's transaction. It collapses into an unread one
- * with the same `type` and `refId`. Deleted users and users blocked with the actor get none.
- */
-export async function notifyUsers(
-  context: Context,
-  userIds: string[],
-  notification: NewNotification,
-): Promise<void> {
-  if (userIds.length === 0) {
-    return;
-  }
-  const { type, refId, actorId = null, taskId = null } = notification;
-  const insert = buildNotificationInsert(sql`${users.id} = any(${sql.param(userIds)})`, {
-    type,
-    refId,
-    actorId,
-    taskId,
-    now: context.clock.now(),
-  });
-  const { rows } = await context.db.execute<{ id: string; userId: string }>(sql`
-    ${insert}
+      email_due_at = coalesce(notifications.email_due_at, excluded.email_due_at)
     returning id, user_id as "userId"`);
 
   await publishEvents(
@@ -72,5 +48,20 @@ export async function notifyUsers(
       userIds: [row.userId],
       notificationId: row.id,
     })),
+  );
+}
+
+/**
+ * Stores a notification for each user, in the caller's transaction. It collapses into an unread one
+ * with the same `type` and `refId`. Deleted users and users blocked with the actor get none.
+ */
+export function notifyUsers(
+  context: Context,
+  userIds: string[],
+  notification: NewNotification,
+): Promise<void> {
+  return sendNotifications(
+    context,
+    [...new Set(userIds)].map((userId) => ({ ...notification, userId })),
   );
 }

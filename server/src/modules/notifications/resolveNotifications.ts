@@ -1,13 +1,40 @@
-import { and, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { notifications, type NotificationType } from '../../db/schema/index.ts';
+import { notifications } from '../../db/schema/index.ts';
 import { publishChanges } from '../../realtime/events.ts';
+import type { NotificationType } from './notificationTypes.ts';
 
 interface ResolvedSubject {
   types: NotificationType[];
   refIds: string[];
   /** Omit it if the subject is dealt with for every recipient. */
   userIds?: string[];
+  /** Deletes the notifications, read or not, because a request that no longer exists leaves no trace. */
+  isRetracted?: boolean;
+}
+
+const CHANGED_COLUMNS = { id: notifications.id, userId: notifications.userId };
+
+/** Locking in the order of the unique index prevents a deadlock with `notifyUsers`. */
+function buildLockQuery(context: Context, condition: SQL | undefined): SQLWrapper {
+  return context.db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(condition)
+    .orderBy(notifications.userId, notifications.type, notifications.refId)
+    .for('update');
+}
+
+/** One frame a user is enough, because a device refetches the whole list and the count. */
+function publishNotificationChanges(
+  context: Context,
+  rows: { id: string; userId: string }[],
+): Promise<void> {
+  const idsByUserId = new Map(rows.map((row) => [row.userId, row.id]));
+  return publishChanges(
+    context,
+    [...idsByUserId].map(([userId, id]) => ({ resource: 'notification', id, userIds: [userId] })),
+  );
 }
 
 /** Marks the unread notifications that satisfy `condition` as read, and tells their users. */
@@ -15,24 +42,24 @@ export async function markMatchingNotificationsRead(
   context: Context,
   condition: SQL | undefined,
 ): Promise<void> {
-  // Locking in the order of the unique index prevents a deadlock with `notifyUsers`.
-  const unreadIds = context.db
-    .select({ id: notifications.id })
-    .from(notifications)
-    .where(and(sql`not ${notifications.read}`, condition))
-    .orderBy(notifications.userId, notifications.type, notifications.refId)
-    .for('update');
+  const unreadIds = buildLockQuery(context, and(sql`not ${notifications.read}`, condition));
   const rows = await context.db
     .update(notifications)
     .set({ read: true })
     .where(inArray(notifications.id, unreadIds))
-    .returning({ id: notifications.id, userId: notifications.userId });
-  // One frame a user is enough, because a device refetches the whole list and the count.
-  const idsByUserId = new Map(rows.map((row) => [row.userId, row.id]));
-  await publishChanges(
-    context,
-    [...idsByUserId].map(([userId, id]) => ({ resource: 'notification', id, userIds: [userId] })),
-  );
+    .returning(CHANGED_COLUMNS);
+  await publishNotificationChanges(context, rows);
+}
+
+async function deleteMatchingNotifications(
+  context: Context,
+  condition: SQL | undefined,
+): Promise<void> {
+  const rows = await context.db
+    .delete(notifications)
+    .where(inArray(notifications.id, buildLockQuery(context, condition)))
+    .returning(CHANGED_COLUMNS);
+  await publishNotificationChanges(context, rows);
 }
 
 /**
@@ -41,17 +68,19 @@ export async function markMatchingNotificationsRead(
  */
 export async function resolveNotifications(
   context: Context,
-  { types, refIds, userIds }: ResolvedSubject,
+  { types, refIds, userIds, isRetracted }: ResolvedSubject,
 ): Promise<void> {
   if (refIds.length === 0) {
     return;
   }
-  await markMatchingNotificationsRead(
-    context,
-    and(
-      inArray(notifications.type, types),
-      sql`${notifications.refId} = any(${sql.param(refIds)})`,
-      userIds && sql`${notifications.userId} = any(${sql.param(userIds)})`,
-    ),
+  const condition = and(
+    inArray(notifications.type, types),
+    sql`${notifications.refId} = any(${sql.param(refIds)})`,
+    userIds && sql`${notifications.userId} = any(${sql.param(userIds)})`,
   );
+  if (isRetracted) {
+    await deleteMatchingNotifications(context, condition);
+  } else {
+    await markMatchingNotificationsRead(context, condition);
+  }
 }

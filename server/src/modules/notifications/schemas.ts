@@ -1,13 +1,16 @@
 import { z } from '@hono/zod-openapi';
-import { notificationCategory, notificationType } from '../../db/schema/index.ts';
+import { notificationCategory } from '../../db/schema/index.ts';
 import { idSchema, instantSchema } from '../../http/schemas.ts';
+import { NOTIFICATION_TYPE_NAMES } from './notificationTypes.ts';
 
 const categorySchema = z.enum(notificationCategory.enumValues).openapi('NotificationCategory');
+
+export const notificationTypeSchema = z.enum(NOTIFICATION_TYPE_NAMES);
 
 export const notificationSchema = z
   .object({
     id: idSchema,
-    type: z.enum(notificationType.enumValues),
+    type: notificationTypeSchema,
     category: categorySchema,
     refId: idSchema,
     read: z.boolean(),
@@ -32,7 +35,7 @@ export const unreadNotificationCountSchema = z
 
 export const readNotificationsInputSchema = z
   .object({
-    /** Marks only the notifications about this resource. */
+    /** Marks only the notifications about this resource; for a task, also those of its answers. */
     refId: idSchema.optional(),
   })
   .openapi('ReadNotificationsInput');

@@ -13,9 +13,9 @@ import { processEach } from '../../jobs/job.ts';
 import type { EmailContent } from '../../mail/renderEmail.ts';
 import { addMilliseconds, HOUR_MS } from '../../utils/time.ts';
 import { buildWebUrl } from '../../mail/appLinks.ts';
+import { buildNotifications } from './buildNotifications.ts';
 import { CLAIM_DURATION_MS, deliverEmail, MAX_RECIPIENTS_PER_RUN } from './deliverEmail.ts';
-import { buildNotification } from './getNotification.ts';
-import { isNotificationVisible, selectNotificationRows } from './notificationRows.ts';
+import { buildNotificationQuery, isNotificationVisible } from './notificationRows.ts';
 import { renderListEmail } from './renderListEmail.ts';
 import type { Notification } from './schemas.ts';
 
@@ -111,12 +111,12 @@ async function sendActivityEmail(context: Context, userId: string): Promise<void
     return;
   }
   const isInBatch = and(eq(notifications.userId, userId), isDue(now));
-  const rows = await selectNotificationRows(db)
+  const rows = await buildNotificationQuery(db)
     .where(and(isInBatch, isNotificationVisible()))
     .orderBy(desc(notifications.createdAt), desc(notifications.id));
-  const batch = rows
-    .map(buildNotification)
-    .filter((item) => hasTarget(item) && !preferences.mutedEmailCategories.includes(item.category));
+  const batch = (await buildNotifications(context, userId, rows)).filter(
+    (item) => hasTarget(item) && !preferences.mutedEmailCategories.includes(item.category),
+  );
   const [recipient] = await db
     .select({ email: users.email })
     .from(users)

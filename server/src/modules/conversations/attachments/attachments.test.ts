@@ -227,6 +227,21 @@ test('DELETE /attachments/:id deletes the file for its uploader only', async () 
   expect(await server.context.db.$count(attachments)).toBe(0);
 });
 
+test('DELETE /attachments/:id marks the message and keeps its caption', async () => {
+  const { ada, ben, conversationId } = await createConversationPair(server.context);
+  const { body: file } = await uploadFile(ada, conversationId, { fileName: 'scan.csv' });
+  await createMessage(server.context, conversationId, ada, 'Without a file');
+  await createMessage(server.context, conversationId, ada, 'The first run', file.id);
+
+  await server.as(ada).delete(`/attachments/${file.id}`);
+
+  const { body } = await server.as(ben).get(`/conversations/${conversationId}/messages`);
+  expect(body.items).toMatchObject([
+    { body: 'The first run', attachment: null, isAttachmentDeleted: true },
+    { body: 'Without a file', attachment: null, isAttachmentDeleted: false },
+  ]);
+});
+
 test('purgeUnsentUploads deletes only uploads that stayed unsent for a week', async () => {
   const { ada, conversationId } = await createSentFile({ fileName: 'sent.csv' });
   await uploadFile(ada, conversationId, { fileName: 'abandoned.csv' });

@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../../context.ts';
 import { lockActor } from '../../../db/locks.ts';
-import { attachments } from '../../../db/schema/index.ts';
+import { attachments, messages } from '../../../db/schema/index.ts';
 import { runTransaction } from '../../../db/transaction.ts';
 import { ApiError } from '../../../errors.ts';
-import { publishEvents } from '../../../realtime/events.ts';
+import { publishChanges } from '../../../realtime/events.ts';
 import { getMemberIds } from '../membership.ts';
 import { getAttachment } from './getAttachments.ts';
 
@@ -25,12 +25,16 @@ export function deleteAttachment(
     const [deleted] = await context.db
       .delete(attachments)
       .where(eq(attachments.id, attachmentId))
-      .returning({ conversationId: attachments.conversationId });
-    if (deleted) {
-      const userIds = await getMemberIds(context, deleted.conversationId);
-      await publishEvents(context, [
-        { type: 'resource.changed', userIds, resource: 'conversation', id: deleted.conversationId },
-      ]);
+      .returning({ conversationId: attachments.conversationId, messageId: attachments.messageId });
+    // The other member has never seen an upload that was not sent.
+    if (deleted?.messageId) {
+      const { conversationId, messageId } = deleted;
+      await context.db
+        .update(messages)
+        .set({ isAttachmentDeleted: true })
+        .where(eq(messages.id, messageId));
+      const userIds = await getMemberIds(context, conversationId);
+      await publishChanges(context, [{ resource: 'conversation', id: conversationId, userIds }]);
     }
   });
 }

@@ -1,0 +1,121 @@
+import { sql, type SQL } from 'drizzle-orm';
+import {
+  collaborations,
+  moderationActions,
+  proposals,
+  questions,
+  reports,
+  tasks,
+} from '../../db/schema/index.ts';
+import { isProposalVisible, isQuestionVisible, isTaskVisible } from '../../db/visibility.ts';
+import type { NotificationRow } from './notificationRows.ts';
+
+/** What a tap on a notification opens. */
+export interface Target {
+  link: string | null;
+  explanation: string | null;
+}
+
+/** What the wording of a notification needs to know about the row that `refId` identifies. */
+export interface SubjectDetails {
+  /** Replaces the title of the notification's task. */
+  taskTitle?: string | null;
+  targetType?: string;
+  targetId?: string;
+  reason?: string;
+}
+
+export interface LoadedNotification extends NotificationRow {
+  /** Undefined if the subject is gone, the recipient may not see it, or its kind has no query. */
+  subject: SubjectDetails | undefined;
+}
+
+interface SubjectKind {
+  /** Selects `id` and a JSON object of `SubjectDetails` for each subject that the viewer may see. */
+  buildQuery?(viewerId: string): SQL;
+  getTarget(notification: LoadedNotification): Target;
+}
+
+const NO_DETAILS = sql`'{}'::json`;
+
+export function createTarget(link: string | null, explanation: string | null = null): Target {
+  return { link, explanation };
+}
+
+export function createTargetIfVisible(isVisible: boolean, link: string, noun: string): Target {
+  const explanation = `This ${noun} is no longer available. It was removed, or its author is no longer on Etal.`;
+  return isVisible ? createTarget(link) : createTarget(null, explanation);
+}
+
+/** Returns null for content that has no screen of its own. */
+function getModeratedContentLink(subject: SubjectDetails | undefined): string | null {
+  switch (subject?.targetType) {
+    case 'task':
+      return `tasks/${subject.targetId}`;
+    case 'proposal':
+      return `proposals/${subject.targetId}`;
+    case 'user':
+      return `users/${subject.targetId}`;
+    default:
+      return null;
+  }
+}
+
+const KINDS = {
+  task: {
+    buildQuery: (viewerId) =>
+      sql`select id, ${NO_DETAILS} from ${tasks} where ${isTaskVisible(viewerId)}`,
+    getTarget: ({ subject, refId }) =>
+      createTargetIfVisible(subject !== undefined, `tasks/${refId}`, 'task'),
+  },
+  proposal: {
+    buildQuery: (viewerId) => sql`
+      select ${proposals.id}, ${NO_DETAILS}
+      from ${proposals} join ${tasks} on ${tasks.id} = ${proposals.taskId}
+      where ${isProposalVisible(viewerId)}`,
+    getTarget: ({ subject, refId }) =>
+      createTargetIfVisible(subject !== undefined, `proposals/${refId}`, 'proposal'),
+  },
+  question: {
+    buildQuery: (viewerId) => sql`
+      select ${questions.id}, ${NO_DETAILS}
+      from ${questions} join ${tasks} on ${tasks.id} = ${questions.taskId}
+      where ${isQuestionVisible(viewerId)}`,
+    getTarget: ({ subject, taskId }) =>
+      createTargetIfVisible(subject !== undefined, `tasks/${taskId}/questions`, 'question'),
+  },
+  collaboration: {
+    // The members keep the title when they can no longer see the task, unless it was hidden.
+    buildQuery: () => sql`
+      select ${collaborations.id}, json_build_object(
+        'taskTitle', case when ${tasks.hiddenAt} is null then ${collaborations.title} end)
+      from ${collaborations} join ${tasks} on ${tasks.id} = ${collaborations.taskId}`,
+    getTarget: ({ refId }) => createTarget(`collaborations/${refId}`),
+  },
+  conversation: {
+    getTarget: ({ refId }) => createTarget(`conversations/${refId}`),
+  },
+  connection: {
+    getTarget: ({ actor }) =>
+      createTargetIfVisible(actor?.isListed ?? false, `users/${actor?.id}`, 'profile'),
+  },
+  report: {
+    buildQuery: () =>
+      sql`select id, json_build_object('targetType', ${reports.targetType}) from ${reports}`,
+    getTarget: () => createTarget(null),
+  },
+  moderationAction: {
+    buildQuery: () => sql`
+      select id, json_build_object(
+        'targetType', ${moderationActions.targetType},
+        'targetId', ${moderationActions.targetId},
+        'reason', ${moderationActions.reason})
+      from ${moderationActions}`,
+    getTarget: ({ subject }) => createTarget(getModeratedContentLink(subject)),
+  },
+} satisfies Record<string, SubjectKind>;
+
+export type SubjectKindName = keyof typeof KINDS;
+
+/** The kinds of row that a notification's `refId` can identify. */
+export const SUBJECT_KINDS: Record<SubjectKindName, SubjectKind> = KINDS;
