@@ -1,5 +1,6 @@
 import type { OpenAPIHono } from '@hono/zod-openapi';
 import type { Environment } from './http/environment.ts';
+import { idempotencyRouter } from './http/idempotencyRoutes.ts';
 import { createRouter } from './http/router.ts';
 import { accountRouter } from './modules/account/routes.ts';
 import { authRouter } from './modules/auth/routes.ts';
@@ -30,6 +31,7 @@ const MODULE_ROUTERS = [
   conversationsRouter,
   feedRouter,
   healthRouter,
+  idempotencyRouter,
   matchingRouter,
   moderationRouter,
   networkRouter,

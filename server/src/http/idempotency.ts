@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { getFirstRow } from '../db/database.ts';
 import { idempotencyKeys } from '../db/schema/index.ts';
@@ -8,9 +8,46 @@ import { ApiError } from '../errors.ts';
 import { computeKeyedHash } from '../utils/hash.ts';
 import type { RequestContext } from './environment.ts';
 
+export const MAX_KEY_LENGTH = 200;
+
+/** A draft keeps its key, and a user may retry it days later. */
+export const KEY_LIFETIME_DAYS = 7;
+
 export const idempotencyHeadersSchema = z.object({
-  'idempotency-key': z.string().min(1).max(200).optional(),
+  'idempotency-key': z.string().min(1).max(MAX_KEY_LENGTH).optional(),
 });
+
+export const idempotencyKeyStatusSchema = z
+  .object({
+    isUsed: z.boolean().describe('False until a create with the key has committed'),
+    createdId: z.uuid().nullable().describe('Null unless the key created a single resource'),
+    lifetimeDays: z.int().describe('A key that was used longer ago can read as unused'),
+  })
+  .openapi('IdempotencyKeyStatus');
+
+function matchKey(userId: string, key: string): SQL | undefined {
+  return and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key));
+}
+
+function parseCreatedId(result: string | undefined): string | undefined {
+  return z.uuid().safeParse(result).data;
+}
+
+export async function getIdempotencyKeyStatus(
+  { db }: Context,
+  userId: string,
+  key: string,
+): Promise<z.infer<typeof idempotencyKeyStatusSchema>> {
+  const [stored] = await db
+    .select({ result: idempotencyKeys.result })
+    .from(idempotencyKeys)
+    .where(matchKey(userId, key));
+  return {
+    isUsed: stored !== undefined,
+    createdId: parseCreatedId(stored?.result) ?? null,
+    lifetimeDays: KEY_LIFETIME_DAYS,
+  };
+}
 
 /**
  * Runs `create` once per Idempotency-Key and returns its result, normally the new resource's id. A
@@ -28,7 +65,7 @@ export async function createOnce(
   const userId = c.var.viewer.id;
   const body = Buffer.from(await c.req.arrayBuffer()).toString('base64');
   const requestHash = computeKeyedHash(c.var.context.config, 'request', c.req.path, body);
-  const isKeyRow = and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key));
+  const isKeyRow = matchKey(userId, key);
 
   return runTransaction(c.var.context, async (context) => {
     const { rowCount } = await context.db
@@ -47,7 +84,7 @@ export async function createOnce(
         'Your earlier attempt went through, without these last changes',
         {
           detail: `Idempotency-Key ${key} was used with a different request`,
-          createdId: z.uuid().safeParse(stored.result).data,
+          createdId: parseCreatedId(stored.result),
         },
       );
     }

@@ -1,14 +1,12 @@
 import { lt } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { idempotencyKeys, rateLimits } from '../db/schema/index.ts';
+import { KEY_LIFETIME_DAYS } from '../http/idempotency.ts';
 import { addMilliseconds, DAY_MS } from '../utils/time.ts';
 import { DAILY_CRON, type ScheduledJob } from './job.ts';
 
-// A draft keeps its key, and a user may retry it days later.
-const IDEMPOTENCY_KEY_LIFETIME_MS = 7 * DAY_MS;
-
 async function purgeIdempotencyKeys({ db, clock }: Context): Promise<void> {
-  const cutoff = addMilliseconds(clock.now(), -IDEMPOTENCY_KEY_LIFETIME_MS);
+  const cutoff = addMilliseconds(clock.now(), -KEY_LIFETIME_DAYS * DAY_MS);
   await db.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, cutoff));
 }
 

@@ -38,6 +38,7 @@ export const EXPECTED_STATUSES = {
   revokeOtherSessions:         [401,      204,      204,      204,      204,      403,      204],
   requestEmailChange:          [401,      204,      204,      204,      204,      403,      204],
   changeEmail:                 [401,      200,      200,      200,      200,      403,      200],
+  getIdempotencyKeyStatus:     [401,      200,      200,      200,      200,      403,      200],
   exportAccount:               [401,      200,      200,      200,      200,      200,      200],
   deleteAccount:               [401,      204,      204,      204,      204,      204,      204],
 

@@ -79,6 +79,7 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
   removeConnection: createRequestBuilder('connectionId'),
 
   search: () => ({ query: { scope: 'researchers' } }),
+  getIdempotencyKeyStatus: () => ({ query: { key: 'key-1' } }),
   listTags: () => ({ query: { kind: 'field' } }),
   listSuggestedResearchers: createRequestBuilder('newTaskId'),
   inviteResearcher: ({ newTaskId, users }) => ({
