@@ -8,11 +8,14 @@ import { Column } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { createStyles, radii, sizes, spacing } from '@/ui/theme';
 
+import { useErrorViewRef } from './ErrorScrollArea';
+
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
   useAnnouncement(message);
+  const ref = useErrorViewRef();
   if (!message) return null;
   return (
-    <View accessible role="alert">
+    <View ref={ref} accessible role="alert">
       <IconLine icon="error" hue="red">
         {message}
       </IconLine>

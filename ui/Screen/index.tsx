@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useRef, useState } from 'react';
 import {
   RefreshControl,
   ScrollView,
@@ -9,11 +9,13 @@ import {
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/ui/accessibility/useAnnouncement';
+import { ErrorScrollArea } from '@/ui/Field/ErrorScrollArea';
 import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE, createStyles, spacing, useIsNarrowScreen, useTheme } from '@/ui/theme';
 
@@ -201,6 +203,7 @@ export function FormScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const contentStyle = useListContentStyle();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const [caretClearance, setCaretClearance] = useState(CARET_CLEARANCE);
   useAnnouncement(contentKey === undefined ? undefined : title);
@@ -208,12 +211,15 @@ export function FormScreen({
     <ScreenFrame {...headerProps}>
       <KeyboardAwareScrollView
         key={contentKey}
+        ref={scrollRef}
         bottomOffset={Math.max(footerHeight - insets.bottom, 0) + caretClearance}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[contentStyle, styles.content, styles.formContent]}
+        contentContainerStyle={[contentStyle, styles.content]}
       >
-        <ScreenTitle title={title} overline={overline} subtitle={subtitle} />
-        <SetCaretClearanceContext value={setCaretClearance}>{children}</SetCaretClearanceContext>
+        <ErrorScrollArea scrollRef={scrollRef} style={styles.formContent}>
+          <ScreenTitle title={title} overline={overline} subtitle={subtitle} />
+          <SetCaretClearanceContext value={setCaretClearance}>{children}</SetCaretClearanceContext>
+        </ErrorScrollArea>
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -237,5 +243,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: spacing.md,
   },
   content: { flexGrow: 1, gap: spacing.lg },
-  formContent: { gap: spacing.gutter },
+  formContent: { flexGrow: 1, gap: spacing.gutter },
 }));

@@ -4,12 +4,14 @@ import {
   type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ErrorScrollArea } from '@/ui/Field/ErrorScrollArea';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Layout';
 import { ScreenFooter } from '@/ui/Screen/ScreenFooter';
@@ -73,6 +75,7 @@ function OpenSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
 
   // Without `dismiss`, a modal that unmounts before its opening animation stays in the portal.
   useLayoutEffect(() => {
@@ -107,8 +110,9 @@ function OpenSheet({
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
+      <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+        <ErrorScrollArea
+          scrollRef={scrollRef}
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onClose}
@@ -123,7 +127,7 @@ function OpenSheet({
             </Row>
           )}
           <IsInsideSheetContext value>{children}</IsInsideSheetContext>
-        </View>
+        </ErrorScrollArea>
       </BottomSheetScrollView>
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </BottomSheetModal>

@@ -1,0 +1,69 @@
+import {
+  createContext,
+  type ReactElement,
+  type RefCallback,
+  type RefObject,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import { Dimensions, View, type ViewInstance, type ViewProps } from 'react-native';
+
+/** The share of the window's height that is left above the error, for the field it belongs to. */
+const FIELD_CLEARANCE_RATIO = 0.25;
+
+const ErrorViewsContext = createContext<Set<ViewInstance> | null>(null);
+
+const mountedScrollFunctions = new Set<() => Promise<void>>();
+
+/** Scrolls each mounted form to its topmost `FieldError`. Call it once the errors have rendered. */
+export function scrollToFirstError(): void {
+  for (const scroll of mountedScrollFunctions) void scroll();
+}
+
+/** Returns the ref that makes a view an error of the enclosing `ErrorScrollArea`. */
+export function useErrorViewRef(): RefCallback<ViewInstance> {
+  const errorViews = use(ErrorViewsContext);
+  return useCallback(
+    (view: ViewInstance) => {
+      errorViews?.add(view);
+      return () => void errorViews?.delete(view);
+    },
+    [errorViews],
+  );
+}
+
+function measureTop(view: ViewInstance, container: ViewInstance): Promise<number> {
+  return new Promise((resolve) => view.measureLayout(container, (_left, top) => resolve(top)));
+}
+
+interface ErrorScrollAreaProps extends ViewProps {
+  scrollRef: RefObject<{ scrollTo(offset: { y: number }): void } | null>;
+}
+
+/** The only child of the scroll view `scrollRef`. */
+export function ErrorScrollArea({ scrollRef, ...viewProps }: ErrorScrollAreaProps): ReactElement {
+  const containerRef = useRef<ViewInstance>(null);
+  const [errorViews] = useState(() => new Set<ViewInstance>());
+
+  useEffect(() => {
+    async function scroll(): Promise<void> {
+      const container = containerRef.current;
+      if (!container || errorViews.size === 0) return;
+      const tops = await Promise.all([...errorViews].map((view) => measureTop(view, container)));
+      const clearance = Dimensions.get('window').height * FIELD_CLEARANCE_RATIO;
+      scrollRef.current?.scrollTo({ y: Math.max(Math.min(...tops) - clearance, 0) });
+    }
+    mountedScrollFunctions.add(scroll);
+    return () => void mountedScrollFunctions.delete(scroll);
+  }, [errorViews, scrollRef]);
+
+  return (
+    <ErrorViewsContext value={errorViews}>
+      {/* Android cannot measure against a view that it has flattened. */}
+      <View {...viewProps} ref={containerRef} collapsable={false} />
+    </ErrorViewsContext>
+  );
+}
