@@ -4,17 +4,18 @@ import { lockActor, lockTask } from '../../db/locks.ts';
 import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
 import { blocks, collaborations, proposals, tasks, users } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { ApiError, createNotFoundError } from '../../errors.ts';
+import { createNotFoundError } from '../../errors.ts';
+import { assertAllowed } from '../../policy.ts';
 import { publishEvents } from '../../realtime/events.ts';
 import { isCollaborationMember } from '../collaborations/members.ts';
+import { profilePolicy } from '../network/profilePolicy.ts';
+import { getRelationship } from '../network/relationship.ts';
 import { removeRelations } from '../network/removeRelations.ts';
 import { withdrawLockedProposal } from '../tasks/declinePendingProposals.ts';
 import type { BlockedUser, BlockResult } from './schemas.ts';
 
 async function assertBlockable(context: Context, viewerId: string, userId: string): Promise<void> {
-  if (userId === viewerId) {
-    throw new ApiError('forbidden', 'You can’t block yourself');
-  }
+  assertAllowed(profilePolicy, await getRelationship(context, viewerId, userId), 'block');
   // Not isUserVisible: a user who blocked the viewer first, or is suspended, can be blocked too.
   const isBlockable = and(
     eq(users.id, userId),

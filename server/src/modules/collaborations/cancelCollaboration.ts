@@ -4,9 +4,10 @@ import { getFirstRow } from '../../db/database.ts';
 import { proposals, tasks, users, type CollaborationRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { isTaskListed } from '../../db/visibility.ts';
+import { assertAllowed } from '../../policy.ts';
 import { publishEvents } from '../../realtime/events.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
-import { assertActionAllowed } from './collaborationActions.ts';
+import { collaborationPolicy } from './collaborationPolicy.ts';
 import { lockCollaborationAsMember, updateLockedCollaboration } from './lockCollaboration.ts';
 import { getMemberIds, getPartnerId, publishCollaborationChange } from './members.ts';
 import { retractConfirmationRequest } from './retractConfirmationRequest.ts';
@@ -111,7 +112,7 @@ export function cancelCollaboration(
     if (state.collaboration.status === 'cancelled') {
       return;
     }
-    assertActionAllowed(state, 'cancel');
+    assertAllowed(collaborationPolicy, state, 'cancel');
     await cancelLockedCollaboration(context, state.collaboration, {
       cancelledById: viewerId,
       reason,

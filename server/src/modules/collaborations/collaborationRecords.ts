@@ -11,13 +11,14 @@ import {
 } from '../../db/schema/index.ts';
 import { isReviewPublic, isTaskVisible, isUserListed } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
+import { listAllowedActions } from '../../policy.ts';
 import { buildParticipant, userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
 import {
-  getAllowedActions,
+  collaborationPolicy,
   getNextAction,
   getReviewDeadline,
   type CollaborationState,
-} from './collaborationActions.ts';
+} from './collaborationPolicy.ts';
 import { getMemberRole, isCollaborationMember } from './members.ts';
 import type { Collaboration, CollaborationSummary } from './schemas.ts';
 
@@ -110,6 +111,6 @@ export function buildCommonProperties(
     conversationId: collaboration.conversationId,
     reviewDeadline: getReviewDeadline(collaboration)?.toISOString() ?? null,
     nextAction: getNextAction(record),
-    allowedActions: getAllowedActions(record),
+    allowedActions: listAllowedActions(collaborationPolicy, record),
   };
 }

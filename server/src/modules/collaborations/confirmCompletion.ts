@@ -2,9 +2,10 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { tasks, users, type CollaborationRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import { assertAllowed } from '../../policy.ts';
 import { publishEvents } from '../../realtime/events.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
-import { assertActionAllowed } from './collaborationActions.ts';
+import { collaborationPolicy } from './collaborationPolicy.ts';
 import { lockCollaborationAsMember, updateLockedCollaboration } from './lockCollaboration.ts';
 import {
   CONFIRMATION_COLUMN_BY_ROLE,
@@ -64,7 +65,7 @@ export function confirmCompletion(
     if (hasConfirmed(collaboration, viewerId) && collaboration.status !== 'cancelled') {
       return;
     }
-    assertActionAllowed(state, 'confirm');
+    assertAllowed(collaborationPolicy, state, 'confirm');
     await setConfirmation(context, collaboration, viewerId, now);
 
     const partnerId = getPartnerId(collaboration, viewerId);
@@ -93,7 +94,7 @@ export function withdrawConfirmation(
     if (!hasConfirmed(collaboration, viewerId)) {
       return;
     }
-    assertActionAllowed(state, 'withdraw_confirmation');
+    assertAllowed(collaborationPolicy, state, 'withdraw_confirmation');
     await setConfirmation(context, collaboration, viewerId, null);
   });
 }

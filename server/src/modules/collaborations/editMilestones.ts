@@ -3,7 +3,8 @@ import type { Context } from '../../context.ts';
 import { milestones } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
-import { assertActionAllowed } from './collaborationActions.ts';
+import { assertAllowed } from '../../policy.ts';
+import { collaborationPolicy } from './collaborationPolicy.ts';
 import type { CollaborationRecord } from './collaborationRecords.ts';
 import { getMilestone } from './getMilestones.ts';
 import { lockCollaborationAsMember } from './lockCollaboration.ts';
@@ -24,7 +25,7 @@ function runMilestoneEdit<Result>(
 ): Promise<Result> {
   return runTransaction(context, async (context) => {
     const record = await lockCollaborationAsMember(context, viewerId, collaborationId);
-    assertActionAllowed(record, 'edit_milestones');
+    assertAllowed(collaborationPolicy, record, 'edit_milestones');
     await publishCollaborationChange(context, record.collaboration);
     return edit(context, record);
   });

@@ -13,7 +13,7 @@ import { collaborations, tasks } from '../../db/schema/index.ts';
 import { isTaskVisible } from '../../db/visibility.ts';
 import { addMilliseconds } from '../../utils/time.ts';
 import { assertUserVisible } from '../users/assertUserVisible.ts';
-import { getNextAction, REVIEW_WINDOW_MS } from './collaborationActions.ts';
+import { getNextAction, REVIEW_WINDOW_MS } from './collaborationPolicy.ts';
 import {
   buildCommonProperties,
   findCollaborationRecords,

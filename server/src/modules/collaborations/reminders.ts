@@ -5,7 +5,7 @@ import { runTransaction } from '../../db/transaction.ts';
 import { processEach } from '../../jobs/job.ts';
 import { addMilliseconds, DAY_MS } from '../../utils/time.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
-import { getNextAction, REVIEW_WINDOW_MS } from './collaborationActions.ts';
+import { getNextAction, REVIEW_WINDOW_MS } from './collaborationPolicy.ts';
 import { getCollaborationRecord } from './collaborationRecords.ts';
 import { lockCollaboration } from './lockCollaboration.ts';
 import { getMemberIds, getPartnerId } from './members.ts';

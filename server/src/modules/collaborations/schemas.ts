@@ -1,9 +1,9 @@
 import { z } from '@hono/zod-openapi';
 import { collaborationStatus, taskType } from '../../db/schema/index.ts';
 import { createTextSchema, dateSchema, idSchema, instantSchema } from '../../http/schemas.ts';
-import { reviewSchema } from './reviews/schemas.ts';
 import { participantSchema } from '../users/userSummary.ts';
-import { COLLABORATION_ACTIONS } from './collaborationActions.ts';
+import { COLLABORATION_ACTIONS } from './collaborationPolicy.ts';
+import { reviewSchema } from './reviews/schemas.ts';
 
 export const MAX_MILESTONE_COUNT = 100;
 

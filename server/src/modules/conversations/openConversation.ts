@@ -4,7 +4,10 @@ import { lockActor } from '../../db/locks.ts';
 import { conversations, proposals, tasks, users } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { isProposalVisible, isUserListed } from '../../db/visibility.ts';
-import { createFieldError, createNotFoundError } from '../../errors.ts';
+import { createNotFoundError } from '../../errors.ts';
+import { assertAllowed } from '../../policy.ts';
+import { profilePolicy } from '../network/profilePolicy.ts';
+import { getRelationship } from '../network/relationship.ts';
 import { buildDirectKey, createConversation } from './createConversation.ts';
 import { getConversation } from './getConversations.ts';
 import { assertWritable } from './readOnlyReason.ts';
@@ -20,9 +23,6 @@ async function getUserRecipient(
   viewerId: string,
   userId: string,
 ): Promise<Recipient> {
-  if (userId === viewerId) {
-    throw createFieldError('userId', 'You can’t message yourself');
-  }
   const [recipient] = await context.db
     .select({ userId: users.id })
     .from(users)
@@ -73,6 +73,9 @@ export function openConversation(
       .where(eq(conversations.directKey, buildDirectKey(memberIds, taskId)));
     if (existing) {
       return existing.id;
+    }
+    if ('userId' in request) {
+      assertAllowed(profilePolicy, await getRelationship(context, viewerId, userId), 'message');
     }
     const id = await createConversation(context, { kind: 'direct', memberIds, taskId });
     // The rule reads the conversation's rows. A refusal rolls them back.

@@ -6,9 +6,13 @@ import { consumeRateLimit } from '../../db/rateLimits.ts';
 import { invitations, proposals, tasks, users } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { isTaskListed, isUserListed } from '../../db/visibility.ts';
-import { ApiError, createFieldError, createNotFoundError } from '../../errors.ts';
+import { ApiError, createNotFoundError } from '../../errors.ts';
+import { assertAllowed } from '../../policy.ts';
+import { profilePolicy } from '../network/profilePolicy.ts';
+import { getRelationship } from '../network/relationship.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
-import { assertTaskAction, lockVisibleTask } from '../tasks/taskActions.ts';
+import { taskPolicy } from '../tasks/taskPolicy.ts';
+import { lockVisibleTask } from '../tasks/visibleTask.ts';
 import type { InvitableTask, Invitation, InvitationState } from './schemas.ts';
 
 export function selectInvitationState(
@@ -24,15 +28,9 @@ export function selectInvitationState(
   return sql<InvitationState>`case when ${hasApplied} then 'applied' when ${isInvited} then 'invited' else 'invitable' end`;
 }
 
-async function assertInviteeListed(
-  context: Context,
-  ownerId: string,
-  userId: string,
-): Promise<void> {
-  if (userId === ownerId) {
-    throw createFieldError('userId', 'You can’t invite yourself');
-  }
-  const isListed = and(eq(users.id, userId), isUserListed(ownerId, users.id));
+async function assertInvitable(context: Context, viewerId: string, userId: string): Promise<void> {
+  assertAllowed(profilePolicy, await getRelationship(context, viewerId, userId), 'invite');
+  const isListed = and(eq(users.id, userId), isUserListed(viewerId, users.id));
   if ((await context.db.$count(users, isListed)) === 0) {
     throw createNotFoundError('researcher', userId);
   }
@@ -41,14 +39,14 @@ async function assertInviteeListed(
 /** Returns the invitation's id. Inviting the same user again returns it and notifies nobody. */
 export function inviteResearcher(
   context: Context,
-  ownerId: string,
+  viewerId: string,
   taskId: string,
   userId: string,
 ): Promise<string> {
   return runTransaction(context, async (context) => {
-    const task = await lockVisibleTask(context, ownerId, taskId, [userId]);
-    assertTaskAction(task, ownerId, 'invite');
-    await assertInviteeListed(context, ownerId, userId);
+    const task = await lockVisibleTask(context, viewerId, taskId, [userId]);
+    assertAllowed(taskPolicy, task, 'invite');
+    await assertInvitable(context, viewerId, userId);
 
     const { invitationId, state } = getFirstRow(
       await context.db
@@ -66,7 +64,7 @@ export function inviteResearcher(
       });
     }
 
-    await consumeRateLimit(context, 'invitations', ownerId);
+    await consumeRateLimit(context, 'invitations', viewerId);
     const invitation = getFirstRow(
       await context.db
         .insert(invitations)
@@ -76,7 +74,7 @@ export function inviteResearcher(
     await notifyUsers(context, [userId], {
       type: 'invitation',
       refId: taskId,
-      actorId: ownerId,
+      actorId: viewerId,
       taskId,
     });
     return invitation.id;
@@ -92,14 +90,14 @@ export async function getInvitation(context: Context, invitationId: string): Pro
   return { id, taskId, userId, createdAt: createdAt.toISOString() };
 }
 
-/** Lists the owner's open tasks, newest first, each with the invitation state of `userId`. */
+/** Lists the viewer's open tasks, newest first, each with the invitation state of `userId`. */
 export async function listInvitableTasks(
   context: Context,
-  ownerId: string,
+  viewerId: string,
   userId: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<InvitableTask>> {
-  await assertInviteeListed(context, ownerId, userId);
+  await assertInvitable(context, viewerId, userId);
   const rows = await context.db
     .select({
       id: tasks.id,
@@ -111,9 +109,9 @@ export async function listInvitableTasks(
     .from(tasks)
     .where(
       and(
-        eq(tasks.ownerId, ownerId),
+        eq(tasks.ownerId, viewerId),
         eq(tasks.status, 'open'),
-        isTaskListed(ownerId),
+        isTaskListed(viewerId),
         isAfterTimeCursor(cursor, tasks.createdAt, tasks.id),
       ),
     )

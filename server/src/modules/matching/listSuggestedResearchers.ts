@@ -2,8 +2,10 @@ import { inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { buildPage, decodeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
 import { users } from '../../db/schema/index.ts';
+import { assertAllowed } from '../../policy.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
-import { assertTaskAction, getVisibleTask } from '../tasks/taskActions.ts';
+import { taskPolicy } from '../tasks/taskPolicy.ts';
+import { getVisibleTask } from '../tasks/visibleTask.ts';
 import { buildUserSummary, userSummaryColumns } from '../users/userSummary.ts';
 import { selectInvitationState } from './invitations.ts';
 import { rankedResearcherSchema, rankResearchers } from './rankResearchers.ts';
@@ -16,7 +18,7 @@ export async function listSuggestedResearchers(
   { cursor, limit }: PageRequest,
 ): Promise<Page<SuggestedResearcher>> {
   const task = await getVisibleTask(context, viewerId, taskId);
-  assertTaskAction(task, viewerId, 'invite');
+  assertAllowed(taskPolicy, task, 'invite');
   const after = cursor === undefined ? undefined : decodeCursor(cursor, rankedResearcherSchema);
   const page = buildPage(
     await rankResearchers(context, { task, after, rowCount: limit + 1 }),

@@ -13,6 +13,8 @@ import {
 } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
+import { assertAllowed } from '../../policy.ts';
+import { reportPolicy } from '../users/reportPolicy.ts';
 import { captureTarget } from './captureTarget.ts';
 import { notifyModerators } from './moderatorNotifications.ts';
 import type { Report, ReportInput } from './schemas.ts';
@@ -35,9 +37,7 @@ export function createReport(
   const { targetType, targetId, reason, details } = input;
   return runTransaction(context, async (context) => {
     const { authorId } = await captureTarget(context, viewerId, input);
-    if (authorId === viewerId) {
-      throw new ApiError('forbidden', 'You can’t report your own content');
-    }
+    assertAllowed(reportPolicy, { viewerId, authorId }, 'report');
     // The author's lock orders this report against the deletion of their account.
     await lockActor(context, viewerId, authorId ? [authorId] : []);
     const { snapshot, affectedUserId } = await captureTarget(context, viewerId, input);

@@ -5,15 +5,15 @@ import { lockActor } from '../../db/locks.ts';
 import { moderationActions, reports, type ReportRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError, createNotFoundError } from '../../errors.ts';
+import { assertAllowed, isAllowed } from '../../policy.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
-import { getCaseActions, getCaseState, type CaseState } from './caseActions.ts';
 import { isOwnCase, isSameTarget } from './caseConditions.ts';
+import { CASE_CHANGED_MESSAGE, casePolicy } from './casePolicy.ts';
+import { getCaseState, type CaseState } from './caseState.ts';
 import { hideTarget, restoreTarget } from './hideTarget.ts';
 import { markResolvedReportsRead } from './moderatorNotifications.ts';
 import type { ModerationAction, Target } from './schemas.ts';
 import { reinstateUser, suspendUser } from './suspendUser.ts';
-
-const CASE_CHANGED_MESSAGE = 'This case has changed. Check it again before deciding.';
 
 interface Decision {
   action: ModerationAction;
@@ -126,15 +126,13 @@ function decideCase(
       and(isSameTarget(reports, target), eq(reports.status, 'open')),
     );
     const state = await getCaseState(context, report, openCount > 0);
-    const allowedActions = getCaseActions(state);
-    if (!allowedActions.includes(action)) {
-      if (await isRepeatedAction(context, viewerId, target, action)) {
-        return target;
-      }
-      throw new ApiError('conflict', CASE_CHANGED_MESSAGE, {
-        detail: `action "${action}" on report ${reportId}, expected one of [${allowedActions.join(', ')}]`,
-      });
+    if (
+      !isAllowed(casePolicy, state, action) &&
+      (await isRepeatedAction(context, viewerId, target, action))
+    ) {
+      return target;
     }
+    assertAllowed(casePolicy, state, action);
     const logged = getFirstRow(
       await context.db
         .insert(moderationActions)

@@ -9,11 +9,13 @@ import {
   type ReportRow,
 } from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../errors.ts';
+import { listAllowedActions } from '../../policy.ts';
 import type { Attachment } from '../files/schemas.ts';
 import { buildParticipant, userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
 import { getAuditPage } from './auditLog.ts';
-import { getCaseActions, getCaseState } from './caseActions.ts';
 import { isOwnCase, isSameTarget } from './caseConditions.ts';
+import { casePolicy } from './casePolicy.ts';
+import { getCaseState } from './caseState.ts';
 import {
   snapshotSchema,
   type CaseQuery,
@@ -154,7 +156,7 @@ export async function getCase(
     suspensionReason: state.author?.suspensionReason ?? null,
     reports: await listCaseReports(context, target),
     history: history.items,
-    allowedActions: getCaseActions(state),
+    allowedActions: listAllowedActions(casePolicy, state),
   };
 }
 

@@ -4,8 +4,10 @@ import { lockActor } from '../../db/locks.ts';
 import { connections, type ConnectionRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { createNotFoundError } from '../../errors.ts';
+import { assertAllowed } from '../../policy.ts';
+import { connectionPolicy } from './connectionPolicy.ts';
 import { selectConnections } from './connectionQueries.ts';
-import { assertConnectionAction, getConnectionState } from './connectionState.ts';
+import { classifyConnection } from './connectionState.ts';
 import {
   acceptLockedRequest,
   declineLockedRequest,
@@ -48,8 +50,8 @@ export function changeConnection(
 ): Promise<void> {
   return runTransaction(context, async (context) => {
     const row = await lockConnection(context, viewerId, connectionId);
-    const state = row && getConnectionState(row, viewerId);
-    if (!row || !state) {
+    const filter = row && classifyConnection(row, viewerId);
+    if (!row || !filter) {
       // The other three actions aim at the row's absence, which already holds.
       if (action === 'accept') {
         throw createNotFoundError('request', connectionId);
@@ -59,7 +61,7 @@ export function changeConnection(
     if (action === 'accept' && row.status === 'accepted' && row.addresseeId === viewerId) {
       return;
     }
-    assertConnectionAction(state, action);
+    assertAllowed(connectionPolicy, { id: row.id, filter }, action);
     await TRANSITIONS[action](context, row);
   });
 }

@@ -1,15 +1,10 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { connections, type ConnectionRow } from '../../db/schema/index.ts';
-import { ApiError } from '../../errors.ts';
-import type { ConnectionAction, ConnectionFilter, ConnectionState } from './schemas.ts';
+import { listAllowedActions } from '../../policy.ts';
+import { connectionPolicy } from './connectionPolicy.ts';
+import type { ConnectionFilter, ConnectionState } from './schemas.ts';
 
 // A decline is silent: to its requester, a declined request behaves exactly like a pending one.
-
-const ACTIONS_BY_FILTER: Record<ConnectionFilter, ConnectionAction[]> = {
-  accepted: ['remove'],
-  incoming: ['accept', 'decline'],
-  outgoing: ['withdraw'],
-};
 
 /** Matches the one row of a pair, through the index `connections_pair_key`. */
 export function isConnectionBetween(userId: string, otherUserId: string): SQL {
@@ -29,7 +24,7 @@ export function matchesConnectionFilter(viewerId: string, filter: ConnectionFilt
 }
 
 /** Returns the list of the member `viewerId` in which `row` appears, or null if there is none. */
-function classifyConnection(row: ConnectionRow, viewerId: string): ConnectionFilter | null {
+export function classifyConnection(row: ConnectionRow, viewerId: string): ConnectionFilter | null {
   if (row.status === 'accepted') {
     return 'accepted';
   }
@@ -49,25 +44,11 @@ export function buildConnectionState(
     addresseeId: row.addresseeId,
     status: filter === 'accepted' ? 'accepted' : 'pending',
     createdAt: row.createdAt.toISOString(),
-    allowedActions: ACTIONS_BY_FILTER[filter],
+    allowedActions: listAllowedActions(connectionPolicy, { id: row.id, filter }),
   };
 }
 
 export function getConnectionState(row: ConnectionRow, viewerId: string): ConnectionState | null {
   const filter = classifyConnection(row, viewerId);
   return filter && buildConnectionState(row, filter);
-}
-
-export function assertConnectionAction(state: ConnectionState, action: ConnectionAction): void {
-  if (state.allowedActions.includes(action)) {
-    return;
-  }
-  const detail = `connection ${state.id} allows ${state.allowedActions.join(', ')}, not ${action}`;
-  if (state.status === 'accepted') {
-    throw new ApiError('conflict', 'You are already connected', { detail });
-  }
-  if (action === 'remove') {
-    throw new ApiError('conflict', 'You are not connected yet', { detail });
-  }
-  throw new ApiError('forbidden', 'Only the other person can do this', { detail });
 }

@@ -1,22 +1,16 @@
-import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { lockActor } from '../../db/locks.ts';
 import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
 import { follows, users } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { isUserListed, type UserIdExpression } from '../../db/visibility.ts';
-import { ApiError } from '../../errors.ts';
+import { isUserListed } from '../../db/visibility.ts';
+import { assertAllowed } from '../../policy.ts';
 import { assertUserVisible } from '../users/assertUserVisible.ts';
 import { buildUserSummary, userSummaryColumns } from '../users/userSummary.ts';
+import { profilePolicy } from './profilePolicy.ts';
+import { getRelationship, selectIsFollowing } from './relationship.ts';
 import type { Follow } from './schemas.ts';
-
-export function selectIsFollowing(
-  followerId: UserIdExpression,
-  followeeId: UserIdExpression,
-): SQL<boolean> {
-  const query = sql`select from ${follows} edge where edge.follower_id = ${followerId} and edge.followee_id = ${followeeId}`;
-  return sql<boolean>`exists (${query})`;
-}
 
 async function adjustFollowCounts(
   context: Context,
@@ -50,10 +44,12 @@ export async function deleteFollow(
 export function followUser(context: Context, viewerId: string, followeeId: string): Promise<void> {
   return runTransaction(context, async (context) => {
     await lockActor(context, viewerId, [followeeId]);
-    if (followeeId === viewerId) {
-      throw new ApiError('forbidden', 'You cannot follow yourself');
-    }
     await assertUserVisible(context, viewerId, followeeId);
+    const relationship = await getRelationship(context, viewerId, followeeId);
+    if (relationship.isFollowing) {
+      return;
+    }
+    assertAllowed(profilePolicy, relationship, 'follow');
     const { rowCount } = await context.db
       .insert(follows)
       .values({ followerId: viewerId, followeeId, createdAt: context.clock.now() })

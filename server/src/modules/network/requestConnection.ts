@@ -5,12 +5,14 @@ import { lockActor } from '../../db/locks.ts';
 import { consumeRateLimit } from '../../db/rateLimits.ts';
 import { connections, type ConnectionRow, type UserRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { ApiError } from '../../errors.ts';
+import { assertAllowed } from '../../policy.ts';
 import { addMilliseconds, DAY_MS } from '../../utils/time.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { assertUserVisible } from '../users/assertUserVisible.ts';
 import { isConnectionBetween } from './connectionState.ts';
 import { acceptLockedRequest, publishConnectionChange } from './connectionTransitions.ts';
+import { profilePolicy } from './profilePolicy.ts';
+import { getRelationship } from './relationship.ts';
 
 const DECLINE_COOLDOWN_MS = 30 * DAY_MS;
 
@@ -78,15 +80,17 @@ export function requestConnection(
 ): Promise<string> {
   return runTransaction(context, async (context) => {
     const requester = await lockActor(context, viewerId, [addresseeId]);
-    if (addresseeId === viewerId) {
-      throw new ApiError('forbidden', 'You cannot connect with yourself');
-    }
     await assertUserVisible(context, viewerId, addresseeId);
     const [row] = await context.db
       .select()
       .from(connections)
       .where(isConnectionBetween(viewerId, addresseeId));
     if (!row || row.withdrawnAt) {
+      assertAllowed(
+        profilePolicy,
+        await getRelationship(context, viewerId, addresseeId),
+        'connect',
+      );
       return createRequest(context, requester, addresseeId, row);
     }
     if (row.status !== 'accepted' && row.addresseeId === viewerId) {

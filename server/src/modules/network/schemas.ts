@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { createPageSchema, idSchema, instantSchema, pageQuerySchema } from '../../http/schemas.ts';
 import { userSummarySchema } from '../users/userSummary.ts';
 
-const connectionActionSchema = z.enum(['accept', 'decline', 'withdraw', 'remove']);
+export const connectionActionSchema = z.enum(['accept', 'decline', 'withdraw', 'remove']);
 const connectionFilterSchema = z.enum(['accepted', 'incoming', 'outgoing']);
 
 const connectionStateShape = {

@@ -3,11 +3,12 @@ import type { Context } from '../../context.ts';
 import { connections, users } from '../../db/schema/index.ts';
 import { isUserVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
+import { listAllowedActions } from '../../policy.ts';
 import { getConnectionState, isConnectionBetween } from '../network/connectionState.ts';
-import { selectIsFollowing } from '../network/follows.ts';
+import { profilePolicy } from '../network/profilePolicy.ts';
+import { selectIsFollowing } from '../network/relationship.ts';
 import { selectUserTagIds } from '../users/userTagIds.ts';
 import { listEducation } from './education.ts';
-import { getProfileActions } from './profileActions.ts';
 import { buildProfileDetails, profileDetailsColumns } from './profileDetails.ts';
 import type { Profile } from './schemas.ts';
 
@@ -44,6 +45,11 @@ export async function getProfile(
     followsViewer,
     connection,
     hiddenReason: user.hiddenAt ? (user.hiddenReason ?? '') : null,
-    allowedActions: getProfileActions({ isSelf, isFollowing, connection }),
+    allowedActions: listAllowedActions(profilePolicy, {
+      viewerId,
+      userId,
+      isFollowing,
+      connection,
+    }),
   };
 }

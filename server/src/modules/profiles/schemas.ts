@@ -1,10 +1,10 @@
 import { z } from '@hono/zod-openapi';
 import { createTextSchema, idSchema, instantSchema } from '../../http/schemas.ts';
+import { PROFILE_ACTIONS } from '../network/profilePolicy.ts';
 import { connectionStateSchema } from '../network/schemas.ts';
 import { createTagListSchema } from '../tags/schemas.ts';
-import { orcidSchema } from './orcid.ts';
-import { PROFILE_ACTIONS } from './profileActions.ts';
 import { careerStageSchema, userSummaryShape } from '../users/userSummary.ts';
+import { orcidSchema } from './orcid.ts';
 
 const MAX_EDUCATION_COUNT = 20;
 const YEAR_MESSAGE = 'Enter a year between 1900 and 2100';

@@ -4,10 +4,11 @@ import { getFirstRow } from '../../db/database.ts';
 import { collaborations, proposals, tasks } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
+import { assertAllowed } from '../../policy.ts';
 import { createConversation } from '../conversations/createConversation.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { declinePendingProposals } from '../tasks/declinePendingProposals.ts';
-import { assertProposalAction } from './proposalActions.ts';
+import { proposalPolicy } from './proposalPolicy.ts';
 import { lockProposal, type ProposalRecord } from './proposalRecords.ts';
 
 async function createCollaboration(
@@ -54,7 +55,7 @@ export function acceptProposal(
     if (record.collaborationId && task.ownerId === viewerId) {
       return record.collaborationId;
     }
-    assertProposalAction(record, viewerId, 'accept');
+    assertAllowed(proposalPolicy, record, 'accept');
     if (version !== proposal.version) {
       throw new ApiError(
         'stale_version',

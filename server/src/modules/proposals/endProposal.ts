@@ -2,10 +2,11 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { proposals } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import { assertAllowed } from '../../policy.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { withdrawLockedProposal } from '../tasks/declinePendingProposals.ts';
-import { assertProposalAction } from './proposalActions.ts';
 import { updateProposalCount } from '../tasks/proposalCount.ts';
+import { proposalPolicy } from './proposalPolicy.ts';
 import { lockProposal } from './proposalRecords.ts';
 
 // Repeating either request changes nothing and succeeds, so a client can retry after a lost response.
@@ -21,7 +22,7 @@ export function withdrawProposal(
     if (proposal.status === 'withdrawn' && proposal.proposerId === viewerId) {
       return;
     }
-    assertProposalAction(record, viewerId, 'withdraw');
+    assertAllowed(proposalPolicy, record, 'withdraw');
     await withdrawLockedProposal(context, task, proposal);
   });
 }
@@ -37,7 +38,7 @@ export function declineProposal(
     if (proposal.declineCause === 'owner' && task.ownerId === viewerId) {
       return;
     }
-    assertProposalAction(record, viewerId, 'decline');
+    assertAllowed(proposalPolicy, record, 'decline');
 
     await context.db
       .update(proposals)

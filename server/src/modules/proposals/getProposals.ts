@@ -3,9 +3,10 @@ import type { Context } from '../../context.ts';
 import { buildPage, isAfterTimeCursor, type Page } from '../../db/pagination.ts';
 import { proposals } from '../../db/schema/index.ts';
 import { ApiError } from '../../errors.ts';
-import { getVisibleTask } from '../tasks/taskActions.ts';
+import { listAllowedActions } from '../../policy.ts';
+import { getVisibleTask } from '../tasks/visibleTask.ts';
 import { buildUserSummary } from '../users/userSummary.ts';
-import { getAllowedProposalActions } from './proposalActions.ts';
+import { proposalPolicy } from './proposalPolicy.ts';
 import {
   getProposalRecord,
   selectProposalRecords,
@@ -35,7 +36,7 @@ function buildProposal(record: ProposalRecord, viewerId: string): Proposal {
     createdAt: proposal.createdAt.toISOString(),
     hiddenReason: proposal.hiddenAt ? (proposal.hiddenReason ?? '') : null,
     collaborationId: record.collaborationId,
-    allowedActions: getAllowedProposalActions(record, viewerId),
+    allowedActions: listAllowedActions(proposalPolicy, record),
   };
 }
 

@@ -13,7 +13,7 @@ import {
 import { isProposalVisible, isTaskVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
-import type { ViewedTask } from '../tasks/taskActions.ts';
+import type { ViewedTask } from '../tasks/taskPolicy.ts';
 import { selectViewerProposal } from '../tasks/viewerProposal.ts';
 import { userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
 
@@ -57,7 +57,7 @@ export async function selectProposalRecords(
     .limit(limit);
   return rows.map(({ task, viewerProposal, ...row }) => ({
     ...row,
-    task: { ...task, viewerProposal },
+    task: { ...task, viewerId, viewerProposal },
   }));
 }
 

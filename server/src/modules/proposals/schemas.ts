@@ -11,7 +11,7 @@ import {
 } from '../../http/schemas.ts';
 import { taskStatusSchema, taskTypeSchema } from '../tasks/schemas.ts';
 import { userSummarySchema } from '../users/userSummary.ts';
-import { PROPOSAL_ACTIONS } from './proposalActions.ts';
+import { PROPOSAL_ACTIONS } from './proposalPolicy.ts';
 
 const proposalStatusSchema = z.enum(proposalStatus.enumValues);
 

@@ -5,12 +5,14 @@ import { consumeRateLimit } from '../../db/rateLimits.ts';
 import { proposals } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { createFieldError } from '../../errors.ts';
+import { assertAllowed } from '../../policy.ts';
 import { publishEvents } from '../../realtime/events.ts';
 import { getEarliestCurrentDate } from '../../utils/time.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
-import { assertTaskAction, lockVisibleTask } from '../tasks/taskActions.ts';
-import { assertProposalAction } from './proposalActions.ts';
 import { updateProposalCount } from '../tasks/proposalCount.ts';
+import { taskPolicy } from '../tasks/taskPolicy.ts';
+import { lockVisibleTask } from '../tasks/visibleTask.ts';
+import { proposalPolicy } from './proposalPolicy.ts';
 import { lockProposal } from './proposalRecords.ts';
 import type { NewProposal, ProposalChanges } from './schemas.ts';
 
@@ -29,7 +31,7 @@ export function sendProposal(
 ): Promise<string> {
   return runTransaction(context, async (context) => {
     const task = await lockVisibleTask(context, viewerId, taskId);
-    assertTaskAction(task, viewerId, 'propose');
+    assertAllowed(taskPolicy, task, 'propose');
     assertDateNotPast(context, input.estimatedDate);
     await consumeRateLimit(context, 'proposals', viewerId);
 
@@ -59,7 +61,7 @@ export function editProposal(
 ): Promise<void> {
   return runTransaction(context, async (context) => {
     const record = await lockProposal(context, viewerId, proposalId);
-    assertProposalAction(record, viewerId, 'edit');
+    assertAllowed(proposalPolicy, record, 'edit');
     const { proposal, task } = record;
     const {
       approach = proposal.approach,

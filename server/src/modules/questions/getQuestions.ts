@@ -4,20 +4,22 @@ import { buildPage, isAfterTimeCursor, type PageRequest } from '../../db/paginat
 import { questions, tasks, users } from '../../db/schema/index.ts';
 import { isQuestionVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
-import { getAllowedTaskActions, getVisibleTask } from '../tasks/taskActions.ts';
+import { isAllowed, listAllowedActions } from '../../policy.ts';
+import { taskPolicy } from '../tasks/taskPolicy.ts';
+import { getVisibleTask } from '../tasks/visibleTask.ts';
 import { buildUserSummary, userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
-import { getAllowedQuestionActions, type QuestionState } from './questionActions.ts';
+import { questionPolicy, type QuestionState } from './questionPolicy.ts';
 import type { Question, QuestionPage } from './schemas.ts';
 
 export type QuestionRecord = QuestionState & { asker: UserSummaryRow };
 
-function selectQuestionRecords(
+async function listQuestionRecords(
   context: Context,
   viewerId: string,
   condition: SQL | undefined,
   limit: number,
 ): Promise<QuestionRecord[]> {
-  return context.db
+  const rows = await context.db
     .select({
       question: questions,
       task: { ownerId: tasks.ownerId, status: tasks.status },
@@ -29,9 +31,10 @@ function selectQuestionRecords(
     .where(and(condition, isQuestionVisible(viewerId)))
     .orderBy(desc(questions.createdAt), desc(questions.id))
     .limit(limit);
+  return rows.map((row) => ({ ...row, viewerId }));
 }
 
-function buildQuestion(record: QuestionRecord, viewerId: string): Question {
+function buildQuestion(record: QuestionRecord): Question {
   const { question } = record;
   return {
     id: question.id,
@@ -42,7 +45,7 @@ function buildQuestion(record: QuestionRecord, viewerId: string): Question {
     createdAt: question.createdAt.toISOString(),
     answeredAt: question.answeredAt?.toISOString() ?? null,
     hiddenReason: question.hiddenAt ? (question.hiddenReason ?? '') : null,
-    allowedActions: getAllowedQuestionActions(record, viewerId),
+    allowedActions: listAllowedActions(questionPolicy, record),
   };
 }
 
@@ -51,7 +54,7 @@ export async function getQuestionRecord(
   viewerId: string,
   questionId: string,
 ): Promise<QuestionRecord> {
-  const [record] = await selectQuestionRecords(context, viewerId, eq(questions.id, questionId), 1);
+  const [record] = await listQuestionRecords(context, viewerId, eq(questions.id, questionId), 1);
   if (!record) {
     throw createNotFoundError('question', questionId);
   }
@@ -63,7 +66,7 @@ export async function getQuestion(
   viewerId: string,
   questionId: string,
 ): Promise<Question> {
-  return buildQuestion(await getQuestionRecord(context, viewerId, questionId), viewerId);
+  return buildQuestion(await getQuestionRecord(context, viewerId, questionId));
 }
 
 export async function hasUnansweredQuestion(
@@ -86,7 +89,7 @@ export async function listQuestions(
   { cursor, limit }: PageRequest,
 ): Promise<QuestionPage> {
   const task = await getVisibleTask(context, viewerId, taskId);
-  const records = await selectQuestionRecords(
+  const records = await listQuestionRecords(
     context,
     viewerId,
     and(eq(questions.taskId, taskId), isAfterTimeCursor(cursor, questions.createdAt, questions.id)),
@@ -96,10 +99,9 @@ export async function listQuestions(
     records,
     limit,
     ({ question }) => [question.createdAt, question.id],
-    (record) => buildQuestion(record, viewerId),
+    buildQuestion,
   );
   const canAsk =
-    getAllowedTaskActions(task, viewerId).includes('ask') &&
-    !(await hasUnansweredQuestion(context, viewerId, taskId));
+    isAllowed(taskPolicy, task, 'ask') && !(await hasUnansweredQuestion(context, viewerId, taskId));
   return { ...page, canAsk };
 }

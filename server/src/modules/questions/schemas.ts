@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema, createTextSchema, idSchema, instantSchema } from '../../http/schemas.ts';
 import { userSummarySchema } from '../users/userSummary.ts';
-import { QUESTION_ACTIONS } from './questionActions.ts';
+import { QUESTION_ACTIONS } from './questionPolicy.ts';
 
 export const newQuestionSchema = z
   .object({ body: createTextSchema(5, 300) })

@@ -5,11 +5,13 @@ import { consumeRateLimit } from '../../db/rateLimits.ts';
 import { notifications, questions } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
+import { assertAllowed } from '../../policy.ts';
 import { publishEvents } from '../../realtime/events.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
-import { assertTaskAction, lockVisibleTask } from '../tasks/taskActions.ts';
+import { taskPolicy } from '../tasks/taskPolicy.ts';
+import { lockVisibleTask } from '../tasks/visibleTask.ts';
 import { getQuestionRecord, hasUnansweredQuestion, type QuestionRecord } from './getQuestions.ts';
-import { assertQuestionAction } from './questionActions.ts';
+import { questionPolicy } from './questionPolicy.ts';
 
 /** Locks the asker, the owner and the task, whose lock guards all of its questions. */
 async function lockQuestion(
@@ -31,7 +33,7 @@ export function askQuestion(
 ): Promise<string> {
   return runTransaction(context, async (context) => {
     const task = await lockVisibleTask(context, viewerId, taskId);
-    assertTaskAction(task, viewerId, 'ask');
+    assertAllowed(taskPolicy, task, 'ask');
     if (await hasUnansweredQuestion(context, viewerId, taskId)) {
       throw new ApiError('conflict', 'Wait for the answer to your last question first', {
         detail: `user ${viewerId} has an unanswered question on task ${taskId}`,
@@ -68,7 +70,7 @@ export function answerQuestion(
     if (question.answer === answer && task.ownerId === viewerId) {
       return;
     }
-    assertQuestionAction(record, viewerId, 'answer');
+    assertAllowed(questionPolicy, record, 'answer');
 
     await context.db
       .update(questions)
@@ -90,7 +92,7 @@ export function deleteQuestion(
 ): Promise<void> {
   return runTransaction(context, async (context) => {
     const record = await lockQuestion(context, viewerId, questionId);
-    assertQuestionAction(record, viewerId, 'delete');
+    assertAllowed(questionPolicy, record, 'delete');
 
     const { askerId, taskId } = record.question;
     const { ownerId } = record.task;

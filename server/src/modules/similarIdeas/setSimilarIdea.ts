@@ -4,10 +4,12 @@ import { lockActor, lockTask } from '../../db/locks.ts';
 import { similarIdeaTaps, tasks } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { isUserListed } from '../../db/visibility.ts';
+import { assertAllowed } from '../../policy.ts';
 import { publishEvents } from '../../realtime/events.ts';
 import { createConversation } from '../conversations/createConversation.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
-import { assertTaskAction, getVisibleTask } from '../tasks/taskActions.ts';
+import { taskPolicy } from '../tasks/taskPolicy.ts';
+import { getVisibleTask } from '../tasks/visibleTask.ts';
 
 interface SimilarIdeaState {
   similarCount: number;
@@ -85,7 +87,7 @@ export function setSimilarIdea(
     if (active || !tap) {
       const visibleTask = await getVisibleTask(context, userId, taskId);
       if (active && !wasActive) {
-        assertTaskAction(visibleTask, userId, 'tap');
+        assertAllowed(taskPolicy, visibleTask, 'tap');
       }
     }
     if (active === wasActive) {

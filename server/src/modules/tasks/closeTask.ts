@@ -2,9 +2,11 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { tasks, type TaskRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import { assertAllowed } from '../../policy.ts';
 import { publishEvents } from '../../realtime/events.ts';
 import { declinePendingProposals } from './declinePendingProposals.ts';
-import { assertTaskAction, lockVisibleTask } from './taskActions.ts';
+import { taskPolicy } from './taskPolicy.ts';
+import { lockVisibleTask } from './visibleTask.ts';
 
 /** Closes a locked open task and declines its pending proposals, with notice. */
 export async function closeLockedTask(context: Context, task: TaskRow): Promise<void> {
@@ -22,7 +24,7 @@ export function closeTask(context: Context, viewerId: string, taskId: string): P
     if (task.status === 'closed' && task.ownerId === viewerId) {
       return;
     }
-    assertTaskAction(task, viewerId, 'close');
+    assertAllowed(taskPolicy, task, 'close');
     await closeLockedTask(context, task);
   });
 }

@@ -5,13 +5,15 @@ import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../..
 import { savedTasks, tasks } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { isTaskListed } from '../../db/visibility.ts';
-import { assertTaskAction, getVisibleTask } from './taskActions.ts';
+import { assertAllowed } from '../../policy.ts';
+import { taskPolicy } from './taskPolicy.ts';
 import { addTaskSummaries, type TaskSummary } from './taskSummary.ts';
+import { getVisibleTask } from './visibleTask.ts';
 
 export function saveTask(context: Context, viewerId: string, taskId: string): Promise<void> {
   return runTransaction(context, async (context) => {
     await lockActor(context, viewerId);
-    assertTaskAction(await getVisibleTask(context, viewerId, taskId), viewerId, 'save');
+    assertAllowed(taskPolicy, await getVisibleTask(context, viewerId, taskId), 'save');
     await context.db
       .insert(savedTasks)
       .values({ userId: viewerId, taskId, createdAt: context.clock.now() })

@@ -6,11 +6,12 @@ import { cachePreparedQuery } from '../../db/database.ts';
 import { savedTasks, similarIdeaTaps, tasks, users } from '../../db/schema/index.ts';
 import type { UserIdExpression } from '../../db/visibility.ts';
 import { createPageSchema, dateSchema, idSchema, instantSchema } from '../../http/schemas.ts';
+import { listAllowedActions } from '../../policy.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
 import { buildUserSummary, userSummaryColumns, userSummarySchema } from '../users/userSummary.ts';
 import { selectUserTagIds } from '../users/userTagIds.ts';
 import { taskOfferSchema, taskStatusSchema, taskTypeSchema, workModeSchema } from './schemas.ts';
-import { getAllowedTaskActions, TASK_ACTIONS } from './taskActions.ts';
+import { TASK_ACTIONS, taskPolicy } from './taskPolicy.ts';
 import { selectViewerProposal, viewerProposalSchema } from './viewerProposal.ts';
 
 const similarIdeaSchema = z.object({
@@ -134,7 +135,7 @@ export function buildTaskSummary(row: TaskSummaryRow, viewerId: string): TaskSum
       proposalStatus === 'pending' || (proposalStatus === 'accepted' && row.status !== 'open'),
     similarIdea: row.similarIdea ?? { active: false, conversationId: null },
     viewerProposal: row.viewerProposal,
-    allowedActions: getAllowedTaskActions(row, viewerId),
+    allowedActions: listAllowedActions(taskPolicy, { ...row, viewerId }),
   };
 }
 

@@ -3,11 +3,13 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { proposals, tasks, type TaskRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import { assertAllowed } from '../../policy.ts';
 import { publishEvents } from '../../realtime/events.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import type { UpdateTaskRequest } from './schemas.ts';
-import { assertTaskAction, lockVisibleTask } from './taskActions.ts';
 import { assertValidTimeline, resolveTaskColumns } from './taskInput.ts';
+import { taskPolicy } from './taskPolicy.ts';
+import { lockVisibleTask } from './visibleTask.ts';
 
 function hasChanges(task: TaskRow, columns: Partial<TaskRow>): boolean {
   return Object.entries(columns).some(
@@ -49,7 +51,7 @@ export function updateTask(
 ): Promise<void> {
   return runTransaction(context, async (context) => {
     const task = await lockVisibleTask(context, viewerId, taskId);
-    assertTaskAction(task, viewerId, 'edit');
+    assertAllowed(taskPolicy, task, 'edit');
     const { startDate = task.startDate, dueDate = task.dueDate } = request;
     assertValidTimeline(context.clock.now(), { startDate, dueDate }, task);
 

@@ -4,10 +4,10 @@ import { collaborations, reviews, type CollaborationRow } from '../../../db/sche
 import { runTransaction } from '../../../db/transaction.ts';
 import { processEach } from '../../../jobs/job.ts';
 import { addMilliseconds } from '../../../utils/time.ts';
-import { REVIEW_WINDOW_MS } from '../collaborationActions.ts';
+import { notifyUsers } from '../../notifications/notifyUsers.ts';
+import { REVIEW_WINDOW_MS } from '../collaborationPolicy.ts';
 import { lockCollaboration } from '../lockCollaboration.ts';
 import { publishCollaborationChange, publishMemberChanges } from '../members.ts';
-import { notifyUsers } from '../../notifications/notifyUsers.ts';
 import { recomputeUserRating } from './recomputeUserRating.ts';
 
 /** Releases the unreleased reviews of a locked collaboration and notifies their subjects. */

@@ -4,10 +4,11 @@ import { getFirstRow } from '../../../db/database.ts';
 import { reviews } from '../../../db/schema/index.ts';
 import { runTransaction } from '../../../db/transaction.ts';
 import { ApiError } from '../../../errors.ts';
-import { assertActionAllowed } from '../collaborationActions.ts';
+import { assertAllowed } from '../../../policy.ts';
+import { markNotificationsRead } from '../../notifications/markNotificationsRead.ts';
+import { collaborationPolicy } from '../collaborationPolicy.ts';
 import { lockCollaborationAsMember } from '../lockCollaboration.ts';
 import { publishCollaborationChange } from '../members.ts';
-import { markNotificationsRead } from '../../notifications/markNotificationsRead.ts';
 import { getReview } from './getReviews.ts';
 import { releaseLockedReviews } from './releaseReviews.ts';
 import type { NewReview, ReviewChanges } from './schemas.ts';
@@ -21,7 +22,7 @@ export function submitReview(
 ): Promise<string> {
   return runTransaction(context, async (context) => {
     const state = await lockCollaborationAsMember(context, viewerId, collaborationId);
-    assertActionAllowed(state, 'review');
+    assertAllowed(collaborationPolicy, state, 'review');
     const rows = await context.db
       .insert(reviews)
       .values({
@@ -62,7 +63,7 @@ export async function updateReview(
   }
   await runTransaction(context, async (context) => {
     const state = await lockCollaborationAsMember(context, viewerId, review.collaborationId);
-    assertActionAllowed(state, 'edit_review');
+    assertAllowed(collaborationPolicy, state, 'edit_review');
     await context.db.update(reviews).set(changes).where(eq(reviews.id, reviewId));
     // The subject must not learn that the review was edited.
     await publishCollaborationChange(context, state.collaboration, [viewerId]);

@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { moderationActionType, users } from '../../db/schema/index.ts';
-import type { ModerationAction, Target } from './schemas.ts';
+import { users } from '../../db/schema/index.ts';
+import type { Target } from './schemas.ts';
 import { findTargetState, type TargetState } from './targetState.ts';
 
-export interface CaseState {
+export interface CaseState extends Target {
   isOpen: boolean;
   /** Undefined once the target is deleted. */
   target: TargetState | undefined;
@@ -27,19 +27,6 @@ export async function getCaseState(
         .from(users)
         .where(eq(users.id, report.targetUserId))
     : [];
-  return { isOpen, target: await findTargetState(context, report), author };
-}
-
-/** An open case can be upheld with a measure that another case has already put in force. */
-export function getCaseActions({ isOpen, target, author }: CaseState): ModerationAction[] {
-  const isHidden = Boolean(target?.hiddenAt);
-  const isSuspended = Boolean(author?.suspendedAt);
-  const isAllowed: Record<ModerationAction, boolean> = {
-    dismiss: isOpen,
-    hide: target !== undefined && (isOpen || !isHidden),
-    restore: isHidden,
-    suspend: author !== undefined && (isOpen || !isSuspended),
-    reinstate: isSuspended,
-  };
-  return moderationActionType.enumValues.filter((action) => isAllowed[action]);
+  const { targetType, targetId } = report;
+  return { targetType, targetId, isOpen, target: await findTargetState(context, report), author };
 }

@@ -1,5 +1,5 @@
 import type { CollaborationRow, ReviewRow } from '../../db/schema/index.ts';
-import { ApiError } from '../../errors.ts';
+import { isAllowed, type Policy, type Refusal } from '../../policy.ts';
 import { addMilliseconds, DAY_MS } from '../../utils/time.ts';
 import { getPartnerId, hasConfirmed } from './members.ts';
 
@@ -21,7 +21,7 @@ export const COLLABORATION_ACTIONS = [
   'edit_review',
 ] as const;
 
-export type CollaborationAction = (typeof COLLABORATION_ACTIONS)[number];
+type CollaborationAction = (typeof COLLABORATION_ACTIONS)[number];
 
 /** A collaboration from the perspective of one member, the viewer. */
 export interface CollaborationState {
@@ -91,36 +91,29 @@ const PRECONDITIONS_BY_ACTION: Record<CollaborationAction, Precondition[]> = {
   edit_review: [requireUnreleasedReview, requireOpenReviewWindow, requireExistingPartner],
 };
 
-function findRefusal(state: CollaborationState, action: CollaborationAction): string | undefined {
-  return PRECONDITIONS_BY_ACTION[action]
+function findCollaborationRefusal(
+  state: CollaborationState,
+  action: CollaborationAction,
+): Refusal | undefined {
+  const userMessage = PRECONDITIONS_BY_ACTION[action]
     .map((precondition) => precondition(state))
-    .find((refusal) => refusal !== null);
+    .find((message) => message !== null);
+  return userMessage === undefined ? undefined : { code: 'conflict', userMessage };
 }
 
-export function isActionAllowed(state: CollaborationState, action: CollaborationAction): boolean {
-  return findRefusal(state, action) === undefined;
-}
-
-export function getAllowedActions(state: CollaborationState): CollaborationAction[] {
-  return COLLABORATION_ACTIONS.filter((action) => isActionAllowed(state, action));
-}
-
-export function assertActionAllowed(state: CollaborationState, action: CollaborationAction): void {
-  const refusal = findRefusal(state, action);
-  if (refusal !== undefined) {
-    const { id, status } = state.collaboration;
-    throw new ApiError('conflict', refusal, {
-      detail: `collaboration ${id} with status "${status}" does not allow action "${action}"`,
-    });
-  }
-}
+export const collaborationPolicy: Policy<CollaborationState, CollaborationAction> = {
+  actions: COLLABORATION_ACTIONS,
+  findRefusal: findCollaborationRefusal,
+  describeState: ({ collaboration: { id, status } }) =>
+    `collaboration ${id} with status "${status}"`,
+};
 
 /** Returns the action that the collaboration is waiting for the viewer to take. */
 export function getNextAction(state: CollaborationState): 'confirm' | 'review' | null {
   const { collaboration, viewerId } = state;
   const hasPartnerConfirmed = hasConfirmed(collaboration, getPartnerId(collaboration, viewerId));
-  if (hasPartnerConfirmed && isActionAllowed(state, 'confirm')) {
+  if (hasPartnerConfirmed && isAllowed(collaborationPolicy, state, 'confirm')) {
     return 'confirm';
   }
-  return isActionAllowed(state, 'review') ? 'review' : null;
+  return isAllowed(collaborationPolicy, state, 'review') ? 'review' : null;
 }

@@ -1,0 +1,41 @@
+import { eq, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { connections, follows, users } from '../../db/schema/index.ts';
+import type { UserIdExpression } from '../../db/visibility.ts';
+import { getConnectionState, isConnectionBetween } from './connectionState.ts';
+import type { ConnectionState } from './schemas.ts';
+
+/** What links the viewer to the user `userId`. */
+export interface Relationship {
+  viewerId: string;
+  userId: string;
+  isFollowing: boolean;
+  connection: ConnectionState | null;
+}
+
+export function selectIsFollowing(
+  followerId: UserIdExpression,
+  followeeId: UserIdExpression,
+): SQL<boolean> {
+  const query = sql`select from ${follows} edge where edge.follower_id = ${followerId} and edge.followee_id = ${followeeId}`;
+  return sql<boolean>`exists (${query})`;
+}
+
+/** It does not check that the user exists or that the viewer may see them. */
+export async function getRelationship(
+  context: Context,
+  viewerId: string,
+  userId: string,
+): Promise<Relationship> {
+  const [row] = await context.db
+    .select({ isFollowing: selectIsFollowing(viewerId, userId), connection: connections })
+    .from(users)
+    .leftJoin(connections, isConnectionBetween(viewerId, userId))
+    .where(eq(users.id, userId));
+  return {
+    viewerId,
+    userId,
+    isFollowing: row?.isFollowing ?? false,
+    connection: row?.connection ? getConnectionState(row.connection, viewerId) : null,
+  };
+}
