@@ -68,8 +68,9 @@ const VIOLATION_QUERIES: Record<string, SQL> = {
     select r.id from reviews r join collaborations c on c.id = collaboration_id
     where c.status <> 'completed' or submitted_at >= completed_at + interval '336 hours'`,
 
-  'a user has at most one similar-idea conversation per task': sql`
+  'a user has at most one similar-idea conversation per task with an existing partner': sql`
     select user_id from conversation_members join conversations c on c.id = conversation_id
+    join users partner on partner.id = other_user_id and partner.deleted_at is null
     where kind = 'similar_idea' group by user_id, task_id having count(*) > 1`,
   'a match is mutual': sql`
     select task_id from similar_idea_taps a where matched_user_id is not null and not exists (

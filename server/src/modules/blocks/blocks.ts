@@ -1,17 +1,25 @@
 import { and, desc, eq, isNotNull, isNull, or } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { lockActor, lockTask } from '../../db/locks.ts';
+import { lockActor } from '../../db/locks.ts';
 import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
-import { blocks, collaborations, proposals, tasks, users } from '../../db/schema/index.ts';
+import {
+  blocks,
+  collaborations,
+  conversationMembers,
+  proposals,
+  tasks,
+  users,
+} from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { assertAllowed } from '../../policy.ts';
-import { publishEvents } from '../../realtime/events.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import { isCollaborationMember } from '../collaborations/members.ts';
 import { profilePolicy } from '../network/profilePolicy.ts';
 import { getRelationship } from '../network/relationship.ts';
 import { removeRelations } from '../network/removeRelations.ts';
-import { withdrawLockedProposal } from '../tasks/declinePendingProposals.ts';
+import { resolveNotifications } from '../notifications/resolveNotifications.ts';
+import { endPendingProposals } from '../tasks/endPendingProposals.ts';
 import type { BlockedUser, BlockResult } from './schemas.ts';
 
 async function assertBlockable(context: Context, viewerId: string, userId: string): Promise<void> {
@@ -27,41 +35,47 @@ async function assertBlockable(context: Context, viewerId: string, userId: strin
   }
 }
 
-/** The owner could no longer answer these proposals. The caller holds both users' locks. */
+/**
+ * Withdraws the pending proposals that the owner could no longer answer, and returns their ids. The
+ * caller holds both users' locks.
+ */
 async function withdrawProposalsBetween(
   context: Context,
   userId: string,
   otherUserId: string,
-): Promise<void> {
-  const pendingProposals = await context.db
-    .select({ id: proposals.id, taskId: proposals.taskId })
-    .from(proposals)
-    .innerJoin(tasks, eq(tasks.id, proposals.taskId))
-    .where(
-      and(
-        eq(proposals.status, 'pending'),
-        or(
-          and(eq(proposals.proposerId, userId), eq(tasks.ownerId, otherUserId)),
-          and(eq(proposals.proposerId, otherUserId), eq(tasks.ownerId, userId)),
-        ),
-      ),
-    )
-    .orderBy(tasks.id);
-  for (const proposal of pendingProposals) {
-    await withdrawLockedProposal(context, await lockTask(context, proposal.taskId), proposal);
-  }
+): Promise<string[]> {
+  const isBetweenUsers = or(
+    and(eq(proposals.proposerId, userId), eq(tasks.ownerId, otherUserId)),
+    and(eq(proposals.proposerId, otherUserId), eq(tasks.ownerId, userId)),
+  );
+  await context.db
+    .select({ id: tasks.id })
+    .from(tasks)
+    .innerJoin(proposals, eq(proposals.taskId, tasks.id))
+    .where(and(eq(proposals.status, 'pending'), isBetweenUsers))
+    .orderBy(tasks.id)
+    .for('no key update', { of: tasks });
+  const withdrawnProposals = await endPendingProposals(context, isBetweenUsers, {
+    status: 'withdrawn',
+  });
+  return withdrawnProposals.map((proposal) => proposal.id);
 }
 
-async function publishBlockChange(
+async function findSharedConversationIds(
   context: Context,
-  viewerId: string,
   userId: string,
-): Promise<void> {
-  await publishEvents(context, [
-    { type: 'resource.changed', resource: 'user', id: userId, userIds: [viewerId] },
-  ]);
+  otherUserId: string,
+): Promise<string[]> {
+  const rows = await context.db
+    .select({ id: conversationMembers.conversationId })
+    .from(conversationMembers)
+    .where(
+      and(eq(conversationMembers.userId, userId), eq(conversationMembers.otherUserId, otherUserId)),
+    );
+  return rows.map((row) => row.id);
 }
 
+/** A block is silent: only the viewer's devices are told. */
 export function blockUser(
   context: Context,
   viewerId: string,
@@ -74,9 +88,18 @@ export function blockUser(
       .insert(blocks)
       .values({ blockerId: viewerId, blockedId: userId, createdAt: context.clock.now() })
       .onConflictDoNothing();
-    await withdrawProposalsBetween(context, viewerId, userId);
+    const proposalIds = await withdrawProposalsBetween(context, viewerId, userId);
     await removeRelations(context, viewerId, userId);
-    await publishBlockChange(context, viewerId, userId);
+    const userIds = [viewerId];
+    await resolveNotifications(context, {
+      types: ['proposal_received'],
+      refIds: proposalIds,
+      userIds,
+    });
+    await publishChanges(context, [
+      { resource: 'user', id: userId, userIds },
+      ...proposalIds.map((id) => ({ resource: 'proposal' as const, id, userIds })),
+    ]);
 
     const activeCollaborations = await context.db
       .select({ id: collaborations.id, title: collaborations.title })
@@ -97,10 +120,21 @@ export function blockUser(
 export function unblockUser(context: Context, viewerId: string, userId: string): Promise<void> {
   return runTransaction(context, async (context) => {
     await lockActor(context, viewerId, [userId]);
-    await context.db
+    const { rowCount } = await context.db
       .delete(blocks)
       .where(and(eq(blocks.blockerId, viewerId), eq(blocks.blockedId, userId)));
-    await publishBlockChange(context, viewerId, userId);
+    // The other member's open threads become writable again.
+    const conversationIds =
+      rowCount === 0 ? [] : await findSharedConversationIds(context, viewerId, userId);
+    const memberIds = [viewerId, userId];
+    await publishChanges(context, [
+      { resource: 'user', id: userId, userIds: [viewerId] },
+      ...conversationIds.map((id) => ({
+        resource: 'conversation' as const,
+        id,
+        userIds: memberIds,
+      })),
+    ]);
   });
 }
 

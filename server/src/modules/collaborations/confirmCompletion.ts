@@ -1,10 +1,10 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { tasks, users, type CollaborationRow } from '../../db/schema/index.ts';
+import { users, type CollaborationRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { assertAllowed } from '../../policy.ts';
-import { publishEvents } from '../../realtime/events.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { changeTaskStatus } from '../tasks/changeTaskStatus.ts';
 import { collaborationPolicy } from './collaborationPolicy.ts';
 import { lockCollaborationAsMember, updateLockedCollaboration } from './lockCollaboration.ts';
 import {
@@ -39,17 +39,11 @@ async function completeLockedCollaboration(
 ): Promise<void> {
   const memberIds = getMemberIds(collaboration);
   await updateLockedCollaboration(context, collaboration.id, { status: 'completed', completedAt });
-  await context.db
-    .update(tasks)
-    .set({ status: 'completed' })
-    .where(eq(tasks.id, collaboration.taskId));
+  await changeTaskStatus(context, [collaboration.taskId], 'complete', collaboration.collaboratorId);
   await context.db
     .update(users)
     .set({ completedCount: sql`${users.completedCount} + 1` })
     .where(inArray(users.id, memberIds));
-  await publishEvents(context, [
-    { type: 'resource.changed', resource: 'task', id: collaboration.taskId, userIds: memberIds },
-  ]);
   await publishMemberChanges(context, collaboration);
 }
 

@@ -5,7 +5,7 @@ import { lockTask } from '../../db/locks.ts';
 import { messages, proposals, questions, reviews, tasks } from '../../db/schema/index.ts';
 import { publishEvents, type CHANGED_RESOURCES } from '../../realtime/events.ts';
 import { getMemberIds } from '../conversations/membership.ts';
-import { updateProposalCount } from '../tasks/proposalCount.ts';
+import { updateProposalCounts } from '../tasks/proposalCount.ts';
 import { recomputeUserRating } from '../collaborations/reviews/recomputeUserRating.ts';
 import type { Target, TargetType } from './schemas.ts';
 import { updateListing } from './updateListing.ts';
@@ -50,7 +50,7 @@ const updateProposal: Update = async (context, id, columns) => {
   );
   const task = await lockTask(context, taskId);
   await context.db.update(proposals).set(columns).where(eq(proposals.id, id));
-  await updateProposalCount(context, task.id);
+  await updateProposalCounts(context, [task.id]);
   await publishChange(context, 'proposal', id, [proposerId, task.ownerId]);
 };
 

@@ -2,8 +2,8 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { proposals, tasks, users, type UserRow } from '../../db/schema/index.ts';
-import { publishEvents } from '../../realtime/events.ts';
-import { updateProposalCount } from '../tasks/proposalCount.ts';
+import { publishChanges } from '../../realtime/events.ts';
+import { updateProposalCounts } from '../tasks/proposalCount.ts';
 import { updateUser } from '../users/updateUser.ts';
 
 type ListingChanges = Partial<
@@ -25,13 +25,16 @@ export async function updateListing(
     .orderBy(tasks.id)
     .for('no key update', { of: tasks });
   await updateUser(context, user, changes);
-  for (const task of proposedTasks) {
-    await updateProposalCount(context, task.id);
-    await publishEvents(context, [
-      { type: 'resource.changed', resource: 'task', id: task.id, userIds: [task.ownerId] },
-    ]);
-  }
-  await publishEvents(context, [
-    { type: 'resource.changed', resource: 'user', id: userId, userIds: [userId] },
+  await updateProposalCounts(
+    context,
+    proposedTasks.map((task) => task.id),
+  );
+  await publishChanges(context, [
+    ...proposedTasks.map(({ id, ownerId }) => ({
+      resource: 'task' as const,
+      id,
+      userIds: [ownerId],
+    })),
+    { resource: 'user', id: userId, userIds: [userId] },
   ]);
 }

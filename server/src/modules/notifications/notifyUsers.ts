@@ -16,10 +16,12 @@ export interface NewNotification {
   taskId?: string | null;
 }
 
+export type UserNotification = NewNotification & { userId: string };
+
 /** Like `notifyUsers` for notifications that differ. No `userId`, `type` and `refId` may repeat. */
 export async function sendNotifications(
   context: Context,
-  newNotifications: (NewNotification & { userId: string })[],
+  newNotifications: UserNotification[],
 ): Promise<void> {
   if (newNotifications.length === 0) {
     return;

@@ -1,13 +1,14 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
-import { collaborations, proposals, tasks } from '../../db/schema/index.ts';
+import { collaborations, proposals } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
 import { assertAllowed } from '../../policy.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import { createConversation } from '../conversations/createConversation.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
-import { declinePendingProposals } from '../tasks/declinePendingProposals.ts';
+import { changeTaskStatus } from '../tasks/changeTaskStatus.ts';
 import { proposalPolicy } from './proposalPolicy.ts';
 import { lockProposal, type ProposalRecord } from './proposalRecords.ts';
 
@@ -70,8 +71,7 @@ export function acceptProposal(
       .update(proposals)
       .set({ status: 'accepted' })
       .where(eq(proposals.id, proposalId));
-    await declinePendingProposals(context, task, 'other_accepted');
-    await context.db.update(tasks).set({ status: 'in_progress' }).where(eq(tasks.id, task.id));
+    await changeTaskStatus(context, [task.id], 'start', proposal.proposerId);
     const collaborationId = await createCollaboration(context, record);
     await notifyUsers(context, [proposal.proposerId], {
       type: 'proposal_accepted',
@@ -79,6 +79,11 @@ export function acceptProposal(
       actorId: viewerId,
       taskId: task.id,
     });
+    const userIds = [task.ownerId, proposal.proposerId];
+    await publishChanges(context, [
+      { resource: 'proposal', id: proposalId, userIds },
+      { resource: 'collaboration', id: collaborationId, userIds },
+    ]);
     return collaborationId;
   });
 }

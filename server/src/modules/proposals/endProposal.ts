@@ -3,11 +3,24 @@ import type { Context } from '../../context.ts';
 import { proposals } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { assertAllowed } from '../../policy.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
-import { withdrawLockedProposal } from '../tasks/declinePendingProposals.ts';
-import { updateProposalCount } from '../tasks/proposalCount.ts';
+import { resolveNotifications } from '../notifications/resolveNotifications.ts';
+import { endPendingProposals, type ProposalOutcome } from '../tasks/endPendingProposals.ts';
 import { proposalPolicy } from './proposalPolicy.ts';
-import { lockProposal } from './proposalRecords.ts';
+import { lockProposal, type ProposalRecord } from './proposalRecords.ts';
+
+async function endLockedProposal(
+  context: Context,
+  { proposal, task }: ProposalRecord,
+  outcome: ProposalOutcome,
+): Promise<void> {
+  await endPendingProposals(context, eq(proposals.id, proposal.id), outcome);
+  await resolveNotifications(context, { types: ['proposal_received'], refIds: [proposal.id] });
+  await publishChanges(context, [
+    { resource: 'proposal', id: proposal.id, userIds: [task.ownerId, proposal.proposerId] },
+  ]);
+}
 
 // Repeating either request changes nothing and succeeds, so a client can retry after a lost response.
 
@@ -18,12 +31,12 @@ export function withdrawProposal(
 ): Promise<void> {
   return runTransaction(context, async (context) => {
     const record = await lockProposal(context, viewerId, proposalId);
-    const { proposal, task } = record;
+    const { proposal } = record;
     if (proposal.status === 'withdrawn' && proposal.proposerId === viewerId) {
       return;
     }
     assertAllowed(proposalPolicy, record, 'withdraw');
-    await withdrawLockedProposal(context, task, proposal);
+    await endLockedProposal(context, record, { status: 'withdrawn' });
   });
 }
 
@@ -39,12 +52,7 @@ export function declineProposal(
       return;
     }
     assertAllowed(proposalPolicy, record, 'decline');
-
-    await context.db
-      .update(proposals)
-      .set({ status: 'declined', declineCause: 'owner' })
-      .where(eq(proposals.id, proposalId));
-    await updateProposalCount(context, task.id);
+    await endLockedProposal(context, record, { status: 'declined', declineCause: 'owner' });
     await notifyUsers(context, [proposal.proposerId], {
       type: 'proposal_declined',
       refId: proposalId,

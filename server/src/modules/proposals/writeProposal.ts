@@ -9,7 +9,7 @@ import { assertAllowed } from '../../policy.ts';
 import { publishEvents } from '../../realtime/events.ts';
 import { getEarliestCurrentDate } from '../../utils/time.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
-import { updateProposalCount } from '../tasks/proposalCount.ts';
+import { updateProposalCounts } from '../tasks/proposalCount.ts';
 import { taskPolicy } from '../tasks/taskPolicy.ts';
 import { lockVisibleTask } from '../tasks/visibleTask.ts';
 import { proposalPolicy } from './proposalPolicy.ts';
@@ -41,7 +41,7 @@ export function sendProposal(
         .values({ ...input, taskId, proposerId: viewerId, createdAt: context.clock.now() })
         .returning({ id: proposals.id }),
     );
-    await updateProposalCount(context, taskId);
+    await updateProposalCounts(context, [taskId]);
     await notifyUsers(context, [task.ownerId], {
       type: 'proposal_received',
       refId: id,

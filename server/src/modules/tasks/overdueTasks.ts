@@ -4,9 +4,10 @@ import { lockTask, lockUsers } from '../../db/locks.ts';
 import { tasks, type TaskRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { processEach } from '../../jobs/job.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import { addMilliseconds, DAY_MS, getEarliestCurrentDate } from '../../utils/time.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
-import { closeLockedTask } from './closeTask.ts';
+import { changeTaskStatus } from './changeTaskStatus.ts';
 
 const GRACE_PERIOD_MS = 14 * DAY_MS;
 
@@ -42,6 +43,7 @@ export function remindOverdueTaskOwners(context: Context): Promise<void> {
   return processMatchingTasks(context, needsReminder, async (context, { id, ownerId }) => {
     await context.db.update(tasks).set({ overdueRemindedAt: now }).where(eq(tasks.id, id));
     await notifyUsers(context, [ownerId], { type: 'task_overdue', refId: id, taskId: id });
+    await publishChanges(context, [{ resource: 'task', id, userIds: [ownerId] }]);
   });
 }
 
@@ -49,12 +51,7 @@ export function remindOverdueTaskOwners(context: Context): Promise<void> {
 export function closeExpiredTasks(context: Context): Promise<void> {
   const cutoff = addMilliseconds(context.clock.now(), -GRACE_PERIOD_MS);
   const isExpired = and(eq(tasks.status, 'open'), lte(tasks.overdueRemindedAt, cutoff));
-  return processMatchingTasks(context, isExpired, async (context, task) => {
-    await closeLockedTask(context, task);
-    await notifyUsers(context, [task.ownerId], {
-      type: 'task_expired',
-      refId: task.id,
-      taskId: task.id,
-    });
-  });
+  return processMatchingTasks(context, isExpired, (context, task) =>
+    changeTaskStatus(context, [task.id], 'expire'),
+  );
 }

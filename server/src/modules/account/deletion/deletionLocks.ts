@@ -15,6 +15,14 @@ import {
   type UserRow,
 } from '../../../db/schema/index.ts';
 
+/** The rows of an account as they were before its deletion. */
+export interface LockedAccount {
+  user: UserRow;
+  ownTasks: TaskRow[];
+  /** Other users' tasks on which the user has a proposal, a question, a tap or an invitation. */
+  otherTasks: TaskRow[];
+}
+
 // Every write that relates the user to another user or to a task holds the user's lock. Both sets
 // below are therefore stable once the deletion holds that lock, and can grow until then.
 
@@ -52,7 +60,7 @@ async function tryLockRelatedUsers(context: Context, userId: string): Promise<Us
  * Locks the user with every related user and returns the user. Locking a newly related user would
  * break the lock order, so a rollback to the savepoint releases the locks before the next attempt.
  */
-export async function lockRelatedUsers(context: Context, userId: string): Promise<UserRow> {
+async function lockRelatedUsers(context: Context, userId: string): Promise<UserRow> {
   await context.db.execute(sql`savepoint related_users`);
   let user = await tryLockRelatedUsers(context, userId);
   while (!user) {
@@ -64,7 +72,7 @@ export async function lockRelatedUsers(context: Context, userId: string): Promis
 }
 
 /** Locks the user's tasks and those on which they have a row. A task's lock guards those rows. */
-export function lockRelatedTasks({ db }: Context, userId: string): Promise<TaskRow[]> {
+function lockRelatedTasks({ db }: Context, userId: string): Promise<TaskRow[]> {
   const taskIds = sql`
     select own.id from ${tasks} own where own.owner_id = ${userId}
     union select task_id from ${proposals} where proposer_id = ${userId}
@@ -77,4 +85,15 @@ export function lockRelatedTasks({ db }: Context, userId: string): Promise<TaskR
     .where(sql`${tasks.id} = any(array(${taskIds}))`)
     .orderBy(tasks.id)
     .for('no key update');
+}
+
+/** Locks the user, every related user and every related task. */
+export async function lockAccount(context: Context, userId: string): Promise<LockedAccount> {
+  const user = await lockRelatedUsers(context, userId);
+  const relatedTasks = await lockRelatedTasks(context, userId);
+  return {
+    user,
+    ownTasks: relatedTasks.filter((task) => task.ownerId === userId),
+    otherTasks: relatedTasks.filter((task) => task.ownerId !== userId),
+  };
 }

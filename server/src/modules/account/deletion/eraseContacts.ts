@@ -9,25 +9,30 @@ import {
   messages,
   users,
 } from '../../../db/schema/index.ts';
-import { publishEvents } from '../../../realtime/events.ts';
+import { publishChanges } from '../../../realtime/events.ts';
+import { resolveNotifications } from '../../notifications/resolveNotifications.ts';
+import type { LockedAccount } from './deletionLocks.ts';
 
 /** Keeps the message rows as placeholders, so that a conversation's sequence has no gaps. */
-export async function eraseMessages(context: Context, userId: string): Promise<void> {
+export async function eraseMessages(context: Context, { user }: LockedAccount): Promise<void> {
   const { db } = context;
-  await db.delete(attachments).where(eq(attachments.uploaderId, userId));
+  await db.delete(attachments).where(eq(attachments.uploaderId, user.id));
   await db
     .update(messages)
     .set({ body: '', hiddenReason: null, deletedAt: context.clock.now() })
-    .where(eq(messages.senderId, userId));
+    .where(eq(messages.senderId, user.id));
 
   const memberships = await db
     .select()
     .from(conversationMembers)
-    .where(eq(conversationMembers.userId, userId));
-  await publishEvents(
+    .where(eq(conversationMembers.userId, user.id));
+  await resolveNotifications(context, {
+    types: ['message', 'similar_idea_match'],
+    refIds: memberships.map((membership) => membership.conversationId),
+  });
+  await publishChanges(
     context,
     memberships.map(({ conversationId, otherUserId }) => ({
-      type: 'resource.changed',
       resource: 'conversation',
       id: conversationId,
       userIds: [otherUserId],
@@ -35,7 +40,8 @@ export async function eraseMessages(context: Context, userId: string): Promise<v
   );
 }
 
-async function eraseFollows({ db }: Context, userId: string): Promise<void> {
+async function eraseFollows(context: Context, userId: string): Promise<void> {
+  const { db } = context;
   await db
     .update(users)
     .set({ followerCount: sql`${users.followerCount} - 1` })
@@ -46,9 +52,12 @@ async function eraseFollows({ db }: Context, userId: string): Promise<void> {
     .set({ followingCount: sql`${users.followingCount} - 1` })
     .from(follows)
     .where(and(eq(follows.followeeId, userId), eq(follows.followerId, users.id)));
-  await db
+  const deletedFollows = await db
     .delete(follows)
-    .where(or(eq(follows.followerId, userId), eq(follows.followeeId, userId)));
+    .where(or(eq(follows.followerId, userId), eq(follows.followeeId, userId)))
+    .returning();
+  const userIds = deletedFollows.flatMap((follow) => [follow.followerId, follow.followeeId]);
+  await publishChanges(context, [{ resource: 'user', id: userId, userIds }]);
 }
 
 async function eraseConnections(context: Context, userId: string): Promise<void> {
@@ -56,10 +65,13 @@ async function eraseConnections(context: Context, userId: string): Promise<void>
     .delete(connections)
     .where(or(eq(connections.requesterId, userId), eq(connections.addresseeId, userId)))
     .returning();
-  await publishEvents(
+  await resolveNotifications(context, {
+    types: ['connection_request'],
+    refIds: deletedConnections.map((connection) => connection.id),
+  });
+  await publishChanges(
     context,
     deletedConnections.map(({ id, requesterId, addresseeId }) => ({
-      type: 'resource.changed',
       resource: 'connection',
       id,
       userIds: [requesterId, addresseeId],
@@ -67,11 +79,10 @@ async function eraseConnections(context: Context, userId: string): Promise<void>
   );
 }
 
-/** The caller holds the lock of every user on the other side of these rows. */
-export async function eraseNetwork(context: Context, userId: string): Promise<void> {
-  await eraseFollows(context, userId);
-  await eraseConnections(context, userId);
+export async function eraseNetwork(context: Context, { user }: LockedAccount): Promise<void> {
+  await eraseFollows(context, user.id);
+  await eraseConnections(context, user.id);
   await context.db
     .delete(blocks)
-    .where(or(eq(blocks.blockerId, userId), eq(blocks.blockedId, userId)));
+    .where(or(eq(blocks.blockerId, user.id), eq(blocks.blockedId, user.id)));
 }

@@ -10,15 +10,15 @@ import {
   publications,
   reports,
   savedTasks,
-  type UserRow,
 } from '../../../db/schema/index.ts';
 import { hashEmail } from '../../auth/emailCodes.ts';
 import { revokeSessions } from '../../auth/sessions.ts';
 import { updateUser } from '../../users/updateUser.ts';
 import { retainEmailHash } from '../../auth/retainedEmailHashes.ts';
+import type { LockedAccount } from './deletionLocks.ts';
 
 /** Keeps the row, which other rows reference, and its suspension. */
-export async function eraseProfile(context: Context, user: UserRow): Promise<void> {
+export async function eraseProfile(context: Context, { user }: LockedAccount): Promise<void> {
   await updateUser(context, user, {
     deletedAt: context.clock.now(),
     email: null,
@@ -46,8 +46,7 @@ export async function eraseProfile(context: Context, user: UserRow): Promise<voi
   await context.db.delete(publications).where(eq(publications.userId, user.id));
 }
 
-/** `user` is the row as it was before `eraseProfile`. */
-export async function eraseCredentials(context: Context, user: UserRow): Promise<void> {
+export async function eraseCredentials(context: Context, { user }: LockedAccount): Promise<void> {
   await revokeSessions(context, user.id);
   await context.db.delete(emailChanges).where(eq(emailChanges.userId, user.id));
   if (user.email !== null) {
@@ -59,9 +58,9 @@ export async function eraseCredentials(context: Context, user: UserRow): Promise
 }
 
 /** The user's reports stay for the moderators, without the text that the user wrote. */
-export async function erasePrivateRows({ db }: Context, userId: string): Promise<void> {
+export async function erasePrivateRows({ db }: Context, { user }: LockedAccount): Promise<void> {
   for (const table of [savedTasks, notifications, notificationPreferences, idempotencyKeys]) {
-    await db.delete(table).where(eq(table.userId, userId));
+    await db.delete(table).where(eq(table.userId, user.id));
   }
-  await db.update(reports).set({ details: null }).where(eq(reports.reporterId, userId));
+  await db.update(reports).set({ details: null }).where(eq(reports.reporterId, user.id));
 }

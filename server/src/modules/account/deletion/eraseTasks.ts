@@ -7,23 +7,22 @@ import {
   questions,
   similarIdeaTaps,
   tasks,
-  type TaskRow,
 } from '../../../db/schema/index.ts';
-import { publishEvents } from '../../../realtime/events.ts';
-import { updateProposalCount } from '../../tasks/proposalCount.ts';
-import { closeLockedTask } from '../../tasks/closeTask.ts';
+import { publishChanges } from '../../../realtime/events.ts';
+import { resolveNotifications } from '../../notifications/resolveNotifications.ts';
+import { changeTaskStatus } from '../../tasks/changeTaskStatus.ts';
+import { updateProposalCounts } from '../../tasks/proposalCount.ts';
+import type { LockedAccount } from './deletionLocks.ts';
 
 /** Keeps the rows, which other users' proposals, collaborations and conversations reference. */
 export async function eraseOwnTasks(
   context: Context,
-  userId: string,
-  lockedTasks: TaskRow[],
+  { user, ownTasks }: LockedAccount,
 ): Promise<void> {
   const { db } = context;
-  for (const task of lockedTasks.filter((task) => task.status === 'open')) {
-    await closeLockedTask(context, task);
-  }
-  const isOwnTask = eq(tasks.ownerId, userId);
+  const openTaskIds = ownTasks.filter((task) => task.status === 'open').map((task) => task.id);
+  await changeTaskStatus(context, openTaskIds, 'close');
+  const isOwnTask = eq(tasks.ownerId, user.id);
   const ownTaskIds = db.select({ id: tasks.id }).from(tasks).where(isOwnTask);
   await db.delete(questions).where(inArray(questions.taskId, ownTaskIds));
   await db.delete(invitations).where(inArray(invitations.taskId, ownTaskIds));
@@ -46,60 +45,80 @@ export async function eraseOwnTasks(
 }
 
 /** A proposal that a collaboration references stays as a withdrawn one without text. */
-async function eraseProposals({ db }: Context, userId: string): Promise<void> {
+async function eraseProposals(context: Context, userId: string): Promise<void> {
+  const { db } = context;
   const isOwnProposal = eq(proposals.proposerId, userId);
   const collaboration = db
     .select()
     .from(collaborations)
     .where(eq(collaborations.proposalId, proposals.id));
-  await db.delete(proposals).where(and(isOwnProposal, notExists(collaboration)));
+  const deletedProposals = await db
+    .delete(proposals)
+    .where(and(isOwnProposal, notExists(collaboration)))
+    .returning({ id: proposals.id });
   await db
     .update(proposals)
     .set({ status: 'withdrawn', approach: '', terms: '', hiddenReason: null })
     .where(isOwnProposal);
+  await resolveNotifications(context, {
+    types: ['proposal_received'],
+    refIds: deletedProposals.map((proposal) => proposal.id),
+  });
 }
 
-/** A matched partner keeps their `conversationId`, and so is not matched a second time. */
-async function eraseTaps({ db }: Context, userId: string): Promise<void> {
+async function eraseQuestions(context: Context, userId: string): Promise<void> {
+  const deletedQuestions = await context.db
+    .delete(questions)
+    .where(eq(questions.askerId, userId))
+    .returning({ id: questions.id });
+  await resolveNotifications(context, {
+    types: ['question_asked'],
+    refIds: deletedQuestions.map((question) => question.id),
+  });
+}
+
+/** A matched partner waits for the next pairing again. Their conversation stays in Messages. */
+async function eraseTaps(context: Context, userId: string): Promise<void> {
+  const { db } = context;
   const isOwnTap = eq(similarIdeaTaps.userId, userId);
   const tappedTaskIds = db.select({ id: similarIdeaTaps.taskId }).from(similarIdeaTaps);
-  await db
+  const partnerTaps = await db
     .update(similarIdeaTaps)
-    .set({ matchedUserId: null })
+    .set({ matchedUserId: null, conversationId: null })
     .where(
       and(
         inArray(similarIdeaTaps.taskId, tappedTaskIds.where(isOwnTap)),
         eq(similarIdeaTaps.matchedUserId, userId),
       ),
-    );
+    )
+    .returning();
   await db
     .update(tasks)
     .set({ similarCount: sql`${tasks.similarCount} - 1` })
     .from(similarIdeaTaps)
     .where(and(isOwnTap, eq(similarIdeaTaps.taskId, tasks.id), eq(similarIdeaTaps.isActive, true)));
   await db.delete(similarIdeaTaps).where(isOwnTap);
+  await publishChanges(
+    context,
+    partnerTaps.map((tap) => ({ resource: 'task', id: tap.taskId, userIds: [tap.userId] })),
+  );
 }
 
 /** Erases the user's rows on other users' tasks and corrects the counters of those tasks. */
 export async function eraseContributions(
   context: Context,
-  userId: string,
-  lockedTasks: TaskRow[],
+  { user, otherTasks }: LockedAccount,
 ): Promise<void> {
-  await eraseProposals(context, userId);
-  await eraseTaps(context, userId);
-  await context.db.delete(questions).where(eq(questions.askerId, userId));
-  await context.db.delete(invitations).where(eq(invitations.userId, userId));
-  for (const task of lockedTasks) {
-    await updateProposalCount(context, task.id);
-  }
-  await publishEvents(
+  await eraseProposals(context, user.id);
+  await eraseQuestions(context, user.id);
+  await eraseTaps(context, user.id);
+  await context.db.delete(invitations).where(eq(invitations.userId, user.id));
+  await updateProposalCounts(
     context,
-    lockedTasks.map(({ id, ownerId }) => ({
-      type: 'resource.changed',
-      resource: 'task',
-      id,
-      userIds: [ownerId],
-    })),
+    otherTasks.map((task) => task.id),
+  );
+  await publishChanges(
+    context,
+    otherTasks.map(({ id, ownerId }) => ({ resource: 'task', id, userIds: [ownerId] })),
   );
 }
