@@ -4,7 +4,7 @@ import { lockActor } from '../../db/locks.ts';
 import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
 import { sessions } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { publishEvents } from '../../realtime/events.ts';
+import { publishChanges, publishEvents } from '../../realtime/events.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { addMilliseconds } from '../../utils/time.ts';
 import { revokeSessions, SESSION_IDLE_TIMEOUT_MS } from '../auth/sessions.ts';
@@ -78,5 +78,6 @@ export function revokeOtherSessions(
         sessionId: id,
       })),
     );
+    await publishChanges(context, [{ resource: 'account', id: viewerId, userIds: [viewerId] }]);
   });
 }

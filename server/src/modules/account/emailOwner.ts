@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import { users, type UserRow } from '../../db/schema/index.ts';
 import { recomputeEmailDomain } from '../users/emailDomain.ts';
 import { updateUser } from '../users/updateUser.ts';
-import { publishEvents } from '../../realtime/events.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import { findRetainedUserId } from '../auth/retainedEmailHashes.ts';
 
 export async function findUserByEmail(
@@ -24,7 +24,5 @@ export async function isEmailTaken(context: Context, email: string): Promise<boo
 /** Sets the address of a locked user, and the domain badge that derives from it. */
 export async function setUserEmail(context: Context, user: UserRow, email: string): Promise<void> {
   await updateUser(context, user, { email, emailDomain: recomputeEmailDomain(user, email) });
-  await publishEvents(context, [
-    { type: 'resource.changed', resource: 'user', id: user.id, userIds: [user.id] },
-  ]);
+  await publishChanges(context, [{ resource: 'account', id: user.id, userIds: [user.id] }]);
 }

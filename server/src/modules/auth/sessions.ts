@@ -4,7 +4,7 @@ import type { Context } from '../../context.ts';
 import { cachePreparedQuery } from '../../db/database.ts';
 import { sessions, users } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { publishEvents } from '../../realtime/events.ts';
+import { publishChanges, publishEvents } from '../../realtime/events.ts';
 import { DAY_MS, HOUR_MS } from '../../utils/time.ts';
 import type { Viewer } from '../../http/viewer.ts';
 
@@ -86,5 +86,6 @@ export function revokeSessions(
       .delete(sessions)
       .where(and(eq(sessions.userId, userId), sessionId ? eq(sessions.id, sessionId) : undefined));
     await publishEvents(context, [{ type: 'sockets.close', userIds: [userId], sessionId }]);
+    await publishChanges(context, [{ resource: 'account', id: userId, userIds: [userId] }]);
   });
 }

@@ -3,6 +3,7 @@ import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { users, type UserRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import { inheritModerationRecord } from './retainedEmailHashes.ts';
 import { getMe } from '../profiles/getMe.ts';
 import { consumeEmailCode } from './emailCodes.ts';
@@ -40,6 +41,7 @@ export async function signIn(
     const user = await lockOrCreateUser(context, email);
     await inheritModerationRecord(context, user, email);
     const token = await createSession(context, user.id, deviceName);
+    await publishChanges(context, [{ resource: 'account', id: user.id, userIds: [user.id] }]);
     return { token, user: await getMe(context, user.id) };
   });
 }

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { collaborations, type CollaborationRow } from '../../db/schema/index.ts';
-import { publishEvents } from '../../realtime/events.ts';
+import { publishChanges } from '../../realtime/events.ts';
 
 export type MemberRole = 'owner' | 'collaborator';
 
@@ -37,9 +37,7 @@ export async function publishCollaborationChange(
   collaboration: CollaborationRow,
   userIds = getMemberIds(collaboration),
 ): Promise<void> {
-  await publishEvents(context, [
-    { type: 'resource.changed', resource: 'collaboration', id: collaboration.id, userIds },
-  ]);
+  await publishChanges(context, [{ resource: 'collaboration', id: collaboration.id, userIds }]);
 }
 
 /** Publishes a change to both members' completed count or rating. */
@@ -48,8 +46,8 @@ export async function publishMemberChanges(
   collaboration: CollaborationRow,
 ): Promise<void> {
   const userIds = getMemberIds(collaboration);
-  await publishEvents(
+  await publishChanges(
     context,
-    userIds.map((id) => ({ type: 'resource.changed', resource: 'user', id, userIds })),
+    userIds.map((id) => ({ resource: 'user', id, userIds })),
   );
 }

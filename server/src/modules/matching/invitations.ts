@@ -8,6 +8,7 @@ import { runTransaction } from '../../db/transaction.ts';
 import { isTaskListed, isUserListed } from '../../db/visibility.ts';
 import { ApiError, createNotFoundError } from '../../errors.ts';
 import { assertAllowed } from '../../policy.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import { profilePolicy } from '../network/profilePolicy.ts';
 import { getRelationship } from '../network/relationship.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
@@ -77,6 +78,9 @@ export function inviteResearcher(
       actorId: viewerId,
       taskId,
     });
+    await publishChanges(context, [
+      { resource: 'task', id: taskId, userIds: [task.ownerId, userId] },
+    ]);
     return invitation.id;
   });
 }

@@ -14,9 +14,11 @@ import {
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
 import { assertAllowed } from '../../policy.ts';
+import { publishChanges } from '../../realtime/events.ts';
+import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { reportPolicy } from '../users/reportPolicy.ts';
 import { captureTarget } from './captureTarget.ts';
-import { notifyModerators } from './moderatorNotifications.ts';
+import { findModeratorIds } from './findModeratorIds.ts';
 import type { Report, ReportInput } from './schemas.ts';
 
 async function copyReportedAttachment({ db }: Context, report: ReportRow): Promise<void> {
@@ -65,7 +67,11 @@ export function createReport(
     if (targetType === 'message') {
       await copyReportedAttachment(context, report);
     }
-    await notifyModerators(context, report);
+    const moderatorIds = await findModeratorIds(context, report);
+    await notifyUsers(context, moderatorIds, { type: 'report_received', refId: report.id });
+    await publishChanges(context, [
+      { resource: 'moderation', id: report.id, userIds: [viewerId, ...moderatorIds] },
+    ]);
     return report.id;
   });
 }

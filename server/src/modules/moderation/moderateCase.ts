@@ -6,12 +6,14 @@ import { moderationActions, reports, type ReportRow } from '../../db/schema/inde
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError, createNotFoundError } from '../../errors.ts';
 import { assertAllowed, isAllowed } from '../../policy.ts';
-import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { publishChanges } from '../../realtime/events.ts';
+import { notifyUsers, sendNotifications } from '../notifications/notifyUsers.ts';
+import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 import { isOwnCase, isSameTarget } from './caseConditions.ts';
 import { CASE_CHANGED_MESSAGE, casePolicy } from './casePolicy.ts';
 import { getCaseState, type CaseState } from './caseState.ts';
+import { findModeratorIds } from './findModeratorIds.ts';
 import { hideTarget, restoreTarget } from './hideTarget.ts';
-import { markResolvedReportsRead } from './moderatorNotifications.ts';
 import type { ModerationAction, Target } from './schemas.ts';
 import { reinstateUser, suspendUser } from './suspendUser.ts';
 
@@ -79,9 +81,30 @@ async function resolveReports(
     .set({ status: 'resolved', resolvedAt: context.clock.now() })
     .where(and(isSameTarget(reports, target), eq(reports.status, 'open')))
     .returning({ id: reports.id, reporterId: reports.reporterId });
-  for (const report of resolvedReports) {
-    await notifyUsers(context, [report.reporterId], { type: outcome, refId: report.id });
-  }
+  const refIds = resolvedReports.map((report) => report.id);
+  await resolveNotifications(context, { types: ['report_received'], refIds });
+  await sendNotifications(
+    context,
+    resolvedReports.map(({ id, reporterId }) => ({ userId: reporterId, type: outcome, refId: id })),
+  );
+}
+
+/** The notice replaces the unread ones about earlier actions on the same target. */
+async function notifyAuthor(
+  context: Context,
+  authorIds: string[],
+  logged: LoggedAction,
+  type: 'content_hidden' | 'content_restored',
+): Promise<void> {
+  const actions = await context.db
+    .select({ id: moderationActions.id })
+    .from(moderationActions)
+    .where(isSameTarget(moderationActions, logged));
+  await resolveNotifications(context, {
+    types: ['content_hidden', 'content_restored'],
+    refIds: actions.map((action) => action.id),
+  });
+  await notifyUsers(context, authorIds, { type, refId: logged.id });
 }
 
 async function applyAction(
@@ -96,7 +119,7 @@ async function applyAction(
     case 'hide':
       if (!target?.hiddenAt) {
         await hideTarget(context, logged, logged.reason);
-        await notifyUsers(context, authorIds, { type: 'content_hidden', refId: logged.id });
+        await notifyAuthor(context, authorIds, logged, 'content_hidden');
       }
       return resolveReports(context, logged, 'report_actioned');
     case 'suspend':
@@ -106,13 +129,17 @@ async function applyAction(
       return resolveReports(context, logged, 'report_actioned');
     case 'restore':
       await restoreTarget(context, logged);
-      return notifyUsers(context, authorIds, { type: 'content_restored', refId: logged.id });
+      return notifyAuthor(context, authorIds, logged, 'content_restored');
     case 'reinstate':
       return author && reinstateUser(context, author.id);
   }
 }
 
-function decideCase(
+/**
+ * Logs and applies a decision on the case that `reportId` belongs to, and returns the case's target.
+ * A moderator who repeats the case's latest action changes nothing.
+ */
+export function moderateCase(
   context: Context,
   viewerId: string,
   reportId: string,
@@ -147,22 +174,8 @@ function decideCase(
         .returning(),
     );
     await applyAction(context, logged, state);
+    const userIds = await findModeratorIds(context, target);
+    await publishChanges(context, [{ resource: 'moderation', id: reportId, userIds }]);
     return target;
   });
-}
-
-/**
- * Logs and applies a decision on the case that `reportId` belongs to, and returns the case's target.
- * A moderator who repeats the case's latest action changes nothing.
- */
-export async function moderateCase(
-  context: Context,
-  viewerId: string,
-  reportId: string,
-  decision: Decision,
-): Promise<Target> {
-  const target = await decideCase(context, viewerId, reportId, decision);
-  // After the commit, because the decision does not lock the other moderators.
-  await markResolvedReportsRead(context, target);
-  return target;
 }

@@ -1,8 +1,9 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { users } from '../../db/schema/index.ts';
-import { publishEvents } from '../../realtime/events.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import { emailSchema } from '../auth/schemas.ts';
+import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 
 /** Only the command line calls this: no route changes the role. */
 export async function setModeratorRole(
@@ -22,8 +23,9 @@ export async function setModeratorRole(
   if (!user) {
     throw new Error(`no account has email "${address.data}"; its owner must sign in once first`);
   }
-  await publishEvents(context, [
-    { type: 'resource.changed', resource: 'user', id: user.id, userIds: [user.id] },
-  ]);
+  if (!isModerator) {
+    await resolveNotifications(context, { types: ['report_received'], userIds: [user.id] });
+  }
+  await publishChanges(context, [{ resource: 'user', id: user.id, userIds: [user.id] }]);
   context.logger.info({ userId: user.id, isModerator }, 'moderator role changed');
 }

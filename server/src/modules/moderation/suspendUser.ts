@@ -5,13 +5,14 @@ import {
   conversationMembers,
   type CollaborationRow,
 } from '../../db/schema/index.ts';
-import { publishEvents } from '../../realtime/events.ts';
+import { publishChanges, publishEvents } from '../../realtime/events.ts';
 import {
   getPartnerId,
   isCollaborationMember,
   publishCollaborationChange,
 } from '../collaborations/members.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 import { updateListing } from './updateListing.ts';
 
 // The caller of these functions holds the user's lock.
@@ -32,10 +33,9 @@ async function publishConversationChanges(context: Context, userId: string): Pro
     })
     .from(conversationMembers)
     .where(eq(conversationMembers.userId, userId));
-  await publishEvents(
+  await publishChanges(
     context,
     memberships.map(({ id, otherUserId }) => ({
-      type: 'resource.changed',
       resource: 'conversation',
       id,
       userIds: [otherUserId],
@@ -65,6 +65,11 @@ export async function reinstateUser(context: Context, userId: string): Promise<v
   await updateListing(context, userId, { suspendedAt: null, suspensionReason: null });
   await publishConversationChanges(context, userId);
   for (const collaboration of await listActiveCollaborations(context, userId)) {
+    await resolveNotifications(context, {
+      types: ['partner_suspended'],
+      refIds: [collaboration.id],
+      userIds: [getPartnerId(collaboration, userId)],
+    });
     await publishCollaborationChange(context, collaboration);
   }
 }

@@ -6,6 +6,7 @@ import { follows, users } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { isUserListed } from '../../db/visibility.ts';
 import { assertAllowed } from '../../policy.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import { assertUserVisible } from '../users/assertUserVisible.ts';
 import { buildUserSummary, userSummaryColumns } from '../users/userSummary.ts';
 import { profilePolicy } from './profilePolicy.ts';
@@ -27,18 +28,19 @@ async function adjustFollowCounts(
     .where(inArray(users.id, [followerId, followeeId]));
 }
 
-/** Does nothing if there is no such follow. The caller holds both users' locks. */
+/** Returns false if there was no such follow. The caller holds both users' locks. */
 export async function deleteFollow(
   context: Context,
   followerId: string,
   followeeId: string,
-): Promise<void> {
+): Promise<boolean> {
   const { rowCount } = await context.db
     .delete(follows)
     .where(and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId)));
   if (rowCount === 1) {
     await adjustFollowCounts(context, followerId, followeeId, -1);
   }
+  return rowCount === 1;
 }
 
 export function followUser(context: Context, viewerId: string, followeeId: string): Promise<void> {
@@ -56,6 +58,9 @@ export function followUser(context: Context, viewerId: string, followeeId: strin
       .onConflictDoNothing();
     if (rowCount === 1) {
       await adjustFollowCounts(context, viewerId, followeeId, 1);
+      await publishChanges(context, [
+        { resource: 'user', id: followeeId, userIds: [viewerId, followeeId] },
+      ]);
     }
   });
 }
@@ -67,7 +72,11 @@ export function unfollowUser(
 ): Promise<void> {
   return runTransaction(context, async (context) => {
     await lockActor(context, viewerId, [followeeId]);
-    await deleteFollow(context, viewerId, followeeId);
+    if (await deleteFollow(context, viewerId, followeeId)) {
+      await publishChanges(context, [
+        { resource: 'user', id: followeeId, userIds: [viewerId, followeeId] },
+      ]);
+    }
   });
 }
 

@@ -4,19 +4,22 @@ import { isConnectionBetween } from './connectionState.ts';
 import { endLockedConnection } from './connectionTransitions.ts';
 import { deleteFollow } from './follows.ts';
 
-/** Ends the follows and the connection or request of a pair. The caller holds both users' locks. */
+/**
+ * Ends the follows and the connection or request of a pair, without telling the other user. The
+ * caller holds both users' locks.
+ */
 export async function removeRelations(
   context: Context,
-  userId: string,
+  viewerId: string,
   otherUserId: string,
 ): Promise<void> {
-  await deleteFollow(context, userId, otherUserId);
-  await deleteFollow(context, otherUserId, userId);
+  await deleteFollow(context, viewerId, otherUserId);
+  await deleteFollow(context, otherUserId, viewerId);
   const [row] = await context.db
     .select()
     .from(connections)
-    .where(isConnectionBetween(userId, otherUserId));
+    .where(isConnectionBetween(viewerId, otherUserId));
   if (row && !row.withdrawnAt) {
-    await endLockedConnection(context, row);
+    await endLockedConnection(context, row, [viewerId]);
   }
 }

@@ -1,5 +1,6 @@
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
+import { lockUsers } from '../../db/locks.ts';
 import { notifications } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { createNotFoundError } from '../../errors.ts';
@@ -19,6 +20,7 @@ function isAboutResource(id: string): SQL | undefined {
 
 function markOwnRead(context: Context, viewerId: string, condition?: SQL): Promise<void> {
   return runTransaction(context, async (context) => {
+    await lockUsers(context, [viewerId]);
     await markMatchingNotificationsRead(
       context,
       and(eq(notifications.userId, viewerId), condition),

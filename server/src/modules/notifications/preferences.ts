@@ -7,6 +7,7 @@ import {
   type NotificationCategory,
 } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import { addMilliseconds, DAY_MS } from '../../utils/time.ts';
 import type { PreferenceChanges, Preferences } from './schemas.ts';
 
@@ -78,5 +79,6 @@ export function updatePreferences(
       .insert(notificationPreferences)
       .values({ ...values, userId })
       .onConflictDoUpdate({ target: notificationPreferences.userId, set: values });
+    await publishChanges(context, [{ resource: 'account', id: userId, userIds: [userId] }]);
   });
 }

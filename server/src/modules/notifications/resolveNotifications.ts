@@ -2,18 +2,23 @@ import { and, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { notifications } from '../../db/schema/index.ts';
 import { publishChanges } from '../../realtime/events.ts';
+import { isNotificationVisible } from './notificationRows.ts';
 import type { NotificationType } from './notificationTypes.ts';
 
-interface ResolvedSubject {
+/** Without `userIds`, the subjects are dealt with for every recipient. */
+type Scope = { refIds: string[]; userIds?: string[] } | { refIds?: undefined; userIds: string[] };
+
+type ResolvedSubject = Scope & {
   types: NotificationType[];
-  refIds: string[];
-  /** Omit it if the subject is dealt with for every recipient. */
-  userIds?: string[];
   /** Deletes the notifications, read or not, because a request that no longer exists leaves no trace. */
   isRetracted?: boolean;
-}
+};
 
-const CHANGED_COLUMNS = { id: notifications.id, userId: notifications.userId };
+const CHANGED_COLUMNS = {
+  id: notifications.id,
+  userId: notifications.userId,
+  isVisible: isNotificationVisible(),
+};
 
 /** Locking in the order of the unique index prevents a deadlock with `notifyUsers`. */
 function buildLockQuery(context: Context, condition: SQL | undefined): SQLWrapper {
@@ -28,9 +33,11 @@ function buildLockQuery(context: Context, condition: SQL | undefined): SQLWrappe
 /** One frame a user is enough, because a device refetches the whole list and the count. */
 function publishNotificationChanges(
   context: Context,
-  rows: { id: string; userId: string }[],
+  rows: { id: string; userId: string; isVisible: boolean }[],
 ): Promise<void> {
-  const idsByUserId = new Map(rows.map((row) => [row.userId, row.id]));
+  // A frame about a notification that a block hides would disclose the block.
+  const visibleRows = rows.filter((row) => row.isVisible);
+  const idsByUserId = new Map(visibleRows.map((row) => [row.userId, row.id]));
   return publishChanges(
     context,
     [...idsByUserId].map(([userId, id]) => ({ resource: 'notification', id, userIds: [userId] })),
@@ -70,12 +77,12 @@ export async function resolveNotifications(
   context: Context,
   { types, refIds, userIds, isRetracted }: ResolvedSubject,
 ): Promise<void> {
-  if (refIds.length === 0) {
+  if (refIds?.length === 0) {
     return;
   }
   const condition = and(
     inArray(notifications.type, types),
-    sql`${notifications.refId} = any(${sql.param(refIds)})`,
+    refIds && sql`${notifications.refId} = any(${sql.param(refIds)})`,
     userIds && sql`${notifications.userId} = any(${sql.param(userIds)})`,
   );
   if (isRetracted) {

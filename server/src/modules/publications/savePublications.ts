@@ -5,6 +5,7 @@ import { lockActor } from '../../db/locks.ts';
 import { publications, users } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import { DuplicateIndex, type Work } from './DuplicateIndex.ts';
 import { MAX_PUBLICATION_COUNT, PUBLICATION_LIMIT_MESSAGE } from './limits.ts';
 import { getOwnPublication, selectAllPublications } from './publicationQueries.ts';
@@ -47,6 +48,7 @@ async function insertPublications(
       as input (title text, venue text, year integer, doi text, url text)
     returning id`);
   await updatePublicationCount(context, userId);
+  await publishChanges(context, [{ resource: 'user', id: userId, userIds: [userId] }]);
   return rows;
 }
 
@@ -106,6 +108,7 @@ export function updatePublication(
       .update(publications)
       .set({ title, venue, year, doi, url })
       .where(eq(publications.id, publicationId));
+    await publishChanges(context, [{ resource: 'user', id: viewerId, userIds: [viewerId] }]);
   });
 }
 
@@ -121,5 +124,6 @@ export function deletePublication(
       .delete(publications)
       .where(and(eq(publications.id, publicationId), eq(publications.userId, viewerId)));
     await updatePublicationCount(context, viewerId);
+    await publishChanges(context, [{ resource: 'user', id: viewerId, userIds: [viewerId] }]);
   });
 }

@@ -48,7 +48,7 @@ test('askQuestion and answerQuestion each notify the other party once', async ()
   await answerQuestion(question);
 
   expect(
-    await server.context.db.select().from(notifications).orderBy(notifications.type),
+    await server.context.db.select().from(notifications).orderBy(notifications.createdAt),
   ).toMatchObject([
     { userId: owner.id, type: 'question_asked', eventCount: 1 },
     { userId: asker.id, type: 'question_answered', eventCount: 1 },

@@ -1,13 +1,15 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { consumeRateLimit } from '../../db/rateLimits.ts';
-import { notifications, questions } from '../../db/schema/index.ts';
+import { questions } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
 import { assertAllowed } from '../../policy.ts';
-import { publishEvents } from '../../realtime/events.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { resolveNotifications } from '../notifications/resolveNotifications.ts';
+import { publishTaskChanges } from '../tasks/publishTaskChanges.ts';
 import { taskPolicy } from '../tasks/taskPolicy.ts';
 import { lockVisibleTask } from '../tasks/visibleTask.ts';
 import { getQuestionRecord, hasUnansweredQuestion, type QuestionRecord } from './getQuestions.ts';
@@ -53,6 +55,9 @@ export function askQuestion(
       actorId: viewerId,
       taskId,
     });
+    await publishChanges(context, [
+      { resource: 'task', id: taskId, userIds: [viewerId, task.ownerId] },
+    ]);
     return id;
   });
 }
@@ -76,12 +81,14 @@ export function answerQuestion(
       .update(questions)
       .set({ answer, answeredAt: context.clock.now() })
       .where(eq(questions.id, questionId));
+    await resolveNotifications(context, { types: ['question_asked'], refIds: [questionId] });
     await notifyUsers(context, [question.askerId], {
       type: 'question_answered',
       refId: questionId,
       actorId: viewerId,
       taskId: question.taskId,
     });
+    await publishTaskChanges(context, [question.taskId]);
   });
 }
 
@@ -97,12 +104,11 @@ export function deleteQuestion(
     const { askerId, taskId } = record.question;
     const { ownerId } = record.task;
     await context.db.delete(questions).where(eq(questions.id, questionId));
-    await context.db
-      .delete(notifications)
-      .where(and(eq(notifications.userId, ownerId), eq(notifications.refId, questionId)));
-    await publishEvents(context, [
-      { type: 'resource.changed', userIds: [askerId, ownerId], resource: 'task', id: taskId },
-      { type: 'resource.changed', userIds: [ownerId], resource: 'notification', id: questionId },
-    ]);
+    await publishChanges(context, [{ resource: 'task', id: taskId, userIds: [askerId, ownerId] }]);
+    await resolveNotifications(context, {
+      types: ['question_asked'],
+      refIds: [questionId],
+      isRetracted: true,
+    });
   });
 }

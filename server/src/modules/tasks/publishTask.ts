@@ -4,6 +4,7 @@ import { lockActor } from '../../db/locks.ts';
 import { consumeRateLimit } from '../../db/rateLimits.ts';
 import { tasks } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import type { CreateTaskRequest } from './schemas.ts';
 import { assertValidTimeline, resolveTaskColumns } from './taskInput.ts';
 
@@ -23,6 +24,8 @@ export function publishTask(
       .insert(tasks)
       .values({ ...columns, ownerId: viewerId, createdAt: now })
       .returning({ id: tasks.id });
-    return getFirstRow(rows).id;
+    const { id } = getFirstRow(rows);
+    await publishChanges(context, [{ resource: 'task', id, userIds: [viewerId] }]);
+    return id;
   });
 }

@@ -6,6 +6,7 @@ import { savedTasks, tasks } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { isTaskListed } from '../../db/visibility.ts';
 import { assertAllowed } from '../../policy.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import { taskPolicy } from './taskPolicy.ts';
 import { addTaskSummaries, type TaskSummary } from './taskSummary.ts';
 import { getVisibleTask } from './visibleTask.ts';
@@ -18,17 +19,17 @@ export function saveTask(context: Context, viewerId: string, taskId: string): Pr
       .insert(savedTasks)
       .values({ userId: viewerId, taskId, createdAt: context.clock.now() })
       .onConflictDoNothing();
+    await publishChanges(context, [{ resource: 'task', id: taskId, userIds: [viewerId] }]);
   });
 }
 
-export async function unsaveTask(
-  context: Context,
-  viewerId: string,
-  taskId: string,
-): Promise<void> {
-  await context.db
-    .delete(savedTasks)
-    .where(and(eq(savedTasks.userId, viewerId), eq(savedTasks.taskId, taskId)));
+export function unsaveTask(context: Context, viewerId: string, taskId: string): Promise<void> {
+  return runTransaction(context, async (context) => {
+    await context.db
+      .delete(savedTasks)
+      .where(and(eq(savedTasks.userId, viewerId), eq(savedTasks.taskId, taskId)));
+    await publishChanges(context, [{ resource: 'task', id: taskId, userIds: [viewerId] }]);
+  });
 }
 
 /** Most recently saved first. A task stays in the list after it closes. */

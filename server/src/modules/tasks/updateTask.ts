@@ -4,8 +4,9 @@ import type { Context } from '../../context.ts';
 import { proposals, tasks, type TaskRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { assertAllowed } from '../../policy.ts';
-import { publishEvents } from '../../realtime/events.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { resolveNotifications } from '../notifications/resolveNotifications.ts';
+import { publishTaskChanges } from './publishTaskChanges.ts';
 import type { UpdateTaskRequest } from './schemas.ts';
 import { assertValidTimeline, resolveTaskColumns } from './taskInput.ts';
 import { taskPolicy } from './taskPolicy.ts';
@@ -30,16 +31,6 @@ async function notifyPendingProposers(context: Context, task: TaskRow): Promise<
     actorId: task.ownerId,
     taskId: task.id,
   });
-  // One event per user, because a long list of ids would exceed the payload limit.
-  await publishEvents(
-    context,
-    [task.ownerId, ...proposerIds].map((userId) => ({
-      type: 'resource.changed',
-      resource: 'task',
-      id: task.id,
-      userIds: [userId],
-    })),
-  );
 }
 
 /** A request that changes nothing, such as a retry, notifies nobody. */
@@ -64,6 +55,10 @@ export function updateTask(
       .update(tasks)
       .set({ ...columns, overdueRemindedAt })
       .where(eq(tasks.id, taskId));
+    if (dueDate !== task.dueDate) {
+      await resolveNotifications(context, { types: ['task_overdue'], refIds: [taskId] });
+    }
     await notifyPendingProposers(context, task);
+    await publishTaskChanges(context, [taskId]);
   });
 }

@@ -2,6 +2,7 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { tags, users, type UserRow } from '../../db/schema/index.ts';
+import { publishChanges } from '../../realtime/events.ts';
 
 function getCountedTagIds(user: UserRow | undefined): number[] {
   return user?.isListed ? user.tagIds : [];
@@ -45,5 +46,6 @@ export async function updateUser(
     await context.db.update(users).set(changes).where(eq(users.id, user.id)).returning(),
   );
   await adjustTagUserCounts(context, user, updatedUser);
+  await publishChanges(context, [{ resource: 'user', id: user.id, userIds: [user.id] }]);
   return updatedUser;
 }

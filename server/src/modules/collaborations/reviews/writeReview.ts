@@ -5,7 +5,7 @@ import { reviews } from '../../../db/schema/index.ts';
 import { runTransaction } from '../../../db/transaction.ts';
 import { ApiError } from '../../../errors.ts';
 import { assertAllowed } from '../../../policy.ts';
-import { markNotificationsRead } from '../../notifications/markNotificationsRead.ts';
+import { resolveNotifications } from '../../notifications/resolveNotifications.ts';
 import { collaborationPolicy } from '../collaborationPolicy.ts';
 import { lockCollaborationAsMember } from '../lockCollaboration.ts';
 import { publishCollaborationChange } from '../members.ts';
@@ -34,7 +34,11 @@ export function submitReview(
         submittedAt: state.now,
       })
       .returning({ id: reviews.id });
-    await markNotificationsRead(context, viewerId, collaborationId);
+    await resolveNotifications(context, {
+      types: ['collaboration_completed', 'review_due'],
+      refIds: [collaborationId],
+      userIds: [viewerId],
+    });
     if (state.partnerReview) {
       await releaseLockedReviews(context, state.collaboration);
     } else {
