@@ -108,6 +108,12 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': 'off' },
   },
   {
+    files: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', { name: 'it', message: 'Declare a test with `test`.' }],
+    },
+  },
+  {
     files: ['e2e/**'],
     rules: {
       // Playwright fixtures receive a `use` callback and must destructure their first parameter.

@@ -15,8 +15,8 @@ const INITIAL_MESSAGE_COUNT = 3 * MESSAGE_PAGE_SIZE;
 let storedMessages: Schemas['Message'][];
 let api: FakeApi;
 
-function storeMessages(count: number) {
-  for (let index = 0; index < count; index += 1) {
+function storeMessages(messageCount: number) {
+  for (let index = 0; index < messageCount; index += 1) {
     storedMessages.push(createMessage(storedMessages.length + 1));
   }
 }

@@ -34,7 +34,7 @@ test('a full cache and a large outbox stay within the limits of Android', async 
   const byteCounts = rows.map(([, value]) => new TextEncoder().encode(value ?? '').length);
 
   expect(Math.max(...byteCounts)).toBeLessThan(ANDROID_ROW_LIMIT_BYTES);
-  expect(byteCounts.reduce((total, count) => total + count)).toBeLessThan(
+  expect(byteCounts.reduce((total, byteCount) => total + byteCount)).toBeLessThan(
     ANDROID_TOTAL_LIMIT_BYTES,
   );
 });

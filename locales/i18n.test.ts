@@ -11,6 +11,8 @@ test.each([
   [0, '0 reviews'],
   [1, '1 review'],
   [2, '2 reviews'],
-])('t selects the plural form for %i without Intl.PluralRules', (count, expected) => {
-  expect(t('person.rating', { rating: '4.0', count })).toBe(`rated 4.0 from ${expected}`);
+])('t selects the plural form for %i without Intl.PluralRules', (reviewCount, expected) => {
+  expect(t('person.rating', { rating: '4.0', count: reviewCount })).toBe(
+    `rated 4.0 from ${expected}`,
+  );
 });

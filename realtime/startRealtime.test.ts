@@ -188,14 +188,14 @@ describe('socket', () => {
 
   test('receives frames when the global MessageEvent is missing', async () => {
     Reflect.deleteProperty(globalThis, 'MessageEvent');
-    const listener = jest.fn();
-    const unsubscribe = subscribeToFrames(listener);
+    const onFrame = jest.fn();
+    const unsubscribe = subscribeToFrames(onFrame);
     await startApp();
 
     socketServer.sendFrame({ type: 'pong' });
     unsubscribe();
 
-    expect(listener).toHaveBeenCalledWith({ type: 'pong' });
+    expect(onFrame).toHaveBeenCalledWith({ type: 'pong' });
   });
 
   test.each([

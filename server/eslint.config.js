@@ -36,6 +36,15 @@ export default defineConfig(
     },
   },
   {
+    files: testFiles,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'vitest', importNames: ['it'], message: 'Declare a test with `test`.' },
+      ],
+    },
+  },
+  {
     files: ['src/**/*.ts'],
     ignores: testFiles,
     rules: { 'no-restricted-imports': ['error', { patterns: [developmentImports] }] },

@@ -102,10 +102,10 @@ export class FakeApi {
   readonly fetch = (request: Request): Promise<Response> =>
     new Promise((resolve, reject) => {
       request.signal.addEventListener('abort', () => reject(new Error('Request was aborted')));
-      this.respond(request).then(resolve, reject);
+      this.handleRequest(request).then(resolve, reject);
     });
 
-  private async respond(request: Request): Promise<Response> {
+  private async handleRequest(request: Request): Promise<Response> {
     const { pathname, searchParams } = new URL(request.url);
     const method = request.method.toLowerCase();
     const routes = this.routes.filter(

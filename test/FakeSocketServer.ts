@@ -59,9 +59,9 @@ export class FakeSocketServer {
   }
 
   readonly createWebSocketClass: Services['createWebSocketClass'] = (token) => {
-    const accept = (url: string): FakeWebSocket => this.accept(url, token);
+    const acceptConnection = (url: string): FakeWebSocket => this.acceptConnection(url, token);
     return function connect(url: string) {
-      return accept(url);
+      return acceptConnection(url);
     } as unknown as typeof WebSocket;
   };
 
@@ -80,7 +80,7 @@ export class FakeSocketServer {
     this.sendFrame({ type: 'message.new', message });
   }
 
-  private accept(url: string, token: string): FakeWebSocket {
+  private acceptConnection(url: string, token: string): FakeWebSocket {
     const socket = new FakeWebSocket((frame) => {
       this.receivedFrames.push(frame);
       void Promise.resolve().then(() => this.isResponsive && this.handleFrame(frame));

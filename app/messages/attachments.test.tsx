@@ -40,9 +40,9 @@ async function pickFile(size: number) {
     size,
     readBytes: async () => new Uint8Array(1),
   };
-  const pick = async () => file;
+  const returnFile = async () => file;
   const rendered = await renderConversation({
-    services: { filePicker: { pickDocument: pick, pickImage: pick } },
+    services: { filePicker: { pickDocument: returnFile, pickImage: returnFile } },
   });
   await act(async () => useMessageDraftStore.setState({ hasSeenPatientDataNotice: true }));
   await pressButton('Attach a file');

@@ -68,7 +68,7 @@ test('ProfileScreen restores Follow when the request fails', async () => {
   expect(screen.getByLabelText('0, Followers')).toBeOnTheScreen();
 });
 
-test('ProfileScreen offers to connect when Message is pressed for a stranger', async () => {
+test('ProfileScreen offers to connect when Message is pressed for an unrelated user', async () => {
   const api = createApi().on(
     'post',
     '/connections',

@@ -64,8 +64,10 @@ test('SimilarIdeaButton sends the first tap only after the explanation is accept
 });
 
 test('SimilarIdeaButton shows fast taps at once and then sends only the last state', async () => {
-  let respond = (_state: Schemas['SimilarIdeaState']) => {};
-  const firstReply = new Promise<Schemas['SimilarIdeaState']>((resolve) => (respond = resolve));
+  let resolveFirstReply = (_state: Schemas['SimilarIdeaState']) => {};
+  const firstReply = new Promise<Schemas['SimilarIdeaState']>(
+    (resolve) => (resolveFirstReply = resolve),
+  );
   const api = createApi().on('post', SIMILAR_PATH, ({ body }) =>
     body?.active ? firstReply : createState(false),
   );
@@ -75,7 +77,7 @@ test('SimilarIdeaButton shows fast taps at once and then sends only the last sta
     await pressLightbulb();
     expect(screen.getByText(`Similar idea · ${expectedCount}`)).toBeOnTheScreen();
   }
-  await act(() => respond(createState(true)));
+  await act(() => resolveFirstReply(createState(true)));
 
   await waitFor(() =>
     expect(api.getRequests('post', SIMILAR_PATH).map(({ body }) => body)).toEqual([

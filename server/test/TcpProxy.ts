@@ -4,7 +4,9 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 /** Forwards loopback connections to the address that `getTarget` returns, or resets them if none. */
 export class TcpProxy {
   private readonly upstreamsByClient = new Map<Socket, Socket>();
-  private readonly server = createServer({ noDelay: true }, (client) => this.forward(client));
+  private readonly server = createServer({ noDelay: true }, (client) =>
+    this.forwardConnection(client),
+  );
   private readonly getTarget: () => { host?: string; port: number } | undefined;
 
   constructor(getTarget: TcpProxy['getTarget']) {
@@ -22,16 +24,16 @@ export class TcpProxy {
     this.upstreamsByClient.forEach((upstream) => upstream.unpipe().resume());
   }
 
-  cutConnections(): void {
+  destroyConnections(): void {
     this.upstreamsByClient.forEach((_upstream, client) => client.destroy());
   }
 
   stop(): void {
     this.server.close();
-    this.cutConnections();
+    this.destroyConnections();
   }
 
-  private forward(client: Socket): void {
+  private forwardConnection(client: Socket): void {
     const target = this.getTarget();
     if (!target) {
       client.resetAndDestroy();

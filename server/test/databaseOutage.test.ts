@@ -26,7 +26,7 @@ async function startServerBehindProxy() {
     api: createApiClient(proxiedServer.url, user.token),
     disconnectDatabase() {
       isReachable = false;
-      proxy.cutConnections();
+      proxy.destroyConnections();
     },
     reconnectDatabase() {
       isReachable = true;

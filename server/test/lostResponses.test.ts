@@ -34,13 +34,14 @@ const TABLES = Object.values<unknown>(schema).filter((value) => is(value, PgTabl
 const server = setUpDatasetServer();
 
 async function countRowsByTable(): Promise<Record<string, number>> {
-  const counts = TABLES.map(
-    (table) => sql`select ${getTableConfig(table).name}::text as name, count(*)::int from ${table}`,
+  const countQueries = TABLES.map(
+    (table) =>
+      sql`select ${getTableConfig(table).name}::text as name, count(*)::int as "rowCount" from ${table}`,
   );
-  const { rows } = await server.context.db.execute<{ name: string; count: number }>(
-    sql.join(counts, sql` union all `),
+  const { rows } = await server.context.db.execute<{ name: string; rowCount: number }>(
+    sql.join(countQueries, sql` union all `),
   );
-  return Object.fromEntries(rows.map(({ name, count }) => [name, count]));
+  return Object.fromEntries(rows.map(({ name, rowCount }) => [name, rowCount]));
 }
 
 async function countNotificationEvents(): Promise<number> {

@@ -21,10 +21,10 @@ export interface SocketClient {
   ): Promise<FrameOfType<'message.ack' | 'message.error'>>;
   /** Returns the frames of `type` received so far. */
   getFrames<Type extends ServerFrame['type']>(type: Type): FrameOfType<Type>[];
-  /** Resolves to the frames of `type` once there are at least `count`. */
+  /** Resolves to the frames of `type` once there are at least `frameCount`. */
   waitForFrames<Type extends ServerFrame['type']>(
     type: Type,
-    count?: number,
+    frameCount?: number,
   ): Promise<FrameOfType<Type>[]>;
 }
 
@@ -67,8 +67,8 @@ export async function connectSocket(
     },
     getFrames: <Type>(type: Type) =>
       frames.filter((frame): frame is FrameOfType<Type> => frame.type === type),
-    async waitForFrames(type, count = 1) {
-      await vi.waitUntil(() => client.getFrames(type).length >= count, WAIT_OPTIONS);
+    async waitForFrames(type, frameCount = 1) {
+      await vi.waitUntil(() => client.getFrames(type).length >= frameCount, WAIT_OPTIONS);
       return client.getFrames(type);
     },
   };

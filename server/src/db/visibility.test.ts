@@ -7,7 +7,7 @@ import { isProposalVisible, isTaskListed, isTaskVisible, isUserVisible } from '.
 
 const server = setUpTestServer();
 
-async function selectFromTask(condition) {
+async function evaluateOnTask(condition) {
   const [row] = await server.context.db.select({ value: condition }).from(tasks);
   return row.value;
 }
@@ -16,7 +16,7 @@ test('isTaskListed is true when the owner is listed', async () => {
   const viewer = await createUser(server.context);
   await createTask(server.context, await createUser(server.context));
 
-  expect(await selectFromTask(isTaskListed(viewer.id))).toBe(true);
+  expect(await evaluateOnTask(isTaskListed(viewer.id))).toBe(true);
 });
 
 test.each(['suspendedAt', 'hiddenAt', 'deletedAt'])(
@@ -25,17 +25,17 @@ test.each(['suspendedAt', 'hiddenAt', 'deletedAt'])(
     const viewer = await createUser(server.context);
     await createTask(server.context, await createUser(server.context, { [column]: new Date() }));
 
-    expect(await selectFromTask(isTaskListed(viewer.id))).toBe(false);
+    expect(await evaluateOnTask(isTaskListed(viewer.id))).toBe(false);
   },
 );
 
 test('isTaskVisible is true only for the owner when the task is hidden', async () => {
   const owner = await createUser(server.context);
-  const stranger = await createUser(server.context);
+  const unrelatedUser = await createUser(server.context);
   await createTask(server.context, owner, { hiddenAt: new Date() });
 
-  expect(await selectFromTask(isTaskVisible(owner.id))).toBe(true);
-  expect(await selectFromTask(isTaskVisible(stranger.id))).toBe(false);
+  expect(await evaluateOnTask(isTaskVisible(owner.id))).toBe(true);
+  expect(await evaluateOnTask(isTaskVisible(unrelatedUser.id))).toBe(false);
 });
 
 test('isUserVisible hides two users from each other when one blocks the other', async () => {
@@ -52,8 +52,8 @@ test('isUserVisible hides two users from each other when one blocks the other', 
   }
 });
 
-test('isProposalVisible is true for the owner and the proposer and false for a stranger', async () => {
-  const [owner, proposer, stranger] = await Promise.all(
+test('isProposalVisible is true for the owner and the proposer and false for an unrelated user', async () => {
+  const [owner, proposer, unrelatedUser] = await Promise.all(
     [1, 2, 3].map(() => createUser(server.context)),
   );
   await createProposal(server.context, await createTask(server.context, owner), proposer);
@@ -62,10 +62,10 @@ test('isProposalVisible is true for the owner and the proposer and false for a s
     .select({
       owner: isProposalVisible(owner.id),
       proposer: isProposalVisible(proposer.id),
-      stranger: isProposalVisible(stranger.id),
+      unrelatedUser: isProposalVisible(unrelatedUser.id),
     })
     .from(proposals)
     .innerJoin(tasks, eq(tasks.id, proposals.taskId));
 
-  expect(row).toEqual({ owner: true, proposer: true, stranger: false });
+  expect(row).toEqual({ owner: true, proposer: true, unrelatedUser: false });
 });

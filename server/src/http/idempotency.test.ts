@@ -32,7 +32,7 @@ async function postTask(viewer, title, { isRefused = false } = {}) {
     body: title,
     headers: { 'idempotency-key': 'key' },
   });
-  return response.json();
+  return { status: response.status, ...(await response.json()) };
 }
 
 test('createOnce creates one row when a request is sent 20 times at once', async () => {
@@ -47,6 +47,7 @@ test('createOnce returns 409 with the created id when the key was used with anot
   const { taskId } = await postTask(user, 'First');
 
   expect(await postTask(user, 'Second')).toMatchObject({
+    status: 409,
     code: 'idempotency_key_reused',
     createdId: taskId,
   });

@@ -52,7 +52,7 @@ test('deliver terminates a client that never reads', async () => {
   const largeFrame = createChangeFrame('x'.repeat(60_000));
   client.pause();
 
-  for (let count = 0; count < 2000 && socket.readyState === WebSocket.OPEN; count += 1) {
+  for (let index = 0; index < 2000 && socket.readyState === WebSocket.OPEN; index += 1) {
     connection.deliver(Promise.resolve(largeFrame));
     await setImmediate();
   }
@@ -66,7 +66,7 @@ test('SocketConnection stops reading while frames pile up, and then answers them
   const { client, frames, socket } = await openConnection({ ready });
   const frameCount = MAX_PENDING_FRAME_COUNT * 10;
 
-  for (let count = 0; count < frameCount; count += 1) client.send('{"type":"ping"}');
+  for (let index = 0; index < frameCount; index += 1) client.send('{"type":"ping"}');
 
   await vi.waitUntil(() => socket.isPaused, { timeout: 20_000 });
   releaseFrames();

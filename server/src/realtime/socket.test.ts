@@ -198,12 +198,12 @@ describe('events', () => {
 
   test('a user receives only the events that list them, without the list', async () => {
     const { ada, conversationId } = await createConversationPair(server.context);
-    const stranger = await createUser(server.context);
-    const client = await connectSocket(server.url, stranger);
+    const unrelatedUser = await createUser(server.context);
+    const client = await connectSocket(server.url, unrelatedUser);
     const change = { type: 'resource.changed', resource: 'task', id: randomUUID() } as const;
 
     await createMessage(server.context, conversationId, ada);
-    await publishEvents(server.context, [{ ...change, userIds: [stranger.id, ada.id] }]);
+    await publishEvents(server.context, [{ ...change, userIds: [unrelatedUser.id, ada.id] }]);
 
     expect(await client.waitForFrames('resource.changed')).toEqual([change]);
     expect(client.getFrames('message.new')).toEqual([]);

@@ -38,12 +38,12 @@ async function prepareRole(role: Role): Promise<TestUser | undefined> {
 
 /** Counts this transaction's writes to publications and connections, rolled-back ones included. */
 async function countWrittenRows(): Promise<number> {
-  const { rows } = await server.context.db.execute<{ count: number }>(
+  const { rows } = await server.context.db.execute<{ writeCount: number }>(
     sql`
-      select sum(n_tup_ins + n_tup_upd + n_tup_del)::int as count
+      select sum(n_tup_ins + n_tup_upd + n_tup_del)::int as "writeCount"
       from pg_stat_xact_user_tables where relname in ('publications', 'connections')`,
   );
-  return getFirstRow(rows).count;
+  return getFirstRow(rows).writeCount;
 }
 
 /** Resets the data and returns a function that sends the operation as `role`. */
@@ -114,9 +114,9 @@ const IDEMPOTENT_REMOVALS = [
 ];
 
 test.each(OPERATIONS.filter(({ operationId = '' }) => IDEMPOTENT_REMOVALS.includes(operationId)))(
-  '$operationId changes nothing when a stranger sends it',
+  '$operationId changes nothing when an unrelated user sends it',
   async (operation) => {
-    const sendRequest = await prepareRequest(operation, 'stranger');
+    const sendRequest = await prepareRequest(operation, 'unrelated');
     const initialRowCount = await countWrittenRows();
 
     await sendRequest();

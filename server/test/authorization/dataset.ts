@@ -17,7 +17,7 @@ import { createFileMessage, createModerator, createSpamReport } from '../moderat
 
 /** Everything belongs to `owner`. `member` is their connection, proposer, asker and collaborator. */
 export interface Dataset {
-  users: Record<'owner' | 'member' | 'stranger' | 'moderator' | 'thirdParty', TestUser>;
+  users: Record<'owner' | 'member' | 'unrelated' | 'moderator' | 'thirdParty', TestUser>;
   /** Has the member's pending proposal and unanswered question. */
   taskId: string;
   /** Has no proposal, question or invitation. */
@@ -55,7 +55,7 @@ async function createResource(client: ApiClient, path: string, body: object): Pr
 export async function createDataset(context: Context, baseUrl: string): Promise<Dataset> {
   const owner = await createUser(context, { displayName: 'Olive Owner' });
   const member = await createUser(context, { displayName: 'Max Member' });
-  const stranger = await createUser(context, { displayName: 'Sam Stranger' });
+  const unrelatedUser = await createUser(context, { displayName: 'Sam Okoro' });
   const thirdParty = await createUser(context, { displayName: 'Bea Novak' });
   const moderator = await createModerator(context);
   const ownerClient = createApiClient(baseUrl, owner.token);
@@ -90,14 +90,14 @@ export async function createDataset(context: Context, baseUrl: string): Promise<
   await createBlock(context, member, thirdParty);
 
   const hiddenTask = await createTask(context, owner);
-  const upheldReportId = await createSpamReport(context, stranger, {
+  const upheldReportId = await createSpamReport(context, unrelatedUser, {
     targetType: 'task',
     targetId: hiddenTask.id,
   });
   await moderateCase(context, moderator.id, upheldReportId, { action: 'hide', reason: 'Spam.' });
 
   return {
-    users: { owner, member, stranger, moderator, thirdParty },
+    users: { owner, member, unrelated: unrelatedUser, moderator, thirdParty },
     taskId: task.id,
     newTaskId: (await createTask(context, owner)).id,
     proposalId: (await createProposal(context, task, member)).id,

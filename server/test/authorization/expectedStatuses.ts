@@ -1,14 +1,14 @@
 /**
- * - stranger: has no relation to the owner;
+ * - unrelated: has no relation to the owner;
  * - member: the owner's connection, proposer, asker and collaborator;
  * - owner: owns the profile, tasks, file, review and publication that the requests name;
  * - blocked: the member, after the owner has blocked them;
  * - suspended: the owner, after a suspension;
- * - moderator: a stranger with the moderator role.
+ * - moderator: an unrelated user with the moderator role.
  */
 export const ROLES = [
   'anonymous',
-  'stranger',
+  'unrelated',
   'member',
   'owner',
   'blocked',
@@ -23,14 +23,14 @@ type Statuses = [number, number, number, number, number, number, number];
 /** The status of each operation for each of `ROLES`. requests.ts says what is sent. */
 // prettier-ignore
 export const EXPECTED_STATUSES = {
-  // Service and sign-in        anonymous stranger  member    owner     blocked   suspended moderator
+  // Service and sign-in        anonymous unrelated member    owner     blocked   suspended moderator
   getLiveness:                 [200,      200,      200,      200,      200,      200,      200],
   getReadiness:                [200,      200,      200,      200,      200,      200,      200],
   requestSignInCode:           [204,      204,      204,      204,      204,      204,      204],
   signIn:                      [200,      200,      200,      200,      200,      200,      200],
   signOut:                     [401,      204,      204,      204,      204,      204,      204],
 
-  // Account                    anonymous stranger  member    owner     blocked   suspended moderator
+  // Account                    anonymous unrelated member    owner     blocked   suspended moderator
   getMe:                       [401,      200,      200,      200,      200,      200,      200],
   updateMe:                    [401,      200,      200,      200,      200,      403,      200],
   listSessions:                [401,      200,      200,      200,      200,      403,      200],
@@ -42,7 +42,7 @@ export const EXPECTED_STATUSES = {
   exportAccount:               [401,      200,      200,      200,      200,      200,      200],
   deleteAccount:               [401,      204,      204,      204,      204,      204,      204],
 
-  // Profiles                   anonymous stranger  member    owner     blocked   suspended moderator
+  // Profiles                   anonymous unrelated member    owner     blocked   suspended moderator
   getProfile:                  [401,      200,      200,      200,      404,      403,      200],
   listUserTasks:               [401,      200,      200,      200,      404,      403,      200],
   listUserReviews:             [401,      200,      200,      200,      404,      403,      200],
@@ -55,7 +55,7 @@ export const EXPECTED_STATUSES = {
   parsePublications:           [401,      200,      200,      200,      200,      403,      200],
   importPublications:          [401,      201,      201,      201,      201,      403,      201],
 
-  // Network                    anonymous stranger  member    owner     blocked   suspended moderator
+  // Network                    anonymous unrelated member    owner     blocked   suspended moderator
   followUser:                  [401,      204,      204,      403,      404,      403,      204],
   unfollowUser:                [401,      204,      204,      204,      204,      403,      204],
   listFollowers:               [401,      200,      200,      200,      200,      403,      200],
@@ -68,7 +68,7 @@ export const EXPECTED_STATUSES = {
   withdrawConnection:          [401,      204,      204,      403,      204,      403,      204],
   removeConnection:            [401,      204,      204,      204,      204,      403,      204],
 
-  // Feed, search and matching  anonymous stranger  member    owner     blocked   suspended moderator
+  // Feed, search and matching  anonymous unrelated member    owner     blocked   suspended moderator
   getFeed:                     [401,      200,      200,      200,      200,      403,      200],
   search:                      [401,      200,      200,      200,      200,      403,      200],
   listTags:                    [401,      200,      200,      200,      200,      403,      200],
@@ -78,7 +78,7 @@ export const EXPECTED_STATUSES = {
   listInvitableTasks:          [401,      200,      200,      422,      404,      403,      200],
   setSimilarIdea:              [401,      200,      200,      403,      404,      403,      200],
 
-  // Tasks                      anonymous stranger  member    owner     blocked   suspended moderator
+  // Tasks                      anonymous unrelated member    owner     blocked   suspended moderator
   publishTask:                 [401,      201,      201,      201,      201,      403,      201],
   getTask:                     [401,      200,      200,      200,      404,      403,      200],
   updateTask:                  [401,      403,      403,      200,      404,      403,      403],
@@ -88,13 +88,13 @@ export const EXPECTED_STATUSES = {
   saveTask:                    [401,      204,      204,      403,      404,      403,      204],
   unsaveTask:                  [401,      204,      204,      204,      204,      403,      204],
 
-  // Questions                  anonymous stranger  member    owner     blocked   suspended moderator
+  // Questions                  anonymous unrelated member    owner     blocked   suspended moderator
   listQuestions:               [401,      200,      200,      200,      404,      403,      200],
   askQuestion:                 [401,      201,      201,      403,      404,      403,      201],
   answerQuestion:              [401,      404,      403,      200,      404,      403,      404],
   deleteQuestion:              [401,      404,      204,      204,      404,      403,      404],
 
-  // Proposals                  anonymous stranger  member    owner     blocked   suspended moderator
+  // Proposals                  anonymous unrelated member    owner     blocked   suspended moderator
   sendProposal:                [401,      201,      201,      403,      404,      403,      201],
   listTaskProposals:           [401,      403,      403,      200,      404,      403,      403],
   listOwnProposals:            [401,      200,      200,      200,      200,      403,      200],
@@ -104,7 +104,7 @@ export const EXPECTED_STATUSES = {
   declineProposal:             [401,      404,      403,      200,      403,      403,      404],
   withdrawProposal:            [401,      404,      200,      403,      200,      403,      404],
 
-  // Collaborations and reviews anonymous stranger  member    owner     blocked   suspended moderator
+  // Collaborations and reviews anonymous unrelated member    owner     blocked   suspended moderator
   listCollaborations:          [401,      200,      200,      200,      200,      403,      200],
   getCollaboration:            [401,      404,      200,      200,      200,      403,      404],
   confirmCompletion:           [401,      404,      200,      200,      200,      403,      404],
@@ -116,7 +116,7 @@ export const EXPECTED_STATUSES = {
   submitReview:                [401,      404,      201,      201,      201,      403,      404],
   updateReview:                [401,      404,      404,      200,      404,      403,      404],
 
-  // Conversations and files    anonymous stranger  member    owner     blocked   suspended moderator
+  // Conversations and files    anonymous unrelated member    owner     blocked   suspended moderator
   listConversations:           [401,      200,      200,      200,      200,      403,      200],
   countUnreadMessages:         [401,      200,      200,      200,      200,      403,      200],
   openConversation:            [401,      403,      201,      422,      404,      403,      403],
@@ -128,7 +128,7 @@ export const EXPECTED_STATUSES = {
   downloadAttachment:          [401,      404,      200,      200,      200,      403,      404],
   deleteAttachment:            [401,      404,      403,      204,      403,      403,      404],
 
-  // Notifications              anonymous stranger  member    owner     blocked   suspended moderator
+  // Notifications              anonymous unrelated member    owner     blocked   suspended moderator
   listNotifications:           [401,      200,      200,      200,      200,      403,      200],
   countUnreadNotifications:    [401,      200,      200,      200,      200,      403,      200],
   markNotificationsRead:       [401,      204,      204,      204,      204,      403,      204],
@@ -136,7 +136,7 @@ export const EXPECTED_STATUSES = {
   getNotificationPreferences:  [401,      200,      200,      200,      200,      403,      200],
   updateNotificationPreferences:[401,      200,      200,      200,      200,      403,      200],
 
-  // Blocks and moderation      anonymous stranger  member    owner     blocked   suspended moderator
+  // Blocks and moderation      anonymous unrelated member    owner     blocked   suspended moderator
   blockUser:                   [401,      200,      200,      403,      200,      403,      200],
   unblockUser:                 [401,      204,      204,      204,      204,      403,      204],
   listBlockedUsers:            [401,      200,      200,      200,      200,      403,      200],

@@ -34,7 +34,7 @@ export class OutboxClient {
     this.url = url;
     this.user = user;
     this.conversationId = conversationId;
-    this.connect();
+    this.openSocket();
   }
 
   get pendingCount(): number {
@@ -54,9 +54,9 @@ export class OutboxClient {
     return thread;
   }
 
-  writeMessages(count: number): void {
+  writeMessages(messageCount: number): void {
     const wasIdle = this.pendingCount === 0;
-    for (let index = 0; index < count; index += 1) {
+    for (let index = 0; index < messageCount; index += 1) {
       const body = `Message ${this.writtenMessages.length + 1}`;
       this.writtenMessages.push({ clientId: randomUUID(), body });
     }
@@ -70,7 +70,7 @@ export class OutboxClient {
     this.socket.terminate();
   }
 
-  private connect(): void {
+  private openSocket(): void {
     if (this.isStopped) {
       return;
     }
@@ -101,7 +101,7 @@ export class OutboxClient {
     this.socket.on('error', () => undefined);
     this.socket.on('close', () => {
       clearTimeout(this.resendTimer);
-      setTimeout(() => this.connect(), randomInt(100, MAX_RECONNECT_DELAY_MS));
+      setTimeout(() => this.openSocket(), randomInt(100, MAX_RECONNECT_DELAY_MS));
     });
   }
 

@@ -24,10 +24,10 @@ async function replaceProcess(deployment: Deployment): Promise<void> {
 }
 
 /** The messages in flight are stored, but their senders never learn it. */
-async function cutSockets({ loadBalancer }: Deployment): Promise<void> {
+async function dropConnections({ loadBalancer }: Deployment): Promise<void> {
   loadBalancer.discardResponses();
   await sleep(RESPONSE_LOSS_MS);
-  loadBalancer.cutConnections();
+  loadBalancer.destroyConnections();
 }
 
 async function restartDatabase(
@@ -54,7 +54,7 @@ export const FAULTS: Fault[] = [
     inject: (deployment, token) => restartDatabase(deployment, token, 'fast'),
   },
   { name: 'process replaced (SIGTERM)', inject: replaceProcess },
-  { name: 'responses lost, sockets cut', inject: cutSockets },
+  { name: 'responses lost, connections dropped', inject: dropConnections },
   {
     name: 'PostgreSQL crashed',
     inject: (deployment, token) => restartDatabase(deployment, token, 'immediate'),

@@ -51,7 +51,7 @@ const READ_PATHS = [
   '/notifications',
 ];
 
-function selectItem<Item>(items: Item[], index: number): Item {
+function pickItem<Item>(items: Item[], index: number): Item {
   return items[index % items.length]!;
 }
 
@@ -65,7 +65,7 @@ function publishTask({ model, user, variant }: CommandInput): Promise<Outcome> {
     type: 'instrument_run',
     objective: 'Find out whether the powders are a single phase.',
     deliverables: 'The patterns.',
-    fields: selectItem(TAG_LISTS, variant),
+    fields: pickItem(TAG_LISTS, variant),
     startDate: getFutureDate(model.server.context, 0),
     dueDate: getFutureDate(model.server.context, variant % 20),
   });
@@ -150,7 +150,7 @@ function defineModeration(targetType: string, targetKind: TargetKind): Command {
       return report;
     }
     return model.server.as(model.moderator).post(`/moderation/reports/${report.body.id}/resolve`, {
-      action: selectItem(['hide', 'suspend'], variant),
+      action: pickItem(['hide', 'suspend'], variant),
       reason: 'Spam.',
     });
   });
@@ -175,14 +175,14 @@ async function runJobs({ model: { server } }: CommandInput): Promise<Outcome> {
 
 /** Moves the clock by up to 15 days, which can end a review window, and runs the jobs. */
 function advanceClock(input: CommandInput): Promise<Outcome> {
-  input.model.server.clock.advance(selectItem([1, 5, 13, 15], input.variant) * DAY_MS);
+  input.model.server.clock.advance(pickItem([1, 5, 13, 15], input.variant) * DAY_MS);
   return runJobs(input);
 }
 
 export const COMMANDS = {
   publishTask: defineCommand(7, 'userPairs', publishTask),
   editTask: defineCommand(2, 'openTasks', ({ user, id, variant }) =>
-    user.patch(`/tasks/${id}`, { fields: selectItem(TAG_LISTS, variant) }),
+    user.patch(`/tasks/${id}`, { fields: pickItem(TAG_LISTS, variant) }),
   ),
   closeTask: defineCommand(1, 'openTasks', ({ user, id }) => user.post(`/tasks/${id}/close`)),
   saveTask: defineCommand(1, 'openTasks', ({ otherUser, id }) =>
@@ -231,7 +231,7 @@ export const COMMANDS = {
   ),
 
   editProfile: defineCommand(2, 'userPairs', ({ user, variant }) =>
-    user.patch('/me', { fields: selectItem(TAG_LISTS, variant) }),
+    user.patch('/me', { fields: pickItem(TAG_LISTS, variant) }),
   ),
   addPublication: defineCommand(1, 'userPairs', ({ user, variant }) =>
     user.post('/me/publications', { title: 'Tides', year: 2000 + (variant % 3) }),
@@ -242,7 +242,7 @@ export const COMMANDS = {
     user.post('/connections', { addresseeId: id }),
   ),
   answerConnection: defineCommand(3, 'connections', ({ otherUser, id, variant }) =>
-    otherUser.post(`/connections/${id}/${selectItem(['accept', 'accept', 'decline'], variant)}`),
+    otherUser.post(`/connections/${id}/${pickItem(['accept', 'accept', 'decline'], variant)}`),
   ),
   removeConnection: defineCommand(1, 'connections', ({ user, id }) =>
     user.delete(`/connections/${id}`),
@@ -259,7 +259,7 @@ export const COMMANDS = {
     user.post('/notifications/read', {}),
   ),
   readList: defineCommand(3, 'userPairs', ({ user, variant }) =>
-    user.get(selectItem(READ_PATHS, variant)),
+    user.get(pickItem(READ_PATHS, variant)),
   ),
 
   block: defineCommand(2, 'userPairs', ({ user, id }) => user.put(`/users/${id}/block`)),

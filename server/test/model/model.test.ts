@@ -12,10 +12,10 @@ const TIMEOUT_PER_RUN_MS = 30_000;
 
 const server = setUpTestServer();
 
-function sumCounts(entries: [name: string, count: number][]): Record<string, number> {
+function sumCounts(entries: [name: string, occurrenceCount: number][]): Record<string, number> {
   const totals: Record<string, number> = {};
-  for (const [name, count] of entries) {
-    totals[name] = (totals[name] ?? 0) + count;
+  for (const [name, occurrenceCount] of entries) {
+    totals[name] = (totals[name] ?? 0) + occurrenceCount;
   }
   return totals;
 }
@@ -26,7 +26,7 @@ function sumStateCounts(results: ScenarioResult[]): Record<string, number> {
 
 function listUnreachedStates(results: ScenarioResult[]): string[] {
   return Object.entries(sumStateCounts(results))
-    .filter(([, count]) => count === 0)
+    .filter(([, occurrenceCount]) => occurrenceCount === 0)
     .map(([name]) => name);
 }
 

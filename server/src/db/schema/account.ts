@@ -1,21 +1,21 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from './columns.ts';
-import { userIdColumn } from './users.ts';
+import { createIdColumn, createInstantColumn } from './columns.ts';
+import { createUserIdColumn } from './users.ts';
 
 /** A change of a user's email address that the previous address can still undo. */
 export const emailChanges = pgTable(
   'email_changes',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     sequence: integer().generatedAlwaysAsIdentity(),
-    userId: userIdColumn(),
+    userId: createUserIdColumn(),
     previousEmail: text().notNull(),
     undoTokenHash: text().notNull().unique('email_changes_undo_token_hash_key'),
-    createdAt: instantColumn().notNull(),
-    expiresAt: instantColumn().notNull(),
+    createdAt: createInstantColumn().notNull(),
+    expiresAt: createInstantColumn().notNull(),
     /** The time of the next attempt to notify `previousEmail`; null once one has succeeded. */
-    noticeDueAt: instantColumn(),
+    noticeDueAt: createInstantColumn(),
   },
   (table) => [
     index('email_changes_user_id_index').on(table.userId),
@@ -28,7 +28,7 @@ export const emailChanges = pgTable(
 /** The keyed hash of a deleted user's address, kept while they are suspended or reported. */
 export const retainedEmailHashes = pgTable('retained_email_hashes', {
   emailHash: text().primaryKey(),
-  userId: userIdColumn(),
+  userId: createUserIdColumn(),
 });
 
 export type EmailChangeRow = typeof emailChanges.$inferSelect;

@@ -1,16 +1,16 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { byteaColumn, idColumn, instantColumn } from './columns.ts';
+import { createByteaColumn, createIdColumn, createInstantColumn } from './columns.ts';
 import { conversations, messages } from './conversations.ts';
-import { userIdColumn } from './users.ts';
+import { createUserIdColumn } from './users.ts';
 
 export const attachments = pgTable(
   'attachments',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     conversationId: uuid()
       .notNull()
       .references(() => conversations.id),
-    uploaderId: userIdColumn(),
+    uploaderId: createUserIdColumn(),
     /** Null between the upload and the message that carries it. */
     messageId: uuid()
       .unique('attachments_message_id_key')
@@ -18,8 +18,8 @@ export const attachments = pgTable(
     fileName: text().notNull(),
     mediaType: text().notNull(),
     byteCount: integer().notNull(),
-    content: byteaColumn().notNull(),
-    createdAt: instantColumn().notNull(),
+    content: createByteaColumn().notNull(),
+    createdAt: createInstantColumn().notNull(),
   },
   (table) => [
     index('attachments_conversation_id_index').on(table.conversationId, table.createdAt, table.id),

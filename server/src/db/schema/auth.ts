@@ -1,6 +1,6 @@
 import { index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from './columns.ts';
-import { userIdColumn } from './users.ts';
+import { createIdColumn, createInstantColumn } from './columns.ts';
+import { createUserIdColumn } from './users.ts';
 
 export const emailCodePurpose = pgEnum('email_code_purpose', [
   'sign_in',
@@ -11,11 +11,11 @@ export const emailCodePurpose = pgEnum('email_code_purpose', [
 export const emailCodes = pgTable(
   'email_codes',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     emailHash: text().notNull(),
     purpose: emailCodePurpose().notNull(),
     codeHash: text().notNull(),
-    expiresAt: instantColumn().notNull(),
+    expiresAt: createInstantColumn().notNull(),
   },
   (table) => [index('email_codes_email_hash_index').on(table.emailHash)],
 );
@@ -23,12 +23,12 @@ export const emailCodes = pgTable(
 export const sessions = pgTable(
   'sessions',
   {
-    id: idColumn(),
-    userId: userIdColumn(),
+    id: createIdColumn(),
+    userId: createUserIdColumn(),
     tokenHash: text().notNull().unique('sessions_token_hash_key'),
     deviceName: text(),
-    createdAt: instantColumn().notNull(),
-    lastUsedAt: instantColumn().notNull(),
+    createdAt: createInstantColumn().notNull(),
+    lastUsedAt: createInstantColumn().notNull(),
   },
   (table) => [index('sessions_user_id_index').on(table.userId)],
 );

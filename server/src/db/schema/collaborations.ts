@@ -12,11 +12,16 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { counterColumn, idColumn, instantColumn, moderationColumns } from './columns.ts';
+import {
+  createCounterColumn,
+  createIdColumn,
+  createInstantColumn,
+  createModerationColumns,
+} from './columns.ts';
 import { conversations } from './conversations.ts';
 import { proposals } from './proposals.ts';
-import { taskIdColumn } from './tasks.ts';
-import { userIdColumn, users } from './users.ts';
+import { createTaskIdColumn } from './tasks.ts';
+import { createUserIdColumn, users } from './users.ts';
 
 export const collaborationStatus = pgEnum('collaboration_status', [
   'active',
@@ -27,14 +32,14 @@ export const collaborationStatus = pgEnum('collaboration_status', [
 export const collaborations = pgTable(
   'collaborations',
   {
-    id: idColumn(),
-    taskId: taskIdColumn().notNull(),
+    id: createIdColumn(),
+    taskId: createTaskIdColumn().notNull(),
     proposalId: uuid()
       .notNull()
       .unique('collaborations_proposal_id_key')
       .references(() => proposals.id),
-    ownerId: userIdColumn(),
-    collaboratorId: userIdColumn(),
+    ownerId: createUserIdColumn(),
+    collaboratorId: createUserIdColumn(),
     conversationId: uuid()
       .notNull()
       .unique('collaborations_conversation_id_key')
@@ -46,16 +51,16 @@ export const collaborations = pgTable(
     approach: text().notNull(),
     terms: text().notNull(),
     dueDate: date().notNull(),
-    createdAt: instantColumn().notNull(),
-    ownerConfirmedAt: instantColumn(),
-    collaboratorConfirmedAt: instantColumn(),
-    completedAt: instantColumn(),
-    cancelledAt: instantColumn(),
+    createdAt: createInstantColumn().notNull(),
+    ownerConfirmedAt: createInstantColumn(),
+    collaboratorConfirmedAt: createInstantColumn(),
+    completedAt: createInstantColumn(),
+    cancelledAt: createInstantColumn(),
     cancelledById: uuid().references(() => users.id),
     cancellationReason: text(),
     /** How many of the scheduled reminders have fallen due and been handled. */
-    confirmationReminderCount: counterColumn(),
-    reviewReminderCount: counterColumn(),
+    confirmationReminderCount: createCounterColumn(),
+    reviewReminderCount: createCounterColumn(),
   },
   (table) => [
     uniqueIndex('collaborations_one_active_key')
@@ -71,7 +76,7 @@ export const collaborations = pgTable(
 export const milestones = pgTable(
   'milestones',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     collaborationId: uuid()
       .notNull()
       .references(() => collaborations.id),
@@ -79,7 +84,7 @@ export const milestones = pgTable(
     dueDate: date(),
     done: boolean().notNull().default(false),
     position: integer().notNull().default(0),
-    createdAt: instantColumn().notNull(),
+    createdAt: createInstantColumn().notNull(),
   },
   (table) => [index('milestones_collaboration_id_index').on(table.collaborationId)],
 );
@@ -87,18 +92,18 @@ export const milestones = pgTable(
 export const reviews = pgTable(
   'reviews',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     collaborationId: uuid()
       .notNull()
       .references(() => collaborations.id),
     /** Null once the author has deleted their account. */
     authorId: uuid().references(() => users.id),
-    subjectId: userIdColumn(),
+    subjectId: createUserIdColumn(),
     rating: integer().notNull(),
     comment: text().notNull(),
-    submittedAt: instantColumn().notNull(),
-    releasedAt: instantColumn(),
-    ...moderationColumns(),
+    submittedAt: createInstantColumn().notNull(),
+    releasedAt: createInstantColumn(),
+    ...createModerationColumns(),
   },
   (table) => [
     unique('reviews_collaboration_id_subject_id_key').on(table.collaborationId, table.subjectId),

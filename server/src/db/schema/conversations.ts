@@ -9,9 +9,14 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { counterColumn, idColumn, instantColumn, moderationColumns } from './columns.ts';
-import { taskIdColumn } from './tasks.ts';
-import { userIdColumn } from './users.ts';
+import {
+  createCounterColumn,
+  createIdColumn,
+  createInstantColumn,
+  createModerationColumns,
+} from './columns.ts';
+import { createTaskIdColumn } from './tasks.ts';
+import { createUserIdColumn } from './users.ts';
 
 export const conversationKind = pgEnum('conversation_kind', [
   'direct',
@@ -20,13 +25,13 @@ export const conversationKind = pgEnum('conversation_kind', [
 ]);
 
 export const conversations = pgTable('conversations', {
-  id: idColumn(),
+  id: createIdColumn(),
   kind: conversationKind().notNull(),
-  taskId: taskIdColumn(),
+  taskId: createTaskIdColumn(),
   /** Identifies the members and the task of a direct conversation; null for the other kinds. */
   directKey: text().unique('conversations_direct_key_key'),
-  lastSequence: counterColumn(),
-  createdAt: instantColumn().notNull(),
+  lastSequence: createCounterColumn(),
+  createdAt: createInstantColumn().notNull(),
 });
 
 /** A conversation has two rows here, one for each member. */
@@ -36,12 +41,12 @@ export const conversationMembers = pgTable(
     conversationId: uuid()
       .notNull()
       .references(() => conversations.id),
-    userId: userIdColumn(),
-    otherUserId: userIdColumn(),
-    lastReadSequence: counterColumn(),
-    unreadCount: counterColumn(),
+    userId: createUserIdColumn(),
+    otherUserId: createUserIdColumn(),
+    lastReadSequence: createCounterColumn(),
+    unreadCount: createCounterColumn(),
     /** The conversation's creation time until it has a message. */
-    lastMessageAt: instantColumn().notNull(),
+    lastMessageAt: createInstantColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.conversationId, table.userId] }),
@@ -56,19 +61,19 @@ export const conversationMembers = pgTable(
 export const messages = pgTable(
   'messages',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     conversationId: uuid()
       .notNull()
       .references(() => conversations.id),
-    senderId: userIdColumn(),
+    senderId: createUserIdColumn(),
     clientId: uuid().notNull(),
     sequence: integer().notNull(),
     body: text().notNull(),
-    sentAt: instantColumn().notNull(),
+    sentAt: createInstantColumn().notNull(),
     isAttachmentDeleted: boolean().notNull().default(false),
-    ...moderationColumns(),
+    ...createModerationColumns(),
     /** Set, and `body` erased, when the sender deletes their account. */
-    deletedAt: instantColumn(),
+    deletedAt: createInstantColumn(),
   },
   (table) => [
     unique('messages_conversation_id_sequence_key').on(table.conversationId, table.sequence),

@@ -1,15 +1,15 @@
 import { index, pgTable, unique } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from './columns.ts';
-import { taskIdColumn } from './tasks.ts';
-import { userIdColumn } from './users.ts';
+import { createIdColumn, createInstantColumn } from './columns.ts';
+import { createTaskIdColumn } from './tasks.ts';
+import { createUserIdColumn } from './users.ts';
 
 export const invitations = pgTable(
   'invitations',
   {
-    id: idColumn(),
-    taskId: taskIdColumn().notNull(),
-    userId: userIdColumn(),
-    createdAt: instantColumn().notNull(),
+    id: createIdColumn(),
+    taskId: createTaskIdColumn().notNull(),
+    userId: createUserIdColumn(),
+    createdAt: createInstantColumn().notNull(),
   },
   (table) => [
     unique('invitations_task_id_user_id_key').on(table.taskId, table.userId),

@@ -9,8 +9,8 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { byteaColumn, idColumn, instantColumn } from './columns.ts';
-import { userIdColumn, users } from './users.ts';
+import { createByteaColumn, createIdColumn, createInstantColumn } from './columns.ts';
+import { createUserIdColumn, users } from './users.ts';
 
 export const reportTargetType = pgEnum('report_target_type', [
   'task',
@@ -35,10 +35,10 @@ export const reportStatus = pgEnum('report_status', ['open', 'resolved']);
 export const reports = pgTable(
   'reports',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     /** Orders reports that have the same `createdAt`. */
     sequence: integer().generatedAlwaysAsIdentity(),
-    reporterId: userIdColumn(),
+    reporterId: createUserIdColumn(),
     targetType: reportTargetType().notNull(),
     targetId: uuid().notNull(),
     /** The author of the target; null for a review whose author deleted their account. */
@@ -50,8 +50,8 @@ export const reports = pgTable(
     /** Erased, with `details`, some time after `resolvedAt`. */
     snapshot: jsonb(),
     status: reportStatus().notNull().default('open'),
-    createdAt: instantColumn().notNull(),
-    resolvedAt: instantColumn(),
+    createdAt: createInstantColumn().notNull(),
+    resolvedAt: createInstantColumn(),
   },
   (table) => [
     uniqueIndex('reports_one_open_key')
@@ -73,7 +73,7 @@ export const reportAttachments = pgTable('report_attachments', {
   reportId: uuid()
     .primaryKey()
     .references(() => reports.id, { onDelete: 'cascade' }),
-  content: byteaColumn().notNull(),
+  content: createByteaColumn().notNull(),
 });
 
 export const moderationActionType = pgEnum('moderation_action_type', [
@@ -88,15 +88,15 @@ export const moderationActionType = pgEnum('moderation_action_type', [
 export const moderationActions = pgTable(
   'moderation_actions',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     sequence: integer().generatedAlwaysAsIdentity(),
-    moderatorId: userIdColumn(),
+    moderatorId: createUserIdColumn(),
     action: moderationActionType().notNull(),
     targetType: reportTargetType().notNull(),
     targetId: uuid().notNull(),
     targetUserId: uuid().references(() => users.id),
     reason: text().notNull(),
-    createdAt: instantColumn().notNull(),
+    createdAt: createInstantColumn().notNull(),
   },
   (table) => [
     uniqueIndex('moderation_actions_sequence_key').on(table.sequence),

@@ -1,11 +1,15 @@
 import { sql } from 'drizzle-orm';
 import { index, pgEnum, pgTable, primaryKey, uniqueIndex } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from './columns.ts';
-import { userIdColumn } from './users.ts';
+import { createIdColumn, createInstantColumn } from './columns.ts';
+import { createUserIdColumn } from './users.ts';
 
 export const follows = pgTable(
   'follows',
-  { followerId: userIdColumn(), followeeId: userIdColumn(), createdAt: instantColumn().notNull() },
+  {
+    followerId: createUserIdColumn(),
+    followeeId: createUserIdColumn(),
+    createdAt: createInstantColumn().notNull(),
+  },
   (table) => [
     primaryKey({ columns: [table.followerId, table.followeeId] }),
     index('follows_follower_id_index').on(table.followerId, table.createdAt, table.followeeId),
@@ -18,14 +22,14 @@ export const connectionStatus = pgEnum('connection_status', ['pending', 'accepte
 export const connections = pgTable(
   'connections',
   {
-    id: idColumn(),
-    requesterId: userIdColumn(),
-    addresseeId: userIdColumn(),
+    id: createIdColumn(),
+    requesterId: createUserIdColumn(),
+    addresseeId: createUserIdColumn(),
     status: connectionStatus().notNull().default('pending'),
-    createdAt: instantColumn().notNull(),
-    respondedAt: instantColumn(),
+    createdAt: createInstantColumn().notNull(),
+    respondedAt: createInstantColumn(),
     /** Set on a declined request that was then withdrawn. The row stays to enforce the cooldown. */
-    withdrawnAt: instantColumn(),
+    withdrawnAt: createInstantColumn(),
   },
   (table) => [
     uniqueIndex('connections_pair_key').on(
@@ -41,7 +45,11 @@ export type ConnectionRow = typeof connections.$inferSelect;
 
 export const blocks = pgTable(
   'blocks',
-  { blockerId: userIdColumn(), blockedId: userIdColumn(), createdAt: instantColumn().notNull() },
+  {
+    blockerId: createUserIdColumn(),
+    blockedId: createUserIdColumn(),
+    createdAt: createInstantColumn().notNull(),
+  },
   (table) => [
     primaryKey({ columns: [table.blockerId, table.blockedId] }),
     index('blocks_blocked_id_index').on(table.blockedId, table.blockerId),

@@ -9,27 +9,27 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from './columns.ts';
-import { taskIdColumn } from './tasks.ts';
-import { userIdColumn, users } from './users.ts';
+import { createIdColumn, createInstantColumn } from './columns.ts';
+import { createTaskIdColumn } from './tasks.ts';
+import { createUserIdColumn, users } from './users.ts';
 
 /** Holds ids only. Names and titles are joined on read, so hiding or deleting them takes effect. */
 export const notifications = pgTable(
   'notifications',
   {
-    id: idColumn(),
-    userId: userIdColumn(),
+    id: createIdColumn(),
+    userId: createUserIdColumn(),
     /** A key of `NOTIFICATION_TYPES`, which also says what `refId` identifies. */
     type: text().notNull(),
     refId: uuid().notNull(),
     actorId: uuid().references(() => users.id),
-    taskId: taskIdColumn(),
+    taskId: createTaskIdColumn(),
     /** The number of events that collapsed into this row while it was unread. */
     eventCount: integer().notNull().default(1),
     read: boolean().notNull().default(false),
-    createdAt: instantColumn().notNull(),
+    createdAt: createInstantColumn().notNull(),
     /** Null once the email job has handled the row. */
-    emailDueAt: instantColumn(),
+    emailDueAt: createInstantColumn(),
   },
   (table) => [
     uniqueIndex('notifications_unread_key')
@@ -60,7 +60,7 @@ export const notificationCategory = pgEnum('notification_category', [
 export const notificationPreferences = pgTable(
   'notification_preferences',
   {
-    userId: userIdColumn().primaryKey(),
+    userId: createUserIdColumn().primaryKey(),
     mutedAlertCategories: notificationCategory()
       .array()
       .notNull()
@@ -70,9 +70,9 @@ export const notificationPreferences = pgTable(
       .notNull()
       .default(sql`'{}'`),
     /** No activity email is sent before this time. */
-    nextActivityEmailAt: instantColumn(),
+    nextActivityEmailAt: createInstantColumn(),
     /** Null while the weekly email is off. */
-    nextWeeklyEmailAt: instantColumn(),
+    nextWeeklyEmailAt: createInstantColumn(),
   },
   (table) => [
     index('notification_preferences_next_weekly_email_at_index')

@@ -1,12 +1,12 @@
 import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from './columns.ts';
-import { userIdColumn } from './users.ts';
+import { createIdColumn, createInstantColumn } from './columns.ts';
+import { createUserIdColumn } from './users.ts';
 
 export const educationEntries = pgTable(
   'education_entries',
   {
-    id: idColumn(),
-    userId: userIdColumn(),
+    id: createIdColumn(),
+    userId: createUserIdColumn(),
     degree: text().notNull(),
     institution: text().notNull(),
     startYear: integer().notNull(),
@@ -18,14 +18,14 @@ export const educationEntries = pgTable(
 export const publications = pgTable(
   'publications',
   {
-    id: idColumn(),
-    userId: userIdColumn(),
+    id: createIdColumn(),
+    userId: createUserIdColumn(),
     title: text().notNull(),
     venue: text().notNull().default(''),
     year: integer().notNull(),
     doi: text(),
     url: text(),
-    createdAt: instantColumn().notNull(),
+    createdAt: createInstantColumn().notNull(),
   },
   (table) => [index('publications_user_id_index').on(table.userId, table.year, table.id)],
 );

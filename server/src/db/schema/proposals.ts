@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { date, index, integer, pgEnum, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, moderationColumns } from './columns.ts';
-import { taskIdColumn } from './tasks.ts';
-import { userIdColumn } from './users.ts';
+import { createIdColumn, createInstantColumn, createModerationColumns } from './columns.ts';
+import { createTaskIdColumn } from './tasks.ts';
+import { createUserIdColumn } from './users.ts';
 
 export const proposalStatus = pgEnum('proposal_status', [
   'pending',
@@ -17,17 +17,17 @@ export const declineCause = pgEnum('decline_cause', ['owner', 'other_accepted', 
 export const proposals = pgTable(
   'proposals',
   {
-    id: idColumn(),
-    taskId: taskIdColumn().notNull(),
-    proposerId: userIdColumn(),
+    id: createIdColumn(),
+    taskId: createTaskIdColumn().notNull(),
+    proposerId: createUserIdColumn(),
     approach: text().notNull(),
     terms: text().notNull().default(''),
     estimatedDate: date().notNull(),
     status: proposalStatus().notNull().default('pending'),
     declineCause: declineCause(),
     version: integer().notNull().default(1),
-    createdAt: instantColumn().notNull(),
-    ...moderationColumns(),
+    createdAt: createInstantColumn().notNull(),
+    ...createModerationColumns(),
   },
   (table) => [
     uniqueIndex('proposals_one_pending_key')

@@ -1,20 +1,20 @@
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, moderationColumns } from './columns.ts';
-import { taskIdColumn } from './tasks.ts';
-import { userIdColumn } from './users.ts';
+import { createIdColumn, createInstantColumn, createModerationColumns } from './columns.ts';
+import { createTaskIdColumn } from './tasks.ts';
+import { createUserIdColumn } from './users.ts';
 
 export const questions = pgTable(
   'questions',
   {
-    id: idColumn(),
-    taskId: taskIdColumn().notNull(),
-    askerId: userIdColumn(),
+    id: createIdColumn(),
+    taskId: createTaskIdColumn().notNull(),
+    askerId: createUserIdColumn(),
     body: text().notNull(),
     answer: text(),
-    createdAt: instantColumn().notNull(),
-    answeredAt: instantColumn(),
-    ...moderationColumns(),
+    createdAt: createInstantColumn().notNull(),
+    answeredAt: createInstantColumn(),
+    ...createModerationColumns(),
   },
   (table) => [
     uniqueIndex('questions_one_unanswered_key')

@@ -1,16 +1,16 @@
 import { bigint, integer, pgTable, primaryKey, text, varchar } from 'drizzle-orm/pg-core';
-import { instantColumn } from './columns.ts';
-import { userIdColumn } from './users.ts';
+import { createInstantColumn } from './columns.ts';
+import { createUserIdColumn } from './users.ts';
 
 /** Stores the id of what a request created and never the response, which may hold personal data. */
 export const idempotencyKeys = pgTable(
   'idempotency_keys',
   {
-    userId: userIdColumn(),
+    userId: createUserIdColumn(),
     key: text().notNull(),
     requestHash: text().notNull(),
     result: text().notNull(),
-    createdAt: instantColumn().notNull(),
+    createdAt: createInstantColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.key] })],
 );

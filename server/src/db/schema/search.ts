@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { customType, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn } from './columns.ts';
+import { createInstantColumn } from './columns.ts';
 
 // Only the triggers of migrations/0002_search_triggers.sql add to these tables.
 
@@ -15,7 +15,7 @@ export const searchDocuments = pgTable(
     /** The id of the task or user. */
     id: uuid().primaryKey(),
     scope: searchScope().notNull(),
-    createdAt: instantColumn().notNull(),
+    createdAt: createInstantColumn().notNull(),
     /** `search_title_key` of the task's title or the user's name. */
     titleKey: text().notNull(),
     lexemes: tsvector().notNull(),

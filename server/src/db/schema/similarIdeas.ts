@@ -1,19 +1,19 @@
 import { boolean, index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn } from './columns.ts';
+import { createInstantColumn } from './columns.ts';
 import { conversations } from './conversations.ts';
-import { taskIdColumn } from './tasks.ts';
-import { userIdColumn, users } from './users.ts';
+import { createTaskIdColumn } from './tasks.ts';
+import { createUserIdColumn, users } from './users.ts';
 
 /** Untapping clears `isActive` and keeps the row, so that a user is matched once per task. */
 export const similarIdeaTaps = pgTable(
   'similar_idea_taps',
   {
-    taskId: taskIdColumn().notNull(),
-    userId: userIdColumn(),
+    taskId: createTaskIdColumn().notNull(),
+    userId: createUserIdColumn(),
     isActive: boolean().notNull(),
     matchedUserId: uuid().references(() => users.id),
     conversationId: uuid().references(() => conversations.id),
-    createdAt: instantColumn().notNull(),
+    createdAt: createInstantColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.taskId, table.userId] }),

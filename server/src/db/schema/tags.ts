@@ -1,5 +1,5 @@
 import { boolean, index, integer, pgEnum, pgTable, text, unique } from 'drizzle-orm/pg-core';
-import { counterColumn, textListColumn } from './columns.ts';
+import { createCounterColumn, createTextListColumn } from './columns.ts';
 
 export const tagKind = pgEnum('tag_kind', ['field', 'method', 'instrument']);
 
@@ -9,13 +9,13 @@ export const tags = pgTable(
     id: integer().primaryKey().generatedAlwaysAsIdentity(),
     kind: tagKind().notNull(),
     label: text().notNull(),
-    aliases: textListColumn(),
+    aliases: createTextListColumn(),
     /** `key` and `aliasKeys` are `label` and `aliases` folded by `foldTagKey`. */
     key: text().notNull(),
-    aliasKeys: textListColumn(),
+    aliasKeys: createTextListColumn(),
     isCustom: boolean().notNull(),
     /** The number of listed users who have the tag. */
-    userCount: counterColumn(),
+    userCount: createCounterColumn(),
   },
   (table) => [
     unique('tags_kind_key_key').on(table.kind, table.key),

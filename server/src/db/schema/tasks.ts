@@ -1,13 +1,13 @@
 import { sql } from 'drizzle-orm';
 import { date, index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import {
-  counterColumn,
-  idColumn,
-  instantColumn,
-  moderationColumns,
-  tagIdsColumn,
+  createCounterColumn,
+  createIdColumn,
+  createInstantColumn,
+  createModerationColumns,
+  createTagIdsColumn,
 } from './columns.ts';
-import { userIdColumn } from './users.ts';
+import { createUserIdColumn } from './users.ts';
 
 export const taskType = pgEnum('task_type', [
   'instrument_run',
@@ -33,15 +33,15 @@ export const workMode = pgEnum('work_mode', ['remote', 'samples_by_post', 'on_si
 export const tasks = pgTable(
   'tasks',
   {
-    id: idColumn(),
-    ownerId: userIdColumn(),
+    id: createIdColumn(),
+    ownerId: createUserIdColumn(),
     title: text().notNull(),
     type: taskType().notNull(),
     objective: text().notNull(),
     deliverables: text().notNull(),
-    fieldIds: tagIdsColumn(),
-    techniqueIds: tagIdsColumn(),
-    instrumentIds: tagIdsColumn(),
+    fieldIds: createTagIdsColumn(),
+    techniqueIds: createTagIdsColumn(),
+    instrumentIds: createTagIdsColumn(),
     tagIds: integer()
       .array()
       .notNull()
@@ -57,13 +57,13 @@ export const tasks = pgTable(
     country: text(),
     status: taskStatus().notNull().default('open'),
     /** The number of pending and accepted proposals. */
-    proposalCount: counterColumn(),
-    similarCount: counterColumn(),
-    createdAt: instantColumn().notNull(),
-    overdueRemindedAt: instantColumn(),
-    ...moderationColumns(),
+    proposalCount: createCounterColumn(),
+    similarCount: createCounterColumn(),
+    createdAt: createInstantColumn().notNull(),
+    overdueRemindedAt: createInstantColumn(),
+    ...createModerationColumns(),
     /** Set, and the text erased, when the owner deletes their account. */
-    deletedAt: instantColumn(),
+    deletedAt: createInstantColumn(),
   },
   (table) => [
     index('tasks_owner_id_index').on(table.ownerId, table.createdAt, table.id),
@@ -89,14 +89,14 @@ export const tasks = pgTable(
 );
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the column type.
-export const taskIdColumn = () => uuid().references(() => tasks.id);
+export const createTaskIdColumn = () => uuid().references(() => tasks.id);
 
 export const savedTasks = pgTable(
   'saved_tasks',
   {
-    userId: userIdColumn(),
-    taskId: taskIdColumn().notNull(),
-    createdAt: instantColumn().notNull(),
+    userId: createUserIdColumn(),
+    taskId: createTaskIdColumn().notNull(),
+    createdAt: createInstantColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.taskId] })],
 );

@@ -10,12 +10,12 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {
-  counterColumn,
-  idColumn,
-  instantColumn,
-  moderationColumns,
-  tagIdsColumn,
-  textListColumn,
+  createCounterColumn,
+  createIdColumn,
+  createInstantColumn,
+  createModerationColumns,
+  createTagIdsColumn,
+  createTextListColumn,
 } from './columns.ts';
 
 export const careerStage = pgEnum('career_stage', [
@@ -31,7 +31,7 @@ export const careerStage = pgEnum('career_stage', [
 export const users = pgTable(
   'users',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     email: text(),
     /** The domain shown as a badge; null unless the user opted in. */
     emailDomain: text(),
@@ -40,29 +40,29 @@ export const users = pgTable(
     affiliation: text(),
     bio: text().notNull().default(''),
     orcid: text(),
-    fieldIds: tagIdsColumn(),
-    methodIds: tagIdsColumn(),
-    instrumentIds: tagIdsColumn(),
+    fieldIds: createTagIdsColumn(),
+    methodIds: createTagIdsColumn(),
+    instrumentIds: createTagIdsColumn(),
     tagIds: integer()
       .array()
       .notNull()
       .generatedAlwaysAs(sql`field_ids || method_ids || instrument_ids`),
-    skills: textListColumn(),
-    capabilities: textListColumn(),
+    skills: createTextListColumn(),
+    capabilities: createTextListColumn(),
     /** `ratingSum` and `reviewCount` cover released reviews that are not hidden. */
-    ratingSum: counterColumn(),
-    reviewCount: counterColumn(),
-    completedCount: counterColumn(),
-    publicationCount: counterColumn(),
-    followerCount: counterColumn(),
-    followingCount: counterColumn(),
+    ratingSum: createCounterColumn(),
+    reviewCount: createCounterColumn(),
+    completedCount: createCounterColumn(),
+    publicationCount: createCounterColumn(),
+    followerCount: createCounterColumn(),
+    followingCount: createCounterColumn(),
     isModerator: boolean().notNull().default(false),
-    createdAt: instantColumn().notNull(),
-    profileCompletedAt: instantColumn(),
-    ...moderationColumns(),
-    suspendedAt: instantColumn(),
+    createdAt: createInstantColumn().notNull(),
+    profileCompletedAt: createInstantColumn(),
+    ...createModerationColumns(),
+    suspendedAt: createInstantColumn(),
     suspensionReason: text(),
-    deletedAt: instantColumn(),
+    deletedAt: createInstantColumn(),
     isListed: boolean()
       .notNull()
       .generatedAlwaysAs(
@@ -88,7 +88,7 @@ export const users = pgTable(
 );
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the column type.
-export const userIdColumn = () =>
+export const createUserIdColumn = () =>
   uuid()
     .notNull()
     .references(() => users.id);

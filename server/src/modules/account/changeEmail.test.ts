@@ -65,6 +65,7 @@ test('POST /me/email returns 200 and sends one notice when it is repeated', asyn
 test('POST /me/email/code returns 422 when the address is the user’s own', async () => {
   const response = await server.as(await createAda()).post('/me/email/code', { email: OLD_EMAIL });
 
+  expect(response.status).toBe(422);
   expect(response.body.fieldErrors).toEqual({ email: 'This is already your address' });
 });
 

@@ -31,9 +31,9 @@ function getWrongCode(code) {
   return code === '000000' ? '000001' : '000000';
 }
 
-async function repeatRequest(count, sendRequest) {
+async function repeatRequest(requestCount, sendRequest) {
   const statuses = [];
-  for (let index = 0; index < count; index += 1) {
+  for (let index = 0; index < requestCount; index += 1) {
     statuses.push((await sendRequest(index)).status);
   }
   return statuses;

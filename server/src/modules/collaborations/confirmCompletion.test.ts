@@ -83,9 +83,9 @@ test('confirmCompletion returns 409 when the collaboration is cancelled', async 
 
 test('confirmCompletion returns 404 when the viewer is not a member', async () => {
   const { path } = await createActiveCollaboration(server.context);
-  const stranger = await createUser(server.context);
+  const unrelatedUser = await createUser(server.context);
 
-  expect((await server.as(stranger).post(`${path}/confirm`)).status).toBe(404);
+  expect((await server.as(unrelatedUser).post(`${path}/confirm`)).status).toBe(404);
 });
 
 test('withdrawConfirmation keeps the status active when the partner confirms afterwards', async () => {

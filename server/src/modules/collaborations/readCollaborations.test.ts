@@ -124,9 +124,9 @@ test('listCollaborations reports the received rating when it is released', async
 
 test('listUserCollaborations lists only the completed ones across pages', async () => {
   const user = await createUserWithEveryState();
-  const stranger = await createUser(server.context);
+  const unrelatedUser = await createUser(server.context);
 
-  expect(await readTitlesByPage(stranger, `/users/${user.id}/collaborations`)).toEqual([
+  expect(await readTitlesByPage(unrelatedUser, `/users/${user.id}/collaborations`)).toEqual([
     'review due',
     'review closed',
   ]);
@@ -134,9 +134,9 @@ test('listUserCollaborations lists only the completed ones across pages', async 
 
 test('listUserCollaborations returns neither the agreement nor the partner', async () => {
   const { collaborator, task, collaboration } = await createCompletedCollaboration(server.context);
-  const stranger = await createUser(server.context);
+  const unrelatedUser = await createUser(server.context);
 
-  const response = await server.as(stranger).get(`/users/${collaborator.id}/collaborations`);
+  const response = await server.as(unrelatedUser).get(`/users/${collaborator.id}/collaborations`);
 
   expect(response.body.items).toEqual([
     {

@@ -46,7 +46,7 @@ describe('POST /conversations', () => {
     expect(second.body.id).toBe(first.body.id);
   });
 
-  test('returns 403 "Connect to message" for a stranger and stores nothing', async () => {
+  test('returns 403 "Connect to message" for an unrelated user and stores nothing', async () => {
     const [ada, ben] = [await createUser(server.context), await createUser(server.context)];
 
     const response = await server.as(ada).post('/conversations', { userId: ben.id });
@@ -80,10 +80,10 @@ describe('POST /conversations', () => {
 
   test('returns 404 for someone else’s proposal', async () => {
     const { proposal } = await createProposalPair();
-    const stranger = await createUser(server.context);
+    const unrelatedUser = await createUser(server.context);
 
     expect(
-      (await server.as(stranger).post('/conversations', { proposalId: proposal.id })).status,
+      (await server.as(unrelatedUser).post('/conversations', { proposalId: proposal.id })).status,
     ).toBe(404);
   });
 });

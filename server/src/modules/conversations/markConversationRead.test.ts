@@ -79,10 +79,10 @@ describe('markConversationRead', () => {
 
   test('refuses a non-member', async () => {
     const { conversationId } = await createUnreadThread();
-    const stranger = await createUser(server.context);
+    const unrelatedUser = await createUser(server.context);
 
     await expect(
-      markConversationRead(server.context, stranger.id, conversationId, 1),
+      markConversationRead(server.context, unrelatedUser.id, conversationId, 1),
     ).rejects.toMatchObject({ code: 'not_found' });
   });
 });

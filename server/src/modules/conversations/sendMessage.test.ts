@@ -67,9 +67,9 @@ test('sendMessage collapses the recipient’s notifications per conversation', a
 
 test('sendMessage refuses a non-member with not_found', async () => {
   const { conversationId } = await createConversationPair(server.context);
-  const stranger = await createUser(server.context);
+  const unrelatedUser = await createUser(server.context);
 
-  await expect(createMessage(server.context, conversationId, stranger)).rejects.toMatchObject({
+  await expect(createMessage(server.context, conversationId, unrelatedUser)).rejects.toMatchObject({
     code: 'not_found',
   });
 });

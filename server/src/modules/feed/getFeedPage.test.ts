@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createTask, createUser, type TestUser } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { HOUR_MS } from '../../utils/time.ts';
@@ -17,7 +17,7 @@ beforeEach(async () => {
 });
 
 describe('GET /feed', () => {
-  it('scores a field 3, a method 2, an instrument 2 and a recent task 1', async () => {
+  test('scores a field 3, a method 2, an instrument 2 and a recent task 1', async () => {
     await createTask(server.context, owner, { fields: ['History'] });
     await createTask(server.context, owner, { techniques: ['XRD'], instruments: ['XRD'] });
 
@@ -27,7 +27,7 @@ describe('GET /feed', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     [168 * HOUR_MS, 4],
     [168 * HOUR_MS + 1, 3],
   ])('scores a field match aged %i ms as %i', async (ageMs, score) => {
@@ -37,7 +37,7 @@ describe('GET /feed', () => {
     expect((await server.as(viewer).get('/feed')).body.items).toMatchObject([{ score }]);
   });
 
-  it('neither repeats nor adds a task when time passes between pages', async () => {
+  test('neither repeats nor adds a task when time passes between pages', async () => {
     const olderTask = await createTask(server.context, owner);
     server.clock.advance(HOUR_MS);
     await createTask(server.context, owner);
@@ -50,7 +50,7 @@ describe('GET /feed', () => {
     expect(body).toMatchObject({ items: [{ id: olderTask.id, score: 4 }], nextCursor: null });
   });
 
-  it('returns 422 when the cursor is malformed', async () => {
+  test('returns 422 when the cursor is malformed', async () => {
     expect((await server.as(viewer).get('/feed?cursor=abc')).status).toBe(422);
   });
 });

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import * as fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { createBlock, createUser } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { tags, tasks, users, type TagKind, type TaskRow } from '../../db/schema/index.ts';
@@ -101,7 +101,7 @@ async function readAllPages(viewerId: string, limit: number): Promise<FeedEntry[
   return entries;
 }
 
-it('getFeedPage equals the formula over all pages for any tasks, expertise and limit', async () => {
+test('getFeedPage equals the formula over all pages for any tasks, expertise and limit', async () => {
   const viewer = await createUser(server.context);
   const owner = await createUser(server.context);
   const expertiseShape = {

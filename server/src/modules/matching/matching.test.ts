@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import type { ApiResponse } from '../../../test/apiClient.ts';
 import {
   createBlock,
@@ -31,7 +31,7 @@ function listSuggestions(actor = owner): Promise<ApiResponse> {
 }
 
 describe('GET /audience', () => {
-  it('counts each other user with any of the tags once', async () => {
+  test('counts each other user with any of the tags once', async () => {
     await createUser(server.context, { methods: ['XRD'] });
     await createUser(server.context, { fields: ['History'] });
     await createUser(server.context, { fields: ['Ecology'] });
@@ -43,7 +43,7 @@ describe('GET /audience', () => {
     expect(body).toEqual({ researcherCount: 3 });
   });
 
-  it('returns 0 and creates no tag for an unknown label', async () => {
+  test('returns 0 and creates no tag for an unknown label', async () => {
     const { body } = await server.as(owner).get('/audience?fields=Moth%20tickling');
 
     expect(body).toEqual({ researcherCount: 0 });
@@ -52,7 +52,7 @@ describe('GET /audience', () => {
 });
 
 describe('GET /tasks/{id}/suggested-researchers', () => {
-  it('ranks by the weights of the shared tags and names them', async () => {
+  test('ranks by the weights of the shared tags and names them', async () => {
     await createUser(server.context, { fields: ['History'], methods: ['XRD'] });
     await createUser(server.context, { methods: ['XRD'] });
     await createUser(server.context, { fields: ['History'] });
@@ -64,19 +64,19 @@ describe('GET /tasks/{id}/suggested-researchers', () => {
     ]);
   });
 
-  it('marks a researcher who has a pending proposal', async () => {
+  test('marks a researcher who has a pending proposal', async () => {
     await createProposal(server.context, task, chemist);
 
     expect((await listSuggestions()).body.items).toMatchObject([{ invitationState: 'applied' }]);
   });
 
-  it('returns 403 to anyone but the owner', async () => {
+  test('returns 403 to anyone but the owner', async () => {
     expect((await listSuggestions(chemist)).status).toBe(403);
   });
 });
 
 describe('POST /tasks/{id}/invitations', () => {
-  it('notifies the researcher once for simultaneous invitations', async () => {
+  test('notifies the researcher once for simultaneous invitations', async () => {
     const [first, second] = await Promise.all([inviteUser(chemist), inviteUser(chemist)]);
 
     expect(first).toMatchObject({ status: 201, body: second.body as object });
@@ -85,37 +85,40 @@ describe('POST /tasks/{id}/invitations', () => {
     ]);
   });
 
-  it('marks the researcher as invited in the suggestions', async () => {
+  test('marks the researcher as invited in the suggestions', async () => {
     await inviteUser(chemist);
 
     expect((await listSuggestions()).body.items).toMatchObject([{ invitationState: 'invited' }]);
   });
 
-  it('returns 403 to anyone but the owner', async () => {
+  test('returns 403 to anyone but the owner', async () => {
     expect((await inviteUser(await createUser(server.context), chemist)).status).toBe(403);
   });
 
-  it('returns 422 when the owner invites themselves', async () => {
+  test('returns 422 when the owner invites themselves', async () => {
     expect((await inviteUser(owner)).status).toBe(422);
   });
 
-  it('returns 404 when the researcher has blocked the owner', async () => {
+  test('returns 404 when the researcher has blocked the owner', async () => {
     await createBlock(server.context, chemist, owner);
 
     expect((await inviteUser(chemist)).status).toBe(404);
   });
 
-  it('returns 404 when the researcher does not exist', async () => {
+  test('returns 404 when the researcher does not exist', async () => {
     expect((await inviteUser({ id: task.id })).status).toBe(404);
   });
 
-  it('returns 409 when the task is closed', async () => {
+  test('returns 409 when the task is closed', async () => {
     await server.context.db.update(tasks).set({ status: 'closed' });
 
-    expect((await inviteUser(chemist)).body.code).toBe('task_not_open');
+    expect(await inviteUser(chemist)).toMatchObject({
+      status: 409,
+      body: { code: 'task_not_open' },
+    });
   });
 
-  it('returns 409 when the owner has declined the researcher', async () => {
+  test('returns 409 when the owner has declined the researcher', async () => {
     await createProposal(server.context, task, chemist, {
       status: 'declined',
       declineCause: 'owner',
@@ -124,8 +127,8 @@ describe('POST /tasks/{id}/invitations', () => {
     expect((await inviteUser(chemist)).status).toBe(409);
   });
 
-  it('returns 429 for the 51st invitation of a day', async () => {
-    for (let count = 0; count < 50; count++) {
+  test('returns 429 for the 51st invitation of a day', async () => {
+    for (let index = 0; index < 50; index++) {
       await consumeRateLimit(server.context, 'invitations', owner.id);
     }
 
@@ -134,7 +137,7 @@ describe('POST /tasks/{id}/invitations', () => {
 });
 
 describe('GET /users/{id}/invitable-tasks', () => {
-  it('lists the open tasks of the viewer with the state of that user', async () => {
+  test('lists the open tasks of the viewer with the state of that user', async () => {
     await inviteUser(chemist);
     server.clock.advance(1000);
     const newerTask = await createTask(server.context, owner);

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { createBlock, createTask, createUser, type TestUser } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { countAudience } from './countAudience.ts';
@@ -60,7 +60,7 @@ function rankByFormula(taskExpertise: Expertise): RankedResearcher[] {
     );
 }
 
-it('countAudience equals the number of users with an overlap for any tags', async () => {
+test('countAudience equals the number of users with an overlap for any tags', async () => {
   await fc.assert(
     fc.asyncProperty(expertiseArbitrary, async (taskExpertise) => {
       const query = { ...taskExpertise, techniques: taskExpertise.methods };
@@ -73,7 +73,7 @@ it('countAudience equals the number of users with an overlap for any tags', asyn
   );
 });
 
-it('rankResearchers equals the formula over all pages for any tags, page and sample size', async () => {
+test('rankResearchers equals the formula over all pages for any tags, page and sample size', async () => {
   const sizeArbitrary = fc.integer({ min: 3, max: 25 });
   await fc.assert(
     fc.asyncProperty(

@@ -53,7 +53,7 @@ test.each(reportTargetType.enumValues)(
 );
 
 test.each(['message', 'proposal', 'question'] as const)(
-  'createReport returns 404 when a stranger reports a private %s',
+  'createReport returns 404 when an unrelated user reports a private %s',
   async (targetType) => {
     const target = await createTarget(server.context, targetType);
 

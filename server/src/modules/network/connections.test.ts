@@ -16,10 +16,11 @@ beforeEach(async () => {
   ben = await createUser(server.context);
 });
 
-const request = (requester, addressee) =>
+const requestConnection = (requester, addressee) =>
   server.as(requester).post('/connections', { addresseeId: addressee.id });
-const change = (viewer, id, action) => server.as(viewer).post(`/connections/${id}/${action}`);
-const list = async (viewer, filter) =>
+const changeConnection = (viewer, id, action) =>
+  server.as(viewer).post(`/connections/${id}/${action}`);
+const listConnections = async (viewer, filter) =>
   (await server.as(viewer).get(`/connections?filter=${filter}`)).body.items;
 
 async function getNotificationTypes(user) {
@@ -31,25 +32,27 @@ async function getNotificationTypes(user) {
 }
 
 async function createDeclinedRequest() {
-  const { id } = (await request(ada, ben)).body;
-  await change(ben, id, 'decline');
+  const { id } = (await requestConnection(ada, ben)).body;
+  await changeConnection(ben, id, 'decline');
   return id;
 }
 
 test('requestConnection lists the request for both users and notifies the addressee', async () => {
-  await request(ada, ben);
+  await requestConnection(ada, ben);
 
-  expect(await list(ada, 'outgoing')).toMatchObject([
+  expect(await listConnections(ada, 'outgoing')).toMatchObject([
     { user: { id: ben.id }, allowedActions: ['withdraw'] },
   ]);
-  expect(await list(ben, 'incoming')).toMatchObject([
+  expect(await listConnections(ben, 'incoming')).toMatchObject([
     { user: { id: ada.id }, allowedActions: ['accept', 'decline'] },
   ]);
   expect(await getNotificationTypes(ben)).toEqual(['connection_request']);
 });
 
 test('requestConnection yields one accepted row when requests cross at once', async () => {
-  await Promise.all([1, 2, 3].flatMap(() => [request(ada, ben), request(ben, ada)]));
+  await Promise.all(
+    [1, 2, 3].flatMap(() => [requestConnection(ada, ben), requestConnection(ben, ada)]),
+  );
 
   expect(await server.context.db.select().from(connections)).toMatchObject([
     { status: 'accepted' },
@@ -57,43 +60,46 @@ test('requestConnection yields one accepted row when requests cross at once', as
 });
 
 test('requestConnection returns 403 for oneself', async () => {
-  expect((await request(ada, ada)).status).toBe(403);
+  expect((await requestConnection(ada, ada)).status).toBe(403);
 });
 
 test('requestConnection returns 404 across a block', async () => {
   await createBlock(server.context, ben, ada);
 
-  expect((await request(ada, ben)).status).toBe(404);
+  expect((await requestConnection(ada, ben)).status).toBe(404);
 });
 
 test('requestConnection returns 429 after 100 requests in a day', async () => {
-  for (let count = 0; count < 100; count += 1) {
+  for (let index = 0; index < 100; index += 1) {
     await consumeRateLimit(server.context, 'connectionRequests', ada.id);
   }
 
-  expect((await request(ada, ben)).status).toBe(429);
+  expect((await requestConnection(ada, ben)).status).toBe(429);
 });
 
 test('acceptConnection connects the users and notifies once when it is repeated', async () => {
-  const { id } = (await request(ada, ben)).body;
+  const { id } = (await requestConnection(ada, ben)).body;
 
-  const responses = await Promise.all([1, 2].map(() => change(ben, id, 'accept')));
+  const responses = await Promise.all([1, 2].map(() => changeConnection(ben, id, 'accept')));
 
   expect(responses.map((response) => response.body.status)).toEqual(['accepted', 'accepted']);
   expect(await getNotificationTypes(ada)).toEqual(['connection_accepted']);
 });
 
-test('acceptConnection returns 403 to the requester and 404 to a stranger', async () => {
-  const { id } = (await request(ada, ben)).body;
+test('acceptConnection returns 403 to the requester and 404 to an unrelated user', async () => {
+  const { id } = (await requestConnection(ada, ben)).body;
 
-  expect((await change(ada, id, 'accept')).status).toBe(403);
-  expect((await change(await createUser(server.context), id, 'accept')).status).toBe(404);
+  expect((await changeConnection(ada, id, 'accept')).status).toBe(403);
+  expect((await changeConnection(await createUser(server.context), id, 'accept')).status).toBe(404);
 });
 
 test('exactly one of a simultaneous accept and withdraw succeeds', async () => {
-  const { id } = (await request(ada, ben)).body;
+  const { id } = (await requestConnection(ada, ben)).body;
 
-  const responses = await Promise.all([change(ben, id, 'accept'), change(ada, id, 'withdraw')]);
+  const responses = await Promise.all([
+    changeConnection(ben, id, 'accept'),
+    changeConnection(ada, id, 'withdraw'),
+  ]);
 
   expect([
     [200, 409],
@@ -102,40 +108,46 @@ test('exactly one of a simultaneous accept and withdraw succeeds', async () => {
 });
 
 test('withdrawConnection removes the request and its notification', async () => {
-  await change(ada, (await request(ada, ben)).body.id, 'withdraw');
+  await changeConnection(ada, (await requestConnection(ada, ben)).body.id, 'withdraw');
 
-  expect([await list(ben, 'incoming'), await getNotificationTypes(ben)]).toEqual([[], []]);
+  expect([await listConnections(ben, 'incoming'), await getNotificationTypes(ben)]).toEqual([
+    [],
+    [],
+  ]);
 });
 
 test('declineConnection changes nothing that the requester can read', async () => {
   server.clock.freeze();
-  const { id } = (await request(ada, ben)).body;
+  const { id } = (await requestConnection(ada, ben)).body;
   const readAsRequester = async () => [
-    await list(ada, 'outgoing'),
+    await listConnections(ada, 'outgoing'),
     (await server.as(ada).get(`/users/${ben.id}`)).body,
-    (await request(ada, ben)).body,
-    (await change(ada, id, 'accept')).body,
+    (await requestConnection(ada, ben)).body,
+    (await changeConnection(ada, id, 'accept')).body,
     await getNotificationTypes(ada),
   ];
   const before = await readAsRequester();
 
-  await change(ben, id, 'decline');
+  await changeConnection(ben, id, 'decline');
 
   expect(await readAsRequester()).toEqual(before);
-  expect(await list(ben, 'incoming')).toEqual([]);
+  expect(await listConnections(ben, 'incoming')).toEqual([]);
 });
 
 test('a request within 30 days of a decline looks sent and reaches nobody', async () => {
   const declinedId = await createDeclinedRequest();
-  await change(ada, declinedId, 'withdraw');
-  expect(await list(ada, 'outgoing')).toEqual([]);
+  await changeConnection(ada, declinedId, 'withdraw');
+  expect(await listConnections(ada, 'outgoing')).toEqual([]);
   server.clock.advance(30 * DAY_MS - 60_000);
 
-  const response = await request(ada, ben);
+  const response = await requestConnection(ada, ben);
 
   expect([response.status, response.body.status]).toEqual([201, 'pending']);
   expect(response.body.id).not.toBe(declinedId);
-  expect([await list(ben, 'incoming'), await getNotificationTypes(ben)]).toEqual([[], []]);
+  expect([await listConnections(ben, 'incoming'), await getNotificationTypes(ben)]).toEqual([
+    [],
+    [],
+  ]);
 });
 
 test.each([true, false])(
@@ -143,13 +155,13 @@ test.each([true, false])(
   async (isWithdrawn) => {
     const declinedId = await createDeclinedRequest();
     if (isWithdrawn) {
-      await change(ada, declinedId, 'withdraw');
+      await changeConnection(ada, declinedId, 'withdraw');
     }
     server.clock.advance(30 * DAY_MS);
 
-    await request(ada, ben);
+    await requestConnection(ada, ben);
 
-    expect(await list(ben, 'incoming')).toHaveLength(1);
+    expect(await listConnections(ben, 'incoming')).toHaveLength(1);
   },
 );
 
@@ -157,39 +169,39 @@ test('removeRelations keeps the cooldown of a decline', async () => {
   await createDeclinedRequest();
   await removeRelations(server.context, ada.id, ben.id);
 
-  await request(ada, ben);
+  await requestConnection(ada, ben);
 
-  expect(await list(ben, 'incoming')).toEqual([]);
+  expect(await listConnections(ben, 'incoming')).toEqual([]);
 });
 
 test('requestConnection by the user who declined accepts the standing request', async () => {
   await createDeclinedRequest();
 
-  expect((await request(ben, ada)).body.status).toBe('accepted');
+  expect((await requestConnection(ben, ada)).body.status).toBe('accepted');
 });
 
 test('requestConnection by the user who declined is a new request after a withdrawal', async () => {
-  await change(ada, await createDeclinedRequest(), 'withdraw');
+  await changeConnection(ada, await createDeclinedRequest(), 'withdraw');
 
-  await request(ben, ada);
+  await requestConnection(ben, ada);
 
-  expect(await list(ada, 'incoming')).toHaveLength(1);
+  expect(await listConnections(ada, 'incoming')).toHaveLength(1);
 });
 
-test('removeConnection disconnects a pair for a member and not for a stranger', async () => {
+test('removeConnection disconnects a pair for a member and not for an unrelated user', async () => {
   const path = `/connections/${await createConnection(server.context, ada, ben)}`;
 
   await server.as(await createUser(server.context)).delete(path);
-  expect(await list(ada, 'accepted')).toHaveLength(1);
+  expect(await listConnections(ada, 'accepted')).toHaveLength(1);
 
   await server.as(ben).delete(path);
-  expect(await list(ada, 'accepted')).toEqual([]);
+  expect(await listConnections(ada, 'accepted')).toEqual([]);
 });
 
 test('getNetworkCounts leaves out a suspended user', async () => {
   await createConnection(server.context, await createUser(server.context), ben);
-  await request(await createUser(server.context), ben);
-  await request(ada, ben);
+  await requestConnection(await createUser(server.context), ben);
+  await requestConnection(ada, ben);
   await server.context.db
     .update(users)
     .set({ suspendedAt: new Date() })

@@ -12,11 +12,11 @@ beforeEach(async () => {
   ben = await createUser(server.context);
 });
 
-const follow = (follower, followee) => server.as(follower).put(`/users/${followee.id}/follow`);
+const followUser = (follower, followee) => server.as(follower).put(`/users/${followee.id}/follow`);
 const getProfile = async (viewer, user) => (await server.as(viewer).get(`/users/${user.id}`)).body;
 
 test('followUser counts one follower when both users send it five times at once', async () => {
-  await Promise.all([1, 2, 3, 4, 5].flatMap(() => [follow(ada, ben), follow(ben, ada)]));
+  await Promise.all([1, 2, 3, 4, 5].flatMap(() => [followUser(ada, ben), followUser(ben, ada)]));
 
   expect(await getProfile(ada, ben)).toMatchObject({
     followerCount: 1,
@@ -26,7 +26,7 @@ test('followUser counts one follower when both users send it five times at once'
 });
 
 test('unfollowUser lowers the count once when it is repeated', async () => {
-  await follow(ada, ben);
+  await followUser(ada, ben);
 
   await Promise.all([1, 2].map(() => server.as(ada).delete(`/users/${ben.id}/follow`)));
 
@@ -34,21 +34,21 @@ test('unfollowUser lowers the count once when it is repeated', async () => {
 });
 
 test('followUser returns 403 for oneself', async () => {
-  expect((await follow(ada, ada)).status).toBe(403);
+  expect((await followUser(ada, ada)).status).toBe(403);
 });
 
 test('followUser returns 404 across a block', async () => {
   await createBlock(server.context, ben, ada);
 
-  expect((await follow(ada, ben)).status).toBe(404);
+  expect((await followUser(ada, ben)).status).toBe(404);
 });
 
 test('listFollowers pages newest first and says whom the viewer follows back', async () => {
   const cleo = await createUser(server.context);
-  await follow(ben, ada);
+  await followUser(ben, ada);
   server.clock.advance(1000);
-  await follow(cleo, ada);
-  await follow(ada, ben);
+  await followUser(cleo, ada);
+  await followUser(ada, ben);
 
   const firstPage = (await server.as(ada).get('/me/followers?limit=1')).body;
   const secondPage = (await server.as(ada).get(`/me/followers?cursor=${firstPage.nextCursor}`))
@@ -59,8 +59,8 @@ test('listFollowers pages newest first and says whom the viewer follows back', a
 });
 
 test('removeRelations ends both follows and the connection', async () => {
-  await follow(ada, ben);
-  await follow(ben, ada);
+  await followUser(ada, ben);
+  await followUser(ben, ada);
   await createConnection(server.context, ada, ben);
 
   await removeRelations(server.context, ben.id, ada.id);

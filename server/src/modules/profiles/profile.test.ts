@@ -141,7 +141,7 @@ test('getProfile lists the tags that the viewer shares', async () => {
 });
 
 test('getProfile allows editing for oneself and messaging only for a connection', async () => {
-  const [user, stranger, contact] = await Promise.all(
+  const [user, unrelatedUser, contact] = await Promise.all(
     [1, 2, 3].map(() => createUser(server.context)),
   );
   await createConnection(server.context, contact, user);
@@ -149,7 +149,13 @@ test('getProfile allows editing for oneself and messaging only for a connection'
     (await server.as(viewer).get(`/users/${user.id}`)).body.allowedActions;
 
   expect(await getActions(user)).toEqual(['edit']);
-  expect(await getActions(stranger)).toEqual(['follow', 'connect', 'invite', 'report', 'block']);
+  expect(await getActions(unrelatedUser)).toEqual([
+    'follow',
+    'connect',
+    'invite',
+    'report',
+    'block',
+  ]);
   expect(await getActions(contact)).toEqual(['follow', 'message', 'invite', 'report', 'block']);
 });
 

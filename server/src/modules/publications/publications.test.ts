@@ -12,8 +12,8 @@ beforeEach(async () => {
   api = server.as(author);
 });
 
-function buildItems(count: number, prefix = 'Study') {
-  return Array.from({ length: count }, (_, index) => ({
+function buildItems(itemCount: number, prefix = 'Study') {
+  return Array.from({ length: itemCount }, (_, index) => ({
     title: `${prefix} ${index} ${'of tidal mixing '.repeat(10)}`,
     year: 2000 + (index % 3),
   }));
@@ -80,9 +80,11 @@ test('updatePublication changes only the given properties', async () => {
 
 test('updatePublication returns 404 for another user’s publication', async () => {
   const { body } = await api.post('/me/publications', TIDES);
-  const stranger = server.as(await createUser(server.context));
+  const unrelatedUser = server.as(await createUser(server.context));
 
-  expect((await stranger.patch(`/me/publications/${body.id}`, { year: 1999 })).status).toBe(404);
+  expect((await unrelatedUser.patch(`/me/publications/${body.id}`, { year: 1999 })).status).toBe(
+    404,
+  );
 });
 
 test('deletePublication removes only the viewer’s own publication', async () => {

@@ -5,10 +5,12 @@ import { setUpTestServer } from '../../../test/testServer.ts';
 import { notifications } from '../../db/schema/index.ts';
 
 const server = setUpTestServer();
-let owner, asker, stranger, task;
+let owner, asker, unrelatedUser, task;
 
 beforeEach(async () => {
-  [owner, asker, stranger] = await Promise.all([1, 2, 3].map(() => createUser(server.context)));
+  [owner, asker, unrelatedUser] = await Promise.all(
+    [1, 2, 3].map(() => createUser(server.context)),
+  );
   task = await createTask(server.context, owner);
 });
 
@@ -33,13 +35,15 @@ test('listQuestions shows an unanswered question to its asker and the owner only
   expect((await listQuestions(owner)).items).toMatchObject([
     { allowedActions: ['answer', 'delete', 'report'] },
   ]);
-  expect((await listQuestions(stranger)).items).toEqual([]);
+  expect((await listQuestions(unrelatedUser)).items).toEqual([]);
 });
 
 test('answerQuestion shows the question to everyone', async () => {
   await answerQuestion((await askQuestion()).body);
 
-  expect((await listQuestions(stranger)).items).toMatchObject([{ answer: 'Two of them are.' }]);
+  expect((await listQuestions(unrelatedUser)).items).toMatchObject([
+    { answer: 'Two of them are.' },
+  ]);
 });
 
 test('askQuestion and answerQuestion each notify the other party once', async () => {
@@ -68,7 +72,10 @@ test('askQuestion returns 409 until the previous question is answered', async ()
 test('askQuestion returns 409 when the task is closed', async () => {
   const closedTask = await createTask(server.context, owner, { status: 'closed' });
 
-  expect((await askQuestion(asker, closedTask.id)).body.code).toBe('task_not_open');
+  expect(await askQuestion(asker, closedTask.id)).toMatchObject({
+    status: 409,
+    body: { code: 'task_not_open' },
+  });
 });
 
 test('askQuestion returns 429 on the 21st question of a day', async () => {
@@ -76,9 +83,9 @@ test('askQuestion returns 429 on the 21st question of a day', async () => {
     await server.as(asker).delete(`/questions/${(await askQuestion()).body.id}`);
   }
 
-  expect((await askQuestion()).body).toMatchObject({
-    code: 'rate_limited',
-    message: expect.stringContaining('20'),
+  expect(await askQuestion()).toMatchObject({
+    status: 429,
+    body: { code: 'rate_limited', message: expect.stringContaining('20') },
   });
 });
 
@@ -116,7 +123,7 @@ test('deleteQuestion tells the owner’s devices to refetch the task and the not
 
 test('listQuestions leaves out a question whose asker the viewer has blocked', async () => {
   await answerQuestion((await askQuestion()).body);
-  await createBlock(server.context, stranger, asker);
+  await createBlock(server.context, unrelatedUser, asker);
 
-  expect((await listQuestions(stranger)).items).toEqual([]);
+  expect((await listQuestions(unrelatedUser)).items).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import type { ApiResponse } from '../../../test/apiClient.ts';
 import { createBlock, createTask, createUser, type TestUser } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
@@ -35,7 +35,7 @@ async function listMemberIds(): Promise<string[]> {
 }
 
 describe('POST /tasks/{id}/similar', () => {
-  it('counts a repeated tap once', async () => {
+  test('counts a repeated tap once', async () => {
     await setTap(first);
 
     expect((await setTap(first)).body).toEqual({
@@ -45,7 +45,7 @@ describe('POST /tasks/{id}/similar', () => {
     });
   });
 
-  it('opens one conversation and notifies both when a second user taps', async () => {
+  test('opens one conversation and notifies both when a second user taps', async () => {
     await setTap(first);
 
     const { conversationId } = (await setTap(second)).body as { conversationId: string };
@@ -64,7 +64,7 @@ describe('POST /tasks/{id}/similar', () => {
     );
   });
 
-  it('counts 11 and opens five disjoint conversations for eleven simultaneous tappers', async () => {
+  test('counts 11 and opens five disjoint conversations for eleven simultaneous tappers', async () => {
     const tappers = await Promise.all(Array.from({ length: 11 }, () => createUser(server.context)));
 
     await Promise.all(tappers.map((tapper) => setTap(tapper)));
@@ -74,7 +74,7 @@ describe('POST /tasks/{id}/similar', () => {
     expect(new Set(await listMemberIds()).size).toBe(10);
   });
 
-  it('lowers the count and keeps the conversation when a matched user untaps', async () => {
+  test('lowers the count and keeps the conversation when a matched user untaps', async () => {
     await setTap(first);
     const { conversationId } = (await setTap(second)).body as { conversationId: string };
 
@@ -85,7 +85,7 @@ describe('POST /tasks/{id}/similar', () => {
     });
   });
 
-  it('does not match a user again after they untap and tap', async () => {
+  test('does not match a user again after they untap and tap', async () => {
     await setTap(first);
     await setTap(second);
     await setTap(await createUser(server.context));
@@ -96,21 +96,21 @@ describe('POST /tasks/{id}/similar', () => {
     expect(await listMemberIds()).toEqual([first.id, second.id].sort());
   });
 
-  it('skips a user who has untapped', async () => {
+  test('skips a user who has untapped', async () => {
     await setTap(first);
     await setTap(first, false);
 
     expect((await setTap(second)).body).toMatchObject({ similarCount: 1, conversationId: null });
   });
 
-  it('skips a suspended user', async () => {
+  test('skips a suspended user', async () => {
     await setTap(first);
     await updateUser(server.context, first, { suspendedAt: server.clock.now() });
 
     expect((await setTap(second)).body.conversationId).toBeNull();
   });
 
-  it('skips a blocked pair and matches the next tapper with the earlier of them', async () => {
+  test('skips a blocked pair and matches the next tapper with the earlier of them', async () => {
     const third = await createUser(server.context);
     await createBlock(server.context, first, second);
     await setTap(first);
@@ -121,11 +121,11 @@ describe('POST /tasks/{id}/similar', () => {
     expect(await listMemberIds()).toEqual([first.id, third.id].sort());
   });
 
-  it('returns 403 to the owner', async () => {
+  test('returns 403 to the owner', async () => {
     expect((await setTap(owner)).status).toBe(403);
   });
 
-  it.each([
+  test.each([
     [409, { status: 'closed' as const }],
     [404, { hiddenAt: new Date() }],
   ])('returns %i for a tap on a task with %o', async (status, changes) => {
@@ -134,7 +134,7 @@ describe('POST /tasks/{id}/similar', () => {
     expect((await setTap(first)).status).toBe(status);
   });
 
-  it.each([{ status: 'closed' as const }, { hiddenAt: new Date() }])(
+  test.each([{ status: 'closed' as const }, { hiddenAt: new Date() }])(
     'accepts untapping, also when repeated, on a task with %o',
     async (changes) => {
       await setTap(first);
@@ -145,7 +145,7 @@ describe('POST /tasks/{id}/similar', () => {
     },
   );
 
-  it('returns 404 for untapping a hidden task that the user never tapped', async () => {
+  test('returns 404 for untapping a hidden task that the user never tapped', async () => {
     await server.context.db.update(tasks).set({ hiddenAt: new Date() });
 
     expect((await setTap(first, false)).status).toBe(404);

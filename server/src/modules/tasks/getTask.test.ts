@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import {
   createBlock,
   createCollaboration,
@@ -25,7 +25,7 @@ async function readTask(user: TestUser, task: { id: string }): Promise<Task> {
 }
 
 describe('GET /tasks/{id}', () => {
-  it('lists the tags that the viewer shares', async () => {
+  test('lists the tags that the viewer shares', async () => {
     const task = await createTask(server.context, owner, {
       fields: ['History', 'Materials chemistry'],
       techniques: ['Rietveld refinement', 'X-ray diffraction'],
@@ -37,7 +37,7 @@ describe('GET /tasks/{id}', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['open', ['invite', 'edit', 'close'], ['propose', 'tap', 'ask', 'save', 'report']],
     ['in_progress', [], ['save', 'report']],
     ['completed', [], ['save', 'report']],
@@ -49,7 +49,7 @@ describe('GET /tasks/{id}', () => {
     expect((await readTask(visitor, task)).allowedActions).toEqual(expected[1]);
   });
 
-  it.each([
+  test.each([
     [{ status: 'pending' }, false],
     [{ status: 'withdrawn' }, true],
     [{ status: 'declined', declineCause: 'other_accepted' }, true],
@@ -61,7 +61,7 @@ describe('GET /tasks/{id}', () => {
     expect((await readTask(visitor, task)).allowedActions.includes('propose')).toBe(expected);
   });
 
-  it('returns a proposal to its author only', async () => {
+  test('returns a proposal to its author only', async () => {
     const task = await createTask(server.context, owner);
     const { id } = await createProposal(server.context, task, visitor);
 
@@ -75,7 +75,7 @@ describe('GET /tasks/{id}', () => {
     });
   });
 
-  it('returns the viewer’s own similar-idea state', async () => {
+  test('returns the viewer’s own similar-idea state', async () => {
     const task = await createTask(server.context, owner);
     await server.context.db
       .insert(similarIdeaTaps)
@@ -85,7 +85,7 @@ describe('GET /tasks/{id}', () => {
     expect((await readTask(owner, task)).similarIdea.active).toBe(false);
   });
 
-  it('returns collaborationId to the two members only', async () => {
+  test('returns collaborationId to the two members only', async () => {
     const task = await createTask(server.context, owner);
     const { id } = await createCollaboration(server.context, task, visitor);
 
@@ -94,7 +94,7 @@ describe('GET /tasks/{id}', () => {
     expect((await readTask(await createUser(server.context), task)).collaborationId).toBeNull();
   });
 
-  it('returns a hidden task to its owner only, with the reason', async () => {
+  test('returns a hidden task to its owner only, with the reason', async () => {
     const hidden = { hiddenAt: new Date(), hiddenReason: 'Sells authorship' };
     const task = await createTask(server.context, owner, hidden);
 
@@ -105,7 +105,7 @@ describe('GET /tasks/{id}', () => {
     expect((await server.as(visitor).get(`/tasks/${task.id}`)).status).toBe(404);
   });
 
-  it('returns 404 when the owner blocked the viewer', async () => {
+  test('returns 404 when the owner blocked the viewer', async () => {
     const task = await createTask(server.context, owner);
     await createBlock(server.context, owner, visitor);
 

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createTask, createUser, type TestUser } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { notifications, tasks, type TaskRow } from '../../db/schema/index.ts';
@@ -23,7 +23,7 @@ async function getTaskStatus(): Promise<string> {
 }
 
 describe('remindOverdueTaskOwners', () => {
-  it('reminds the owner once when it runs concurrently and repeatedly', async () => {
+  test('reminds the owner once when it runs concurrently and repeatedly', async () => {
     await Promise.all([1, 2].map(() => remindOverdueTaskOwners(server.context)));
     await remindOverdueTaskOwners(server.context);
 
@@ -32,7 +32,7 @@ describe('remindOverdueTaskOwners', () => {
     ]);
   });
 
-  it('sends nothing while the due date is still today in some time zone', async () => {
+  test('sends nothing while the due date is still today in some time zone', async () => {
     server.clock.advance(-1);
 
     await remindOverdueTaskOwners(server.context);
@@ -40,7 +40,7 @@ describe('remindOverdueTaskOwners', () => {
     expect(await server.context.db.$count(notifications)).toBe(0);
   });
 
-  it('sends nothing when the task is in progress', async () => {
+  test('sends nothing when the task is in progress', async () => {
     await server.context.db.update(tasks).set({ status: 'in_progress' });
 
     await remindOverdueTaskOwners(server.context);
@@ -52,7 +52,7 @@ describe('remindOverdueTaskOwners', () => {
 describe('closeExpiredTasks', () => {
   beforeEach(() => remindOverdueTaskOwners(server.context));
 
-  it('closes the task with notice 14 days after the reminder', async () => {
+  test('closes the task with notice 14 days after the reminder', async () => {
     server.clock.advance(14 * DAY_MS);
 
     await closeExpiredTasks(server.context);
@@ -63,7 +63,7 @@ describe('closeExpiredTasks', () => {
     );
   });
 
-  it('leaves the task open before 14 days have passed', async () => {
+  test('leaves the task open before 14 days have passed', async () => {
     server.clock.advance(14 * DAY_MS - 1);
 
     await closeExpiredTasks(server.context);
@@ -71,7 +71,7 @@ describe('closeExpiredTasks', () => {
     expect(await getTaskStatus()).toBe('open');
   });
 
-  it.each([
+  test.each([
     [{ dueDate: '2030-03-20' }, 'open'],
     [{ title: 'A new title' }, 'closed'],
   ])('after the edit %o leaves the task %s', async (changes, expectedStatus) => {

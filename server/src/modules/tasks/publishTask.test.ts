@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createApiClient } from '../../../test/apiClient.ts';
 import { createTask, createUser } from '../../../test/factories.ts';
 import { startProductionProcess } from '../../../test/productionProcess.ts';
@@ -18,7 +18,7 @@ const REQUEST = {
 };
 
 describe('POST /tasks', () => {
-  it('creates an open task with its context', async () => {
+  test('creates an open task with its context', async () => {
     const owner = await createUser(server.context);
     const request = { ...REQUEST, openTo: ['coauthorship'], workMode: 'remote', country: 'SE' };
 
@@ -28,7 +28,7 @@ describe('POST /tasks', () => {
     expect(body).toMatchObject({ ...request, status: 'open', ownerId: owner.id, proposalCount: 0 });
   });
 
-  it('resolves spellings of one technique to one label', async () => {
+  test('resolves spellings of one technique to one label', async () => {
     const owner = await createUser(server.context);
     const techniques = ['xrd', 'PXRD', 'X-Ray Diffraction'];
 
@@ -37,7 +37,7 @@ describe('POST /tasks', () => {
     expect(body.techniques).toEqual(['X-ray diffraction']);
   });
 
-  it.each([
+  test.each([
     ['title', 'has 4 characters after trimming', { title: ' abcd ' }],
     ['title', 'has 121 characters', { title: 'a'.repeat(121) }],
     ['type', 'is unknown', { type: 'gardening' }],
@@ -61,7 +61,7 @@ describe('POST /tasks', () => {
     expect(Object.keys(body.fieldErrors)).toEqual([property]);
   });
 
-  it.each([
+  test.each([
     ['2099-03-02T11:59:59Z', 201],
     ['2099-03-02T12:00:00Z', 422],
   ])('at %s answers a start date of 1 March with %i', async (now, expectedStatus) => {
@@ -71,7 +71,7 @@ describe('POST /tasks', () => {
     expect((await server.as(owner).post('/tasks', REQUEST)).status).toBe(expectedStatus);
   });
 
-  it('creates one task when requests share an Idempotency-Key', async () => {
+  test('creates one task when requests share an Idempotency-Key', async () => {
     const client = server.as(await createUser(server.context));
 
     const responses = await Promise.all(
@@ -82,7 +82,7 @@ describe('POST /tasks', () => {
     expect(await server.context.db.$count(tasks)).toBe(1);
   });
 
-  it('returns 429 for the 31st task of a day', async () => {
+  test('returns 429 for the 31st task of a day', async () => {
     const client = server.as(await createUser(server.context));
     await Promise.all(Array.from({ length: 30 }, () => client.post('/tasks', REQUEST)));
 
@@ -90,14 +90,14 @@ describe('POST /tasks', () => {
     expect(await server.context.db.$count(tasks)).toBe(30);
   });
 
-  it('returns 403 when the profile is incomplete', async () => {
+  test('returns 403 when the profile is incomplete', async () => {
     const owner = await createUser(server.context, { profileCompletedAt: null });
 
     expect((await server.as(owner).post('/tasks', REQUEST)).status).toBe(403);
   });
 });
 
-it('GET /tasks/{id} returns the stored date when the server runs in Europe/Berlin', async () => {
+test('GET /tasks/{id} returns the stored date when the server runs in Europe/Berlin', async () => {
   const owner = await createUser(server.context);
   const dates = { startDate: '2027-03-01', dueDate: '2027-03-15' };
   const task = await createTask(server.context, owner, dates);

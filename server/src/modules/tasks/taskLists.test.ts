@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import {
   createBlock,
   createProposal,
@@ -28,7 +28,7 @@ async function listTitles(user: TestUser, path: string, query = ''): Promise<str
 }
 
 describe('GET /me/tasks', () => {
-  it('orders tasks that need the owner before open, running and finished ones', async () => {
+  test('orders tasks that need the owner before open, running and finished ones', async () => {
     const proposedTask = await createTask(server.context, owner, { title: 'proposed' });
     await createProposal(server.context, proposedTask, visitor);
     for (const columns of [
@@ -51,7 +51,7 @@ describe('GET /me/tasks', () => {
     ]);
   });
 
-  it('counts only the proposals and questions that the owner can read', async () => {
+  test('counts only the proposals and questions that the owner can read', async () => {
     const task = await createTask(server.context, owner);
     const suspendedUser = await createUser(server.context, { suspendedAt: new Date() });
     for (const user of [visitor, suspendedUser]) {
@@ -68,7 +68,7 @@ describe('GET /me/tasks', () => {
 });
 
 describe('GET /users/{id}/tasks', () => {
-  it('lists open tasks that are not hidden, newest first', async () => {
+  test('lists open tasks that are not hidden, newest first', async () => {
     await createTask(server.context, owner, { title: 'older', createdAt: new Date(0) });
     await createTask(server.context, owner, { title: 'newer' });
     await createTask(server.context, owner, { status: 'closed' });
@@ -77,7 +77,7 @@ describe('GET /users/{id}/tasks', () => {
     expect(await listTitles(visitor, `/users/${owner.id}/tasks`)).toEqual(['newer', 'older']);
   });
 
-  it('returns 404 when the user blocked the viewer', async () => {
+  test('returns 404 when the user blocked the viewer', async () => {
     await createBlock(server.context, owner, visitor);
 
     expect((await server.as(visitor).get(`/users/${owner.id}/tasks`)).status).toBe(404);
@@ -85,7 +85,7 @@ describe('GET /users/{id}/tasks', () => {
 });
 
 describe('/me/saved-tasks', () => {
-  it('GET lists each saved task once, last saved first', async () => {
+  test('GET lists each saved task once, last saved first', async () => {
     const firstTask = await createTask(server.context, owner, { title: 'first' });
     const secondTask = await createTask(server.context, owner, { title: 'second' });
     for (const task of [secondTask, firstTask, firstTask]) {
@@ -97,7 +97,7 @@ describe('/me/saved-tasks', () => {
     expect(await listTitles(owner, '/me/saved-tasks')).toEqual([]);
   });
 
-  it('GET omits a task when its owner is blocked', async () => {
+  test('GET omits a task when its owner is blocked', async () => {
     const task = await createTask(server.context, owner);
     await server.as(visitor).put(`/me/saved-tasks/${task.id}`);
     await createBlock(server.context, visitor, owner);
@@ -105,7 +105,7 @@ describe('/me/saved-tasks', () => {
     expect(await listTitles(visitor, '/me/saved-tasks')).toEqual([]);
   });
 
-  it('PUT and DELETE set isSaved on the task', async () => {
+  test('PUT and DELETE set isSaved on the task', async () => {
     const task = await createTask(server.context, owner);
     const client = server.as(visitor);
 
@@ -115,7 +115,7 @@ describe('/me/saved-tasks', () => {
     expect((await client.get(`/tasks/${task.id}`)).body.isSaved).toBe(false);
   });
 
-  it('PUT returns 404 when the task is hidden', async () => {
+  test('PUT returns 404 when the task is hidden', async () => {
     const task = await createTask(server.context, owner, { hiddenAt: new Date() });
 
     expect((await server.as(visitor).put(`/me/saved-tasks/${task.id}`)).status).toBe(404);

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import {
   createProposal,
   createTask,
@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 describe('PATCH /tasks/{id}', () => {
-  it('changes only the given properties', async () => {
+  test('changes only the given properties', async () => {
     const task = await createTask(server.context, owner, {
       techniques: ['X-ray diffraction'],
       country: 'SE',
@@ -40,7 +40,7 @@ describe('PATCH /tasks/{id}', () => {
     });
   });
 
-  it('notifies pending proposers once when the request is repeated', async () => {
+  test('notifies pending proposers once when the request is repeated', async () => {
     const task = await createTask(server.context, owner);
     await createProposal(server.context, task, proposer);
     await createProposal(server.context, task, await createUser(server.context), {
@@ -55,7 +55,7 @@ describe('PATCH /tasks/{id}', () => {
     ]);
   });
 
-  it('leaves a sent proposal unchanged', async () => {
+  test('leaves a sent proposal unchanged', async () => {
     const task = await createTask(server.context, owner);
     const proposal = await createProposal(server.context, task, proposer);
 
@@ -64,7 +64,7 @@ describe('PATCH /tasks/{id}', () => {
     expect(await server.context.db.select().from(proposals)).toEqual([proposal]);
   });
 
-  it('accepts past dates that are unchanged', async () => {
+  test('accepts past dates that are unchanged', async () => {
     const task = await createTask(server.context, owner, PAST_TIMELINE);
 
     const { status } = await server
@@ -74,28 +74,31 @@ describe('PATCH /tasks/{id}', () => {
     expect(status).toBe(200);
   });
 
-  it.each(['startDate', 'dueDate'])('returns 422 when %s moves to a past date', async (name) => {
+  test.each(['startDate', 'dueDate'])('returns 422 when %s moves to a past date', async (name) => {
     const task = await createTask(server.context, owner, PAST_TIMELINE);
 
-    const { body } = await server.as(owner).patch(`/tasks/${task.id}`, { [name]: '2020-01-15' });
+    const { status, body } = await server
+      .as(owner)
+      .patch(`/tasks/${task.id}`, { [name]: '2020-01-15' });
 
+    expect(status).toBe(422);
     expect(Object.keys(body.fieldErrors)).toEqual([name]);
   });
 
-  it('returns 422 when startDate moves after the stored dueDate', async () => {
+  test('returns 422 when startDate moves after the stored dueDate', async () => {
     const task = await createTask(server.context, owner);
     const startDate = getFutureDate(server.context, 100);
 
     expect((await server.as(owner).patch(`/tasks/${task.id}`, { startDate })).status).toBe(422);
   });
 
-  it('returns 403 when the viewer is not the owner', async () => {
+  test('returns 403 when the viewer is not the owner', async () => {
     const task = await createTask(server.context, owner);
 
     expect((await server.as(proposer).patch(`/tasks/${task.id}`, {})).status).toBe(403);
   });
 
-  it.each(['in_progress', 'completed', 'closed'] as const)(
+  test.each(['in_progress', 'completed', 'closed'] as const)(
     'returns 409 when the status is %s',
     async (status) => {
       const task = await createTask(server.context, owner, { status });
@@ -109,7 +112,7 @@ describe('PATCH /tasks/{id}', () => {
 });
 
 describe('POST /tasks/{id}/close', () => {
-  it('declines pending proposals and notifies their authors', async () => {
+  test('declines pending proposals and notifies their authors', async () => {
     const task = await createTask(server.context, owner);
     await createProposal(server.context, task, proposer);
 
@@ -124,7 +127,7 @@ describe('POST /tasks/{id}/close', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['closed', 200],
     ['in_progress', 409],
   ] as const)('answers a task that is %s with %i', async (status, expectedStatus) => {
@@ -133,9 +136,12 @@ describe('POST /tasks/{id}/close', () => {
     expect((await server.as(owner).post(`/tasks/${task.id}/close`)).status).toBe(expectedStatus);
   });
 
-  it.each(['open', 'closed'] as const)('returns 403 for another user’s %s task', async (status) => {
-    const task = await createTask(server.context, owner, { status });
+  test.each(['open', 'closed'] as const)(
+    'returns 403 for another user’s %s task',
+    async (status) => {
+      const task = await createTask(server.context, owner, { status });
 
-    expect((await server.as(proposer).post(`/tasks/${task.id}/close`)).status).toBe(403);
-  });
+      expect((await server.as(proposer).post(`/tasks/${task.id}/close`)).status).toBe(403);
+    },
+  );
 });

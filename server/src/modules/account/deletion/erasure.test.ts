@@ -21,12 +21,12 @@ async function findColumnsContaining(texts: string[]): Promise<Record<string, st
       `select '${name}.' || entry.key as name, entry.value from ${name} record, jsonb_each_text(to_jsonb(record)) entry`,
   );
   // A bytea value is rendered in hexadecimal.
-  const { rows } = await db.execute<{ needle: string; names: string[] }>(sql`
-    select needle, array_agg(distinct name order by name) as names
-    from (${sql.raw(cells.join(' union all '))}) cell, unnest(${sql.param(texts)}::text[]) needle
-    where strpos(lower(value), needle) > 0 or strpos(value, encode(needle::bytea, 'hex')) > 0
-    group by needle`);
-  return Object.fromEntries(rows.map((row) => [row.needle, row.names]));
+  const { rows } = await db.execute<{ text: string; names: string[] }>(sql`
+    select search_text as text, array_agg(distinct name order by name) as names
+    from (${sql.raw(cells.join(' union all '))}) cell, unnest(${sql.param(texts)}::text[]) search_text
+    where strpos(lower(value), search_text) > 0 or strpos(value, encode(search_text::bytea, 'hex')) > 0
+    group by search_text`);
+  return Object.fromEntries(rows.map((row) => [row.text, row.names]));
 }
 
 test('findColumnsContaining finds every marker, in search tables too, before the deletion', async () => {

@@ -90,7 +90,7 @@ function normalizeOutput(value: unknown, ids: string[]): string {
 
 /**
  * On an empty database, completes a collaboration, submits `review`, edits it and lets 13 days pass.
- * Returns all that its subject, a stranger and a moderator could read in that time.
+ * Returns all that its subject, an unrelated user and a moderator could read in that time.
  */
 async function observeUnreleasedReview(review: NewReview): Promise<Observation> {
   await clearDatabase(server.context);
@@ -98,12 +98,12 @@ async function observeUnreleasedReview(review: NewReview): Promise<Observation> 
   server.clock.freeze('2027-03-01T10:00:00Z');
   const author = await createNextUser('Lena Brandt');
   const subject = await createNextUser('Kwame Asante');
-  const stranger = await createNextUser('Stranger');
+  const unrelatedUser = await createNextUser('Unrelated user');
   const moderator = await createNextUser('Staff', true);
   const task = await createTask(server.context, author);
   const collaboration = await createCollaboration(server.context, task, subject);
   const path = `/collaborations/${collaboration.id}`;
-  const observers = [subject, stranger, moderator];
+  const observers = [subject, unrelatedUser, moderator];
   const frameReaders = await Promise.all(observers.map(recordFrames));
 
   await server.as(subject).post(`${path}/confirm`);

@@ -75,9 +75,9 @@ test('submitReview returns the same review when the Idempotency-Key is repeated'
 
 test('submitReview returns 404 when the viewer is not a member', async () => {
   const { path } = await createCompletedCollaboration(server.context);
-  const stranger = await createUser(server.context);
+  const unrelatedUser = await createUser(server.context);
 
-  expect((await server.as(stranger).post(`${path}/reviews`, REVIEW_INPUT)).status).toBe(404);
+  expect((await server.as(unrelatedUser).post(`${path}/reviews`, REVIEW_INPUT)).status).toBe(404);
 });
 
 test.each([
