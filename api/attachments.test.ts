@@ -1,13 +1,15 @@
+import { setUpSession } from '@/test/session';
+
 import { uploadAttachment } from './attachments';
 
 test('uploadAttachment opens no request when the upload was cancelled beforehand', async () => {
+  await setUpSession();
   const createRequest = jest.fn();
   Object.assign(globalThis, { XMLHttpRequest: createRequest });
   const controller = new AbortController();
   controller.abort();
 
   const upload = uploadAttachment({
-    apiUrl: 'https://api.example.org',
     conversationId: 'conversation-1',
     file: { name: 'scan.csv', mimeType: 'text/csv', bytes: new Uint8Array(1) },
     idempotencyKey: 'client-1',

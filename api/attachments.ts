@@ -1,16 +1,15 @@
-import type { FileContent } from '@/services';
-import { useSessionStore } from '@/stores/session';
+import { useServices, type FileContent } from '@/services';
 
-import { createConnectionError, createResponseError } from './errors';
-import { buildRelativeUrl } from './transport';
+import { seedQueryData } from './cache/updates';
+import { client, readData } from './client';
 import type { Schemas } from './types';
+import { createUploadOptions, type UploadControls } from './upload';
 import type { Query } from './useCachedRequest';
 import { usePagedList, type PagedList } from './usePagedList';
 import { useQuery } from './useQuery';
+import { useWrite, type Write } from './useWrite';
 
 type Attachment = Schemas['Attachment'];
-
-const UPLOAD_TIMEOUT_MS = 300_000;
 
 export function useAttachment(id: string): Query<Attachment> {
   return useQuery('/attachments/{id}', { path: { id } });
@@ -20,49 +19,61 @@ export function useConversationFiles(conversationId: string): PagedList<Attachme
   return usePagedList('/conversations/{id}/attachments', { path: { id: conversationId } });
 }
 
-interface UploadRequest {
-  apiUrl: string;
+export function seedAttachment(attachment: Attachment): void {
+  seedQueryData('/attachments/{id}', { path: { id: attachment.id } }, attachment);
+}
+
+interface AttachmentUpload extends UploadControls {
   conversationId: string;
   file: FileContent;
   idempotencyKey: string;
-  signal: AbortSignal;
-  onProgress(fraction: number): void;
 }
 
-/** Rejects with an `ApiError`. It uses XMLHttpRequest because fetch reports no upload progress. */
 export function uploadAttachment({
-  apiUrl,
   conversationId,
   file,
   idempotencyKey,
-  signal,
-  onProgress,
-}: UploadRequest): Promise<Attachment> {
-  const relativeUrl = buildRelativeUrl('/conversations/{id}/attachments', {
-    path: { id: conversationId },
-    query: { fileName: file.name, mediaType: file.mimeType },
-  });
-  return new Promise((resolve, reject) => {
-    if (signal.aborted) {
-      reject(createConnectionError('network_error'));
-      return;
-    }
-    const request = new XMLHttpRequest();
-    request.open('POST', apiUrl + relativeUrl);
-    request.responseType = 'json';
-    request.timeout = UPLOAD_TIMEOUT_MS;
-    request.setRequestHeader('Authorization', `Bearer ${useSessionStore.getState().token}`);
-    request.setRequestHeader('Content-Type', 'application/octet-stream');
-    request.setRequestHeader('Idempotency-Key', idempotencyKey);
-    request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
-    request.onload = () => {
-      const { status, response } = request;
-      if (status === 201) resolve(response);
-      else reject(createResponseError(new Response(null, { status }), response));
-    };
-    request.ontimeout = () => reject(createConnectionError('timeout'));
-    request.onerror = request.onabort = () => reject(createConnectionError('network_error'));
-    signal.addEventListener('abort', () => request.abort());
-    request.send(file.bytes);
-  });
+  ...controls
+}: AttachmentUpload): Promise<Attachment> {
+  return readData(
+    client.POST('/conversations/{id}/attachments', {
+      params: {
+        path: { id: conversationId },
+        query: { fileName: file.name, mediaType: file.mimeType },
+        header: { 'idempotency-key': idempotencyKey },
+      },
+      ...createUploadOptions(file.bytes, controls),
+    }),
+  );
+}
+
+/** Opens the share sheet with the content that `download` fetches for an attachment. */
+export function useShareDownload(
+  download: (id: string) => Promise<ArrayBuffer>,
+): Write<Attachment> {
+  const { sharing } = useServices();
+  return useWrite(
+    async ({ id, fileName, mediaType }: Attachment) => {
+      const bytes = new Uint8Array(await download(id));
+      return { data: await sharing.shareFile({ name: fileName, mimeType: mediaType, bytes }) };
+    },
+    { changes: [] },
+  );
+}
+
+export function useShareAttachment(): Write<Attachment> {
+  return useShareDownload((id) =>
+    readData(
+      client.GET('/attachments/{id}/content', { params: { path: { id } }, parseAs: 'arrayBuffer' }),
+    ),
+  );
+}
+
+export function useDeleteAttachment(): Write<string> {
+  return useWrite(
+    (id: string) => client.DELETE('/attachments/{id}', { params: { path: { id } } }),
+    {
+      changes: ['conversation'],
+    },
+  );
 }

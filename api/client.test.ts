@@ -3,33 +3,32 @@ import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi
 import { createMe } from '@/test/fixtures/users';
 import { setUpSession, TEST_TOKEN } from '@/test/session';
 
-import { api } from './client';
+import { client, REQUEST_TIMEOUT_MS } from './client';
 import { startSession } from './session';
-import { REQUEST_TIMEOUT_MS } from './transport';
 
 const body = { email: 'ada@example.org' };
 
-test('api.get sends the session token as a bearer header', async () => {
+test('client.GET sends the session token as a bearer header', async () => {
   const server = new FakeApi();
   await setUpSession({ api: server });
 
-  await api.get('/me');
+  await client.GET('/me');
 
   expect(server.getRequests('get', '/me')[0]?.headers.get('Authorization')).toBe(
     `Bearer ${TEST_TOKEN}`,
   );
 });
 
-test('api.get sends no Authorization header while signed out', async () => {
+test('client.GET sends no Authorization header while signed out', async () => {
   const server = new FakeApi().on('get', '/me', createMe());
   await setUpSession({ api: server, me: null });
 
-  await api.get('/me');
+  await client.GET('/me');
 
   expect(server.getRequests('get', '/me')[0]?.headers.has('Authorization')).toBe(false);
 });
 
-test('api.post rejects with the code, message and field errors of a refusal', async () => {
+test('client.POST rejects with the code, message and field errors of a refusal', async () => {
   const refusal = {
     code: 'invalid_input',
     message: 'Check the form',
@@ -39,7 +38,7 @@ test('api.post rejects with the code, message and field errors of a refusal', as
     api: new FakeApi().on('post', '/auth/code', createErrorResponse(422, refusal)),
   });
 
-  await expect(api.post('/auth/code', { body })).rejects.toMatchObject({
+  await expect(client.POST('/auth/code', { body })).rejects.toMatchObject({
     status: 422,
     code: 'invalid_input',
     userMessage: 'Check the form',
@@ -47,38 +46,38 @@ test('api.post rejects with the code, message and field errors of a refusal', as
   });
 });
 
-test('api.post rejects with a generic message when a proxy answers with HTML', async () => {
+test('client.POST rejects with a generic message when a proxy answers with HTML', async () => {
   const response = new Response('<h1>Bad Gateway</h1>', { status: 502 });
   await setUpSession({ api: new FakeApi().on('post', '/auth/code', response) });
 
-  await expect(api.post('/auth/code', { body })).rejects.toMatchObject({
+  await expect(client.POST('/auth/code', { body })).rejects.toMatchObject({
     code: 'unexpected_response',
     userMessage: 'Something went wrong. Please try again.',
   });
 });
 
-test('api.post rejects with network_error when the connection fails', async () => {
+test('client.POST rejects with network_error when the connection fails', async () => {
   await setUpSession({
     api: new FakeApi().on('post', '/auth/code', new Error('Connection reset')),
   });
 
-  await expect(api.post('/auth/code', { body })).rejects.toMatchObject({
+  await expect(client.POST('/auth/code', { body })).rejects.toMatchObject({
     status: 0,
     code: 'network_error',
   });
 });
 
-test('api.post rejects with timeout when no response arrives', async () => {
+test('client.POST rejects with timeout when no response arrives', async () => {
   await setUpSession({ api: new FakeApi().on('post', '/auth/code', createPendingReply) });
   jest.useFakeTimers();
 
-  const result = api.post('/auth/code', { body }).catch((error: unknown) => error);
+  const result = client.POST('/auth/code', { body }).catch((error: unknown) => error);
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
 
   expect(await result).toMatchObject({ status: 0, code: 'timeout' });
 });
 
-test('api.get keeps the current session when the 401 belongs to an earlier token', async () => {
+test('client.GET keeps the current session when the 401 belongs to an earlier token', async () => {
   const server = new FakeApi();
   const services = await setUpSession({ api: server });
   server.on('get', '/me', async () => {
@@ -86,15 +85,17 @@ test('api.get keeps the current session when the 401 belongs to an earlier token
     return createErrorResponse(401);
   });
 
-  await expect(api.get('/me')).rejects.toMatchObject({ status: 401 });
+  await expect(client.GET('/me')).rejects.toMatchObject({ status: 401 });
 
   expect(useSessionStore.getState().token).toBe('new-token');
 });
 
-test('api.delete succeeds when the resource is already gone', async () => {
+test('client.DELETE succeeds when the resource is already gone', async () => {
   await setUpSession({
     api: new FakeApi().on('delete', '/questions/{id}', createErrorResponse(404)),
   });
 
-  await expect(api.delete('/questions/{id}', { path: { id: 'q1' } })).resolves.toBeUndefined();
+  await expect(
+    client.DELETE('/questions/{id}', { params: { path: { id: 'q1' } } }),
+  ).resolves.toMatchObject({ data: undefined });
 });

@@ -1,84 +1,128 @@
-import { randomUUID } from 'expo-crypto';
+import createClient, { type Middleware } from 'openapi-fetch';
 
-import type { FileContent } from '@/services';
+import type { Services } from '@/services';
+import { useSessionStore } from '@/stores/session';
 
-import { ApiError } from './errors';
-import { buildRelativeUrl, sendRequest, type TransportRequest } from './transport';
-import type {
-  HttpMethod,
-  OptionalArgument,
-  PathFor,
-  RequestOptions,
-  RequestParams,
-  ResponseBody,
-  UntypedParams,
-} from './types';
+import { createConnectionError, createResponseError } from './errors';
+import type { paths } from './generated/schema';
 
-type ApiMethod<Method extends HttpMethod> = <Path extends PathFor<Method>>(
-  path: Path,
-  ...options: OptionalArgument<RequestOptions<Method, Path>>
-) => Promise<ResponseBody<Method, Path>>;
+export const REQUEST_TIMEOUT_MS = 15_000;
+const FILE_TRANSFER_TIMEOUT_MS = 300_000;
+export const FILE_CONTENT_TYPE = 'application/octet-stream';
 
-/** Every method resolves with the response body or rejects with an `ApiError`. */
-export type Api = { [Method in HttpMethod]: ApiMethod<Method> } & {
-  /** Posts the bytes of `file` as the request body. */
-  upload<Path extends PathFor<'post'>>(
-    path: Path,
-    params: RequestParams<'post', Path>,
-    file: Pick<FileContent, 'bytes' | 'mimeType'>,
-  ): Promise<ResponseBody<'post', Path>>;
-  download<Path extends PathFor<'get'>>(
-    path: Path,
-    params: RequestParams<'get', Path>,
-  ): Promise<Uint8Array<ArrayBuffer>>;
+interface ClientConfig extends Pick<Services, 'apiUrl' | 'fetch'> {
+  onUnauthorized(): void;
+  onSuspended(): void;
+}
+
+let config: ClientConfig;
+const pendingRequestsById = new Map<string, { abort(): void; clearTimer(): void }>();
+
+export function configureClient(nextConfig: ClientConfig): void {
+  config = nextConfig;
+}
+
+export function abortPendingRequests(): void {
+  pendingRequestsById.forEach(({ abort }) => abort());
+}
+
+function finishRequest(id: string): void {
+  pendingRequestsById.get(id)?.clearTimer();
+  pendingRequestsById.delete(id);
+}
+
+/** expo/fetch rejects an aborted request with the same error class as a network failure. */
+function createFailure(request: Request, cause: unknown): Error {
+  return createConnectionError(request.signal.aborted ? 'timeout' : 'network_error', cause);
+}
+
+/** The entry point supplies the origin after this module has loaded, so it is not a `baseUrl`. */
+class ApiRequest extends Request {
+  constructor(input: RequestInfo | URL, init?: RequestInit) {
+    super(input instanceof Request ? input : `${config.apiUrl}${input}`, init);
+  }
+}
+
+const timeoutMiddleware: Middleware = {
+  onRequest({ id, request, options }) {
+    if (request.signal.aborted) throw createConnectionError('network_error');
+    const isFileTransfer =
+      options.parseAs !== 'json' || request.headers.get('Content-Type') === FILE_CONTENT_TYPE;
+    const controller = new AbortController();
+    const abort = (): void => controller.abort();
+    const timer = setTimeout(abort, isFileTransfer ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS);
+    request.signal.addEventListener('abort', abort);
+    pendingRequestsById.set(id, { abort, clearTimer: () => clearTimeout(timer) });
+    return new ApiRequest(request, { signal: controller.signal });
+  },
+  /** Reads the body here, because a connection can also stall or drop after the headers. */
+  async onResponse({ id, request, response, options }) {
+    const { ok, status, headers } = response;
+    try {
+      if (status === 204) return undefined;
+      const body = await (ok && options.parseAs !== 'json'
+        ? response.arrayBuffer()
+        : response.text());
+      // A captive portal answers 200 with a page.
+      if (ok && typeof body === 'string' && body) JSON.parse(body);
+      return new Response(body, { status, headers });
+    } catch (cause) {
+      throw createFailure(request, cause);
+    } finally {
+      finishRequest(id);
+    }
+  },
+  onError({ id, request, error }) {
+    finishRequest(id);
+    return createFailure(request, error);
+  },
 };
 
-/** Returns the Idempotency-Key header for a POST request. */
-export type IdempotencyKeySource = (url: string, body: unknown) => string;
-
-/** A resource that is already gone counts as deleted, so a retry after a lost response succeeds. */
-async function sendDeletion(request: TransportRequest): Promise<void> {
-  await sendRequest(request).catch((error: unknown) => {
-    if (!(error instanceof ApiError && error.status === 404)) throw error;
-  });
+function getAuthorization(): string | undefined {
+  const { token } = useSessionStore.getState();
+  return token ? `Bearer ${token}` : undefined;
 }
 
-export function createApi(getIdempotencyKey: IdempotencyKeySource): Api {
-  function send(request: TransportRequest): Promise<unknown> {
-    if (request.method === 'delete' && request.pathTemplate.endsWith('/{id}'))
-      return sendDeletion(request);
-    if (request.method !== 'post') return sendRequest(request);
-    const url = buildRelativeUrl(request.pathTemplate, request.params);
-    const headers = { ...request.headers, 'Idempotency-Key': getIdempotencyKey(url, request.body) };
-    return sendRequest({ ...request, headers });
-  }
+const sessionMiddleware: Middleware = {
+  onRequest({ request: { headers } }) {
+    const authorization = headers.get('Authorization') ?? getAuthorization();
+    if (authorization) headers.set('Authorization', authorization);
+  },
+  async onResponse({ request, response, schemaPath }) {
+    if (response.ok) return undefined;
+    // A resource that is already gone counts as deleted, so a retry after a lost response succeeds.
+    if (response.status === 404 && request.method === 'DELETE' && schemaPath.endsWith('/{id}')) {
+      return new Response(null, { status: 204 });
+    }
+    const error = createResponseError(response, await response.json().catch(() => undefined));
+    // A late response to an earlier session's request must not affect the current session.
+    if (request.headers.get('Authorization') === getAuthorization()) {
+      if (error.status === 401) config.onUnauthorized();
+      if (error.code === 'account_suspended') config.onSuspended();
+    }
+    throw error;
+  },
+};
 
-  function createMethod(method: HttpMethod): (pathTemplate: string) => Promise<unknown> {
-    return (pathTemplate: string, { body, ...params }: UntypedParams & { body?: unknown } = {}) =>
-      send({ method, pathTemplate, params, body });
-  }
+/** Every method rejects with an `ApiError` unless the status is 2xx. */
+export const client = createClient<paths>({
+  Request: ApiRequest,
+  fetch: (request) => config.fetch(request),
+});
+client.use(sessionMiddleware, timeoutMiddleware);
 
-  const untypedApi = {
-    get: createMethod('get'),
-    post: createMethod('post'),
-    put: createMethod('put'),
-    patch: createMethod('patch'),
-    delete: createMethod('delete'),
-    upload: (pathTemplate: string, params: UntypedParams, file: FileContent) =>
-      send({
-        method: 'post',
-        pathTemplate,
-        params,
-        body: file.bytes,
-        headers: { 'Content-Type': file.mimeType },
-      }),
-    download: async (pathTemplate: string, params: UntypedParams) => {
-      const buffer = await send({ method: 'get', pathTemplate, params, parseAs: 'arrayBuffer' });
-      return new Uint8Array(buffer as ArrayBuffer);
-    },
-  };
-  return untypedApi as Api;
+type Success<Result> = Extract<Result, { data: unknown }>;
+export type DataOf<Result> = Success<Result>['data'];
+
+function isSuccess<Result extends object>(result: Result): result is Success<Result> {
+  return 'data' in result;
 }
 
-/** For requests made outside a user's action. Screens write through `useWrite`. */
-export const api = createApi(() => randomUUID());
+/** Resolves with the response body of a call to `client`. */
+export async function readData<Result extends object>(
+  call: Promise<Result>,
+): Promise<DataOf<Result>> {
+  const result = await call;
+  if (!isSuccess(result)) throw new Error('client resolved with an error, expected it to reject');
+  return result.data;
+}

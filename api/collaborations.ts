@@ -1,21 +1,15 @@
-import { getQueryData, setQueryData, type PathPattern } from './cache/updates';
-import type { Schemas } from './types';
+import { setQueryData, updateQueryData } from './cache/updates';
+import { client } from './client';
+import { setToggle } from './toggle';
+import type { SaveInput, Schemas } from './types';
 import type { Query } from './useCachedRequest';
 import { usePagedList, type PagedList } from './usePagedList';
 import { useQuery } from './useQuery';
+import { useWrite, type Write, type WriteOptions } from './useWrite';
 
 export type Collaboration = Schemas['Collaboration'];
 export type CollaborationSummary = Schemas['CollaborationSummary'];
 export type Milestone = Schemas['Milestone'];
-
-/** What a completion, a cancellation or a review can change. */
-export const COLLABORATION_DEPENDENT_PATHS: PathPattern[] = [
-  '/collaborations*',
-  '/tasks*',
-  '/proposals*',
-  '/users*',
-  '/me*',
-];
 
 export function useCollaborations(): PagedList<CollaborationSummary> {
   return usePagedList('/collaborations', {});
@@ -34,18 +28,117 @@ export function setCachedCollaboration(collaboration: Collaboration): void {
   setQueryData('/collaborations/{id}', { path: { id: collaboration.id } }, collaboration);
 }
 
-export function updateCachedMilestones(
-  collaborationId: string,
-  update: (milestones: Milestone[]) => Milestone[],
-): void {
-  const cached = getQueryData('/collaborations/{id}', { path: { id: collaborationId } });
-  if (cached) setCachedCollaboration({ ...cached, milestones: update(cached.milestones) });
+/** Completing or cancelling also changes the task and the members' records. */
+const STATUS_CHANGE: WriteOptions<unknown, Collaboration> = {
+  changes: ['collaboration', 'task', 'user'],
+  updateCache: setCachedCollaboration,
+};
+
+export function useConfirmCollaboration(id: string): Write<void, Collaboration> {
+  return useWrite(
+    (_: void, headers) =>
+      client.POST('/collaborations/{id}/confirm', { params: { path: { id } }, headers }),
+    STATUS_CHANGE,
+  );
 }
 
-/** Returns `milestones` with `milestone` inserted at its position, or replacing its earlier version. */
-export function upsertMilestone(milestones: Milestone[], milestone: Milestone): Milestone[] {
-  const updated = milestones.some(({ id }) => id === milestone.id)
-    ? milestones.map((other) => (other.id === milestone.id ? milestone : other))
-    : [...milestones, milestone];
-  return updated.sort((a, b) => a.position - b.position);
+export function useWithdrawConfirmation(id: string): Write<void, Collaboration> {
+  return useWrite(
+    () => client.DELETE('/collaborations/{id}/confirm', { params: { path: { id } } }),
+    {
+      changes: ['collaboration'],
+      updateCache: setCachedCollaboration,
+    },
+  );
+}
+
+type Cancellation = Schemas['CancellationRequest'] & { id: string };
+
+export function useCancelCollaboration(): Write<Cancellation, Collaboration> {
+  return useWrite(
+    ({ id, ...body }: Cancellation, headers) =>
+      client.POST('/collaborations/{id}/cancel', { params: { path: { id } }, body, headers }),
+    STATUS_CHANGE,
+  );
+}
+
+function updateMilestones(id: string, update: (milestones: Milestone[]) => Milestone[]): void {
+  updateQueryData('/collaborations/{id}', { path: { id } }, (collaboration) => ({
+    ...collaboration,
+    milestones: update(collaboration.milestones),
+  }));
+}
+
+function setCachedMilestone(collaborationId: string, milestone: Milestone): void {
+  updateMilestones(collaborationId, (items) =>
+    (items.some(({ id }) => id === milestone.id)
+      ? items.map((item) => (item.id === milestone.id ? milestone : item))
+      : [...items, milestone]
+    ).sort((left, right) => left.position - right.position),
+  );
+}
+
+type MilestoneInput = SaveInput<Schemas['NewMilestone']>;
+
+/** Edits the milestone `id`, or adds one if it is undefined. */
+export function useSaveMilestone(
+  collaborationId: string,
+  id: string | undefined,
+): Write<MilestoneInput, Milestone> {
+  return useWrite(
+    ({ values, changes }: MilestoneInput, headers) =>
+      id
+        ? client.PATCH('/milestones/{id}', { params: { path: { id } }, body: changes })
+        : client.POST('/collaborations/{id}/milestones', {
+            params: { path: { id: collaborationId } },
+            body: values,
+            headers,
+          }),
+    {
+      changes: ['collaboration'],
+      updateCache: (milestone) => setCachedMilestone(collaborationId, milestone),
+    },
+  );
+}
+
+export function setMilestoneDone(
+  collaborationId: string,
+  id: string,
+  value: boolean,
+): Promise<boolean> {
+  return setToggle({
+    key: `milestoneDone:${id}`,
+    value,
+    apply: (done) =>
+      updateMilestones(collaborationId, (items) =>
+        items.map((item) => (item.id === id ? { ...item, done } : item)),
+      ),
+    send: (done) => client.PATCH('/milestones/{id}', { params: { path: { id } }, body: { done } }),
+    changes: ['collaboration'],
+  });
+}
+
+/** A `value` of false undoes the deletion. */
+export function setMilestoneDeleted(
+  collaborationId: string,
+  milestone: Milestone,
+  value: boolean,
+): Promise<boolean> {
+  const { id } = milestone;
+  return setToggle({
+    key: `milestoneDeleted:${id}`,
+    value,
+    apply: (isDeleted) =>
+      isDeleted
+        ? updateMilestones(collaborationId, (items) => items.filter((item) => item.id !== id))
+        : setCachedMilestone(collaborationId, milestone),
+    send: (isDeleted) =>
+      isDeleted
+        ? client.DELETE('/milestones/{id}', { params: { path: { id } } })
+        : client.POST('/collaborations/{id}/milestones', {
+            params: { path: { id: collaborationId } },
+            body: milestone,
+          }),
+    changes: ['collaboration'],
+  });
 }

@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 
 import { createCacheKey, readCacheData, type CachedList } from './cache/entries';
-import { commitCacheData, findListItem } from './cache/updates';
-import { api } from './client';
+import { commitCacheData, findListItem, seedQueryData, setQueryData } from './cache/updates';
+import { client, readData } from './client';
 import type { Page, QueryParams, Schemas } from './types';
 import type { Query } from './useCachedRequest';
 import { usePagedList, type PagedList } from './usePagedList';
 import { useQuery } from './useQuery';
+import { useWrite, type Write } from './useWrite';
 
 type Conversation = Schemas['Conversation'];
 type Message = Schemas['Message'];
@@ -24,16 +25,38 @@ export function useConversation(id: string): Query<Conversation> {
   return { ...query, data: findListItem(['/conversations'], id) };
 }
 
+export function seedConversation(conversation: Conversation): void {
+  seedQueryData('/conversations/{id}', { path: { id: conversation.id } }, conversation);
+}
+
+export function useUnreadMessageCount(): number {
+  return useQuery('/conversations/unread-count', {}).data?.unreadCount ?? 0;
+}
+
+/** Finds or creates the direct conversation with a connection or about a proposal. */
+export function useCreateConversation(): Write<Schemas['OpenConversationRequest'], Conversation> {
+  return useWrite(
+    (body: Schemas['OpenConversationRequest'], headers) =>
+      client.POST('/conversations', { body, headers }),
+    {
+      changes: ['conversation'],
+      updateCache: (conversation) =>
+        setQueryData('/conversations/{id}', { path: { id: conversation.id } }, conversation),
+    },
+  );
+}
+
 export function getMessageListParams(id: string): QueryParams<'/conversations/{id}/messages'> {
   return { path: { id }, query: { limit: MESSAGE_PAGE_SIZE } };
 }
 
 /** Requests the newest page of the messages whose sequence is greater than `afterSequence`. */
 export function fetchMessagesAfter(id: string, afterSequence: number): Promise<Page<Message>> {
-  return api.get('/conversations/{id}/messages', {
-    path: { id },
-    query: { afterSequence, limit: MESSAGE_PAGE_SIZE },
-  });
+  return readData(
+    client.GET('/conversations/{id}/messages', {
+      params: { path: { id }, query: { afterSequence, limit: MESSAGE_PAGE_SIZE } },
+    }),
+  );
 }
 
 /** Keeps the newest page in the cache. The list has no cursor until it is revalidated. */

@@ -1,6 +1,8 @@
-import { updateListItems } from './cache/updates';
+import { removeListItem, updateListItems } from './cache/updates';
+import { client } from './client';
 import type { Schemas } from './types';
 import { usePagedList, type PagedList } from './usePagedList';
+import { useWrite, type Write } from './useWrite';
 
 export type DeviceSession = Schemas['Session'];
 
@@ -8,6 +10,17 @@ export function useDeviceSessions(): PagedList<DeviceSession> {
   return usePagedList('/me/sessions', {});
 }
 
-export function removeCachedSessions(isRevoked: (session: DeviceSession) => boolean): void {
-  updateListItems('/me/sessions', 'all', (items) => items.filter((item) => !isRevoked(item)));
+export function useRevokeSession(id: string): Write {
+  return useWrite(() => client.DELETE('/me/sessions/{id}', { params: { path: { id } } }), {
+    changes: ['account'],
+    updateCache: () => removeListItem(['/me/sessions'], id),
+  });
+}
+
+export function useRevokeOtherSessions(): Write {
+  return useWrite(() => client.DELETE('/me/sessions'), {
+    changes: ['account'],
+    updateCache: () =>
+      updateListItems('/me/sessions', 'all', (items) => items.filter((item) => item.isCurrent)),
+  });
 }

@@ -1,9 +1,12 @@
 import { updateListItems } from './cache/updates';
+import { client } from './client';
 import type { Schemas } from './types';
 import type { Query } from './useCachedRequest';
 import { type PagedList, usePagedList } from './usePagedList';
 import { useQuery } from './useQuery';
 import { useWrite, type Write } from './useWrite';
+
+type Invitation = Record<'taskId' | 'userId', string>;
 
 export type AudienceTags = Record<'fields' | 'techniques' | 'instruments', string[]>;
 
@@ -26,13 +29,17 @@ function markInvited<Item extends { id: string; invitationState: Schemas['Invita
   return items.map((item) => (item.id === id ? { ...item, invitationState: 'invited' } : item));
 }
 
-export function useInviteResearcher(): Write<[taskId: string, userId: string]> {
+export function useInviteResearcher(): Write<Invitation> {
   return useWrite(
-    (api, taskId: string, userId: string) =>
-      api.post('/tasks/{id}/invitations', { path: { id: taskId }, body: { userId } }),
+    ({ taskId, userId }: Invitation, headers) =>
+      client.POST('/tasks/{id}/invitations', {
+        params: { path: { id: taskId } },
+        body: { userId },
+        headers,
+      }),
     {
-      invalidates: ['/tasks/{id}/suggested-researchers', '/users/{id}/invitable-tasks'],
-      onSuccess: ({ taskId, userId }) => {
+      changes: ['task'],
+      updateCache: ({ taskId, userId }) => {
         updateListItems('/tasks/{id}/suggested-researchers', { path: { id: taskId } }, (users) =>
           markInvited(users, userId),
         );

@@ -1,12 +1,19 @@
 import { createContext, use } from 'react';
 
 import type { Schemas } from './types';
+import type { Query } from './useCachedRequest';
+import { useQuery } from './useQuery';
 
 export const MeContext = createContext<Schemas['Me'] | undefined>(undefined);
 
-/** Returns the signed-in user. Update it with `setQueryData('/me', {}, user)` or `invalidate`. */
+/** Returns the signed-in user. */
 export function useMe(): Schemas['Me'] {
   const me = use(MeContext);
   if (!me) throw new Error('useMe was called on a screen that is shown while signed out');
   return me;
+}
+
+/** The query behind `MeContext`. It is disabled while signed out. */
+export function useMeQuery(isSignedIn: boolean): Query<Schemas['Me']> {
+  return useQuery('/me', isSignedIn ? {} : null);
 }

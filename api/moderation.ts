@@ -1,8 +1,11 @@
-import { setQueryData } from './cache/updates';
+import { useShareDownload } from './attachments';
+import { removeListItem, setQueryData } from './cache/updates';
+import { client, readData } from './client';
 import type { Schemas } from './types';
 import type { Query } from './useCachedRequest';
 import { usePagedList, type PagedList } from './usePagedList';
 import { useQuery } from './useQuery';
+import { useWrite, type Write } from './useWrite';
 
 export type ReportTarget = Pick<Schemas['Report'], 'targetType' | 'targetId'>;
 export type ModerationAction = Schemas['ModerationAction'];
@@ -18,7 +21,7 @@ export function useModerationCase({ targetType, targetId }: ReportTarget): Query
   return useQuery('/moderation/cases/{targetType}/{targetId}', { path: { targetType, targetId } });
 }
 
-export function setCachedCase(moderationCase: ModerationCase): void {
+function setCachedCase(moderationCase: ModerationCase): void {
   const { targetType, targetId } = moderationCase;
   setQueryData(
     '/moderation/cases/{targetType}/{targetId}',
@@ -33,4 +36,62 @@ export function useAuditLog(): PagedList<AuditEntry> {
 
 export function useBlockedUsers(): PagedList<Schemas['BlockedUser']> {
   return usePagedList('/me/blocks', {});
+}
+
+export function useCreateReport(): Write<Schemas['ReportInput'], Schemas['Report']> {
+  return useWrite(
+    (body: Schemas['ReportInput'], headers) => client.POST('/reports', { body, headers }),
+    {
+      changes: ['moderation'],
+    },
+  );
+}
+
+export function useActOnCase(
+  id: string,
+  action: ModerationAction,
+): Write<{ reason: string }, ModerationCase> {
+  const params = { path: { id } };
+  return useWrite(
+    ({ reason }: { reason: string }, headers) =>
+      action === 'restore' || action === 'reinstate'
+        ? client.POST('/moderation/reports/{id}/reverse', {
+            params,
+            body: { action, reason },
+            headers,
+          })
+        : client.POST('/moderation/reports/{id}/resolve', {
+            params,
+            body: { action, reason },
+            headers,
+          }),
+    { changes: ['moderation', 'user', 'conversation'], updateCache: setCachedCase },
+  );
+}
+
+export function useShareReportedAttachment(id: string): Write<Schemas['Attachment']> {
+  return useShareDownload(() =>
+    readData(
+      client.GET('/moderation/reports/{id}/attachment', {
+        params: { path: { id } },
+        parseAs: 'arrayBuffer',
+      }),
+    ),
+  );
+}
+
+export function useBlock(): Write<string, Schemas['BlockResult']> {
+  return useWrite((id: string) => client.PUT('/users/{id}/block', { params: { path: { id } } }), {
+    changes: ['user', 'conversation'],
+  });
+}
+
+export function useUnblock(): Write<string> {
+  return useWrite(
+    (id: string) => client.DELETE('/users/{id}/block', { params: { path: { id } } }),
+    {
+      changes: ['user', 'conversation'],
+      updateCache: (_, id) => removeListItem(['/me/blocks'], id),
+    },
+  );
 }

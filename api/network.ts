@@ -1,22 +1,15 @@
-import { getQueryData, patchEntity, updateListItems, type PathPattern } from './cache/updates';
+import { updateListItems, updateQueryData } from './cache/updates';
+import { client } from './client';
+import { setToggle } from './toggle';
 import type { Schemas } from './types';
 import { usePagedList, type PagedList } from './usePagedList';
 import { useQuery } from './useQuery';
-import type { Profile } from './users';
+import { useWrite, type Write } from './useWrite';
 
 export type Connection = Schemas['Connection'];
-export type ConnectionState = Schemas['ConnectionState'];
+type ConnectionState = Schemas['ConnectionState'];
 export type Follow = Schemas['Follow'];
 export type FollowDirection = 'followers' | 'following';
-
-export const CONNECTION_DEPENDENT_PATHS: PathPattern[] = [
-  '/connections*',
-  '/users/{id}',
-  '/conversations*',
-  '/notifications*',
-];
-
-export const FOLLOW_DEPENDENT_PATHS: PathPattern[] = ['/me/following', '/users/{id}', '/search*'];
 
 export function useConnections(
   filter: 'accepted' | 'incoming' | 'outgoing',
@@ -32,12 +25,12 @@ export function useIncomingRequestCount(): number {
   return useQuery('/connections/counts', {}).data?.incomingCount ?? 0;
 }
 
-export function setCachedFollow(userId: string, isFollowing: boolean): void {
-  const profile = getQueryData('/users/{id}', { path: { id: userId } });
-  if (profile && profile.isFollowing !== isFollowing) {
-    const followerCount = profile.followerCount + (isFollowing ? 1 : -1);
-    patchEntity<Profile>(userId, { isFollowing, followerCount });
-  }
+function setCachedFollow(userId: string, isFollowing: boolean): void {
+  updateQueryData('/users/{id}', { path: { id: userId } }, (profile) => ({
+    ...profile,
+    isFollowing,
+    followerCount: profile.followerCount + Number(isFollowing) - Number(profile.isFollowing),
+  }));
   for (const path of ['/me/followers', '/me/following'] as const) {
     updateListItems(path, 'all', (items) =>
       items.map((item) => (item.user.id === userId ? { ...item, isFollowing } : item)),
@@ -45,10 +38,63 @@ export function setCachedFollow(userId: string, isFollowing: boolean): void {
   }
 }
 
+export function setFollowing(id: string, value: boolean): Promise<boolean> {
+  const params = { path: { id } };
+  return setToggle({
+    key: `follow:${id}`,
+    value,
+    apply: (isFollowing) => setCachedFollow(id, isFollowing),
+    send: (isFollowing) =>
+      isFollowing
+        ? client.PUT('/users/{id}/follow', { params })
+        : client.DELETE('/users/{id}/follow', { params }),
+    changes: ['user'],
+  });
+}
+
 /** Puts a changed connection on the profile, and takes it out of the list in which it was. */
-export function setCachedConnection(userId: string, connection: ConnectionState | null): void {
-  patchEntity<Profile>(userId, { connection });
+function setCachedConnection(userId: string, connection: ConnectionState | null): void {
+  updateQueryData('/users/{id}', { path: { id: userId } }, (profile) => ({
+    ...profile,
+    connection,
+  }));
   updateListItems('/connections', 'all', (items) =>
     items.filter((item) => item.user.id !== userId),
+  );
+}
+
+export function useRequestConnection(userId: string): Write<void, Connection> {
+  return useWrite(
+    (_: void, headers) => client.POST('/connections', { body: { addresseeId: userId }, headers }),
+    {
+      changes: ['connection'],
+      updateCache: (connection) => setCachedConnection(userId, connection),
+    },
+  );
+}
+
+export function useAcceptConnection(userId: string): Write<string, Connection> {
+  return useWrite(
+    (id: string, headers) =>
+      client.POST('/connections/{id}/accept', { params: { path: { id } }, headers }),
+    {
+      changes: ['connection'],
+      updateCache: (connection) => setCachedConnection(userId, connection),
+    },
+  );
+}
+
+export interface ConnectionEnding {
+  id: string;
+  action: 'decline' | 'withdraw' | 'remove';
+}
+
+export function useEndConnection(userId: string): Write<ConnectionEnding> {
+  return useWrite(
+    async ({ id, action }: ConnectionEnding, headers) =>
+      action === 'remove'
+        ? client.DELETE('/connections/{id}', { params: { path: { id } } })
+        : client.POST(`/connections/{id}/${action}`, { params: { path: { id } }, headers }),
+    { changes: ['connection'], updateCache: () => setCachedConnection(userId, null) },
   );
 }

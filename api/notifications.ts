@@ -1,17 +1,9 @@
-import { t } from 'i18next';
-
 import { useConnectivityStore } from '@/stores/connectivity';
-import { showToast } from '@/ui/Toast';
 
-import {
-  getQueryData,
-  invalidate,
-  patchEntity,
-  setQueryData,
-  updateListItems,
-} from './cache/updates';
-import { api } from './client';
-import { getUserMessage } from './errors';
+import { setQueryData, updateListItem, updateListItems, updateQueryData } from './cache/updates';
+import { client } from './client';
+import { invalidateResources } from './resources';
+import { setToggle } from './toggle';
 import type { Schemas } from './types';
 import type { Query } from './useCachedRequest';
 import { usePagedList, type PagedList } from './usePagedList';
@@ -26,25 +18,35 @@ export function useNotifications(): PagedList<Notification> {
   return usePagedList('/notifications', {});
 }
 
-export function refreshNotifications(): Promise<void> {
-  return invalidate('/notifications*');
+export function useUnreadNotificationCount(): number {
+  return useQuery('/notifications/unread-count', {}).data?.unreadCount ?? 0;
 }
 
-/** A failure is not shown, because the user is opening the target: the row stays unread. */
+export function refreshNotifications(): Promise<void> {
+  return invalidateResources(['notification']);
+}
+
+/** Offline the row stays unread without a toast, because the user is opening its target. */
 export async function markNotificationRead(id: string): Promise<void> {
-  const undo = patchEntity<Notification>(id, { read: true });
-  await api.post('/notifications/{id}/read', { path: { id } }).then(refreshNotifications, undo);
+  if (!useConnectivityStore.getState().isOnline) return;
+  await setToggle({
+    key: `notificationRead:${id}`,
+    value: true,
+    apply: (read) => updateListItem(['/notifications'], id, { read }),
+    send: () => client.POST('/notifications/{id}/read', { params: { path: { id } } }),
+    changes: ['notification'],
+  });
 }
 
 /** Marks the notifications about one resource as read. After a failure they stay unread. */
 export async function markResourceRead(refId: string): Promise<void> {
-  await api.post('/notifications/read', { body: { refId } }).catch(() => undefined);
+  await client.POST('/notifications/read', { body: { refId } }).catch(() => undefined);
 }
 
-export function useMarkAllNotificationsRead(): Write<[]> {
-  return useWrite((api) => api.post('/notifications/read', { body: {} }), {
-    invalidates: ['/notifications*'],
-    onSuccess: () => {
+export function useMarkAllNotificationsRead(): Write {
+  return useWrite(() => client.POST('/notifications/read', { body: {} }), {
+    changes: ['notification'],
+    updateCache: () => {
       setQueryData('/notifications/unread-count', {}, { unreadCount: 0 });
       updateListItems('/notifications', 'all', (items) =>
         items.map((item) => (item.read ? item : { ...item, read: true })),
@@ -57,43 +59,36 @@ export function useNotificationPreferences(): Query<NotificationPreferences> {
   return useQuery('/notification-preferences', {});
 }
 
-export function useEnableWeeklyEmail(): Write<[]> {
+export function useEnableWeeklyEmail(): Write {
   return useWrite(
-    (api) => api.patch('/notification-preferences', { body: { weeklyEmail: true } }),
-    { onSuccess: (preferences) => setQueryData('/notification-preferences', {}, preferences) },
-  );
-}
-
-function applyToCache(changes: PreferenceChanges): void {
-  const preferences = getQueryData('/notification-preferences', {});
-  if (!preferences) return;
-  setQueryData(
-    '/notification-preferences',
-    {},
+    () => client.PATCH('/notification-preferences', { body: { weeklyEmail: true } }),
     {
-      weeklyEmail: changes.weeklyEmail ?? preferences.weeklyEmail,
-      categories: preferences.categories.map((channels) => ({
-        ...channels,
-        ...changes.categories?.find(({ category }) => category === channels.category),
-      })),
+      changes: ['account'],
+      updateCache: (preferences) => setQueryData('/notification-preferences', {}, preferences),
     },
   );
 }
 
-let latestPreferenceRequest: Promise<unknown> = Promise.resolve();
+function applyToCache(changes: PreferenceChanges): void {
+  updateQueryData('/notification-preferences', {}, (preferences) => ({
+    weeklyEmail: changes.weeklyEmail ?? preferences.weeklyEmail,
+    categories: preferences.categories.map((channels) => ({
+      ...channels,
+      ...changes.categories?.find(({ category }) => category === channels.category),
+    })),
+  }));
+}
 
-/** Shows `changes` at once. Requests are sent one at a time, so the last of several taps wins. */
-export function changePreferences(changes: PreferenceChanges, previous: PreferenceChanges): void {
-  if (!useConnectivityStore.getState().isOnline) {
-    showToast(t('common:errors.offline'), { tone: 'offline' });
-    return;
-  }
-  applyToCache(changes);
-  latestPreferenceRequest = latestPreferenceRequest
-    .then(() => api.patch('/notification-preferences', { body: changes }))
-    .catch((error: unknown) => {
-      applyToCache(previous);
-      showToast(getUserMessage(error), { tone: 'error' });
-      void invalidate('/notification-preferences');
-    });
+/** `buildChanges` returns the request body that turns one switch on or off. */
+export function setPreference(
+  buildChanges: (isOn: boolean) => PreferenceChanges,
+  value: boolean,
+): Promise<boolean> {
+  return setToggle({
+    key: `preference:${JSON.stringify(buildChanges(true))}`,
+    value,
+    apply: (isOn) => applyToCache(buildChanges(isOn)),
+    send: (isOn) => client.PATCH('/notification-preferences', { body: buildChanges(isOn) }),
+    changes: ['account'],
+  });
 }

@@ -1,23 +1,16 @@
-import { patchEntity, setQueryData, type PathPattern } from './cache/updates';
-import type { Schemas } from './types';
+import { seedQueryData, setQueryData, updateListItem } from './cache/updates';
+import { client } from './client';
+import { setCachedCollaboration, type Collaboration } from './collaborations';
+import { updateCachedTask } from './tasks';
+import type { RequestBody, Schemas } from './types';
 import type { Query } from './useCachedRequest';
 import { usePagedList, type PagedList } from './usePagedList';
 import { useQuery } from './useQuery';
+import { useWrite, type Write } from './useWrite';
 
 export type Proposal = Schemas['Proposal'];
-
-/** What a change to a proposal can affect. */
-export const PROPOSAL_DEPENDENT_PATHS: PathPattern[] = [
-  '/proposals*',
-  '/tasks*',
-  '/me/proposals',
-  '/me/tasks',
-  '/me/saved-tasks',
-  '/users/{id}/tasks',
-  '/feed',
-  '/search',
-  '/conversations*',
-];
+type ProposalInput = RequestBody<'post', '/tasks/{id}/proposals'>;
+type ProposalVersion = Pick<Proposal, 'id' | 'version'>;
 
 /** An undefined `proposalId` disables the request. */
 export function useProposal(proposalId: string | undefined): Query<Proposal> {
@@ -35,8 +28,61 @@ export function useOwnProposals(): PagedList<Proposal> {
   return usePagedList('/me/proposals', {});
 }
 
-/** Stores a list item or a response as the proposal's detail, and updates it in every list. */
-export function cacheProposal(proposal: Proposal): void {
+export function seedProposal(proposal: Proposal): void {
+  seedQueryData('/proposals/{id}', { path: { id: proposal.id } }, proposal);
+}
+
+function updateProposalCards(proposal: Proposal): void {
+  updateListItem(['/me/proposals', '/tasks/{id}/proposals'], proposal.id, proposal);
+}
+
+function setCachedProposal(proposal: Proposal): void {
   setQueryData('/proposals/{id}', { path: { id: proposal.id } }, proposal);
-  patchEntity<Proposal>(proposal.id, proposal);
+  updateProposalCards(proposal);
+}
+
+export function useSendProposal(taskId: string): Write<ProposalInput, Proposal> {
+  return useWrite(
+    (body: ProposalInput, headers) =>
+      client.POST('/tasks/{id}/proposals', { params: { path: { id: taskId } }, body, headers }),
+    {
+      changes: ['proposal'],
+      updateCache: (proposal) => {
+        const { id, status, declineCause } = proposal;
+        setCachedProposal(proposal);
+        updateCachedTask(taskId, {
+          viewerProposal: { id, status, declineCause },
+          hasApplied: true,
+        });
+      },
+    },
+  );
+}
+
+export function useEditProposal(id: string): Write<Partial<ProposalInput>, Proposal> {
+  return useWrite(
+    (body: Partial<ProposalInput>) =>
+      client.PATCH('/proposals/{id}', { params: { path: { id } }, body }),
+    { changes: ['proposal'], updateCache: setCachedProposal },
+  );
+}
+
+export function useAcceptProposal(): Write<ProposalVersion, Collaboration> {
+  return useWrite(
+    ({ id, version }: ProposalVersion, headers) =>
+      client.POST('/proposals/{id}/accept', {
+        params: { path: { id } },
+        body: { version },
+        headers,
+      }),
+    { changes: ['proposal', 'task', 'collaboration'], updateCache: setCachedCollaboration },
+  );
+}
+
+export function useEndProposal(action: 'decline' | 'withdraw'): Write<string, Proposal> {
+  return useWrite(
+    (id: string, headers) =>
+      client.POST(`/proposals/{id}/${action}`, { params: { path: { id } }, headers }),
+    { changes: ['proposal'], updateCache: setCachedProposal },
+  );
 }

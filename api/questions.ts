@@ -1,13 +1,46 @@
-import type { PathPattern } from './cache/updates';
+import { updateListItem } from './cache/updates';
+import { client } from './client';
 import type { Schemas } from './types';
 import { usePagedList } from './usePagedList';
+import { useWrite, type Write } from './useWrite';
 
 export type Question = Schemas['Question'];
 
 export type QuestionList = ReturnType<typeof usePagedList<'/tasks/{id}/questions'>>;
 
-export const QUESTION_DEPENDENT_PATHS: PathPattern[] = ['/tasks/{id}/questions', '/me/tasks'];
-
 export function useQuestions(taskId: string): QuestionList {
   return usePagedList('/tasks/{id}/questions', { path: { id: taskId } });
+}
+
+export function useAskQuestion(taskId: string): Write<string, Question> {
+  return useWrite(
+    (body: string, headers) =>
+      client.POST('/tasks/{id}/questions', {
+        params: { path: { id: taskId } },
+        body: { body },
+        headers,
+      }),
+    { changes: ['task'] },
+  );
+}
+
+export function useAnswerQuestion(id: string): Write<string, Question> {
+  return useWrite(
+    (answer: string, headers) =>
+      client.POST('/questions/{id}/answer', {
+        params: { path: { id } },
+        body: { answer },
+        headers,
+      }),
+    {
+      changes: ['task'],
+      updateCache: (question) => updateListItem(['/tasks/{id}/questions'], id, question),
+    },
+  );
+}
+
+export function useDeleteQuestion(id: string): Write {
+  return useWrite(() => client.DELETE('/questions/{id}', { params: { path: { id } } }), {
+    changes: ['task'],
+  });
 }

@@ -1,9 +1,33 @@
-import type { Schemas } from './types';
+import { updateQueryData } from './cache/updates';
+import { client } from './client';
+import type { SaveInput, Schemas } from './types';
 import { usePagedList, type PagedList } from './usePagedList';
+import { useWrite, type Write } from './useWrite';
 
 export type Review = Schemas['Review'];
 
 /** The released reviews about a user, newest first. */
 export function useUserReviews(userId: string): PagedList<Review> {
   return usePagedList('/users/{id}/reviews', { path: { id: userId } });
+}
+
+type ReviewInput = SaveInput<Schemas['NewReview']>;
+
+/** Edits the review `id`, or submits one if it is undefined. */
+export function useSaveReview(
+  collaborationId: string,
+  id: string | undefined,
+): Write<ReviewInput, Review> {
+  const params = { path: { id: collaborationId } };
+  return useWrite(
+    ({ values, changes }: ReviewInput, headers) =>
+      id
+        ? client.PATCH('/reviews/{id}', { params: { path: { id } }, body: changes })
+        : client.POST('/collaborations/{id}/reviews', { params, body: values, headers }),
+    {
+      changes: ['collaboration', 'user'],
+      updateCache: (viewerReview) =>
+        updateQueryData('/collaborations/{id}', params, (cached) => ({ ...cached, viewerReview })),
+    },
+  );
 }

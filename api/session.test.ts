@@ -10,7 +10,7 @@ import { setOnline, setUpSession, TEST_TOKEN } from '@/test/session';
 
 import { unloadCache } from './cache/persistence';
 import { getQueryData } from './cache/updates';
-import { api } from './client';
+import { client } from './client';
 import { restoreSession, signOut, startSession } from './session';
 import { startTokenRevocation } from './tokenRevocation';
 
@@ -21,7 +21,7 @@ async function expireSessionWithDraft(): Promise<Services> {
     api: new FakeApi().on('get', '/me', createErrorResponse(401)),
   });
   useDraftStore.setState({ text: 'Unsent' });
-  await expect(api.get('/me')).rejects.toMatchObject({ status: 401 });
+  await expect(client.GET('/me')).rejects.toMatchObject({ status: 401 });
   await waitFor(async () => expect(await services.tokenStorage.getToken()).toBeNull());
   return services;
 }
@@ -121,7 +121,9 @@ test.each<[string, (services: Services) => Promise<void>]>([
     return server.fetch(request);
   };
   const services = await setUpSession({ api: server, services: { fetch } });
-  const download = api.download('/me/export', {}).catch((error: unknown) => error);
+  const download = client
+    .GET('/me/export', { parseAs: 'arrayBuffer' })
+    .catch((error: unknown) => error);
   await waitFor(() => expect(signal).toBeDefined());
 
   await endSession(services);

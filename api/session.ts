@@ -6,10 +6,9 @@ import { eraseUserStores, loadUserStores } from '@/stores/userStores';
 
 import { eraseCache, loadCache, saveCache } from './cache/persistence';
 import { invalidate, setQueryData } from './cache/updates';
-import { api } from './client';
+import { abortPendingRequests, client, configureClient, readData } from './client';
 import { ApiError } from './errors';
 import { queueTokenRevocation, revokeQueuedTokens } from './tokenRevocation';
-import { abortPendingRequests, configureTransport } from './transport';
 import type { Schemas } from './types';
 
 /** Holds the id of the user who owns the device's drafts and outbox. It outlives a 401. */
@@ -68,7 +67,7 @@ export async function signOut(services: Services): Promise<void> {
 
 /** Connects the API client to `services` and resumes the stored session, if there is one. */
 export async function restoreSession(services: Services): Promise<void> {
-  configureTransport({
+  configureClient({
     apiUrl: services.apiUrl,
     fetch: services.fetch,
     onUnauthorized: () => void closeSession(services, true),
@@ -90,7 +89,7 @@ export async function restoreSession(services: Services): Promise<void> {
 
   // The iOS keychain outlives a reinstall and AsyncStorage does not, so the server names the user.
   useSessionStore.setState({ token });
-  const user = await api.get('/me').catch(ignoreApiError);
+  const user = await readData(client.GET('/me')).catch(ignoreApiError);
   if (user) await startSession(services, { token, user });
   else await closeSession(services, false);
 }

@@ -1,5 +1,6 @@
-import { invalidate, patchEntity } from './cache/updates';
-import { api } from './client';
+import { client, readData } from './client';
+import { updateCachedTask } from './tasks';
+import { setToggle } from './toggle';
 import type { Schemas } from './types';
 
 export type SimilarIdeaTask = Pick<
@@ -7,56 +8,27 @@ export type SimilarIdeaTask = Pick<
   'id' | 'similarCount' | 'similarIdea' | 'allowedActions' | 'status'
 >;
 
-type SimilarIdeaState = Schemas['SimilarIdeaState'];
-
-interface PendingToggle {
-  /** The last state that the server reported. */
-  confirmed: SimilarIdeaState;
-  desiredActive: boolean;
-}
-
-const pendingTogglesByTaskId = new Map<string, PendingToggle>();
-
-function cacheState(taskId: string, { confirmed, desiredActive }: PendingToggle): void {
-  patchEntity<SimilarIdeaTask>(taskId, {
-    similarCount: confirmed.similarCount + Number(desiredActive) - Number(confirmed.active),
-    similarIdea: { active: desiredActive, conversationId: confirmed.conversationId },
+/** Resolves with the id of the conversation that this tap created, or with null. */
+export async function toggleSimilarIdea({
+  id,
+  similarCount,
+  similarIdea,
+}: SimilarIdeaTask): Promise<string | null> {
+  let confirmed: Schemas['SimilarIdeaState'] = { similarCount, ...similarIdea };
+  await setToggle({
+    key: `similarIdea:${id}`,
+    value: !similarIdea.active,
+    apply: (active) =>
+      updateCachedTask(id, {
+        similarCount: confirmed.similarCount + Number(active) - Number(confirmed.active),
+        similarIdea: { active, conversationId: confirmed.conversationId },
+      }),
+    send: async (active) => {
+      confirmed = await readData(
+        client.POST('/tasks/{id}/similar', { params: { path: { id } }, body: { active } }),
+      );
+    },
+    changes: ['task'],
   });
-}
-
-/**
- * Toggles the cached state at once and sends one request at a time until the server has the last
- * state. The call that started the requests resolves with the id of a conversation that they
- * created, or rejects after restoring the confirmed state; calls made meanwhile resolve with null.
- */
-export async function toggleSimilarIdea(task: SimilarIdeaTask): Promise<string | null> {
-  const runningToggle = pendingTogglesByTaskId.get(task.id);
-  if (runningToggle) {
-    runningToggle.desiredActive = !runningToggle.desiredActive;
-    cacheState(task.id, runningToggle);
-    return null;
-  }
-
-  const toggle: PendingToggle = {
-    confirmed: { similarCount: task.similarCount, ...task.similarIdea },
-    desiredActive: !task.similarIdea.active,
-  };
-  pendingTogglesByTaskId.set(task.id, toggle);
-  cacheState(task.id, toggle);
-  try {
-    while (toggle.confirmed.active !== toggle.desiredActive) {
-      toggle.confirmed = await api.post('/tasks/{id}/similar', {
-        path: { id: task.id },
-        body: { active: toggle.desiredActive },
-      });
-    }
-  } catch (error) {
-    // The server can have stored the tap although its response was lost.
-    void invalidate('/tasks/{id}', '/feed', '/search', '/users/{id}/tasks');
-    throw error;
-  } finally {
-    pendingTogglesByTaskId.delete(task.id);
-    cacheState(task.id, { ...toggle, desiredActive: toggle.confirmed.active });
-  }
-  return task.similarIdea.conversationId === null ? toggle.confirmed.conversationId : null;
+  return similarIdea.conversationId === null ? confirmed.conversationId : null;
 }

@@ -1,5 +1,7 @@
-import { getQueryData, patchEntity, setQueryData, type PathPattern } from './cache/updates';
-import type { Schemas } from './types';
+import { seedQueryData, updateListItem, updateQueryData } from './cache/updates';
+import { client } from './client';
+import { setToggle } from './toggle';
+import type { RequestBody, Schemas } from './types';
 import type { Query } from './useCachedRequest';
 import { usePagedList, type PagedList } from './usePagedList';
 import { useQuery } from './useQuery';
@@ -8,13 +10,15 @@ import { useWrite, type Write } from './useWrite';
 export type Task = Schemas['Task'];
 export type TaskSummary = Schemas['TaskSummary'];
 
-/** The reads that change when the viewer publishes, edits or closes a task. */
-export const OWN_TASK_PATHS: PathPattern[] = [
-  '/tasks*',
-  '/me/tasks',
-  '/users/{id}/tasks',
+type TaskInput = RequestBody<'post', '/tasks'>;
+
+const TASK_LIST_PATHS = [
+  '/feed',
   '/search',
-];
+  '/me/tasks',
+  '/me/saved-tasks',
+  '/users/{id}/tasks',
+] as const;
 
 /** A null `taskId` disables the request. */
 export function useTask(taskId: string | null): Query<Task> {
@@ -33,39 +37,47 @@ export function useSavedTasks(): PagedList<TaskSummary> {
   return usePagedList('/me/saved-tasks', {});
 }
 
-/** Stores a list item or a response as the task's detail, which then renders without a request. */
-export function cacheTask(task: TaskSummary): void {
-  const params = { path: { id: task.id } };
-  const collaborationId = getQueryData('/tasks/{id}', params)?.collaborationId ?? null;
-  setQueryData('/tasks/{id}', params, { collaborationId, ...task });
+export function seedTask(task: TaskSummary): void {
+  seedQueryData('/tasks/{id}', { path: { id: task.id } }, { collaborationId: null, ...task });
 }
 
-/** Changes the task in its detail and in every list. Returns a function that undoes the change. */
-export function updateCachedTask(taskId: string, changes: Partial<Task>): () => void {
-  return patchEntity<Task>(taskId, changes);
+/** Changes the task in its detail and on its cards. */
+export function updateCachedTask(id: string, changes: Partial<Task>): void {
+  updateQueryData('/tasks/{id}', { path: { id } }, (task) => ({ ...task, ...changes }));
+  updateListItem([...TASK_LIST_PATHS], id, changes);
 }
 
-export function useCloseTask(taskId: string): Write<[]> {
-  return useWrite((api) => api.post('/tasks/{id}/close', { path: { id: taskId } }), {
-    invalidates: [...OWN_TASK_PATHS, '/proposals*', '/conversations*'],
-    onSuccess: (task) => updateCachedTask(taskId, task),
+export function usePublishTask(): Write<TaskInput, Task> {
+  return useWrite((body: TaskInput, headers) => client.POST('/tasks', { body, headers }), {
+    changes: ['task'],
+    updateCache: seedTask,
   });
 }
 
-/** Updates the cache at once and reverts it if the request fails. */
-export function useSetTaskSaved(taskId: string): Write<[isSaved: boolean]> {
+export function useUpdateTask(id: string): Write<Partial<TaskInput>, Task> {
   return useWrite(
-    async (api, isSaved: boolean) => {
-      const undo = updateCachedTask(taskId, { isSaved });
-      const params = { path: { id: taskId } };
-      try {
-        if (isSaved) await api.put('/me/saved-tasks/{id}', params);
-        else await api.delete('/me/saved-tasks/{id}', params);
-      } catch (error) {
-        undo();
-        throw error;
-      }
-    },
-    { invalidates: ['/me/saved-tasks'] },
+    (body: Partial<TaskInput>) => client.PATCH('/tasks/{id}', { params: { path: { id } }, body }),
+    { changes: ['task'], updateCache: (task) => updateCachedTask(id, task) },
   );
+}
+
+export function useCloseTask(id: string): Write {
+  return useWrite(
+    (_: void, headers) => client.POST('/tasks/{id}/close', { params: { path: { id } }, headers }),
+    { changes: ['task', 'proposal'], updateCache: (task) => updateCachedTask(id, task) },
+  );
+}
+
+export function setTaskSaved({ id }: Task, value: boolean): Promise<boolean> {
+  const params = { path: { id } };
+  return setToggle({
+    key: `savedTask:${id}`,
+    value,
+    apply: (isSaved) => updateCachedTask(id, { isSaved }),
+    send: (isSaved) =>
+      isSaved
+        ? client.PUT('/me/saved-tasks/{id}', { params })
+        : client.DELETE('/me/saved-tasks/{id}', { params }),
+    changes: ['task'],
+  });
 }

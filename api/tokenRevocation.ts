@@ -3,8 +3,8 @@ import { AppState } from 'react-native';
 import type { Services, TokenStorage, Unsubscribe } from '@/services';
 import { useConnectivityStore } from '@/stores/connectivity';
 
+import { client } from './client';
 import { ApiError } from './errors';
-import { sendRequest } from './transport';
 
 const TOKEN_SEPARATOR = ' ';
 
@@ -18,7 +18,7 @@ function writeTokens(storage: TokenStorage, tokens: string[]): Promise<void> {
 
 /** Returns false when the server has to be asked again. A 401 means that `token` is already void. */
 function revokeToken(token: string): Promise<boolean> {
-  return sendRequest({ method: 'post', pathTemplate: '/auth/signout', params: {}, token }).then(
+  return client.POST('/auth/signout', { headers: { Authorization: `Bearer ${token}` } }).then(
     () => true,
     (error: unknown) => error instanceof ApiError && error.status === 401,
   );

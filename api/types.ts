@@ -28,22 +28,12 @@ export type RequestParams<
   ? Omit<Params, 'header' | 'cookie'>
   : never;
 
-type BodyOption<Operation> = Operation extends { requestBody: infer Body }
-  ? { body: JsonContent<Body> }
-  : Operation extends { requestBody?: infer Body }
-    ? { body?: JsonContent<Body> }
-    : never;
-
-export type RequestOptions<Method extends HttpMethod, Path extends keyof paths> = RequestParams<
-  Method,
-  Path
-> &
-  BodyOption<paths[Path][Method]>;
-
-/** A parameter list whose argument can be omitted when it has no required property. */
-export type OptionalArgument<Options> = object extends Options
-  ? [options?: Options]
-  : [options: Options];
+export type RequestBody<
+  Method extends HttpMethod,
+  Path extends keyof paths,
+> = paths[Path][Method] extends { requestBody?: infer Body }
+  ? JsonContent<NonNullable<Body>>
+  : never;
 
 export interface UntypedParams {
   path?: Record<string, unknown>;
@@ -66,3 +56,9 @@ export type ListPath = {
 
 export type ListItem<Path extends ListPath> =
   QueryData<Path> extends Page<infer Item> ? Item : never;
+
+/** The input of a write that creates or edits: a creation sends `values`, and an edit `changes`. */
+export interface SaveInput<Body> {
+  values: Body;
+  changes: Partial<Body>;
+}

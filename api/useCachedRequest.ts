@@ -5,6 +5,7 @@ import { useConnectivityStore } from '@/stores/connectivity';
 
 import { recordCacheChange, retainCacheEntry } from './cache/persistence';
 import type { ApiError } from './errors';
+import { applyPendingToggles } from './toggle';
 
 export interface QueryOptions {
   /** Keeps returning the previous parameters' data while the new data loads, as a search does. */
@@ -26,7 +27,10 @@ const SWR_CONFIG: SWRConfiguration<unknown, ApiError> = {
   revalidateOnReconnect: false,
   errorRetryCount: 3,
   shouldRetryOnError: (error) => error.isTransient && useConnectivityStore.getState().isOnline,
-  onSuccess: (_data, key) => recordCacheChange(key),
+  onSuccess: (_data, key) => {
+    recordCacheChange(key);
+    queueMicrotask(applyPendingToggles);
+  },
   onError: (_error, key) => recordCacheChange(key),
 };
 

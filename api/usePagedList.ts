@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { createCacheKey, readCacheData, type CachedList } from './cache/entries';
 import { commitCacheData } from './cache/updates';
 import type { ApiError } from './errors';
-import { sendRequest } from './transport';
+import { client, readData } from './client';
 import type { ListItem, ListPath, Page, QueryData, QueryParams, UntypedParams } from './types';
 import { useCachedRequest, type Query, type QueryOptions } from './useCachedRequest';
 
@@ -66,7 +66,7 @@ export function usePagedList<Path extends ListPath>(
   function fetchPage(cursor?: string): Promise<Page> {
     const listParams: UntypedParams = params ?? {};
     const pageParams = { ...listParams, query: { ...listParams.query, cursor } };
-    return sendRequest({ method: 'get', pathTemplate: path, params: pageParams }) as Promise<Page>;
+    return readData(client.GET(path as '/feed', { params: pageParams as object }));
   }
 
   const query = useCachedRequest(key, (listKey) => fetchLoadedPages(listKey, fetchPage), options);

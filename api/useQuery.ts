@@ -1,5 +1,5 @@
 import { createCacheKey } from './cache/entries';
-import { sendRequest } from './transport';
+import { client, readData } from './client';
 import type { QueryData, QueryParams, QueryPath } from './types';
 import { useCachedRequest, type Query, type QueryOptions } from './useCachedRequest';
 
@@ -12,9 +12,7 @@ export function useQuery<Path extends QueryPath>(
   return useCachedRequest(
     params && createCacheKey('query', path, params),
     () =>
-      sendRequest({ method: 'get', pathTemplate: path, params: params ?? {} }) as Promise<
-        QueryData<Path>
-      >,
+      readData(client.GET(path as '/me', { params: params as never })) as Promise<QueryData<Path>>,
     options,
   );
 }

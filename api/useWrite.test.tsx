@@ -4,12 +4,17 @@ import { ServicesContext } from '@/services';
 import { FakeApi } from '@/test/FakeApi';
 import { setOnline, setUpSession } from '@/test/session';
 
+import { client } from './client';
 import { useWrite } from './useWrite';
 
 async function setUpWrite(server: FakeApi) {
   const services = await setUpSession({ api: server });
   const { result } = await renderHook(
-    () => useWrite((api, email: string) => api.post('/auth/code', { body: { email } })),
+    () =>
+      useWrite(
+        (email: string, headers) => client.POST('/auth/code', { body: { email }, headers }),
+        { changes: [] },
+      ),
     { wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext> },
   );
   return (...emails: string[]) =>

@@ -7,67 +7,74 @@ import { useConnectivityStore } from '@/stores/connectivity';
 import { useSessionStore } from '@/stores/session';
 import { showToast } from '@/ui/Toast';
 
-import { invalidate, type PathPattern } from './cache/updates';
-import { createApi, type Api, type IdempotencyKeySource } from './client';
+import { readData, type DataOf } from './client';
 import { ApiError, getUserMessage } from './errors';
+import { invalidateResources, type Resource } from './resources';
 
-export interface WriteOptions<Data> {
-  /** Refetched after a success, and after a refusal that shows the cache to be out of date. */
-  invalidates?: PathPattern[];
-  /** Overrides the generated key, for a submission that must be retried after a restart. */
-  getIdempotencyKey?: IdempotencyKeySource;
+export interface RunOptions<Data> {
+  /** Overrides the generated key, for a submission that can be retried after a restart. */
+  idempotencyKey?: string;
   onSuccess?(data: Data): void;
-  /** Replaces the default error toast. "You're offline" is always shown as a toast. */
+  /** Replaces the default error toast. It is not called for a run that is refused offline. */
   onError?(error: ApiError): void;
 }
 
-export interface Write<Args extends unknown[]> {
+export interface Write<Input = void, Data = unknown> {
   /** Resolves with whether the write succeeded and never rejects. Ignored while one is pending. */
-  run(...args: Args): Promise<boolean>;
+  run(input: Input, options?: RunOptions<Data>): Promise<boolean>;
   isPending: boolean;
 }
 
-const STALE_CACHE_STATUSES = [403, 404, 409];
+export interface WriteOptions<Input, Data> {
+  /** Their queries are refetched after a success, and after a failure that can have a stale cause. */
+  changes: Resource[];
+  /** Stores the response, so that screens show it before the refetch. */
+  updateCache?(data: Data, input: Input): void;
+  /** The toast for a run that is refused offline. */
+  offlineMessage?: string;
+}
 
-function describeRequest(url: string, body: unknown): string {
-  return `${url} ${body instanceof Uint8Array ? body.byteLength : JSON.stringify(body)}`;
+/** Status 0 is a lost response, after which the server can have stored the write. */
+const STALE_CACHE_STATUSES = [0, 403, 404, 409];
+
+/** Returns false, after telling the user, when the device is offline. */
+export function checkOnline(offlineMessage: string = t('common:errors.offline')): boolean {
+  const { isOnline } = useConnectivityStore.getState();
+  if (!isOnline) showToast(offlineMessage, { tone: 'offline' });
+  return isOnline;
 }
 
 /**
- * Wraps a user's write. The `api` passed to `write` repeats the Idempotency-Key of an identical
- * request until a run succeeds, so a retry after a lost response creates nothing twice.
+ * The base of every named write in `api/`. `send` returns a call to `client`, or `{ data }`. A POST
+ * passes `headers` on: its Idempotency-Key repeats for an equal input until a run succeeds.
  */
-export function useWrite<Args extends unknown[], Data>(
-  write: (api: Api, ...args: Args) => Promise<Data>,
-  { invalidates = [], getIdempotencyKey, onSuccess, onError }: WriteOptions<Data> = {},
-): Write<Args> {
+export function useWrite<Input = void, Result extends object = object>(
+  send: (input: Input, headers: { 'Idempotency-Key': string }) => Promise<Result>,
+  { changes, updateCache, offlineMessage }: WriteOptions<Input, DataOf<Result>>,
+): Write<Input, DataOf<Result>> {
   const { crashReporter } = useServices();
   const [isPending, setIsPending] = useState(false);
   // State would not yet be updated for a second tap in the same frame.
   const isPendingRef = useRef(false);
-  const keysByRequest = useRef(new Map<string, string>());
+  const keysByInput = useRef(new Map<string, string>());
 
-  function getKeyForRequest(url: string, body: unknown): string {
-    const request = describeRequest(url, body);
-    const key = keysByRequest.current.get(request) ?? randomUUID();
-    keysByRequest.current.set(request, key);
+  function getIdempotencyKey(input: Input): string {
+    const inputJson = JSON.stringify(input);
+    const key = keysByInput.current.get(inputJson) ?? randomUUID();
+    keysByInput.current.set(inputJson, key);
     return key;
   }
 
-  function handleError(error: unknown): void {
+  function handleError(error: unknown, onError: RunOptions<unknown>['onError']): void {
     if (!(error instanceof ApiError)) crashReporter.captureException(error);
-    else if (STALE_CACHE_STATUSES.includes(error.status)) void invalidate(...invalidates);
+    else if (STALE_CACHE_STATUSES.includes(error.status)) void invalidateResources(changes);
 
     if (onError && error instanceof ApiError) onError(error);
     else showToast(getUserMessage(error), { tone: 'error' });
   }
 
-  async function run(...args: Args): Promise<boolean> {
-    if (isPendingRef.current) return false;
-    if (!useConnectivityStore.getState().isOnline) {
-      showToast(t('common:errors.offline'), { tone: 'offline' });
-      return false;
-    }
+  async function run(input: Input, options: RunOptions<DataOf<Result>> = {}): Promise<boolean> {
+    if (isPendingRef.current || !checkOnline(offlineMessage)) return false;
 
     const { userId } = useSessionStore.getState();
     // The callbacks write to the cache and stores, which can belong to another user by then.
@@ -75,15 +82,17 @@ export function useWrite<Args extends unknown[], Data>(
     isPendingRef.current = true;
     setIsPending(true);
     try {
-      const data = await write(createApi(getIdempotencyKey ?? getKeyForRequest), ...args);
-      keysByRequest.current.clear();
+      const headers = { 'Idempotency-Key': options.idempotencyKey ?? getIdempotencyKey(input) };
+      const data = await readData(send(input, headers));
+      keysByInput.current.clear();
       if (isSameUser()) {
-        onSuccess?.(data);
-        void invalidate(...invalidates);
+        updateCache?.(data, input);
+        options.onSuccess?.(data);
+        void invalidateResources(changes);
       }
       return true;
     } catch (error) {
-      if (isSameUser()) handleError(error);
+      if (isSameUser()) handleError(error, options.onError);
       return false;
     } finally {
       isPendingRef.current = false;

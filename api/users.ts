@@ -1,16 +1,18 @@
-import { patchEntity, setQueryData, type PathPattern } from './cache/updates';
-import type { Schemas } from './types';
+import { setQueryData, updateQueryData } from './cache/updates';
+import { client } from './client';
+import type { RequestBody, Schemas } from './types';
 import type { Query } from './useCachedRequest';
 import { usePagedList, type PagedList } from './usePagedList';
 import { useQuery } from './useQuery';
+import { useWrite, type Write } from './useWrite';
 
 export type Profile = Schemas['Profile'];
 
-/** What a change to the user's own profile can affect, since tags decide matches. */
-export const PROFILE_DEPENDENT_PATHS: PathPattern[] = ['/users*', '/feed', '/tasks*', '/search*'];
+type ProfileChanges = RequestBody<'patch', '/me'>;
 
-export function useUser(id: string): Query<Profile> {
-  return useQuery('/users/{id}', { path: { id } });
+/** A null `id` disables the request. */
+export function useUser(id: string | null): Query<Profile> {
+  return useQuery('/users/{id}', id === null ? null : { path: { id } });
 }
 
 /** The open tasks on a profile. */
@@ -18,8 +20,12 @@ export function useUserTasks(userId: string): PagedList<Schemas['TaskSummary']> 
   return usePagedList('/users/{id}/tasks', { path: { id: userId } });
 }
 
-/** Stores the signed-in user, and updates their profile and summaries wherever they are cached. */
-export function setCachedMe(me: Schemas['Me']): void {
-  patchEntity<Schemas['Me']>(me.id, me);
-  setQueryData('/me', {}, me);
+export function useUpdateProfile(): Write<ProfileChanges, Schemas['Me']> {
+  return useWrite((body: ProfileChanges) => client.PATCH('/me', { body }), {
+    changes: ['user'],
+    updateCache: (me) => {
+      setQueryData('/me', {}, me);
+      updateQueryData('/users/{id}', { path: { id: me.id } }, (profile) => ({ ...profile, ...me }));
+    },
+  });
 }

@@ -1,11 +1,11 @@
+import type { Schemas } from '@/api';
 import {
   findListItem,
   getQueryData,
   invalidate,
   setQueryData,
   updateListItems,
-  type Schemas,
-} from '@/api';
+} from '@/api/cache/updates';
 import { fetchMessagesAfter, getMessageListParams } from '@/api/conversations';
 
 import type { FrameOfType } from './frames';

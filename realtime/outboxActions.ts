@@ -2,10 +2,10 @@ import { findOutboxEntry, removeOutboxEntry, updateOutboxEntry } from './outbox'
 import { cancelUpload, retryUpload } from './uploads';
 
 /** Does nothing unless the message is delayed or failed, so a repeated tap is harmless. */
-export function retryMessage(apiUrl: string, clientId: string): void {
+export function retryMessage(clientId: string): void {
   const entry = findOutboxEntry(clientId);
   if (entry?.status !== 'failed' && entry?.status !== 'delayed') return;
-  if (entry.file && !entry.attachmentId) retryUpload(apiUrl, clientId);
+  if (entry.file && !entry.attachmentId) retryUpload(clientId);
   else updateOutboxEntry(clientId, { status: 'queued' });
 }
 

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { invalidate } from '@/api';
+import { invalidate } from '@/api/cache/updates';
 import type { Services, Unsubscribe } from '@/services';
 import { useConnectivityStore } from '@/stores/connectivity';
 

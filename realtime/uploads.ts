@@ -13,7 +13,7 @@ const uploadsByClientId = new Map<string, { file: PickedFile; controller: AbortC
 /** The uploaded fraction of each outbox entry's file, by client id. */
 export const useUploadProgressStore = create<Record<string, number>>(() => ({}));
 
-async function uploadFile(apiUrl: string, clientId: string, file: PickedFile): Promise<void> {
+async function uploadFile(clientId: string, file: PickedFile): Promise<void> {
   const entry = findOutboxEntry(clientId);
   if (!entry) return;
   const controller = new AbortController();
@@ -24,7 +24,6 @@ async function uploadFile(apiUrl: string, clientId: string, file: PickedFile): P
   updateOutboxEntry(clientId, { status: 'uploading' });
   try {
     const attachment = await uploadAttachment({
-      apiUrl,
       conversationId: entry.conversationId,
       file: { name: file.name, mimeType: file.mimeType, bytes: await file.readBytes() },
       idempotencyKey: clientId,
@@ -40,7 +39,6 @@ async function uploadFile(apiUrl: string, clientId: string, file: PickedFile): P
 
 /** Adds a message with a file to the outbox. It joins the queue when the upload has finished. */
 export function addFileMessage(
-  apiUrl: string,
   message: { conversationId: string; body: string },
   file: PickedFile,
 ): void {
@@ -48,16 +46,16 @@ export function addFileMessage(
     ...message,
     file: { fileName: file.name, byteCount: file.size },
   });
-  void uploadFile(apiUrl, clientId, file);
+  void uploadFile(clientId, file);
 }
 
 function failForLostFile(clientId: string): void {
   updateOutboxEntry(clientId, { status: 'failed', failureMessage: t('messages:files.lost') });
 }
 
-export function retryUpload(apiUrl: string, clientId: string): void {
+export function retryUpload(clientId: string): void {
   const upload = uploadsByClientId.get(clientId);
-  if (upload) void uploadFile(apiUrl, clientId, upload.file);
+  if (upload) void uploadFile(clientId, upload.file);
   else failForLostFile(clientId);
 }
 

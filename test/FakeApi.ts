@@ -1,4 +1,4 @@
-import type { HttpMethod, PathFor, RequestOptions, ResponseBody } from '@/api/types';
+import type { HttpMethod, PathFor, RequestBody, ResponseBody } from '@/api/types';
 
 export const FAKE_API_URL = 'https://api.etal.test';
 
@@ -10,7 +10,7 @@ export interface RecordedRequest<Body = unknown> {
 }
 
 type RequestFor<Method extends HttpMethod, Path extends PathFor<Method>> = RecordedRequest<
-  RequestOptions<Method, Path> extends { body?: infer Body } ? Body : undefined
+  RequestBody<Method, Path>
 >;
 
 /** A `Response` is sent as is, an `Error` is a network failure, and any other value is JSON. */

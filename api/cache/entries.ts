@@ -1,8 +1,7 @@
 import { mutate, SWRConfig } from 'swr';
 
 import type { ApiError } from '../errors';
-import { buildRelativeUrl } from '../transport';
-import type { Page, UntypedParams } from '../types';
+import type { Page, QueryPath, UntypedParams } from '../types';
 
 // The app uses SWR's default cache, so that code outside React can read and update it.
 const { cache } = SWRConfig.defaultValue;
@@ -17,7 +16,7 @@ export interface CachedList<Item = unknown> extends Page<Item> {
 export interface CacheEntry {
   key: string;
   kind: CacheKind;
-  pathTemplate: string;
+  pathTemplate: QueryPath;
   data: unknown;
   error: ApiError | undefined;
 }
@@ -28,12 +27,12 @@ export function createCacheKey(kind: CacheKind, pathTemplate: string, params: ob
   const sortedQuery = Object.fromEntries(
     Object.entries(query).sort(([left], [right]) => (left < right ? -1 : 1)),
   );
-  return `${kind} ${pathTemplate} ${buildRelativeUrl(pathTemplate, { path, query: sortedQuery })}`;
+  return `${kind} ${pathTemplate} ${JSON.stringify({ path, query: sortedQuery })}`;
 }
 
 export function listCacheEntries(): CacheEntry[] {
   return Array.from(cache.keys(), (key) => {
-    const [kind, pathTemplate] = key.split(' ') as [CacheKind, string];
+    const [kind, pathTemplate] = key.split(' ') as [CacheKind, QueryPath];
     const state = cache.get(key);
     return { key, kind, pathTemplate, data: state?.data, error: state?.error };
   });

@@ -86,38 +86,48 @@ export function findListItem<Path extends ListPath>(
     .find((item) => hasId(item, id));
 }
 
-/**
- * Applies `changes` to every cached object that has `id`, at any depth. An object receives only the
- * properties it already has, so summaries and details of one entity keep their shapes. Unaffected
- * objects keep their identity. Returns a function that restores the previous values.
- */
-export function patchEntity<Entity extends { id: string | null }>(
+export function invalidateWhere(isAffected: (path: QueryPath) => boolean): Promise<void> {
+  return invalidate(
+    ...listCacheEntries()
+      .map((entry) => entry.pathTemplate)
+      .filter(isAffected),
+  );
+}
+
+/** Changes what `useQuery(path, params)` returns, if it is cached. */
+export function updateQueryData<Path extends QueryPath>(
+  path: Path,
+  params: QueryParams<Path>,
+  update: (data: QueryData<Path>) => QueryData<Path>,
+): void {
+  const data = getQueryData(path, params);
+  if (data) setQueryData(path, params, update(data));
+}
+
+/** Lets a list item stand in for its detail, unless a detail is cached. */
+export function seedQueryData<Path extends QueryPath>(
+  path: Path,
+  params: QueryParams<Path>,
+  data: QueryData<Path>,
+): void {
+  if (!getQueryData(path, params)) setQueryData(path, params, data);
+}
+
+/** Merges `changes` into the item with `id` in every cached list at `paths`. */
+export function updateListItem<Path extends ListPath>(
+  paths: Path[],
   id: string,
-  changes: Partial<Entity>,
-): () => void {
-  const changesByName: Record<string, unknown> = changes;
-  const previousValues: Record<string, unknown> = {};
-
-  function patchValue(value: unknown): unknown {
-    if (typeof value !== 'object' || value === null) return value;
-    const isTarget = hasId(value, id);
-    let hasChanged = false;
-    const properties = Object.entries(value).map(([name, child]): [string, unknown] => {
-      const isReplaced = isTarget && changesByName[name] !== undefined;
-      if (isReplaced) previousValues[name] = child;
-      const nextChild = isReplaced ? changesByName[name] : patchValue(child);
-      hasChanged ||= nextChild !== child;
-      return [name, nextChild];
-    });
-    if (!hasChanged) return value;
-    return Array.isArray(value)
-      ? properties.map(([, child]) => child)
-      : Object.fromEntries(properties);
+  changes: Partial<ListItem<Path>>,
+): void {
+  for (const path of paths) {
+    updateListItems(path, 'all', (items) =>
+      items.map((item) => (hasId(item, id) ? Object.assign({}, item, changes) : item)),
+    );
   }
+}
 
-  for (const { key, data } of listCacheEntries()) {
-    const nextData = patchValue(data);
-    if (nextData !== data) commitCacheData(key, nextData);
+export function removeListItem(paths: ListPath[], id: string): void {
+  for (const path of paths) {
+    updateListItems(path, 'all', (items) => items.filter((item) => !hasId(item, id)));
   }
-  return () => void patchEntity(id, previousValues);
 }

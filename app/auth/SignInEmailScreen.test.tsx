@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { REQUEST_TIMEOUT_MS } from '@/api/transport';
+import { REQUEST_TIMEOUT_MS } from '@/api/client';
 import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import { renderScreen } from '@/test/renderScreen';
 import { setOnline } from '@/test/session';

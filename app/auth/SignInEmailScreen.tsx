@@ -1,19 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRequestSignInCode } from '@/api/account';
 import type { ScreenProps } from '@/app/navigation/types';
 import { EmailForm } from '@/components/auth/EmailForm';
 import { Notice } from '@/ui/Notice';
 
 export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): ReactElement {
   const { t } = useTranslation('auth');
+  const codeRequest = useRequestSignInCode();
   return (
     <EmailForm
       title={t('email.title')}
       subtitle={t('email.subtitle')}
       label={t('email.label')}
       offlineMessage={t('offline')}
-      sendCode={(api, email) => api.post('/auth/code', { body: { email } })}
+      codeRequest={codeRequest}
       onCodeSent={(email) => navigation.navigate('SignInCode', { email })}
     >
       <Notice icon="lock" variant="outlined">

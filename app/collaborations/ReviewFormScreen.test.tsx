@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { invalidate } from '@/api';
+import { invalidate } from '@/api/cache/updates';
 import type { Collaboration } from '@/api/collaborations';
 import { useReviewDraftsStore } from '@/stores/reviewDrafts';
 import { FakeApi } from '@/test/FakeApi';

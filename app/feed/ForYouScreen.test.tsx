@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { getQueryData, type Schemas } from '@/api';
+import type { Schemas } from '@/api';
+import { getQueryData } from '@/api/cache/updates';
 import { updateCachedTask } from '@/api/tasks';
 import * as tagChipsModule from '@/components/tags/TagChips';
 import { acceptSimilarIdeaExplanation } from '@/stores/similarIdea';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { updateListItems, useWrite, type Schemas } from '@/api';
-import { useBlockedUsers } from '@/api/moderation';
+import type { Schemas } from '@/api';
+import { useBlockedUsers, useUnblock } from '@/api/moderation';
 import type { ScreenProps } from '@/app/navigation/types';
 import { PagedListView } from '@/components/common/PagedListView';
 import { StackScreen } from '@/components/common/StackScreen';
@@ -21,26 +21,17 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<'BlockedUsers'>):
   const { t } = useTranslation(['moderation', 'common']);
   const dialog = useDialog();
   const list = useBlockedUsers();
-  const unblock = useWrite(
-    async (api, user: BlockedUser) => {
-      await api.delete('/users/{id}/block', { path: { id: user.id } });
-      return user;
-    },
-    {
-      invalidates: ['*'],
-      onSuccess: (user) => {
-        updateListItems('/me/blocks', 'all', (items) => items.filter(({ id }) => id !== user.id));
-        showToast(t('unblock.done', { name: user.displayName }));
-      },
-    },
-  );
+  const unblock = useUnblock();
 
   function confirmUnblock(user: BlockedUser): void {
     void dialog.confirm({
       title: t('unblock.title', { name: user.displayName }),
       message: t('unblock.message'),
       confirmLabel: t('unblock.confirm'),
-      onConfirm: () => unblock.run(user),
+      onConfirm: () =>
+        unblock.run(user.id, {
+          onSuccess: () => showToast(t('unblock.done', { name: user.displayName })),
+        }),
     });
   }
 

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { setQueryData, useMe, useWrite } from '@/api';
+import { useMe } from '@/api';
+import { useCheckAccount } from '@/api/account';
 import type { ScreenProps } from '@/app/navigation/types';
 import { useSignOut } from '@/components/auth/useSignOut';
 import { StackScrollScreen } from '@/components/common/StackScreen';
@@ -21,12 +22,13 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>): React
   const { t } = useTranslation('moderation');
   const { suspension } = useMe();
   const signOut = useSignOut();
-  const statusCheck = useWrite((api) => api.get('/me', {}), {
-    onSuccess: (me) => {
-      setQueryData('/me', {}, me);
-      if (me.suspension) showToast(t('suspended.unchanged'), { tone: 'info' });
-    },
-  });
+  const statusCheck = useCheckAccount();
+
+  function checkStatus(): void {
+    void statusCheck.run(undefined, {
+      onSuccess: (me) => me.suspension && showToast(t('suspended.unchanged'), { tone: 'info' }),
+    });
+  }
 
   return (
     <StackScrollScreen>
@@ -50,7 +52,7 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>): React
           label={t('suspended.check')}
           trailingIcon={null}
           busy={statusCheck.isPending}
-          onPress={() => void statusCheck.run()}
+          onPress={checkStatus}
         />
         <WebPageRow page="contact" />
         <ExportRow />

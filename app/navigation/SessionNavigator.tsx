@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useQuery } from '@/api';
-import { MeContext } from '@/api/me';
+import { MeContext, useMeQuery } from '@/api/me';
 import { QueryFallback } from '@/components/common/QueryView';
 import { useSessionStore } from '@/stores/session';
 import { Screen } from '@/ui/Screen';
@@ -23,7 +22,7 @@ function AccountNavigator({ accountState }: { accountState: AccountState }): Rea
 /** Shows the screens of the account's state. A change of state unmounts every screen and sheet. */
 export function SessionNavigator(): ReactElement {
   const userId = useSessionStore((state) => state.userId);
-  const meQuery = useQuery('/me', userId ? {} : null);
+  const meQuery = useMeQuery(userId !== null);
 
   // The user is missing only when the cache was dropped, as after an update of the app.
   if (userId && !meQuery.data) {

@@ -2,7 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUnreadMessageCount } from '@/components/messages/useUnreadMessageCount';
+import { useUnreadMessageCount } from '@/api/conversations';
 import { TabBar } from '@/ui/TabBar';
 
 import { getScreens } from './screens';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { changePreferences, useNotificationPreferences } from '@/api/notifications';
+import { setPreference, useNotificationPreferences } from '@/api/notifications';
 import { QueryView } from '@/components/common/QueryView';
 import { StackScrollScreen } from '@/components/common/StackScreen';
 import { CategorySwitches } from '@/components/notifications/CategorySwitches';
@@ -45,9 +45,7 @@ export function NotificationSettingsScreen(): ReactElement {
                 label={t('settings.weeklyEmail')}
                 description={t('settings.weeklyEmailDescription')}
                 value={preferences.weeklyEmail}
-                onChange={(value) =>
-                  changePreferences({ weeklyEmail: value }, { weeklyEmail: !value })
-                }
+                onChange={(value) => void setPreference((weeklyEmail) => ({ weeklyEmail }), value)}
               />
             </SettingsGroup>
           </>

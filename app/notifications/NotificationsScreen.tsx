@@ -12,7 +12,7 @@ import { PagedListView } from '@/components/common/PagedListView';
 import { StackScreen } from '@/components/common/StackScreen';
 import { ExplanationSheet } from '@/components/notifications/ExplanationSheet';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
-import { useUnreadNotificationCount } from '@/components/notifications/useUnreadNotificationCount';
+import { useUnreadNotificationCount } from '@/api/notifications';
 import { getRowType, insertSectionRows } from '@/components/tasks/sectionRows';
 import { openDeepLink } from '@/stores/deepLinks';
 import { EmptyState } from '@/ui/EmptyState';

@@ -3,7 +3,7 @@ import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useMe } from '@/api';
-import { PROFILE_DEPENDENT_PATHS, setCachedMe } from '@/api/users';
+import { useUpdateProfile } from '@/api/users';
 import type { ScreenProps } from '@/app/navigation/types';
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { SubmitButton } from '@/components/forms/SubmitButton';
@@ -48,20 +48,15 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   useDiscardGuard(form);
   useFormRecovery(form, 'profile');
 
-  const submission = useSubmit(
-    form,
-    (api, values) => api.patch('/me', { body: buildProfileChanges(savedValues, values) }),
-    {
-      invalidates: PROFILE_DEPENDENT_PATHS,
-      onSuccess: (updatedMe) => {
-        setCachedMe(updatedMe);
-        setSavedValues(buildFormValues(updatedMe));
-        showToast(t('edit.saved'));
-        // `goBack` removes the top route, which can be another screen when the response arrives.
-        if (navigation.isFocused()) navigation.goBack();
-      },
+  const submission = useSubmit(form, useUpdateProfile(), {
+    buildInput: (values) => buildProfileChanges(savedValues, values),
+    onSuccess: (updatedMe) => {
+      setSavedValues(buildFormValues(updatedMe));
+      showToast(t('edit.saved'));
+      // `goBack` removes the top route, which can be another screen when the response arrives.
+      if (navigation.isFocused()) navigation.goBack();
     },
-  );
+  });
 
   return (
     <StackFormScreen

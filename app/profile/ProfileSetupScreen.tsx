@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useMe } from '@/api';
-import { setCachedMe } from '@/api/users';
+import { useUpdateProfile } from '@/api/users';
 import type { ScreenProps } from '@/app/navigation/types';
 import { useSignOut } from '@/components/auth/useSignOut';
 import { StackFormScreen } from '@/components/common/StackScreen';
@@ -56,21 +56,17 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
     [form],
   );
 
-  const submission = useSubmit(
-    form,
-    (api, values) => api.patch('/me', { body: buildProfileUpdate(values) }),
-    {
-      onSuccess: (completedMe) => {
-        setCachedMe(completedMe);
-        deleteProfileSetupDraft();
-        offerWeeklyEmail();
-      },
-      onError: (error) => {
-        const invalidStepIndex = findStepIndex(Object.keys(error.fieldErrors));
-        if (invalidStepIndex >= 0) showStep(invalidStepIndex);
-      },
+  const submission = useSubmit(form, useUpdateProfile(), {
+    buildInput: buildProfileUpdate,
+    onSuccess: () => {
+      deleteProfileSetupDraft();
+      offerWeeklyEmail();
     },
-  );
+    onError: (error) => {
+      const invalidStepIndex = findStepIndex(Object.keys(error.fieldErrors));
+      if (invalidStepIndex >= 0) showStep(invalidStepIndex);
+    },
+  });
 
   async function showNextStep(): Promise<void> {
     if (await form.trigger(step.fieldNames, { shouldFocus: true })) showStep(stepIndex + 1);

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { cacheProposal } from '@/api/proposals';
+import { seedProposal } from '@/api/proposals';
 import { saveFormDraft } from '@/stores/formDrafts';
 import { useProposalDraftsStore } from '@/stores/proposalDrafts';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
@@ -109,7 +109,7 @@ test('ProposalFormScreen updates an untouched field when the edited proposal cha
   await renderScreen(ProposalFormScreen, { params, api: createApi() });
   await fireEvent.changeText(await screen.findByLabelText('Your approach'), 'Typed here');
 
-  await act(() => cacheProposal({ ...proposal, terms: 'Changed elsewhere' }));
+  await act(() => seedProposal({ ...proposal, terms: 'Changed elsewhere' }));
 
   expect(await screen.findByDisplayValue('Changed elsewhere')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Typed here')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { cacheProposal } from '@/api/proposals';
+import { seedProposal } from '@/api/proposals';
 import { saveFormDraft } from '@/stores/formDrafts';
 import { useProposalDraftsStore } from '@/stores/proposalDrafts';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
@@ -39,7 +39,7 @@ test('ProposalScreen accepts the version that was shown when an edit arrives beh
   await renderProposal(createProposal(), api);
 
   await pressButton('Accept');
-  await act(() => cacheProposal(createProposal({ version: 2 })));
+  await act(() => seedProposal(createProposal({ version: 2 })));
   await pressButton('Accept proposal');
 
   expect(api.getRequests('post', '/proposals/{id}/accept')).toMatchObject([

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { updateListItems, useWrite, type Schemas } from '@/api';
+import type { Schemas } from '@/api';
 import { limits } from '@/api/generated/limits';
 import {
-  PUBLICATION_DEPENDENT_PATHS,
+  useDeletePublication,
   useOwnPublication,
+  useSavePublication,
   type Publication,
 } from '@/api/publications';
 import type { ScreenProps } from '@/app/navigation/types';
@@ -45,17 +46,12 @@ function DeleteButton({
 }): ReactElement {
   const { t } = useTranslation(['publications', 'common']);
   const dialog = useDialog();
-  const { id } = publication;
-  const deletion = useWrite((api) => api.delete('/me/publications/{id}', { path: { id } }), {
-    invalidates: PUBLICATION_DEPENDENT_PATHS,
-    onSuccess: () => {
-      updateListItems('/users/{id}/publications', 'all', (items) =>
-        items.filter((item) => item.id !== id),
-      );
-      showToast(t('form.deleted'));
-      onDeleted();
-    },
-  });
+  const deletion = useDeletePublication(publication.id);
+
+  function handleDeleted(): void {
+    showToast(t('form.deleted'));
+    onDeleted();
+  }
 
   function confirmDeletion(): void {
     void dialog.confirm({
@@ -63,7 +59,7 @@ function DeleteButton({
       message: publication.title,
       confirmLabel: t('common:actions.delete'),
       destructive: true,
-      onConfirm: () => deletion.run(),
+      onConfirm: () => deletion.run(undefined, { onSuccess: handleDeleted }),
     });
   }
 
@@ -99,24 +95,16 @@ function PublicationForm({ publication }: { publication?: Publication }): ReactE
     closeScreen();
   }
 
-  const submission = useSubmit(
-    form,
-    (api, values) => {
-      const body = buildRequestBody(values);
-      return publication
-        ? api.patch('/me/publications/{id}', { path: { id: publication.id }, body })
-        : api.post('/me/publications', { body });
+  const submission = useSubmit(form, useSavePublication(publication?.id), {
+    buildInput: (values) => ({
+      values: buildRequestBody(values),
+      changes: buildRequestBody(values),
+    }),
+    onSuccess: () => {
+      showToast(t('form.saved'));
+      closeScreen();
     },
-    {
-      updateCreated: (api, id, values) =>
-        api.patch('/me/publications/{id}', { path: { id }, body: buildRequestBody(values) }),
-      invalidates: PUBLICATION_DEPENDENT_PATHS,
-      onSuccess: () => {
-        showToast(t('form.saved'));
-        closeScreen();
-      },
-    },
-  );
+  });
 
   return (
     <StackFormScreen

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { setQueryData, useMe, useQuery } from '@/api';
-import { usePublications, type Publication } from '@/api/publications';
+import { useMe } from '@/api';
+import { seedPublication, usePublications, type Publication } from '@/api/publications';
+import { useUser } from '@/api/users';
 import type { ScreenProps } from '@/app/navigation/types';
 import { PagedListView } from '@/components/common/PagedListView';
 import { StackScreen } from '@/components/common/StackScreen';
@@ -23,7 +24,7 @@ export function PublicationsScreen({
   const { userId } = route.params;
   const me = useMe();
   const isOwn = userId === me.id;
-  const otherUser = useQuery('/users/{id}', isOwn ? null : { path: { id: userId } }).data;
+  const otherUser = useUser(isOwn ? null : userId).data;
   const list = usePublications(userId);
 
   function openImport(): void {
@@ -31,7 +32,7 @@ export function PublicationsScreen({
   }
 
   function openEditor(publication: Publication): void {
-    setQueryData('/me/publications/{id}', { path: { id: publication.id } }, publication);
+    seedPublication(publication);
     navigation.navigate('PublicationForm', { publicationId: publication.id });
   }
 

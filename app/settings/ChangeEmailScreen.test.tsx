@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getQueryData } from '@/api';
+import { getQueryData } from '@/api/cache/updates';
 import type { ScreenProps } from '@/app/navigation/types';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createMe } from '@/test/fixtures/users';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMe } from '@/api';
+import { useRequestEmailChange } from '@/api/account';
 import type { ScreenProps } from '@/app/navigation/types';
 import { EmailForm } from '@/components/auth/EmailForm';
 import { Notice } from '@/ui/Notice';
@@ -9,12 +10,13 @@ import { Notice } from '@/ui/Notice';
 export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): ReactElement {
   const { t } = useTranslation('settings');
   const me = useMe();
+  const codeRequest = useRequestEmailChange();
   return (
     <EmailForm
       title={t('email.title')}
       subtitle={t('email.subtitle', { email: me.email })}
       label={t('email.label')}
-      sendCode={(api, email) => api.post('/me/email/code', { body: { email } })}
+      codeRequest={codeRequest}
       onCodeSent={(email) => {
         if (navigation.isFocused()) navigation.navigate('ChangeEmailCode', { email });
       }}

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMe, useWrite } from '@/api';
-import { eraseSession } from '@/api/session';
+import { useMe } from '@/api';
+import { useDeleteAccount } from '@/api/account';
 import { StackScrollScreen } from '@/components/common/StackScreen';
 import { ExportRow } from '@/components/settings/ExportRow';
-import { useServices } from '@/services';
 import { Button } from '@/ui/Button';
 import { useDialog } from '@/ui/Dialog';
 import { SettingsGroup, SettingsRow } from '@/ui/Settings';
-import { showToast } from '@/ui/Toast';
 
 const CONSEQUENCE_GROUPS = [
   {
@@ -34,14 +32,8 @@ const CONSEQUENCE_GROUPS = [
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const { email } = useMe();
-  const services = useServices();
   const dialog = useDialog();
-  // Not in onSuccess: a background request can get a 401 first, and useWrite then skips callbacks.
-  const deletion = useWrite(async (api) => {
-    await api.delete('/me');
-    await eraseSession(services);
-    showToast(t('deletion.done'));
-  });
+  const deletion = useDeleteAccount();
 
   function confirmDeletion(): void {
     void dialog.confirm({

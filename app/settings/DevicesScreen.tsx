@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite } from '@/api';
-import { removeCachedSessions, useDeviceSessions } from '@/api/devices';
+import { useDeviceSessions, useRevokeOtherSessions } from '@/api/devices';
 import { PagedListView } from '@/components/common/PagedListView';
 import { StackScreen } from '@/components/common/StackScreen';
 import { DeviceRow } from '@/components/settings/DeviceRow';
@@ -15,20 +14,15 @@ import { showToast } from '@/ui/Toast';
 function RevokeOthersButton(): ReactElement {
   const { t } = useTranslation('settings');
   const dialog = useDialog();
-  const revocation = useWrite((api) => api.delete('/me/sessions'), {
-    invalidates: ['/me/sessions'],
-    onSuccess: () => {
-      removeCachedSessions((session) => !session.isCurrent);
-      showToast(t('devices.othersRevoked'));
-    },
-  });
+  const revocation = useRevokeOtherSessions();
 
   function confirmRevocation(): void {
     void dialog.confirm({
       title: t('devices.revokeOthersTitle'),
       message: t('devices.revokeOthersMessage'),
       confirmLabel: t('devices.revoke'),
-      onConfirm: () => revocation.run(),
+      onConfirm: () =>
+        revocation.run(undefined, { onSuccess: () => showToast(t('devices.othersRevoked')) }),
     });
   }
 

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { OWN_TASK_PATHS, updateCachedTask, useTask, type Task } from '@/api/tasks';
+import { useTask, useUpdateTask, type Task } from '@/api/tasks';
 import type { ScreenProps } from '@/app/navigation/types';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { StackFormScreen } from '@/components/common/StackScreen';
@@ -39,19 +39,13 @@ function EditTaskForm({ task }: { task: Task }): ReactElement {
   const { control } = form;
   useDiscardGuard(form);
   useFormRecovery(form, `task:${task.id}`);
-  const submission = useSubmit(
-    form,
-    (api, values) =>
-      api.patch('/tasks/{id}', { path: { id: task.id }, body: buildTaskRequest(values) }),
-    {
-      invalidates: OWN_TASK_PATHS,
-      onSuccess: (updatedTask) => {
-        if (navigation.isFocused()) navigation.goBack();
-        updateCachedTask(task.id, updatedTask);
-        showToast(t('edit.saved'));
-      },
+  const submission = useSubmit(form, useUpdateTask(task.id), {
+    buildInput: buildTaskRequest,
+    onSuccess: () => {
+      if (navigation.isFocused()) navigation.goBack();
+      showToast(t('edit.saved'));
     },
-  );
+  });
 
   if (!wasEditable) {
     return (

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { cacheTask, type Task } from '@/api/tasks';
+import { seedTask, type Task } from '@/api/tasks';
 import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import { createOwnedTask, createTask } from '@/test/fixtures/tasks';
 import { pressButton } from '@/test/pressButton';
@@ -20,7 +20,7 @@ test('TaskScreen renders a list item’s content while the request is pending', 
   await renderScreen(TaskScreen, {
     params: { taskId: task.id },
     api: new FakeApi().on('get', '/tasks/{id}', createPendingReply()),
-    beforeRender: () => cacheTask(task),
+    beforeRender: () => seedTask(task),
   });
 
   expect(screen.getByText(task.objective)).toBeOnTheScreen();

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { Api } from '@/api';
+import type { Write } from '@/api';
+import type { EmailCode } from '@/api/account';
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useSubmit } from '@/components/forms/useSubmit';
@@ -10,24 +11,24 @@ import { useSubmit } from '@/components/forms/useSubmit';
 import { CODE_LENGTH, CodeField } from './CodeField';
 import { ResendCodeButton } from './ResendCodeButton';
 
-interface CodeFormProps<Data> {
+interface CodeFormProps {
   email: string;
   submitLabel: string;
   offlineMessage?: string;
-  sendCode(api: Api): Promise<unknown>;
-  verifyCode(api: Api, code: string): Promise<Data>;
-  onSuccess?(data: Data): void;
+  codeRequest: Write<string>;
+  verification: Write<EmailCode>;
+  onSuccess?(): void;
 }
 
 /** A whole screen that asks for the code sent to `email`, and submits on its last digit. */
-export function CodeForm<Data>({
+export function CodeForm({
   email,
   submitLabel,
   offlineMessage,
-  sendCode,
-  verifyCode,
+  codeRequest,
+  verification,
   onSuccess,
-}: CodeFormProps<Data>): ReactElement {
+}: CodeFormProps): ReactElement {
   const { t } = useTranslation('auth');
   // Validating on change would report an incomplete code while the user types a second one.
   const form = useForm({ defaultValues: { code: '' }, reValidateMode: 'onSubmit' });
@@ -36,7 +37,8 @@ export function CodeForm<Data>({
     name: 'code',
     rules: { validate: (code) => code.length === CODE_LENGTH || t('code.incomplete') },
   });
-  const submission = useSubmit(form, (api, { code }) => verifyCode(api, code), {
+  const submission = useSubmit(form, verification, {
+    buildInput: ({ code }) => ({ email, code }),
     onSuccess,
     onError: (error) => error.fieldErrors.code && form.setValue('code', ''),
   });
@@ -60,7 +62,7 @@ export function CodeForm<Data>({
         onChange={handleCodeChange}
         error={fieldState.error?.message}
       />
-      <ResendCodeButton sendCode={sendCode} />
+      <ResendCodeButton email={email} codeRequest={codeRequest} />
     </StackFormScreen>
   );
 }

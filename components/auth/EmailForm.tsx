@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { Api } from '@/api';
+import type { Write } from '@/api';
 import { limits } from '@/api/generated/limits';
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -15,31 +15,30 @@ interface EmailFormProps {
   subtitle: string;
   label: string;
   offlineMessage?: string;
-  sendCode(api: Api, email: string): Promise<unknown>;
+  codeRequest: Write<string>;
   onCodeSent(email: string): void;
   /** Shown below the field. */
   children: ReactNode;
 }
 
+function normalizeEmail({ email }: { email: string }): string {
+  return email.trim().toLowerCase();
+}
+
 /** A whole screen that asks for an address and sends a code to it. */
 export function EmailForm({
   label,
-  sendCode,
+  codeRequest,
   onCodeSent,
   children,
   ...screenProps
 }: EmailFormProps): ReactElement {
   const { t } = useTranslation('auth');
   const form = useForm({ defaultValues: { email: '' } });
-  const submission = useSubmit(
-    form,
-    async (api, values) => {
-      const email = values.email.trim().toLowerCase();
-      await sendCode(api, email);
-      return email;
-    },
-    { onSuccess: onCodeSent },
-  );
+  const submission = useSubmit(form, codeRequest, {
+    buildInput: normalizeEmail,
+    onSuccess: () => onCodeSent(normalizeEmail(form.getValues())),
+  });
 
   return (
     <StackFormScreen

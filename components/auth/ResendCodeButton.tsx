@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite, type Api } from '@/api';
+import type { Write } from '@/api';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
@@ -11,20 +11,20 @@ import { useCountdown } from '@/utils/useCountdown';
 const RESEND_DELAY_SECONDS = 30;
 
 interface ResendCodeButtonProps {
-  sendCode(api: Api): Promise<unknown>;
+  email: string;
+  codeRequest: Write<string>;
 }
 
 /** Disabled during a countdown that starts on mount and after each new code. */
-export function ResendCodeButton({ sendCode }: ResendCodeButtonProps): ReactElement {
+export function ResendCodeButton({ email, codeRequest }: ResendCodeButtonProps): ReactElement {
   const { t } = useTranslation('auth');
   const { remainingSeconds, restart } = useCountdown(RESEND_DELAY_SECONDS);
-  const resend = useWrite(sendCode, {
-    onSuccess: () => {
-      restart();
-      showToast(t('code.resent'));
-    },
-  });
   const isWaiting = remainingSeconds > 0;
+
+  function handleResent(): void {
+    restart();
+    showToast(t('code.resent'));
+  }
 
   return (
     <Column align="center">
@@ -37,8 +37,8 @@ export function ResendCodeButton({ sendCode }: ResendCodeButtonProps): ReactElem
         variant="tonal"
         size="small"
         disabled={isWaiting}
-        busy={resend.isPending}
-        onPress={() => void resend.run()}
+        busy={codeRequest.isPending}
+        onPress={() => void codeRequest.run(email, { onSuccess: handleResent })}
       />
     </Column>
   );

@@ -2,11 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  COLLABORATION_DEPENDENT_PATHS,
-  setCachedCollaboration,
-  type Collaboration,
-} from '@/api/collaborations';
+import { useCancelCollaboration, type Collaboration } from '@/api/collaborations';
 import { limits } from '@/api/generated/limits';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
@@ -33,18 +29,13 @@ export function CancellationSheet({
   const name = partner.displayName;
   const form = useForm({ mode: 'onTouched', defaultValues: { reason: '' } });
   useFormRecovery(form, `cancellation:${id}`);
-  const submission = useSubmit(
-    form,
-    (api, body) => api.post('/collaborations/{id}/cancel', { path: { id }, body }),
-    {
-      invalidates: COLLABORATION_DEPENDENT_PATHS,
-      onSuccess: (collaboration) => {
-        setCachedCollaboration(collaboration);
-        showToast(t('cancellation.cancelled'), { tone: 'info' });
-        onClose();
-      },
+  const submission = useSubmit(form, useCancelCollaboration(), {
+    buildInput: ({ reason }) => ({ id, reason }),
+    onSuccess: () => {
+      showToast(t('cancellation.cancelled'), { tone: 'info' });
+      onClose();
     },
-  );
+  });
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('cancellation.title')}>

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite } from '@/api';
-import { setCachedCollaboration, type Collaboration } from '@/api/collaborations';
+import { useWithdrawConfirmation, type Collaboration } from '@/api/collaborations';
 import { Button } from '@/ui/Button';
 import { IconLine } from '@/ui/IconLine';
 import { Row } from '@/ui/Layout';
@@ -25,16 +24,7 @@ export function CollaborationFooter({
   const navigation = useNavigation();
   const { id, allowedActions, nextAction } = collaboration;
   const confirmCompletion = useConfirmCompletion(collaboration, openMilestoneCount);
-  const withdrawal = useWrite(
-    (api) => api.delete('/collaborations/{id}/confirm', { path: { id } }),
-    {
-      invalidates: ['/collaborations*'],
-      onSuccess: (updated) => {
-        setCachedCollaboration(updated);
-        showToast(t('completion.withdrawn'), { tone: 'info' });
-      },
-    },
-  );
+  const withdrawal = useWithdrawConfirmation(id);
 
   if (allowedActions.includes('confirm')) {
     return (
@@ -55,7 +45,11 @@ export function CollaborationFooter({
         icon="undo"
         variant="outlined"
         busy={withdrawal.isPending}
-        onPress={() => withdrawal.run()}
+        onPress={() =>
+          withdrawal.run(undefined, {
+            onSuccess: () => showToast(t('completion.withdrawn'), { tone: 'info' }),
+          })
+        }
       />
     );
   }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { updateCachedMilestones, upsertMilestone, type Milestone } from '@/api/collaborations';
+import { useSaveMilestone, type Milestone } from '@/api/collaborations';
 import { limits } from '@/api/generated/limits';
 import { FormDateField } from '@/components/forms/FormDateField';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -35,22 +35,13 @@ export function MilestoneSheet({
     values: milestone ? { title: milestone.title, dueDate: milestone.dueDate } : EMPTY_VALUES,
   });
   useFormRecovery(form, `milestone:${milestone?.id ?? collaborationId}`);
-  const submission = useSubmit(
-    form,
-    (api, body) =>
-      milestone
-        ? api.patch('/milestones/{id}', { path: { id: milestone.id }, body })
-        : api.post('/collaborations/{id}/milestones', { path: { id: collaborationId }, body }),
-    {
-      updateCreated: (api, id, body) => api.patch('/milestones/{id}', { path: { id }, body }),
-      invalidates: ['/collaborations*'],
-      onSuccess: (saved) => {
-        updateCachedMilestones(collaborationId, (items) => upsertMilestone(items, saved));
-        if (!milestone) form.reset(EMPTY_VALUES);
-        onClose();
-      },
+  const submission = useSubmit(form, useSaveMilestone(collaborationId, milestone?.id), {
+    buildInput: (values) => ({ values, changes: values }),
+    onSuccess: () => {
+      if (!milestone) form.reset(EMPTY_VALUES);
+      onClose();
     },
-  );
+  });
 
   return (
     <Sheet

@@ -1,11 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useWrite } from '@/api';
-import {
-  COLLABORATION_DEPENDENT_PATHS,
-  setCachedCollaboration,
-  type Collaboration,
-} from '@/api/collaborations';
+import { useConfirmCollaboration, type Collaboration } from '@/api/collaborations';
 import { useDialog } from '@/ui/Dialog';
 import { playHeavyHaptic } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
@@ -17,17 +12,12 @@ export function useConfirmCompletion(
 ): () => void {
   const { t } = useTranslation('collaborations');
   const dialog = useDialog();
-  const confirmation = useWrite(
-    (api) => api.post('/collaborations/{id}/confirm', { path: { id } }),
-    {
-      invalidates: COLLABORATION_DEPENDENT_PATHS,
-      onSuccess: (collaboration) => {
-        setCachedCollaboration(collaboration);
-        playHeavyHaptic();
-        if (collaboration.status === 'completed') showToast(t('completion.completed'));
-      },
-    },
-  );
+  const confirmation = useConfirmCollaboration(id);
+
+  function announceConfirmation({ status }: Collaboration): void {
+    playHeavyHaptic();
+    if (status === 'completed') showToast(t('completion.completed'));
+  }
 
   const sentences = [
     openMilestoneCount > 0 && t('completion.openMilestones', { count: openMilestoneCount }),
@@ -41,6 +31,6 @@ export function useConfirmCompletion(
       message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('completion.dialogConfirm'),
       cancelLabel: t('completion.dialogCancel'),
-      onConfirm: confirmation.run,
+      onConfirm: () => confirmation.run(undefined, { onSuccess: announceConfirmation }),
     });
 }

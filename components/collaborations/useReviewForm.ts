@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { patchEntity, type Schemas } from '@/api';
-import { COLLABORATION_DEPENDENT_PATHS, type Collaboration } from '@/api/collaborations';
+import type { Schemas } from '@/api';
+import type { Collaboration } from '@/api/collaborations';
+import { useSaveReview } from '@/api/reviews';
 import { useSubmit, type Submission } from '@/components/forms/useSubmit';
 import { deleteFormDraft, useDraftForm } from '@/stores/formDrafts';
 import { useReviewDraftsStore } from '@/stores/reviewDrafts';
@@ -39,26 +40,16 @@ export function useReviewForm({
     { expiresAt: reviewDeadline },
   );
 
-  const submission = useSubmit(
-    form,
-    (api, body) =>
-      viewerReview
-        ? api.patch('/reviews/{id}', { path: { id: viewerReview.id }, body })
-        : api.post('/collaborations/{id}/reviews', { path: { id }, body }),
-    {
-      idempotencyKey,
-      updateCreated: (api, reviewId, body) =>
-        api.patch('/reviews/{id}', { path: { id: reviewId }, body }),
-      invalidates: COLLABORATION_DEPENDENT_PATHS,
-      onSuccess: (review) => {
-        deleteFormDraft(useReviewDraftsStore, id);
-        patchEntity<Collaboration>(id, { viewerReview: review });
-        playHeavyHaptic();
-        showToast(review.releasedAt ? t('reviewForm.released') : t('reviewForm.submitted'));
-        if (navigation.isFocused()) navigation.goBack();
-      },
+  const submission = useSubmit(form, useSaveReview(id, viewerReview?.id), {
+    buildInput: (values) => ({ values, changes: values }),
+    idempotencyKey,
+    onSuccess: (review) => {
+      deleteFormDraft(useReviewDraftsStore, id);
+      playHeavyHaptic();
+      showToast(review.releasedAt ? t('reviewForm.released') : t('reviewForm.submitted'));
+      if (navigation.isFocused()) navigation.goBack();
     },
-  );
+  });
 
   function discardDraft(): void {
     form.reset(pickValues(viewerReview));

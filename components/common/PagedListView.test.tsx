@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { invalidate, updateListItems, usePagedList, type ListItem } from '@/api';
+import type { ListItem } from '@/api';
+import { invalidate, updateListItems } from '@/api/cache/updates';
+import { usePagedList } from '@/api/usePagedList';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { renderScreen } from '@/test/renderScreen';
 import { RowsSkeleton } from '@/ui/Skeleton';

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { invalidate, useQuery } from '@/api';
 import { unloadCache } from '@/api/cache/persistence';
 import { startCacheRevalidation } from '@/api/cache/revalidation';
+import { invalidate } from '@/api/cache/updates';
+import { useQuery } from '@/api/useQuery';
 import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import { createMe } from '@/test/fixtures/users';
 import { renderScreen } from '@/test/renderScreen';

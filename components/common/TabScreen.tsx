@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMe } from '@/api';
-import { useUnreadNotificationCount } from '@/components/notifications/useUnreadNotificationCount';
+import { useUnreadNotificationCount } from '@/api/notifications';
 import { Avatar } from '@/ui/Avatar';
 import { IconButton } from '@/ui/IconButton';
 import { PressableScale } from '@/ui/PressableScale';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
-import { api } from '@/api';
+import { client } from '@/api/client';
 import { saveInterruptedForm, useInterruptedFormsStore } from '@/stores/interruptedForms';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { renderScreen } from '@/test/renderScreen';
@@ -28,7 +28,7 @@ test('useFormRecovery saves only the edited fields when a 401 ends the session',
   });
   await fireEvent.changeText(screen.getByLabelText('Bio'), 'I study pigments.');
 
-  await act(() => api.get('/me').catch(() => undefined));
+  await act(() => client.GET('/me').catch(() => undefined));
 
   expect(useInterruptedFormsStore.getState().forms).toEqual({
     example: { bio: 'I study pigments.' },

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
+import { useRequestEmailChange } from '@/api/account';
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { pressButton } from '@/test/pressButton';
@@ -15,7 +16,8 @@ import { useSubmit } from './useSubmit';
 function ExampleForm() {
   const navigation = useNavigation();
   const form = useForm({ mode: 'onTouched', defaultValues: { email: '' } });
-  const submission = useSubmit(form, (api, body) => api.post('/auth/code', { body }), {
+  const submission = useSubmit(form, useRequestEmailChange(), {
+    buildInput: ({ email }) => email,
     onSuccess: () => navigation.goBack(),
   });
   useDiscardGuard(form);
@@ -32,7 +34,7 @@ function ExampleForm() {
 }
 
 async function renderForm(reply: Response | Error | undefined, text = 'abc') {
-  const api = new FakeApi().on('post', '/auth/code', reply);
+  const api = new FakeApi().on('post', '/me/email/code', reply);
   const { getCurrentRoute } = await renderScreen(ExampleForm, { api });
   await fireEvent.changeText(screen.getByLabelText('Email'), text);
   return { api, getCurrentRoute };
@@ -51,7 +53,7 @@ test('FormTextField counts code points after trimming', async () => {
 
   await pressButton('Save');
 
-  await waitFor(() => expect(api.getRequests('post', '/auth/code')).toHaveLength(1));
+  await waitFor(() => expect(api.getRequests('post', '/me/email/code')).toHaveLength(1));
 });
 
 test('useSubmit shows a server error on its field', async () => {
@@ -80,9 +82,9 @@ test('useSubmit keeps the Idempotency-Key when the form is edited after a lost r
   await fireEvent.changeText(screen.getByLabelText('Email'), 'xyz');
   await pressButton('Retry');
 
-  await waitFor(() => expect(api.getRequests('post', '/auth/code')).toHaveLength(2));
+  await waitFor(() => expect(api.getRequests('post', '/me/email/code')).toHaveLength(2));
   const [firstKey, secondKey] = api
-    .getRequests('post', '/auth/code')
+    .getRequests('post', '/me/email/code')
     .map(({ headers }) => headers.get('Idempotency-Key'));
   expect(firstKey).toEqual(expect.any(String));
   expect(secondKey).toBe(firstKey);

@@ -26,7 +26,7 @@ export function InviteButton({
   const invitation = useInviteResearcher();
 
   async function sendInvitation(): Promise<void> {
-    if (await invitation.run(taskId, user.id)) {
+    if (await invitation.run({ taskId, userId: user.id })) {
       showToast(t('invitation.sent', { name: user.displayName }));
     }
   }

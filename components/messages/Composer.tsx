@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { limits } from '@/api/generated/limits';
 import { addOutboxEntry, isOutboxFull, MAX_OUTBOX_ENTRY_COUNT } from '@/realtime/outbox';
 import { addFileMessage } from '@/realtime/uploads';
-import { useServices } from '@/services';
 import { useConnectivityStore } from '@/stores/connectivity';
 import { saveMessageDraft, useMessageDraft, useMessageDraftStore } from '@/stores/messageDrafts';
 import { IconButton } from '@/ui/IconButton';
@@ -27,7 +26,6 @@ const COUNTER_THRESHOLD = MAX_BODY_LENGTH * 0.9;
 export function Composer({ conversationId }: { conversationId: string }): ReactElement {
   const { t } = useTranslation(['messages', 'common']);
   const styles = useStyles();
-  const { apiUrl } = useServices();
   const draft = useMessageDraft(conversationId);
   const { file, chooseFile, clearFile } = useFileSelection();
   const characterCount = countCharacters(draft);
@@ -44,7 +42,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
       showToast(t('composer.outboxFull', { count: MAX_OUTBOX_ENTRY_COUNT }), { tone: 'error' });
       return;
     }
-    if (file) addFileMessage(apiUrl, { conversationId, body }, file);
+    if (file) addFileMessage({ conversationId, body }, file);
     else if (body) addOutboxEntry({ conversationId, body });
     saveMessageDraft(conversationId, '');
     clearFile();

@@ -3,7 +3,8 @@ import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { setQueryData, useMe, type Schemas } from '@/api';
+import { useMe, type Schemas } from '@/api';
+import { seedConversation } from '@/api/conversations';
 import { useOutboxStore, type OutboxEntry } from '@/realtime/outbox';
 import { useMessageDraft } from '@/stores/messageDrafts';
 import { Avatar } from '@/ui/Avatar';
@@ -67,7 +68,7 @@ export const ConversationRow = memo(function ConversationRow({
   );
 
   function openThread(): void {
-    setQueryData('/conversations/{id}', { path: { id } }, conversation);
+    seedConversation(conversation);
     navigation.navigate('Conversation', { conversationId: id });
   }
 

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type { OutboxEntry } from '@/realtime/outbox';
 import { discardMessage, retryMessage } from '@/realtime/outboxActions';
 import { useUploadProgressStore } from '@/realtime/uploads';
-import { useServices } from '@/services';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
@@ -34,7 +33,6 @@ function UploadProgress({ clientId, name }: { clientId: string; name: string }):
 function OutboxStatusLine({ entry }: { entry: OutboxEntry }): ReactElement {
   const { t } = useTranslation(['messages', 'common']);
   const { colors } = useTheme();
-  const { apiUrl } = useServices();
   const { status, failureMessage } = entry;
   const hasFailed = status === 'failed';
   const label = t(`status.${status}`);
@@ -69,7 +67,7 @@ function OutboxStatusLine({ entry }: { entry: OutboxEntry }): ReactElement {
             icon="refresh"
             variant="tonal"
             size="small"
-            onPress={() => retryMessage(apiUrl, entry.clientId)}
+            onPress={() => retryMessage(entry.clientId)}
           />
         </Row>
       )}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { setQueryData, useWrite, type Schemas } from '@/api';
-import { useServices } from '@/services';
+import type { Schemas } from '@/api';
+import { seedAttachment, useDeleteAttachment, useShareAttachment } from '@/api/attachments';
 import { useDialog } from '@/ui/Dialog';
 
 type Attachment = Schemas['Attachment'];
@@ -19,15 +19,8 @@ export function useAttachmentActions(conversationId: string): AttachmentActions 
   const { t } = useTranslation(['messages', 'common']);
   const navigation = useNavigation();
   const dialog = useDialog();
-  const { sharing } = useServices();
-  const download = useWrite(async (api, { id, fileName, mediaType }: Attachment) => {
-    const bytes = await api.download('/attachments/{id}/content', { path: { id } });
-    await sharing.shareFile({ name: fileName, mimeType: mediaType, bytes });
-  });
-  const deletion = useWrite(
-    (api, id: string) => api.delete('/attachments/{id}', { path: { id } }),
-    { invalidates: ['/conversations*'] },
-  );
+  const download = useShareAttachment();
+  const deletion = useDeleteAttachment();
 
   return {
     isDownloading: download.isPending,
@@ -37,7 +30,7 @@ export function useAttachmentActions(conversationId: string): AttachmentActions 
         void download.run(attachment);
         return;
       }
-      setQueryData('/attachments/{id}', { path: { id: attachment.id } }, attachment);
+      seedAttachment(attachment);
       navigation.navigate('ImagePreview', { attachmentId: attachment.id, conversationId });
     },
     deleteFile: ({ id }) =>

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits';
-import { setCachedCase, type ModerationAction, type ModerationCase } from '@/api/moderation';
+import { useActOnCase, type ModerationAction, type ModerationCase } from '@/api/moderation';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useFormRecovery } from '@/components/forms/useFormRecovery';
@@ -36,22 +36,14 @@ export function CaseActionSheet({
   const isReasonShownToAuthor = action === 'hide' || action === 'suspend';
   const form = useForm({ defaultValues: { reason: '' } });
   useFormRecovery(form, `caseAction:${id}:${action}`);
-  const submission = useSubmit(
-    form,
-    (api, { reason }) =>
-      action === 'restore' || action === 'reinstate'
-        ? api.post('/moderation/reports/{id}/reverse', { path: { id }, body: { action, reason } })
-        : api.post('/moderation/reports/{id}/resolve', { path: { id }, body: { action, reason } }),
-    {
-      invalidates: ['*'],
-      onSuccess: (updatedCase) => {
-        setCachedCase(updatedCase);
-        showToast(t(`actions.${action}.entry`, names));
-        form.reset({ reason: '' });
-        onClose();
-      },
+  const submission = useSubmit(form, useActOnCase(id, action), {
+    buildInput: (values) => values,
+    onSuccess: () => {
+      showToast(t(`actions.${action}.entry`, names));
+      form.reset({ reason: '' });
+      onClose();
     },
-  );
+  });
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t(`actions.${action}.title`, names)}>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api';
 import { enumValues, limits } from '@/api/generated/limits';
-import type { ReportTarget } from '@/api/moderation';
+import { useCreateReport, type ReportTarget } from '@/api/moderation';
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
@@ -34,11 +34,10 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
     name: 'reason',
     rules: { required: t('report.reasonRequired') },
   });
-  const submission = useSubmit(
-    form,
-    (api, values) => api.post('/reports', { body: { ...target, ...values } }),
-    { onSuccess: onSent },
-  );
+  const submission = useSubmit(form, useCreateReport(), {
+    buildInput: (values) => ({ ...target, ...values }),
+    onSuccess: onSent,
+  });
   useDiscardGuard(form);
   useFormRecovery(form, `report:${target.targetId}`);
 

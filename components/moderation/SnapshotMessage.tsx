@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useWrite, type Schemas } from '@/api';
-import { useServices } from '@/services';
+import type { Schemas } from '@/api';
+import { useShareReportedAttachment } from '@/api/moderation';
 import { Button } from '@/ui/Button';
 import { IconLine } from '@/ui/IconLine';
 import { Text } from '@/ui/Text';
@@ -24,15 +24,9 @@ export function SnapshotMessage({
 }: SnapshotMessageProps): ReactElement {
   const { t } = useTranslation('moderation');
   const styles = useStyles();
-  const { sharing } = useServices();
   const { body, attachment, isReported, isByReporter, sentAt } = message;
   const hue = isReported ? 'red' : undefined;
-  const download = useWrite(async (api, { fileName, mediaType }: Schemas['Attachment']) => {
-    const bytes = await api.download('/moderation/reports/{id}/attachment', {
-      path: { id: reportId },
-    });
-    await sharing.shareFile({ name: fileName, mimeType: mediaType, bytes });
-  });
+  const download = useShareReportedAttachment(reportId);
 
   return (
     <View style={[styles.bubble, isByReporter && styles.reporter, isReported && styles.reported]}>

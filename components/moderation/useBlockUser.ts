@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useWrite, type Schemas } from '@/api';
-import { COLLABORATION_DEPENDENT_PATHS } from '@/api/collaborations';
+import type { Schemas } from '@/api';
+import { useCancelCollaboration } from '@/api/collaborations';
+import { useBlock } from '@/api/moderation';
 import { useDialog } from '@/ui/Dialog';
 import { showToast } from '@/ui/Toast';
 
@@ -19,11 +20,8 @@ type ActiveCollaborations = Schemas['BlockResult']['activeCollaborations'];
 export function useBlockUser(): (user: BlockableUser, onBlocked?: () => void) => void {
   const { t } = useTranslation('moderation');
   const dialog = useDialog();
-
-  const cancellation = useWrite(
-    (api, id: string) => api.post('/collaborations/{id}/cancel', { path: { id }, body: {} }),
-    { invalidates: COLLABORATION_DEPENDENT_PATHS },
-  );
+  const block = useBlock();
+  const cancellation = useCancelCollaboration();
 
   async function offerCancellations(collaborations: ActiveCollaborations): Promise<void> {
     for (const { id, title } of collaborations) {
@@ -33,26 +31,10 @@ export function useBlockUser(): (user: BlockableUser, onBlocked?: () => void) =>
         confirmLabel: t('block.cancellation.confirm'),
         cancelLabel: t('block.cancellation.keep'),
         destructive: true,
-        onConfirm: () => cancellation.run(id),
+        onConfirm: () => cancellation.run({ id }),
       });
     }
   }
-
-  const block = useWrite(
-    async (api, user: BlockableUser, onBlocked?: () => void) => ({
-      user,
-      onBlocked,
-      result: await api.put('/users/{id}/block', { path: { id: user.id } }),
-    }),
-    {
-      invalidates: ['*'],
-      onSuccess: ({ user, onBlocked, result }) => {
-        showToast(t('block.done', { name: user.displayName }), { icon: 'block' });
-        onBlocked?.();
-        void offerCancellations(result.activeCollaborations);
-      },
-    },
-  );
 
   return (user, onBlocked) => {
     void dialog.confirm({
@@ -60,7 +42,14 @@ export function useBlockUser(): (user: BlockableUser, onBlocked?: () => void) =>
       message: t('block.message'),
       confirmLabel: t('block.confirm'),
       destructive: true,
-      onConfirm: () => block.run(user, onBlocked),
+      onConfirm: () =>
+        block.run(user.id, {
+          onSuccess: ({ activeCollaborations }) => {
+            showToast(t('block.done', { name: user.displayName }), { icon: 'block' });
+            onBlocked?.();
+            void offerCancellations(activeCollaborations);
+          },
+        }),
     });
   };
 }

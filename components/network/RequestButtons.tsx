@@ -26,7 +26,7 @@ export function RequestButtons({ user, connectionId }: RequestButtonsProps): Rea
         accessibilityLabel={t('actions.declineLabel', { name })}
         busy={end.isPending}
         disabled={accept.isPending}
-        onPress={() => end.run(connectionId, 'decline')}
+        onPress={() => end.run({ id: connectionId, action: 'decline' })}
       />
       <Button
         grow

@@ -1,27 +1,31 @@
 import { useTranslation } from 'react-i18next';
 
-import { useWrite, type Api, type Schemas, type Write } from '@/api';
-import { CONNECTION_DEPENDENT_PATHS, setCachedConnection, type Connection } from '@/api/network';
+import type { Schemas } from '@/api';
+import {
+  useAcceptConnection,
+  useEndConnection,
+  useRequestConnection,
+  type Connection,
+  type ConnectionEnding,
+} from '@/api/network';
 import { useDialog } from '@/ui/Dialog';
 import { playHeavyHaptic } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
 
 export type NetworkUser = Pick<Schemas['UserSummary'], 'id' | 'displayName'>;
 
-type EndAction = 'decline' | 'withdraw' | 'remove';
-
-interface ConnectionActions {
-  request: Write<[]>;
-  accept: Write<[connectionId: string]>;
-  end: Write<[connectionId: string, action: EndAction]>;
-  /** Runs `end` after a confirmation. */
-  confirmEnd(connectionId: string, action: 'withdraw' | 'remove'): void;
+interface Action<Input> {
+  run(input: Input): Promise<boolean>;
+  isPending: boolean;
 }
 
-async function endConnection(api: Api, id: string, action: EndAction): Promise<EndAction> {
-  if (action === 'remove') await api.delete('/connections/{id}', { path: { id } });
-  else await api.post(`/connections/{id}/${action}`, { path: { id } });
-  return action;
+interface ConnectionActions {
+  request: Action<void>;
+  /** Takes the connection's id. */
+  accept: Action<string>;
+  end: Action<ConnectionEnding>;
+  /** Runs `end` after a confirmation. */
+  confirmEnd(connectionId: string, action: 'withdraw' | 'remove'): void;
 }
 
 /** The writes that change the viewer's connection with `user`. */
@@ -29,30 +33,19 @@ export function useConnectionActions(user: NetworkUser): ConnectionActions {
   const { t } = useTranslation('network');
   const dialog = useDialog();
   const name = user.displayName;
-  const invalidates = CONNECTION_DEPENDENT_PATHS;
+  const request = useRequestConnection(user.id);
+  const accept = useAcceptConnection(user.id);
+  const end = useEndConnection(user.id);
 
   function showConnection(connection: Connection): void {
     const isAccepted = connection.status === 'accepted';
-    setCachedConnection(user.id, connection);
     showToast(isAccepted ? t('toasts.connected', { name }) : t('toasts.requested'));
     if (isAccepted) playHeavyHaptic();
   }
 
-  const request = useWrite((api) => api.post('/connections', { body: { addresseeId: user.id } }), {
-    invalidates,
-    onSuccess: showConnection,
-  });
-  const accept = useWrite(
-    (api, id: string) => api.post('/connections/{id}/accept', { path: { id } }),
-    { invalidates, onSuccess: showConnection },
-  );
-  const end = useWrite(endConnection, {
-    invalidates,
-    onSuccess: (action) => {
-      setCachedConnection(user.id, null);
-      showToast(t(`toasts.${action}`));
-    },
-  });
+  function endConnection(ending: ConnectionEnding): Promise<boolean> {
+    return end.run(ending, { onSuccess: () => showToast(t(`toasts.${ending.action}`)) });
+  }
 
   function confirmEnd(connectionId: string, action: 'withdraw' | 'remove'): void {
     void dialog.confirm({
@@ -60,9 +53,14 @@ export function useConnectionActions(user: NetworkUser): ConnectionActions {
       message: t(`confirmations.${action}.message`, { name }),
       confirmLabel: t(`actions.${action}`),
       destructive: true,
-      onConfirm: () => end.run(connectionId, action),
+      onConfirm: () => endConnection({ id: connectionId, action }),
     });
   }
 
-  return { request, accept, end, confirmEnd };
+  return {
+    request: { ...request, run: () => request.run(undefined, { onSuccess: showConnection }) },
+    accept: { ...accept, run: (id) => accept.run(id, { onSuccess: showConnection }) },
+    end: { ...end, run: endConnection },
+    confirmEnd,
+  };
 }

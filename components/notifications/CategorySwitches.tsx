@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { changePreferences, type NotificationPreferences } from '@/api/notifications';
+import { setPreference, type NotificationPreferences } from '@/api/notifications';
 import { Column, Row } from '@/ui/Layout';
 import { SettingsGroup } from '@/ui/Settings';
 import { Switch } from '@/ui/Switch';
@@ -32,10 +32,7 @@ function CategoryRow({ channels }: { channels: Categories[number] }): ReactEleme
             })}
             value={channels[channel]}
             onChange={(value) =>
-              changePreferences(
-                { categories: [{ category, [channel]: value }] },
-                { categories: [{ category, [channel]: !value }] },
-              )
+              void setPreference((isOn) => ({ categories: [{ category, [channel]: isOn }] }), value)
             }
           />
         </View>

@@ -9,7 +9,7 @@ import { useIsInBackground } from '@/utils/useIsInBackground';
 import { NotificationPrompts } from './NotificationPrompts';
 import { showAlert } from './showAlert';
 import { useOpenResource } from './useOpenResource';
-import { useUnreadNotificationCount } from './useUnreadNotificationCount';
+import { useUnreadNotificationCount } from '@/api/notifications';
 
 function useAlerts(openResourceId: string | undefined): void {
   const { pushGateway, crashReporter } = useServices();

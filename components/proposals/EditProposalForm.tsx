@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { cacheProposal, PROPOSAL_DEPENDENT_PATHS, type Proposal } from '@/api/proposals';
+import { useEditProposal, type Proposal } from '@/api/proposals';
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
@@ -25,18 +25,13 @@ export function EditProposalForm({ proposal }: { proposal: Proposal }): ReactEle
   });
   useDiscardGuard(form);
   useFormRecovery(form, `proposal:${proposal.id}`);
-  const submission = useSubmit(
-    form,
-    (api, body) => api.patch('/proposals/{id}', { path: { id: proposal.id }, body }),
-    {
-      invalidates: PROPOSAL_DEPENDENT_PATHS,
-      onSuccess: (editedProposal) => {
-        cacheProposal(editedProposal);
-        showToast(t('form.saved'));
-        if (navigation.isFocused()) navigation.goBack();
-      },
+  const submission = useSubmit(form, useEditProposal(proposal.id), {
+    buildInput: (values) => values,
+    onSuccess: () => {
+      showToast(t('form.saved'));
+      if (navigation.isFocused()) navigation.goBack();
     },
-  );
+  });
 
   return (
     <StackFormScreen

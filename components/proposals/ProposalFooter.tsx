@@ -6,7 +6,7 @@ import type { Proposal } from '@/api/proposals';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Layout';
 
-import { useAcceptProposal, useEndProposal } from './useProposalDecisions';
+import { useConfirmAcceptance, useConfirmEnding } from './useProposalDecisions';
 
 export function hasProposalFooter({ status, collaborationId, allowedActions }: Proposal): boolean {
   return status === 'pending' || collaborationId !== null || allowedActions.includes('resend');
@@ -15,9 +15,9 @@ export function hasProposalFooter({ status, collaborationId, allowedActions }: P
 export function ProposalFooter({ proposal }: { proposal: Proposal }): ReactElement {
   const { t } = useTranslation('proposals');
   const navigation = useNavigation();
-  const acceptProposal = useAcceptProposal(proposal);
-  const declineProposal = useEndProposal(proposal, 'decline');
-  const withdrawProposal = useEndProposal(proposal, 'withdraw');
+  const acceptProposal = useConfirmAcceptance(proposal);
+  const declineProposal = useConfirmEnding(proposal, 'decline');
+  const withdrawProposal = useConfirmEnding(proposal, 'withdraw');
   const { id, taskId, collaborationId, allowedActions } = proposal;
   return (
     <Row>

@@ -2,8 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { cacheProposal, PROPOSAL_DEPENDENT_PATHS } from '@/api/proposals';
-import { updateCachedTask } from '@/api/tasks';
+import { useSendProposal } from '@/api/proposals';
 import { useSubmit, type Submission } from '@/components/forms/useSubmit';
 import { usePushPermissionPrompt } from '@/components/notifications/usePushPermissionPrompt';
 import { deleteFormDraft, useDraftForm } from '@/stores/formDrafts';
@@ -40,29 +39,18 @@ export function useNewProposalForm(
     { taskTitle },
   );
 
-  const submission = useSubmit(
-    form,
-    (api, body) => api.post('/tasks/{id}/proposals', { path: { id: taskId }, body }),
-    {
-      idempotencyKey,
-      updateCreated: (api, id, body) => api.patch('/proposals/{id}', { path: { id }, body }),
-      invalidates: PROPOSAL_DEPENDENT_PATHS,
-      onSuccess: (proposal) => {
-        const { id, status, declineCause } = proposal;
-        deleteFormDraft(useProposalDraftsStore, taskId);
-        cacheProposal(proposal);
-        updateCachedTask(taskId, {
-          viewerProposal: { id, status, declineCause },
-          hasApplied: true,
-        });
-        playHeavyHaptic();
-        // popTo replaces the top route, which is another screen if the form was closed meanwhile.
-        if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('Task', { taskId }));
-        else showToast(t('form.sent'));
-        promptForPushPermission();
-      },
+  const submission = useSubmit(form, useSendProposal(taskId), {
+    buildInput: (values) => values,
+    idempotencyKey,
+    onSuccess: () => {
+      deleteFormDraft(useProposalDraftsStore, taskId);
+      playHeavyHaptic();
+      // popTo replaces the top route, which is another screen if the form was closed meanwhile.
+      if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('Task', { taskId }));
+      else showToast(t('form.sent'));
+      promptForPushPermission();
     },
-  );
+  });
 
   return { form, submission };
 }

@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite, type Api } from '@/api';
-import type { ImportPreview } from '@/api/publications';
+import { useParsePublications, type ImportPreview } from '@/api/publications';
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useServices, type PickedFile } from '@/services';
@@ -23,26 +22,21 @@ interface ImportSourceFormProps {
   onParsed(preview: ImportPreview): void;
 }
 
-async function parseSource(api: Api, source: Source): Promise<ImportPreview> {
-  const file = { bytes: await source.readBytes(), mimeType: 'application/octet-stream' };
-  return api.upload('/me/publications/parse', {}, file);
-}
-
 /** Takes a picked file or pasted text and has the server read it. */
 export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps): ReactElement {
   const { t } = useTranslation(['publications', 'common']);
   const { filePicker } = useServices();
   const [source, setSource] = useState<Source>();
   const [failure, setFailure] = useState<{ message: string; canRetry: boolean }>();
-  const parsing = useWrite(parseSource, {
-    onSuccess: onParsed,
-    onError: (error) => setFailure({ message: error.userMessage, canRetry: error.isTransient }),
-  });
+  const parsing = useParsePublications();
 
   function startParsing(nextSource: Source): void {
     setSource(nextSource);
     setFailure(undefined);
-    void parsing.run(nextSource);
+    void parsing.run(nextSource, {
+      onSuccess: onParsed,
+      onError: (error) => setFailure({ message: error.userMessage, canRetry: error.isTransient }),
+    });
   }
 
   async function parsePickedFile(): Promise<void> {

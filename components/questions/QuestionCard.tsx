@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMe, useWrite } from '@/api';
-import { QUESTION_DEPENDENT_PATHS, type Question } from '@/api/questions';
+import { useMe } from '@/api';
+import { useDeleteQuestion, type Question } from '@/api/questions';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { Avatar } from '@/ui/Avatar';
@@ -33,10 +33,7 @@ function QuestionMenuButton({
   const navigation = useNavigation();
   const actionMenu = useActionMenu();
   const dialog = useDialog();
-  const deletion = useWrite((api) => api.delete('/questions/{id}', { path: { id } }), {
-    invalidates: QUESTION_DEPENDENT_PATHS,
-    onSuccess: () => showToast(t('delete.done'), { tone: 'info' }),
-  });
+  const deletion = useDeleteQuestion(id);
 
   function confirmDeletion(): void {
     void dialog.confirm({
@@ -44,7 +41,8 @@ function QuestionMenuButton({
       message: t('delete.message'),
       confirmLabel: t('delete.action'),
       destructive: true,
-      onConfirm: deletion.run,
+      onConfirm: () =>
+        deletion.run(undefined, { onSuccess: () => showToast(t('delete.done'), { tone: 'info' }) }),
     });
   }
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { patchEntity, type Api } from '@/api';
+import type { Write } from '@/api';
 import { limits } from '@/api/generated/limits';
-import { QUESTION_DEPENDENT_PATHS, type Question } from '@/api/questions';
+import { useAnswerQuestion, useAskQuestion, type Question } from '@/api/questions';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useFormRecovery } from '@/components/forms/useFormRecovery';
@@ -24,7 +24,7 @@ interface TextSheetProps extends SheetProps {
   mode: 'ask' | 'answer';
   formId: string;
   question?: Question;
-  sendText(api: Api, text: string): Promise<Question>;
+  write: Write<string>;
 }
 
 /** Keeps its text while it is closed, so that an accidental swipe loses nothing. */
@@ -32,17 +32,16 @@ function TextSheet({
   mode,
   formId,
   question,
-  sendText,
+  write,
   isOpen,
   onClose,
 }: TextSheetProps): ReactElement {
   const { t } = useTranslation('questions');
   const form = useForm({ mode: 'onTouched', defaultValues: { text: '' } });
   useFormRecovery(form, formId);
-  const submission = useSubmit(form, (api, { text }) => sendText(api, text), {
-    invalidates: QUESTION_DEPENDENT_PATHS,
-    onSuccess: (savedQuestion) => {
-      patchEntity<Question>(savedQuestion.id, savedQuestion);
+  const submission = useSubmit(form, write, {
+    buildInput: ({ text }) => text,
+    onSuccess: () => {
       showToast(t(`${mode}.done`));
       form.reset({ text: '' });
       onClose();
@@ -83,9 +82,7 @@ export function AskSheet({ taskId, ...sheetProps }: SheetProps & { taskId: strin
       {...sheetProps}
       mode="ask"
       formId={`question:${taskId}`}
-      sendText={(api, body) =>
-        api.post('/tasks/{id}/questions', { path: { id: taskId }, body: { body } })
-      }
+      write={useAskQuestion(taskId)}
     />
   );
 }
@@ -100,9 +97,7 @@ export function AnswerSheet({
       mode="answer"
       formId={`answer:${question.id}`}
       question={question}
-      sendText={(api, answer) =>
-        api.post('/questions/{id}/answer', { path: { id: question.id }, body: { answer } })
-      }
+      write={useAnswerQuestion(question.id)}
     />
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite } from '@/api';
-import { removeCachedSessions, type DeviceSession } from '@/api/devices';
+import { useRevokeSession, type DeviceSession } from '@/api/devices';
 import { IconAvatar } from '@/ui/Avatar';
 import { Chip } from '@/ui/Chip';
 import { useDialog } from '@/ui/Dialog';
@@ -15,23 +14,15 @@ export function DeviceRow({ session }: { session: DeviceSession }): ReactElement
   const { t } = useTranslation('settings');
   const dialog = useDialog();
   const name = session.deviceName ?? t('devices.unknown');
-  const revocation = useWrite(
-    (api) => api.delete('/me/sessions/{id}', { path: { id: session.id } }),
-    {
-      invalidates: ['/me/sessions'],
-      onSuccess: () => {
-        removeCachedSessions(({ id }) => id === session.id);
-        showToast(t('devices.revoked', { name }));
-      },
-    },
-  );
+  const revocation = useRevokeSession(session.id);
 
   function confirmRevocation(): void {
     void dialog.confirm({
       title: t('devices.revokeTitle', { name }),
       message: t('devices.revokeMessage'),
       confirmLabel: t('devices.revoke'),
-      onConfirm: () => revocation.run(),
+      onConfirm: () =>
+        revocation.run(undefined, { onSuccess: () => showToast(t('devices.revoked', { name })) }),
     });
   }
 

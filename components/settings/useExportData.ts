@@ -1,19 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import { useWrite, type Write } from '@/api';
+import { useExportAccount } from '@/api/account';
 import { useServices } from '@/services';
 import { showToast } from '@/ui/Toast';
 import { getToday } from '@/utils/dates';
 
 /** Downloads the user's data and opens the share sheet with it. */
-export function useExportData(): Write<[]> {
+export function useExportData(): { run(): Promise<boolean>; isPending: boolean } {
   const { t } = useTranslation('settings');
   const { sharing } = useServices();
-  return useWrite((api) => api.download('/me/export', {}), {
-    onSuccess: (bytes) => {
-      sharing
-        .shareFile({ name: `etal-export-${getToday()}.json`, mimeType: 'application/json', bytes })
-        .catch(() => showToast(t('export.shareFailed'), { tone: 'error' }));
-    },
-  });
+  const { run, isPending } = useExportAccount();
+
+  function shareExport(buffer: ArrayBuffer): void {
+    const name = `etal-export-${getToday()}.json`;
+    sharing
+      .shareFile({ name, mimeType: 'application/json', bytes: new Uint8Array(buffer) })
+      .catch(() => showToast(t('export.shareFailed'), { tone: 'error' }));
+  }
+
+  return { run: () => run(undefined, { onSuccess: shareExport }), isPending };
 }

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { type Schemas, usePagedList, useQuery } from '@/api';
+import type { Schemas } from '@/api';
+import { usePagedList } from '@/api/usePagedList';
+import { useQuery } from '@/api/useQuery';
 import { acceptSimilarIdeaExplanation } from '@/stores/similarIdea';
 import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import { createTask } from '@/test/fixtures/tasks';

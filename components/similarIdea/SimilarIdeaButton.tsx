@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getUserMessage } from '@/api';
 import { type SimilarIdeaTask, toggleSimilarIdea } from '@/api/similarIdeas';
-import { useConnectivityStore } from '@/stores/connectivity';
 import { acceptSimilarIdeaExplanation, useSimilarIdeaStore } from '@/stores/similarIdea';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
@@ -21,7 +19,7 @@ interface SimilarIdeaButtonProps {
 
 /** The lightbulb toggle. Where the viewer cannot tap, a card shows the count and a footer nothing. */
 export function SimilarIdeaButton({ task, variant }: SimilarIdeaButtonProps): ReactElement | null {
-  const { t } = useTranslation(['similarIdea', 'common']);
+  const { t } = useTranslation('similarIdea');
   const navigation = useNavigation();
   // Holds an id, because a list can recycle this component for another task.
   const [explainedTaskId, setExplainedTaskId] = useState<string | null>(null);
@@ -40,12 +38,8 @@ export function SimilarIdeaButton({ task, variant }: SimilarIdeaButtonProps): Re
   }
 
   function handlePress(): void {
-    if (!useConnectivityStore.getState().isOnline) {
-      showToast(t('common:errors.offline'), { tone: 'offline' });
-    } else if (similarIdea.active || useSimilarIdeaStore.getState().hasAcceptedExplanation) {
-      toggleSimilarIdea(task).then(announceMatch, (error: unknown) =>
-        showToast(getUserMessage(error), { tone: 'error' }),
-      );
+    if (similarIdea.active || useSimilarIdeaStore.getState().hasAcceptedExplanation) {
+      void toggleSimilarIdea(task).then(announceMatch);
     } else {
       setExplainedTaskId(task.id);
     }

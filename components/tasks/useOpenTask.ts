@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { cacheTask, type TaskSummary } from '@/api/tasks';
+import { seedTask, type TaskSummary } from '@/api/tasks';
 
 /** Returns a function that opens Task detail, which first renders from the list item. */
 export function useOpenTask(): (task: TaskSummary) => void {
   const navigation = useNavigation();
   return (task) => {
-    cacheTask(task);
+    seedTask(task);
     navigation.navigate('Task', { taskId: task.id });
   };
 }

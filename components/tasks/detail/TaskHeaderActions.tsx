@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSetTaskSaved, type Task } from '@/api/tasks';
+import { setTaskSaved, type Task } from '@/api/tasks';
 import { useBlockUser } from '@/components/moderation/useBlockUser';
 import { useShareLink } from '@/components/notifications/useShareLink';
 import { useActionMenu } from '@/ui/ActionMenu';
@@ -13,12 +13,11 @@ import { showToast } from '@/ui/Toast';
 function SaveButton({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
-  const setSaved = useSetTaskSaved(task.id);
 
   async function toggleSaved(): Promise<void> {
     playLightHaptic();
     const isSaved = !task.isSaved;
-    if ((await setSaved.run(isSaved)) && isSaved) {
+    if ((await setTaskSaved(task, isSaved)) && isSaved) {
       showToast(t('detail.savedToast'), {
         icon: 'bookmark-fill',
         action: { label: t('detail.viewSaved'), onPress: () => navigation.navigate('SavedTasks') },

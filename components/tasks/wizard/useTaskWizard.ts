@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import type { ApiError } from '@/api';
-import { cacheTask, OWN_TASK_PATHS, type Task } from '@/api/tasks';
+import { usePublishTask, type Task } from '@/api/tasks';
 import { useSubmit, type Submission } from '@/components/forms/useSubmit';
 import {
   clearTaskDraft,
@@ -77,22 +77,15 @@ export function useTaskWizard(
     if (invalidStep) goToStep(invalidStep, true);
   }
 
-  const submission = useSubmit(
-    form,
-    (api, values) => api.post('/tasks', { body: buildTaskRequest(values) }),
-    {
-      idempotencyKey,
-      updateCreated: (api, id, values) =>
-        api.patch('/tasks/{id}', { path: { id }, body: buildTaskRequest(values) }),
-      invalidates: OWN_TASK_PATHS,
-      onError: handleError,
-      onSuccess: (task) => {
-        clearTaskDraft();
-        cacheTask(task);
-        onPublished(task);
-      },
+  const submission = useSubmit(form, usePublishTask(), {
+    buildInput: buildTaskRequest,
+    idempotencyKey,
+    onError: handleError,
+    onSuccess: (task) => {
+      clearTaskDraft();
+      onPublished(task);
     },
-  );
+  });
 
   const stepIndex = STEP_NAMES.indexOf(step);
   const previousStep = STEP_NAMES[stepIndex - 1];

@@ -1,0 +1,83 @@
+import { invalidateWhere } from './cache/updates';
+import type { QueryPath, Schemas } from './types';
+
+export type Resource = Extract<Schemas['ServerFrame'], { type: 'resource.changed' }>['resource'];
+
+const TASK_LIST: Resource[] = ['task', 'proposal', 'user'];
+const PROPOSAL: Resource[] = ['proposal', 'task', 'collaboration', 'user'];
+/** Whether a conversation is read-only depends on connections, proposals and blocks. */
+const CONVERSATION: Resource[] = [
+  'conversation',
+  'connection',
+  'proposal',
+  'collaboration',
+  'user',
+];
+
+/**
+ * The resources whose change can alter the response of each GET path. Writes and
+ * `resource.changed` frames both refetch by this table. A new path needs a row to compile.
+ */
+const RESOURCES_BY_PATH: Record<QueryPath, Resource[] | 'not cached'> = {
+  '/me': ['account', 'user'],
+  '/me/sessions': ['account'],
+  '/notification-preferences': ['account'],
+
+  '/users/{id}': ['user', 'connection', 'collaboration', 'task'],
+  '/users/{id}/publications': ['user'],
+  '/me/publications/{id}': ['user'],
+  '/me/followers': ['user'],
+  '/me/following': ['user'],
+  '/me/blocks': ['user'],
+  '/connections': ['connection', 'user'],
+  '/connections/counts': ['connection', 'user'],
+
+  '/tasks/{id}': [...TASK_LIST, 'collaboration'],
+  '/me/tasks': [...TASK_LIST, 'collaboration'],
+  '/feed': TASK_LIST,
+  '/search': TASK_LIST,
+  '/me/saved-tasks': TASK_LIST,
+  '/users/{id}/tasks': TASK_LIST,
+  '/users/{id}/invitable-tasks': TASK_LIST,
+  '/tasks/{id}/suggested-researchers': TASK_LIST,
+  '/tasks/{id}/questions': ['task', 'user'],
+  '/audience': ['user'],
+  '/tags': ['task', 'user'],
+
+  '/proposals/{id}': PROPOSAL,
+  '/me/proposals': PROPOSAL,
+  '/tasks/{id}/proposals': PROPOSAL,
+
+  '/collaborations': ['collaboration', 'user'],
+  '/collaborations/{id}': ['collaboration', 'user'],
+  '/users/{id}/collaborations': ['collaboration', 'user'],
+  '/users/{id}/reviews': ['collaboration', 'user'],
+
+  '/conversations': CONVERSATION,
+  '/conversations/{id}': CONVERSATION,
+  '/conversations/unread-count': ['conversation', 'user'],
+  '/conversations/{id}/messages': ['conversation'],
+  '/conversations/{id}/attachments': ['conversation'],
+  '/attachments/{id}': ['conversation'],
+
+  '/notifications': ['notification', 'connection', 'user'],
+  '/notifications/unread-count': ['notification', 'connection', 'user'],
+
+  '/moderation/reports': ['moderation'],
+  '/moderation/cases/{targetType}/{targetId}': ['moderation'],
+  '/moderation/audit-log': ['moderation'],
+
+  '/attachments/{id}/content': 'not cached',
+  '/moderation/reports/{id}/attachment': 'not cached',
+  '/me/export': 'not cached',
+  '/healthz': 'not cached',
+  '/readyz': 'not cached',
+};
+
+/** Refetches every query that depends on one of `resources`. An unknown resource matches none. */
+export function invalidateResources(resources: Resource[]): Promise<void> {
+  return invalidateWhere((path) => {
+    const dependencies = RESOURCES_BY_PATH[path];
+    return dependencies !== 'not cached' && resources.some((name) => dependencies.includes(name));
+  });
+}
