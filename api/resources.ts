@@ -69,6 +69,7 @@ const RESOURCES_BY_PATH: Record<QueryPath, Resource[] | 'not cached'> = {
 
   '/attachments/{id}/content': 'not cached',
   '/moderation/reports/{id}/attachment': 'not cached',
+  '/me/idempotency-key': 'not cached',
   '/me/export': 'not cached',
   '/healthz': 'not cached',
   '/readyz': 'not cached',

@@ -36,9 +36,13 @@ function createState(active: boolean): Schemas['SimilarIdeaState'] {
 }
 
 function createApi() {
+  let state = createState(false);
   return new FakeApi()
-    .on('get', '/tasks/{id}', createTask({ similarCount: 3 }))
-    .on('post', SIMILAR_PATH, ({ body }) => createState(body?.active ?? false));
+    .on('get', '/tasks/{id}', () => {
+      const { similarCount, ...similarIdea } = state;
+      return createTask({ similarCount, similarIdea });
+    })
+    .on('post', SIMILAR_PATH, ({ body }) => (state = createState(body?.active ?? false)));
 }
 
 function renderAfterExplanation(api: FakeApi) {
