@@ -1,5 +1,6 @@
 import type { Context } from '../context.ts';
 import { purgeEmailChanges, sendDueChangeNotices } from '../modules/account/emailChangeNotices.ts';
+import { purgeUnclaimedAttachments } from '../modules/attachments/deleteAttachments.ts';
 import { purgeEmailCodes, purgeSessions } from '../modules/auth/purgeCredentials.ts';
 import { purgeRetainedEmailHashes } from '../modules/auth/retainedEmailHashes.ts';
 import {
@@ -8,7 +9,6 @@ import {
 } from '../modules/collaborations/reminders.ts';
 import { releaseDueReviews } from '../modules/collaborations/reviews/releaseReviews.ts';
 import { sendWeeklyEmails } from '../modules/feed/sendWeeklyEmails.ts';
-import { purgeUnsentUploads } from '../modules/files/purgeOrphanedFiles.ts';
 import { eraseExpiredSnapshots } from '../modules/moderation/eraseExpiredSnapshots.ts';
 import { sendActivityEmails } from '../modules/notifications/sendActivityEmails.ts';
 import { deleteOrphanedSearchWords } from '../modules/search/deleteOrphanedSearchWords.ts';
@@ -28,7 +28,7 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'purge-retained-email-hashes', cron: DAILY_CRON, run: purgeRetainedEmailHashes },
   // Covers the tags that were locked during an account's deletion.
   { name: 'delete-unused-custom-tags', cron: DAILY_CRON, run: deleteUnusedCustomTags },
-  { name: 'purge-unsent-uploads', cron: DAILY_CRON, run: purgeUnsentUploads },
+  { name: 'purge-unsent-uploads', cron: DAILY_CRON, run: purgeUnclaimedAttachments },
   { name: 'purge-email-codes', cron: DAILY_CRON, run: purgeEmailCodes },
   { name: 'purge-sessions', cron: DAILY_CRON, run: purgeSessions },
   { name: 'send-confirmation-reminders', cron: DAILY_CRON, run: sendConfirmationReminders },

@@ -164,8 +164,14 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
   {
     table: 'attachments',
     userIds: 'uploader_id',
-    exportedAndErased: 'conversation_id message_id file_name media_type content created_at',
-    erasedOnly: 'id uploader_id byte_count',
+    exportedAndErased: 'file_name media_type content created_at',
+    erasedOnly: 'id uploader_id byte_count is_claimed',
+  },
+  {
+    table: 'conversation_attachments',
+    userIds: 'select uploader_id from attachments where attachments.id = attachment_id',
+    exportedAndErased: 'conversation_id message_id created_at',
+    erasedOnly: 'attachment_id',
   },
   {
     table: 'notifications',

@@ -9,6 +9,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { attachments } from './attachments.ts';
 import {
   createCounterColumn,
   createIdColumn,
@@ -83,3 +84,27 @@ export const messages = pgTable(
 );
 
 export type ConversationKind = (typeof conversationKind.enumValues)[number];
+
+export const conversationAttachments = pgTable(
+  'conversation_attachments',
+  {
+    attachmentId: uuid()
+      .primaryKey()
+      .references(() => attachments.id, { onDelete: 'cascade' }),
+    conversationId: uuid()
+      .notNull()
+      .references(() => conversations.id),
+    /** Null between the upload and the message that carries it. */
+    messageId: uuid()
+      .unique('conversation_attachments_message_id_key')
+      .references(() => messages.id),
+    createdAt: createInstantColumn().notNull(),
+  },
+  (table) => [
+    index('conversation_attachments_conversation_id_index').on(
+      table.conversationId,
+      table.createdAt,
+      table.attachmentId,
+    ),
+  ],
+);

@@ -5,6 +5,7 @@ import { buildPage, isAfterTimeCursor, type Page } from '../../db/pagination.ts'
 import {
   attachments,
   collaborations,
+  conversationAttachments,
   conversationMembers,
   conversations,
   messages,
@@ -13,7 +14,7 @@ import {
 } from '../../db/schema/index.ts';
 import { isTaskVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
-import { attachmentColumns } from '../files/schemas.ts';
+import { attachmentColumns } from '../attachments/schemas.ts';
 import { buildParticipant, userSummaryColumns } from '../users/userSummary.ts';
 import { buildMessage } from './getMessages.ts';
 import { readOnlyReason } from './readOnlyReason.ts';
@@ -55,7 +56,8 @@ async function selectConversations(
         eq(messages.sequence, conversations.lastSequence),
       ),
     )
-    .leftJoin(attachments, eq(attachments.messageId, messages.id))
+    .leftJoin(conversationAttachments, eq(conversationAttachments.messageId, messages.id))
+    .leftJoin(attachments, eq(attachments.id, conversationAttachments.attachmentId))
     .where(and(eq(conversationMembers.userId, viewerId), condition))
     .orderBy(desc(conversationMembers.lastMessageAt), desc(conversationMembers.conversationId))
     .limit(limit);

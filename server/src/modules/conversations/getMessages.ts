@@ -2,8 +2,8 @@ import { and, desc, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { cachePreparedQuery } from '../../db/database.ts';
 import { buildPage, decodeCursor, type Page } from '../../db/pagination.ts';
-import { attachments, messages } from '../../db/schema/index.ts';
-import { attachmentColumns, buildAttachment, type AttachmentRow } from '../files/schemas.ts';
+import { attachments, conversationAttachments, messages } from '../../db/schema/index.ts';
+import { attachmentColumns, buildAttachment, type AttachmentRow } from '../attachments/schemas.ts';
 import { assertMember } from './membership.ts';
 import { sequenceSchema, type Message, type MessageQuery } from './schemas.ts';
 
@@ -43,7 +43,8 @@ const getMessageByIdQuery = cachePreparedQuery((db) =>
   db
     .select(messageColumns)
     .from(messages)
-    .leftJoin(attachments, eq(attachments.messageId, messages.id))
+    .leftJoin(conversationAttachments, eq(conversationAttachments.messageId, messages.id))
+    .leftJoin(attachments, eq(attachments.id, conversationAttachments.attachmentId))
     .where(eq(messages.id, sql.placeholder('messageId')))
     .prepare('get_message_by_id'),
 );
@@ -61,7 +62,8 @@ const getSentMessageQuery = cachePreparedQuery((db) =>
   db
     .select(messageColumns)
     .from(messages)
-    .leftJoin(attachments, eq(attachments.messageId, messages.id))
+    .leftJoin(conversationAttachments, eq(conversationAttachments.messageId, messages.id))
+    .leftJoin(attachments, eq(attachments.id, conversationAttachments.attachmentId))
     .where(
       and(
         eq(messages.senderId, sql.placeholder('senderId')),
@@ -91,7 +93,8 @@ export async function getMessagePage(
   const rows = await context.db
     .select(messageColumns)
     .from(messages)
-    .leftJoin(attachments, eq(attachments.messageId, messages.id))
+    .leftJoin(conversationAttachments, eq(conversationAttachments.messageId, messages.id))
+    .leftJoin(attachments, eq(attachments.id, conversationAttachments.attachmentId))
     .where(
       and(
         eq(messages.conversationId, conversationId),

@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { conversationKind } from '../../db/schema/index.ts';
 import { idSchema, instantSchema, pageQuerySchema, MAX_INTEGER } from '../../http/schemas.ts';
-import { attachmentSchema } from '../files/schemas.ts';
+import { attachmentSchema } from '../attachments/schemas.ts';
 import { participantSchema } from '../users/userSummary.ts';
 import { READ_ONLY_REASONS } from './readOnlyReason.ts';
 

@@ -1,9 +1,9 @@
-import { and, desc, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { cachePreparedQuery, getFirstRow } from '../../db/database.ts';
 import { lockActor } from '../../db/locks.ts';
 import {
-  attachments,
+  conversationAttachments,
   conversationMembers,
   conversations,
   messages,
@@ -13,7 +13,8 @@ import { runTransaction } from '../../db/transaction.ts';
 import { ApiError, createNotFoundError } from '../../errors.ts';
 import { publishEvents } from '../../realtime/events.ts';
 import { addMilliseconds, MINUTE_MS } from '../../utils/time.ts';
-import { attachmentColumns, type AttachmentRow } from '../files/schemas.ts';
+import type { AttachmentRow } from '../attachments/schemas.ts';
+import { claimAttachment } from '../attachments/storeAttachment.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { buildMessage, findSentMessage, type MessageRow } from './getMessages.ts';
 import { getOtherMemberId, isMemberRow } from './membership.ts';
@@ -98,19 +99,17 @@ async function attachFile(
   message: StoredMessage,
   attachmentId: string,
 ): Promise<AttachmentRow> {
-  const [attachment] = await context.db
-    .update(attachments)
+  const attachment = await claimAttachment(context, message.senderId, attachmentId);
+  const { rowCount } = await context.db
+    .update(conversationAttachments)
     .set({ messageId: message.id })
     .where(
       and(
-        eq(attachments.id, attachmentId),
-        eq(attachments.uploaderId, message.senderId),
-        eq(attachments.conversationId, message.conversationId),
-        isNull(attachments.messageId),
+        eq(conversationAttachments.attachmentId, attachmentId),
+        eq(conversationAttachments.conversationId, message.conversationId),
       ),
-    )
-    .returning(attachmentColumns);
-  if (!attachment) {
+    );
+  if (rowCount === 0) {
     throw createNotFoundError('file', attachmentId);
   }
   return attachment;

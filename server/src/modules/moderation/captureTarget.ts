@@ -2,6 +2,7 @@ import { and, between, desc, eq, exists, isNull, or } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import {
   attachments,
+  conversationAttachments,
   conversationMembers,
   messages,
   proposals,
@@ -20,11 +21,11 @@ import {
   isUserVisible,
 } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
-import { attachmentColumns } from '../files/schemas.ts';
+import { attachmentColumns } from '../attachments/schemas.ts';
 import { buildMessage } from '../conversations/getMessages.ts';
 import { isMember } from '../conversations/membership.ts';
-import { selectTagLabels } from '../tags/tagLabels.ts';
 import { listEducation } from '../profiles/education.ts';
+import { selectTagLabels } from '../tags/tagLabels.ts';
 import type { Snapshot, Target, TargetType } from './schemas.ts';
 
 const PRECEDING_MESSAGE_COUNT = 5;
@@ -137,7 +138,8 @@ const captureMessage: Capture = async ({ db }, reporterId, id) => {
   const rows = await db
     .select({ message: messages, attachment: attachmentColumns })
     .from(messages)
-    .leftJoin(attachments, eq(attachments.messageId, messages.id))
+    .leftJoin(conversationAttachments, eq(conversationAttachments.messageId, messages.id))
+    .leftJoin(attachments, eq(attachments.id, conversationAttachments.attachmentId))
     .where(
       and(
         eq(messages.conversationId, reported.conversationId),

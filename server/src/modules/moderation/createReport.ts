@@ -6,6 +6,7 @@ import { consumeRateLimit } from '../../db/rateLimits.ts';
 import {
   attachments,
   blocks,
+  conversationAttachments,
   reportAttachments,
   reports,
   users,
@@ -26,7 +27,8 @@ async function copyReportedAttachment({ db }: Context, report: ReportRow): Promi
     db
       .select({ reportId: sql`${report.id}::uuid`.as('report_id'), content: attachments.content })
       .from(attachments)
-      .where(eq(attachments.messageId, report.targetId)),
+      .innerJoin(conversationAttachments, eq(conversationAttachments.attachmentId, attachments.id))
+      .where(eq(conversationAttachments.messageId, report.targetId)),
   );
 }
 

@@ -10,7 +10,7 @@ import {
 } from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { listAllowedActions } from '../../policy.ts';
-import type { Attachment } from '../files/schemas.ts';
+import type { Attachment } from '../attachments/schemas.ts';
 import { buildParticipant, userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
 import { getAuditPage } from './auditLog.ts';
 import { isOwnCase, isSameTarget } from './caseConditions.ts';

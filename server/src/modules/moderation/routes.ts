@@ -1,8 +1,8 @@
-import { z } from '@hono/zod-openapi';
 import { create as createContentDisposition } from 'content-disposition';
 import { createOnce, idempotencyHeadersSchema } from '../../http/idempotency.ts';
 import { createRouter, defineRoute, describeJson, describeJsonBody } from '../../http/router.ts';
 import { idParamsSchema, pageQuerySchema } from '../../http/schemas.ts';
+import { binaryContent } from '../attachments/schemas.ts';
 import { listAuditLog } from './auditLog.ts';
 import { createReport, getOwnReport } from './createReport.ts';
 import { moderateCase } from './moderateCase.ts';
@@ -121,9 +121,7 @@ moderationRouter.openapi(
     responses: {
       200: {
         description: 'The bytes of the file',
-        content: {
-          'application/octet-stream': { schema: z.string().openapi({ format: 'binary' }) },
-        },
+        content: binaryContent,
       },
     },
   }),

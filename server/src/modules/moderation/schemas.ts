@@ -12,7 +12,7 @@ import {
   instantSchema,
   pageQuerySchema,
 } from '../../http/schemas.ts';
-import { attachmentSchema } from '../files/schemas.ts';
+import { attachmentSchema } from '../attachments/schemas.ts';
 import { participantSchema } from '../users/userSummary.ts';
 
 const targetTypeSchema = z.enum(reportTargetType.enumValues).openapi('ReportTargetType');

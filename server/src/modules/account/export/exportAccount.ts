@@ -1,7 +1,7 @@
 import { ReadableStream } from 'node:stream/web';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../../context.ts';
-import { attachments } from '../../../db/schema/index.ts';
+import { attachments, conversationAttachments } from '../../../db/schema/index.ts';
 import { ACCOUNT_SECTIONS } from './accountSections.ts';
 import { COLLABORATION_SECTIONS } from './collaborationSections.ts';
 import { CONTACT_SECTIONS } from './contactSections.ts';
@@ -27,15 +27,22 @@ async function* generateFileItems({ db }: Context, userId: string): AsyncGenerat
     .orderBy(attachments.createdAt);
   let separator = '';
   for (const { id } of fileIds) {
-    const [file] = await db.select().from(attachments).where(eq(attachments.id, id));
+    const [file] = await db
+      .select({
+        conversationId: conversationAttachments.conversationId,
+        messageId: conversationAttachments.messageId,
+        fileName: attachments.fileName,
+        mediaType: attachments.mediaType,
+        createdAt: attachments.createdAt,
+        content: attachments.content,
+      })
+      .from(attachments)
+      .leftJoin(conversationAttachments, eq(conversationAttachments.attachmentId, attachments.id))
+      .where(eq(attachments.id, id));
     // The user can delete a file during the download.
     if (file) {
-      const { conversationId, messageId, fileName, mediaType, createdAt } = file;
-      const base64Content = file.content.toString('base64');
-      yield (
-        separator +
-        formatJson({ conversationId, messageId, fileName, mediaType, createdAt, base64Content })
-      );
+      const { content, ...properties } = file;
+      yield separator + formatJson({ ...properties, base64Content: content.toString('base64') });
       separator = ',\n';
     }
   }

@@ -7,9 +7,9 @@ import { createUser } from '../../../../test/factories.ts';
 import { setUpTestServer } from '../../../../test/testServer.ts';
 import { attachments, connections, messages } from '../../../db/schema/index.ts';
 import { DAY_MS } from '../../../utils/time.ts';
-import { purgeUnsentUploads } from '../../files/purgeOrphanedFiles.ts';
-import { BYTES_PER_MB, MAX_ATTACHMENT_BYTES } from '../../files/schemas.ts';
-import { CHUNK_BYTES, streamAttachmentContent } from '../../files/streamFileContent.ts';
+import { purgeUnclaimedAttachments } from '../../attachments/deleteAttachments.ts';
+import { BYTES_PER_MB, MAX_ATTACHMENT_BYTES } from '../../attachments/schemas.ts';
+import { CHUNK_BYTES, streamAttachmentContent } from '../../attachments/streamAttachmentContent.ts';
 
 const server = setUpTestServer({ ATTACHMENT_TOTAL_MB: '150' });
 
@@ -242,13 +242,13 @@ test('DELETE /attachments/:id marks the message and keeps its caption', async ()
   ]);
 });
 
-test('purgeUnsentUploads deletes only uploads that stayed unsent for a week', async () => {
+test('purgeUnclaimedAttachments deletes only uploads that stayed unsent for a week', async () => {
   const { ada, conversationId } = await createSentFile({ fileName: 'sent.csv' });
   await uploadFile(ada, conversationId, { fileName: 'abandoned.csv' });
   server.clock.advance(8 * DAY_MS);
   await uploadFile(ada, conversationId, { fileName: 'recent.csv' });
 
-  await purgeUnsentUploads(server.context);
+  await purgeUnclaimedAttachments(server.context);
 
   const rows = await server.context.db.select().from(attachments).orderBy(attachments.createdAt);
   expect(rows.map((row) => row.fileName)).toEqual(['sent.csv', 'recent.csv']);

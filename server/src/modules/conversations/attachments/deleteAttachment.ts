@@ -1,10 +1,11 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../../context.ts';
 import { lockActor } from '../../../db/locks.ts';
-import { attachments, messages } from '../../../db/schema/index.ts';
+import { conversationAttachments, messages } from '../../../db/schema/index.ts';
 import { runTransaction } from '../../../db/transaction.ts';
 import { ApiError } from '../../../errors.ts';
 import { publishChanges } from '../../../realtime/events.ts';
+import { deleteAttachments } from '../../attachments/deleteAttachments.ts';
 import { getMemberIds } from '../membership.ts';
 import { getAttachment } from './getAttachments.ts';
 
@@ -22,13 +23,14 @@ export function deleteAttachment(
         detail: `attachment ${attachmentId} has uploader ${uploaderId}, expected ${viewerId}`,
       });
     }
-    const [deleted] = await context.db
-      .delete(attachments)
-      .where(eq(attachments.id, attachmentId))
-      .returning({ conversationId: attachments.conversationId, messageId: attachments.messageId });
+    const [link] = await context.db
+      .select()
+      .from(conversationAttachments)
+      .where(eq(conversationAttachments.attachmentId, attachmentId));
+    await deleteAttachments(context, [attachmentId]);
     // The other member has never seen an upload that was not sent.
-    if (deleted?.messageId) {
-      const { conversationId, messageId } = deleted;
+    if (link?.messageId) {
+      const { conversationId, messageId } = link;
       await context.db
         .update(messages)
         .set({ isAttachmentDeleted: true })

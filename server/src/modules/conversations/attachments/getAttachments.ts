@@ -6,19 +6,19 @@ import {
   type Page,
   type PageRequest,
 } from '../../../db/pagination.ts';
-import { attachments, messages } from '../../../db/schema/index.ts';
+import { attachments, conversationAttachments, messages } from '../../../db/schema/index.ts';
 import { isMessageContentVisible } from '../../../db/visibility.ts';
 import { createNotFoundError } from '../../../errors.ts';
+import { attachmentColumns, buildAttachment, type Attachment } from '../../attachments/schemas.ts';
 import { assertMember, isMember } from '../membership.ts';
-import { attachmentColumns, buildAttachment, type Attachment } from '../../files/schemas.ts';
 
-/** The query must left-join `messages`. */
+/** The query must join `conversationAttachments` and left-join `messages`. */
 function isReadableAttachment(viewerId: string, attachmentId: string): SQL | undefined {
   return and(
     eq(attachments.id, attachmentId),
-    isMember(viewerId, attachments.conversationId),
+    isMember(viewerId, conversationAttachments.conversationId),
     isMessageContentVisible(),
-    or(isNotNull(attachments.messageId), eq(attachments.uploaderId, viewerId)),
+    or(isNotNull(conversationAttachments.messageId), eq(attachments.uploaderId, viewerId)),
   );
 }
 
@@ -29,8 +29,9 @@ export async function getAttachment(
 ): Promise<Attachment> {
   const [row] = await context.db
     .select(attachmentColumns)
-    .from(attachments)
-    .leftJoin(messages, eq(messages.id, attachments.messageId))
+    .from(conversationAttachments)
+    .innerJoin(attachments, eq(attachments.id, conversationAttachments.attachmentId))
+    .leftJoin(messages, eq(messages.id, conversationAttachments.messageId))
     .where(isReadableAttachment(viewerId, attachmentId));
   if (!row) {
     throw createNotFoundError('file', attachmentId);
@@ -48,16 +49,21 @@ export async function getAttachmentPage(
   await assertMember(context, viewerId, conversationId);
   const rows = await context.db
     .select(attachmentColumns)
-    .from(attachments)
-    .innerJoin(messages, eq(messages.id, attachments.messageId))
+    .from(conversationAttachments)
+    .innerJoin(attachments, eq(attachments.id, conversationAttachments.attachmentId))
+    .innerJoin(messages, eq(messages.id, conversationAttachments.messageId))
     .where(
       and(
-        eq(attachments.conversationId, conversationId),
+        eq(conversationAttachments.conversationId, conversationId),
         isMessageContentVisible(),
-        isAfterTimeCursor(cursor, attachments.createdAt, attachments.id),
+        isAfterTimeCursor(
+          cursor,
+          conversationAttachments.createdAt,
+          conversationAttachments.attachmentId,
+        ),
       ),
     )
-    .orderBy(desc(attachments.createdAt), desc(attachments.id))
+    .orderBy(desc(conversationAttachments.createdAt), desc(conversationAttachments.attachmentId))
     .limit(limit + 1);
   return buildPage(rows, limit, (row) => [row.createdAt, row.id], buildAttachment);
 }

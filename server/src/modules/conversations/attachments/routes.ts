@@ -1,17 +1,19 @@
-import { z } from '@hono/zod-openapi';
-import { create as createContentDisposition } from 'content-disposition';
 import { createOnce, idempotencyHeadersSchema } from '../../../http/idempotency.ts';
 import { createRouter, defineRoute, describeJson } from '../../../http/router.ts';
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '../../../http/schemas.ts';
+import {
+  attachmentSchema,
+  binaryContent,
+  UPLOAD_SIZE_LIMIT,
+  uploadQuerySchema,
+} from '../../attachments/schemas.ts';
+import {
+  buildDownloadHeaders,
+  streamAttachmentContent,
+} from '../../attachments/streamAttachmentContent.ts';
 import { deleteAttachment } from './deleteAttachment.ts';
 import { getAttachment, getAttachmentPage } from './getAttachments.ts';
-import { attachmentSchema, MAX_ATTACHMENT_BYTES, uploadQuerySchema } from '../../files/schemas.ts';
-import { streamAttachmentContent } from '../../files/streamFileContent.ts';
 import { assertCanUpload, uploadAttachment } from './uploadAttachment.ts';
-
-const binaryContent = {
-  'application/octet-stream': { schema: z.string().openapi({ format: 'binary' }) },
-};
 
 export const attachmentsRouter = createRouter();
 
@@ -22,7 +24,7 @@ attachmentsRouter.openapi(
     method: 'post',
     path: '/conversations/{id}/attachments',
     access: 'member',
-    bodySizeLimit: { maxBytes: MAX_ATTACHMENT_BYTES, userMessage: 'A file can be up to 10 MB' },
+    bodySizeLimit: UPLOAD_SIZE_LIMIT,
     request: {
       params: idParamsSchema,
       query: uploadQuerySchema,
@@ -88,12 +90,11 @@ attachmentsRouter.openapi(
     const { context, viewer } = c.var;
     const { id } = c.req.valid('param');
     const attachment = await getAttachment(context, viewer.id, id);
-    return c.body(streamAttachmentContent(context, attachment), 200, {
-      'Content-Length': String(attachment.byteCount),
-      'Content-Type': attachment.isImage ? attachment.mediaType : 'application/octet-stream',
-      'Content-Disposition': createContentDisposition(attachment.fileName),
-      'Content-Security-Policy': "default-src 'none'; sandbox",
-    });
+    return c.body(
+      streamAttachmentContent(context, attachment),
+      200,
+      buildDownloadHeaders(attachment),
+    );
   },
 );
 

@@ -5,6 +5,11 @@ import { createTextSchema, idSchema, instantSchema } from '../../http/schemas.ts
 export const BYTES_PER_MB = 1024 * 1024;
 export const MAX_ATTACHMENT_BYTES = 10 * BYTES_PER_MB;
 
+export const UPLOAD_SIZE_LIMIT = {
+  maxBytes: MAX_ATTACHMENT_BYTES,
+  userMessage: 'A file can be up to 10 MB',
+};
+
 /** Raster formats only: an SVG file can hold scripts. */
 const IMAGE_MEDIA_TYPES = ['image/png', 'image/jpeg', 'image/gif', 'image/webp', 'image/heic'];
 
@@ -19,6 +24,10 @@ export const uploadQuerySchema = z.object({
     .regex(/^[\w.+-]{1,100}\/[\w.+-]{1,100}$/, 'This file has an unknown type')
     .default('application/octet-stream'),
 });
+
+export const binaryContent = {
+  'application/octet-stream': { schema: z.string().openapi({ format: 'binary' }) },
+};
 
 export const attachmentSchema = z
   .object({

@@ -1,4 +1,5 @@
 import { ReadableStream } from 'node:stream/web';
+import { create as createContentDisposition } from 'content-disposition';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { attachments } from '../../db/schema/index.ts';
@@ -33,4 +34,14 @@ export function streamAttachmentContent(
 ): globalThis.ReadableStream<Uint8Array> {
   const chunks = generateChunks(context, attachment);
   return ReadableStream.from(chunks) as globalThis.ReadableStream<Uint8Array>;
+}
+
+/** Only a raster image keeps its type, so that a browser never runs an uploaded file. */
+export function buildDownloadHeaders(attachment: Attachment): Record<string, string> {
+  return {
+    'Content-Length': String(attachment.byteCount),
+    'Content-Type': attachment.isImage ? attachment.mediaType : 'application/octet-stream',
+    'Content-Disposition': createContentDisposition(attachment.fileName),
+    'Content-Security-Policy': "default-src 'none'; sandbox",
+  };
 }

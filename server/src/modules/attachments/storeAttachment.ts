@@ -1,0 +1,116 @@
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { getFirstRow } from '../../db/database.ts';
+import { attachments } from '../../db/schema/index.ts';
+import { ApiError, createFieldError, createNotFoundError } from '../../errors.ts';
+import {
+  attachmentColumns,
+  BYTES_PER_MB,
+  UPLOAD_SIZE_LIMIT,
+  type AttachmentRow,
+} from './schemas.ts';
+
+// This module does not know what a file belongs to or who may read it. Its callers check that, and
+// hold the viewer's lock.
+
+const MAX_USER_BYTES = 100 * BYTES_PER_MB;
+
+/** Instruments write many formats, so only programs and installers are refused. */
+const PROGRAM_NAME_PATTERN = /\.(apk|bat|cmd|dll|dmg|exe|ipa|jar|lnk|msi|pkg|scr|vbs)[.\s]*$/i;
+
+export interface NewAttachment {
+  fileName: string;
+  mediaType: string;
+  content: Buffer;
+}
+
+export function assertFileNameAllowed(fileName: string): void {
+  if (PROGRAM_NAME_PATTERN.test(fileName)) {
+    throw createFieldError('fileName', 'You can send images and documents, but not programs');
+  }
+}
+
+async function sumStoredBytes(context: Context, condition?: SQL): Promise<number> {
+  const rows = await context.db
+    .select({ byteCount: sql`coalesce(sum(${attachments.byteCount}), 0)`.mapWith(Number) })
+    .from(attachments)
+    .where(condition);
+  return getFirstRow(rows).byteCount;
+}
+
+async function assertWithinQuotas(
+  context: Context,
+  uploaderId: string,
+  byteCount: number,
+): Promise<void> {
+  const userBytes = await sumStoredBytes(context, eq(attachments.uploaderId, uploaderId));
+  if (userBytes + byteCount > MAX_USER_BYTES) {
+    throw new ApiError(
+      'payload_too_large',
+      'You can keep up to 100 MB of files. Delete some that you sent to make room.',
+      { detail: `user ${uploaderId} stores ${userBytes} of ${MAX_USER_BYTES} bytes` },
+    );
+  }
+  // Serialises uploads until commit, so that concurrent ones cannot pass the total together.
+  await context.db.execute(sql`select pg_advisory_xact_lock(hashtext('attachment_total'))`);
+  const totalBytes = await sumStoredBytes(context);
+  if (totalBytes + byteCount > context.config.ATTACHMENT_TOTAL_MB * BYTES_PER_MB) {
+    context.logger.warn({ totalBytes }, 'upload refused: ATTACHMENT_TOTAL_MB reached');
+    throw new ApiError('payload_too_large', 'Etal’s file storage is full. Try again later.');
+  }
+}
+
+/** Stores a file within the limits and quotas. A job deletes it unless `claimAttachment` follows. */
+export async function storeAttachment(
+  context: Context,
+  viewerId: string,
+  { fileName, mediaType, content }: NewAttachment,
+): Promise<AttachmentRow> {
+  const byteCount = content.byteLength;
+  assertFileNameAllowed(fileName);
+  if (byteCount === 0) {
+    throw createFieldError('body', 'This file is empty');
+  }
+  if (byteCount > UPLOAD_SIZE_LIMIT.maxBytes) {
+    throw new ApiError('payload_too_large', UPLOAD_SIZE_LIMIT.userMessage, {
+      detail: `content has ${byteCount} bytes, expected at most ${UPLOAD_SIZE_LIMIT.maxBytes}`,
+    });
+  }
+  await assertWithinQuotas(context, viewerId, byteCount);
+  return getFirstRow(
+    await context.db
+      .insert(attachments)
+      .values({
+        uploaderId: viewerId,
+        fileName,
+        mediaType,
+        byteCount,
+        content,
+        createdAt: context.clock.now(),
+      })
+      .returning(attachmentColumns),
+  );
+}
+
+/** Keeps an upload until `deleteAttachments`. Throws a 404 if it is another user's or already claimed. */
+export async function claimAttachment(
+  context: Context,
+  viewerId: string,
+  attachmentId: string,
+): Promise<AttachmentRow> {
+  const [attachment] = await context.db
+    .update(attachments)
+    .set({ isClaimed: true })
+    .where(
+      and(
+        eq(attachments.id, attachmentId),
+        eq(attachments.uploaderId, viewerId),
+        eq(attachments.isClaimed, false),
+      ),
+    )
+    .returning(attachmentColumns);
+  if (!attachment) {
+    throw createNotFoundError('file', attachmentId);
+  }
+  return attachment;
+}
