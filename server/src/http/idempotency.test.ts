@@ -40,7 +40,7 @@ test('createOnce creates one row when a request is sent 20 times at once', async
 
   const storedTasks = await server.context.db.select({ taskId: tasks.id }).from(tasks);
   expect(storedTasks).toHaveLength(1);
-  expect(results).toEqual(Array(20).fill(storedTasks[0]));
+  expect(results).toEqual(Array(20).fill({ status: 200, ...storedTasks[0] }));
 });
 
 test('createOnce returns 409 with the created id when the key was used with another body', async () => {

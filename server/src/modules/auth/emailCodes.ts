@@ -49,7 +49,7 @@ async function sendEmail(context: Context, email: string, content: EmailContent)
   });
 }
 
-/** Earlier codes stay valid, so that a stranger cannot cancel them by requesting another. */
+/** Earlier codes stay valid, so that a third party cannot cancel them by requesting another. */
 export async function sendEmailCode(context: Context, target: CodeTarget): Promise<void> {
   const { email, purpose } = target;
   const code = String(randomInt(1_000_000)).padStart(6, '0');
