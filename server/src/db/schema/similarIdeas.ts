@@ -4,7 +4,10 @@ import { conversations } from './conversations.ts';
 import { createTaskIdColumn } from './tasks.ts';
 import { createUserIdColumn, users } from './users.ts';
 
-/** Untapping clears `isActive` and keeps the row, so that a user is matched once per task. */
+/**
+ * Untapping clears `isActive` and keeps the row, so that a user is matched once per task, unless
+ * their partner deletes their account.
+ */
 export const similarIdeaTaps = pgTable(
   'similar_idea_taps',
   {
