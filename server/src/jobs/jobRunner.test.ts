@@ -47,6 +47,7 @@ test('startJobRunner schedules the release, reminder, overdue and purge jobs dai
       'release-reviews',
       'send-confirmation-reminders',
       'send-review-reminders',
+      'expire-review-reminders',
       'remind-overdue-task-owners',
       'close-expired-tasks',
       'purge-email-codes',

@@ -4,6 +4,7 @@ import { purgeUnclaimedAttachments } from '../modules/attachments/deleteAttachme
 import { purgeEmailCodes, purgeSessions } from '../modules/auth/purgeCredentials.ts';
 import { purgeRetainedEmailHashes } from '../modules/auth/retainedEmailHashes.ts';
 import {
+  expireReviewReminders,
   sendConfirmationReminders,
   sendReviewReminders,
 } from '../modules/collaborations/reminders.ts';
@@ -33,6 +34,7 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'purge-sessions', cron: DAILY_CRON, run: purgeSessions },
   { name: 'send-confirmation-reminders', cron: DAILY_CRON, run: sendConfirmationReminders },
   { name: 'send-review-reminders', cron: DAILY_CRON, run: sendReviewReminders },
+  { name: 'expire-review-reminders', cron: DAILY_CRON, run: expireReviewReminders },
   { name: 'erase-expired-snapshots', cron: DAILY_CRON, run: eraseExpiredSnapshots },
   { name: 'release-reviews', cron: DAILY_CRON, run: releaseDueReviews },
   { name: 'delete-orphaned-search-words', cron: DAILY_CRON, run: deleteOrphanedSearchWords },

@@ -3,11 +3,11 @@ import type { CollaborationRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { assertAllowed } from '../../policy.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 import { changeTaskStatus } from '../tasks/changeTaskStatus.ts';
 import { collaborationPolicy } from './collaborationPolicy.ts';
 import { lockCollaborationAsMember, updateLockedCollaboration } from './lockCollaboration.ts';
 import { getPartnerId, publishCollaborationChange } from './members.ts';
-import { retractConfirmationRequest } from './retractConfirmationRequest.ts';
 
 interface Cancellation {
   cancelledById: string;
@@ -29,7 +29,10 @@ export async function cancelLockedCollaboration(
     cancellationReason: reason || null,
   });
   await changeTaskStatus(context, [taskId], taskTransition, collaboratorId);
-  await retractConfirmationRequest(context, collaboration);
+  await resolveNotifications(context, {
+    types: ['confirmation_needed', 'partner_suspended', 'proposal_accepted'],
+    refIds: [id],
+  });
   // No actorId: a partner who is blocked must still learn that the work has stopped.
   await notifyUsers(context, [getPartnerId(collaboration, cancelledById)], {
     type: 'collaboration_cancelled',

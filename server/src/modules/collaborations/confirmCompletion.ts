@@ -4,6 +4,7 @@ import { users, type CollaborationRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { assertAllowed } from '../../policy.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 import { changeTaskStatus } from '../tasks/changeTaskStatus.ts';
 import { collaborationPolicy } from './collaborationPolicy.ts';
 import { lockCollaborationAsMember, updateLockedCollaboration } from './lockCollaboration.ts';
@@ -16,7 +17,6 @@ import {
   publishCollaborationChange,
   publishMemberChanges,
 } from './members.ts';
-import { retractConfirmationRequest } from './retractConfirmationRequest.ts';
 
 async function setConfirmation(
   context: Context,
@@ -28,7 +28,11 @@ async function setConfirmation(
     [CONFIRMATION_COLUMN_BY_ROLE[getMemberRole(collaboration, memberId)]]: confirmedAt,
     confirmationReminderCount: 0,
   });
-  await retractConfirmationRequest(context, collaboration);
+  await resolveNotifications(context, {
+    types: ['confirmation_needed'],
+    refIds: [collaboration.id],
+    isRetracted: confirmedAt === null,
+  });
   await publishCollaborationChange(context, collaboration);
 }
 
@@ -39,11 +43,12 @@ async function completeLockedCollaboration(
 ): Promise<void> {
   const memberIds = getMemberIds(collaboration);
   await updateLockedCollaboration(context, collaboration.id, { status: 'completed', completedAt });
-  await changeTaskStatus(context, [collaboration.taskId], 'complete', collaboration.collaboratorId);
+  await changeTaskStatus(context, [collaboration.taskId], 'complete');
   await context.db
     .update(users)
     .set({ completedCount: sql`${users.completedCount} + 1` })
     .where(inArray(users.id, memberIds));
+  await resolveNotifications(context, { types: ['partner_suspended'], refIds: [collaboration.id] });
   await publishMemberChanges(context, collaboration);
 }
 

@@ -1,14 +1,15 @@
-import { and, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gt, lte, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { collaborations, type CollaborationRow } from '../../db/schema/index.ts';
+import { collaborations, notifications, type CollaborationRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { processEach } from '../../jobs/job.ts';
 import { addMilliseconds, DAY_MS } from '../../utils/time.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 import { getNextAction, REVIEW_WINDOW_MS } from './collaborationPolicy.ts';
 import { getCollaborationRecord } from './collaborationRecords.ts';
 import { lockCollaboration } from './lockCollaboration.ts';
-import { getMemberIds, getPartnerId } from './members.ts';
+import { getMemberIds, getPartnerId, publishCollaborationChange } from './members.ts';
 
 const CONFIRMATION_REMINDER_DAYS = [5, 12];
 const REVIEW_REMINDER_DAYS = [7, 12];
@@ -83,4 +84,26 @@ export function sendReviewReminders(context: Context): Promise<void> {
     dueCount: countElapsedDelays(collaborations.completedAt, REVIEW_REMINDER_DAYS, now),
     countColumn: 'reviewReminderCount',
   });
+}
+
+/** Resolves the reminders to write a review that can no longer be written. */
+export async function expireReviewReminders(context: Context): Promise<void> {
+  const cutoff = addMilliseconds(context.clock.now(), -REVIEW_WINDOW_MS);
+  const rows = await context.db
+    .selectDistinct({ collaboration: collaborations })
+    .from(notifications)
+    .innerJoin(collaborations, eq(collaborations.id, notifications.refId))
+    .where(
+      and(
+        eq(notifications.type, 'review_due'),
+        not(notifications.read),
+        lte(collaborations.completedAt, cutoff),
+      ),
+    );
+  await processEach(rows, ({ collaboration }) =>
+    runTransaction(context, async (context) => {
+      await resolveNotifications(context, { types: ['review_due'], refIds: [collaboration.id] });
+      await publishCollaborationChange(context, collaboration);
+    }),
+  );
 }

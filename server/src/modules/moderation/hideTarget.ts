@@ -3,10 +3,13 @@ import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { lockTask } from '../../db/locks.ts';
 import { messages, proposals, questions, reviews, tasks } from '../../db/schema/index.ts';
-import { publishEvents, type CHANGED_RESOURCES } from '../../realtime/events.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import { getMemberIds } from '../conversations/membership.ts';
+import { resolveNotifications } from '../notifications/resolveNotifications.ts';
+import { resolveOpenTaskNotifications } from '../tasks/changeTaskStatus.ts';
 import { updateProposalCounts } from '../tasks/proposalCount.ts';
 import { recomputeUserRating } from '../collaborations/reviews/recomputeUserRating.ts';
+import { publishTaskChanges } from '../tasks/publishTaskChanges.ts';
 import type { Target, TargetType } from './schemas.ts';
 import { updateListing } from './updateListing.ts';
 
@@ -17,31 +20,21 @@ interface HiddenColumns {
 
 type Update = (context: Context, id: string, columns: HiddenColumns) => Promise<void>;
 
-function publishChange(
-  context: Context,
-  resource: (typeof CHANGED_RESOURCES)[number],
-  id: string,
-  userIds: string[],
-): Promise<void> {
-  return publishEvents(context, [{ type: 'resource.changed', resource, id, userIds }]);
-}
-
 const updateTask: Update = async (context, id, columns) => {
-  const { ownerId } = await lockTask(context, id);
+  await lockTask(context, id);
   await context.db.update(tasks).set(columns).where(eq(tasks.id, id));
-  await publishChange(context, 'task', id, [ownerId]);
+  if (columns.hiddenAt) {
+    await resolveOpenTaskNotifications(context, [id]);
+  }
+  await publishTaskChanges(context, [id]);
 };
 
 const updateMessage: Update = async (context, id, columns) => {
   const { conversationId } = getFirstRow(
     await context.db.update(messages).set(columns).where(eq(messages.id, id)).returning(),
   );
-  await publishChange(
-    context,
-    'conversation',
-    conversationId,
-    await getMemberIds(context, conversationId),
-  );
+  const userIds = await getMemberIds(context, conversationId);
+  await publishChanges(context, [{ resource: 'conversation', id: conversationId, userIds }]);
 };
 
 const updateProposal: Update = async (context, id, columns) => {
@@ -51,15 +44,31 @@ const updateProposal: Update = async (context, id, columns) => {
   const task = await lockTask(context, taskId);
   await context.db.update(proposals).set(columns).where(eq(proposals.id, id));
   await updateProposalCounts(context, [task.id]);
-  await publishChange(context, 'proposal', id, [proposerId, task.ownerId]);
+  if (columns.hiddenAt) {
+    await resolveNotifications(context, { types: ['proposal_received'], refIds: [id] });
+  }
+  await publishChanges(context, [
+    { resource: 'proposal', id, userIds: [proposerId, task.ownerId] },
+  ]);
 };
 
 const updateReview: Update = async (context, id, columns) => {
-  const { subjectId } = getFirstRow(
+  const { authorId, subjectId, collaborationId } = getFirstRow(
     await context.db.update(reviews).set(columns).where(eq(reviews.id, id)).returning(),
   );
   await recomputeUserRating(context, subjectId);
-  await publishChange(context, 'user', subjectId, [subjectId]);
+  if (columns.hiddenAt) {
+    await resolveNotifications(context, {
+      types: ['review_released'],
+      refIds: [collaborationId],
+      userIds: [subjectId],
+    });
+  }
+  const userIds = authorId ? [authorId, subjectId] : [subjectId];
+  await publishChanges(context, [
+    { resource: 'user', id: subjectId, userIds },
+    { resource: 'collaboration', id: collaborationId, userIds },
+  ]);
 };
 
 const updateQuestion: Update = async (context, id, columns) => {
@@ -68,7 +77,13 @@ const updateQuestion: Update = async (context, id, columns) => {
   );
   const { ownerId } = await lockTask(context, taskId);
   await context.db.update(questions).set(columns).where(eq(questions.id, id));
-  await publishChange(context, 'task', taskId, [askerId, ownerId]);
+  if (columns.hiddenAt) {
+    await resolveNotifications(context, {
+      types: ['question_asked', 'question_answered'],
+      refIds: [id],
+    });
+  }
+  await publishChanges(context, [{ resource: 'task', id: taskId, userIds: [askerId, ownerId] }]);
 };
 
 const UPDATE_BY_TYPE: Record<TargetType, Update> = {

@@ -29,12 +29,8 @@ export async function updateListing(
     context,
     proposedTasks.map((task) => task.id),
   );
-  await publishChanges(context, [
-    ...proposedTasks.map(({ id, ownerId }) => ({
-      resource: 'task' as const,
-      id,
-      userIds: [ownerId],
-    })),
-    { resource: 'user', id: userId, userIds: [userId] },
-  ]);
+  await publishChanges(
+    context,
+    proposedTasks.map(({ id, ownerId }) => ({ resource: 'task', id, userIds: [ownerId] })),
+  );
 }

@@ -71,7 +71,7 @@ export function acceptProposal(
       .update(proposals)
       .set({ status: 'accepted' })
       .where(eq(proposals.id, proposalId));
-    await changeTaskStatus(context, [task.id], 'start', proposal.proposerId);
+    await changeTaskStatus(context, [task.id], 'start');
     const collaborationId = await createCollaboration(context, record);
     await notifyUsers(context, [proposal.proposerId], {
       type: 'proposal_accepted',

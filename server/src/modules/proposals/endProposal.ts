@@ -17,6 +17,11 @@ async function endLockedProposal(
 ): Promise<void> {
   await endPendingProposals(context, eq(proposals.id, proposal.id), outcome);
   await resolveNotifications(context, { types: ['proposal_received'], refIds: [proposal.id] });
+  await resolveNotifications(context, {
+    types: ['task_edited'],
+    refIds: [task.id],
+    userIds: [proposal.proposerId],
+  });
   await publishChanges(context, [
     { resource: 'proposal', id: proposal.id, userIds: [task.ownerId, proposal.proposerId] },
   ]);

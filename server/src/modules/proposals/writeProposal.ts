@@ -6,9 +6,10 @@ import { proposals } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { createFieldError } from '../../errors.ts';
 import { assertAllowed } from '../../policy.ts';
-import { publishEvents } from '../../realtime/events.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import { getEarliestCurrentDate } from '../../utils/time.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 import { updateProposalCounts } from '../tasks/proposalCount.ts';
 import { taskPolicy } from '../tasks/taskPolicy.ts';
 import { lockVisibleTask } from '../tasks/visibleTask.ts';
@@ -42,12 +43,20 @@ export function sendProposal(
         .returning({ id: proposals.id }),
     );
     await updateProposalCounts(context, [taskId]);
+    await resolveNotifications(context, {
+      types: ['invitation', 'task_reopened'],
+      refIds: [taskId],
+      userIds: [viewerId],
+    });
     await notifyUsers(context, [task.ownerId], {
       type: 'proposal_received',
       refId: id,
       actorId: viewerId,
       taskId,
     });
+    await publishChanges(context, [
+      { resource: 'proposal', id, userIds: [viewerId, task.ownerId] },
+    ]);
     return id;
   });
 }
@@ -78,8 +87,13 @@ export function editProposal(
       .update(proposals)
       .set({ approach, terms, estimatedDate, version: proposal.version + 1 })
       .where(eq(proposals.id, proposalId));
-    await publishEvents(context, [
-      { type: 'resource.changed', userIds: [task.ownerId], resource: 'proposal', id: proposalId },
+    await resolveNotifications(context, {
+      types: ['task_edited'],
+      refIds: [task.id],
+      userIds: [viewerId],
+    });
+    await publishChanges(context, [
+      { resource: 'proposal', id: proposalId, userIds: [viewerId, task.ownerId] },
     ]);
   });
 }

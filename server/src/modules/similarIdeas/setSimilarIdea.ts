@@ -5,7 +5,7 @@ import { similarIdeaTaps, tasks } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { isUserListed } from '../../db/visibility.ts';
 import { assertAllowed } from '../../policy.ts';
-import { publishEvents } from '../../realtime/events.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import { createConversation } from '../conversations/createConversation.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { taskPolicy } from '../tasks/taskPolicy.ts';
@@ -63,9 +63,7 @@ async function pairTapper(
       taskId,
     });
   }
-  await publishEvents(context, [
-    { type: 'resource.changed', userIds: [partner.id], resource: 'task', id: taskId },
-  ]);
+  await publishChanges(context, [{ resource: 'task', id: taskId, userIds: [partner.id] }]);
   return conversationId;
 }
 
@@ -107,6 +105,9 @@ export function setSimilarIdea(
     if (active && conversationId === null && user.isListed) {
       conversationId = await pairTapper(context, taskId, userId);
     }
+    await publishChanges(context, [
+      { resource: 'task', id: taskId, userIds: [user.id, task.ownerId] },
+    ]);
     return { similarCount, active, conversationId };
   });
 }

@@ -2,7 +2,7 @@ import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { proposals, questions, tasks } from '../../db/schema/index.ts';
 import { isTaskListed } from '../../db/visibility.ts';
-import { publishChanges, type ResourceChange } from '../../realtime/events.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import type { NotificationType } from '../notifications/notificationTypes.ts';
 import { sendNotifications, type UserNotification } from '../notifications/notifyUsers.ts';
 import { resolveNotifications } from '../notifications/resolveNotifications.ts';
@@ -11,6 +11,7 @@ import {
   type DeclineCause,
   type EndedProposal,
 } from './endPendingProposals.ts';
+import { publishTaskChanges } from './publishTaskChanges.ts';
 import {
   TASK_TRANSITIONS,
   type TaskTransition,
@@ -50,7 +51,10 @@ async function updateStatus(
   return changedTasks;
 }
 
-async function resolveOpenTaskNotifications(context: Context, taskIds: string[]): Promise<void> {
+export async function resolveOpenTaskNotifications(
+  context: Context,
+  taskIds: string[],
+): Promise<void> {
   const { db } = context;
   const subjects = await db
     .select({ id: proposals.id })
@@ -155,24 +159,10 @@ async function applyEffects(
   return notifications;
 }
 
-/** A task's parties are its owner, its collaborator and everyone whom the transition notifies. */
-function buildTaskChanges(
-  changedTasks: ChangedTask[],
-  notifications: UserNotification[],
-  collaboratorId: string | undefined,
-): ResourceChange[] {
-  const notificationsByTaskId = Map.groupBy(notifications, (notification) => notification.taskId);
-  return changedTasks.map(({ id, ownerId }) => {
-    const notifiedIds = notificationsByTaskId.get(id)?.map(({ userId }) => userId) ?? [];
-    const userIds = [ownerId, collaboratorId ?? [], notifiedIds].flat();
-    return { resource: 'task', id, userIds };
-  });
-}
-
 /**
  * The only function that changes a task's status. It takes a fixed number of queries, however many
  * tasks and proposals there are. The caller holds the locks of `taskIds`, and passes
- * `collaboratorId` if a collaboration starts or ends.
+ * `collaboratorId` if a collaboration is cancelled, who is then not asked to propose again.
  */
 export async function changeTaskStatus(
   context: Context,
@@ -187,5 +177,5 @@ export async function changeTaskStatus(
   }
   const notifications = await applyEffects(context, changedTasks, transition, collaboratorId);
   await sendNotifications(context, notifications);
-  await publishChanges(context, buildTaskChanges(changedTasks, notifications, collaboratorId));
+  await publishTaskChanges(context, taskIds);
 }
