@@ -1,6 +1,7 @@
 import eslint from '@eslint/js';
 import { defineConfig } from 'eslint/config';
 import tseslint from 'typescript-eslint';
+import { importOrderRule } from './scripts/importOrderRule.js';
 
 const testFiles = ['**/*.test.ts', 'test/**'];
 
@@ -47,7 +48,11 @@ export default defineConfig(
   {
     files: ['src/**/*.ts'],
     ignores: testFiles,
-    rules: { 'no-restricted-imports': ['error', { patterns: [developmentImports] }] },
+    plugins: { etal: { rules: { 'import-order': importOrderRule } } },
+    rules: {
+      'etal/import-order': 'error',
+      'no-restricted-imports': ['error', { patterns: [developmentImports] }],
+    },
   },
   {
     files: ['src/modules/**/*.ts', 'src/db/**/*.ts'],

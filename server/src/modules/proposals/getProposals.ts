@@ -14,7 +14,7 @@ import {
 } from './proposalRecords.ts';
 import type { Proposal, ProposalListQuery } from './schemas.ts';
 
-function buildProposal(record: ProposalRecord, viewerId: string): Proposal {
+function buildProposal(record: ProposalRecord): Proposal {
   const { proposal, task, proposer, isTaskVisible } = record;
   return {
     id: proposal.id,
@@ -45,7 +45,7 @@ export async function getProposal(
   viewerId: string,
   proposalId: string,
 ): Promise<Proposal> {
-  return buildProposal(await getProposalRecord(context, viewerId, proposalId), viewerId);
+  return buildProposal(await getProposalRecord(context, viewerId, proposalId));
 }
 
 async function listProposals(
@@ -68,7 +68,7 @@ async function listProposals(
     records,
     limit,
     ({ proposal }) => [proposal.createdAt, proposal.id],
-    (record) => buildProposal(record, viewerId),
+    buildProposal,
   );
 }
 
