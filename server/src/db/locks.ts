@@ -22,19 +22,19 @@ export function lockUsers(context: Context, userIds: string[]): Promise<UserRow[
  */
 export async function lockActor(
   context: Context,
-  actorId: string,
+  viewerId: string,
   otherUserIds: string[] = [],
 ): Promise<UserRow> {
-  const lockedUsers = await lockUsers(context, [actorId, ...otherUserIds]);
-  const actor = lockedUsers.find((user) => user.id === actorId);
+  const lockedUsers = await lockUsers(context, [viewerId, ...otherUserIds]);
+  const actor = lockedUsers.find((user) => user.id === viewerId);
   if (!actor || actor.deletedAt) {
     throw new ApiError('unauthenticated', 'Sign in to continue', {
-      detail: `user ${actorId} is deleted`,
+      detail: `user ${viewerId} is deleted`,
     });
   }
   if (actor.suspendedAt) {
     throw new ApiError('account_suspended', 'Your account is suspended', {
-      detail: `user ${actorId} is suspended`,
+      detail: `user ${viewerId} is suspended`,
     });
   }
   return actor;

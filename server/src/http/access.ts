@@ -1,7 +1,7 @@
 import type { MiddlewareHandler } from 'hono';
 import { ApiError } from '../errors.ts';
-import type { Viewer } from './viewer.ts';
 import type { Environment } from './environment.ts';
+import type { Viewer } from './viewer.ts';
 
 /**
  * Each level requires more than the one before it:

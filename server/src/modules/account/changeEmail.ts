@@ -24,17 +24,17 @@ const ADDRESS_TAKEN_EMAIL = {
   ],
 };
 
-async function isOwnEmail(context: Context, userId: string, email: string): Promise<boolean> {
-  return (await findUserByEmail(context, email))?.id === userId;
+async function isOwnEmail(context: Context, viewerId: string, email: string): Promise<boolean> {
+  return (await findUserByEmail(context, email))?.id === viewerId;
 }
 
 export async function requestEmailChange(
   context: Context,
-  userId: string,
+  viewerId: string,
   email: string,
   clientAddress: string,
 ): Promise<void> {
-  if (await isOwnEmail(context, userId, email)) {
+  if (await isOwnEmail(context, viewerId, email)) {
     throw createFieldError('email', 'This is already your address');
   }
   const target = { email, purpose: 'change_email', clientAddress } as const;
@@ -48,11 +48,11 @@ export async function requestEmailChange(
 /** Returns the id of the recorded change, or undefined if the user already has `email`. */
 function replaceEmail(
   context: Context,
-  userId: string,
+  viewerId: string,
   email: string,
 ): Promise<string | undefined> {
   return runTransaction(context, async (context) => {
-    const user = await lockActor(context, userId);
+    const user = await lockActor(context, viewerId);
     if (user.email === null || user.email === email) {
       return undefined;
     }
@@ -60,7 +60,7 @@ function replaceEmail(
       throw createWrongCodeError();
     }
     await setUserEmail(context, user, email);
-    return recordEmailChange(context, userId, user.email);
+    return recordEmailChange(context, viewerId, user.email);
   }).catch((error: unknown) => {
     throw isUniqueViolation(error, 'users_email_key') ? createWrongCodeError() : error;
   });
@@ -69,15 +69,15 @@ function replaceEmail(
 /** Repeating a request that succeeded changes nothing. */
 export async function changeEmail(
   context: Context,
-  userId: string,
+  viewerId: string,
   { email, code }: EmailChangeRequest,
   clientAddress: string,
 ): Promise<void> {
-  if (await isOwnEmail(context, userId, email)) {
+  if (await isOwnEmail(context, viewerId, email)) {
     return;
   }
   await consumeEmailCode(context, { email, purpose: 'change_email', clientAddress }, code);
-  const changeId = await replaceEmail(context, userId, email);
+  const changeId = await replaceEmail(context, viewerId, email);
   if (changeId !== undefined) {
     await sendChangeNotice(context, changeId).catch((error: unknown) => {
       context.logger.warn({ error, changeId }, 'email change notice failed and will be retried');

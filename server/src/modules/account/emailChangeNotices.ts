@@ -3,10 +3,10 @@ import { and, eq, gt, lte } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { emailChanges } from '../../db/schema/index.ts';
 import { processEach } from '../../jobs/job.ts';
+import { buildWebUrl } from '../../mail/appLinks.ts';
 import { renderEmail } from '../../mail/renderEmail.ts';
 import { computeKeyedHash } from '../../utils/hash.ts';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../utils/time.ts';
-import { buildWebUrl } from '../../mail/appLinks.ts';
 
 const UNDO_WINDOW_MS = 7 * DAY_MS;
 const NOTICE_RETRY_DELAY_MS = 5 * MINUTE_MS;

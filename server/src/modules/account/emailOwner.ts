@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { users, type UserRow } from '../../db/schema/index.ts';
-import { recomputeEmailDomain } from '../users/emailDomain.ts';
-import { updateUser } from '../users/updateUser.ts';
 import { publishChanges } from '../../realtime/events.ts';
 import { findRetainedUserId } from '../auth/retainedEmailHashes.ts';
+import { recomputeEmailDomain } from '../users/emailDomain.ts';
+import { updateUser } from '../users/updateUser.ts';
 
 export async function findUserByEmail(
   context: Context,

@@ -40,15 +40,15 @@ async function sumStoredBytes(context: Context, condition?: SQL): Promise<number
 
 async function assertWithinQuotas(
   context: Context,
-  uploaderId: string,
+  viewerId: string,
   byteCount: number,
 ): Promise<void> {
-  const userBytes = await sumStoredBytes(context, eq(attachments.uploaderId, uploaderId));
+  const userBytes = await sumStoredBytes(context, eq(attachments.uploaderId, viewerId));
   if (userBytes + byteCount > MAX_USER_BYTES) {
     throw new ApiError(
       'payload_too_large',
       'You can keep up to 100 MB of files. Delete some that you sent to make room.',
-      { detail: `user ${uploaderId} stores ${userBytes} of ${MAX_USER_BYTES} bytes` },
+      { detail: `user ${viewerId} stores ${userBytes} of ${MAX_USER_BYTES} bytes` },
     );
   }
   // Serialises uploads until commit, so that concurrent ones cannot pass the total together.

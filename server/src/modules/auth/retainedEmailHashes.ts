@@ -4,8 +4,8 @@ import { getFirstRow } from '../../db/database.ts';
 import { lockUsers } from '../../db/locks.ts';
 import { reports, retainedEmailHashes, users, type UserRow } from '../../db/schema/index.ts';
 import type { UserIdExpression } from '../../db/visibility.ts';
-import { hashEmail } from './emailCodes.ts';
 import { updateUser } from '../users/updateUser.ts';
+import { hashEmail } from './emailCodes.ts';
 
 // Deleting an account and signing up again must not lift a suspension or evade an open report.
 

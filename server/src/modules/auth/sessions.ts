@@ -4,9 +4,9 @@ import type { Context } from '../../context.ts';
 import { cachePreparedQuery } from '../../db/database.ts';
 import { sessions, users } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import type { Viewer } from '../../http/viewer.ts';
 import { publishChanges, publishEvents } from '../../realtime/events.ts';
 import { DAY_MS, HOUR_MS } from '../../utils/time.ts';
-import type { Viewer } from '../../http/viewer.ts';
 
 export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 

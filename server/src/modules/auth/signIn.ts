@@ -4,9 +4,9 @@ import { getFirstRow } from '../../db/database.ts';
 import { users, type UserRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { publishChanges } from '../../realtime/events.ts';
-import { inheritModerationRecord } from './retainedEmailHashes.ts';
 import { getMe } from '../profiles/getMe.ts';
 import { consumeEmailCode } from './emailCodes.ts';
+import { inheritModerationRecord } from './retainedEmailHashes.ts';
 import type { SignInRequest, SignInResult } from './schemas.ts';
 import { createSession } from './sessions.ts';
 

@@ -1,11 +1,11 @@
 import type { Context } from '../../context.ts';
-import { listCollaborationReviews } from './reviews/getReviews.ts';
 import {
   buildCommonProperties,
   getCollaborationRecord,
   type CollaborationRecord,
 } from './collaborationRecords.ts';
 import { listMilestones } from './getMilestones.ts';
+import { listCollaborationReviews } from './reviews/getReviews.ts';
 import type { Collaboration } from './schemas.ts';
 
 function getPartnerReviewStatus(record: CollaborationRecord): Collaboration['partnerReviewStatus'] {

@@ -26,7 +26,7 @@ const otherLastReadSequence = sql<number>`(
   where other_member.conversation_id = ${conversations.id} and other_member.user_id = ${users.id})`;
 
 /** Returns the viewer's conversations that satisfy `condition`, most recently active first. */
-async function selectConversations(
+async function listConversations(
   context: Context,
   viewerId: string,
   condition: SQL | undefined,
@@ -88,7 +88,7 @@ export async function getConversation(
   conversationId: string,
 ): Promise<Conversation> {
   const isRequested = eq(conversationMembers.conversationId, conversationId);
-  const [conversation] = await selectConversations(context, viewerId, isRequested, 1);
+  const [conversation] = await listConversations(context, viewerId, isRequested, 1);
   if (!conversation) {
     throw createNotFoundError('conversation', conversationId);
   }
@@ -109,7 +109,7 @@ export async function getConversationPage(
     ),
   );
   return buildPage(
-    await selectConversations(context, viewerId, condition, limit + 1),
+    await listConversations(context, viewerId, condition, limit + 1),
     limit,
     (conversation) => [conversation.lastMessageAt, conversation.id],
     (conversation) => conversation,

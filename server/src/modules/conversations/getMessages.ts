@@ -75,11 +75,11 @@ const getSentMessageQuery = cachePreparedQuery((db) =>
 
 export async function findSentMessage(
   context: Context,
-  senderId: string,
+  viewerId: string,
   clientId: string,
 ): Promise<Message | undefined> {
-  const [row] = await getSentMessageQuery(context.db).execute({ senderId, clientId });
-  return row && buildMessage(row, senderId);
+  const [row] = await getSentMessageQuery(context.db).execute({ senderId: viewerId, clientId });
+  return row && buildMessage(row, viewerId);
 }
 
 /** Lists the messages of a conversation, newest first. */

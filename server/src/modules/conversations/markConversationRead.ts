@@ -15,23 +15,23 @@ import { isMemberRow } from './membership.ts';
  */
 export function markConversationRead(
   context: Context,
-  userId: string,
+  viewerId: string,
   conversationId: string,
   requestedSequence: number,
 ): Promise<void> {
   return runTransaction(context, async (context) => {
     // A send locks both members too, so no message can arrive during the count.
-    await lockActor(context, userId);
+    await lockActor(context, viewerId);
     const [member] = await context.db
       .select({
         otherUserId: conversationMembers.otherUserId,
         lastReadSequence: conversationMembers.lastReadSequence,
         lastSequence: conversations.lastSequence,
-        isUnblocked: isUnblocked(userId, conversationMembers.otherUserId),
+        isUnblocked: isUnblocked(viewerId, conversationMembers.otherUserId),
       })
       .from(conversationMembers)
       .innerJoin(conversations, eq(conversations.id, conversationMembers.conversationId))
-      .where(isMemberRow(userId, conversationId));
+      .where(isMemberRow(viewerId, conversationId));
     if (!member) {
       throw createNotFoundError('conversation', conversationId);
     }
@@ -42,7 +42,7 @@ export function markConversationRead(
     const isUnreadMessage = and(
       eq(messages.conversationId, conversationId),
       gt(messages.sequence, sequence),
-      ne(messages.senderId, userId),
+      ne(messages.senderId, viewerId),
     );
     await context.db
       .update(conversationMembers)
@@ -50,17 +50,17 @@ export function markConversationRead(
         lastReadSequence: sequence,
         unreadCount: context.db.$count(messages, isUnreadMessage),
       })
-      .where(isMemberRow(userId, conversationId));
+      .where(isMemberRow(viewerId, conversationId));
     if (sequence === member.lastSequence) {
       await resolveNotifications(context, {
         types: ['message', 'similar_idea_match'],
         refIds: [conversationId],
-        userIds: [userId],
+        userIds: [viewerId],
       });
     }
-    const userIds = member.isUnblocked ? [userId, member.otherUserId] : [userId];
+    const userIds = member.isUnblocked ? [viewerId, member.otherUserId] : [viewerId];
     await publishEvents(context, [
-      { type: 'conversation.read', userIds, conversationId, userId, sequence },
+      { type: 'conversation.read', userIds, conversationId, userId: viewerId, sequence },
     ]);
   });
 }

@@ -8,9 +8,9 @@ import { createNotFoundError } from '../../errors.ts';
 import { assertAllowed } from '../../policy.ts';
 import { profilePolicy } from '../network/profilePolicy.ts';
 import { getRelationship } from '../network/relationship.ts';
+import { conversationPolicy } from './conversationPolicy.ts';
 import { buildDirectKey, createConversation } from './createConversation.ts';
 import { getConversation } from './getConversations.ts';
-import { assertWritable } from './readOnlyReason.ts';
 import type { OpenConversationRequest } from './schemas.ts';
 
 interface Recipient {
@@ -79,7 +79,7 @@ export function openConversation(
     }
     const id = await createConversation(context, { kind: 'direct', memberIds, taskId });
     // The rule reads the conversation's rows. A refusal rolls them back.
-    assertWritable(await getConversation(context, viewerId, id));
+    assertAllowed(conversationPolicy, await getConversation(context, viewerId, id), 'send');
     return id;
   });
 }

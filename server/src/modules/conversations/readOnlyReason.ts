@@ -8,7 +8,6 @@ import {
   users,
 } from '../../db/schema/index.ts';
 import { isUnblocked } from '../../db/visibility.ts';
-import { ApiError } from '../../errors.ts';
 
 // Whether a conversation takes messages derives from live rows, so no other module updates it.
 
@@ -21,15 +20,7 @@ export const READ_ONLY_REASONS = [
   'proposal_ended',
 ] as const;
 
-type ReadOnlyReason = (typeof READ_ONLY_REASONS)[number];
-
-const USER_MESSAGES: Record<ReadOnlyReason, string> = {
-  account_deleted: 'This researcher has left Etal',
-  blocked: 'Unblock this researcher to message them',
-  unavailable: 'This researcher can’t receive your messages',
-  not_connected: 'Connect to message',
-  proposal_ended: 'This proposal has ended. Connect to keep talking.',
-};
+export type ReadOnlyReason = (typeof READ_ONLY_REASONS)[number];
 
 const { userId, otherUserId } = conversationMembers;
 
@@ -56,14 +47,3 @@ export const readOnlyReason: SQL<ReadOnlyReason | null> = sql`case
   when ${conversations.taskId} is null then 'not_connected'
   when not ${hasLiveProposal} then 'proposal_ended'
 end`;
-
-export function assertWritable(conversation: {
-  id: string;
-  readOnlyReason: ReadOnlyReason | null;
-}): void {
-  if (conversation.readOnlyReason !== null) {
-    throw new ApiError('forbidden', USER_MESSAGES[conversation.readOnlyReason], {
-      detail: `conversation ${conversation.id} is read-only: ${conversation.readOnlyReason}`,
-    });
-  }
-}

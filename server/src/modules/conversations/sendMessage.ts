@@ -11,14 +11,16 @@ import {
 } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError, createNotFoundError } from '../../errors.ts';
+import { assertAllowed } from '../../policy.ts';
 import { publishEvents } from '../../realtime/events.ts';
 import { addMilliseconds, MINUTE_MS } from '../../utils/time.ts';
 import type { AttachmentRow } from '../attachments/schemas.ts';
 import { claimAttachment } from '../attachments/storeAttachment.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { conversationPolicy } from './conversationPolicy.ts';
 import { buildMessage, findSentMessage, type MessageRow } from './getMessages.ts';
 import { getOtherMemberId, isMemberRow } from './membership.ts';
-import { assertWritable, readOnlyReason } from './readOnlyReason.ts';
+import { readOnlyReason } from './readOnlyReason.ts';
 import type { Message } from './schemas.ts';
 
 export const MAX_MESSAGES_PER_MINUTE = 600;
@@ -65,7 +67,7 @@ async function assertBelowRateLimit(context: Context, viewerId: string): Promise
 /** Appends the message to its conversation and updates both members' counters. */
 async function insertMessage(
   { db, clock }: Context,
-  senderId: string,
+  viewerId: string,
   { clientId, conversationId, body }: NewMessage,
 ): Promise<StoredMessage> {
   const sentAt = clock.now();
@@ -82,13 +84,13 @@ async function insertMessage(
     .update(conversationMembers)
     .set({
       lastMessageAt: sentAt,
-      unreadCount: sql`${previousUnreadCount} + (${conversationMembers.userId} <> ${senderId})::int`,
+      unreadCount: sql`${previousUnreadCount} + (${conversationMembers.userId} <> ${viewerId})::int`,
     })
     .where(eq(conversationMembers.conversationId, conversationId));
   return getFirstRow(
     await db
       .insert(messages)
-      .values({ conversationId, senderId, clientId, sequence, body, sentAt })
+      .values({ conversationId, senderId: viewerId, clientId, sequence, body, sentAt })
       .returning(),
   );
 }
@@ -133,7 +135,7 @@ export function sendMessage(
     const conversation = getFirstRow(
       await getConversationStateQuery(context.db).execute({ viewerId, conversationId }),
     );
-    assertWritable(conversation);
+    assertAllowed(conversationPolicy, conversation, 'send');
     await assertBelowRateLimit(context, viewerId);
 
     const message = await insertMessage(context, viewerId, newMessage);

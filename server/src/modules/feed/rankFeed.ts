@@ -7,7 +7,7 @@ import {
   getRequiredTagIds,
   hasAnyTag,
   selectOverlapScore,
-  selectTagFrequencies,
+  listTagFrequencies,
   TAG_WEIGHTS,
   type TagFrequency,
 } from '../tags/tagOverlap.ts';
@@ -53,7 +53,7 @@ function isCandidate({ viewerId, rankedAt }: FeedRequest): SQL | undefined {
   );
 }
 
-function selectTopScores(
+function listTopScores(
   context: Context,
   request: FeedRequest,
   score: SQL<number>,
@@ -72,7 +72,7 @@ function selectTopScores(
 }
 
 function rankRecentMatches(context: Context, request: FeedRequest): Promise<RankedTask[]> {
-  return selectTopScores(
+  return listTopScores(
     context,
     request,
     sql<number>`${selectOverlapScore(TAG_COLUMNS, request.tagIds)} + ${RECENCY_BONUS}`,
@@ -105,13 +105,13 @@ async function rankOlderMatches(
   request: FeedRequest,
   threshold: number,
 ): Promise<RankedTask[]> {
-  const viewerTags = await selectTagFrequencies(context, request.tagIds);
+  const viewerTags = await listTagFrequencies(context, request.tagIds);
   const candidateConditions = getCandidateConditions(viewerTags, threshold);
   if (candidateConditions.length === 0) {
     return [];
   }
   const score = selectOverlapScore(TAG_COLUMNS, request.tagIds);
-  return selectTopScores(
+  return listTopScores(
     context,
     request,
     score,

@@ -5,11 +5,9 @@ import type { Context } from '../../context.ts';
 import { notificationPreferences, tasks, users, type UserRow } from '../../db/schema/index.ts';
 import { isTaskListed } from '../../db/visibility.ts';
 import { processEach } from '../../jobs/job.ts';
+import { buildWebUrl } from '../../mail/appLinks.ts';
 import type { EmailContent } from '../../mail/renderEmail.ts';
 import { addMilliseconds } from '../../utils/time.ts';
-import { hasAnyTag, selectOverlapScore } from '../tags/tagOverlap.ts';
-import { addTaskSummaries, type TaskSummary } from '../tasks/taskSummary.ts';
-import { buildWebUrl } from '../../mail/appLinks.ts';
 import {
   CLAIM_DURATION_MS,
   deliverEmail,
@@ -17,6 +15,8 @@ import {
 } from '../notifications/deliverEmail.ts';
 import { WEEKLY_EMAIL_INTERVAL_MS } from '../notifications/preferences.ts';
 import { renderListEmail } from '../notifications/renderListEmail.ts';
+import { hasAnyTag, selectOverlapScore } from '../tags/tagOverlap.ts';
+import { addTaskSummaries, type TaskSummary } from '../tasks/taskSummary.ts';
 
 const MAX_LISTED_TASKS = 8;
 

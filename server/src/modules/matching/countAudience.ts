@@ -2,7 +2,7 @@ import { and, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { blocks, users } from '../../db/schema/index.ts';
 import { findTagIds } from '../tags/resolveTags.ts';
-import { hasAnyTag, selectTagFrequencies } from '../tags/tagOverlap.ts';
+import { hasAnyTag, listTagFrequencies } from '../tags/tagOverlap.ts';
 import type { AudienceQuery } from './schemas.ts';
 
 /** Counts the listed users who have any of the tags, except the viewer and those blocked with them. */
@@ -16,7 +16,7 @@ export async function countAudience(
     ...(await findTagIds(context, 'method', techniques, 'techniques')),
     ...(await findTagIds(context, 'instrument', instruments, 'instruments')),
   ].filter((tagId) => tagId !== undefined);
-  const [mostCommonTag, ...otherTags] = await selectTagFrequencies(context, tagIds);
+  const [mostCommonTag, ...otherTags] = await listTagFrequencies(context, tagIds);
   if (!mostCommonTag) {
     return 0;
   }

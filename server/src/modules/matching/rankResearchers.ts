@@ -7,7 +7,7 @@ import {
   getRequiredTagIds,
   hasAnyTag,
   selectOverlapScore,
-  selectTagFrequencies,
+  listTagFrequencies,
   type TagFrequency,
 } from '../tags/tagOverlap.ts';
 
@@ -32,7 +32,7 @@ interface RankingRequest {
 }
 
 /** Ranks the users who have one of `candidateTagIds`, by their overlap with all of the task's tags. */
-function selectTopResearchers(
+function listTopResearchers(
   context: Context,
   { task, after, rowCount }: RankingRequest,
   candidateTagIds: number[],
@@ -84,13 +84,13 @@ export async function rankResearchers(
   request: RankingRequest,
 ): Promise<RankedResearcher[]> {
   const { task, rowCount, sampleUserCount = SAMPLE_USER_COUNT } = request;
-  const taskTags = await selectTagFrequencies(context, task.tagIds);
+  const taskTags = await listTagFrequencies(context, task.tagIds);
   const sampleTagIds = getSampleTagIds(taskTags, sampleUserCount);
-  const sample = await selectTopResearchers(context, request, sampleTagIds);
+  const sample = await listTopResearchers(context, request, sampleTagIds);
 
   const minScore = sample[rowCount - 1]?.score ?? 1;
   const requiredTagIds = getRequiredTagIds(taskTags, minScore - 1);
   return requiredTagIds.every((tagId) => sampleTagIds.includes(tagId))
     ? sample
-    : selectTopResearchers(context, request, requiredTagIds);
+    : listTopResearchers(context, request, requiredTagIds);
 }

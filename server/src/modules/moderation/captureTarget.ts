@@ -40,7 +40,7 @@ export interface CapturedTarget {
 /** Resolves to undefined unless the reporter can see the target. */
 type Capture = (
   context: Context,
-  reporterId: string,
+  viewerId: string,
   id: string,
 ) => Promise<CapturedTarget | undefined>;
 
@@ -57,7 +57,7 @@ function buildSnapshot(
   return { headline, properties, messages: [] };
 }
 
-const captureTask: Capture = async ({ db }, reporterId, id) => {
+const captureTask: Capture = async ({ db }, viewerId, id) => {
   const [row] = await db
     .select({
       ownerId: tasks.ownerId,
@@ -67,7 +67,7 @@ const captureTask: Capture = async ({ db }, reporterId, id) => {
       tags: selectTagLabels(tasks.tagIds),
     })
     .from(tasks)
-    .where(and(eq(tasks.id, id), isTaskVisible(reporterId)));
+    .where(and(eq(tasks.id, id), isTaskVisible(viewerId)));
   if (!row) {
     return undefined;
   }
@@ -79,13 +79,11 @@ const captureTask: Capture = async ({ db }, reporterId, id) => {
 };
 
 /** Ignores blocks, so that a user cannot escape a report by blocking first. */
-const captureUser: Capture = async (context, reporterId, id) => {
+const captureUser: Capture = async (context, viewerId, id) => {
   const sharedConversations = context.db
     .select()
     .from(conversationMembers)
-    .where(
-      and(eq(conversationMembers.userId, reporterId), eq(conversationMembers.otherUserId, id)),
-    );
+    .where(and(eq(conversationMembers.userId, viewerId), eq(conversationMembers.otherUserId, id)));
   const [row] = await context.db
     .select({ user: users, tags: selectTagLabels(users.tagIds) })
     .from(users)
@@ -121,14 +119,14 @@ const captureUser: Capture = async (context, reporterId, id) => {
   };
 };
 
-const captureMessage: Capture = async ({ db }, reporterId, id) => {
+const captureMessage: Capture = async ({ db }, viewerId, id) => {
   const [reported] = await db
     .select()
     .from(messages)
     .where(
       and(
         eq(messages.id, id),
-        isMember(reporterId, messages.conversationId),
+        isMember(viewerId, messages.conversationId),
         isMessageContentVisible(),
       ),
     );
@@ -148,10 +146,10 @@ const captureMessage: Capture = async ({ db }, reporterId, id) => {
     )
     .orderBy(messages.sequence);
   const thread = rows
-    .map((row) => buildMessage(row, reporterId))
+    .map((row) => buildMessage(row, viewerId))
     .map((message) => ({
       id: message.id,
-      isByReporter: message.senderId === reporterId,
+      isByReporter: message.senderId === viewerId,
       isReported: message.id === id,
       body: message.body,
       attachment: message.attachment,
@@ -161,12 +159,12 @@ const captureMessage: Capture = async ({ db }, reporterId, id) => {
   return { authorId: reported.senderId, snapshot: { headline, properties: [], messages: thread } };
 };
 
-const captureProposal: Capture = async ({ db }, reporterId, id) => {
+const captureProposal: Capture = async ({ db }, viewerId, id) => {
   const [row] = await db
     .select({ proposal: proposals, task: tasks.title })
     .from(proposals)
     .innerJoin(tasks, eq(tasks.id, proposals.taskId))
-    .where(and(eq(proposals.id, id), isProposalVisible(reporterId)));
+    .where(and(eq(proposals.id, id), isProposalVisible(viewerId)));
   if (!row) {
     return undefined;
   }
@@ -177,12 +175,12 @@ const captureProposal: Capture = async ({ db }, reporterId, id) => {
   };
 };
 
-const captureReview: Capture = async ({ db }, reporterId, id) => {
+const captureReview: Capture = async ({ db }, viewerId, id) => {
   const [row] = await db
     .select({ review: reviews, subject: users.displayName })
     .from(reviews)
     .innerJoin(users, eq(users.id, reviews.subjectId))
-    .where(and(eq(reviews.id, id), isReviewPublic(), isUserVisible(reporterId, reviews.subjectId)));
+    .where(and(eq(reviews.id, id), isReviewPublic(), isUserVisible(viewerId, reviews.subjectId)));
   if (!row) {
     return undefined;
   }
@@ -194,12 +192,12 @@ const captureReview: Capture = async ({ db }, reporterId, id) => {
   };
 };
 
-const captureQuestion: Capture = async ({ db }, reporterId, id) => {
+const captureQuestion: Capture = async ({ db }, viewerId, id) => {
   const [row] = await db
     .select({ question: questions, task: tasks.title, ownerId: tasks.ownerId })
     .from(questions)
     .innerJoin(tasks, eq(tasks.id, questions.taskId))
-    .where(and(eq(questions.id, id), isQuestionVisible(reporterId)));
+    .where(and(eq(questions.id, id), isQuestionVisible(viewerId)));
   if (!row) {
     return undefined;
   }
@@ -223,10 +221,10 @@ const CAPTURE_BY_TYPE: Record<TargetType, Capture> = {
 /** Reads a target as the reporter sees it, and throws a 404 if they cannot. */
 export async function captureTarget(
   context: Context,
-  reporterId: string,
+  viewerId: string,
   { targetType, targetId }: Target,
 ): Promise<CapturedTarget> {
-  const captured = await CAPTURE_BY_TYPE[targetType](context, reporterId, targetId);
+  const captured = await CAPTURE_BY_TYPE[targetType](context, viewerId, targetId);
   if (!captured) {
     throw createNotFoundError(targetType === 'user' ? 'profile' : targetType, targetId);
   }

@@ -25,17 +25,13 @@ interface Decision {
 type LoggedAction = typeof moderationActions.$inferSelect;
 
 /** Locks the users of the case, which serializes moderators, and returns the report. */
-async function lockCase(
-  context: Context,
-  moderatorId: string,
-  reportId: string,
-): Promise<ReportRow> {
+async function lockCase(context: Context, viewerId: string, reportId: string): Promise<ReportRow> {
   const [report] = await context.db.select().from(reports).where(eq(reports.id, reportId));
   if (!report) {
     throw createNotFoundError('report', reportId);
   }
   const userIds = [report.targetUserId, report.affectedUserId].filter((id) => id !== null);
-  await lockActor(context, moderatorId, userIds);
+  await lockActor(context, viewerId, userIds);
   // A deleted author who signs up again passes their reports to the new account, which is not locked.
   const [lockedReport] = await context.db.select().from(reports).where(eq(reports.id, reportId));
   if (lockedReport?.targetUserId !== report.targetUserId) {
@@ -43,13 +39,13 @@ async function lockCase(
       detail: `report ${reportId} no longer has targetUserId ${report.targetUserId}`,
     });
   }
-  const isOwnReport = and(eq(reports.id, reportId), isOwnCase(moderatorId, report));
+  const isOwnReport = and(eq(reports.id, reportId), isOwnCase(viewerId, report));
   if ((await context.db.$count(reports, isOwnReport)) > 0) {
     throw new ApiError(
       'forbidden',
       'This case involves you, so another moderator has to decide it',
       {
-        detail: `moderator ${moderatorId} is involved in the case of report ${reportId}`,
+        detail: `moderator ${viewerId} is involved in the case of report ${reportId}`,
       },
     );
   }
@@ -58,7 +54,7 @@ async function lockCase(
 
 async function isRepeatedAction(
   context: Context,
-  moderatorId: string,
+  viewerId: string,
   target: Target,
   action: ModerationAction,
 ): Promise<boolean> {
@@ -68,7 +64,7 @@ async function isRepeatedAction(
     .where(isSameTarget(moderationActions, target))
     .orderBy(desc(moderationActions.sequence))
     .limit(1);
-  return latest?.moderatorId === moderatorId && latest.action === action;
+  return latest?.moderatorId === viewerId && latest.action === action;
 }
 
 async function resolveReports(
@@ -93,43 +89,43 @@ async function resolveReports(
 async function notifyAuthor(
   context: Context,
   authorIds: string[],
-  logged: LoggedAction,
+  loggedAction: LoggedAction,
   type: 'content_hidden' | 'content_restored',
 ): Promise<void> {
   const actions = await context.db
     .select({ id: moderationActions.id })
     .from(moderationActions)
-    .where(isSameTarget(moderationActions, logged));
+    .where(isSameTarget(moderationActions, loggedAction));
   await resolveNotifications(context, {
     types: ['content_hidden', 'content_restored'],
     refIds: actions.map((action) => action.id),
   });
-  await notifyUsers(context, authorIds, { type, refId: logged.id });
+  await notifyUsers(context, authorIds, { type, refId: loggedAction.id });
 }
 
 async function applyAction(
   context: Context,
-  logged: LoggedAction,
+  loggedAction: LoggedAction,
   { target, author }: CaseState,
 ): Promise<void> {
   const authorIds = target?.authorId ? [target.authorId] : [];
-  switch (logged.action) {
+  switch (loggedAction.action) {
     case 'dismiss':
-      return resolveReports(context, logged, 'report_dismissed');
+      return resolveReports(context, loggedAction, 'report_dismissed');
     case 'hide':
       if (!target?.hiddenAt) {
-        await hideTarget(context, logged, logged.reason);
-        await notifyAuthor(context, authorIds, logged, 'content_hidden');
+        await hideTarget(context, loggedAction, loggedAction.reason);
+        await notifyAuthor(context, authorIds, loggedAction, 'content_hidden');
       }
-      return resolveReports(context, logged, 'report_actioned');
+      return resolveReports(context, loggedAction, 'report_actioned');
     case 'suspend':
       if (author && !author.suspendedAt) {
-        await suspendUser(context, author.id, logged.reason);
+        await suspendUser(context, author.id, loggedAction.reason);
       }
-      return resolveReports(context, logged, 'report_actioned');
+      return resolveReports(context, loggedAction, 'report_actioned');
     case 'restore':
-      await restoreTarget(context, logged);
-      return notifyAuthor(context, authorIds, logged, 'content_restored');
+      await restoreTarget(context, loggedAction);
+      return notifyAuthor(context, authorIds, loggedAction, 'content_restored');
     case 'reinstate':
       return author && reinstateUser(context, author.id);
   }
@@ -160,7 +156,7 @@ export function moderateCase(
       return target;
     }
     assertAllowed(casePolicy, state, action);
-    const logged = getFirstRow(
+    const loggedAction = getFirstRow(
       await context.db
         .insert(moderationActions)
         .values({
@@ -173,7 +169,7 @@ export function moderateCase(
         })
         .returning(),
     );
-    await applyAction(context, logged, state);
+    await applyAction(context, loggedAction, state);
     const userIds = await findModeratorIds(context, target);
     await publishChanges(context, [{ resource: 'moderation', id: reportId, userIds }]);
     return target;

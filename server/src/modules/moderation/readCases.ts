@@ -46,9 +46,9 @@ interface CaseRow {
   latestAction: ModerationAction | null;
 }
 
-function selectCases(
+function listCaseRows(
   context: Context,
-  moderatorId: string,
+  viewerId: string,
   condition: SQL | undefined,
   limit: number,
 ): Promise<CaseRow[]> {
@@ -68,7 +68,7 @@ function selectCases(
     })
     .from(reports)
     .leftJoin(users, eq(users.id, reports.targetUserId))
-    .where(and(condition, isLatestReport, not(isOwnCase(moderatorId, reports))))
+    .where(and(condition, isLatestReport, not(isOwnCase(viewerId, reports))))
     .orderBy(desc(changedAt), desc(reports.id))
     .limit(limit);
 }
@@ -108,7 +108,7 @@ export async function listCases(
     eq(reports.status, status),
     isAfterTimeCursor(cursor, changedAt, reports.id),
   );
-  const rows = await selectCases(context, viewerId, condition, limit + 1);
+  const rows = await listCaseRows(context, viewerId, condition, limit + 1);
   return buildPage(
     rows,
     limit,
@@ -141,7 +141,7 @@ export async function getCase(
   viewerId: string,
   target: Target,
 ): Promise<ModerationCase> {
-  const [row] = await selectCases(context, viewerId, isSameTarget(reports, target), 1);
+  const [row] = await listCaseRows(context, viewerId, isSameTarget(reports, target), 1);
   if (!row) {
     throw createNotFoundError('case', target.targetId);
   }

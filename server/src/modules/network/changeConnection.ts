@@ -6,7 +6,7 @@ import { runTransaction } from '../../db/transaction.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { assertAllowed } from '../../policy.ts';
 import { connectionPolicy } from './connectionPolicy.ts';
-import { selectConnections } from './connectionQueries.ts';
+import { listConnectionRows } from './connectionQueries.ts';
 import { classifyConnection } from './connectionState.ts';
 import {
   acceptLockedRequest,
@@ -32,12 +32,12 @@ async function lockConnection(
   connectionId: string,
 ): Promise<ConnectionRow | undefined> {
   const isRow = eq(connections.id, connectionId);
-  const [unlockedRow] = await selectConnections(context, viewerId, isRow, 1);
+  const [unlockedRow] = await listConnectionRows(context, viewerId, isRow, 1);
   if (!unlockedRow) {
     return undefined;
   }
   await lockActor(context, viewerId, [unlockedRow.user.id]);
-  const [row] = await selectConnections(context, viewerId, isRow, 1);
+  const [row] = await listConnectionRows(context, viewerId, isRow, 1);
   return row?.connection;
 }
 

@@ -17,8 +17,8 @@ function selectOtherMemberId(viewerId: string): SQL {
   return sql`(case when ${requesterId} = ${viewerId} then ${addresseeId} else ${requesterId} end)`;
 }
 
-/** Selects the viewer's rows whose other member is listed, newest first. */
-export function selectConnections(
+/** Lists the viewer's rows whose other member is listed, newest first. */
+export function listConnectionRows(
   context: Context,
   viewerId: string,
   condition: SQL | undefined,
@@ -39,7 +39,7 @@ export async function getConnection(
   viewerId: string,
   connectionId: string,
 ): Promise<Connection> {
-  const [row] = await selectConnections(context, viewerId, eq(connections.id, connectionId), 1);
+  const [row] = await listConnectionRows(context, viewerId, eq(connections.id, connectionId), 1);
   const state = row && getConnectionState(row.connection, viewerId);
   if (!row || !state) {
     throw createNotFoundError('request', connectionId);
@@ -57,7 +57,7 @@ export async function listConnections(
     isAfterTimeCursor(cursor, connections.createdAt, connections.id),
   );
   return buildPage(
-    await selectConnections(context, viewerId, condition, limit + 1),
+    await listConnectionRows(context, viewerId, condition, limit + 1),
     limit,
     ({ connection }) => [connection.createdAt, connection.id],
     (row) => ({

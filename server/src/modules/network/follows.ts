@@ -52,16 +52,13 @@ export function followUser(context: Context, viewerId: string, followeeId: strin
       return;
     }
     assertAllowed(profilePolicy, relationship, 'follow');
-    const { rowCount } = await context.db
+    await context.db
       .insert(follows)
-      .values({ followerId: viewerId, followeeId, createdAt: context.clock.now() })
-      .onConflictDoNothing();
-    if (rowCount === 1) {
-      await adjustFollowCounts(context, viewerId, followeeId, 1);
-      await publishChanges(context, [
-        { resource: 'user', id: followeeId, userIds: [viewerId, followeeId] },
-      ]);
-    }
+      .values({ followerId: viewerId, followeeId, createdAt: context.clock.now() });
+    await adjustFollowCounts(context, viewerId, followeeId, 1);
+    await publishChanges(context, [
+      { resource: 'user', id: followeeId, userIds: [viewerId, followeeId] },
+    ]);
   });
 }
 

@@ -52,7 +52,7 @@ function applyCategoryChanges(
 /** Changes only what `changes` names. It stores nothing for a deleted user. */
 export function updatePreferences(
   context: Context,
-  userId: string,
+  viewerId: string,
   changes: PreferenceChanges,
 ): Promise<void> {
   return runTransaction(context, async (context) => {
@@ -60,12 +60,12 @@ export function updatePreferences(
     const [user] = await context.db
       .select({ deletedAt: users.deletedAt })
       .from(users)
-      .where(eq(users.id, userId))
+      .where(eq(users.id, viewerId))
       .for('no key update');
     if (!user || user.deletedAt || Object.keys(changes).length === 0) {
       return;
     }
-    const row = await findPreferencesRow(context, userId);
+    const row = await findPreferencesRow(context, viewerId);
     const values: Partial<PreferencesRow> = {
       mutedAlertCategories: applyCategoryChanges(row?.mutedAlertCategories, changes, 'alert'),
       mutedEmailCategories: applyCategoryChanges(row?.mutedEmailCategories, changes, 'email'),
@@ -77,8 +77,8 @@ export function updatePreferences(
     }
     await context.db
       .insert(notificationPreferences)
-      .values({ ...values, userId })
+      .values({ ...values, userId: viewerId })
       .onConflictDoUpdate({ target: notificationPreferences.userId, set: values });
-    await publishChanges(context, [{ resource: 'account', id: userId, userIds: [userId] }]);
+    await publishChanges(context, [{ resource: 'account', id: viewerId, userIds: [viewerId] }]);
   });
 }

@@ -1,7 +1,7 @@
 import type { Config } from '../../config.ts';
+import { buildWebUrl } from '../../mail/appLinks.ts';
 import type { Email } from '../../mail/mailer.ts';
 import { renderEmail, type EmailContent } from '../../mail/renderEmail.ts';
-import { buildWebUrl } from '../../mail/appLinks.ts';
 import { createUnsubscribeToken, type Subscription } from './unsubscribe.ts';
 
 /** Renders an email of a mailing list, with its unsubscribe link and RFC 8058 headers. */

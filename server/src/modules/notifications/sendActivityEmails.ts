@@ -10,9 +10,9 @@ import {
 } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { processEach } from '../../jobs/job.ts';
+import { buildWebUrl } from '../../mail/appLinks.ts';
 import type { EmailContent } from '../../mail/renderEmail.ts';
 import { addMilliseconds, HOUR_MS } from '../../utils/time.ts';
-import { buildWebUrl } from '../../mail/appLinks.ts';
 import { buildNotifications } from './buildNotifications.ts';
 import { CLAIM_DURATION_MS, deliverEmail, MAX_RECIPIENTS_PER_RUN } from './deliverEmail.ts';
 import { buildNotificationQuery, isNotificationVisible } from './notificationRows.ts';

@@ -2,19 +2,19 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { users } from '../../db/schema/index.ts';
-import { listEducation } from './education.ts';
 import { getBadgeDomain } from '../users/emailDomain.ts';
+import { listEducation } from './education.ts';
 import { buildProfileDetails, profileDetailsColumns } from './profileDetails.ts';
 import type { Me } from './schemas.ts';
 
-export async function getMe(context: Context, userId: string): Promise<Me> {
+export async function getMe(context: Context, viewerId: string): Promise<Me> {
   const row = getFirstRow(
-    await context.db.select(profileDetailsColumns).from(users).where(eq(users.id, userId)),
+    await context.db.select(profileDetailsColumns).from(users).where(eq(users.id, viewerId)),
   );
   const { user } = row;
   const email = user.email ?? '';
   return {
-    ...buildProfileDetails(row, await listEducation(context, userId)),
+    ...buildProfileDetails(row, await listEducation(context, viewerId)),
     email,
     availableEmailDomain: getBadgeDomain(email),
     isProfileComplete: user.profileCompletedAt !== null,

@@ -1,7 +1,7 @@
 import { users, type UserRow } from '../../db/schema/index.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
-import type { Education, ProfileDetails } from './schemas.ts';
 import { buildUserSummary } from '../users/userSummary.ts';
+import type { Education, ProfileDetails } from './schemas.ts';
 
 /** The columns to select for `buildProfileDetails`. */
 export const profileDetailsColumns = {

@@ -4,10 +4,10 @@ import type { UserRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { createFieldError } from '../../errors.ts';
 import { resolveTags } from '../tags/resolveTags.ts';
-import { replaceEducation } from './education.ts';
 import { getBadgeDomain } from '../users/emailDomain.ts';
-import type { ProfileUpdate } from './schemas.ts';
 import { updateUser } from '../users/updateUser.ts';
+import { replaceEducation } from './education.ts';
+import type { ProfileUpdate } from './schemas.ts';
 
 /** Keeps the first of the entries that differ only in case. */
 function removeDuplicates(entries: string[]): string[] {

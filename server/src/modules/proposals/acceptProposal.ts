@@ -1,44 +1,15 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { getFirstRow } from '../../db/database.ts';
-import { collaborations, proposals } from '../../db/schema/index.ts';
+import { proposals } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
 import { assertAllowed } from '../../policy.ts';
 import { publishChanges } from '../../realtime/events.ts';
-import { createConversation } from '../conversations/createConversation.ts';
+import { createCollaboration } from '../collaborations/createCollaboration.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { changeTaskStatus } from '../tasks/changeTaskStatus.ts';
 import { proposalPolicy } from './proposalPolicy.ts';
-import { lockProposal, type ProposalRecord } from './proposalRecords.ts';
-
-async function createCollaboration(
-  context: Context,
-  { proposal, task }: ProposalRecord,
-): Promise<string> {
-  const conversationId = await createConversation(context, {
-    kind: 'collaboration',
-    memberIds: [task.ownerId, proposal.proposerId],
-    taskId: task.id,
-  });
-  const rows = await context.db
-    .insert(collaborations)
-    .values({
-      taskId: task.id,
-      proposalId: proposal.id,
-      ownerId: task.ownerId,
-      collaboratorId: proposal.proposerId,
-      conversationId,
-      title: task.title,
-      deliverables: task.deliverables,
-      approach: proposal.approach,
-      terms: proposal.terms,
-      dueDate: task.dueDate,
-      createdAt: context.clock.now(),
-    })
-    .returning({ id: collaborations.id });
-  return getFirstRow(rows).id;
-}
+import { lockProposal } from './proposalRecords.ts';
 
 /**
  * Accepts the `version` of the proposal that the owner read, and returns the collaboration's id.
@@ -72,7 +43,7 @@ export function acceptProposal(
       .set({ status: 'accepted' })
       .where(eq(proposals.id, proposalId));
     await changeTaskStatus(context, [task.id], 'start');
-    const collaborationId = await createCollaboration(context, record);
+    const collaborationId = await createCollaboration(context, task, proposal);
     await notifyUsers(context, [proposal.proposerId], {
       type: 'proposal_accepted',
       refId: collaborationId,

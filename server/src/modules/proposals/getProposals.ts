@@ -7,11 +7,7 @@ import { listAllowedActions } from '../../policy.ts';
 import { getVisibleTask } from '../tasks/visibleTask.ts';
 import { buildUserSummary } from '../users/userSummary.ts';
 import { proposalPolicy } from './proposalPolicy.ts';
-import {
-  getProposalRecord,
-  selectProposalRecords,
-  type ProposalRecord,
-} from './proposalRecords.ts';
+import { getProposalRecord, listProposalRecords, type ProposalRecord } from './proposalRecords.ts';
 import type { Proposal, ProposalListQuery } from './schemas.ts';
 
 function buildProposal(record: ProposalRecord): Proposal {
@@ -54,7 +50,7 @@ async function listProposals(
   condition: SQL | undefined,
   { cursor, limit, status }: ProposalListQuery,
 ): Promise<Page<Proposal>> {
-  const records = await selectProposalRecords(
+  const records = await listProposalRecords(
     context,
     viewerId,
     and(

@@ -27,8 +27,8 @@ export interface ProposalRecord {
   collaborationId: string | null;
 }
 
-/** Selects, newest first, the proposals that match `condition` and that the viewer may read. */
-export async function selectProposalRecords(
+/** Lists, newest first, the proposals that match `condition` and that the viewer may read. */
+export async function listProposalRecords(
   context: Context,
   viewerId: string,
   condition: SQL | undefined,
@@ -66,7 +66,7 @@ export async function getProposalRecord(
   viewerId: string,
   proposalId: string,
 ): Promise<ProposalRecord> {
-  const [record] = await selectProposalRecords(context, viewerId, eq(proposals.id, proposalId), 1);
+  const [record] = await listProposalRecords(context, viewerId, eq(proposals.id, proposalId), 1);
   if (!record) {
     throw createNotFoundError('proposal', proposalId);
   }

@@ -71,12 +71,12 @@ export async function getQuestion(
 
 export async function hasUnansweredQuestion(
   context: Context,
-  askerId: string,
+  viewerId: string,
   taskId: string,
 ): Promise<boolean> {
   const condition = and(
     eq(questions.taskId, taskId),
-    eq(questions.askerId, askerId),
+    eq(questions.askerId, viewerId),
     isNull(questions.answeredAt),
   );
   return (await context.db.$count(questions, condition)) > 0;

@@ -70,20 +70,20 @@ async function pairTapper(
 /** Sets the user's tap to `active`. The task's lock makes simultaneous tappers pair one at a time. */
 export function setSimilarIdea(
   context: Context,
-  userId: string,
+  viewerId: string,
   taskId: string,
   active: boolean,
 ): Promise<SimilarIdeaState> {
   return runTransaction(context, async (context) => {
-    const user = await lockActor(context, userId);
+    const user = await lockActor(context, viewerId);
     const task = await lockTask(context, taskId);
-    const [tap] = await context.db.select().from(similarIdeaTaps).where(isTapOf(taskId, userId));
+    const [tap] = await context.db.select().from(similarIdeaTaps).where(isTapOf(taskId, viewerId));
     const wasActive = tap?.isActive ?? false;
     let conversationId = tap?.conversationId ?? null;
 
     // Untapping works even on a task that the user can no longer see.
     if (active || !tap) {
-      const visibleTask = await getVisibleTask(context, userId, taskId);
+      const visibleTask = await getVisibleTask(context, viewerId, taskId);
       if (active && !wasActive) {
         assertAllowed(taskPolicy, visibleTask, 'tap');
       }
@@ -95,7 +95,7 @@ export function setSimilarIdea(
     const changes = { isActive: active, createdAt: context.clock.now() };
     await context.db
       .insert(similarIdeaTaps)
-      .values({ taskId, userId, ...changes })
+      .values({ taskId, userId: viewerId, ...changes })
       .onConflictDoUpdate({
         target: [similarIdeaTaps.taskId, similarIdeaTaps.userId],
         set: changes,
@@ -103,7 +103,7 @@ export function setSimilarIdea(
     const similarCount = task.similarCount + (active ? 1 : -1);
     await context.db.update(tasks).set({ similarCount }).where(eq(tasks.id, taskId));
     if (active && conversationId === null && user.isListed) {
-      conversationId = await pairTapper(context, taskId, userId);
+      conversationId = await pairTapper(context, taskId, viewerId);
     }
     await publishChanges(context, [
       { resource: 'task', id: taskId, userIds: [user.id, task.ownerId] },

@@ -22,7 +22,7 @@ export function selectOverlapScore(
 }
 
 /** Returns the tags with `tagIds`, the most common first. */
-export function selectTagFrequencies(context: Context, tagIds: number[]): Promise<TagFrequency[]> {
+export function listTagFrequencies(context: Context, tagIds: number[]): Promise<TagFrequency[]> {
   return context.db
     .select({ id: tags.id, kind: tags.kind, userCount: tags.userCount })
     .from(tags)

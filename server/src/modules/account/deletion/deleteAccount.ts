@@ -23,9 +23,9 @@ export const DELETION_STEPS: DeletionStep[] = [
 ];
 
 /** Erases the user's data in one transaction. Deleting a deleted account changes nothing. */
-export function deleteAccount(context: Context, userId: string): Promise<void> {
+export function deleteAccount(context: Context, viewerId: string): Promise<void> {
   return runTransaction(context, async (context) => {
-    const account = await lockAccount(context, userId);
+    const account = await lockAccount(context, viewerId);
     if (account.user.deletedAt) {
       return;
     }

@@ -12,9 +12,9 @@ import {
   savedTasks,
 } from '../../../db/schema/index.ts';
 import { hashEmail } from '../../auth/emailCodes.ts';
+import { retainEmailHash } from '../../auth/retainedEmailHashes.ts';
 import { revokeSessions } from '../../auth/sessions.ts';
 import { updateUser } from '../../users/updateUser.ts';
-import { retainEmailHash } from '../../auth/retainedEmailHashes.ts';
 import type { LockedAccount } from './deletionLocks.ts';
 
 /** Keeps the row, which other rows reference, and its suspension. */

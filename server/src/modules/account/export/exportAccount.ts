@@ -19,11 +19,11 @@ function formatJson(value: unknown): string {
 }
 
 /** Yields the items of a JSON array. It reads one file at a time and holds no connection between. */
-async function* generateFileItems({ db }: Context, userId: string): AsyncGenerator<string> {
+async function* generateFileItems({ db }: Context, viewerId: string): AsyncGenerator<string> {
   const fileIds = await db
     .select({ id: attachments.id })
     .from(attachments)
-    .where(eq(attachments.uploaderId, userId))
+    .where(eq(attachments.uploaderId, viewerId))
     .orderBy(attachments.createdAt);
   let separator = '';
   for (const { id } of fileIds) {
@@ -66,12 +66,12 @@ async function* generateDocument(
 /** Returns the export as a stream of JSON. Everything but the files is read before it starts. */
 export async function exportAccount(
   context: Context,
-  userId: string,
+  viewerId: string,
 ): Promise<globalThis.ReadableStream<Uint8Array>> {
   const records: Record<string, unknown> = { exportedAt: context.clock.now() };
   for (const [name, loadSection] of Object.entries(SECTIONS)) {
-    records[name] = await loadSection(context, userId);
+    records[name] = await loadSection(context, viewerId);
   }
-  const chunks = generateDocument(records, generateFileItems(context, userId));
+  const chunks = generateDocument(records, generateFileItems(context, viewerId));
   return ReadableStream.from(chunks) as globalThis.ReadableStream<Uint8Array>;
 }

@@ -2,13 +2,14 @@ import type { Context } from '../../../context.ts';
 import { lockActor } from '../../../db/locks.ts';
 import { conversationAttachments } from '../../../db/schema/index.ts';
 import { runTransaction } from '../../../db/transaction.ts';
+import { assertAllowed } from '../../../policy.ts';
 import {
   assertFileNameAllowed,
   storeAttachment,
   type NewAttachment,
 } from '../../attachments/storeAttachment.ts';
+import { conversationPolicy } from '../conversationPolicy.ts';
 import { getConversation } from '../getConversations.ts';
-import { assertWritable } from '../readOnlyReason.ts';
 
 interface Upload extends NewAttachment {
   conversationId: string;
@@ -20,7 +21,11 @@ export async function assertCanUpload(
   viewerId: string,
   { conversationId, fileName }: Pick<Upload, 'conversationId' | 'fileName'>,
 ): Promise<void> {
-  assertWritable(await getConversation(context, viewerId, conversationId));
+  assertAllowed(
+    conversationPolicy,
+    await getConversation(context, viewerId, conversationId),
+    'send',
+  );
   assertFileNameAllowed(fileName);
 }
 

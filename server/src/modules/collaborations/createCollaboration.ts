@@ -1,0 +1,34 @@
+import type { Context } from '../../context.ts';
+import { getFirstRow } from '../../db/database.ts';
+import { collaborations, type ProposalRow, type TaskRow } from '../../db/schema/index.ts';
+import { createConversation } from '../conversations/createConversation.ts';
+
+/** Copies the agreement from the locked task and its accepted proposal. Returns the new id. */
+export async function createCollaboration(
+  context: Context,
+  task: TaskRow,
+  proposal: ProposalRow,
+): Promise<string> {
+  const conversationId = await createConversation(context, {
+    kind: 'collaboration',
+    memberIds: [task.ownerId, proposal.proposerId],
+    taskId: task.id,
+  });
+  const rows = await context.db
+    .insert(collaborations)
+    .values({
+      taskId: task.id,
+      proposalId: proposal.id,
+      ownerId: task.ownerId,
+      collaboratorId: proposal.proposerId,
+      conversationId,
+      title: task.title,
+      deliverables: task.deliverables,
+      approach: proposal.approach,
+      terms: proposal.terms,
+      dueDate: task.dueDate,
+      createdAt: context.clock.now(),
+    })
+    .returning({ id: collaborations.id });
+  return getFirstRow(rows).id;
+}
