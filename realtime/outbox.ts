@@ -1,9 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 
+import type { StoredFile } from '@/stores/storedFiles';
 import { createUserStore } from '@/stores/userStores';
 
 /**
- * - uploading: its file is being uploaded, and later messages may overtake it;
+ * - uploading: its file has yet to be uploaded, and later messages may overtake it;
  * - queued: waiting for the connection or for an earlier message;
  * - sending: waiting for the acknowledgement;
  * - delayed: unanswered or transiently refused. It keeps its turn and is retried automatically;
@@ -18,7 +19,7 @@ export interface OutboxEntry {
   createdAt: string;
   status: OutboxStatus;
   failureMessage?: string;
-  file?: { fileName: string; byteCount: number };
+  file?: StoredFile;
   /** Set once `file` has been uploaded. */
   attachmentId?: string;
 }
@@ -30,12 +31,28 @@ interface OutboxState {
   readSequences: Record<string, number>;
 }
 
+interface OutboxStateV0 extends Omit<OutboxState, 'entries'> {
+  entries: (Omit<OutboxEntry, 'file'> & { file?: Pick<StoredFile, 'fileName' | 'byteCount'> })[];
+}
+
+/** Version 0 kept no copy of a file, so these ids name none and an unfinished upload fails. */
+function addFileIds({ entries, readSequences }: OutboxStateV0): OutboxState {
+  return {
+    readSequences,
+    entries: entries.map(({ file, ...entry }) => ({
+      ...entry,
+      file: file && { ...file, id: entry.clientId, mediaType: 'application/octet-stream' },
+    })),
+  };
+}
+
 /** At 4,000 characters each, a full outbox takes under a third of Android's 6 MB of storage. */
 export const MAX_OUTBOX_ENTRY_COUNT = 100;
 
 export const useOutboxStore = createUserStore<OutboxState>({
   name: 'outbox',
   initialState: { entries: [], readSequences: {} },
+  migrations: [addFileIds],
   hasUnsentWork: ({ entries }) => entries.length > 0,
 });
 
@@ -75,6 +92,15 @@ export function removeOutboxEntry(clientId: string): void {
   useOutboxStore.setState(({ entries }) => ({
     entries: entries.filter((entry) => entry.clientId !== clientId),
   }));
+}
+
+/** Does nothing unless the entry is delayed or failed, so a repeated tap is harmless. */
+export function retryOutboxEntry(clientId: string): void {
+  const entry = findOutboxEntry(clientId);
+  if (entry?.status !== 'failed' && entry?.status !== 'delayed') return;
+  updateOutboxEntry(clientId, {
+    status: entry.file && !entry.attachmentId ? 'uploading' : 'queued',
+  });
 }
 
 export function queueReadSequence(conversationId: string, sequence: number): void {

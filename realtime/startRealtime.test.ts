@@ -4,15 +4,13 @@ import { AppState } from 'react-native';
 import type { Services } from '@/services';
 import { useConnectivityStore } from '@/stores/connectivity';
 import { loadUserStores } from '@/stores/userStores';
-import { FAKE_API_URL } from '@/test/FakeApi';
 import { FakeSocketServer } from '@/test/FakeSocketServer';
 import { CONVERSATION_ID } from '@/test/fixtures/messages';
 import { createMe } from '@/test/fixtures/users';
 import { setUpSession, TEST_TOKEN } from '@/test/session';
 
 import { subscribeToFrames } from './frames';
-import { addOutboxEntry, queueReadSequence, useOutboxStore } from './outbox';
-import { retryMessage } from './outboxActions';
+import { addOutboxEntry, queueReadSequence, retryOutboxEntry, useOutboxStore } from './outbox';
 import { ACK_TIMEOUT_MS, RESEND_DELAY_MS } from './OutboxSender';
 import { HEARTBEAT_INTERVAL_MS, MAX_RECONNECT_DELAY_MS, REPLY_TIMEOUT_MS } from './SocketClient';
 import { startRealtime } from './startRealtime';
@@ -77,8 +75,8 @@ describe('outbox', () => {
     expect(getStatuses()).toEqual(['delayed', 'queued']);
 
     socketServer.getSendOutcome = () => 'ack';
-    retryMessage(FAKE_API_URL, secondId);
-    retryMessage(FAKE_API_URL, secondId);
+    retryOutboxEntry(secondId);
+    retryOutboxEntry(secondId);
     await advanceTime();
 
     expect(getStoredBodies()).toEqual(['1', '2', '3']);
@@ -133,15 +131,15 @@ describe('outbox', () => {
     expect(getStatuses()).toEqual([]);
   });
 
-  test('fails an upload that a restart interrupted and keeps its text', async () => {
+  test('fails a message whose stored file is missing and keeps its text', async () => {
     await startApp();
     addOutboxEntry({
       conversationId: CONVERSATION_ID,
       body: 'Caption',
-      file: { fileName: 'a.csv', byteCount: 1 },
+      file: { id: 'missing', fileName: 'a.csv', mediaType: 'text/csv', byteCount: 1 },
     });
 
-    await restartApp();
+    await advanceTime();
 
     expect(useOutboxStore.getState().entries).toMatchObject([
       { body: 'Caption', status: 'failed' },

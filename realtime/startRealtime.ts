@@ -8,14 +8,14 @@ import { applyFrame } from './applyFrame';
 import { publishFrame } from './frames';
 import { acknowledgeReadSequence, useOutboxStore } from './outbox';
 import { OutboxSender } from './OutboxSender';
+import { OutboxUploader } from './OutboxUploader';
 import { SocketClient } from './SocketClient';
-import { failInterruptedUploads } from './uploads';
 
 export const SESSION_ENDED_CLOSE_CODE = 4401;
 
 /** Keeps the session's socket connected and its outbox flowing until the result is called. */
 export function startRealtime(
-  { apiUrl, createWebSocketClass }: Services,
+  { apiUrl, createWebSocketClass, fileStore }: Services,
   { token, userId }: { token: string; userId: string },
 ): Unsubscribe {
   let wasInterrupted = false;
@@ -45,17 +45,22 @@ export function startRealtime(
     },
   });
   const sender: OutboxSender = new OutboxSender(socket);
+  const uploader = new OutboxUploader(fileStore);
 
   function updateConnection(): void {
     if (useConnectivityStore.getState().isOnline) socket.connect();
     else socket.disconnect();
+    uploader.flush();
   }
 
   sender.reset();
-  failInterruptedUploads();
   updateConnection();
 
-  const unsubscribeOutbox = useOutboxStore.subscribe(() => sender.flush());
+  const unsubscribeOutbox = useOutboxStore.subscribe((_state, previous) => {
+    sender.flush();
+    uploader.flush();
+    uploader.deleteRemovedFiles(previous.entries);
+  });
   const unsubscribeConnectivity = useConnectivityStore.subscribe(updateConnection);
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     if (state === 'active') updateConnection();
@@ -65,6 +70,7 @@ export function startRealtime(
     unsubscribeOutbox();
     unsubscribeConnectivity();
     appStateSubscription.remove();
+    uploader.reset();
     socket.disconnect();
   };
 }

@@ -59,6 +59,16 @@ export interface FilePicker {
   pickImage(): Promise<PickedFile | null>;
 }
 
+/** Private storage that outlives a restart and that the system never purges. */
+export interface FileStore {
+  writeFile(id: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Resolves with null if there is no file `id`. */
+  readFile(id: string): Promise<Uint8Array<ArrayBuffer> | null>;
+  /** Has no effect if there is no file `id`. */
+  deleteFile(id: string): Promise<void>;
+  listFileIds(): Promise<string[]>;
+}
+
 export interface Sharing {
   shareLink(link: { url: string; title: string }): Promise<void>;
   /** Opens the system share sheet, from which the file can also be saved. */
@@ -83,6 +93,7 @@ export interface Services extends PlatformComponents {
   pushGateway: PushGateway;
   crashReporter: CrashReporter;
   filePicker: FilePicker;
+  fileStore: FileStore;
   sharing: Sharing;
   /** Deletes the copies that picking and displaying files leave on the device. */
   deleteCachedFiles(): Promise<void>;

@@ -23,6 +23,7 @@ interface UserStoreOptions<State> {
 interface RegisteredStore {
   load(): Promise<void> | void;
   reset(): void;
+  getState(): object;
   hasUnsentWork(): boolean;
 }
 
@@ -61,6 +62,7 @@ export function createUserStore<State extends object>({
   registeredStores.set(name, {
     load: store.persist.rehydrate,
     reset: () => store.setState(initialState, true),
+    getState: store.getState,
     hasUnsentWork: () => hasUnsentWork?.(store.getState()) ?? false,
   });
   return store;
@@ -68,6 +70,10 @@ export function createUserStore<State extends object>({
 
 export function hasUnsentUserWork(): boolean {
   return [...registeredStores.values()].some((store) => store.hasUnsentWork());
+}
+
+export function serializeUserStores(): string {
+  return JSON.stringify([...registeredStores.values()].map((store) => store.getState()));
 }
 
 export async function loadUserStores(): Promise<void> {

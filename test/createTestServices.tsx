@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
 
 import { FakePushGateway } from '@/dev/fakes/FakePushGateway';
-import type { DatePickerProps, Services, TokenStorage } from '@/services';
+import type { DatePickerProps, FileStore, Services, TokenStorage } from '@/services';
 
 import { FAKE_API_URL, type FakeApi } from './FakeApi';
 
@@ -12,6 +12,16 @@ function createTokenStorage(): TokenStorage {
     getToken: async () => storedToken,
     setToken: async (token) => void (storedToken = token),
     deleteToken: async () => void (storedToken = null),
+  };
+}
+
+function createFileStore(): FileStore {
+  const bytesById = new Map<string, Uint8Array<ArrayBuffer>>();
+  return {
+    writeFile: async (id, bytes) => void bytesById.set(id, bytes),
+    readFile: async (id) => bytesById.get(id) ?? null,
+    deleteFile: async (id) => void bytesById.delete(id),
+    listFileIds: async () => [...bytesById.keys()],
   };
 }
 
@@ -39,6 +49,7 @@ export function createTestServices(api: FakeApi, overrides: Partial<Services> = 
     pushGateway: new FakePushGateway(),
     crashReporter: { captureException: (error) => console.error(error) },
     filePicker: { pickDocument: jest.fn(async () => null), pickImage: jest.fn(async () => null) },
+    fileStore: createFileStore(),
     sharing: {
       shareLink: jest.fn(async () => undefined),
       shareFile: jest.fn(async () => undefined),

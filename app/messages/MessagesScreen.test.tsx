@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addOutboxEntry, updateOutboxEntry } from '@/realtime/outbox';
-import { saveMessageDraft } from '@/stores/messageDrafts';
+import { saveDraft } from '@/stores/drafts';
 import { FakeApi } from '@/test/FakeApi';
 import { FakeSocketServer } from '@/test/FakeSocketServer';
 import { createConversation } from '@/test/fixtures/messages';
@@ -105,7 +105,7 @@ describe('MessagesScreen', () => {
     await setOnline(false);
 
     await act(async () => {
-      saveMessageDraft('direct', 'Half a thought');
+      saveDraft('message:direct', { values: { text: 'Half a thought' } });
       updateOutboxEntry(addOutboxEntry({ conversationId: 'match', body: 'Hello' }), {
         status: 'failed',
       });

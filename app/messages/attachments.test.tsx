@@ -1,12 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { useMessageDraftStore } from '@/stores/messageDrafts';
+import { usePatientDataNoticeStore } from '@/stores/patientDataNotice';
 import { FakeApi } from '@/test/FakeApi';
 import { CONVERSATION_ID, createAttachment, createMessage } from '@/test/fixtures/messages';
 import { createMe } from '@/test/fixtures/users';
 import { pressButton } from '@/test/pressButton';
 import { renderConversation } from '@/test/renderConversation';
 import { renderScreen } from '@/test/renderScreen';
+import { setOnline } from '@/test/session';
 
 import { ConversationFilesScreen } from './ConversationFilesScreen';
 
@@ -17,6 +18,8 @@ class FakeXmlHttpRequest {
   onload = () => {};
   onerror = () => {};
   open = jest.fn();
+  abort = jest.fn();
+  getResponseHeader = () => null;
   setRequestHeader = (name: string, value: string) => (this.headers[name] = value);
   send = () => FakeXmlHttpRequest.requests.push(this);
 }
@@ -44,7 +47,7 @@ async function pickFile(size: number) {
   const rendered = await renderConversation({
     services: { filePicker: { pickDocument: returnFile, pickImage: returnFile } },
   });
-  await act(async () => useMessageDraftStore.setState({ hasSeenPatientDataNotice: true }));
+  await act(async () => usePatientDataNoticeStore.setState({ hasSeenPatientDataNotice: true }));
   await pressButton('Attach a file');
   await pressButton(/^Document/);
   return rendered;
@@ -65,7 +68,7 @@ describe('Composer', () => {
     await pressButton('Yes, choose a file');
 
     expect(await screen.findByRole('button', { name: /^Document/ })).toBeOnTheScreen();
-    expect(useMessageDraftStore.getState().hasSeenPatientDataNotice).toBe(true);
+    expect(usePatientDataNoticeStore.getState().hasSeenPatientDataNotice).toBe(true);
   });
 
   test('refuses a file above 10 MB', async () => {
@@ -84,6 +87,37 @@ describe('Composer', () => {
     expect(screen.getByLabelText('Uploading scan.csv')).toHaveAccessibilityValue({ now: 40 });
   });
 
+  test('queues a file offline and uploads it on reconnect', async () => {
+    await pickFile(1000);
+    await screen.findByRole('button', { name: 'Remove scan.csv' });
+    await setOnline(false);
+    await pressButton('Send');
+    expect(screen.getByText('Queued')).toBeOnTheScreen();
+
+    await setOnline(true);
+
+    expect(await screen.findByLabelText('Uploading scan.csv')).toBeOnTheScreen();
+  });
+
+  test('deletes the stored copy of a file that is removed', async () => {
+    const { services } = await pickFile(1000);
+
+    await pressButton('Remove scan.csv');
+
+    expect(await services.fileStore.listFileIds()).toEqual([]);
+  });
+
+  test('deletes the stored copy of a file once its message is sent', async () => {
+    const { services } = await sendFile();
+    const request = await waitForUpload(0);
+    expect(await services.fileStore.listFileIds()).toHaveLength(1);
+
+    const responseText = JSON.stringify(createAttachment());
+    await act(async () => Object.assign(request, { status: 201, responseText }).onload());
+
+    await waitFor(async () => expect(await services.fileStore.listFileIds()).toEqual([]));
+  });
+
   test('retries a failed upload with the same key and then sends its message', async () => {
     const { socketServer } = await sendFile();
     const firstRequest = await waitForUpload(0);
@@ -92,10 +126,14 @@ describe('Composer', () => {
     await pressButton('Retry');
     const secondRequest = await waitForUpload(1);
     await act(async () =>
-      Object.assign(secondRequest, { status: 201, response: createAttachment() }).onload(),
+      Object.assign(secondRequest, {
+        status: 201,
+        responseText: JSON.stringify(createAttachment()),
+      }).onload(),
     );
 
-    expect(secondRequest.headers['Idempotency-Key']).toBe(firstRequest.headers['Idempotency-Key']);
+    expect(firstRequest.headers).toHaveProperty('idempotency-key');
+    expect(secondRequest.headers['idempotency-key']).toBe(firstRequest.headers['idempotency-key']);
     expect(socketServer.receivedFrames).toMatchObject([
       { type: 'message.send', attachmentId: 'attachment-1' },
     ]);

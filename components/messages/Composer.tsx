@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { limits } from '@/api/generated/limits';
+import { useDraftForm } from '@/components/forms/useDraftForm';
 import { addOutboxEntry, isOutboxFull, MAX_OUTBOX_ENTRY_COUNT } from '@/realtime/outbox';
-import { addFileMessage } from '@/realtime/uploads';
-import { useConnectivityStore } from '@/stores/connectivity';
-import { saveMessageDraft, useMessageDraft, useMessageDraftStore } from '@/stores/messageDrafts';
+import { useServices } from '@/services';
+import type { StoredFile } from '@/stores/storedFiles';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
@@ -17,46 +18,51 @@ import { showToast } from '@/ui/Toast';
 import { countCharacters } from '@/utils/text';
 
 import { FileSummary } from './FileSummary';
-import { useFileSelection } from './useFileSelection';
+import { EMPTY_MESSAGE_DRAFT, getMessageDraftId } from './messageDraft';
+import { useChooseFile } from './useChooseFile';
 
 const MAX_BODY_LENGTH = limits.SendMessageFrame.body.maxLength;
 const COUNTER_THRESHOLD = MAX_BODY_LENGTH * 0.9;
 
 /** Owns the draft, so that typing renders nothing else. */
 export function Composer({ conversationId }: { conversationId: string }): ReactElement {
-  const { t } = useTranslation(['messages', 'common']);
+  const { t } = useTranslation('messages');
   const styles = useStyles();
-  const draft = useMessageDraft(conversationId);
-  const { file, chooseFile, clearFile } = useFileSelection();
+  const { fileStore } = useServices();
+  const form = useDraftForm(getMessageDraftId(conversationId), EMPTY_MESSAGE_DRAFT);
+  const [draft, file] = useWatch({ control: form.control, name: ['text', 'file'] });
+  const chooseFile = useChooseFile(replaceFile);
   const characterCount = countCharacters(draft);
   const canSend = (characterCount > 0 || file !== null) && characterCount <= MAX_BODY_LENGTH;
 
+  function replaceFile(nextFile: StoredFile | null): void {
+    const previousFile = form.getValues('file');
+    form.setValue('file', nextFile);
+    if (previousFile) void fileStore.deleteFile(previousFile.id);
+  }
+
   function sendMessage(): void {
-    // `draft` would not yet be empty for a second tap in the same frame.
-    const body = useMessageDraftStore.getState().drafts[conversationId]?.trim() ?? '';
-    if (file && !useConnectivityStore.getState().isOnline) {
-      showToast(t('common:errors.offline'), { tone: 'offline' });
-      return;
-    }
     if (isOutboxFull()) {
       showToast(t('composer.outboxFull', { count: MAX_OUTBOX_ENTRY_COUNT }), { tone: 'error' });
       return;
     }
-    if (file) addFileMessage({ conversationId, body }, file);
-    else if (body) addOutboxEntry({ conversationId, body });
-    saveMessageDraft(conversationId, '');
-    clearFile();
+    // The watched values would not yet be empty for a second tap in the same frame.
+    const values = form.getValues();
+    const body = values.text.trim();
+    if (body || values.file)
+      addOutboxEntry({ conversationId, body, file: values.file ?? undefined });
+    form.discardDraft();
   }
 
   return (
     <>
       {file && (
         <Row justify="space-between" style={styles.file}>
-          <FileSummary file={{ fileName: file.name, byteCount: file.size }} variant="received" />
+          <FileSummary file={file} variant="received" />
           <IconButton
             icon="close"
-            accessibilityLabel={t('composer.removeFile', { name: file.name })}
-            onPress={clearFile}
+            accessibilityLabel={t('composer.removeFile', { name: file.fileName })}
+            onPress={() => replaceFile(null)}
           />
         </Row>
       )}
@@ -81,7 +87,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
             accessibilityLabel={t('composer.placeholder')}
             placeholder={t('composer.placeholder')}
             value={draft}
-            onChangeText={(text) => saveMessageDraft(conversationId, text)}
+            onChangeText={(text) => form.setValue('text', text)}
             style={[styles.text, styles.input]}
           />
         </View>

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { useMe, type Schemas } from '@/api';
 import { seedConversation } from '@/api/conversations';
 import { useOutboxStore, type OutboxEntry } from '@/realtime/outbox';
-import { useMessageDraft } from '@/stores/messageDrafts';
 import { Avatar } from '@/ui/Avatar';
 import { Badge } from '@/ui/Badge';
 import { Chip } from '@/ui/Chip';
@@ -17,6 +16,7 @@ import { spacing, useIsNarrowScreen, type Hue } from '@/ui/theme';
 import { formatShortTimestamp } from '@/utils/dates';
 
 import { describeMessage } from './describeMessage';
+import { useMessageDraft } from './messageDraft';
 
 type Conversation = Schemas['Conversation'];
 
@@ -52,7 +52,8 @@ export const ConversationRow = memo(function ConversationRow({
   const me = useMe();
   const isNarrow = useIsNarrowScreen();
   const { id, kind, otherMember, unreadCount } = conversation;
-  const draft = useMessageDraft(id).trim();
+  const { text, file } = useMessageDraft(id);
+  const draft = text.trim() || (file?.fileName ?? '');
   const unsentEntry = useOutboxStore(({ entries }) =>
     entries.findLast((entry) => entry.conversationId === id),
   );

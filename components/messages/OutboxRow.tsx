@@ -2,9 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { OutboxEntry } from '@/realtime/outbox';
-import { discardMessage, retryMessage } from '@/realtime/outboxActions';
-import { useUploadProgressStore } from '@/realtime/uploads';
+import { removeOutboxEntry, retryOutboxEntry, type OutboxEntry } from '@/realtime/outbox';
+import { useUploadProgressStore } from '@/realtime/OutboxUploader';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
@@ -18,9 +17,9 @@ import { copyText } from './copyText';
 import { FileSummary } from './FileSummary';
 import { MessageText } from './MessageText';
 
-function UploadProgress({ clientId, name }: { clientId: string; name: string }): ReactElement {
+function UploadProgress({ name }: { name: string }): ReactElement {
   const { t } = useTranslation('messages');
-  const percentage = useUploadProgressStore((state) => Math.round((state[clientId] ?? 0) * 100));
+  const percentage = useUploadProgressStore(({ fraction }) => Math.round(fraction * 100));
   return (
     <ProgressBar
       accessibilityLabel={t('files.progress', { name })}
@@ -30,12 +29,18 @@ function UploadProgress({ clientId, name }: { clientId: string; name: string }):
   );
 }
 
-function OutboxStatusLine({ entry }: { entry: OutboxEntry }): ReactElement {
+function OutboxStatusLine({
+  entry,
+  isUploading,
+}: {
+  entry: OutboxEntry;
+  isUploading: boolean;
+}): ReactElement {
   const { t } = useTranslation(['messages', 'common']);
   const { colors } = useTheme();
   const { status, failureMessage } = entry;
   const hasFailed = status === 'failed';
-  const label = t(`status.${status}`);
+  const label = t(`status.${status === 'uploading' && !isUploading ? 'queued' : status}`);
   return (
     <Column gap="sm" align="flex-end" style={styles.status}>
       <Row gap="xs" style={styles.statusLine}>
@@ -59,7 +64,7 @@ function OutboxStatusLine({ entry }: { entry: OutboxEntry }): ReactElement {
               label={t('actions.discard')}
               variant="text"
               size="small"
-              onPress={() => discardMessage(entry.clientId)}
+              onPress={() => removeOutboxEntry(entry.clientId)}
             />
           )}
           <Button
@@ -67,7 +72,7 @@ function OutboxStatusLine({ entry }: { entry: OutboxEntry }): ReactElement {
             icon="refresh"
             variant="tonal"
             size="small"
-            onPress={() => retryMessage(entry.clientId)}
+            onPress={() => retryOutboxEntry(entry.clientId)}
           />
         </Row>
       )}
@@ -80,6 +85,7 @@ export const OutboxRow = memo(function OutboxRow({ entry }: { entry: OutboxEntry
   const { t } = useTranslation('messages');
   const actionMenu = useActionMenu();
   const { clientId, body, file, status } = entry;
+  const isUploading = useUploadProgressStore((progress) => progress.clientId === clientId);
 
   function showMenu(): void {
     playLightHaptic();
@@ -96,7 +102,7 @@ export const OutboxRow = memo(function OutboxRow({ entry }: { entry: OutboxEntry
             label: t('actions.discard'),
             icon: 'delete',
             destructive: true,
-            onPress: () => discardMessage(clientId),
+            onPress: () => removeOutboxEntry(clientId),
           },
       ],
     });
@@ -111,12 +117,10 @@ export const OutboxRow = memo(function OutboxRow({ entry }: { entry: OutboxEntry
         onLongPress={showMenu}
       >
         {file && <FileSummary file={file} variant="pending" />}
-        {file && status === 'uploading' && (
-          <UploadProgress clientId={clientId} name={file.fileName} />
-        )}
+        {file && isUploading && <UploadProgress name={file.fileName} />}
         {body !== '' && <MessageText text={body} tone="default" onLongPress={showMenu} />}
       </Bubble>
-      <OutboxStatusLine entry={entry} />
+      <OutboxStatusLine entry={entry} isUploading={isUploading} />
     </View>
   );
 });

@@ -5,6 +5,7 @@ import type { PushPermissionStatus, Services, TokenStorage } from '@/services';
 import { FakePushGateway } from '../fakes/FakePushGateway';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFilePicker } from './browserFilePicker';
+import { browserFileStore } from './browserFileStore';
 import { BrowserSharing } from './BrowserSharing';
 import { PUSH_PERMISSION_STORAGE_KEY, TOKEN_STORAGE_KEY } from './previewWindow';
 
@@ -32,6 +33,7 @@ export function createPreviewServices(defaultApiUrl: string): Services {
     pushGateway,
     crashReporter: { captureException: (error) => console.error(error) },
     filePicker: browserFilePicker,
+    fileStore: browserFileStore,
     sharing,
     // A page keeps no copy of a picked file.
     deleteCachedFiles: async () => undefined,

@@ -7,6 +7,7 @@ import { deleteCachedFiles } from './cachedFiles';
 import { createCrashReporter } from './crashReporter';
 import { DatePicker } from './DatePicker';
 import { filePicker } from './filePicker';
+import { fileStore } from './fileStore';
 import { createPushGateway } from './pushGateway';
 import { sharing } from './sharing';
 import { createTokenStorage } from './tokenStorage';
@@ -24,6 +25,7 @@ export function createDeviceServices(apiUrl: string): Services {
     pushGateway: createPushGateway(),
     crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     filePicker,
+    fileStore,
     sharing,
     deleteCachedFiles,
     DatePicker,

@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits';
 import { useServices, type PickedFile } from '@/services';
-import { useMessageDraftStore } from '@/stores/messageDrafts';
+import { usePatientDataNoticeStore } from '@/stores/patientDataNotice';
+import { storeFile, type StoredFile } from '@/stores/storedFiles';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { useDialog } from '@/ui/Dialog';
 import { showToast } from '@/ui/Toast';
@@ -11,43 +11,36 @@ import { showToast } from '@/ui/Toast';
 const MAX_BYTES = limits.Attachment.byteCount.maximum;
 const MAX_MEGABYTES = MAX_BYTES / 2 ** 20;
 
-interface FileSelection {
-  file: PickedFile | null;
-  chooseFile(): Promise<void>;
-  clearFile(): void;
-}
-
-/** Holds the file that the next message will carry. */
-export function useFileSelection(): FileSelection {
+/** Returns a function that lets the user pick a file, and passes its stored copy to `onChosen`. */
+export function useChooseFile(onChosen: (file: StoredFile) => void): () => Promise<void> {
   const { t } = useTranslation('messages');
-  const { filePicker } = useServices();
+  const { filePicker, fileStore } = useServices();
   const actionMenu = useActionMenu();
   const dialog = useDialog();
-  const [file, setFile] = useState<PickedFile | null>(null);
 
-  function acceptFile(pickedFile: PickedFile | null): void {
+  async function acceptFile(pickedFile: PickedFile | null): Promise<void> {
     if (!pickedFile) return;
     if (pickedFile.size > MAX_BYTES) {
       showToast(t('files.tooLarge', { size: MAX_MEGABYTES }), { tone: 'error' });
     } else if (pickedFile.size === 0) {
       showToast(t('files.empty'), { tone: 'error' });
     } else {
-      setFile(pickedFile);
+      onChosen(await storeFile(fileStore, pickedFile));
     }
   }
 
   function handlePickerResult(pick: Promise<PickedFile | null>): void {
-    pick.then(acceptFile, () => showToast(t('files.pickFailed'), { tone: 'error' }));
+    pick.then(acceptFile).catch(() => showToast(t('files.pickFailed'), { tone: 'error' }));
   }
 
   async function confirmPatientDataNotice(): Promise<boolean> {
-    if (useMessageDraftStore.getState().hasSeenPatientDataNotice) return true;
+    if (usePatientDataNoticeStore.getState().hasSeenPatientDataNotice) return true;
     const isConfirmed = await dialog.confirm({
       title: t('patientData.title'),
       message: t('patientData.message'),
       confirmLabel: t('patientData.confirm'),
     });
-    useMessageDraftStore.setState({ hasSeenPatientDataNotice: isConfirmed });
+    usePatientDataNoticeStore.setState({ hasSeenPatientDataNotice: isConfirmed });
     return isConfirmed;
   }
 
@@ -73,5 +66,5 @@ export function useFileSelection(): FileSelection {
     });
   }
 
-  return { file, chooseFile, clearFile: () => setFile(null) };
+  return chooseFile;
 }
