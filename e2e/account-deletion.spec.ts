@@ -1,4 +1,6 @@
 import { createAccountFixture, MARKERS } from '../server/test/accountFixtures';
+import { createUser } from '../server/test/factories';
+import { startTask, WIZARD_TITLE } from './steps/tasks';
 import { expect, test } from './support/fixtures';
 
 test('every screen of the other party opens after a deletion', async ({
@@ -47,4 +49,24 @@ test('every screen of the other party opens after a deletion', async ({
       await expect(feedHeading).toBeVisible();
     });
   }
+});
+
+test('a deletion whose response is lost is reported, and erases the phone', async ({
+  server,
+  openApp,
+}) => {
+  const app = await openApp({ user: await createUser(server.context) });
+  const readStorage = () => app.page.evaluate(() => JSON.stringify(localStorage));
+  await startTask(app);
+  await expect.poll(readStorage).toContain(WIZARD_TITLE);
+  await app.openLink('settings');
+  await app.getByRole('button', { name: 'Data deletion request' }).click();
+  await app.getByRole('button', { name: 'Delete account' }).click();
+  await app.dropNextResponse('/me');
+
+  await app.getByRole('button', { name: 'Delete for good' }).click();
+
+  await expect(app.getByText(/account .*deleted/)).toBeVisible();
+  await expect(app.getByText(/Sign in again/)).toBeHidden();
+  await expect.poll(readStorage).not.toContain(WIZARD_TITLE);
 });

@@ -6,32 +6,68 @@ import {
 import { fillReview, openCancellationSheet } from './steps/collaborations';
 import { expect, test } from './support/fixtures';
 
-test('Collaboration shows both members a milestone as it is added, ticked, deleted and restored', async ({
-  server,
-  openApp,
-}) => {
+const MILESTONE_TITLE = 'Samples received';
+
+async function openOnBothPhones({ server, openApp, apiAs }, { hasMilestone }) {
   const { owner, collaborator, collaboration } = await createActiveCollaboration(server.context);
+  if (hasMilestone) {
+    await apiAs(owner).POST('/collaborations/{id}/milestones', {
+      params: { path: { id: collaboration.id } },
+      body: { title: MILESTONE_TITLE, done: true },
+    });
+  }
   const link = `collaborations/${collaboration.id}`;
-  const partnerApp = await openApp({ user: collaborator, link });
-  const ownerApp = await openApp({ user: owner, link });
-  const partnerCheckbox = partnerApp.getByRole('checkbox', { name: 'Samples received' });
+  return {
+    partnerApp: await openApp({ user: collaborator, link }),
+    ownerApp: await openApp({ user: owner, link }),
+  };
+}
+
+test('Collaboration shows the partner an added milestone', async ({ server, openApp, apiAs }) => {
+  const { ownerApp, partnerApp } = await openOnBothPhones(
+    { server, openApp, apiAs },
+    { hasMilestone: false },
+  );
 
   await ownerApp.getByRole('button', { name: 'Add milestone' }).click();
   const sheet = ownerApp.getByRole('dialog', { name: 'New milestone' });
-  await sheet.getByRole('textbox', { name: 'Milestone' }).fill('Samples received');
+  await sheet.getByRole('textbox', { name: 'Milestone' }).fill(MILESTONE_TITLE);
   await sheet.getByRole('button', { name: /^Due date/ }).click();
   await ownerApp.getByTestId('date-picker').fill('2099-03-15');
   await sheet.getByRole('button', { name: 'Add milestone' }).click();
+
   await expect(partnerApp.getByText('15 Mar 2099')).toBeVisible();
+});
 
-  await partnerCheckbox.click();
-  await expect(ownerApp.getByRole('checkbox', { name: 'Samples received' })).toBeChecked();
+test('Collaboration shows the owner a milestone that the partner unticks', async ({
+  server,
+  openApp,
+  apiAs,
+}) => {
+  const { ownerApp, partnerApp } = await openOnBothPhones(
+    { server, openApp, apiAs },
+    { hasMilestone: true },
+  );
+  const ownerCheckbox = ownerApp.getByRole('checkbox', { name: MILESTONE_TITLE });
+  await expect(ownerCheckbox).toBeChecked();
 
+  await partnerApp.getByRole('checkbox', { name: MILESTONE_TITLE }).click();
+
+  await expect(ownerCheckbox).not.toBeChecked();
+});
+
+test('Undo restores a deleted milestone for the partner', async ({ server, openApp, apiAs }) => {
+  const { ownerApp, partnerApp } = await openOnBothPhones(
+    { server, openApp, apiAs },
+    { hasMilestone: true },
+  );
+  const partnerCheckbox = partnerApp.getByRole('checkbox', { name: MILESTONE_TITLE });
   await ownerApp.getByRole('button', { name: 'Edit milestones' }).click();
-  await ownerApp.getByRole('button', { name: 'Delete Samples received' }).click();
+  await ownerApp.getByRole('button', { name: `Delete ${MILESTONE_TITLE}` }).click();
   await expect(partnerCheckbox).toBeHidden();
 
   await ownerApp.getByRole('button', { name: 'Undo' }).click();
+
   await expect(partnerCheckbox).toBeChecked();
 });
 

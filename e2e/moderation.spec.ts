@@ -1,51 +1,67 @@
 import { createActiveCollaboration } from '../server/test/collaborationFixtures';
-import { createTask, createUser } from '../server/test/factories';
-import { createModerator, createOpenCase } from '../server/test/moderationFactories';
+import { createBlock, createTask, createUser } from '../server/test/factories';
+import {
+  createModerator,
+  createOpenCase,
+  createSpamReport,
+} from '../server/test/moderationFactories';
 import { decideCase, openStaffCase } from './steps/moderation';
 import { expect, test } from './support/fixtures';
 
 const TITLE = 'Author positions for sale';
 
-test('a reported task leaves the feed, search and its link when hidden, and returns when restored', async ({
-  server,
-  openApp,
-}) => {
-  const spammer = await createUser(server.context, { displayName: 'Victor Hale' });
-  const task = await createTask(server.context, spammer, { title: TITLE });
-  const reader = await openApp({
-    user: await createUser(server.context),
-    link: `tasks/${task.id}`,
-  });
-  await reader.getByRole('button', { name: 'More' }).click();
-  await reader.getByRole('button', { name: 'Report', exact: true }).click();
-  await reader.getByRole('radio', { name: 'Authorship for sale' }).click();
-  await reader.getByRole('button', { name: 'Send report' }).click();
-  await expect(reader.getByRole('button', { name: 'Block Victor Hale' })).toBeVisible();
+async function createReportedTask(context) {
+  const author = await createUser(context, { displayName: 'Victor Hale' });
+  const task = await createTask(context, author, { title: TITLE });
+  const reader = await createUser(context);
+  await createSpamReport(context, reader, { targetType: 'task', targetId: task.id });
+  return { task, reader, moderator: await createModerator(context) };
+}
 
-  const staff = await openApp({ user: await createModerator(server.context), link: 'staff' });
-  await openStaffCase(staff);
-  await decideCase(staff, 'Hide task', 'Authorship cannot be sold.');
+test('a sent report offers to block the author', async ({ server, openApp }) => {
+  const author = await createUser(server.context, { displayName: 'Victor Hale' });
+  const task = await createTask(server.context, author, { title: TITLE });
+  const app = await openApp({ user: await createUser(server.context), link: `tasks/${task.id}` });
 
-  await reader.launch(`tasks/${task.id}`);
-  await expect(reader.getByText(/no longer available/i).first()).toBeVisible();
-  await reader.getByRole('button', { name: 'Go back' }).last().click();
-  await expect(reader.getByText('Add methods or instruments to improve matches')).toBeVisible();
-  await expect(reader.getByText(TITLE)).toBeHidden();
-  await reader.getByRole('tab', { name: 'Search' }).click();
-  await reader.getByRole('searchbox').fill('Author positions');
-  await expect(reader.getByText('No tasks found')).toBeVisible();
+  await app.getByRole('button', { name: 'More' }).click();
+  await app.getByRole('button', { name: 'Report', exact: true }).click();
+  await app.getByRole('radio', { name: 'Authorship for sale' }).click();
+  await app.getByRole('button', { name: 'Send report' }).click();
 
-  await decideCase(staff, 'Restore task', 'The owner has explained it.');
-
-  await reader.launch();
-  await reader.getByText(TITLE).click();
-  await expect(reader.getByRole('button', { name: 'Send proposal' })).toBeVisible();
+  await expect(app.getByRole('button', { name: 'Block Victor Hale' })).toBeVisible();
 });
 
-test('blocking a collaborator offers to cancel the work, and unblocking brings back their profile', async ({
-  server,
-  openApp,
-}) => {
+test('a hidden task leaves the feed, search and its link', async ({ server, openApp }) => {
+  const { task, reader, moderator } = await createReportedTask(server.context);
+  const app = await openApp({ user: reader });
+  await expect(app.getByText(TITLE)).toBeVisible();
+  const staffApp = await openApp({ user: moderator, link: 'staff' });
+  await openStaffCase(staffApp);
+
+  await decideCase(staffApp, 'Hide task', 'Authorship cannot be sold.');
+
+  await app.launch(`tasks/${task.id}`);
+  await expect(app.getByText(/no longer available/i).first()).toBeVisible();
+  await app.getByRole('button', { name: 'Go back' }).last().click();
+  await expect(app.getByText('Add methods or instruments to improve matches')).toBeVisible();
+  await expect(app.getByText(TITLE)).toBeHidden();
+  await app.getByRole('tab', { name: 'Search' }).click();
+  await app.getByRole('searchbox').fill('Author positions');
+  await expect(app.getByText('No tasks found')).toBeVisible();
+});
+
+test('a restored task returns to the feed', async ({ server, openApp }) => {
+  const { reader, moderator } = await createReportedTask(server.context);
+  const staffApp = await openApp({ user: moderator, link: 'staff' });
+  await openStaffCase(staffApp);
+  await decideCase(staffApp, 'Hide task', 'Authorship cannot be sold.');
+
+  await decideCase(staffApp, 'Restore task', 'The owner has explained it.');
+
+  await expect((await openApp({ user: reader })).getByText(TITLE)).toBeVisible();
+});
+
+test('blocking a collaborator offers to cancel the work', async ({ server, openApp }) => {
   const { owner, collaborator, collaboration } = await createActiveCollaboration(server.context);
   const app = await openApp({ user: owner, link: `users/${collaborator.id}` });
   await app.getByRole('button', { name: 'More actions' }).click();
@@ -58,40 +74,60 @@ test('blocking a collaborator offers to cancel the work, and unblocking brings b
   await app.getByRole('button', { name: 'Cancel collaboration' }).click();
   await expect(app.getByText('Cancel your collaboration too?')).toBeHidden();
 
-  const blocked = await openApp({ user: collaborator, link: `collaborations/${collaboration.id}` });
-  await expect(blocked.getByText('Cancelled', { exact: true })).toBeVisible();
-  await blocked.launch(`users/${owner.id}`);
-  await expect(blocked.getByText('This profile isn’t available')).toBeVisible();
+  const blockedApp = await openApp({
+    user: collaborator,
+    link: `collaborations/${collaboration.id}`,
+  });
+  await expect(blockedApp.getByText('Cancelled', { exact: true })).toBeVisible();
+});
 
-  await app.launch('settings');
+test('unblocking shows the blocked user the profile again', async ({ server, openApp }) => {
+  const owner = await createUser(server.context, { displayName: 'Lena Brandt' });
+  const blockedUser = await createUser(server.context, { displayName: 'Kwame Asante' });
+  await createBlock(server.context, owner, blockedUser);
+  const blockedApp = await openApp({ user: blockedUser, link: `users/${owner.id}` });
+  await expect(blockedApp.getByText('This profile isn’t available')).toBeVisible();
+  const app = await openApp({ user: owner, link: 'settings' });
+
   await app.getByRole('button', { name: /^Blocked/ }).click();
   await app.getByRole('button', { name: 'Unblock Kwame Asante' }).click();
   await app.getByRole('button', { name: 'Unblock', exact: true }).click();
   await expect(app.getByText('No one is blocked')).toBeVisible();
 
-  await blocked.launch(`users/${owner.id}`);
-  await expect(blocked.getByRole('button', { name: 'Follow Lena Brandt' })).toBeVisible();
+  await blockedApp.launch(`users/${owner.id}`);
+  await expect(blockedApp.getByRole('button', { name: 'Follow Lena Brandt' })).toBeVisible();
 });
 
-test('a suspension replaces the open app with its reason until the user is reinstated', async ({
-  server,
-  openApp,
-}) => {
+async function suspendOpenApp({ server, openApp }) {
   const { author, moderator } = await createOpenCase(server.context, 'message');
   const app = await openApp({ user: author });
   await expect(app.getByRole('heading', { name: 'For You' })).toBeVisible();
-  const staff = await openApp({ user: moderator, link: 'staff' });
-  await openStaffCase(staff);
-
-  await decideCase(staff, 'Suspend account', 'Repeated advertising.');
-
+  const staffApp = await openApp({ user: moderator, link: 'staff' });
+  await openStaffCase(staffApp);
+  await decideCase(staffApp, 'Suspend account', 'Repeated advertising.');
   await expect(app.getByText('Your account is suspended', { exact: true })).toBeVisible();
+  return { app, staffApp };
+}
+
+test('a suspension replaces the open app with its reason', async ({ server, openApp }) => {
+  const { app } = await suspendOpenApp({ server, openApp });
+
   await expect(app.getByText('Repeated advertising.')).toBeVisible();
+});
+
+test('a suspended user can export their data', async ({ server, openApp }) => {
+  const { app } = await suspendOpenApp({ server, openApp });
+
   const download = app.page.waitForEvent('download');
   await app.getByRole('button', { name: 'Export my data' }).click();
-  expect((await download).suggestedFilename()).toMatch(/\.json$/);
 
-  await decideCase(staff, 'Reinstate account', 'Appeal upheld.');
+  expect((await download).suggestedFilename()).toMatch(/\.json$/);
+});
+
+test('a reinstated user returns to For You', async ({ server, openApp }) => {
+  const { app, staffApp } = await suspendOpenApp({ server, openApp });
+
+  await decideCase(staffApp, 'Reinstate account', 'Appeal upheld.');
   await app.getByRole('button', { name: 'Check my status' }).click();
 
   await expect(app.getByRole('heading', { name: 'For You' })).toBeVisible();

@@ -1,21 +1,23 @@
 import { createConnection, createUser } from '../server/test/factories';
 import { expect, test } from './support/fixtures';
 
-test('Follow counts the follower and lists the user under Following', async ({
-  server,
-  openApp,
-}) => {
+test('Follow counts the follower', async ({ server, openApp }) => {
+  const ben = await createUser(server.context, { displayName: 'Ben Osei' });
+  const app = await openApp({ user: await createUser(server.context), link: `users/${ben.id}` });
+
+  await app.getByRole('button', { name: 'Follow Ben Osei' }).click();
+
+  await expect(app.getByLabel('1, Follower')).toBeVisible();
+});
+
+test('Unfollow removes the user from Following', async ({ server, openApp, apiAs }) => {
   const ada = await createUser(server.context);
   const ben = await createUser(server.context, { displayName: 'Ben Osei' });
-  const app = await openApp({ user: ada, link: `users/${ben.id}` });
+  await apiAs(ada).PUT('/users/{id}/follow', { params: { path: { id: ben.id } } });
+  const app = await openApp({ user: ada, link: 'network?segment=following' });
 
-  const response = app.page.waitForResponse((response) => response.request().method() === 'PUT');
-  await app.getByRole('button', { name: 'Follow Ben Osei' }).click();
-  await expect(app.getByLabel('1, Follower')).toBeVisible();
-  await response;
-
-  await app.launch('network?segment=following');
   await app.getByRole('button', { name: 'Unfollow Ben Osei' }).click();
+
   await expect(app.getByText('You’re not following anyone')).toBeVisible();
 });
 

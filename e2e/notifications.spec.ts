@@ -28,7 +28,7 @@ async function getAlertTitles(app: Device): Promise<string[]> {
   return (await app.getDisplayedPushMessages()).map(({ title }) => title);
 }
 
-test('a notification arrives live, and its row opens the proposal and clears the bell', async ({
+test('a notification that arrives live raises an alert and counts on the bell', async ({
   server,
   createDevice,
 }) => {
@@ -36,11 +36,18 @@ test('a notification arrives live, and its row opens the proposal and clears the
   const app = await createDevice({ user, pushPermission: 'granted' });
   await launchConnected(app);
 
-  const { proposal } = await createProposalNotification(server.context, user);
+  await createProposalNotification(server.context, user);
 
   await expect.poll(() => getAlertTitles(app)).toEqual([PROPOSAL_TITLE]);
-  await app.getByRole('button', { name: 'Notifications, 1 unread' }).click();
+  await expect(app.getByRole('button', { name: 'Notifications, 1 unread' })).toBeVisible();
+});
+
+test('a notification’s row opens the proposal and becomes read', async ({ server, openApp }) => {
+  const { owner, proposal } = await createProposalNotification(server.context);
+  const app = await openApp({ user: owner, link: 'notifications' });
+
   await app.getByRole('button', { name: `Unread, ${PROPOSAL_TITLE}` }).click();
+
   await expect(app.getByText(proposal.approach)).toBeVisible();
   await app.getByRole('button', { name: 'Back' }).click();
   await expect(app.getByRole('heading', { name: 'Notifications' })).toBeVisible();
@@ -67,10 +74,7 @@ test('an alert that is tapped while signed out opens its target after sign-in', 
     .toEqual({ unreadCount: 0 });
 });
 
-test('the permission is asked once, and after a denial alerts appear in the app only', async ({
-  server,
-  createDevice,
-}) => {
+test('the permission is asked only once', async ({ server, createDevice }) => {
   const [user, owner] = [await createUser(server.context), await createUser(server.context)];
   const firstTask = await createTask(server.context, owner);
   const secondTask = await createTask(server.context, owner);
@@ -82,34 +86,52 @@ test('the permission is asked once, and after a denial alerts appear in the app 
   await app.getByRole('button', { name: 'Turn on notifications' }).click();
   await expect.poll(() => app.getPushPromptCount()).toBe(1);
 
-  await launchConnected(app, `tasks/${secondTask.id}`);
-  await createProposalNotification(server.context, user);
-  await expect(app.getByRole('status').filter({ hasText: PROPOSAL_TITLE })).toBeVisible();
-  expect(await getAlertTitles(app)).toEqual([]);
+  await app.launch(`tasks/${secondTask.id}`);
   await sendProposal(app, getFutureDate(server.context, 20));
   await expect(app.getByRole('button', { name: 'Turn on notifications' })).toBeHidden();
 });
 
-test('a muted category and the open conversation raise no alert', async ({
+test('an alert appears only in the app when the permission is denied', async ({
   server,
   createDevice,
 }) => {
-  const { ada, ben, conversationId } = await createConversationPair(server.context);
-  const app = await createDevice({ user: ben, pushPermission: 'granted' });
+  const user = await createUser(server.context);
+  const app = await createDevice({ user, pushPermission: 'denied' });
+  await launchConnected(app);
+
+  await createProposalNotification(server.context, user);
+
+  await expect(app.getByRole('status').filter({ hasText: PROPOSAL_TITLE })).toBeVisible();
+  expect(await getAlertTitles(app)).toEqual([]);
+});
+
+test('a muted category raises no alert', async ({ server, createDevice }) => {
+  const user = await createUser(server.context);
+  const app = await createDevice({ user, pushPermission: 'granted' });
   await app.launch('settings/notifications');
   await app.getByRole('switch', { name: 'Proposals: Alert' }).click();
   await expect
-    .poll(async () => (await getPreferences(server.context, ben.id)).categories)
+    .poll(async () => (await getPreferences(server.context, user.id)).categories)
     .toContainEqual({ category: 'proposals', alert: false, email: true });
+  await launchConnected(app);
+
+  await createProposalNotification(server.context, user);
+
+  await expect(app.getByRole('button', { name: 'Notifications, 1 unread' })).toBeVisible();
+  expect(await getAlertTitles(app)).toEqual([]);
+});
+
+test('a message of the open conversation raises no alert', async ({ server, createDevice }) => {
+  const { ada, ben, conversationId } = await createConversationPair(server.context);
+  const app = await createDevice({ user: ben, pushPermission: 'granted' });
   await launchConnected(app, `conversations/${conversationId}`);
   await app.getByRole('textbox', { name: 'Message' }).waitFor();
 
-  await createProposalNotification(server.context, ben);
   const message = await createMessage(server.context, conversationId, ada);
 
   await expect(app.getByText(message.body)).toBeVisible();
   await app.getByRole('button', { name: 'Back' }).click();
-  await expect(app.getByRole('button', { name: 'Notifications, 1 unread' })).toBeVisible();
+  await expect(app.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
   expect(await getAlertTitles(app)).toEqual([]);
 });
 

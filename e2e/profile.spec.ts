@@ -96,20 +96,27 @@ test('Import adds the chosen entries of a file and lists the broken one', async 
   await expect(app.getByRole('button', { name: '1, Publication' })).toBeVisible();
 });
 
-test('Publications lists an edited title and drops a deleted publication', async ({
-  server,
-  openApp,
-  apiAs,
-}) => {
+async function openPublicationForm({ server, openApp, apiAs }) {
   const user = await createUser(server.context);
   await apiAs(user).POST('/me/publications', { body: { title: 'Tithes', year: 2022 } });
   const app = await openApp({ user, link: `users/${user.id}` });
   await app.getByRole('button', { name: '1, Publication' }).click();
-
   await app.getByRole('button', { name: 'Edit Tithes' }).click();
+  return app;
+}
+
+test('Publications lists an edited title', async ({ server, openApp, apiAs }) => {
+  const app = await openPublicationForm({ server, openApp, apiAs });
+
   await app.getByRole('textbox', { name: 'Title' }).fill('Tolls');
   await app.getByRole('button', { name: 'Save' }).click();
-  await app.getByRole('button', { name: 'Edit Tolls' }).click();
+
+  await expect(app.getByRole('button', { name: 'Edit Tolls' })).toBeVisible();
+});
+
+test('Publications drops a deleted publication', async ({ server, openApp, apiAs }) => {
+  const app = await openPublicationForm({ server, openApp, apiAs });
+
   await app.getByRole('button', { name: 'Delete publication' }).click();
   await app.getByRole('button', { name: 'Delete', exact: true }).click();
 

@@ -22,29 +22,43 @@ test('a proposal draft survives a restart and can then be sent', async ({ server
   await expect(app.getByText('Proposal sent')).toBeVisible();
 });
 
-test('a proposer edits and then withdraws a proposal', async ({ server, openApp }) => {
-  const { visitor, task } = await createOpenTask(server.context);
-  const proposal = await createProposal(server.context, task, visitor);
-  const app = await openApp({ user: visitor, link: `proposals/${proposal.id}` });
+async function openProposal({ server, openApp }, role: 'owner' | 'visitor') {
+  const { task, ...users } = await createOpenTask(server.context);
+  const proposal = await createProposal(server.context, task, users.visitor);
+  return openApp({ user: users[role], link: `proposals/${proposal.id}` });
+}
+
+test('Proposal shows the terms that its proposer edited', async ({ server, openApp }) => {
+  const app = await openProposal({ server, openApp }, 'visitor');
 
   await app.getByRole('button', { name: 'Edit' }).click();
   await app.getByRole('textbox', { name: /^Proposed terms/ }).fill('You cover the postage.');
   await app.getByRole('button', { name: 'Save changes' }).click();
+
+  await expect(app.getByRole('button', { name: 'Withdraw' })).toBeVisible();
+  await expect(app.getByText('You cover the postage.')).toBeVisible();
+});
+
+test('Proposal reads Withdrawn after its proposer withdraws it', async ({ server, openApp }) => {
+  const app = await openProposal({ server, openApp }, 'visitor');
+
   await app.getByRole('button', { name: 'Withdraw' }).click();
   await app.getByRole('button', { name: 'Withdraw proposal' }).click();
 
   await expect(app.getByText('Withdrawn', { exact: true })).toBeVisible();
-  await expect(app.getByText('You cover the postage.')).toBeVisible();
 });
 
-test('an owner messages a proposer and then declines', async ({ server, openApp }) => {
-  const { owner, visitor, task } = await createOpenTask(server.context);
-  const proposal = await createProposal(server.context, task, visitor);
-  const app = await openApp({ user: owner, link: `proposals/${proposal.id}` });
+test('Message opens the owner’s conversation with the proposer', async ({ server, openApp }) => {
+  const app = await openProposal({ server, openApp }, 'owner');
 
   await app.getByRole('button', { name: 'Message' }).click();
+
   await expect(app.getByRole('textbox', { name: 'Message' })).toBeVisible();
-  await app.getByRole('button', { name: 'Back' }).click();
+});
+
+test('Proposal reads Declined after the owner declines it', async ({ server, openApp }) => {
+  const app = await openProposal({ server, openApp }, 'owner');
+
   await app.getByRole('button', { name: 'Decline' }).click();
   await app.getByRole('button', { name: 'Decline proposal' }).click();
 

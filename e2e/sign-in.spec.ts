@@ -30,6 +30,33 @@ test('Sign-in accepts the right code after a wrong one', async ({ server, openAp
   await expect(app.getByRole('tab', { name: 'For You' })).toBeVisible();
 });
 
+test('Sign-in returns to the code screen after a restart', async ({ server, openApp }) => {
+  await createUser(server.context, { email: EMAIL });
+  const app = await openApp();
+  await submitEmail(app, EMAIL);
+  await expect(app.getByRole('heading', { name: 'Check your email' })).toBeVisible();
+
+  await app.launch();
+  await enterCode(app, server.mailer.getLatestCode(EMAIL));
+
+  await expect(app.getByRole('tab', { name: 'For You' })).toBeVisible();
+});
+
+test('Sign-in asks for a new code when the response to the right one was lost', async ({
+  server,
+  openApp,
+}) => {
+  const app = await openApp();
+  await submitEmail(app, EMAIL);
+  await expect(app.getByRole('heading', { name: 'Check your email' })).toBeVisible();
+  await app.dropNextResponse('/auth/verify');
+  await enterCode(app, server.mailer.getLatestCode(EMAIL));
+
+  await app.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(app.getByText(/Send a new code to sign in/)).toBeVisible();
+});
+
 test('Sign-in shows the time to wait when too many codes were requested', async ({
   apiAs,
   openApp,

@@ -1,3 +1,4 @@
+import { createTask, createUser } from '../../server/test/factories';
 import { expect, test, type Device } from '../support/fixtures';
 import { createScreenVisits, type ScreenVisit } from './screenVisits';
 
@@ -73,4 +74,20 @@ test('an unvisited screen shows the offline state and loads on reconnect', async
   await app.goOnline();
 
   await expect(app.getByText(Profile.content)).toBeVisible();
+});
+
+test('the offline toast says what was not done, below the banner', async ({ server, openApp }) => {
+  const task = await createTask(server.context, await createUser(server.context));
+  const app = await openApp({ user: await createUser(server.context), link: `tasks/${task.id}` });
+  const saveButton = app.getByRole('button', { name: 'Save task' });
+  await saveButton.waitFor();
+  await app.goOffline();
+  const banner = await app.getByRole('status').filter({ hasText: OFFLINE_BANNER }).boundingBox();
+
+  await saveButton.click();
+
+  const toast = app.getByRole('status').filter({ hasText: 'Your saved tasks weren’t changed' });
+  await expect
+    .poll(async () => (await toast.boundingBox())?.y)
+    .toBeGreaterThan(banner!.y + banner!.height);
 });

@@ -128,6 +128,20 @@ defineScenes('messages', [
     variants: { empty: setUpEmptyThread, long: setUpThreadWithImage },
   },
   {
+    name: 'thread-unread',
+    isStatic: true,
+    setup: async ({ server: { context } }) => {
+      const thread = await createThread(context);
+      await markConversationRead(context, thread.user.id, thread.conversationId, 4);
+      for (let filmNumber = 1; filmNumber <= 24; filmNumber += 1) {
+        const body = `Film ${filmNumber} is ${filmNumber * 7 + 30} nm thick.`;
+        await createMessage(context, thread.conversationId, thread.partner, body);
+      }
+      return thread;
+    },
+    steps: (app) => app.getByRole('button', { name: /latest message, 1\d unread/ }).waitFor(),
+  },
+  {
     name: 'thread-queued',
     isStatic: true,
     setup: setUpThread,

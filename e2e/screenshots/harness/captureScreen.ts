@@ -1,40 +1,11 @@
 import path from 'node:path';
 
-import { expect, type Page, type Request } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { Device } from '../../support/Device';
 import { COLOR_SCHEMES, OUTPUT_DIRECTORY } from './settings';
 
-const IDLE_DURATION_MS = 500;
 const MAX_FRAME_COUNT = 4;
-
-/** Returns a function that resolves once the app has rendered and its requests have finished. */
-export function createIdleWaiter(
-  page: Page,
-  isIgnored: (request: Request) => boolean,
-): () => Promise<void> {
-  const pendingRequests = new Set<Request>();
-  let lastActivityTime = 0;
-  const finishRequest = (request: Request): void => {
-    if (pendingRequests.delete(request)) lastActivityTime = Date.now();
-  };
-  page.on('request', (request) => {
-    if (!isIgnored(request)) pendingRequests.add(request);
-  });
-  page.on('requestfinished', finishRequest);
-  page.on('requestfailed', finishRequest);
-
-  return async () => {
-    await page.locator('#root :is(svg, [role], [dir])').first().waitFor({ state: 'attached' });
-    lastActivityTime = Date.now();
-    await expect
-      .poll(() => pendingRequests.size === 0 && Date.now() - lastActivityTime > IDLE_DURATION_MS, {
-        intervals: [100],
-        message: 'the app has no pending requests',
-      })
-      .toBe(true);
-  };
-}
 
 /** Writes `<fileStem>.light.png` and `<fileStem>.dark.png` under the output directory. */
 export async function captureScreen({ page }: Device, fileStem: string): Promise<void> {

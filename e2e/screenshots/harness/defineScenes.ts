@@ -1,8 +1,9 @@
 import type { Request } from '@playwright/test';
 
 import type { Device, DeviceOptions } from '../../support/Device';
+import { createIdleWaiter } from '../../support/createIdleWaiter';
 import { test, type Fixtures } from '../../support/fixtures';
-import { captureScreen, createIdleWaiter } from './captureScreen';
+import { captureScreen } from './captureScreen';
 import { createPhoneResizer, SELECTED_PHONES } from './phones';
 import { isSelected, readSettings } from './settings';
 
@@ -94,7 +95,7 @@ async function captureStates(
     await failedState.promise;
     await route.fulfill({ status: 500, json: SERVER_ERROR });
   });
-  const waitUntilIdle = createIdleWaiter(device.page, isIntercepted);
+  const waitUntilIdle = createIdleWaiter(device.page, { isIgnored: isIntercepted });
   const applyPhoneSize = await createPhoneResizer(device.page);
 
   await device.launch(scene.link);
