@@ -104,7 +104,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['stores/userStores.ts', 'stores/preferences.ts'],
+    files: ['stores/userStores.ts', 'stores/preferences.ts', 'stores/pendingSignIn.ts'],
     rules: { 'no-restricted-imports': 'off' },
   },
   {

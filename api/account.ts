@@ -1,11 +1,17 @@
 import { t } from 'i18next';
 
 import { useServices } from '@/services';
-import { showToast } from '@/ui/Toast';
+import {
+  clearPendingSignIn,
+  setHasUnansweredAttempt,
+  startPendingSignIn,
+  usePendingSignInStore,
+} from '@/stores/pendingSignIn';
 
 import { setQueryData } from './cache/updates';
 import { client, readData } from './client';
-import { eraseSession, startSession } from './session';
+import { ApiError } from './errors';
+import { deleteAccount, startSession } from './session';
 import type { Schemas } from './types';
 import { useWrite, type Write } from './useWrite';
 
@@ -18,31 +24,51 @@ export interface EmailCode {
 
 export function useRequestSignInCode(): Write<string> {
   return useWrite((email: string) => client.POST('/auth/code', { body: { email } }), {
+    action: 'sendCode',
     changes: [],
+    updateCache: (_data, email) => startPendingSignIn(email),
   });
+}
+
+/** A code works once, so after a lost response the server refuses the right code as a wrong one. */
+async function verifyCode(
+  body: EmailCode & { deviceName?: string },
+): Promise<{ token: string; user: Me }> {
+  const hadUnansweredAttempt =
+    usePendingSignInStore.getState().signIn?.hasUnansweredAttempt ?? false;
+  setHasUnansweredAttempt(true);
+  try {
+    return await readData(client.POST('/auth/verify', { body }));
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.isOutcomeUnknown) throw error;
+    setHasUnansweredAttempt(hadUnansweredAttempt);
+    if (!hadUnansweredAttempt || !error.fieldErrors.code) throw error;
+    throw new ApiError({ ...error, fieldErrors: { code: t('auth:code.possiblyUsed') } });
+  }
 }
 
 export function useSignIn(): Write<EmailCode> {
   const services = useServices();
   return useWrite(
     async (emailCode: EmailCode) => {
-      const body = { ...emailCode, deviceName: services.deviceName };
-      const session = await readData(client.POST('/auth/verify', { body }));
+      const session = await verifyCode({ ...emailCode, deviceName: services.deviceName });
+      clearPendingSignIn();
       return { data: await startSession(services, session) };
     },
-    { changes: [] },
+    { action: 'signIn', changes: [] },
   );
 }
 
 export function useRequestEmailChange(): Write<string> {
   return useWrite(
     (email: string, headers) => client.POST('/me/email/code', { body: { email }, headers }),
-    { changes: [] },
+    { action: 'sendCode', changes: [] },
   );
 }
 
 export function useChangeEmail(): Write<EmailCode, Me> {
   return useWrite((body: EmailCode, headers) => client.POST('/me/email', { body, headers }), {
+    action: 'changeEmail',
     changes: ['account', 'user'],
     updateCache: (me) => setQueryData('/me', {}, me),
   });
@@ -51,25 +77,23 @@ export function useChangeEmail(): Write<EmailCode, Me> {
 /** Fetches the signed-in user on request, to learn whether a suspension has ended. */
 export function useCheckAccount(): Write<void, Me> {
   return useWrite(() => client.GET('/me'), {
+    action: 'checkAccount',
     changes: [],
     updateCache: (me) => setQueryData('/me', {}, me),
   });
 }
 
 export function useExportAccount(): Write<void, ArrayBuffer> {
-  return useWrite(() => client.GET('/me/export', { parseAs: 'arrayBuffer' }), { changes: [] });
+  return useWrite(() => client.GET('/me/export', { parseAs: 'arrayBuffer' }), {
+    action: 'download',
+    changes: [],
+  });
 }
 
 export function useDeleteAccount(): Write {
   const services = useServices();
-  // Not in onSuccess: a background request can get a 401 first, and useWrite then skips callbacks.
-  return useWrite(
-    async () => {
-      const result = await client.DELETE('/me');
-      await eraseSession(services);
-      showToast(t('settings:deletion.done'));
-      return result;
-    },
-    { changes: [] },
-  );
+  return useWrite(async () => ({ data: await deleteAccount(services) }), {
+    action: 'deleteAccount',
+    changes: ['account'],
+  });
 }

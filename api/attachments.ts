@@ -57,7 +57,7 @@ export function useShareDownload(
       const bytes = new Uint8Array(await download(id));
       return { data: await sharing.shareFile({ name: fileName, mimeType: mediaType, bytes }) };
     },
-    { changes: [] },
+    { action: 'download', changes: [] },
   );
 }
 
@@ -73,6 +73,7 @@ export function useDeleteAttachment(): Write<string> {
   return useWrite(
     (id: string) => client.DELETE('/attachments/{id}', { params: { path: { id } } }),
     {
+      action: 'delete',
       changes: ['conversation'],
     },
   );

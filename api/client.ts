@@ -11,6 +11,7 @@ const FILE_TRANSFER_TIMEOUT_MS = 300_000;
 export const FILE_CONTENT_TYPE = 'application/octet-stream';
 
 interface ClientConfig extends Pick<Services, 'apiUrl' | 'fetch'> {
+  onAuthorized(): void;
   onUnauthorized(): void;
   onSuspended(): void;
 }
@@ -89,14 +90,19 @@ const sessionMiddleware: Middleware = {
     if (authorization) headers.set('Authorization', authorization);
   },
   async onResponse({ request, response, schemaPath }) {
-    if (response.ok) return undefined;
+    // A late response to an earlier session's request must not affect the current session.
+    const isCurrentSession = (): boolean =>
+      request.headers.get('Authorization') === getAuthorization();
+    if (response.ok) {
+      if (isCurrentSession()) config.onAuthorized();
+      return undefined;
+    }
     // A resource that is already gone counts as deleted, so a retry after a lost response succeeds.
     if (response.status === 404 && request.method === 'DELETE' && schemaPath.endsWith('/{id}')) {
       return new Response(null, { status: 204 });
     }
     const error = createResponseError(response, await response.json().catch(() => undefined));
-    // A late response to an earlier session's request must not affect the current session.
-    if (request.headers.get('Authorization') === getAuthorization()) {
+    if (isCurrentSession()) {
       if (error.status === 401) config.onUnauthorized();
       if (error.code === 'account_suspended') config.onSuspended();
     }

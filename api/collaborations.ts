@@ -29,7 +29,7 @@ export function setCachedCollaboration(collaboration: Collaboration): void {
 }
 
 /** Completing or cancelling also changes the task and the members' records. */
-const STATUS_CHANGE: WriteOptions<unknown, Collaboration> = {
+const STATUS_CHANGE: Omit<WriteOptions<unknown, Collaboration>, 'action'> = {
   changes: ['collaboration', 'task', 'user'],
   updateCache: setCachedCollaboration,
 };
@@ -38,7 +38,7 @@ export function useConfirmCollaboration(id: string): Write<void, Collaboration> 
   return useWrite(
     (_: void, headers) =>
       client.POST('/collaborations/{id}/confirm', { params: { path: { id } }, headers }),
-    STATUS_CHANGE,
+    { ...STATUS_CHANGE, action: 'confirm' },
   );
 }
 
@@ -46,6 +46,7 @@ export function useWithdrawConfirmation(id: string): Write<void, Collaboration> 
   return useWrite(
     () => client.DELETE('/collaborations/{id}/confirm', { params: { path: { id } } }),
     {
+      action: 'withdraw',
       changes: ['collaboration'],
       updateCache: setCachedCollaboration,
     },
@@ -58,7 +59,7 @@ export function useCancelCollaboration(): Write<Cancellation, Collaboration> {
   return useWrite(
     ({ id, ...body }: Cancellation, headers) =>
       client.POST('/collaborations/{id}/cancel', { params: { path: { id } }, body, headers }),
-    STATUS_CHANGE,
+    { ...STATUS_CHANGE, action: 'cancel' },
   );
 }
 
@@ -95,6 +96,7 @@ export function useSaveMilestone(
             headers,
           }),
     {
+      action: 'save',
       changes: ['collaboration'],
       updateCache: (milestone) => setCachedMilestone(collaborationId, milestone),
     },
@@ -114,6 +116,7 @@ export function setMilestoneDone(
         items.map((item) => (item.id === id ? { ...item, done } : item)),
       ),
     send: (done) => client.PATCH('/milestones/{id}', { params: { path: { id } }, body: { done } }),
+    action: 'save',
     changes: ['collaboration'],
   });
 }
@@ -139,6 +142,7 @@ export function setMilestoneDeleted(
             params: { path: { id: collaborationId } },
             body: milestone,
           }),
+    action: 'save',
     changes: ['collaboration'],
   });
 }

@@ -39,6 +39,7 @@ export function useCreateConversation(): Write<Schemas['OpenConversationRequest'
     (body: Schemas['OpenConversationRequest'], headers) =>
       client.POST('/conversations', { body, headers }),
     {
+      action: 'openChat',
       changes: ['conversation'],
       updateCache: (conversation) =>
         setQueryData('/conversations/{id}', { path: { id: conversation.id } }, conversation),

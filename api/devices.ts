@@ -12,6 +12,7 @@ export function useDeviceSessions(): PagedList<DeviceSession> {
 
 export function useRevokeSession(id: string): Write {
   return useWrite(() => client.DELETE('/me/sessions/{id}', { params: { path: { id } } }), {
+    action: 'signOutDevice',
     changes: ['account'],
     updateCache: () => removeListItem(['/me/sessions'], id),
   });
@@ -19,6 +20,7 @@ export function useRevokeSession(id: string): Write {
 
 export function useRevokeOtherSessions(): Write {
   return useWrite(() => client.DELETE('/me/sessions'), {
+    action: 'signOutDevice',
     changes: ['account'],
     updateCache: () =>
       updateListItems('/me/sessions', 'all', (items) => items.filter((item) => item.isCurrent)),

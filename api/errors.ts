@@ -40,6 +40,11 @@ export class ApiError extends Error {
     return this.status === 0 || this.status === 429 || this.status >= 500;
   }
 
+  /** True when the server can have carried out the request all the same. */
+  get isOutcomeUnknown(): boolean {
+    return this.status === 0 || this.status >= 500;
+  }
+
   /** True when the resource does not exist or the viewer may not read it. */
   get isUnavailable(): boolean {
     return this.status === 403 || this.status === 404;

@@ -38,6 +38,7 @@ export function useInviteResearcher(): Write<Invitation> {
         headers,
       }),
     {
+      action: 'invite',
       changes: ['task'],
       updateCache: ({ taskId, userId }) => {
         updateListItems('/tasks/{id}/suggested-researchers', { path: { id: taskId } }, (users) =>

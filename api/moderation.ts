@@ -42,6 +42,7 @@ export function useCreateReport(): Write<Schemas['ReportInput'], Schemas['Report
   return useWrite(
     (body: Schemas['ReportInput'], headers) => client.POST('/reports', { body, headers }),
     {
+      action: 'sendReport',
       changes: ['moderation'],
     },
   );
@@ -65,7 +66,11 @@ export function useActOnCase(
             body: { action, reason },
             headers,
           }),
-    { changes: ['moderation', 'user', 'conversation'], updateCache: setCachedCase },
+    {
+      action: 'decide',
+      changes: ['moderation', 'user', 'conversation'],
+      updateCache: setCachedCase,
+    },
   );
 }
 
@@ -82,6 +87,7 @@ export function useShareReportedAttachment(id: string): Write<Schemas['Attachmen
 
 export function useBlock(): Write<string, Schemas['BlockResult']> {
   return useWrite((id: string) => client.PUT('/users/{id}/block', { params: { path: { id } } }), {
+    action: 'block',
     changes: ['user', 'conversation'],
   });
 }
@@ -90,6 +96,7 @@ export function useUnblock(): Write<string> {
   return useWrite(
     (id: string) => client.DELETE('/users/{id}/block', { params: { path: { id } } }),
     {
+      action: 'unblock',
       changes: ['user', 'conversation'],
       updateCache: (_, id) => removeListItem(['/me/blocks'], id),
     },

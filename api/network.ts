@@ -48,6 +48,7 @@ export function setFollowing(id: string, value: boolean): Promise<boolean> {
       isFollowing
         ? client.PUT('/users/{id}/follow', { params })
         : client.DELETE('/users/{id}/follow', { params }),
+    action: 'follow',
     changes: ['user'],
   });
 }
@@ -67,6 +68,7 @@ export function useRequestConnection(userId: string): Write<void, Connection> {
   return useWrite(
     (_: void, headers) => client.POST('/connections', { body: { addresseeId: userId }, headers }),
     {
+      action: 'sendRequest',
       changes: ['connection'],
       updateCache: (connection) => setCachedConnection(userId, connection),
     },
@@ -78,6 +80,7 @@ export function useAcceptConnection(userId: string): Write<string, Connection> {
     (id: string, headers) =>
       client.POST('/connections/{id}/accept', { params: { path: { id } }, headers }),
     {
+      action: 'accept',
       changes: ['connection'],
       updateCache: (connection) => setCachedConnection(userId, connection),
     },
@@ -95,6 +98,10 @@ export function useEndConnection(userId: string): Write<ConnectionEnding> {
       action === 'remove'
         ? client.DELETE('/connections/{id}', { params: { path: { id } } })
         : client.POST(`/connections/{id}/${action}`, { params: { path: { id } }, headers }),
-    { changes: ['connection'], updateCache: () => setCachedConnection(userId, null) },
+    {
+      action: 'endConnection',
+      changes: ['connection'],
+      updateCache: () => setCachedConnection(userId, null),
+    },
   );
 }

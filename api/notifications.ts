@@ -34,6 +34,7 @@ export async function markNotificationRead(id: string): Promise<void> {
     value: true,
     apply: (read) => updateListItem(['/notifications'], id, { read }),
     send: () => client.POST('/notifications/{id}/read', { params: { path: { id } } }),
+    action: 'markRead',
     changes: ['notification'],
   });
 }
@@ -45,6 +46,7 @@ export async function markResourceRead(refId: string): Promise<void> {
 
 export function useMarkAllNotificationsRead(): Write {
   return useWrite(() => client.POST('/notifications/read', { body: {} }), {
+    action: 'markRead',
     changes: ['notification'],
     updateCache: () => {
       setQueryData('/notifications/unread-count', {}, { unreadCount: 0 });
@@ -63,6 +65,7 @@ export function useEnableWeeklyEmail(): Write {
   return useWrite(
     () => client.PATCH('/notification-preferences', { body: { weeklyEmail: true } }),
     {
+      action: 'save',
       changes: ['account'],
       updateCache: (preferences) => setQueryData('/notification-preferences', {}, preferences),
     },
@@ -89,6 +92,7 @@ export function setPreference(
     value,
     apply: (isOn) => applyToCache(buildChanges(isOn)),
     send: (isOn) => client.PATCH('/notification-preferences', { body: buildChanges(isOn) }),
+    action: 'save',
     changes: ['account'],
   });
 }

@@ -46,6 +46,7 @@ export function useSendProposal(taskId: string): Write<ProposalInput, Proposal> 
     (body: ProposalInput, headers) =>
       client.POST('/tasks/{id}/proposals', { params: { path: { id: taskId } }, body, headers }),
     {
+      action: 'sendProposal',
       changes: ['proposal'],
       updateCache: (proposal) => {
         const { id, status, declineCause } = proposal;
@@ -63,7 +64,7 @@ export function useEditProposal(id: string): Write<Partial<ProposalInput>, Propo
   return useWrite(
     (body: Partial<ProposalInput>) =>
       client.PATCH('/proposals/{id}', { params: { path: { id } }, body }),
-    { changes: ['proposal'], updateCache: setCachedProposal },
+    { action: 'save', changes: ['proposal'], updateCache: setCachedProposal },
   );
 }
 
@@ -75,7 +76,11 @@ export function useAcceptProposal(): Write<ProposalVersion, Collaboration> {
         body: { version },
         headers,
       }),
-    { changes: ['proposal', 'task', 'collaboration'], updateCache: setCachedCollaboration },
+    {
+      action: 'accept',
+      changes: ['proposal', 'task', 'collaboration'],
+      updateCache: setCachedCollaboration,
+    },
   );
 }
 
@@ -83,6 +88,6 @@ export function useEndProposal(action: 'decline' | 'withdraw'): Write<string, Pr
   return useWrite(
     (id: string, headers) =>
       client.POST(`/proposals/{id}/${action}`, { params: { path: { id } }, headers }),
-    { changes: ['proposal'], updateCache: setCachedProposal },
+    { action, changes: ['proposal'], updateCache: setCachedProposal },
   );
 }

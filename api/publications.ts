@@ -37,6 +37,7 @@ export function useSavePublication(id: string | undefined): Write<PublicationInp
         ? client.PATCH('/me/publications/{id}', { params: { path: { id } }, body: changes })
         : client.POST('/me/publications', { body: values, headers }),
     {
+      action: 'save',
       changes: ['user'],
       updateCache: (saved) => {
         setQueryData('/me/publications/{id}', { path: { id: saved.id } }, saved);
@@ -48,6 +49,7 @@ export function useSavePublication(id: string | undefined): Write<PublicationInp
 
 export function useDeletePublication(id: string): Write {
   return useWrite(() => client.DELETE('/me/publications/{id}', { params: { path: { id } } }), {
+    action: 'delete',
     changes: ['user'],
     updateCache: () => removeListItem(['/users/{id}/publications'], id),
   });
@@ -59,7 +61,7 @@ export function useParsePublications(): Write<ImportSource, ImportPreview> {
   return useWrite(
     async (source: ImportSource) =>
       client.POST('/me/publications/parse', createUploadOptions(await source.readBytes())),
-    { changes: [] },
+    { action: 'import', changes: [] },
   );
 }
 
@@ -82,6 +84,6 @@ export function useImportPublications(
       }
       return { data: importedCount };
     },
-    { changes: ['user'] },
+    { action: 'import', changes: ['user'] },
   );
 }

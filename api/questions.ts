@@ -20,7 +20,7 @@ export function useAskQuestion(taskId: string): Write<string, Question> {
         body: { body },
         headers,
       }),
-    { changes: ['task'] },
+    { action: 'sendQuestion', changes: ['task'] },
   );
 }
 
@@ -33,6 +33,7 @@ export function useAnswerQuestion(id: string): Write<string, Question> {
         headers,
       }),
     {
+      action: 'sendAnswer',
       changes: ['task'],
       updateCache: (question) => updateListItem(['/tasks/{id}/questions'], id, question),
     },
@@ -41,6 +42,7 @@ export function useAnswerQuestion(id: string): Write<string, Question> {
 
 export function useDeleteQuestion(id: string): Write {
   return useWrite(() => client.DELETE('/questions/{id}', { params: { path: { id } } }), {
+    action: 'delete',
     changes: ['task'],
   });
 }

@@ -25,6 +25,7 @@ export function useSaveReview(
         ? client.PATCH('/reviews/{id}', { params: { path: { id } }, body: changes })
         : client.POST('/collaborations/{id}/reviews', { params, body: values, headers }),
     {
+      action: 'sendReview',
       changes: ['collaboration', 'user'],
       updateCache: (viewerReview) =>
         updateQueryData('/collaborations/{id}', params, (cached) => ({ ...cached, viewerReview })),

@@ -1,8 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { t } from 'i18next';
 
 import type { Services } from '@/services';
+import { useAccountDeletionStore } from '@/stores/accountDeletion';
 import { useSessionStore } from '@/stores/session';
+import { deleteUnreferencedFiles } from '@/stores/storedFiles';
 import { eraseUserStores, loadUserStores } from '@/stores/userStores';
+import { showToast } from '@/ui/Toast';
 
 import { eraseCache, loadCache, saveCache } from './cache/persistence';
 import { invalidate, setQueryData } from './cache/updates';
@@ -13,6 +17,11 @@ import type { Schemas } from './types';
 
 /** Holds the id of the user who owns the device's drafts and outbox. It outlives a 401. */
 const OWNER_STORAGE_KEY = 'ownerUserId';
+
+/** A deletion that has not ended the session within this time of its request has failed. */
+const MAX_DELETION_DURATION_MS = 60_000;
+
+let isDeletionInFlight = false;
 
 async function deleteUserFiles(services: Services): Promise<void> {
   await Promise.all([services.sharing.deleteSharedFile(), services.deleteCachedFiles()]);
@@ -32,6 +41,7 @@ export async function startSession(
   setQueryData('/me', {}, user);
   await saveCache();
   useSessionStore.setState({ token, userId: user.id, hasExpired: false });
+  await deleteUnreferencedFiles(services.fileStore);
 }
 
 async function closeSession(services: Services, hasExpired: boolean): Promise<void> {
@@ -52,6 +62,7 @@ export async function eraseSession(services: Services): Promise<void> {
     eraseUserStores(),
     AsyncStorage.removeItem(OWNER_STORAGE_KEY),
   ]);
+  await deleteUnreferencedFiles(services.fileStore);
 }
 
 function ignoreApiError(error: unknown): undefined {
@@ -65,12 +76,53 @@ export async function signOut(services: Services): Promise<void> {
   await revokeQueuedTokens(services);
 }
 
+async function finishAccountDeletion(services: Services): Promise<void> {
+  await eraseSession(services);
+  showToast(t('settings:deletion.done'));
+}
+
+function isDeletionRequested(): boolean {
+  return useAccountDeletionStore.getState().requestedAtMs !== null;
+}
+
+/** After a lost response, a 401 is the only sign that the account is gone, also after a restart. */
+export async function deleteAccount(services: Services): Promise<void> {
+  const previousState = useAccountDeletionStore.getState();
+  useAccountDeletionStore.setState({ requestedAtMs: Date.now() });
+  isDeletionInFlight = true;
+  try {
+    await client.DELETE('/me');
+  } catch (error) {
+    const isRefused = error instanceof ApiError && !error.isOutcomeUnknown;
+    if (isRefused) useAccountDeletionStore.setState(previousState);
+    const hasSession = useSessionStore.getState().token !== null;
+    if (hasSession || !isDeletionRequested()) throw error;
+  } finally {
+    isDeletionInFlight = false;
+  }
+  await finishAccountDeletion(services);
+}
+
+function forgetFailedDeletion(): void {
+  const { requestedAtMs } = useAccountDeletionStore.getState();
+  if (requestedAtMs !== null && Date.now() - requestedAtMs > MAX_DELETION_DURATION_MS) {
+    useAccountDeletionStore.setState({ requestedAtMs: null });
+  }
+}
+
+function handleUnauthorized(services: Services): Promise<void> {
+  return isDeletionRequested() && !isDeletionInFlight
+    ? finishAccountDeletion(services)
+    : closeSession(services, true);
+}
+
 /** Connects the API client to `services` and resumes the stored session, if there is one. */
 export async function restoreSession(services: Services): Promise<void> {
   configureClient({
     apiUrl: services.apiUrl,
     fetch: services.fetch,
-    onUnauthorized: () => void closeSession(services, true),
+    onAuthorized: forgetFailedDeletion,
+    onUnauthorized: () => void handleUnauthorized(services),
     onSuspended: () => void invalidate('/me'),
   });
   void revokeQueuedTokens(services);
@@ -84,6 +136,7 @@ export async function restoreSession(services: Services): Promise<void> {
   if (userId) {
     await Promise.all([loadCache(userId), loadUserStores()]);
     useSessionStore.setState({ token, userId });
+    await deleteUnreferencedFiles(services.fileStore);
     return;
   }
 

@@ -28,6 +28,7 @@ export async function toggleSimilarIdea({
         client.POST('/tasks/{id}/similar', { params: { path: { id } }, body: { active } }),
       );
     },
+    action: 'similarIdea',
     changes: ['task'],
   });
   return similarIdea.conversationId === null ? confirmed.conversationId : null;

@@ -49,6 +49,7 @@ export function updateCachedTask(id: string, changes: Partial<Task>): void {
 
 export function usePublishTask(): Write<TaskInput, Task> {
   return useWrite((body: TaskInput, headers) => client.POST('/tasks', { body, headers }), {
+    action: 'publish',
     changes: ['task'],
     updateCache: seedTask,
   });
@@ -57,14 +58,18 @@ export function usePublishTask(): Write<TaskInput, Task> {
 export function useUpdateTask(id: string): Write<Partial<TaskInput>, Task> {
   return useWrite(
     (body: Partial<TaskInput>) => client.PATCH('/tasks/{id}', { params: { path: { id } }, body }),
-    { changes: ['task'], updateCache: (task) => updateCachedTask(id, task) },
+    { action: 'save', changes: ['task'], updateCache: (task) => updateCachedTask(id, task) },
   );
 }
 
 export function useCloseTask(id: string): Write {
   return useWrite(
     (_: void, headers) => client.POST('/tasks/{id}/close', { params: { path: { id } }, headers }),
-    { changes: ['task', 'proposal'], updateCache: (task) => updateCachedTask(id, task) },
+    {
+      action: 'closeTask',
+      changes: ['task', 'proposal'],
+      updateCache: (task) => updateCachedTask(id, task),
+    },
   );
 }
 
@@ -78,6 +83,7 @@ export function setTaskSaved({ id }: Task, value: boolean): Promise<boolean> {
       isSaved
         ? client.PUT('/me/saved-tasks/{id}', { params })
         : client.DELETE('/me/saved-tasks/{id}', { params }),
+    action: 'saveTask',
     changes: ['task'],
   });
 }

@@ -3,7 +3,7 @@ import { showToast } from '@/ui/Toast';
 
 import { getUserMessage } from './errors';
 import { invalidateResources, type Resource } from './resources';
-import { checkOnline } from './useWrite';
+import { checkOnline, type WriteAction } from './useWrite';
 
 interface Toggle {
   /** Names what is toggled, such as `follow:7f3a`. */
@@ -13,6 +13,7 @@ interface Toggle {
   /** Writes `value` into the cache. Must be idempotent. */
   apply(value: boolean): void;
   send(value: boolean): Promise<unknown>;
+  action: WriteAction;
   changes: Resource[];
 }
 
@@ -29,7 +30,7 @@ export function applyPendingToggles(): void {
  * requests resolves with true if the server ends on that call's value, and later calls with false.
  */
 export async function setToggle(toggle: Toggle): Promise<boolean> {
-  if (!checkOnline()) return false;
+  if (!checkOnline(toggle.action)) return false;
   const { userId } = useSessionStore.getState();
   const isSameUser = (): boolean => useSessionStore.getState().userId === userId;
   const key = `${userId} ${toggle.key}`;

@@ -13,7 +13,7 @@ async function setUpWrite(server: FakeApi) {
     () =>
       useWrite(
         (email: string, headers) => client.POST('/auth/code', { body: { email }, headers }),
-        { changes: [] },
+        { action: 'save', changes: [] },
       ),
     { wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext> },
   );

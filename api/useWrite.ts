@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { useRef, useState } from 'react';
 
+import type commonStrings from '@/locales/en/common.json';
 import { useServices } from '@/services';
 import { useConnectivityStore } from '@/stores/connectivity';
 import { useSessionStore } from '@/stores/session';
@@ -25,22 +26,27 @@ export interface Write<Input = void, Data = unknown> {
   isPending: boolean;
 }
 
+/** Selects the sentence that tells the user what was not done when a write is refused offline. */
+export type WriteAction = keyof typeof commonStrings.notDone;
+
 export interface WriteOptions<Input, Data> {
   /** Their queries are refetched after a success, and after a failure that can have a stale cause. */
   changes: Resource[];
   /** Stores the response, so that screens show it before the refetch. */
   updateCache?(data: Data, input: Input): void;
-  /** The toast for a run that is refused offline. */
-  offlineMessage?: string;
+  action: WriteAction;
 }
 
 /** Status 0 is a lost response, after which the server can have stored the write. */
 const STALE_CACHE_STATUSES = [0, 403, 404, 409];
 
 /** Returns false, after telling the user, when the device is offline. */
-export function checkOnline(offlineMessage: string = t('common:errors.offline')): boolean {
+export function checkOnline(action: WriteAction): boolean {
   const { isOnline } = useConnectivityStore.getState();
-  if (!isOnline) showToast(offlineMessage, { tone: 'offline' });
+  if (!isOnline) {
+    const outcome = t(`common:notDone.${action}`);
+    showToast(t('common:errors.offline', { outcome }), { tone: 'offline' });
+  }
   return isOnline;
 }
 
@@ -50,7 +56,7 @@ export function checkOnline(offlineMessage: string = t('common:errors.offline'))
  */
 export function useWrite<Input = void, Result extends object = object>(
   send: (input: Input, headers: { 'Idempotency-Key': string }) => Promise<Result>,
-  { changes, updateCache, offlineMessage }: WriteOptions<Input, DataOf<Result>>,
+  { changes, updateCache, action }: WriteOptions<Input, DataOf<Result>>,
 ): Write<Input, DataOf<Result>> {
   const { crashReporter } = useServices();
   const [isPending, setIsPending] = useState(false);
@@ -74,7 +80,7 @@ export function useWrite<Input = void, Result extends object = object>(
   }
 
   async function run(input: Input, options: RunOptions<DataOf<Result>> = {}): Promise<boolean> {
-    if (isPendingRef.current || !checkOnline(offlineMessage)) return false;
+    if (isPendingRef.current || !checkOnline(action)) return false;
 
     const { userId } = useSessionStore.getState();
     // The callbacks write to the cache and stores, which can belong to another user by then.

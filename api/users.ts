@@ -22,6 +22,7 @@ export function useUserTasks(userId: string): PagedList<Schemas['TaskSummary']> 
 
 export function useUpdateProfile(): Write<ProfileChanges, Schemas['Me']> {
   return useWrite((body: ProfileChanges) => client.PATCH('/me', { body }), {
+    action: 'save',
     changes: ['user'],
     updateCache: (me) => {
       setQueryData('/me', {}, me);

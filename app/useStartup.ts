@@ -6,6 +6,7 @@ import { restoreSession } from '@/api/session';
 import { startTokenRevocation } from '@/api/tokenRevocation';
 import type { Services } from '@/services';
 import { startConnectivityMonitor } from '@/stores/connectivity';
+import { loadPendingSignIn } from '@/stores/pendingSignIn';
 import { usePreferencesStore } from '@/stores/preferences';
 import { openPushMessage } from '@/stores/pushTaps';
 import { fontAssets } from '@/ui/theme';
@@ -17,6 +18,7 @@ async function loadStoredState(services: Services): Promise<void> {
   const results = await Promise.allSettled([
     loadAsync(fontAssets),
     usePreferencesStore.persist.rehydrate(),
+    loadPendingSignIn(),
     restoreSession(services),
   ]);
   for (const result of results) {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { startPendingSignIn } from '@/stores/pendingSignIn';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createMe } from '@/test/fixtures/users';
 import { renderScreen } from '@/test/renderScreen';
@@ -69,4 +70,22 @@ test('SignInCodeScreen allows a new code once the countdown has ended', async ()
   await fireEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
 
   await waitFor(() => expect(api.getRequests('post', '/auth/code')).toHaveLength(1));
+});
+
+test('SignInCodeScreen asks for a new code when a retry after a lost response is refused', async () => {
+  startPendingSignIn('ada@example.org');
+  const api = new FakeApi().on('post', '/auth/verify', new Error('Connection reset'));
+  await renderCodeScreen(api);
+  await enterCode('004217');
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  api.on(
+    'post',
+    '/auth/verify',
+    createErrorResponse(422, { fieldErrors: { code: 'That code is wrong' } }),
+  );
+
+  await fireEvent.press(retryButton);
+
+  expect(await screen.findByText(/may have used up this code/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
 });

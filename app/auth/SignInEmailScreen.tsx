@@ -6,11 +6,13 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { EmailForm } from '@/components/auth/EmailForm';
 import { Notice } from '@/ui/Notice';
 
-export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): ReactElement {
+export function SignInEmailScreen({ navigation, route }: ScreenProps<'SignInEmail'>): ReactElement {
   const { t } = useTranslation('auth');
   const codeRequest = useRequestSignInCode();
   return (
     <EmailForm
+      draftId={null}
+      initialEmail={route.params?.email}
       title={t('email.title')}
       subtitle={t('email.subtitle')}
       label={t('email.label')}

@@ -1,7 +1,9 @@
+import type { InitialState } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { MeContext, useMeQuery } from '@/api/me';
 import { QueryFallback } from '@/components/common/QueryView';
+import { usePendingSignInStore } from '@/stores/pendingSignIn';
 import { useSessionStore } from '@/stores/session';
 import { Screen } from '@/ui/Screen';
 import { CardsSkeleton } from '@/ui/Skeleton';
@@ -10,10 +12,20 @@ import { getAccountState, type AccountState } from './accountState';
 import { NavigationRoot } from './NavigationRoot';
 import { RootNavigator } from './RootNavigator';
 
+/** The system can end the app while its user reads the email, so a sign-in resumes at the code. */
+function getInitialState(accountState: AccountState): InitialState | undefined {
+  const { signIn } = usePendingSignInStore.getState();
+  if (accountState !== 'signedOut' || !signIn) return undefined;
+  const params = { email: signIn.email };
+  return {
+    routes: [{ name: 'Welcome' }, { name: 'SignInEmail', params }, { name: 'SignInCode', params }],
+  };
+}
+
 function AccountNavigator({ accountState }: { accountState: AccountState }): ReactElement {
   const [isReady, setIsReady] = useState(false);
   return (
-    <NavigationRoot onReady={() => setIsReady(true)}>
+    <NavigationRoot initialState={getInitialState(accountState)} onReady={() => setIsReady(true)}>
       <RootNavigator accountState={accountState} isReady={isReady} />
     </NavigationRoot>
   );

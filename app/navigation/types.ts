@@ -21,7 +21,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Welcome: undefined;
-  SignInEmail: undefined;
+  SignInEmail: { email: string } | undefined;
   SignInCode: { email: string };
   ProfileSetup: undefined;
   Suspended: undefined;

@@ -13,6 +13,7 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
   const codeRequest = useRequestEmailChange();
   return (
     <EmailForm
+      draftId="changeEmail"
       title={t('email.title')}
       subtitle={t('email.subtitle', { email: me.email })}
       label={t('email.label')}

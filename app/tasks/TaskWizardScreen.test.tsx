@@ -117,7 +117,7 @@ test('TaskWizardScreen sends nothing when offline', async () => {
 
   await pressButton('Publish');
 
-  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  expect(await screen.findByText("You're offline. Nothing was published.")).toBeOnTheScreen();
   expect(api.getRequests('post', '/tasks')).toEqual([]);
 });
 

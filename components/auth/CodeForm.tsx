@@ -17,6 +17,7 @@ interface CodeFormProps {
   offlineMessage?: string;
   codeRequest: Write<string>;
   verification: Write<EmailCode>;
+  canResendAtOnce?: boolean;
   onSuccess?(): void;
 }
 
@@ -27,6 +28,7 @@ export function CodeForm({
   offlineMessage,
   codeRequest,
   verification,
+  canResendAtOnce = false,
   onSuccess,
 }: CodeFormProps): ReactElement {
   const { t } = useTranslation('auth');
@@ -62,7 +64,7 @@ export function CodeForm({
         onChange={handleCodeChange}
         error={fieldState.error?.message}
       />
-      <ResendCodeButton email={email} codeRequest={codeRequest} />
+      <ResendCodeButton email={email} codeRequest={codeRequest} skipsCountdown={canResendAtOnce} />
     </StackFormScreen>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Write } from '@/api';
@@ -7,10 +6,15 @@ import { limits } from '@/api/generated/limits';
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { validateEmail } from '@/components/forms/validation';
+import type { DraftId } from '@/stores/drafts';
 
 interface EmailFormProps {
+  /** Null while signed out, because drafts belong to a user. */
+  draftId: DraftId | null;
+  initialEmail?: string;
   title: string;
   subtitle: string;
   label: string;
@@ -27,6 +31,8 @@ function normalizeEmail({ email }: { email: string }): string {
 
 /** A whole screen that asks for an address and sends a code to it. */
 export function EmailForm({
+  draftId,
+  initialEmail = '',
   label,
   codeRequest,
   onCodeSent,
@@ -34,7 +40,7 @@ export function EmailForm({
   ...screenProps
 }: EmailFormProps): ReactElement {
   const { t } = useTranslation('auth');
-  const form = useForm({ defaultValues: { email: '' } });
+  const form = useDraftForm(draftId, { email: initialEmail });
   const submission = useSubmit(form, codeRequest, {
     buildInput: normalizeEmail,
     onSuccess: () => onCodeSent(normalizeEmail(form.getValues())),

@@ -13,13 +13,18 @@ const RESEND_DELAY_SECONDS = 30;
 interface ResendCodeButtonProps {
   email: string;
   codeRequest: Write<string>;
+  skipsCountdown: boolean;
 }
 
 /** Disabled during a countdown that starts on mount and after each new code. */
-export function ResendCodeButton({ email, codeRequest }: ResendCodeButtonProps): ReactElement {
+export function ResendCodeButton({
+  email,
+  codeRequest,
+  skipsCountdown,
+}: ResendCodeButtonProps): ReactElement {
   const { t } = useTranslation('auth');
   const { remainingSeconds, restart } = useCountdown(RESEND_DELAY_SECONDS);
-  const isWaiting = remainingSeconds > 0;
+  const isWaiting = remainingSeconds > 0 && !skipsCountdown;
 
   function handleResent(): void {
     restart();

@@ -130,7 +130,9 @@ test('SimilarIdeaButton sends nothing while offline', async () => {
 
   await pressLightbulb();
 
-  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("You're offline. Your lightbulb wasn’t changed."),
+  ).toBeOnTheScreen();
   expect(api.getRequests('post', SIMILAR_PATH)).toHaveLength(0);
 });
 

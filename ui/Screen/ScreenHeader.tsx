@@ -6,6 +6,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { sizes, spacing } from '@/ui/theme';
+import { useBannerClearance } from '@/ui/Toast/bannerClearance';
 
 export interface ScreenHeaderProps {
   onBack?: () => void;
@@ -27,8 +28,9 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation('ui');
   const hasTopRow = Boolean(onBack ?? onClose ?? headerContent ?? actions);
+  const handleLayout = useBannerClearance(Boolean(banner));
   return (
-    <Column style={styles.header}>
+    <Column onLayout={handleLayout} style={styles.header}>
       {hasTopRow && (
         <Row style={styles.topRow}>
           {onBack && (

@@ -9,6 +9,8 @@ import { Icon, type IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { createStyles, type Hue, sizes, spacing, useTheme } from '@/ui/theme';
 
+import { useBannerBottom } from './bannerClearance';
+
 const TOAST_ID = 'toast';
 const ANIMATION = { enter: FadeInUp, exit: FadeOutUp };
 const DURATION_MS = 3500;
@@ -73,15 +75,16 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Toasts appear at the top, clear of the keyboard, and below a screen's top row of buttons. */
+/** Toasts appear at the top, clear of the keyboard, and below a screen's top row and banner. */
 export function ToastHost(): ReactElement {
   const { colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
+  const bannerBottom = useBannerBottom();
   return (
     <Toaster
       theme={colorScheme}
       position="top-center"
-      offset={insets.top + sizes.touchTarget + spacing.gutter}
+      offset={insets.top + Math.max(sizes.touchTarget + spacing.gutter, bannerBottom)}
       animation={ANIMATION}
       // On iOS the overlay is modal, and would confine VoiceOver to the toast.
       fullWindowOverlay={false}
