@@ -11,7 +11,7 @@ import { createDataset, type Dataset } from './dataset.ts';
 import type { OperationId } from './expectedStatuses.ts';
 import { REQUEST_BUILDERS, type OperationRequest } from './requests.ts';
 
-interface DatasetServer {
+export interface DatasetServer {
   readonly url: string;
   readonly context: Context;
   readonly dataset: Dataset;

@@ -1,6 +1,8 @@
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../src/context.ts';
-import { connections } from '../../src/db/schema/index.ts';
+import { connections, conversations, notifications } from '../../src/db/schema/index.ts';
 import { sendEmailCode, type CodeTarget } from '../../src/modules/auth/emailCodes.ts';
+import { confirmCompletion } from '../../src/modules/collaborations/confirmCompletion.ts';
 import { REVIEW_INPUT } from '../collaborationFixtures.ts';
 import { getFutureDate } from '../factories.ts';
 import type { FakeMailer } from '../fakes.ts';
@@ -127,7 +129,10 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
 
   getCollaboration: createRequestBuilder('activeCollaborationId'),
   confirmCompletion: createRequestBuilder('activeCollaborationId'),
-  withdrawConfirmation: createRequestBuilder('activeCollaborationId'),
+  withdrawConfirmation: async ({ context, users, activeCollaborationId }) => {
+    await confirmCompletion(context, users.owner.id, activeCollaborationId);
+    return { path: { id: activeCollaborationId } };
+  },
   cancelCollaboration: createRequestBuilder('activeCollaborationId', {}),
   createMilestone: createRequestBuilder('activeCollaborationId', { title: 'Patterns fitted' }),
   updateMilestone: createRequestBuilder('milestoneId', { done: true }),
@@ -135,7 +140,11 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
   submitReview: createRequestBuilder('completedCollaborationId', REVIEW_INPUT),
   updateReview: createRequestBuilder('unreleasedReviewId', { rating: 5 }),
 
-  openConversation: ({ users }) => ({ body: { userId: users.owner.id } }),
+  openConversation: async ({ context, users }) => {
+    // Without its key, the existing conversation is not found, and a new one is created.
+    await context.db.update(conversations).set({ directKey: null });
+    return { body: { userId: users.owner.id } };
+  },
   getConversation: createRequestBuilder('conversationId'),
   listMessages: createRequestBuilder('conversationId'),
   listAttachments: createRequestBuilder('conversationId'),
@@ -149,7 +158,13 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
   deleteAttachment: createRequestBuilder('attachmentId'),
 
   markNotificationsRead: () => ({ body: {} }),
-  markNotificationRead: createRequestBuilder('notificationId'),
+  markNotificationRead: async ({ context, notificationId }) => {
+    await context.db
+      .update(notifications)
+      .set({ read: false })
+      .where(eq(notifications.id, notificationId));
+    return { path: { id: notificationId } };
+  },
   updateNotificationPreferences: () => ({ body: { weeklyEmail: true } }),
 
   blockUser: buildOwnerRequest,
