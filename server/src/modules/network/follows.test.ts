@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createBlock, createConnection, createUser } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
+import { updateUser } from '../users/updateUser.ts';
 import { removeRelations } from './removeRelations.ts';
 
 const server = setUpTestServer();
@@ -72,3 +73,18 @@ test('removeRelations ends both follows and the connection', async () => {
     connection: null,
   });
 });
+
+test.each(['suspendedAt', 'hiddenAt'])(
+  'followerCount omits a follower, as the list does, for as long as %s is set',
+  async (column) => {
+    await followUser(ada, ben);
+
+    const unlistedUser = await updateUser(server.context, ada, { [column]: new Date() });
+    expect((await server.as(ben).get('/me/followers')).body.items).toEqual([]);
+    expect((await server.as(ben).get('/me')).body.followerCount).toBe(0);
+    expect((await getProfile(await createUser(server.context), ben)).followerCount).toBe(0);
+
+    await updateUser(server.context, unlistedUser, { [column]: null });
+    expect((await server.as(ben).get('/me')).body.followerCount).toBe(1);
+  },
+);

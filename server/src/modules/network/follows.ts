@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { lockActor } from '../../db/locks.ts';
 import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
@@ -12,6 +12,14 @@ import { buildUserSummary, userSummaryColumns } from '../users/userSummary.ts';
 import { profilePolicy } from './profilePolicy.ts';
 import { getRelationship, selectIsFollowing } from './relationship.ts';
 import type { Follow } from './schemas.ts';
+
+/** The stored count of the row of `users` without the unlisted followers, whom the list omits. */
+export function selectListedFollowerCount(): SQL<number> {
+  const unlistedCount = sql`
+    select count(*)::int from ${follows} edge join ${users} follower on follower.id = edge.follower_id
+    where edge.followee_id = ${users.id} and not follower.is_listed`;
+  return sql<number>`${users.followerCount} - (${unlistedCount})`;
+}
 
 async function adjustFollowCounts(
   context: Context,

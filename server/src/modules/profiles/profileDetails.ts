@@ -1,4 +1,5 @@
 import { users, type UserRow } from '../../db/schema/index.ts';
+import { selectListedFollowerCount } from '../network/follows.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
 import { buildUserSummary } from '../users/userSummary.ts';
 import type { Education, ProfileDetails } from './schemas.ts';
@@ -9,6 +10,7 @@ export const profileDetailsColumns = {
   fields: selectTagLabels(users.fieldIds),
   methods: selectTagLabels(users.methodIds),
   instruments: selectTagLabels(users.instrumentIds),
+  followerCount: selectListedFollowerCount(),
 };
 
 interface ProfileDetailsRow {
@@ -16,6 +18,7 @@ interface ProfileDetailsRow {
   fields: string[];
   methods: string[];
   instruments: string[];
+  followerCount: number;
 }
 
 export function buildProfileDetails(
@@ -35,7 +38,7 @@ export function buildProfileDetails(
     education,
     completedCount: user.completedCount,
     publicationCount: user.publicationCount,
-    followerCount: user.followerCount,
+    followerCount: row.followerCount,
     createdAt: user.createdAt.toISOString(),
   };
 }

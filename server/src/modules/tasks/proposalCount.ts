@@ -1,6 +1,7 @@
-import { inArray, sql } from 'drizzle-orm';
+import { inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { proposals, tasks, users } from '../../db/schema/index.ts';
+import { isProposalVisible, type UserIdExpression } from '../../db/visibility.ts';
 
 /**
  * Sets each task's `proposalCount` to the number of accepted proposals plus the pending ones that
@@ -14,4 +15,14 @@ export async function updateProposalCounts(context: Context, taskIds: string[]):
       or (${proposals.status} = 'pending' and ${proposals.hiddenAt} is null and ${users.isListed})
     ))`;
   await context.db.update(tasks).set({ proposalCount }).where(inArray(tasks.id, taskIds));
+}
+
+/** The stored count of the row of `tasks`. Its owner's omits what their list of proposals omits. */
+export function selectProposalCount(viewerId: UserIdExpression): SQL<number> {
+  const omittedCount = sql`
+    select count(*)::int from ${proposals}
+    where ${proposals.taskId} = ${tasks.id} and ${proposals.status} = 'accepted'
+      and not ${isProposalVisible(viewerId)}`;
+  return sql<number>`${tasks.proposalCount}
+    - case when ${tasks.ownerId} = ${viewerId} then (${omittedCount}) else 0 end`;
 }

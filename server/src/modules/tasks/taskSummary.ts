@@ -10,6 +10,7 @@ import { listAllowedActions } from '../../policy.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
 import { buildUserSummary, userSummaryColumns, userSummarySchema } from '../users/userSummary.ts';
 import { selectUserTagIds } from '../users/userTagIds.ts';
+import { selectProposalCount } from './proposalCount.ts';
 import { taskOfferSchema, taskStatusSchema, taskTypeSchema, workModeSchema } from './schemas.ts';
 import { TASK_ACTIONS, taskPolicy } from './taskPolicy.ts';
 import { selectViewerProposal, viewerProposalSchema } from './viewerProposal.ts';
@@ -79,7 +80,7 @@ export function getTaskSummaryColumns(viewerId: UserIdExpression) {
     workMode: tasks.workMode,
     country: tasks.country,
     status: tasks.status,
-    proposalCount: tasks.proposalCount,
+    proposalCount: selectProposalCount(viewerId),
     similarCount: tasks.similarCount,
     createdAt: tasks.createdAt,
     hiddenAt: tasks.hiddenAt,
