@@ -151,3 +151,26 @@ describe('POST /tasks/{id}/similar', () => {
     expect((await setTap(first, false)).status).toBe(404);
   });
 });
+
+describe('a matched user whose partner deletes their account', () => {
+  let formerConversationId;
+
+  beforeEach(async () => {
+    await setTap(first);
+    formerConversationId = (await setTap(second)).body.conversationId;
+    await server.as(second).delete('/me');
+  });
+
+  test('waits for a match again', async () => {
+    const { body } = await server.as(first).get(`/tasks/${task.id}`);
+
+    expect(body.similarIdea).toEqual({ active: true, conversationId: null });
+  });
+
+  test('is paired with the next tapper in a new conversation', async () => {
+    const { conversationId } = (await setTap(await createUser(server.context))).body;
+
+    const { body } = await server.as(first).get('/conversations');
+    expect(body.items.map((item) => item.id)).toEqual([conversationId, formerConversationId]);
+  });
+});
