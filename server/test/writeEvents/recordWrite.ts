@@ -71,7 +71,9 @@ async function readOwnData(server: DatasetServer, name: UserName): Promise<unkno
   for (const path of getOwnPaths(server.dataset)) {
     const { body } = await client.get(path);
     // A profile's only party is its user, also where another resource quotes it.
-    bodies.push(JSON.stringify(body, (key, value) => (key === 'proposer' ? undefined : value)));
+    bodies.push(
+      JSON.stringify(body, (key, value) => (key.startsWith('proposer') ? undefined : value)),
+    );
   }
   return bodies;
 }
