@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import type { Context } from '../../server/src/context';
+import { deleteAttachment } from '../../server/src/modules/conversations/attachments/deleteAttachment';
 import { uploadAttachment } from '../../server/src/modules/conversations/attachments/uploadAttachment';
 import { createConversation } from '../../server/src/modules/conversations/createConversation';
 import { markConversationRead } from '../../server/src/modules/conversations/markConversationRead';
@@ -24,6 +25,7 @@ async function sendFile(
   conversationId: string,
   sender: { id: string },
   fileName: string,
+  caption = '',
 ) {
   const isImage = fileName.endsWith('.png');
   const attachmentId = await uploadAttachment(context, sender.id, {
@@ -32,7 +34,8 @@ async function sendFile(
     mediaType: isImage ? 'image/png' : 'application/pdf',
     content: isImage ? await readFile('assets/icon.png') : Buffer.alloc(84_000),
   });
-  await createMessage(context, conversationId, sender, '', attachmentId);
+  await createMessage(context, conversationId, sender, caption, attachmentId);
+  return attachmentId;
 }
 
 async function createThread(context: Context, displayName = 'Lena Brandt') {
@@ -110,6 +113,15 @@ const setUpThreadWithImage: SceneSetup = async ({ server: { context } }) => {
   return thread;
 };
 
+const setUpDeletedFile: SceneSetup = async ({ server: { context } }) => {
+  const thread = await createThread(context);
+  const { conversationId, partner } = thread;
+  const caption = 'The corrected table is on page 2.';
+  const attachmentId = await sendFile(context, conversationId, partner, 'table.pdf', caption);
+  await deleteAttachment(context, partner.id, attachmentId);
+  return thread;
+};
+
 async function openDetails(app: Device) {
   await app.getByRole('button', { name: /conversation details/ }).click();
 }
@@ -126,6 +138,12 @@ defineScenes('messages', [
     name: 'thread',
     setup: setUpThread,
     variants: { empty: setUpEmptyThread, long: setUpThreadWithImage },
+  },
+  { name: 'thread-deleted-file', isStatic: true, setup: setUpDeletedFile },
+  {
+    name: 'inbox-deleted-file',
+    isStatic: true,
+    setup: async (fixtures) => ({ ...(await setUpDeletedFile(fixtures)), link: 'messages' }),
   },
   {
     name: 'thread-unread',
