@@ -5,10 +5,11 @@ export type Resource = Extract<Schemas['ServerFrame'], { type: 'resource.changed
 
 const TASK_LIST: Resource[] = ['task', 'proposal', 'user'];
 const PROPOSAL: Resource[] = ['proposal', 'task', 'collaboration', 'user'];
-/** Whether a conversation is read-only depends on connections, proposals and blocks. */
+/** Whether a conversation is read-only depends on connections, tasks, proposals and blocks. */
 const CONVERSATION: Resource[] = [
   'conversation',
   'connection',
+  'task',
   'proposal',
   'collaboration',
   'user',
