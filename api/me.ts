@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 
+import { client, readData } from './client';
 import type { Schemas } from './types';
 import type { Query } from './useCachedRequest';
 import { useQuery } from './useQuery';
@@ -16,4 +17,9 @@ export function useMe(): Schemas['Me'] {
 /** The query behind `MeContext`. It is disabled while signed out. */
 export function useMeQuery(isSignedIn: boolean): Query<Schemas['Me']> {
   return useQuery('/me', isSignedIn ? {} : null);
+}
+
+/** Bypasses the cache. */
+export function fetchMe(): Promise<Schemas['Me']> {
+  return readData(client.GET('/me'));
 }

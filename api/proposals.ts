@@ -1,5 +1,5 @@
 import { seedQueryData, setQueryData, updateListItem } from './cache/updates';
-import { client } from './client';
+import { client, readData } from './client';
 import { setCachedCollaboration, type Collaboration } from './collaborations';
 import { updateCachedTask } from './tasks';
 import type { RequestBody, Schemas } from './types';
@@ -18,6 +18,11 @@ export function useProposal(proposalId: string | undefined): Query<Proposal> {
     '/proposals/{id}',
     proposalId === undefined ? null : { path: { id: proposalId } },
   );
+}
+
+/** Bypasses the cache. */
+export function fetchProposal(id: string): Promise<Proposal> {
+  return readData(client.GET('/proposals/{id}', { params: { path: { id } } }));
 }
 
 export function useTaskProposals(taskId: string): PagedList<Proposal> {

@@ -1,5 +1,5 @@
 import { seedQueryData, updateListItem, updateQueryData } from './cache/updates';
-import { client } from './client';
+import { client, readData } from './client';
 import { setToggle } from './toggle';
 import type { RequestBody, Schemas } from './types';
 import type { Query } from './useCachedRequest';
@@ -23,6 +23,11 @@ const TASK_LIST_PATHS = [
 /** A null `taskId` disables the request. */
 export function useTask(taskId: string | null): Query<Task> {
   return useQuery('/tasks/{id}', taskId === null ? null : { path: { id: taskId } });
+}
+
+/** Bypasses the cache. */
+export function fetchTask(id: string): Promise<Task> {
+  return readData(client.GET('/tasks/{id}', { params: { path: { id } } }));
 }
 
 export function useFeed(): PagedList<Schemas['FeedTask']> {

@@ -16,14 +16,19 @@ export type CreateAttempt =
   | {
       /** No response arrived, so only the server knows whether it created anything. */
       status: 'unconfirmed';
-      /** Null in a draft of version 0.1.0, which did not record whether it was sent. */
+      /** Null, like `revision`, in a draft of version 0.1.0, which recorded neither. */
       sentAt: string | null;
-      isEditedSince: boolean;
+      /** The draft's revision when its key was first sent. */
+      revision: string | null;
     }
-  /** It was created, and the draft remains because it holds later text. */
-  | { status: 'created'; createdId: string | null }
-  /** The server no longer keeps idempotency keys of that age. */
-  | { status: 'expired' };
+  | {
+      /**
+       * Why the draft remains. `created`: it holds later text. `ended`: what it created is over and
+       * can be created again. `expired`: the server no longer keeps keys of that age.
+       */
+      status: 'created' | 'ended' | 'expired';
+      createdId: string | null;
+    };
 
 export interface DraftContent {
   /** JSON. Only the fields that differ from the form's saved values. */
@@ -39,6 +44,8 @@ export interface DraftContent {
 }
 
 export interface Draft extends DraftContent {
+  /** Changes with each edit. */
+  revision: string;
   idempotencyKey: string;
   attempt?: CreateAttempt;
 }
@@ -93,16 +100,22 @@ function limitTotalLength(drafts: DraftsState['drafts']): DraftsState['drafts'] 
 /** Stores a user's edit. A draft without values is deleted. */
 export function saveDraft(id: DraftId, content: DraftContent): void {
   const { [id]: previousDraft, ...otherDrafts } = useDraftStore.getState().drafts;
-  const draft: Draft = { idempotencyKey: randomUUID(), ...previousDraft, ...content };
-  if (draft.attempt?.status === 'unconfirmed') {
-    draft.attempt = { ...draft.attempt, isEditedSince: true };
-  }
+  const draft: Draft = {
+    idempotencyKey: randomUUID(),
+    ...previousDraft,
+    ...content,
+    revision: randomUUID(),
+  };
   const isEmpty = Object.keys(draft.values).length === 0;
   if (isEmpty || JSON.stringify(draft).length > MAX_DRAFT_LENGTH) deleteDraft(id);
   else useDraftStore.setState({ drafts: limitTotalLength({ [id]: draft, ...otherDrafts }) });
 }
 
 /** Keeps the text of a draft whose key has created `createdId`, and gives it an unused key. */
-export function renewDraftKey(id: DraftId, createdId: string | null): void {
-  updateDraft(id, { idempotencyKey: randomUUID(), attempt: { status: 'created', createdId } });
+export function renewDraftKey(
+  id: DraftId,
+  status: 'created' | 'ended',
+  createdId: string | null,
+): void {
+  updateDraft(id, { idempotencyKey: randomUUID(), attempt: { status, createdId } });
 }

@@ -4,14 +4,11 @@ import type { StoreApi } from 'zustand';
 import { useOutboxStore } from '@/realtime/outbox';
 import storedUserData from '@/test/fixtures/storedUserData.json';
 
-import { useInterruptedFormsStore } from './interruptedForms';
+import { deleteDraft, getDraft, useDraftStore } from './drafts';
 import { useNotificationPromptsStore } from './notificationPrompts';
-import { useProfileSetupDraftStore } from './profileSetupDraft';
-import { useProposalDraftsStore } from './proposalDrafts';
+import { usePatientDataNoticeStore } from './patientDataNotice';
 import { useRecentSearchesStore } from './recentSearches';
-import { useReviewDraftsStore } from './reviewDrafts';
 import { useSimilarIdeaStore } from './similarIdea';
-import { useTaskDraftStore } from './taskDraft';
 import { eraseUserStores, loadUserStores } from './userStores';
 
 // storedUserData.json is what phones hold from the first release, so its entries never change.
@@ -24,6 +21,12 @@ function createCase<State>(
 ): { name: string; getState(): unknown; expectedState: unknown } {
   return { name, getState: store.getState, expectedState };
 }
+
+const UNSENT_DRAFT = { revision: expect.any(String), idempotencyKey: expect.any(String) };
+const UNCONFIRMED_DRAFT = {
+  ...UNSENT_DRAFT,
+  attempt: { status: 'unconfirmed', sentAt: null, revision: null },
+} as const;
 
 const CASES = [
   createCase('outbox', useOutboxStore, {
@@ -46,69 +49,67 @@ const CASES = [
     ],
     readSequences: { c1: 4 },
   }),
-  createCase('taskDraft', useTaskDraftStore, {
-    draft: {
-      values: {
-        title: 'Raman maps',
-        type: 'instrument_run',
-        objective: 'Identify the blue.',
-        techniques: ['Raman spectroscopy'],
-        fields: ['Archaeology'],
-        instruments: [],
-        deliverables: 'Spectra.',
-        startDate: '2027-02-01',
-        dueDate: '',
-        openTo: [],
-        workMode: null,
-        country: null,
-      },
-      step: 'timeline',
-      idempotencyKey: 'k1',
-    },
-  }),
-  createCase('proposalDrafts', useProposalDraftsStore, {
+  createCase('drafts', useDraftStore, {
     drafts: {
-      t1: {
-        taskTitle: 'Raman maps',
+      newTask: {
+        ...UNCONFIRMED_DRAFT,
+        values: {
+          title: 'Raman maps',
+          type: 'instrument_run',
+          objective: 'Identify the blue.',
+          techniques: ['Raman spectroscopy'],
+          fields: ['Archaeology'],
+          instruments: [],
+          deliverables: 'Spectra.',
+          startDate: '2027-02-01',
+          dueDate: '',
+          openTo: [],
+          workMode: null,
+          country: null,
+        },
+        step: 'timeline',
+        idempotencyKey: 'k1:0:/tasks',
+      },
+      'newProposal:t1': {
+        ...UNCONFIRMED_DRAFT,
+        title: 'Raman maps',
         values: {
           approach: 'I can map them.',
           terms: 'Co-authorship.',
           estimatedDate: '2027-03-01',
         },
-        idempotencyKey: 'k2',
+        idempotencyKey: 'k2:0:/tasks/t1/proposals',
       },
-    },
-  }),
-  createCase('reviewDrafts', useReviewDraftsStore, {
-    drafts: {
-      c1: {
+      'review:c1': {
+        ...UNCONFIRMED_DRAFT,
         values: { rating: 4, comment: 'Careful work.' },
-        idempotencyKey: 'k3',
+        idempotencyKey: 'k3:0:/collaborations/c1/reviews',
         expiresAt: '2027-01-24T09:00:00.000Z',
       },
+      profileSetup: {
+        ...UNSENT_DRAFT,
+        values: {
+          displayName: 'Maya',
+          careerStage: 'postdoc',
+          affiliation: '',
+          bio: '',
+          orcid: '',
+          showsEmailDomain: true,
+          fields: ['Archaeology'],
+          methods: [],
+          instruments: [],
+          skills: ['R'],
+          capabilities: [],
+          education: [{ degree: 'PhD', institution: 'Lund', startYear: 2019, endYear: null }],
+          pendingText: { skills: 'Pyth', capabilities: '' },
+        },
+        step: 'expertise',
+      },
+      profile: { ...UNSENT_DRAFT, values: { bio: 'I study pigments.' } },
+      'message:c1': { ...UNSENT_DRAFT, values: { text: 'Half a thought' } },
     },
   }),
-  createCase('profileSetupDraft', useProfileSetupDraftStore, {
-    values: {
-      displayName: 'Maya',
-      careerStage: 'postdoc',
-      affiliation: '',
-      bio: '',
-      orcid: '',
-      showsEmailDomain: true,
-      fields: ['Archaeology'],
-      methods: [],
-      instruments: [],
-      skills: ['R'],
-      capabilities: [],
-      education: [{ degree: 'PhD', institution: 'Lund', startYear: 2019, endYear: null }],
-      pendingText: { skills: 'Pyth', capabilities: '' },
-    },
-    stepIndex: 2,
-  }),
-  createCase('interruptedForms', useInterruptedFormsStore, {
-    forms: { profile: { bio: 'I study pigments.' } },
-  }),
+  createCase('patientDataNotice', usePatientDataNoticeStore, { hasSeenPatientDataNotice: true }),
   createCase('recentSearches', useRecentSearchesStore, { texts: ['raman'] }),
   createCase('notificationPrompts', useNotificationPromptsStore, {
     pushPrompt: 'answered',
@@ -128,4 +129,13 @@ test.each(CASES)('loadUserStores opens version 0 of $name', async ({ getState, e
   await loadUserStores();
 
   expect(getState()).toEqual(expectedState);
+});
+
+test('loadUserStores does not bring back a released draft that has been deleted', async () => {
+  await loadUserStores();
+  deleteDraft('newTask');
+
+  await loadUserStores();
+
+  expect(getDraft('newTask')).toBeUndefined();
 });

@@ -3,6 +3,7 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
 import { readChunkedItem, writeChunkedItem } from './chunkedStorage';
+import { migrateReleasedDrafts } from './migrateReleasedDrafts';
 
 const STORAGE_KEY_PREFIX = 'user:';
 
@@ -77,6 +78,7 @@ export function serializeUserStores(): string {
 }
 
 export async function loadUserStores(): Promise<void> {
+  await migrateReleasedDrafts();
   await Promise.all([...registeredStores.values()].map((store) => store.load()));
   isErased = false;
 }

@@ -2,8 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { invalidate } from '@/api/cache/updates';
 import type { Collaboration } from '@/api/collaborations';
-import { saveFormDraft } from '@/stores/formDrafts';
-import { useReviewDraftsStore } from '@/stores/reviewDrafts';
+import { saveDraft, useDraftStore } from '@/stores/drafts';
 import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import {
   createCollaboration,
@@ -160,13 +159,9 @@ test.each([
     await renderCollaboration({ ...REVIEW_DUE, viewerReview: createReview({ releasedAt }) });
 
     await act(() =>
-      saveFormDraft(useReviewDraftsStore, 'collaboration-1', {
-        values: { rating: 3, comment: 'An unsent edit.' },
-        idempotencyKey: 'key-1',
-        expiresAt: null,
-      }),
+      saveDraft('review:collaboration-1', { values: { comment: 'An unsent edit.' } }),
     );
 
-    expect(Object.keys(useReviewDraftsStore.getState().drafts)).toHaveLength(draftCount);
+    expect(Object.keys(useDraftStore.getState().drafts)).toHaveLength(draftCount);
   },
 );

@@ -98,3 +98,26 @@ test('EditProfileScreen keeps the top route when a save succeeds while another s
   expect(await screen.findByText('Profile saved')).toBeOnTheScreen();
   expect(getCurrentRoute()).toMatchObject({ name: 'DeleteAccount' });
 });
+
+test('EditProfileScreen keeps a skill that another device added after the profile was cached', async () => {
+  const api = new FakeApi().on('patch', '/me', createMe());
+  await renderScreen(EditProfileScreen, { api, me: createMe({ skills: ['R'] }) });
+  api.on('get', '/me', createMe({ skills: ['R', 'Julia'], bio: 'Changed elsewhere' }));
+
+  await fillField('Skills', 'Python');
+  await pressButton('Add to Skills');
+
+  await expectSavedBody(api, { skills: ['R', 'Python', 'Julia'] });
+});
+
+test('EditProfileScreen does not save while a method is typed and not chosen', async () => {
+  const api = new FakeApi();
+  await renderScreen(EditProfileScreen, { api });
+  await pressButton('Add to Methods');
+  await fillField('Search Methods', 'Palaeo');
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByText(/^Choose a suggestion/)).toBeOnTheScreen();
+  expect(api.getRequests('patch', '/me')).toEqual([]);
+});

@@ -1,14 +1,14 @@
-import { useState, type ReactElement } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMe } from '@/api';
+import { fetchMe } from '@/api/me';
 import { useUpdateProfile } from '@/api/users';
 import type { ScreenProps } from '@/app/navigation/types';
-import { StackFormScreen } from '@/components/common/StackScreen';
+import { DraftFormScreen } from '@/components/forms/DraftFormScreen';
+import { pickChanges } from '@/components/forms/formValues';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
-import { useFormRecovery } from '@/components/forms/useFormRecovery';
+import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { EducationField } from '@/components/profile/EducationField';
 import {
@@ -20,38 +20,22 @@ import {
   OrcidField,
   TagListField,
 } from '@/components/profile/profileFields';
-import {
-  buildFormValues,
-  buildProfileChanges,
-  type ProfileFieldProps,
-} from '@/components/profile/profileForm';
+import { buildFormValues, buildProfileUpdate } from '@/components/profile/profileForm';
 import { TextListField } from '@/components/profile/TextListField';
 import { PublicationLinks } from '@/components/publications/PublicationLinks';
-import { FieldError } from '@/ui/Field';
 import { SettingsGroup, SettingsRow } from '@/ui/Settings';
 import { showToast } from '@/ui/Toast';
 
-/** The form is long, so the field that stopped a save can be out of view. */
-function ErrorSummary({ control }: ProfileFieldProps): ReactElement {
-  const { t } = useTranslation('profile');
-  const { errors, isSubmitted } = useFormState({ control });
-  const hasErrors = isSubmitted && Object.keys(errors).length > 0;
-  return <FieldError message={hasErrors ? t('form.hasErrors') : undefined} />;
-}
-
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
   const { t } = useTranslation('profile');
-  const me = useMe();
-  const [savedValues, setSavedValues] = useState(() => buildFormValues(me));
-  const form = useForm({ mode: 'onTouched', defaultValues: savedValues });
+  const form = useDraftForm('profile', buildFormValues(useMe()));
   const { control } = form;
-  useDiscardGuard(form);
-  useFormRecovery(form, 'profile');
 
   const submission = useSubmit(form, useUpdateProfile(), {
-    buildInput: (values) => buildProfileChanges(savedValues, values),
-    onSuccess: (updatedMe) => {
-      setSavedValues(buildFormValues(updatedMe));
+    buildInput: (values, saved) =>
+      pickChanges(buildProfileUpdate(saved), buildProfileUpdate(values)),
+    fetchSavedValues: async () => buildFormValues(await fetchMe()),
+    onSuccess: () => {
       showToast(t('edit.saved'));
       // `goBack` removes the top route, which can be another screen when the response arrives.
       if (navigation.isFocused()) navigation.goBack();
@@ -59,14 +43,10 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   });
 
   return (
-    <StackFormScreen
+    <DraftFormScreen
+      form={form}
       title={t('edit.title')}
-      footer={
-        <>
-          <ErrorSummary control={control} />
-          <SubmitButton submission={submission} label={t('edit.save')} />
-        </>
-      }
+      footer={<SubmitButton submission={submission} label={t('edit.save')} />}
     >
       <NameField control={control} />
       <TagListField control={control} name="fields" />
@@ -89,6 +69,6 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </SettingsGroup>
-    </StackFormScreen>
+    </DraftFormScreen>
   );
 }

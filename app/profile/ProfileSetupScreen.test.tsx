@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFormValues } from '@/components/profile/profileForm';
-import { saveProfileSetupDraft, useProfileSetupDraftStore } from '@/stores/profileSetupDraft';
+import { getDraft, saveDraft } from '@/stores/drafts';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createMe } from '@/test/fixtures/users';
 import { pressButton } from '@/test/pressButton';
@@ -16,7 +16,7 @@ async function renderFieldsStep(api: FakeApi, fields: string[]): Promise<void> {
   await renderScreen(ProfileSetupScreen, {
     api,
     me,
-    beforeRender: () => saveProfileSetupDraft({ values, stepIndex: 1 }),
+    beforeRender: () => saveDraft('profileSetup', { values, step: 'fields' }),
   });
 }
 
@@ -34,7 +34,7 @@ test('ProfileSetupScreen stores typed text in the draft', async () => {
 
   await fireEvent.changeText(await screen.findByLabelText('Name'), 'Ada');
 
-  expect(useProfileSetupDraftStore.getState().values?.displayName).toBe('Ada');
+  expect(getDraft('profileSetup')?.values.displayName).toBe('Ada');
 });
 
 test('ProfileSetupScreen does not finish without a field', async () => {
@@ -62,5 +62,19 @@ test('ProfileSetupScreen keeps the draft and offers Retry when the save fails', 
   await pressButton('Finish now');
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-  expect(useProfileSetupDraftStore.getState().values?.fields).toEqual(['History']);
+  expect(getDraft('profileSetup')?.values.fields).toEqual(['History']);
+});
+
+test('ProfileSetupScreen does not finish while a later step holds a tag that is not chosen', async () => {
+  const api = new FakeApi();
+  await renderFieldsStep(api, ['History']);
+  await pressButton('Next');
+  await pressButton('Add to Methods');
+  await fireEvent.changeText(screen.getByLabelText('Search Methods'), 'Palaeo');
+  await pressButton('Back');
+
+  await pressButton('Finish now');
+
+  expect(await screen.findByText(/^Choose a suggestion/)).toBeOnTheScreen();
+  expect(api.getRequests('patch', '/me')).toEqual([]);
 });

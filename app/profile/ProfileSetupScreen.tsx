@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMe } from '@/api';
@@ -9,15 +8,13 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { useSignOut } from '@/components/auth/useSignOut';
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useDraftForm } from '@/components/forms/useDraftForm';
+import { useErrorScroll } from '@/components/forms/useErrorScroll';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { useWeeklyEmailOffer } from '@/components/notifications/useWeeklyEmailOffer';
 import { buildFormValues, buildProfileUpdate } from '@/components/profile/profileForm';
 import { findStepIndex, REQUIRED_STEP_COUNT, SETUP_STEPS } from '@/components/profile/setupSteps';
-import {
-  deleteProfileSetupDraft,
-  saveProfileSetupDraft,
-  useProfileSetupDraftStore,
-} from '@/stores/profileSetupDraft';
+import { getDraft } from '@/stores/drafts';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
@@ -26,50 +23,53 @@ import { ProgressPills } from '@/ui/Progress';
 import { Text } from '@/ui/Text';
 import { useAndroidBack } from '@/ui/useAndroidBack';
 
-function showStep(stepIndex: number): void {
-  saveProfileSetupDraft({ stepIndex });
+const DRAFT_ID = 'profileSetup';
+
+function getDraftStepIndex(): number {
+  return Math.max(
+    SETUP_STEPS.findIndex(({ key }) => key === getDraft(DRAFT_ID)?.step),
+    0,
+  );
 }
 
 export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>): ReactElement {
-  const { t } = useTranslation(['profile', 'common']);
+  const { t } = useTranslation(['profile', 'common', 'tags']);
   const me = useMe();
   const signOut = useSignOut();
   const offerWeeklyEmail = useWeeklyEmailOffer();
   const actionMenu = useActionMenu();
-  const [defaultValues] = useState(
-    () => useProfileSetupDraftStore.getState().values ?? buildFormValues(me),
-  );
-  const form = useForm({ mode: 'onTouched', defaultValues });
-  const stepIndex = useProfileSetupDraftStore((state) => state.stepIndex);
+  const scrollToError = useErrorScroll();
+  const [stepIndex, setStepIndex] = useState(getDraftStepIndex);
   const step = SETUP_STEPS[stepIndex] ?? SETUP_STEPS[0];
+  const form = useDraftForm(DRAFT_ID, buildFormValues(me), { step: step.key });
   const isLastStep = stepIndex === SETUP_STEPS.length - 1;
-  const showPreviousStep = stepIndex > 0 ? () => showStep(stepIndex - 1) : undefined;
+  const showPreviousStep = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
   const isFocused = useIsFocused();
   useAndroidBack(isFocused ? showPreviousStep : undefined);
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ values }) => saveProfileSetupDraft({ values }),
-      }),
-    [form],
-  );
-
   const submission = useSubmit(form, useUpdateProfile(), {
     buildInput: buildProfileUpdate,
-    onSuccess: () => {
-      deleteProfileSetupDraft();
-      offerWeeklyEmail();
-    },
+    onSuccess: () => offerWeeklyEmail(),
     onError: (error) => {
       const invalidStepIndex = findStepIndex(Object.keys(error.fieldErrors));
-      if (invalidStepIndex >= 0) showStep(invalidStepIndex);
+      if (invalidStepIndex >= 0) setStepIndex(invalidStepIndex);
     },
   });
 
   async function showNextStep(): Promise<void> {
-    if (await form.trigger(step.fieldNames, { shouldFocus: true })) showStep(stepIndex + 1);
+    if (await form.trigger(step.fieldNames)) setStepIndex(stepIndex + 1);
+    else scrollToError();
+  }
+
+  /** The form validates only the visible step, and a later one can hold a half-typed tag. */
+  function finishSetup(): void {
+    const { methods = '', instruments = '' } = form.getValues('pendingText');
+    if (step.key === 'expertise' || `${methods}${instruments}`.trim() === '') {
+      return submission.submit();
+    }
+    const name = methods.trim() === '' ? 'instruments' : 'methods';
+    form.setError(name, { message: t('tags:notChosen') });
+    setStepIndex(findStepIndex([name]));
   }
 
   function showAccountMenu(): void {
@@ -93,7 +93,7 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
       {stepIndex >= REQUIRED_STEP_COUNT - 1 && (
         <SubmitButton
           grow
-          submission={submission}
+          submission={{ ...submission, submit: finishSetup }}
           label={t(isLastStep ? 'setup.finish' : 'setup.finishNow')}
           variant={isLastStep ? 'primary' : 'secondary'}
         />

@@ -1,8 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { seedProposal } from '@/api/proposals';
-import { saveFormDraft } from '@/stores/formDrafts';
-import { useProposalDraftsStore } from '@/stores/proposalDrafts';
+import { invalidateResources } from '@/api/resources';
+import { getDraft, saveDraft } from '@/stores/drafts';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createProposal } from '@/test/fixtures/proposals';
 import { createTask } from '@/test/fixtures/tasks';
@@ -14,11 +13,8 @@ import { ProposalFormScreen } from './ProposalFormScreen';
 const task = createTask();
 const proposal = createProposal();
 const { approach, terms, estimatedDate } = proposal;
-const draft = {
-  taskTitle: task.title,
-  values: { approach, terms, estimatedDate },
-  idempotencyKey: 'draft-key',
-};
+const draftId = `newProposal:${task.id}`;
+const draft = { title: task.title, values: { approach, terms, estimatedDate } };
 
 function createApi() {
   return new FakeApi().on('get', '/tasks/{id}', task).on('get', '/proposals/{id}', proposal);
@@ -28,7 +24,7 @@ function renderDraft(api) {
   return renderScreen(ProposalFormScreen, {
     params: { taskId: task.id },
     api,
-    beforeRender: () => saveFormDraft(useProposalDraftsStore, task.id, draft),
+    beforeRender: () => saveDraft(draftId, draft),
   });
 }
 
@@ -48,7 +44,7 @@ test('ProposalFormScreen stores typed text as a draft', async () => {
 
   await fireEvent.changeText(await screen.findByLabelText('Your approach'), 'First thoughts');
 
-  expect(useProposalDraftsStore.getState().drafts[task.id].values.approach).toBe('First thoughts');
+  expect(getDraft(draftId)?.values.approach).toBe('First thoughts');
 });
 
 test('ProposalFormScreen deletes the draft and opens the task once the proposal is sent', async () => {
@@ -59,7 +55,7 @@ test('ProposalFormScreen deletes the draft and opens the task once the proposal 
   await pressButton('Send proposal');
 
   await waitFor(() => expect(getCurrentRoute()).toMatchObject({ name: 'Task' }));
-  expect(useProposalDraftsStore.getState().drafts).toEqual({});
+  expect(getDraft(draftId)).toBeUndefined();
 });
 
 test('ProposalFormScreen keeps the text when the task has just closed', async () => {
@@ -106,11 +102,46 @@ test('ProposalFormScreen leaves the tabs in place when the response arrives afte
 
 test('ProposalFormScreen updates an untouched field when the edited proposal changes elsewhere', async () => {
   const params = { taskId: task.id, proposalId: proposal.id };
-  await renderScreen(ProposalFormScreen, { params, api: createApi() });
+  const api = createApi();
+  await renderScreen(ProposalFormScreen, { params, api });
   await fireEvent.changeText(await screen.findByLabelText('Your approach'), 'Typed here');
 
-  await act(() => seedProposal({ ...proposal, terms: 'Changed elsewhere' }));
+  api.on('get', '/proposals/{id}', { ...proposal, terms: 'Changed elsewhere' });
+  await act(() => invalidateResources(['proposal']));
 
   expect(await screen.findByDisplayValue('Changed elsewhere')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Typed here')).toBeOnTheScreen();
+});
+
+test('ProposalFormScreen sends only the changed field of an edited proposal', async () => {
+  const api = createApi().on('patch', '/proposals/{id}', proposal);
+  await renderScreen(ProposalFormScreen, {
+    params: { taskId: task.id, proposalId: proposal.id },
+    api,
+  });
+  await fireEvent.changeText(await screen.findByDisplayValue(terms), 'Co-authorship');
+
+  await pressButton('Save changes');
+
+  await waitFor(() =>
+    expect(api.getRequests('patch', '/proposals/{id}')[0]?.body).toEqual({
+      terms: 'Co-authorship',
+    }),
+  );
+});
+
+test('ProposalFormScreen retries with a new key when the unconfirmed proposal has been declined', async () => {
+  const api = createApi().on('post', '/tasks/{id}/proposals', new Error('Connection reset'));
+  await renderDraft(api);
+  await pressButton('Send proposal');
+  api.on('get', '/me/idempotency-key', { isUsed: true, createdId: proposal.id, lifetimeDays: 7 });
+  api.on('get', '/proposals/{id}', { ...proposal, status: 'declined' });
+
+  await pressButton('Retry');
+
+  await waitFor(() => expect(api.getRequests('post', '/tasks/{id}/proposals')).toHaveLength(2));
+  const [firstKey, secondKey] = api
+    .getRequests('post', '/tasks/{id}/proposals')
+    .map(({ headers }) => headers.get('Idempotency-Key'));
+  expect(secondKey).not.toBe(firstKey);
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProposal } from '@/api/proposals';
@@ -7,7 +7,8 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { EditProposalForm } from '@/components/proposals/EditProposalForm';
 import { NewProposalForm } from '@/components/proposals/NewProposalForm';
-import { useProposalDraftsStore } from '@/stores/proposalDrafts';
+import { NEW_PROPOSAL_DRAFT_PREFIX } from '@/components/proposals/proposalDraft';
+import { getDraft } from '@/stores/drafts';
 
 function EditProposalScreen({ proposalId }: { proposalId: string }): ReactElement {
   const { t } = useTranslation('proposals');
@@ -27,7 +28,7 @@ function NewProposalScreen({
 }): ReactElement {
   const taskQuery = useTask(taskId);
   const prefillQuery = useProposal(prefillProposalId);
-  const draftTitle = useProposalDraftsStore(({ drafts }) => drafts[taskId]?.taskTitle);
+  const [draftTitle] = useState(() => getDraft(NEW_PROPOSAL_DRAFT_PREFIX + taskId)?.title);
   const isPrefillLoading =
     prefillProposalId !== undefined && !prefillQuery.data && !prefillQuery.error;
   // A draft opens without its task, so that its text stays reachable offline or once the task is gone.
@@ -39,7 +40,7 @@ function NewProposalScreen({
         <NewProposalForm
           taskId={taskId}
           taskTitle={title}
-          taskDueDate={taskQuery.data?.dueDate}
+          task={taskQuery.data}
           prefill={prefillQuery.data}
         />
       )}

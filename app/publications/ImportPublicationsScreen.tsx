@@ -1,30 +1,28 @@
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 
 import type { ImportPreview } from '@/api/publications';
 import type { ScreenProps } from '@/app/navigation/types';
-import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
+import { useDraftForm } from '@/components/forms/useDraftForm';
 import { ImportPreviewList } from '@/components/publications/ImportPreviewList';
 import { ImportSourceForm } from '@/components/publications/ImportSourceForm';
 
 export function ImportPublicationsScreen({
   navigation,
 }: ScreenProps<'ImportPublications'>): ReactElement {
-  const pasteForm = useForm({ defaultValues: { text: '' } });
-  const [preview, setPreview] = useState<ImportPreview>();
-  useDiscardGuard(pasteForm);
+  const pasteForm = useDraftForm('publicationImport', { text: '' });
+  const [parsed, setParsed] = useState<{ preview: ImportPreview; isPasted: boolean }>();
 
   function finishImport(): void {
-    pasteForm.reset();
+    if (parsed?.isPasted) pasteForm.discardDraft();
     // A long save can end after the user has left the screen.
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  if (!preview) return <ImportSourceForm pasteForm={pasteForm} onParsed={setPreview} />;
+  if (!parsed) return <ImportSourceForm pasteForm={pasteForm} onParsed={setParsed} />;
   return (
     <ImportPreviewList
-      preview={preview}
-      onBack={() => setPreview(undefined)}
+      preview={parsed.preview}
+      onBack={() => setParsed(undefined)}
       onSaved={finishImport}
     />
   );

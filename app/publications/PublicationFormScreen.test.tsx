@@ -32,7 +32,7 @@ test('PublicationFormScreen asks for a year before it creates a publication', as
   expect(api.getRequests('post', '/me/publications')).toEqual([]);
 });
 
-test('PublicationFormScreen sends an edited year as a number', async () => {
+test('PublicationFormScreen sends only the edited year, which keeps a venue that was changed elsewhere', async () => {
   const api = new FakeApi().on('patch', '/me/publications/{id}', publication);
   await renderEditor(api);
   await fireEvent.changeText(await screen.findByLabelText('Year'), '2021');
@@ -40,9 +40,7 @@ test('PublicationFormScreen sends an edited year as a number', async () => {
   await pressButton('Save');
 
   await waitFor(() =>
-    expect(api.getRequests('patch', '/me/publications/{id}')).toMatchObject([
-      { body: { title: 'Tides', year: 2021 } },
-    ]),
+    expect(api.getRequests('patch', '/me/publications/{id}')[0]?.body).toEqual({ year: 2021 }),
   );
 });
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api';
@@ -13,12 +12,12 @@ import {
 } from '@/api/publications';
 import type { ScreenProps } from '@/app/navigation/types';
 import { QueryScreen } from '@/components/common/QueryScreen';
-import { StackFormScreen } from '@/components/common/StackScreen';
+import { DraftFormScreen } from '@/components/forms/DraftFormScreen';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { pickChanges } from '@/components/forms/formValues';
 import { FormYearField } from '@/components/forms/FormYearField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
-import { useFormRecovery } from '@/components/forms/useFormRecovery';
+import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { useDialog } from '@/ui/Dialog';
 import { IconButton } from '@/ui/IconButton';
@@ -71,19 +70,14 @@ function DeleteButton({
 function PublicationForm({ publication }: { publication?: Publication }): ReactElement {
   const { t } = useTranslation(['publications', 'common']);
   const navigation = useNavigation();
-  const form = useForm({
-    mode: 'onTouched',
-    defaultValues: {
-      title: publication?.title ?? '',
-      venue: publication?.venue ?? '',
-      year: String(publication?.year ?? ''),
-      doi: publication?.doi ?? '',
-      url: publication?.url ?? '',
-    },
+  const form = useDraftForm(`publication:${publication?.id ?? 'new'}`, {
+    title: publication?.title ?? '',
+    venue: publication?.venue ?? '',
+    year: String(publication?.year ?? ''),
+    doi: publication?.doi ?? '',
+    url: publication?.url ?? '',
   });
   const { control } = form;
-  useDiscardGuard(form);
-  useFormRecovery(form, `publication:${publication?.id ?? 'new'}`);
 
   function closeScreen(): void {
     // `goBack` removes the top route, which can be another screen when the response arrives.
@@ -91,15 +85,16 @@ function PublicationForm({ publication }: { publication?: Publication }): ReactE
   }
 
   function closeWithoutSaving(): void {
-    form.reset();
+    form.discardDraft();
     closeScreen();
   }
 
   const submission = useSubmit(form, useSavePublication(publication?.id), {
-    buildInput: (values) => ({
+    buildInput: (values, savedValues) => ({
       values: buildRequestBody(values),
-      changes: buildRequestBody(values),
+      changes: pickChanges(buildRequestBody(savedValues), buildRequestBody(values)),
     }),
+    create: publication ? undefined : { sentMessage: t('form.wentThrough') },
     onSuccess: () => {
       showToast(t('form.saved'));
       closeScreen();
@@ -107,7 +102,8 @@ function PublicationForm({ publication }: { publication?: Publication }): ReactE
   });
 
   return (
-    <StackFormScreen
+    <DraftFormScreen
+      form={form}
       title={t(publication ? 'form.editTitle' : 'add')}
       actions={
         publication && <DeleteButton publication={publication} onDeleted={closeWithoutSaving} />
@@ -152,7 +148,7 @@ function PublicationForm({ publication }: { publication?: Publication }): ReactE
         hint={t('form.urlHint')}
         {...LINK_INPUT_PROPS}
       />
-    </StackFormScreen>
+    </DraftFormScreen>
   );
 }
 

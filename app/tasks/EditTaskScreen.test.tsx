@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { updateCachedTask, type Task } from '@/api/tasks';
+import { getDraft, saveDraft } from '@/stores/drafts';
 import { FakeApi } from '@/test/FakeApi';
 import { createOwnedTask } from '@/test/fixtures/tasks';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 
 import { EditTaskScreen } from './EditTaskScreen';
@@ -21,9 +23,7 @@ test('EditTaskScreen saves and goes back when past dates are unchanged', async (
   await fireEvent.press(screen.getByRole('button', { name: 'Save changes' }));
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Tabs'));
-  expect(api.getRequests('patch', '/tasks/{id}')).toMatchObject([
-    { body: { title: 'A better title', dueDate: '2020-02-01' } },
-  ]);
+  expect(api.getRequests('patch', '/tasks/{id}')[0]?.body).toEqual({ title: 'A better title' });
 });
 
 test('EditTaskScreen keeps typed text when the task changes elsewhere', async () => {
@@ -37,7 +37,7 @@ test('EditTaskScreen keeps typed text when the task changes elsewhere', async ()
   expect(screen.getByDisplayValue('A better title')).toBeOnTheScreen();
 });
 
-test('EditTaskScreen asks before discarding an edit, also after the task was refetched', async () => {
+test('EditTaskScreen keeps an edit as a draft, and says so, when the user goes back', async () => {
   const task = createOwnedTask();
   await renderEditTask(task);
   await fireEvent.changeText(await screen.findByLabelText('Title'), 'A better title');
@@ -45,7 +45,23 @@ test('EditTaskScreen asks before discarding an edit, also after the task was ref
 
   await fireEvent.press(screen.getByRole('button', { name: 'Back' }));
 
-  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Not saved yet/)).toBeOnTheScreen();
+  expect(getDraft(`task:${task.id}`)?.values).toEqual({ title: 'A better title' });
+});
+
+test('EditTaskScreen shows the saved task again when a restored draft is discarded', async () => {
+  const task = createOwnedTask();
+  await renderScreen(EditTaskScreen, {
+    params: { taskId: task.id },
+    api: new FakeApi().on('get', '/tasks/{id}', task),
+    beforeRender: () => saveDraft(`task:${task.id}`, { values: { title: 'A better title' } }),
+  });
+  await screen.findByDisplayValue('A better title');
+
+  await pressButton('Discard draft');
+  await pressButton('Discard');
+
+  expect(await screen.findByDisplayValue(task.title)).toBeOnTheScreen();
 });
 
 test('EditTaskScreen shows no form when the task is closed', async () => {

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useTask, useUpdateTask, type Task } from '@/api/tasks';
+import { fetchTask, useTask, useUpdateTask, type Task } from '@/api/tasks';
 import type { ScreenProps } from '@/app/navigation/types';
 import { QueryScreen } from '@/components/common/QueryScreen';
-import { StackFormScreen } from '@/components/common/StackScreen';
 import { UnavailableScreen } from '@/components/common/UnavailableScreen';
+import { DraftFormScreen } from '@/components/forms/DraftFormScreen';
+import { pickChanges } from '@/components/forms/formValues';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
-import { useFormRecovery } from '@/components/forms/useFormRecovery';
+import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { BasicsFields } from '@/components/tasks/form/BasicsFields';
 import { DateFields } from '@/components/tasks/form/DateFields';
@@ -30,17 +29,11 @@ function EditTaskForm({ task }: { task: Task }): ReactElement {
   const [wasEditable] = useState(task.allowedActions.includes('edit'));
   // The dates come first when they are the likely reason for the edit.
   const [wasOverdue] = useState(task.dueDate < getToday());
-  // Untouched fields follow the task, which can be an outdated cached copy at first.
-  const form = useForm({
-    mode: 'onTouched',
-    values: getTaskValues(task),
-    resetOptions: { keepDirtyValues: true },
-  });
+  const form = useDraftForm(`task:${task.id}`, getTaskValues(task));
   const { control } = form;
-  useDiscardGuard(form);
-  useFormRecovery(form, `task:${task.id}`);
   const submission = useSubmit(form, useUpdateTask(task.id), {
-    buildInput: buildTaskRequest,
+    buildInput: (values, saved) => pickChanges(buildTaskRequest(saved), buildTaskRequest(values)),
+    fetchSavedValues: async () => getTaskValues(await fetchTask(task.id)),
     onSuccess: () => {
       if (navigation.isFocused()) navigation.goBack();
       showToast(t('edit.saved'));
@@ -54,7 +47,8 @@ function EditTaskForm({ task }: { task: Task }): ReactElement {
   }
   const dateFields = <DateFields control={control} saved={task} />;
   return (
-    <StackFormScreen
+    <DraftFormScreen
+      form={form}
       title={t('edit.title')}
       footer={<SubmitButton submission={submission} label={t('edit.save')} />}
     >
@@ -66,7 +60,7 @@ function EditTaskForm({ task }: { task: Task }): ReactElement {
       <DeliverablesFields control={control} />
       {!wasOverdue && dateFields}
       <LocationFields control={control} />
-    </StackFormScreen>
+    </DraftFormScreen>
   );
 }
 

@@ -1,12 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getTaskValues } from '@/components/tasks/form/taskFormValues';
 import {
-  saveTaskDraft,
-  useTaskDraftStore,
-  type TaskDraft,
+  buildTaskRequest,
+  getTaskValues,
   type TaskFormValues,
-} from '@/stores/taskDraft';
+} from '@/components/tasks/form/taskFormValues';
+import { getDraft, saveDraft } from '@/stores/drafts';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createOwnedTask } from '@/test/fixtures/tasks';
 import { pressButton } from '@/test/pressButton';
@@ -19,19 +18,15 @@ import { TaskWizardScreen } from './TaskWizardScreen';
 const TASK = createOwnedTask();
 
 function renderDraft(
-  step: TaskDraft['step'],
+  step: string,
   overrides: Partial<TaskFormValues> = {},
   api = new FakeApi(),
 ): ReturnType<typeof renderScreen> {
   const values = { ...getTaskValues(TASK), ...overrides };
   return renderScreen(TaskWizardScreen, {
     api,
-    beforeRender: () => saveTaskDraft({ values, step, idempotencyKey: 'draft-key' }),
+    beforeRender: () => saveDraft('newTask', { values, step }),
   });
-}
-
-function getDraft(): TaskDraft | null {
-  return useTaskDraftStore.getState().draft;
 }
 
 test('TaskWizardScreen stays on step 1 with errors when it is empty', async () => {
@@ -41,17 +36,17 @@ test('TaskWizardScreen stays on step 1 with errors when it is empty', async () =
 
   expect(await screen.findByText('Use at least 5 characters')).toBeOnTheScreen();
   expect(screen.getByText('Choose a task type')).toBeOnTheScreen();
-  expect(getDraft()).toBeNull();
+  expect(getDraft('newTask')).toBeUndefined();
 });
 
 test('TaskWizardScreen stores the typed text and the step in the draft', async () => {
   await renderDraft('basics');
 
   await fireEvent.changeText(screen.getByLabelText('Title'), 'A better title');
-  expect(getDraft()?.values.title).toBe('A better title');
+  expect(getDraft('newTask')?.values.title).toBe('A better title');
   await pressButton('Next');
 
-  expect(getDraft()).toMatchObject({ step: 'objective', idempotencyKey: 'draft-key' });
+  expect(getDraft('newTask')).toMatchObject({ step: 'objective' });
 });
 
 test('TaskWizardScreen shows the hint of the chosen task type', async () => {
@@ -91,14 +86,15 @@ test('TaskWizardScreen returns to the review after a step is edited from it', as
 test('TaskWizardScreen publishes with the draft’s key, clears the draft and opens the task', async () => {
   const api = new FakeApi().on('post', '/tasks', TASK);
   const { getCurrentRoute } = await renderDraft('review', {}, api);
+  const draftKey = getDraft('newTask')?.idempotencyKey;
 
   await pressButton('Publish');
 
   await waitFor(() => expect(getCurrentRoute()).toMatchObject({ params: { taskId: TASK.id } }));
   const [request] = api.getRequests('post', '/tasks');
-  expect(request?.body).toEqual(getTaskValues(TASK));
-  expect(request?.headers.get('Idempotency-Key')).toContain('draft-key');
-  expect(getDraft()).toBeNull();
+  expect(request?.body).toEqual(buildTaskRequest(getTaskValues(TASK)));
+  expect(request?.headers.get('Idempotency-Key')).toBe(draftKey);
+  expect(getDraft('newTask')).toBeUndefined();
 });
 
 test('TaskWizardScreen keeps the draft and offers Retry when the request fails', async () => {
@@ -107,7 +103,7 @@ test('TaskWizardScreen keeps the draft and offers Retry when the request fails',
   await pressButton('Publish');
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-  expect(getDraft()?.values.title).toBe(TASK.title);
+  expect(getDraft('newTask')?.values.title).toBe(TASK.title);
 });
 
 test('TaskWizardScreen sends nothing when offline', async () => {
@@ -136,16 +132,69 @@ test('TaskWizardScreen erases the draft when the user discards it', async () => 
   await pressButton('Close');
   await pressButton('Discard draft');
 
-  await waitFor(() => expect(getDraft()).toBeNull());
+  await waitFor(() => expect(getDraft('newTask')).toBeUndefined());
 });
 
 test('TaskWizardScreen copies a closed task without its dates', async () => {
   const api = new FakeApi().on('get', '/tasks/{id}', TASK);
   await renderScreen(TaskWizardScreen, { params: { repostTaskId: TASK.id }, api });
 
-  await screen.findByDisplayValue(TASK.title);
+  await fireEvent.changeText(await screen.findByDisplayValue(TASK.title), 'A second run');
 
-  expect(getDraft()?.values).toEqual({ ...getTaskValues(TASK), startDate: '', dueDate: '' });
+  expect(getDraft('newTask')?.values).toMatchObject({
+    title: 'A second run',
+    objective: TASK.objective,
+  });
+  expect(getDraft('newTask')?.values).not.toHaveProperty('dueDate');
+});
+
+test.each([
+  ['Keep draft', 'Half a task'],
+  ['Replace draft', TASK.title],
+])(
+  'TaskWizardScreen asks before a copy replaces the draft, and obeys "%s"',
+  async (label, expectedTitle) => {
+    await renderScreen(TaskWizardScreen, {
+      params: { repostTaskId: TASK.id },
+      api: new FakeApi().on('get', '/tasks/{id}', TASK),
+      beforeRender: () => saveDraft('newTask', { values: { title: 'Half a task' } }),
+    });
+
+    await pressButton(label);
+
+    expect(await screen.findByDisplayValue(expectedTitle)).toBeOnTheScreen();
+    expect(getDraft('newTask')?.values.title).toBe(expectedTitle);
+  },
+);
+
+test('TaskWizardScreen stops at a tag that is typed and not chosen', async () => {
+  await renderDraft('expertise');
+  await pressButton('Add to Instruments');
+  await fireEvent.changeText(screen.getByLabelText('Search Instruments'), 'Raman');
+
+  await pressButton('Next');
+
+  expect(await screen.findByText(/^Choose a suggestion/)).toBeOnTheScreen();
+});
+
+test('TaskWizardScreen stops at a country that is typed and not chosen', async () => {
+  await renderDraft('timeline', { country: null });
+  await fireEvent.changeText(screen.getByLabelText('Search countries'), 'Swe');
+
+  await pressButton('Review');
+
+  expect(await screen.findByText(/^Choose a country/)).toBeOnTheScreen();
+});
+
+test('TaskWizardScreen continues once the typed country is chosen', async () => {
+  await renderDraft('timeline', { country: null });
+  await fireEvent.changeText(screen.getByLabelText('Search countries'), 'Swe');
+  await pressButton('Review');
+
+  await pressButton('Sweden');
+  await pressButton('Review');
+
+  expect(await screen.findByRole('button', { name: 'Publish' })).toBeOnTheScreen();
 });
 
 test('TaskWizardScreen leaves the tabs in place when the response arrives after it was closed', async () => {
@@ -159,6 +208,6 @@ test('TaskWizardScreen leaves the tabs in place when the response arrives after 
 
   await act(() => response.resolve(TASK));
 
-  await waitFor(() => expect(getDraft()).toBeNull());
+  await waitFor(() => expect(getDraft('newTask')).toBeUndefined());
   expect(getCurrentRoute()?.name).toBe('Tabs');
 });

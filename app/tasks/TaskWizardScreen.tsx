@@ -27,7 +27,7 @@ export function TaskWizardScreen({ route, navigation }: ScreenProps<'TaskWizard'
     <QueryScreen modal query={repostQuery}>
       {(task) => (
         <TaskWizard
-          initialValues={{ ...getTaskValues(task), startDate: '', dueDate: '' }}
+          prefill={{ ...getTaskValues(task), startDate: '', dueDate: '' }}
           onPublished={handlePublished}
         />
       )}

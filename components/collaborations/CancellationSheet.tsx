@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCancelCollaboration, type Collaboration } from '@/api/collaborations';
 import { limits } from '@/api/generated/limits';
+import { DraftNotices } from '@/components/forms/DraftNotices';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { useFormRecovery } from '@/components/forms/useFormRecovery';
+import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/Layout';
@@ -16,19 +16,16 @@ import { showToast } from '@/ui/Toast';
 
 interface CancellationSheetProps {
   collaboration: Collaboration;
-  isOpen: boolean;
   onClose(): void;
 }
 
 export function CancellationSheet({
   collaboration: { id, partner },
-  isOpen,
   onClose,
 }: CancellationSheetProps): ReactElement {
   const { t } = useTranslation('collaborations');
   const name = partner.displayName;
-  const form = useForm({ mode: 'onTouched', defaultValues: { reason: '' } });
-  useFormRecovery(form, `cancellation:${id}`);
+  const form = useDraftForm(`cancellation:${id}`, { reason: '' });
   const submission = useSubmit(form, useCancelCollaboration(), {
     buildInput: ({ reason }) => ({ id, reason }),
     onSuccess: () => {
@@ -38,8 +35,9 @@ export function CancellationSheet({
   });
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('cancellation.title')}>
+    <Sheet isOpen onClose={onClose} title={t('cancellation.title')}>
       <Text>{t('cancellation.message', { name })}</Text>
+      <DraftNotices form={form} />
       <FormTextField
         control={form.control}
         name="reason"

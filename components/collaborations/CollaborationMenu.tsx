@@ -55,11 +55,9 @@ export function CollaborationMenu({
         accessibilityLabel={t('detail.more')}
         onPress={() => menu.show({ actions })}
       />
-      <CancellationSheet
-        collaboration={collaboration}
-        isOpen={isCancelling}
-        onClose={() => setIsCancelling(false)}
-      />
+      {isCancelling && (
+        <CancellationSheet collaboration={collaboration} onClose={() => setIsCancelling(false)} />
+      )}
     </>
   );
 }

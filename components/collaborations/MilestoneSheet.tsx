@@ -1,54 +1,49 @@
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveMilestone, type Milestone } from '@/api/collaborations';
 import { limits } from '@/api/generated/limits';
+import { DraftNotices } from '@/components/forms/DraftNotices';
 import { FormDateField } from '@/components/forms/FormDateField';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { pickChanges } from '@/components/forms/formValues';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { useFormRecovery } from '@/components/forms/useFormRecovery';
+import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { Sheet } from '@/ui/Sheet';
 
 type MilestoneValues = Pick<Milestone, 'title' | 'dueDate'>;
 
-const EMPTY_VALUES: MilestoneValues = { title: '', dueDate: null };
-
 interface MilestoneSheetProps {
   collaborationId: string;
   /** The milestone to edit. Without it, the sheet adds one. */
   milestone?: Milestone;
-  isOpen: boolean;
   onClose(): void;
 }
 
-/** The form state is held outside the sheet, so that dismissing it keeps what was typed. */
 export function MilestoneSheet({
   collaborationId,
   milestone,
-  isOpen,
   onClose,
 }: MilestoneSheetProps): ReactElement {
   const { t } = useTranslation(['collaborations', 'common']);
-  const form = useForm<MilestoneValues>({
-    values: milestone ? { title: milestone.title, dueDate: milestone.dueDate } : EMPTY_VALUES,
+  const form = useDraftForm<MilestoneValues>(`milestone:${milestone?.id ?? collaborationId}`, {
+    title: milestone?.title ?? '',
+    dueDate: milestone?.dueDate ?? null,
   });
-  useFormRecovery(form, `milestone:${milestone?.id ?? collaborationId}`);
   const submission = useSubmit(form, useSaveMilestone(collaborationId, milestone?.id), {
-    buildInput: (values) => ({ values, changes: values }),
-    onSuccess: () => {
-      if (!milestone) form.reset(EMPTY_VALUES);
-      onClose();
-    },
+    buildInput: (values, savedValues) => ({ values, changes: pickChanges(savedValues, values) }),
+    create: milestone ? undefined : { sentMessage: t('milestones.wentThrough') },
+    onSuccess: () => onClose(),
   });
 
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen
       onClose={onClose}
       title={milestone ? t('milestones.editTitle') : t('milestones.newTitle')}
     >
+      <DraftNotices form={form} />
       <FormTextField
         control={form.control}
         name="title"

@@ -26,8 +26,7 @@ export function MilestonesSection({
 }: MilestonesSectionProps): ReactElement | null {
   const { t } = useTranslation(['collaborations', 'common']);
   const [isEditing, setIsEditing] = useState(false);
-  const [openSheet, setOpenSheet] = useState<'add' | 'edit' | null>(null);
-  const [editedMilestone, setEditedMilestone] = useState<Milestone>();
+  const [sheet, setSheet] = useState<{ milestone?: Milestone }>();
 
   const canEdit = collaboration.allowedActions.includes('edit_milestones');
   const total = milestones.length;
@@ -40,7 +39,6 @@ export function MilestonesSection({
     accessibilityLabel: isEditing ? undefined : t('milestones.editAll'),
     onPress: () => setIsEditing(!isEditing),
   };
-  const sheetProps = { collaborationId: collaboration.id, onClose: () => setOpenSheet(null) };
 
   return (
     <Section
@@ -60,16 +58,13 @@ export function MilestonesSection({
             mode={canEdit ? editableMode : 'readOnly'}
             onChange={(isDone) => setDone(milestone, isDone)}
             onDelete={() => deleteMilestone(milestone)}
-            onEdit={() => {
-              setEditedMilestone(milestone);
-              setOpenSheet('edit');
-            }}
+            onEdit={() => setSheet({ milestone })}
           />
         ))}
         {canEdit && total < limits.Collaboration.milestones.maxItems && (
           <PressableScale
             accessibilityLabel={t('milestones.add')}
-            onPress={() => setOpenSheet('add')}
+            onPress={() => setSheet({})}
             style={styles.addButton}
           >
             <Icon name="add" size={23} />
@@ -77,13 +72,12 @@ export function MilestonesSection({
           </PressableScale>
         )}
       </Card>
-      <MilestoneSheet {...sheetProps} isOpen={openSheet === 'add'} />
-      {editedMilestone && (
+      {sheet && (
         <MilestoneSheet
-          {...sheetProps}
-          key={editedMilestone.id}
-          milestone={editedMilestone}
-          isOpen={openSheet === 'edit'}
+          collaborationId={collaboration.id}
+          // A milestone that is deleted meanwhile keeps its sheet, so that the text stays visible.
+          milestone={milestones.find(({ id }) => id === sheet.milestone?.id) ?? sheet.milestone}
+          onClose={() => setSheet(undefined)}
         />
       )}
     </Section>

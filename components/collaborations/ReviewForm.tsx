@@ -4,11 +4,10 @@ import { Trans, useTranslation } from 'react-i18next';
 import type { Collaboration } from '@/api/collaborations';
 import { limits } from '@/api/generated/limits';
 import { StackFormScreen } from '@/components/common/StackScreen';
+import { AttemptNotice, DiscardDraftButton } from '@/components/forms/DraftNotices';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Avatar } from '@/ui/Avatar';
-import { Button } from '@/ui/Button';
-import { useDialog } from '@/ui/Dialog';
 import { IconLine } from '@/ui/IconLine';
 import { Column, Row } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
@@ -51,38 +50,17 @@ function ReleaseNotice({ collaboration }: { collaboration: Collaboration }): Rea
 }
 
 export function ReviewForm({ collaboration }: { collaboration: Collaboration }): ReactElement {
-  const { t } = useTranslation(['collaborations', 'common']);
-  const dialog = useDialog();
+  const { t } = useTranslation('collaborations');
   const { partner, viewerReview, partnerReviewStatus } = collaboration;
-  const { form, submission, hasDraft, discardDraft } = useReviewForm(collaboration);
+  const { form, submission } = useReviewForm(collaboration);
   const notice = <ReleaseNotice collaboration={collaboration} />;
   // A warning goes above the comment, because on a small screen the footer covers what is below it.
   const isNoticeWarning = partnerReviewStatus !== 'none' || !canWriteReview(collaboration);
 
-  function confirmDiscard(): void {
-    void dialog.confirm({
-      title: t('common:discard.title'),
-      message: t('common:discard.message'),
-      confirmLabel: t('common:discard.confirm'),
-      cancelLabel: t('common:discard.cancel'),
-      destructive: true,
-      onConfirm: discardDraft,
-    });
-  }
-
   return (
     <StackFormScreen
       modal
-      actions={
-        hasDraft && (
-          <Button
-            label={t('reviewForm.discardDraft')}
-            variant="text"
-            size="small"
-            onPress={confirmDiscard}
-          />
-        )
-      }
+      actions={form.hasDraft && <DiscardDraftButton onDiscard={form.discardDraft} />}
       footer={
         canWriteReview(collaboration) && (
           <SubmitButton
@@ -92,6 +70,7 @@ export function ReviewForm({ collaboration }: { collaboration: Collaboration }):
         )
       }
     >
+      <AttemptNotice draftId={form.draftId} />
       <Column align="center">
         <Avatar id={partner.id} name={partner.displayName} size={72} />
         <Text variant="title" align="center">
@@ -113,7 +92,7 @@ export function ReviewForm({ collaboration }: { collaboration: Collaboration }):
           alwaysShowsCounter
         />
         {!isNoticeWarning && notice}
-        {hasDraft && (
+        {form.hasDraft && (
           <Row justify="center">
             <IconLine icon="draft">{t('reviewForm.draftSaved')}</IconLine>
           </Row>

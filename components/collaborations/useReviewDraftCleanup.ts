@@ -1,17 +1,26 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Collaboration } from '@/api/collaborations';
-import { deleteFormDraft } from '@/stores/formDrafts';
-import { useReviewDraftsStore } from '@/stores/reviewDrafts';
+import { useLostCreateLookup } from '@/components/forms/useLostCreateLookup';
+import { deleteDraft, useDraftStore, type DraftId } from '@/stores/drafts';
+
+export function getReviewDraftId(collaborationId: string): DraftId {
+  return `review:${collaborationId}`;
+}
 
 /**
- * Deletes the review draft once the user's review is released or the partner is deleted. No form
- * opens it again, and until `reviewDeadline` it would count as unsent work at sign-out.
+ * Deletes the review draft once it proves to be sent, the user's review is released or the partner
+ * is deleted. Until `reviewDeadline` it would count as unsent work at sign-out.
  */
 export function useReviewDraftCleanup({ id, viewerReview, partner }: Collaboration): void {
-  const hasDraft = useReviewDraftsStore(({ drafts }) => id in drafts);
+  const { t } = useTranslation('collaborations');
+  const draftId = getReviewDraftId(id);
+  useLostCreateLookup(draftId, { sentMessage: t('reviewForm.wentThrough') });
+
+  const hasDraft = useDraftStore(({ drafts }) => draftId in drafts);
   const isObsolete = hasDraft && (Boolean(viewerReview?.releasedAt) || partner.id === null);
   useEffect(() => {
-    if (isObsolete) deleteFormDraft(useReviewDraftsStore, id);
-  }, [id, isObsolete]);
+    if (isObsolete) deleteDraft(draftId);
+  }, [draftId, isObsolete]);
 }

@@ -1,23 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api';
 import type { Collaboration } from '@/api/collaborations';
 import { useSaveReview } from '@/api/reviews';
+import { pickChanges } from '@/components/forms/formValues';
+import { useDraftForm, type DraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit, type Submission } from '@/components/forms/useSubmit';
-import { deleteFormDraft, useDraftForm } from '@/stores/formDrafts';
-import { useReviewDraftsStore } from '@/stores/reviewDrafts';
 import { playHeavyHaptic } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
+
+import { getReviewDraftId } from './useReviewDraftCleanup';
 
 export type ReviewValues = Schemas['NewReview'];
 
 interface ReviewFormState {
-  form: UseFormReturn<ReviewValues>;
+  form: DraftForm<ReviewValues>;
   submission: Submission;
-  hasDraft: boolean;
-  discardDraft(): void;
 }
 
 function pickValues(source: ReviewValues | null): ReviewValues {
@@ -32,29 +31,24 @@ export function useReviewForm({
 }: Collaboration): ReviewFormState {
   const { t } = useTranslation('collaborations');
   const navigation = useNavigation();
-  const hasDraft = useReviewDraftsStore(({ drafts }) => id in drafts);
-  const { form, idempotencyKey } = useDraftForm(
-    useReviewDraftsStore,
-    id,
-    pickValues(viewerReview),
-    { expiresAt: reviewDeadline },
-  );
+  const form = useDraftForm(getReviewDraftId(id), pickValues(viewerReview), {
+    expiresAt: reviewDeadline,
+  });
+
+  function closeScreen(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
 
   const submission = useSubmit(form, useSaveReview(id, viewerReview?.id), {
-    buildInput: (values) => ({ values, changes: values }),
-    idempotencyKey,
+    buildInput: (values, savedValues) => ({ values, changes: pickChanges(savedValues, values) }),
+    // Also with a `viewerReview`, which can be the result of a request whose response was lost.
+    create: { sentMessage: t('reviewForm.wentThrough'), onRecognized: closeScreen },
     onSuccess: (review) => {
-      deleteFormDraft(useReviewDraftsStore, id);
       playHeavyHaptic();
       showToast(review.releasedAt ? t('reviewForm.released') : t('reviewForm.submitted'));
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     },
   });
 
-  function discardDraft(): void {
-    form.reset(pickValues(viewerReview));
-    deleteFormDraft(useReviewDraftsStore, id);
-  }
-
-  return { form, submission, hasDraft, discardDraft };
+  return { form, submission };
 }

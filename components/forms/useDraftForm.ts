@@ -100,7 +100,8 @@ export function useDraftForm<Values extends FieldValues>(
     const values = applyChanges(savedValues, changes, baseValues);
     if (!isSameValue(values, form.getValues())) showValues(values, KEPT_FORM_STATE);
 
-    if (draftId === null) return;
+    // An unconfirmed draft stays as it was sent, until the user has been told the outcome.
+    if (draftId === null || getDraft(draftId)?.attempt?.status === 'unconfirmed') return;
     const content = buildDraftContent(savedValues, values);
     if (Object.keys(content.values).length === 0) deleteDraft(draftId);
     else updateDraft(draftId, content);

@@ -1,26 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { useForm } from 'react-hook-form';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useRequestEmailChange } from '@/api/account';
 import { StackFormScreen } from '@/components/common/StackScreen';
+import { getDraft } from '@/stores/drafts';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 
 import { FormTextField } from './FormTextField';
 import { SubmitButton } from './SubmitButton';
-import { useDiscardGuard } from './useDiscardGuard';
+import { useDraftForm } from './useDraftForm';
 import { useSubmit } from './useSubmit';
 
 function ExampleForm() {
   const navigation = useNavigation();
-  const form = useForm({ mode: 'onTouched', defaultValues: { email: '' } });
+  const form = useDraftForm('example', { email: '' });
   const submission = useSubmit(form, useRequestEmailChange(), {
     buildInput: ({ email }) => email,
     onSuccess: () => navigation.goBack(),
   });
-  useDiscardGuard(form);
   return (
     <StackFormScreen footer={<SubmitButton submission={submission} label="Save" />}>
       <FormTextField
@@ -33,7 +32,7 @@ function ExampleForm() {
   );
 }
 
-async function renderForm(reply: Response | Error | undefined, text = 'abc') {
+async function renderForm(reply, text = 'abc') {
   const api = new FakeApi().on('post', '/me/email/code', reply);
   const { getCurrentRoute } = await renderScreen(ExampleForm, { api });
   await fireEvent.changeText(screen.getByLabelText('Email'), text);
@@ -74,44 +73,32 @@ test('useSubmit shows the error of a property that the form lacks', async () => 
   expect(await screen.findByText('Name too long')).toBeOnTheScreen();
 });
 
-test('useSubmit keeps the Idempotency-Key when the form is edited after a lost response', async () => {
-  const { api } = await renderForm(new Error('Connection reset'));
-  await pressButton('Save');
-  await screen.findByRole('button', { name: 'Retry' });
+test('useSubmit deletes the draft after a success', async () => {
+  const { getCurrentRoute } = await renderForm(undefined);
 
+  await pressButton('Save');
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Tabs'));
+  expect(getDraft('example')).toBeUndefined();
+});
+
+test('useSubmit keeps text that is typed while the request is in flight', async () => {
+  const response = Promise.withResolvers();
+  const { getCurrentRoute } = await renderForm(() => response.promise);
+  await pressButton('Save');
   await fireEvent.changeText(screen.getByLabelText('Email'), 'xyz');
-  await pressButton('Retry');
 
-  await waitFor(() => expect(api.getRequests('post', '/me/email/code')).toHaveLength(2));
-  const [firstKey, secondKey] = api
-    .getRequests('post', '/me/email/code')
-    .map(({ headers }) => headers.get('Idempotency-Key'));
-  expect(firstKey).toEqual(expect.any(String));
-  expect(secondKey).toBe(firstKey);
-});
-
-test('useDiscardGuard keeps the edits when the user declines to discard them', async () => {
-  await renderForm(undefined);
-
-  await pressButton('Back');
-  await pressButton('Keep editing');
-
-  expect(await screen.findByLabelText('Email')).toHaveDisplayValue('abc');
-});
-
-test('useDiscardGuard leaves the screen when the user discards the edits', async () => {
-  const { getCurrentRoute } = await renderForm(undefined);
-
-  await pressButton('Back');
-  await pressButton('Discard');
+  await act(async () => response.resolve(undefined));
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Tabs'));
+  expect(getDraft('example')?.values).toEqual({ email: 'xyz' });
 });
 
-test('useDiscardGuard does not ask after a successful submission', async () => {
-  const { getCurrentRoute } = await renderForm(undefined);
+test('useSubmit keeps the draft when a 401 ends the session', async () => {
+  await renderForm(createErrorResponse(401));
 
   await pressButton('Save');
 
-  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Tabs'));
+  await waitFor(() => expect(screen.queryByLabelText('Email')).toBeNull());
+  expect(getDraft('example')?.values).toEqual({ email: 'abc' });
 });

@@ -1,13 +1,13 @@
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import type { ApiError, Write } from '@/api';
 
-interface SubmitOptions<Values, Input, Data> {
-  buildInput(values: Values): Input;
-  /** A key stored with a draft, so that a retry after a restart creates nothing twice. */
-  idempotencyKey?: string;
+import type { DraftForm } from './useDraftForm';
+import { useDraftWrite, type DraftWriteOptions } from './useDraftWrite';
+import { useErrorScroll } from './useErrorScroll';
+
+interface SubmitOptions<Values, Input, Data> extends DraftWriteOptions<Values, Input> {
   onSuccess?(data: Data): void;
   /** Called after the error has been shown in the form. */
   onError?(error: ApiError): void;
@@ -29,51 +29,46 @@ function findFieldName(values: FieldValues, propertyPath: string): string | unde
 }
 
 /**
- * Submits `form` through `write`. A failure keeps the form's contents. All attempts up to a
- * success share one Idempotency-Key, so editing after a lost response creates no duplicate.
+ * Submits `form` through `write`. A success deletes the form's draft, unless it was edited
+ * meanwhile. A failure keeps the form's contents and scrolls to the first invalid field.
  */
 export function useSubmit<Values extends FieldValues, Input, Data>(
-  form: UseFormReturn<Values>,
+  form: UseFormReturn<Values> & Partial<DraftForm<Values>>,
   write: Write<Input, Data>,
-  { buildInput, idempotencyKey, onSuccess, onError }: SubmitOptions<Values, Input, Data>,
+  { onSuccess, onError, ...writeOptions }: SubmitOptions<Values, Input, Data>,
 ): Submission {
   const [failure, setFailure] = useState<Submission['failure']>();
-  const [submissionId, setSubmissionId] = useState(randomUUID);
-  // A counter instead of a new UUID, so that a draft arrives at the same keys after a restart.
-  const [keyIndex, setKeyIndex] = useState(0);
+  const scrollToError = useErrorScroll();
+  const { run, isPending } = useDraftWrite(form, write, writeOptions);
+  // The failure is out of date once its draft is discarded, or recognised as sent.
+  const [hadDraft, setHadDraft] = useState(form.hasDraft);
+  if (hadDraft !== form.hasDraft) {
+    setHadDraft(form.hasDraft);
+    if (hadDraft) setFailure(undefined);
+  }
 
   function showError(error: ApiError): void {
-    if (error.code === 'idempotency_key_reused') setKeyIndex(keyIndex + 1);
     const fieldErrors = Object.entries(error.fieldErrors);
     let message = fieldErrors.length === 0 ? error.userMessage : undefined;
-    for (const [index, [propertyPath, fieldMessage]] of fieldErrors.entries()) {
+    for (const [propertyPath, fieldMessage] of fieldErrors) {
       const name = findFieldName(form.getValues(), propertyPath) as FieldPath<Values> | undefined;
-      if (name) form.setError(name, { message: fieldMessage }, { shouldFocus: index === 0 });
+      if (name) form.setError(name, { message: fieldMessage });
       else message = fieldMessage;
     }
     setFailure(message ? { message, canRetry: error.isTransient } : undefined);
     onError?.(error);
-  }
-
-  function handleSuccess(data: Data): void {
-    setSubmissionId(randomUUID());
-    // Marks the form as clean, so that useDiscardGuard lets `onSuccess` leave the screen.
-    form.reset(form.getValues());
-    onSuccess?.(data);
+    scrollToError();
   }
 
   function submit(): void {
     setFailure(undefined);
     // A server error on a field without an input would otherwise block every later attempt.
     form.clearErrors();
-    void form.handleSubmit((values) =>
-      write.run(buildInput(values), {
-        idempotencyKey: `${idempotencyKey ?? submissionId}:${keyIndex}`,
-        onSuccess: handleSuccess,
-        onError: showError,
-      }),
+    void form.handleSubmit(
+      (values) => run(values, { onSuccess, onError: showError }),
+      scrollToError,
     )();
   }
 
-  return { submit, isPending: write.isPending, failure };
+  return { submit, isPending, failure };
 }

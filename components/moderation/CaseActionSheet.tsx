@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits';
 import { useActOnCase, type ModerationAction, type ModerationCase } from '@/api/moderation';
+import { DraftNotices } from '@/components/forms/DraftNotices';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { useFormRecovery } from '@/components/forms/useFormRecovery';
+import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/Layout';
@@ -19,7 +19,6 @@ import { ACTION_APPEARANCE } from './appearance';
 interface CaseActionSheetProps {
   moderationCase: ModerationCase;
   action: ModerationAction;
-  isOpen: boolean;
   onClose(): void;
 }
 
@@ -27,27 +26,25 @@ interface CaseActionSheetProps {
 export function CaseActionSheet({
   moderationCase,
   action,
-  isOpen,
   onClose,
 }: CaseActionSheetProps): ReactElement {
   const { t } = useTranslation(['moderation', 'common']);
   const { id, author, targetType } = moderationCase;
   const names = { name: author.displayName, target: t(`targetNouns.${targetType}`) };
   const isReasonShownToAuthor = action === 'hide' || action === 'suspend';
-  const form = useForm({ defaultValues: { reason: '' } });
-  useFormRecovery(form, `caseAction:${id}:${action}`);
+  const form = useDraftForm(`caseAction:${id}:${action}`, { reason: '' });
   const submission = useSubmit(form, useActOnCase(id, action), {
     buildInput: (values) => values,
     onSuccess: () => {
       showToast(t(`actions.${action}.entry`, names));
-      form.reset({ reason: '' });
       onClose();
     },
   });
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t(`actions.${action}.title`, names)}>
+    <Sheet isOpen onClose={onClose} title={t(`actions.${action}.title`, names)}>
       <Text>{t(`actions.${action}.message`, names)}</Text>
+      <DraftNotices form={form} />
       <FormTextField
         control={form.control}
         name="reason"

@@ -11,7 +11,7 @@ import { CaseActionSheet } from './CaseActionSheet';
 export function CaseFooter({ moderationCase }: { moderationCase: ModerationCase }): ReactElement {
   const { t } = useTranslation('moderation');
   const actionMenu = useActionMenu();
-  const [sheet, setSheet] = useState<{ action: ModerationAction; isOpen: boolean }>();
+  const [chosenAction, setChosenAction] = useState<ModerationAction>();
   const { status, author, targetType, allowedActions } = moderationCase;
   const names = { name: author.displayName, target: t(`targetNouns.${targetType}`) };
 
@@ -21,7 +21,7 @@ export function CaseFooter({ moderationCase }: { moderationCase: ModerationCase 
         label: t(`actions.${action}.label`, names),
         icon: ACTION_APPEARANCE[action].icon,
         destructive: ACTION_APPEARANCE[action].hue === 'red',
-        onPress: () => setSheet({ action, isOpen: true }),
+        onPress: () => setChosenAction(action),
       })),
     });
   }
@@ -34,13 +34,12 @@ export function CaseFooter({ moderationCase }: { moderationCase: ModerationCase 
         label={t(status === 'open' ? 'case.decide' : 'case.changeDecision')}
         onPress={showActions}
       />
-      {sheet && (
-        // The key keeps a reason typed for one action out of another's form.
+      {chosenAction && (
         <CaseActionSheet
-          key={sheet.action}
+          key={chosenAction}
           moderationCase={moderationCase}
-          {...sheet}
-          onClose={() => setSheet({ ...sheet, isOpen: false })}
+          action={chosenAction}
+          onClose={() => setChosenAction(undefined)}
         />
       )}
     </>

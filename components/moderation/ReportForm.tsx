@@ -1,17 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api';
 import { enumValues, limits } from '@/api/generated/limits';
 import { useCreateReport, type ReportTarget } from '@/api/moderation';
-import { StackFormScreen } from '@/components/common/StackScreen';
+import { DraftFormScreen } from '@/components/forms/DraftFormScreen';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
-import { useFormRecovery } from '@/components/forms/useFormRecovery';
+import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
-import { FieldError } from '@/ui/Field';
 import { RadioGroup } from '@/ui/RadioGroup';
 
 import { REASON_ICONS } from './appearance';
@@ -22,38 +21,44 @@ interface ReportFormProps {
 }
 
 interface ReportValues {
-  reason: Schemas['ReportReason'];
+  reason: Schemas['ReportReason'] | null;
   details: string;
+}
+
+function buildReport(
+  target: ReportTarget,
+  { reason, details }: ReportValues,
+): Schemas['ReportInput'] {
+  if (reason === null) throw new Error('values.reason is null, expected a validated form');
+  return { ...target, reason, details };
 }
 
 export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
   const { t } = useTranslation('moderation');
-  const form = useForm<ReportValues>({ mode: 'onTouched', defaultValues: { details: '' } });
+  const navigation = useNavigation();
+  const form = useDraftForm<ReportValues>(`report:${target.targetId}`, {
+    reason: null,
+    details: '',
+  });
   const { field, fieldState } = useController({
     control: form.control,
     name: 'reason',
     rules: { required: t('report.reasonRequired') },
   });
   const submission = useSubmit(form, useCreateReport(), {
-    buildInput: (values) => ({ ...target, ...values }),
+    buildInput: (values) => buildReport(target, values),
+    create: { sentMessage: t('report.wentThrough'), onRecognized: () => navigation.goBack() },
     onSuccess: onSent,
   });
-  useDiscardGuard(form);
-  useFormRecovery(form, `report:${target.targetId}`);
 
   return (
-    <StackFormScreen
+    <DraftFormScreen
+      form={form}
       modal
       overline={t('report.overline', { target: t(`targetNouns.${target.targetType}`) })}
       title={t('report.title')}
       subtitle={t(target.targetType === 'message' ? 'report.messagePrivacy' : 'report.privacy')}
-      footer={
-        <>
-          {/* On a small phone the end of the list of reasons is below the fold. */}
-          <FieldError message={fieldState.error?.message} />
-          <SubmitButton submission={submission} icon="flag" label={t('report.submit')} />
-        </>
-      }
+      footer={<SubmitButton submission={submission} icon="flag" label={t('report.submit')} />}
     >
       <RadioGroup
         variant="rows"
@@ -65,6 +70,7 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
         }))}
         value={field.value}
         onChange={field.onChange}
+        error={fieldState.error?.message}
       />
       <FormTextField
         control={form.control}
@@ -76,6 +82,6 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
         multiline
         minLines={3}
       />
-    </StackFormScreen>
+    </DraftFormScreen>
   );
 }

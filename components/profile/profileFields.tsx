@@ -6,16 +6,14 @@ import { useMe } from '@/api';
 import { limits } from '@/api/generated/limits';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { validateList } from '@/components/forms/validation';
-import { TagPicker } from '@/components/tags/TagPicker';
+import { FormTagField } from '@/components/tags/FormTagField';
 import { Chip, ChipRow } from '@/ui/Chip';
 import { Field, FieldError } from '@/ui/Field';
 import { IconLine } from '@/ui/IconLine';
 import { Column } from '@/ui/Layout';
 import { SettingsGroup, SettingsSwitchRow } from '@/ui/Settings';
 
-import type { ProfileFieldProps } from './profileForm';
-
-const TAG_KINDS = { fields: 'field', methods: 'method', instruments: 'instrument' } as const;
+import { TAG_KINDS, type ProfileFieldProps } from './profileForm';
 
 interface NameFieldProps extends ProfileFieldProps {
   autoFocus?: boolean;
@@ -135,26 +133,15 @@ export function TagListField({
 }: ProfileFieldProps & { name: keyof typeof TAG_KINDS }): ReactElement {
   const { t } = useTranslation('profile');
   const listLimits = limits.ProfileUpdate[name];
-  const { field, fieldState } = useController({
-    control,
-    name,
-    rules: { validate: (labels) => validateList(labels, listLimits) },
-  });
-
-  function changeLabels(labels: string[]): void {
-    field.onChange(labels);
-    // The picker has no blur event, after which the form would validate it.
-    field.onBlur();
-  }
-
   return (
-    <TagPicker
+    <FormTagField
+      control={control}
+      name={name}
+      textName={`pendingText.${name}`}
       kind={TAG_KINDS[name]}
       label={t(`form.${name}`)}
-      value={field.value}
-      onChange={changeLabels}
       maxCount={listLimits.maxItems}
-      error={fieldState.error?.message}
+      validate={(labels) => validateList(labels, listLimits)}
     />
   );
 }

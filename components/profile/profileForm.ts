@@ -1,9 +1,25 @@
 import type { Control } from 'react-hook-form';
 
 import type { Schemas } from '@/api';
-import type { ProfileFormValues } from '@/stores/profileSetupDraft';
 
-export type { ProfileFormValues };
+export const TAG_KINDS = { fields: 'field', methods: 'method', instruments: 'instrument' } as const;
+
+export interface ProfileFormValues {
+  displayName: string;
+  careerStage: Schemas['Me']['careerStage'];
+  affiliation: string;
+  bio: string;
+  orcid: string;
+  showsEmailDomain: boolean;
+  fields: string[];
+  methods: string[];
+  instruments: string[];
+  skills: string[];
+  capabilities: string[];
+  education: Schemas['EducationInput'][];
+  /** Text that is typed for a list and not yet in it. Saving adds a skill or a capability. */
+  pendingText: Record<keyof typeof TAG_KINDS | 'skills' | 'capabilities', string>;
+}
 
 export interface ProfileFieldProps {
   control: Control<ProfileFormValues>;
@@ -28,7 +44,7 @@ export function buildFormValues(me: Schemas['Me']): ProfileFormValues {
       startYear,
       endYear,
     })),
-    pendingText: { skills: '', capabilities: '' },
+    pendingText: { skills: '', capabilities: '', fields: '', methods: '', instruments: '' },
   };
 }
 
@@ -48,17 +64,4 @@ export function buildProfileUpdate({
     skills: appendEntry(values.skills, pendingText.skills),
     capabilities: appendEntry(values.capabilities, pendingText.capabilities),
   };
-}
-
-/** Omits unchanged properties, so that a save keeps what another device has changed meanwhile. */
-export function buildProfileChanges(
-  savedValues: ProfileFormValues,
-  values: ProfileFormValues,
-): Schemas['ProfileUpdate'] {
-  const savedUpdate: Record<string, unknown> = buildProfileUpdate(savedValues);
-  return Object.fromEntries(
-    Object.entries(buildProfileUpdate(values)).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(savedUpdate[name]),
-    ),
-  );
 }

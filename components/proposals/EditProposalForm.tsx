@@ -1,32 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useEditProposal, type Proposal } from '@/api/proposals';
-import { StackFormScreen } from '@/components/common/StackScreen';
+import { DraftFormScreen } from '@/components/forms/DraftFormScreen';
+import { pickChanges } from '@/components/forms/formValues';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
-import { useFormRecovery } from '@/components/forms/useFormRecovery';
+import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { showToast } from '@/ui/Toast';
 
+import { EDIT_PROPOSAL_DRAFT_PREFIX, pickProposalValues } from './proposalDraft';
 import { ProposalFields } from './ProposalFields';
-import { pickProposalValues } from './useNewProposalForm';
 
 export function EditProposalForm({ proposal }: { proposal: Proposal }): ReactElement {
   const { t } = useTranslation('proposals');
   const navigation = useNavigation();
-  // Untouched fields follow the proposal, which can be an outdated cached copy at first.
-  const form = useForm({
-    mode: 'onTouched',
-    values: pickProposalValues(proposal),
-    resetOptions: { keepDirtyValues: true },
-  });
-  useDiscardGuard(form);
-  useFormRecovery(form, `proposal:${proposal.id}`);
+  const form = useDraftForm(EDIT_PROPOSAL_DRAFT_PREFIX + proposal.id, pickProposalValues(proposal));
   const submission = useSubmit(form, useEditProposal(proposal.id), {
-    buildInput: (values) => values,
+    buildInput: (values, savedValues) => pickChanges(savedValues, values),
     onSuccess: () => {
       showToast(t('form.saved'));
       if (navigation.isFocused()) navigation.goBack();
@@ -34,7 +26,8 @@ export function EditProposalForm({ proposal }: { proposal: Proposal }): ReactEle
   });
 
   return (
-    <StackFormScreen
+    <DraftFormScreen
+      form={form}
       modal
       title={t('form.editTitle')}
       subtitle={proposal.task?.title}
@@ -45,6 +38,6 @@ export function EditProposalForm({ proposal }: { proposal: Proposal }): ReactEle
         taskDueDate={proposal.task?.dueDate}
         savedDate={proposal.estimatedDate}
       />
-    </StackFormScreen>
+    </DraftFormScreen>
   );
 }

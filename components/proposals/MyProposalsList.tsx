@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { useOwnProposals } from '@/api/proposals';
 import { PagedListView } from '@/components/common/PagedListView';
-import { useProposalDraftsStore } from '@/stores/proposalDrafts';
+import { useLostCreateLookup } from '@/components/forms/useLostCreateLookup';
+import { useDraftStore } from '@/stores/drafts';
 import { IconAvatar } from '@/ui/Avatar';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
@@ -16,24 +17,34 @@ import { CardsSkeleton } from '@/ui/Skeleton';
 import { spacing } from '@/ui/theme';
 
 import { OwnProposalCard } from './OwnProposalCard';
+import { getProposalCreateOptions, NEW_PROPOSAL_DRAFT_PREFIX } from './proposalDraft';
 
-function DraftsCard(): ReactElement | null {
+function DraftRow({ draftId, title = '' }: { draftId: string; title?: string }): ReactElement {
   const { t } = useTranslation('proposals');
   const navigation = useNavigation();
-  const drafts = Object.entries(useProposalDraftsStore((state) => state.drafts));
+  const taskId = draftId.slice(NEW_PROPOSAL_DRAFT_PREFIX.length);
+  useLostCreateLookup(draftId, getProposalCreateOptions());
+  return (
+    <ListRow
+      compact
+      title={title}
+      subtitle={t('mine.continueDraft')}
+      leading={<IconAvatar icon="edit_note" />}
+      trailing={<Icon name="chevron_right" />}
+      onPress={() => navigation.navigate('ProposalForm', { taskId })}
+    />
+  );
+}
+
+function DraftsCard(): ReactElement | null {
+  const drafts = Object.entries(useDraftStore((state) => state.drafts)).filter(([id]) =>
+    id.startsWith(NEW_PROPOSAL_DRAFT_PREFIX),
+  );
   if (drafts.length === 0) return null;
   return (
     <Card variant="filled" style={styles.drafts}>
-      {drafts.map(([taskId, draft]) => (
-        <ListRow
-          key={taskId}
-          compact
-          title={draft.taskTitle}
-          subtitle={t('mine.continueDraft')}
-          leading={<IconAvatar icon="edit_note" />}
-          trailing={<Icon name="chevron_right" />}
-          onPress={() => navigation.navigate('ProposalForm', { taskId })}
-        />
+      {drafts.map(([id, { title }]) => (
+        <DraftRow key={id} draftId={id} title={title} />
       ))}
     </Card>
   );

@@ -1,68 +1,67 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Task } from '@/api/tasks';
 import { StackFormScreen } from '@/components/common/StackScreen';
+import { AttemptNotice, DiscardDraftButton } from '@/components/forms/DraftNotices';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { deleteFormDraft } from '@/stores/formDrafts';
-import { useProposalDraftsStore, type ProposalValues } from '@/stores/proposalDrafts';
-import { Button } from '@/ui/Button';
-import { useDialog } from '@/ui/Dialog';
+import { getDraft, saveDraft } from '@/stores/drafts';
+import type { ButtonProps } from '@/ui/Button';
 
+import { EDIT_PROPOSAL_DRAFT_PREFIX, type ProposalValues } from './proposalDraft';
 import { ProposalFields } from './ProposalFields';
 import { useNewProposalForm } from './useNewProposalForm';
 
 interface NewProposalFormProps {
   taskId: string;
   taskTitle: string;
-  taskDueDate: string | undefined;
+  /** Undefined when a draft opens without its task. */
+  task: Task | undefined;
   prefill: ProposalValues | undefined;
 }
 
 export function NewProposalForm({
   taskId,
   taskTitle,
-  taskDueDate,
+  task,
   prefill,
 }: NewProposalFormProps): ReactElement {
-  const { t } = useTranslation(['proposals', 'common']);
+  const { t } = useTranslation('proposals');
   const navigation = useNavigation();
-  const dialog = useDialog();
-  const hasDraft = useProposalDraftsStore(({ drafts }) => taskId in drafts);
   const { form, submission } = useNewProposalForm(taskId, taskTitle, prefill);
 
-  async function discardDraft(): Promise<void> {
-    const isConfirmed = await dialog.confirm({
-      title: t('common:discard.title'),
-      message: t('common:discard.message'),
-      confirmLabel: t('common:discard.confirm'),
-      cancelLabel: t('common:discard.cancel'),
-      destructive: true,
-    });
-    if (!isConfirmed) return;
-    deleteFormDraft(useProposalDraftsStore, taskId);
+  function discardDraft(): void {
     navigation.goBack();
+    form.discardDraft();
+  }
+
+  /** A user has one pending proposal a task, so later text can only become an edit of it. */
+  function getEditAction(proposalId: string): ButtonProps | undefined {
+    const editDraftId = EDIT_PROPOSAL_DRAFT_PREFIX + proposalId;
+    const { id, status } = task?.viewerProposal ?? {};
+    if (id !== proposalId || status !== 'pending' || getDraft(editDraftId)) return undefined;
+    return {
+      label: t('form.editWithDraft'),
+      onPress: () => {
+        saveDraft(editDraftId, { values: { ...form.getValues() } });
+        navigation.dispatch(StackActions.replace('ProposalForm', { taskId, proposalId }));
+        form.discardDraft();
+      },
+    };
   }
 
   return (
     <StackFormScreen
       modal
-      overline={t(hasDraft ? 'form.draftSaved' : 'detail.ownTitle')}
+      overline={t(form.hasDraft ? 'form.draftSaved' : 'detail.ownTitle')}
       title={t('form.newTitle')}
       subtitle={taskTitle}
-      actions={
-        hasDraft && (
-          <Button
-            label={t('form.discardDraft')}
-            variant="text"
-            size="small"
-            onPress={() => void discardDraft()}
-          />
-        )
-      }
+      actions={form.hasDraft && <DiscardDraftButton onDiscard={discardDraft} />}
       footer={<SubmitButton submission={submission} icon="send" label={t('form.send')} />}
     >
-      <ProposalFields control={form.control} taskDueDate={taskDueDate} />
+      <AttemptNotice draftId={form.draftId} getAction={getEditAction} />
+      <ProposalFields control={form.control} taskDueDate={task?.dueDate} />
     </StackFormScreen>
   );
 }

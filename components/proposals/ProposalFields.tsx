@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { limits } from '@/api/generated/limits';
 import { FormDateField } from '@/components/forms/FormDateField';
 import { FormTextField } from '@/components/forms/FormTextField';
-import type { ProposalValues } from '@/stores/proposalDrafts';
 import { formatLongDate, getToday } from '@/utils/dates';
+
+import type { ProposalValues } from './proposalDraft';
 
 interface ProposalFieldsProps {
   control: Control<ProposalValues>;

@@ -1,26 +1,23 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSendProposal } from '@/api/proposals';
+import { useDraftForm, type DraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit, type Submission } from '@/components/forms/useSubmit';
 import { usePushPermissionPrompt } from '@/components/notifications/usePushPermissionPrompt';
-import { deleteFormDraft, useDraftForm } from '@/stores/formDrafts';
-import { useProposalDraftsStore, type ProposalValues } from '@/stores/proposalDrafts';
 import { playHeavyHaptic } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
 
-interface NewProposalFormState {
-  form: UseFormReturn<ProposalValues>;
-  submission: Submission;
-}
+import {
+  getProposalCreateOptions,
+  NEW_PROPOSAL_DRAFT_PREFIX,
+  pickProposalValues,
+  type ProposalValues,
+} from './proposalDraft';
 
-export function pickProposalValues(source: ProposalValues | undefined): ProposalValues {
-  return {
-    approach: source?.approach ?? '',
-    terms: source?.terms ?? '',
-    estimatedDate: source?.estimatedDate ?? '',
-  };
+interface NewProposalFormState {
+  form: DraftForm<ProposalValues>;
+  submission: Submission;
 }
 
 /** Stores every change as a draft until it is sent. A draft takes precedence over `prefill`. */
@@ -32,21 +29,22 @@ export function useNewProposalForm(
   const { t } = useTranslation('proposals');
   const navigation = useNavigation();
   const promptForPushPermission = usePushPermissionPrompt();
-  const { form, idempotencyKey } = useDraftForm(
-    useProposalDraftsStore,
-    taskId,
-    pickProposalValues(prefill),
-    { taskTitle },
-  );
+  const form = useDraftForm(NEW_PROPOSAL_DRAFT_PREFIX + taskId, pickProposalValues(undefined), {
+    prefill: pickProposalValues(prefill),
+    title: taskTitle,
+  });
+
+  function returnToTask(): void {
+    navigation.dispatch(StackActions.popTo('Task', { taskId }));
+  }
 
   const submission = useSubmit(form, useSendProposal(taskId), {
     buildInput: (values) => values,
-    idempotencyKey,
+    create: { ...getProposalCreateOptions(), onRecognized: returnToTask },
     onSuccess: () => {
-      deleteFormDraft(useProposalDraftsStore, taskId);
       playHeavyHaptic();
       // popTo replaces the top route, which is another screen if the form was closed meanwhile.
-      if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('Task', { taskId }));
+      if (navigation.isFocused()) returnToTask();
       else showToast(t('form.sent'));
       promptForPushPermission();
     },

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Collaboration } from '@/api/collaborations';
 import { useAcceptProposal, useEndProposal, type Proposal } from '@/api/proposals';
-import { renewProposalDraftKey } from '@/stores/proposalDrafts';
 import { useDialog } from '@/ui/Dialog';
 import { playHeavyHaptic } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
@@ -41,7 +40,6 @@ export function useConfirmEnding(proposal: Proposal, action: 'decline' | 'withdr
   const ending = useEndProposal(action);
 
   function handleEnded(): void {
-    if (action === 'withdraw') renewProposalDraftKey(proposal.taskId);
     showToast(t(`${action}.done`), { tone: 'info' });
   }
 

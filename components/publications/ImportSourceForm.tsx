@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useParsePublications, type ImportPreview } from '@/api/publications';
-import { StackFormScreen } from '@/components/common/StackScreen';
+import { DraftFormScreen } from '@/components/forms/DraftFormScreen';
 import { FormTextField } from '@/components/forms/FormTextField';
+import type { DraftForm } from '@/components/forms/useDraftForm';
+import { useErrorScroll } from '@/components/forms/useErrorScroll';
 import { useServices, type PickedFile } from '@/services';
 import { useAnnouncement } from '@/ui/accessibility/useAnnouncement';
 import { Button } from '@/ui/Button';
@@ -15,11 +16,11 @@ import { Text } from '@/ui/Text';
 
 const MAX_FILE_BYTES = 5 * 1024 * 1024;
 
-type Source = Pick<PickedFile, 'name' | 'readBytes'>;
+type Source = Pick<PickedFile, 'name' | 'readBytes'> & { isPasted?: boolean };
 
 interface ImportSourceFormProps {
-  pasteForm: UseFormReturn<{ text: string }>;
-  onParsed(preview: ImportPreview): void;
+  pasteForm: DraftForm<{ text: string }>;
+  onParsed(result: { preview: ImportPreview; isPasted: boolean }): void;
 }
 
 /** Takes a picked file or pasted text and has the server read it. */
@@ -28,13 +29,15 @@ export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps)
   const { filePicker } = useServices();
   const [source, setSource] = useState<Source>();
   const [failure, setFailure] = useState<{ message: string; canRetry: boolean }>();
+  const scrollToError = useErrorScroll();
+  const isTooLongForDraft = !pasteForm.hasDraft && pasteForm.watch('text') !== '';
   const parsing = useParsePublications();
 
   function startParsing(nextSource: Source): void {
     setSource(nextSource);
     setFailure(undefined);
     void parsing.run(nextSource, {
-      onSuccess: onParsed,
+      onSuccess: (preview) => onParsed({ preview, isPasted: nextSource.isPasted ?? false }),
       onError: (error) => setFailure({ message: error.userMessage, canRetry: error.isTransient }),
     });
   }
@@ -47,11 +50,14 @@ export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps)
     else startParsing(file);
   }
 
-  const parsePastedText = pasteForm.handleSubmit(({ text }) =>
-    startParsing({
-      name: t('source.pastedText'),
-      readBytes: async () => new TextEncoder().encode(text),
-    }),
+  const parsePastedText = pasteForm.handleSubmit(
+    ({ text }) =>
+      startParsing({
+        name: t('source.pastedText'),
+        isPasted: true,
+        readBytes: async () => new TextEncoder().encode(text),
+      }),
+    scrollToError,
   );
   const retryAction =
     source && failure?.canRetry
@@ -61,7 +67,8 @@ export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps)
   useAnnouncement(failure?.message);
 
   return (
-    <StackFormScreen
+    <DraftFormScreen
+      form={pasteForm}
       title={t('import')}
       subtitle={t('source.subtitle')}
       contentKey={failure?.message}
@@ -103,12 +110,13 @@ export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps)
         name="text"
         label={t('source.paste')}
         placeholder={t('source.pastePlaceholder')}
+        hint={isTooLongForDraft ? t('source.tooLongForDraft') : undefined}
         validate={(text) => (text.trim() === '' ? t('source.nothingPasted') : undefined)}
         multiline
         minLines={6}
         autoCapitalize="none"
         autoCorrect={false}
       />
-    </StackFormScreen>
+    </DraftFormScreen>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Write } from '@/api';
 import { limits } from '@/api/generated/limits';
 import { useAnswerQuestion, useAskQuestion, type Question } from '@/api/questions';
+import { DraftNotices } from '@/components/forms/DraftNotices';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { useFormRecovery } from '@/components/forms/useFormRecovery';
+import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { Card } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
@@ -16,41 +16,31 @@ import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 
 interface SheetProps {
-  isOpen: boolean;
   onClose(): void;
 }
 
 interface TextSheetProps extends SheetProps {
   mode: 'ask' | 'answer';
-  formId: string;
+  draftId: string;
   question?: Question;
   write: Write<string>;
 }
 
-/** Keeps its text while it is closed, so that an accidental swipe loses nothing. */
-function TextSheet({
-  mode,
-  formId,
-  question,
-  write,
-  isOpen,
-  onClose,
-}: TextSheetProps): ReactElement {
+function TextSheet({ mode, draftId, question, write, onClose }: TextSheetProps): ReactElement {
   const { t } = useTranslation('questions');
-  const form = useForm({ mode: 'onTouched', defaultValues: { text: '' } });
-  useFormRecovery(form, formId);
+  const form = useDraftForm(draftId, { text: '' });
   const submission = useSubmit(form, write, {
     buildInput: ({ text }) => text,
+    create: mode === 'ask' ? { sentMessage: t('ask.wentThrough') } : undefined,
     onSuccess: () => {
       showToast(t(`${mode}.done`));
-      form.reset({ text: '' });
       onClose();
     },
   });
 
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen
       onClose={onClose}
       title={t(`${mode}.title`, { name: question?.asker.displayName })}
     >
@@ -59,6 +49,7 @@ function TextSheet({
           <Text>{question.body}</Text>
         </Card>
       )}
+      <DraftNotices form={form} />
       <FormTextField
         control={form.control}
         name="text"
@@ -81,7 +72,7 @@ export function AskSheet({ taskId, ...sheetProps }: SheetProps & { taskId: strin
     <TextSheet
       {...sheetProps}
       mode="ask"
-      formId={`question:${taskId}`}
+      draftId={`question:${taskId}`}
       write={useAskQuestion(taskId)}
     />
   );
@@ -95,7 +86,7 @@ export function AnswerSheet({
     <TextSheet
       {...sheetProps}
       mode="answer"
-      formId={`answer:${question.id}`}
+      draftId={`answer:${question.id}`}
       question={question}
       write={useAnswerQuestion(question.id)}
     />

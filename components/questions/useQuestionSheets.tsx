@@ -12,28 +12,19 @@ interface QuestionSheets {
 }
 
 export function useQuestionSheets(taskId: string): QuestionSheets {
-  const [openSheet, setOpenSheet] = useState<'ask' | 'answer' | null>(null);
-  const [selectedQuestion, setSelectedQuestion] = useState<Question>();
-  const closeSheet = (): void => setOpenSheet(null);
+  const [openSheet, setOpenSheet] = useState<'ask' | Question>();
+  const closeSheet = (): void => setOpenSheet(undefined);
 
   return {
     sheets: (
       <>
-        <AskSheet taskId={taskId} isOpen={openSheet === 'ask'} onClose={closeSheet} />
-        {selectedQuestion && (
-          <AnswerSheet
-            key={selectedQuestion.id}
-            question={selectedQuestion}
-            isOpen={openSheet === 'answer'}
-            onClose={closeSheet}
-          />
+        {openSheet === 'ask' && <AskSheet taskId={taskId} onClose={closeSheet} />}
+        {typeof openSheet === 'object' && (
+          <AnswerSheet key={openSheet.id} question={openSheet} onClose={closeSheet} />
         )}
       </>
     ),
     openAskSheet: () => setOpenSheet('ask'),
-    openAnswerSheet: (question) => {
-      setSelectedQuestion(question);
-      setOpenSheet('answer');
-    },
+    openAnswerSheet: setOpenSheet,
   };
 }

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits';
 import type { SearchFilters, SearchScope } from '@/api/search';
+import { useErrorScroll } from '@/components/forms/useErrorScroll';
 import { TagPicker } from '@/components/tags/TagPicker';
 import { CountryPicker } from '@/components/tasks/CountryPicker';
 import { Button } from '@/ui/Button';
@@ -24,12 +25,6 @@ function TaskFilterControls({ filters, onChange }: FilterControlsProps): ReactEl
   const { t } = useTranslation(['search', 'tasks']);
   return (
     <>
-      {/* The searchable filters stay near the top, where the keyboard leaves their results visible. */}
-      <CountryPicker
-        label={t('tasks:labels.country')}
-        value={filters.country ?? null}
-        onChange={(country) => onChange({ ...filters, country: country ?? undefined })}
-      />
       <ChoiceFilter
         label={t('tasks:labels.type')}
         options={TASK_LIMITS.type.values}
@@ -68,24 +63,46 @@ interface SearchFilterSheetProps extends FilterControlsProps {
   onClose: () => void;
 }
 
-/** Each change applies at once, so dismissing the sheet loses nothing. */
-export function SearchFilterSheet({
+const EMPTY_PENDING_TEXT = { field: '', country: '' };
+
+function OpenFilterSheet({
   scope,
-  isOpen,
   onClose,
   filters,
   onChange,
-}: SearchFilterSheetProps): ReactElement {
-  const { t } = useTranslation('search');
+}: Omit<SearchFilterSheetProps, 'isOpen'>): ReactElement {
+  const { t } = useTranslation(['search', 'tasks', 'tags']);
+  const scrollToError = useErrorScroll();
+  const [pendingText, setPendingText] = useState(EMPTY_PENDING_TEXT);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const hasFieldText = pendingText.field.trim() !== '';
+  const hasCountryText = pendingText.country.trim() !== '';
+
+  function changePendingText(changes: Partial<typeof pendingText>): void {
+    setPendingText({ ...pendingText, ...changes });
+    setShowsErrors(false);
+  }
+
+  function clearFilters(): void {
+    changePendingText(EMPTY_PENDING_TEXT);
+    onChange({});
+  }
+
+  function showResults(): void {
+    if (!hasFieldText && !hasCountryText) return onClose();
+    setShowsErrors(true);
+    scrollToError();
+  }
+
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen
       title={t('filters.title')}
       fullHeight
       footer={
         <Row>
-          <Button label={t('filters.clear')} variant="outlined" grow onPress={() => onChange({})} />
-          <Button label={t('filters.apply')} grow onPress={onClose} />
+          <Button label={t('filters.clear')} variant="outlined" grow onPress={clearFilters} />
+          <Button label={t('filters.apply')} grow onPress={showResults} />
         </Row>
       }
       onClose={onClose}
@@ -105,9 +122,31 @@ export function SearchFilterSheet({
           maxCount={1}
           value={filters.field ? [filters.field] : []}
           onChange={([field]) => onChange({ ...filters, field })}
+          text={pendingText.field}
+          onTextChange={(field) => changePendingText({ field })}
+          error={showsErrors && hasFieldText ? t('tags:notChosen') : undefined}
         />
+        {/* The searchable filters stay near the top, where the keyboard leaves their results visible. */}
+        {scope === 'tasks' && (
+          <CountryPicker
+            label={t('tasks:labels.country')}
+            value={filters.country ?? null}
+            onChange={(country) => onChange({ ...filters, country: country ?? undefined })}
+            text={pendingText.country}
+            onTextChange={(country) => changePendingText({ country })}
+            error={showsErrors && hasCountryText ? t('tasks:country.notChosen') : undefined}
+          />
+        )}
         {scope === 'tasks' && <TaskFilterControls filters={filters} onChange={onChange} />}
       </Column>
     </Sheet>
   );
+}
+
+/** Each choice applies at once, so dismissing the sheet keeps it. */
+export function SearchFilterSheet({
+  isOpen,
+  ...sheetProps
+}: SearchFilterSheetProps): ReactElement | null {
+  return isOpen ? <OpenFilterSheet {...sheetProps} /> : null;
 }

@@ -10,8 +10,11 @@ import { TagPicker } from './TagPicker';
 
 function MethodPicker({ maxCount }: { maxCount: number }) {
   const [value, setValue] = useState<string[]>([]);
+  const [text, setText] = useState('');
   return (
     <TagPicker
+      text={text}
+      onTextChange={setText}
       kind="method"
       label="Methods"
       value={value}
@@ -82,7 +85,15 @@ test('TagPicker closes and offers no more tags at maxCount', async () => {
 test('TagPicker removes a tag when its chip is pressed', async () => {
   const onChange = jest.fn();
   await renderComponent(
-    <TagPicker kind="method" label="Methods" value={['R', 'C']} onChange={onChange} maxCount={5} />,
+    <TagPicker
+      kind="method"
+      label="Methods"
+      value={['R', 'C']}
+      onChange={onChange}
+      text=""
+      onTextChange={jest.fn()}
+      maxCount={5}
+    />,
   );
 
   await fireEvent.press(screen.getByRole('button', { name: 'Remove R' }));

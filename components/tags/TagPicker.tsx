@@ -13,10 +13,13 @@ interface TagPickerProps extends FieldProps {
   /** The labels of the chosen tags. */
   value: string[];
   onChange: (labels: string[]) => void;
+  /** What is typed and not yet a tag. The owner must not submit while there is any. */
+  text: string;
+  onTextChange: (text: string) => void;
   maxCount: number;
 }
 
-/** Opening a picker closes the others, so that a form shows one list of suggestions at a time. */
+/** Opening a picker closes the others that hold no text, to show one list of suggestions. */
 const useOpenPickerStore = create<{ pickerId: string | null }>(() => ({ pickerId: null }));
 
 function closePicker(pickerId: string): void {
@@ -30,16 +33,25 @@ export function TagPicker({
   kind,
   value,
   onChange,
+  text,
+  onTextChange,
   maxCount,
+  error,
   ...fieldProps
 }: TagPickerProps): ReactElement {
   const { t } = useTranslation('tags');
   const pickerId = useId();
-  const isOpen = useOpenPickerStore((state) => state.pickerId === pickerId);
+  const isActive = useOpenPickerStore((state) => state.pickerId === pickerId);
+  const isOpen = isActive || text !== '';
   const isFull = value.length >= maxCount;
   useEffect(() => () => closePicker(pickerId), [pickerId]);
 
+  function openPicker(): void {
+    useOpenPickerStore.setState({ pickerId });
+  }
+
   function addTag(label: string): void {
+    onTextChange('');
     if (value.some((chosenLabel) => chosenLabel.toLowerCase() === label.toLowerCase())) return;
     onChange([...value, label]);
     if (value.length + 1 >= maxCount) closePicker(pickerId);
@@ -47,7 +59,7 @@ export function TagPicker({
 
   const limitHint = isFull && maxCount > 1 ? t('limitReached', { limit: maxCount }) : undefined;
   return (
-    <Field {...fieldProps} hint={limitHint ?? fieldProps.hint}>
+    <Field {...fieldProps} error={isOpen ? undefined : error} hint={limitHint ?? fieldProps.hint}>
       {(value.length > 0 || !isOpen) && (
         <ChipRow>
           {value.map((label) => (
@@ -64,7 +76,7 @@ export function TagPicker({
               icon="add"
               size="large"
               accessibilityLabel={t('addTo', { label: fieldProps.label })}
-              onPress={() => useOpenPickerStore.setState({ pickerId })}
+              onPress={openPicker}
             />
           )}
         </ChipRow>
@@ -73,6 +85,11 @@ export function TagPicker({
         <TagSearch
           kind={kind}
           label={t('searchIn', { label: fieldProps.label })}
+          input={text}
+          error={error}
+          autoFocus={isActive}
+          onInputChange={onTextChange}
+          onFocus={openPicker}
           chosenLabels={value}
           onSelect={addTag}
           onClose={() => closePicker(pickerId)}

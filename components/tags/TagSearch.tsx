@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 
@@ -26,7 +26,12 @@ const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 interface TagSearchProps {
   kind: Schemas['TagKind'];
   label: string;
+  input: string;
+  error: string | undefined;
+  autoFocus: boolean;
   chosenLabels: string[];
+  onInputChange: (input: string) => void;
+  onFocus: () => void;
   onSelect: (label: string) => void;
   onClose: () => void;
 }
@@ -35,20 +40,24 @@ interface TagSearchProps {
 export function TagSearch({
   kind,
   label,
+  input,
+  error,
+  autoFocus,
   chosenLabels,
+  onInputChange,
+  onFocus,
   onSelect,
   onClose,
 }: TagSearchProps): ReactElement {
   const { t } = useTranslation(['tags', 'common']);
   const isOnline = useIsOnline();
   useSuggestionClearance();
-  const [input, setInput] = useState('');
   const text = input.trim();
   const [debouncedText] = useDebounce(text, DEBOUNCE_MS);
   const queryText = text === '' ? '' : debouncedText;
-  const { data, error } = useTagSuggestions(kind, queryText);
+  const { data, error: queryError } = useTagSuggestions(kind, queryText);
 
-  const isUnavailable = !data && (!isOnline || error !== undefined);
+  const isUnavailable = !data && (!isOnline || queryError !== undefined);
   const isSettled = queryText === text && (data !== undefined || isUnavailable);
   const suggestions = (data?.items ?? [])
     .filter((tag) => tag.isExactMatch || !chosenLabels.includes(tag.label))
@@ -60,13 +69,13 @@ export function TagSearch({
 
   function selectTag(tagLabel: string): void {
     playLightHaptic();
-    setInput('');
     onSelect(tagLabel);
   }
 
   /** The return key takes the first row, unless the text is an alias of several tags. */
   function submitText(): void {
-    if (text === '') return onClose();
+    if (input === '') return onClose();
+    if (text === '') return onInputChange('');
     if (!isSettled || exactMatches.length > 1) return;
     if (suggestions[0]) selectTag(suggestions[0].label);
     else if (canAddCustom) selectTag(text);
@@ -86,9 +95,10 @@ export function TagSearch({
         label={label}
         placeholder={t(`placeholders.${kind}`)}
         value={input}
-        onChangeText={setInput}
-        error={isTooLong ? t('tooLong', { limit: MAX_LABEL_LENGTH }) : undefined}
-        autoFocus
+        onChangeText={onInputChange}
+        onFocus={onFocus}
+        error={isTooLong ? t('tooLong', { limit: MAX_LABEL_LENGTH }) : error}
+        autoFocus={autoFocus}
         enterKeyHint="done"
         submitBehavior="submit"
         onSubmitEditing={submitText}

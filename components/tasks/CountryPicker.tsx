@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@/ui/Chip';
@@ -13,20 +13,43 @@ interface CountryPickerProps extends FieldProps {
   /** An ISO 3166-1 alpha-2 code. */
   value: string | null;
   onChange: (code: string | null) => void;
+  /** What is typed and not yet a country. The owner must not submit while there is any. */
+  text: string;
+  onTextChange: (text: string) => void;
 }
 
-function CountrySearch({ onSelect }: { onSelect: (code: string) => void }): ReactElement {
+type CountrySearchProps = Pick<CountryPickerProps, 'text' | 'onTextChange' | 'onChange' | 'error'>;
+
+function CountrySearch({ text, onTextChange, onChange, error }: CountrySearchProps): ReactElement {
   const { t } = useTranslation('tasks');
-  const [text, setText] = useState('');
   const results = searchCountries(text).slice(0, MAX_RESULT_COUNT);
+
+  function selectCountry(code: string): void {
+    onTextChange('');
+    onChange(code);
+  }
+
   return (
     <>
-      <SearchField label={t('country.search')} value={text} onChangeText={setText} />
+      <SearchField
+        label={t('country.search')}
+        value={text}
+        onChangeText={onTextChange}
+        error={error}
+        enterKeyHint="done"
+        onSubmitEditing={() => text.trim() !== '' && results[0] && selectCountry(results[0].code)}
+      />
       {text.trim() !== '' && (
         // Chips, because a list of rows would lie under the keyboard.
         <ChipRow>
           {results.map(({ code, name }) => (
-            <Chip key={code} size="large" hue="mint" label={name} onPress={() => onSelect(code)} />
+            <Chip
+              key={code}
+              size="large"
+              hue="mint"
+              label={name}
+              onPress={() => selectCountry(code)}
+            />
           ))}
           {results.length === 0 && (
             <Text variant="secondary">{t('country.noMatch', { text })}</Text>
@@ -41,12 +64,16 @@ function CountrySearch({ onSelect }: { onSelect: (code: string) => void }): Reac
 export function CountryPicker({
   value,
   onChange,
+  text,
+  onTextChange,
+  error,
   ...fieldProps
 }: CountryPickerProps): ReactElement {
+  const isSearching = value === null || text !== '';
   return (
-    <Field {...fieldProps}>
-      {value === null ? (
-        <CountrySearch onSelect={onChange} />
+    <Field {...fieldProps} error={isSearching ? undefined : error}>
+      {isSearching ? (
+        <CountrySearch text={text} onTextChange={onTextChange} onChange={onChange} error={error} />
       ) : (
         <ChipRow>
           <Chip

@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { saveTaskDraft } from '@/stores/taskDraft';
+import { saveDraft } from '@/stores/drafts';
 import { FakeApi } from '@/test/FakeApi';
 import { createOwnedTask } from '@/test/fixtures/tasks';
 import { renderComponent } from '@/test/renderScreen';
 
-import { EMPTY_TASK_VALUES } from './form/taskFormValues';
 import { MyTasksList } from './MyTasksList';
 
 test.each([
@@ -29,10 +28,9 @@ test.each([
 });
 
 test('MyTasksList opens the wizard when the draft is pressed', async () => {
-  const values = { ...EMPTY_TASK_VALUES, title: 'Half a task' };
   const { getCurrentRoute } = await renderComponent(<MyTasksList />, {
     api: new FakeApi().on('get', '/me/tasks', { items: [], nextCursor: null }),
-    beforeRender: () => saveTaskDraft({ values, step: 'basics', idempotencyKey: 'draft-key' }),
+    beforeRender: () => saveDraft('newTask', { values: { title: 'Half a task' } }),
   });
   await screen.findByText('No tasks yet');
 

@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { useOwnTasks } from '@/api/tasks';
 import { PagedListView } from '@/components/common/PagedListView';
-import { useTaskDraftStore } from '@/stores/taskDraft';
+import { useLostCreateLookup } from '@/components/forms/useLostCreateLookup';
+import { useDraft } from '@/stores/drafts';
 import { IconAvatar } from '@/ui/Avatar';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
@@ -18,17 +19,19 @@ import { spacing } from '@/ui/theme';
 
 import { OwnTaskCard } from './OwnTaskCard';
 import { getRowType, insertSectionRows } from './sectionRows';
+import { NEW_TASK_DRAFT_ID } from './wizard/useTaskWizard';
 
 function DraftCard(): ReactElement | null {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
-  const title = useTaskDraftStore((state) => state.draft?.values.title);
-  if (title === undefined) return null;
+  const draft = useDraft(NEW_TASK_DRAFT_ID);
+  useLostCreateLookup(NEW_TASK_DRAFT_ID, { sentMessage: t('wizard.wentThrough') });
+  if (!draft) return null;
   return (
     <Card variant="filled" style={styles.draft}>
       <ListRow
         compact
-        title={title.trim() || t('mine.untitledDraft')}
+        title={draft.values.title?.trim() || t('mine.untitledDraft')}
         subtitle={t('mine.continueDraft')}
         leading={<IconAvatar icon="edit_note" />}
         trailing={<Icon name="chevron_right" />}

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCloseTask, type Task } from '@/api/tasks';
-import { useTaskDraftStore } from '@/stores/taskDraft';
 import { Button } from '@/ui/Button';
 import { useDialog } from '@/ui/Dialog';
 import { Row } from '@/ui/Layout';
@@ -26,18 +25,6 @@ export function OwnerActions({ task }: { task: Task }): ReactElement {
     });
   }
 
-  async function repostTask(): Promise<void> {
-    const isConfirmed =
-      useTaskDraftStore.getState().draft === null ||
-      (await dialog.confirm({
-        title: t('replaceDraftDialog.title'),
-        message: t('replaceDraftDialog.message'),
-        confirmLabel: t('replaceDraftDialog.confirm'),
-        destructive: true,
-      }));
-    if (isConfirmed) navigation.navigate('TaskWizard', { repostTaskId: task.id });
-  }
-
   return (
     <Row>
       {task.allowedActions.includes('close') && (
@@ -52,7 +39,12 @@ export function OwnerActions({ task }: { task: Task }): ReactElement {
         />
       )}
       {task.allowedActions.includes('repost') && (
-        <Button grow icon="replay" label={t('detail.repost')} onPress={() => void repostTask()} />
+        <Button
+          grow
+          icon="replay"
+          label={t('detail.repost')}
+          onPress={() => navigation.navigate('TaskWizard', { repostTaskId: task.id })}
+        />
       )}
     </Row>
   );

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits';
 import { FormTextField } from '@/components/forms/FormTextField';
-import type { TaskFormValues } from '@/stores/taskDraft';
 import { Field } from '@/ui/Field';
 import { RadioGroup } from '@/ui/RadioGroup';
 
+import type { TaskFormValues } from './taskFormValues';
 import { TASK_TYPE_STYLES } from '../TaskTypeChip';
 
 export function BasicsFields({ control }: { control: Control<TaskFormValues> }): ReactElement {

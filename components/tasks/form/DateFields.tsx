@@ -3,10 +3,9 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormDateField } from '@/components/forms/FormDateField';
-import type { TaskFormValues } from '@/stores/taskDraft';
 import { getToday } from '@/utils/dates';
 
-import { findTimelineErrors, type Timeline } from './taskFormValues';
+import { findTimelineErrors, type TaskFormValues, type Timeline } from './taskFormValues';
 
 interface DateFieldsProps {
   control: Control<TaskFormValues>;

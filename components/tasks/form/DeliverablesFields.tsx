@@ -3,11 +3,11 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits';
-import type { TaskFormValues } from '@/stores/taskDraft';
 import { Chip, ChipRow } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 
 import { DescriptionField } from './DescriptionField';
+import type { TaskFormValues } from './taskFormValues';
 
 const OFFERS = limits.CreateTaskRequest.openTo.items.values;
 

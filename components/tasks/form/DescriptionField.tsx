@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits';
 import { FormTextField } from '@/components/forms/FormTextField';
-import type { TaskFormValues } from '@/stores/taskDraft';
+
+import type { TaskFormValues } from './taskFormValues';
 
 const MIN_LINES = { objective: 8, deliverables: 4 };
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits';
 import { AudienceCount } from '@/components/matching/AudienceCount';
-import { TagPicker } from '@/components/tags/TagPicker';
-import type { TaskFormValues } from '@/stores/taskDraft';
+import { FormTagField } from '@/components/tags/FormTagField';
+
+import type { TaskFormValues } from './taskFormValues';
 
 const TAG_KINDS = { fields: 'field', techniques: 'method', instruments: 'instrument' } as const;
 
@@ -18,22 +19,15 @@ interface TagFieldProps {
 
 function TagField({ control, name, requiredMessage }: TagFieldProps): ReactElement {
   const { t } = useTranslation('tasks');
-  const { field, fieldState } = useController({
-    control,
-    name,
-    rules: { required: requiredMessage },
-  });
   return (
-    <TagPicker
+    <FormTagField
+      control={control}
+      name={name}
+      textName={`pendingText.${name}`}
       kind={TAG_KINDS[name]}
       label={t(`labels.${name}`)}
-      value={field.value}
-      onChange={(labels) => {
-        field.onChange(labels);
-        field.onBlur();
-      }}
       maxCount={limits.CreateTaskRequest[name].maxItems}
-      error={fieldState.error?.message}
+      validate={(labels) => (labels.length === 0 ? requiredMessage : undefined)}
     />
   );
 }

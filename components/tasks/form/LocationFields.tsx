@@ -3,17 +3,21 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits';
-import type { TaskFormValues } from '@/stores/taskDraft';
+import { usePickerController } from '@/components/forms/usePickerController';
 import { Chip, ChipRow } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 
+import type { TaskFormValues } from './taskFormValues';
 import { CountryPicker } from '../CountryPicker';
 import { WORK_MODE_ICONS } from '../TaskFacts';
 
 export function LocationFields({ control }: { control: Control<TaskFormValues> }): ReactElement {
   const { t } = useTranslation('tasks');
   const { field: workMode } = useController({ control, name: 'workMode' });
-  const { field: country } = useController({ control, name: 'country' });
+  const countryProps = usePickerController(
+    { control, name: 'country', textName: 'pendingText.country' },
+    t('country.notChosen'),
+  );
   return (
     <>
       <Field label={t('labels.workMode')} optional>
@@ -31,12 +35,7 @@ export function LocationFields({ control }: { control: Control<TaskFormValues> }
           ))}
         </ChipRow>
       </Field>
-      <CountryPicker
-        label={t('labels.country')}
-        optional
-        value={country.value}
-        onChange={country.onChange}
-      />
+      <CountryPicker label={t('labels.country')} optional {...countryProps} />
     </>
   );
 }

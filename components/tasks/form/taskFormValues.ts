@@ -2,8 +2,16 @@ import { t } from 'i18next';
 
 import type { Schemas } from '@/api';
 import type { Task } from '@/api/tasks';
-import type { TaskFormValues } from '@/stores/taskDraft';
 import { getToday } from '@/utils/dates';
+
+type TaskRequest = Required<Schemas['CreateTaskRequest']>;
+
+/** A date that has not been chosen is an empty string. */
+export interface TaskFormValues extends Omit<TaskRequest, 'type'> {
+  type: TaskRequest['type'] | null;
+  /** Text that is typed into a picker and not yet chosen. */
+  pendingText: Record<'fields' | 'techniques' | 'instruments' | 'country', string>;
+}
 
 export type Timeline = Pick<TaskFormValues, 'startDate' | 'dueDate'>;
 
@@ -20,6 +28,7 @@ export const EMPTY_TASK_VALUES: TaskFormValues = {
   dueDate: '',
   workMode: null,
   country: null,
+  pendingText: { fields: '', techniques: '', instruments: '', country: '' },
 };
 
 export function getTaskValues(task: Task): TaskFormValues {
@@ -36,15 +45,13 @@ export function getTaskValues(task: Task): TaskFormValues {
     dueDate: task.dueDate,
     workMode: task.workMode,
     country: task.country,
+    pendingText: EMPTY_TASK_VALUES.pendingText,
   };
-}
-
-export function hasTaskContent(values: TaskFormValues): boolean {
-  return Object.values(values).some((value) => value !== null && value.length > 0);
 }
 
 export function buildTaskRequest({
   type,
+  pendingText: _pendingText,
   ...values
 }: TaskFormValues): Schemas['CreateTaskRequest'] {
   if (type === null) throw new Error('values.type is null, expected a validated form');

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TagChips } from '@/components/tags/TagChips';
-import type { TaskFormValues } from '@/stores/taskDraft';
 import { Card } from '@/ui/Card';
 import { ChipRow } from '@/ui/Chip';
 import { FieldError } from '@/ui/Field';
@@ -11,6 +10,7 @@ import { Column } from '@/ui/Layout';
 import { SectionLabel } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
+import type { TaskFormValues } from '../form/taskFormValues';
 import { formatOffers } from '../formatTask';
 import { TaskFacts } from '../TaskFacts';
 import { TaskTypeChip } from '../TaskTypeChip';

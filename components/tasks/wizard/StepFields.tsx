@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 
-import type { TaskFormValues } from '@/stores/taskDraft';
-
 import { BasicsFields } from '../form/BasicsFields';
 import { DateFields } from '../form/DateFields';
 import { DeliverablesFields } from '../form/DeliverablesFields';
@@ -10,6 +8,7 @@ import { DescriptionField } from '../form/DescriptionField';
 import { ExpertiseFields } from '../form/ExpertiseFields';
 import { LocationFields } from '../form/LocationFields';
 import type { StepName } from './steps';
+import type { TaskFormValues } from '../form/taskFormValues';
 
 interface StepFieldsProps {
   control: Control<TaskFormValues>;

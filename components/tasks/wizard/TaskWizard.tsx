@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Task } from '@/api/tasks';
 import { StackFormScreen } from '@/components/common/StackScreen';
+import { AttemptNotice } from '@/components/forms/DraftNotices';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { clearTaskDraft, useTaskDraftStore, type TaskFormValues } from '@/stores/taskDraft';
+import { deleteDraft } from '@/stores/drafts';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
@@ -14,11 +15,11 @@ import { Row } from '@/ui/Layout';
 import { ProgressPills } from '@/ui/Progress';
 import { useAndroidBack } from '@/ui/useAndroidBack';
 
-import { findTimelineErrors } from '../form/taskFormValues';
+import { findTimelineErrors, type TaskFormValues } from '../form/taskFormValues';
 import { ReviewStep } from './ReviewStep';
 import { StepFields } from './StepFields';
 import { STEP_COUNT, STEP_NAMES } from './steps';
-import { useTaskWizard } from './useTaskWizard';
+import { NEW_TASK_DRAFT_ID, useTaskWizard } from './useTaskWizard';
 
 function useCloseWizard(hasDraft: boolean): () => void {
   const { t } = useTranslation('tasks');
@@ -30,7 +31,7 @@ function useCloseWizard(hasDraft: boolean): () => void {
   }
 
   function discardDraft(): void {
-    clearTaskDraft();
+    deleteDraft(NEW_TASK_DRAFT_ID);
     closeWizard();
   }
 
@@ -56,17 +57,18 @@ function useCloseWizard(hasDraft: boolean): () => void {
 }
 
 interface TaskWizardProps {
-  /** Replaces the stored draft. */
-  initialValues?: TaskFormValues;
+  /** It replaces an existing draft only if the user agrees. */
+  prefill?: TaskFormValues;
   onPublished: (task: Task) => void;
 }
 
-export function TaskWizard({ initialValues, onPublished }: TaskWizardProps): ReactElement {
+export function TaskWizard({ prefill, onPublished }: TaskWizardProps): ReactElement {
   const { t } = useTranslation(['tasks', 'common']);
-  const wizard = useTaskWizard(initialValues, onPublished);
+  const wizard = useTaskWizard(prefill, onPublished);
   const { form, step, nextStep, goBack } = wizard;
   const values = useWatch({ control: form.control }) as TaskFormValues;
-  const hasDraft = useTaskDraftStore((state) => state.draft !== null);
+  const { hasDraft } = form;
+  const navigation = useNavigation();
   const closeWizard = useCloseWizard(hasDraft);
   const isFocused = useIsFocused();
   useAndroidBack(isFocused ? goBack : undefined);
@@ -120,6 +122,13 @@ export function TaskWizard({ initialValues, onPublished }: TaskWizardProps): Rea
       contentKey={step}
       footer={footer}
     >
+      <AttemptNotice
+        draftId={NEW_TASK_DRAFT_ID}
+        getAction={(taskId) => ({
+          label: t('wizard.viewPublished'),
+          onPress: () => navigation.navigate('Task', { taskId }),
+        })}
+      />
       {step === 'review' ? (
         <ReviewStep values={values} timelineError={timelineError} onEdit={wizard.editStep} />
       ) : (

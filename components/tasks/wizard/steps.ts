@@ -1,4 +1,4 @@
-import type { TaskFormValues } from '@/stores/taskDraft';
+import type { TaskFormValues } from '../form/taskFormValues';
 
 export const STEP_NAMES = [
   'basics',

@@ -1,23 +1,21 @@
-import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { ApiError } from '@/api';
 import { usePublishTask, type Task } from '@/api/tasks';
+import { useDraftForm, type DraftForm } from '@/components/forms/useDraftForm';
+import { useErrorScroll } from '@/components/forms/useErrorScroll';
 import { useSubmit, type Submission } from '@/components/forms/useSubmit';
-import {
-  clearTaskDraft,
-  saveTaskDraft,
-  useTaskDraftStore,
-  type TaskDraft,
-  type TaskFormValues,
-} from '@/stores/taskDraft';
+import { getDraft } from '@/stores/drafts';
+import { useDialog } from '@/ui/Dialog';
 
-import { buildTaskRequest, EMPTY_TASK_VALUES, hasTaskContent } from '../form/taskFormValues';
+import { buildTaskRequest, EMPTY_TASK_VALUES, type TaskFormValues } from '../form/taskFormValues';
 import { findStepOfProperties, STEP_FIELDS, STEP_NAMES, type StepName } from './steps';
 
+export const NEW_TASK_DRAFT_ID = 'newTask';
+
 export interface TaskWizardState {
-  form: UseFormReturn<TaskFormValues>;
+  form: DraftForm<TaskFormValues>;
   submission: Submission;
   step: StepName;
   /** Undefined on the review step. */
@@ -30,47 +28,42 @@ export interface TaskWizardState {
   editStep(step: StepName): void;
 }
 
-function loadDraft(initialValues: TaskFormValues | undefined): TaskDraft {
-  const { draft } = useTaskDraftStore.getState();
-  if (draft && !initialValues) return draft;
-  return {
-    values: initialValues ?? EMPTY_TASK_VALUES,
-    step: 'basics',
-    idempotencyKey: randomUUID(),
-  };
+function getDraftStep(): StepName {
+  return STEP_NAMES.find((name) => name === getDraft(NEW_TASK_DRAFT_ID)?.step) ?? 'basics';
 }
 
-/** Resumes the stored draft, or replaces it with `initialValues`, and stores every change. */
+/** Resumes the draft or starts from `prefill`. If there are both, it asks the user which to use. */
 export function useTaskWizard(
-  initialValues: TaskFormValues | undefined,
+  prefill: TaskFormValues | undefined,
   onPublished: (task: Task) => void,
 ): TaskWizardState {
-  const [draft] = useState(() => loadDraft(initialValues));
-  const [step, setStep] = useState(draft.step);
-  const { idempotencyKey } = draft;
+  const { t } = useTranslation('tasks');
+  const dialog = useDialog();
+  const scrollToError = useErrorScroll();
+  const [step, setStep] = useState(getDraftStep);
   const [returnsToReview, setReturnsToReview] = useState(false);
-  const form = useForm({ mode: 'onTouched', defaultValues: draft.values });
-  const { getValues, subscribe } = form;
-
-  useEffect(() => {
-    function storeDraft(): void {
-      // The form mutates its values in place, so the store needs a copy.
-      const values = { ...getValues() };
-      if (hasTaskContent(values)) saveTaskDraft({ values, step, idempotencyKey });
-      else clearTaskDraft();
-    }
-    storeDraft();
-    return subscribe({
-      formState: { values: true },
-      // Only an edit has a `name`. Other events also occur after publishing has cleared the draft.
-      callback: ({ name }) => name && storeDraft(),
-    });
-  }, [getValues, subscribe, step, idempotencyKey]);
+  const form = useDraftForm(NEW_TASK_DRAFT_ID, EMPTY_TASK_VALUES, { prefill, step });
 
   function goToStep(targetStep: StepName, isEditing = false): void {
     setStep(targetStep);
     setReturnsToReview(isEditing);
   }
+
+  const offerPrefill = useEffectEvent(() => {
+    if (!prefill || !form.isRestored) return;
+    void dialog.confirm({
+      title: t('replaceDraftDialog.title'),
+      message: t('replaceDraftDialog.message'),
+      confirmLabel: t('replaceDraftDialog.confirm'),
+      cancelLabel: t('wizard.keepDraft'),
+      destructive: true,
+      onConfirm: () => {
+        form.replaceDraft(prefill);
+        goToStep('basics');
+      },
+    });
+  });
+  useEffect(() => offerPrefill(), []);
 
   function handleError(error: ApiError): void {
     const invalidStep = findStepOfProperties(Object.keys(error.fieldErrors));
@@ -79,12 +72,9 @@ export function useTaskWizard(
 
   const submission = useSubmit(form, usePublishTask(), {
     buildInput: buildTaskRequest,
-    idempotencyKey,
+    create: { sentMessage: t('wizard.wentThrough'), onRecognized: () => goToStep('basics') },
     onError: handleError,
-    onSuccess: (task) => {
-      clearTaskDraft();
-      onPublished(task);
-    },
+    onSuccess: onPublished,
   });
 
   const stepIndex = STEP_NAMES.indexOf(step);
@@ -92,10 +82,14 @@ export function useTaskWizard(
   const nextStep = returnsToReview ? 'review' : STEP_NAMES[stepIndex + 1];
 
   async function goForward(): Promise<void> {
-    const isValid = await form.trigger(STEP_FIELDS[step], { shouldFocus: true });
-    // The review checks the dates itself, because a date in a draft can pass at any time.
-    const hasDates = step === 'timeline' && getValues(['startDate', 'dueDate']).every(Boolean);
-    if (nextStep && (isValid || hasDates)) goToStep(nextStep);
+    await form.trigger(STEP_FIELDS[step]);
+    const isBlocked = STEP_FIELDS[step].some((name) => {
+      // The review checks chosen dates itself, because a date in a draft can pass at any time.
+      const isChosenDate = (name === 'startDate' || name === 'dueDate') && form.getValues(name);
+      return form.getFieldState(name).invalid && !isChosenDate;
+    });
+    if (isBlocked) scrollToError();
+    else if (nextStep) goToStep(nextStep);
   }
 
   return {

@@ -1,0 +1,40 @@
+import { t } from 'i18next';
+
+import { ApiError } from '@/api';
+import { fetchProposal } from '@/api/proposals';
+import type { CreateOptions } from '@/components/forms/createAttempts';
+
+export interface ProposalValues {
+  approach: string;
+  terms: string;
+  /** Empty until the user picks a date. */
+  estimatedDate: string;
+}
+
+/** The task's id follows it. */
+export const NEW_PROPOSAL_DRAFT_PREFIX = 'newProposal:';
+
+/** The proposal's id follows it. */
+export const EDIT_PROPOSAL_DRAFT_PREFIX = 'proposal:';
+
+export function pickProposalValues(source: ProposalValues | undefined): ProposalValues {
+  return {
+    approach: source?.approach ?? '',
+    terms: source?.terms ?? '',
+    estimatedDate: source?.estimatedDate ?? '',
+  };
+}
+
+async function fetchHasEnded(proposalId: string): Promise<boolean> {
+  try {
+    const { status } = await fetchProposal(proposalId);
+    return status === 'declined' || status === 'withdrawn';
+  } catch (error) {
+    if (error instanceof ApiError && error.isUnavailable) return true;
+    throw error;
+  }
+}
+
+export function getProposalCreateOptions(): CreateOptions {
+  return { sentMessage: t('proposals:form.wentThrough'), fetchHasEnded };
+}
