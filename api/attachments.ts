@@ -4,9 +4,8 @@ import { seedQueryData } from './cache/updates';
 import { client, readData } from './client';
 import type { Schemas } from './types';
 import { createUploadOptions, type UploadControls } from './upload';
-import type { Query } from './useCachedRequest';
 import { usePagedList, type PagedList } from './usePagedList';
-import { useQuery } from './useQuery';
+import { useQuery, type Query } from './useQuery';
 import { useWrite, type Write } from './useWrite';
 
 type Attachment = Schemas['Attachment'];

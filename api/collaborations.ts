@@ -1,10 +1,9 @@
-import { setQueryData, updateQueryData } from './cache/updates';
-import { client } from './client';
+import { removeListItem, setQueryData, updateListItem, updateQueryData } from './cache/updates';
+import { client, readData } from './client';
 import { setToggle } from './toggle';
 import type { SaveInput, Schemas } from './types';
-import type { Query } from './useCachedRequest';
 import { usePagedList, type PagedList } from './usePagedList';
-import { useQuery } from './useQuery';
+import { useQuery, type Query } from './useQuery';
 import { useWrite, type Write, type WriteOptions } from './useWrite';
 
 export type Collaboration = Schemas['Collaboration'];
@@ -16,7 +15,18 @@ export function useCollaborations(): PagedList<CollaborationSummary> {
 }
 
 export function useCollaboration(id: string): Query<Collaboration> {
-  return useQuery('/collaborations/{id}', { path: { id } });
+  return useQuery(
+    '/collaborations/{id}',
+    { path: { id } },
+    {
+      onFetched: (collaboration) => updateListItem(['/collaborations'], id, collaboration),
+      onUnavailable: () => removeListItem(['/collaborations'], id),
+    },
+  );
+}
+
+export function fetchCollaboration(id: string): Promise<Collaboration> {
+  return readData(client.GET('/collaborations/{id}', { params: { path: { id } } }));
 }
 
 /** The completed collaborations on a profile. */
@@ -26,6 +36,7 @@ export function useUserCollaborations(userId: string): PagedList<Schemas['Public
 
 export function setCachedCollaboration(collaboration: Collaboration): void {
   setQueryData('/collaborations/{id}', { path: { id: collaboration.id } }, collaboration);
+  updateListItem(['/collaborations'], collaboration.id, collaboration);
 }
 
 /** Completing or cancelling also changes the task and the members' records. */

@@ -1,12 +1,14 @@
-import { useEffect } from 'react';
-
-import { createCacheKey, readCacheData, type CachedList } from './cache/entries';
-import { commitCacheData, findListItem, seedQueryData, setQueryData } from './cache/updates';
+import {
+  findListItem,
+  removeListItem,
+  seedQueryData,
+  setQueryData,
+  updateListItem,
+} from './cache/updates';
 import { client, readData } from './client';
 import type { Page, QueryParams, Schemas } from './types';
-import type { Query } from './useCachedRequest';
 import { usePagedList, type PagedList } from './usePagedList';
-import { useQuery } from './useQuery';
+import { useQuery, type Query } from './useQuery';
 import { useWrite, type Write } from './useWrite';
 
 type Conversation = Schemas['Conversation'];
@@ -20,7 +22,14 @@ export function useConversations(kind?: Conversation['kind']): PagedList<Convers
 
 /** Returns the list's copy until the conversation has loaded, so that a thread opens at once. */
 export function useConversation(id: string): Query<Conversation> {
-  const query = useQuery('/conversations/{id}', { path: { id } });
+  const query = useQuery(
+    '/conversations/{id}',
+    { path: { id } },
+    {
+      onFetched: (conversation) => updateListItem(['/conversations'], id, conversation),
+      onUnavailable: () => removeListItem(['/conversations'], id),
+    },
+  );
   if (query.data || query.error?.isUnavailable) return query;
   return { ...query, data: findListItem(['/conversations'], id) };
 }
@@ -60,29 +69,7 @@ export function fetchMessagesAfter(id: string, afterSequence: number): Promise<P
   );
 }
 
-/** Keeps the newest page in the cache. The list has no cursor until it is revalidated. */
-function truncateThread(id: string): void {
-  const key = createCacheKey('list', '/conversations/{id}/messages', getMessageListParams(id));
-  const list = readCacheData<CachedList>(key);
-  if (!list || list.items.length <= MESSAGE_PAGE_SIZE) return;
-  const items = list.items.slice(0, MESSAGE_PAGE_SIZE);
-  commitCacheData(key, { items, nextCursor: null, pageCount: 1 });
-}
-
-/**
- * The messages are newest first. A revalidation refetches every loaded page, because any message
- * can have been hidden or erased. Unmounting drops the older pages, so reopening takes one request.
- */
+/** The messages are newest first. */
 export function useMessages(conversationId: string): PagedList<Message> {
-  const list = usePagedList('/conversations/{id}/messages', getMessageListParams(conversationId));
-  const { refresh } = list;
-  useEffect(
-    () => () => {
-      truncateThread(conversationId);
-      // Without a subscriber this sends no request, and makes the next mount revalidate.
-      void refresh();
-    },
-    [conversationId, refresh],
-  );
-  return list;
+  return usePagedList('/conversations/{id}/messages', getMessageListParams(conversationId));
 }

@@ -1,6 +1,6 @@
 export { ApiError, getUserMessage } from './errors';
 export { useMe } from './me';
 export type { ListItem, Schemas } from './types';
-export type { Query } from './useCachedRequest';
+export type { Query } from './useQuery';
 export type { PagedList } from './usePagedList';
 export type { RunOptions, Write } from './useWrite';

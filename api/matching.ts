@@ -1,9 +1,8 @@
 import { updateListItems } from './cache/updates';
 import { client } from './client';
 import type { Schemas } from './types';
-import type { Query } from './useCachedRequest';
 import { type PagedList, usePagedList } from './usePagedList';
-import { useQuery } from './useQuery';
+import { useQuery, type Query } from './useQuery';
 import { useWrite, type Write } from './useWrite';
 
 type Invitation = Record<'taskId' | 'userId', string>;

@@ -2,8 +2,7 @@ import { createContext, use } from 'react';
 
 import { client, readData } from './client';
 import type { Schemas } from './types';
-import type { Query } from './useCachedRequest';
-import { useQuery } from './useQuery';
+import { useQuery, type Query } from './useQuery';
 
 export const MeContext = createContext<Schemas['Me'] | undefined>(undefined);
 

@@ -2,9 +2,8 @@ import { useShareDownload } from './attachments';
 import { removeListItem, setQueryData } from './cache/updates';
 import { client, readData } from './client';
 import type { Schemas } from './types';
-import type { Query } from './useCachedRequest';
 import { usePagedList, type PagedList } from './usePagedList';
-import { useQuery } from './useQuery';
+import { useQuery, type Query } from './useQuery';
 import { useWrite, type Write } from './useWrite';
 
 export type ReportTarget = Pick<Schemas['Report'], 'targetType' | 'targetId'>;

@@ -5,9 +5,8 @@ import { client } from './client';
 import { invalidateResources } from './resources';
 import { setToggle } from './toggle';
 import type { Schemas } from './types';
-import type { Query } from './useCachedRequest';
 import { usePagedList, type PagedList } from './usePagedList';
-import { useQuery } from './useQuery';
+import { useQuery, type Query } from './useQuery';
 import { useWrite, type Write } from './useWrite';
 
 export type Notification = Schemas['Notification'];

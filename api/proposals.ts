@@ -1,22 +1,27 @@
-import { seedQueryData, setQueryData, updateListItem } from './cache/updates';
+import { removeListItem, seedQueryData, setQueryData, updateListItem } from './cache/updates';
 import { client, readData } from './client';
 import { setCachedCollaboration, type Collaboration } from './collaborations';
 import { updateCachedTask } from './tasks';
 import type { RequestBody, Schemas } from './types';
-import type { Query } from './useCachedRequest';
 import { usePagedList, type PagedList } from './usePagedList';
-import { useQuery } from './useQuery';
+import { useQuery, type Query } from './useQuery';
 import { useWrite, type Write } from './useWrite';
 
 export type Proposal = Schemas['Proposal'];
 type ProposalInput = RequestBody<'post', '/tasks/{id}/proposals'>;
 type ProposalVersion = Pick<Proposal, 'id' | 'version'>;
 
+const PROPOSAL_LIST_PATHS = ['/me/proposals', '/tasks/{id}/proposals'] as const;
+
 /** An undefined `proposalId` disables the request. */
 export function useProposal(proposalId: string | undefined): Query<Proposal> {
   return useQuery(
     '/proposals/{id}',
     proposalId === undefined ? null : { path: { id: proposalId } },
+    {
+      onFetched: updateProposalCards,
+      onUnavailable: () => proposalId && removeListItem(PROPOSAL_LIST_PATHS, proposalId),
+    },
   );
 }
 
@@ -38,7 +43,7 @@ export function seedProposal(proposal: Proposal): void {
 }
 
 function updateProposalCards(proposal: Proposal): void {
-  updateListItem(['/me/proposals', '/tasks/{id}/proposals'], proposal.id, proposal);
+  updateListItem(PROPOSAL_LIST_PATHS, proposal.id, proposal);
 }
 
 function setCachedProposal(proposal: Proposal): void {

@@ -4,9 +4,8 @@ import { removeListItem, seedQueryData, setQueryData, updateListItem } from './c
 import { client, readData } from './client';
 import type { SaveInput, Schemas } from './types';
 import { createUploadOptions } from './upload';
-import type { Query } from './useCachedRequest';
 import { usePagedList, type PagedList } from './usePagedList';
-import { useQuery } from './useQuery';
+import { useQuery, type Query } from './useQuery';
 import { useWrite, type Write } from './useWrite';
 
 export type Publication = Schemas['Publication'];
@@ -20,7 +19,14 @@ export function usePublications(userId: string): PagedList<Publication> {
 }
 
 export function useOwnPublication(id: string): Query<Publication> {
-  return useQuery('/me/publications/{id}', { path: { id } });
+  return useQuery(
+    '/me/publications/{id}',
+    { path: { id } },
+    {
+      onFetched: (publication) => updateListItem(['/users/{id}/publications'], id, publication),
+      onUnavailable: () => removeListItem(['/users/{id}/publications'], id),
+    },
+  );
 }
 
 export function seedPublication(publication: Publication): void {

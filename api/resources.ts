@@ -1,4 +1,4 @@
-import { invalidateWhere } from './cache/updates';
+import { invalidateWhere } from './cache/revalidation';
 import type { QueryPath, Schemas } from './types';
 
 export type Resource = Extract<Schemas['ServerFrame'], { type: 'resource.changed' }>['resource'];

@@ -9,7 +9,8 @@ import { eraseUserStores, loadUserStores } from '@/stores/userStores';
 import { showToast } from '@/ui/Toast';
 
 import { eraseCache, loadCache, saveCache } from './cache/persistence';
-import { invalidate, setQueryData } from './cache/updates';
+import { invalidate } from './cache/revalidation';
+import { setQueryData } from './cache/updates';
 import { abortPendingRequests, client, configureClient, readData } from './client';
 import { ApiError } from './errors';
 import { queueTokenRevocation, revokeQueuedTokens } from './tokenRevocation';

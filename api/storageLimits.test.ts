@@ -2,11 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { useOutboxStore, type OutboxEntry } from '@/realtime/outbox';
 import { loadUserStores } from '@/stores/userStores';
+import { fillCache } from '@/test/fillCache';
 import { setUpSession } from '@/test/session';
 
-import { createCacheKey } from './cache/entries';
 import { saveCache } from './cache/persistence';
-import { commitCacheData } from './cache/updates';
 
 const ANDROID_ROW_LIMIT_BYTES = 2_000_000;
 const ANDROID_TOTAL_LIMIT_BYTES = 6_000_000;
@@ -22,9 +21,7 @@ const OUTBOX_ENTRIES = Array.from({ length: 250 }, (_, index): OutboxEntry => ({
 
 beforeEach(async () => {
   await setUpSession();
-  for (let index = 0; index < 100; index += 1) {
-    commitCacheData(createCacheKey('query', `/resource-${index}`, {}), '研'.repeat(20_000));
-  }
+  fillCache();
   useOutboxStore.setState({ entries: OUTBOX_ENTRIES });
   await saveCache();
 });

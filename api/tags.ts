@@ -1,6 +1,5 @@
 import type { QueryData, Schemas } from './types';
-import type { Query } from './useCachedRequest';
-import { useQuery } from './useQuery';
+import { useQuery, type Query } from './useQuery';
 
 const TAG_SUGGESTION_LIMIT = 12;
 

@@ -1,10 +1,16 @@
-import { seedQueryData, updateListItem, updateQueryData } from './cache/updates';
+import {
+  prefetchList,
+  removeListItem,
+  seedQueryData,
+  updateListItem,
+  updateListItems,
+  updateQueryData,
+} from './cache/updates';
 import { client, readData } from './client';
 import { setToggle } from './toggle';
 import type { RequestBody, Schemas } from './types';
-import type { Query } from './useCachedRequest';
 import { usePagedList, type PagedList } from './usePagedList';
-import { useQuery } from './useQuery';
+import { useQuery, type Query } from './useQuery';
 import { useWrite, type Write } from './useWrite';
 
 export type Task = Schemas['Task'];
@@ -12,17 +18,20 @@ export type TaskSummary = Schemas['TaskSummary'];
 
 type TaskInput = RequestBody<'post', '/tasks'>;
 
-const TASK_LIST_PATHS = [
-  '/feed',
-  '/search',
-  '/me/tasks',
-  '/me/saved-tasks',
-  '/users/{id}/tasks',
-] as const;
+const OPEN_TASK_LIST_PATHS = ['/feed', '/search', '/users/{id}/tasks'] as const;
+const TASK_LIST_PATHS = [...OPEN_TASK_LIST_PATHS, '/me/tasks', '/me/saved-tasks'] as const;
+
+function updateTaskCards(id: string, changes: Partial<Task>): void {
+  updateListItem(TASK_LIST_PATHS, id, changes);
+  if (changes.status && changes.status !== 'open') removeListItem(OPEN_TASK_LIST_PATHS, id);
+}
 
 /** A null `taskId` disables the request. */
 export function useTask(taskId: string | null): Query<Task> {
-  return useQuery('/tasks/{id}', taskId === null ? null : { path: { id: taskId } });
+  return useQuery('/tasks/{id}', taskId === null ? null : { path: { id: taskId } }, {
+    onFetched: (task) => updateTaskCards(task.id, task),
+    onUnavailable: () => taskId && removeListItem(TASK_LIST_PATHS, taskId),
+  });
 }
 
 /** Bypasses the cache. */
@@ -49,7 +58,7 @@ export function seedTask(task: TaskSummary): void {
 /** Changes the task in its detail and on its cards. */
 export function updateCachedTask(id: string, changes: Partial<Task>): void {
   updateQueryData('/tasks/{id}', { path: { id } }, (task) => ({ ...task, ...changes }));
-  updateListItem([...TASK_LIST_PATHS], id, changes);
+  updateTaskCards(id, changes);
 }
 
 export function usePublishTask(): Write<TaskInput, Task> {
@@ -78,16 +87,27 @@ export function useCloseTask(id: string): Write {
   );
 }
 
-export function setTaskSaved({ id }: Task, value: boolean): Promise<boolean> {
+function setCachedSaved(task: Task, isSaved: boolean): void {
+  updateCachedTask(task.id, { isSaved });
+  updateListItems('/me/saved-tasks', 'all', (items) => {
+    if (!isSaved) return items.filter(({ id }) => id !== task.id);
+    return items.some(({ id }) => id === task.id) ? items : [{ ...task, isSaved }, ...items];
+  });
+}
+
+/** A saved task is also put in the cached list of saved tasks, so that it is there offline. */
+export function setTaskSaved(task: Task, value: boolean): Promise<boolean> {
+  const { id } = task;
   const params = { path: { id } };
   return setToggle({
     key: `savedTask:${id}`,
     value,
-    apply: (isSaved) => updateCachedTask(id, { isSaved }),
-    send: (isSaved) =>
-      isSaved
-        ? client.PUT('/me/saved-tasks/{id}', { params })
-        : client.DELETE('/me/saved-tasks/{id}', { params }),
+    apply: (isSaved) => setCachedSaved(task, isSaved),
+    send: async (isSaved) => {
+      if (isSaved) await client.PUT('/me/saved-tasks/{id}', { params });
+      else await client.DELETE('/me/saved-tasks/{id}', { params });
+      await prefetchList('/me/saved-tasks', {}, () => readData(client.GET('/me/saved-tasks')));
+    },
     action: 'saveTask',
     changes: ['task'],
   });

@@ -1,3 +1,4 @@
+import type { ApiError } from './errors';
 import type { components, paths } from './generated/schema';
 
 export type Schemas = components['schemas'];
@@ -39,6 +40,20 @@ export interface UntypedParams {
   path?: Record<string, unknown>;
   query?: Record<string, unknown>;
 }
+
+/** The GET operations as `useQuery` and `usePagedList` implement them, all alike. */
+export type UntypedPaths<Data> = Record<
+  string,
+  {
+    get: {
+      parameters: UntypedParams;
+      responses: {
+        200: { content: { 'application/json': Data } };
+        default: { content: { 'application/json': ApiError } };
+      };
+    };
+  }
+>;
 
 export type QueryPath = PathFor<'get'>;
 export type QueryParams<Path extends QueryPath> = RequestParams<'get', Path>;

@@ -1,14 +1,27 @@
 import { useRef, useState } from 'react';
+import { mutate } from 'swr';
+import { createInfiniteHook } from 'swr-openapi';
 
-import { createCacheKey, readCacheData, type CachedList } from './cache/entries';
-import { commitCacheData } from './cache/updates';
+import { cache, createCacheKey, createPageInit, entriesByKey, isDeepEqual } from './cache/entries';
+import { createReadConfig, useRevalidation, type ReadOptions } from './cache/readPolicy';
+import { getItemId } from './cache/updates';
+import { client } from './client';
 import type { ApiError } from './errors';
-import { client, readData } from './client';
-import type { ListItem, ListPath, Page, QueryData, QueryParams, UntypedParams } from './types';
-import { useCachedRequest, type Query, type QueryOptions } from './useCachedRequest';
+import type {
+  ListItem,
+  ListPath,
+  Page,
+  QueryData,
+  QueryParams,
+  UntypedParams,
+  UntypedPaths,
+} from './types';
+import type { Query } from './useQuery';
 
-/** `data.items` holds the items of all loaded pages. */
+/** `data.items` holds the items of all loaded pages. Other properties come from the first page. */
 export interface PagedList<Item, Data = Page<Item>> extends Query<Data & Page<Item>> {
+  /** True while `data` belongs to earlier parameters, with `keepPreviousData`. */
+  isPrevious: boolean;
   hasMore: boolean;
   isLoadingMore: boolean;
   loadMoreError: ApiError | undefined;
@@ -16,84 +29,87 @@ export interface PagedList<Item, Data = Page<Item>> extends Query<Data & Page<It
   loadMore(): Promise<void>;
 }
 
-type FetchPage = (cursor?: string) => Promise<Page>;
+type ListOptions = Pick<ReadOptions<unknown>, 'keepPreviousData'>;
 
-function getItemId(item: unknown): unknown {
-  return (item as { id?: unknown }).id ?? item;
-}
+const useApiPages = createInfiniteHook<UntypedPaths<Page>, 'application/json', 'list'>(
+  client,
+  'list',
+);
 
-/** Skips items that are already in `list`, where a local update can have inserted them. */
-function appendPage(list: CachedList, page: Page): CachedList {
-  const loadedIds = new Set(list.items.map(getItemId));
+/** Lists each item once, and reuses the unchanged ones of `previous` so that their rows skip rendering. */
+function mergePages(pages: Page[] | undefined, previous?: Page): Page | undefined {
+  if (!pages) return undefined;
+  const previousById = new Map(previous?.items.map((item) => [getItemId(item), item]));
+  const itemsById = new Map<unknown, unknown>();
+  for (const item of pages.flatMap((page) => page.items)) {
+    const id = getItemId(item);
+    itemsById.set(id, isDeepEqual(item, previousById.get(id)) ? previousById.get(id) : item);
+  }
   return {
-    ...list,
-    items: [...list.items, ...page.items.filter((item) => !loadedIds.has(getItemId(item)))],
-    nextCursor: page.nextCursor,
-    pageCount: list.pageCount + 1,
+    ...pages[0],
+    items: [...itemsById.values()],
+    nextCursor: pages.at(-1)?.nextCursor ?? null,
   };
 }
 
-/** Fetches as many pages as are cached, so that a revalidation keeps the scroll position. */
-async function fetchLoadedPages(key: string, fetchPage: FetchPage): Promise<CachedList> {
-  const pageCount = readCacheData<CachedList>(key)?.pageCount ?? 1;
-  let list: CachedList = { ...(await fetchPage()), pageCount: 1 };
-  while (list.nextCursor && list.pageCount < pageCount) {
-    list = appendPage(list, await fetchPage(list.nextCursor));
-  }
+function useMergedPages(pages: Page[] | undefined): Page | undefined {
+  const [merged, setMerged] = useState(() => ({ pages, list: mergePages(pages) }));
+  if (merged.pages === pages) return merged.list;
+  const list = mergePages(pages, merged.list);
+  setMerged({ pages, list });
   return list;
-}
-
-async function loadNextPage(key: string, fetchPage: FetchPage): Promise<void> {
-  const cursor = readCacheData<CachedList>(key)?.nextCursor;
-  if (!cursor) return;
-  const page = await fetchPage(cursor);
-  const list = readCacheData<CachedList>(key);
-  // A revalidation that finished in the meantime can have replaced the cursor.
-  if (list?.nextCursor !== cursor) return loadNextPage(key, fetchPage);
-  commitCacheData(key, appendPage(list, page));
 }
 
 /** Reads a cursor-paged list through the persisted cache. Null `params` disable the request. */
 export function usePagedList<Path extends ListPath>(
   path: Path,
   params: QueryParams<Path> | null,
-  options?: QueryOptions,
-): PagedList<ListItem<Path>, QueryData<Path>> {
+  options?: ListOptions,
+): PagedList<ListItem<Path>, QueryData<Path>>;
+export function usePagedList(
+  path: ListPath,
+  params: UntypedParams | null,
+  options?: ListOptions,
+): PagedList<unknown, unknown> {
   const key = params && createCacheKey('list', path, params);
-  const loadingPageIds = useRef(new Set<string>());
-  const [pageState, setPageState] = useState<{ pageId: string; error?: ApiError } | null>(null);
-
-  function fetchPage(cursor?: string): Promise<Page> {
-    const listParams: UntypedParams = params ?? {};
-    const pageParams = { ...listParams, query: { ...listParams.query, cursor } };
-    return readData(client.GET(path as '/feed', { params: pageParams as object }));
-  }
-
-  const query = useCachedRequest(key, (listKey) => fetchLoadedPages(listKey, fetchPage), options);
-  const nextCursor = query.data?.nextCursor;
-  // Identified by cursor: the end of a short page is reached before its own request has settled.
-  const nextPageId = `${key} ${nextCursor}`;
+  const swr = useApiPages(
+    path,
+    (_index: number, previous: Page | null) =>
+      params && previous?.nextCursor !== null ? createPageInit(params, previous?.nextCursor) : null,
+    { ...createReadConfig<Page[]>(options), revalidateFirstPage: false },
+  );
+  const { data: pages, error, size, setSize } = swr;
+  const refresh = useRevalidation('list', path, key, swr.mutate);
+  const data = useMergedPages(pages);
+  // State would not yet be updated for a second call in the same frame.
+  const loadingPagesRef = useRef<Page[]>(undefined);
+  const isPrevious = key !== null && pages !== undefined && !cache.get(key)?.data;
+  const hasMore = !isPrevious && Boolean(data?.nextCursor);
+  const isPageMissing = hasMore && size > (pages?.length ?? 0);
 
   async function loadMore(): Promise<void> {
-    if (!key || !nextCursor || loadingPageIds.current.has(nextPageId)) return;
-    loadingPageIds.current.add(nextPageId);
-    setPageState({ pageId: nextPageId });
-    try {
-      await loadNextPage(key, fetchPage);
-      setPageState((state) => (state?.pageId === nextPageId ? null : state));
-    } catch (error) {
-      setPageState({ pageId: nextPageId, error: error as ApiError });
-    } finally {
-      loadingPageIds.current.delete(nextPageId);
+    if (!key || !params || !hasMore || loadingPagesRef.current === pages) return;
+    loadingPagesRef.current = pages;
+    // Changing the size would discard a refresh in flight.
+    await entriesByKey.get(key)?.pendingRefresh;
+    const loadedPages: Page[] = cache.get(key)?.data ?? [];
+    const cursor = loadedPages.at(-1)?.nextCursor;
+    if (cursor) {
+      // SWR would reuse this page from an earlier visit, however old.
+      void mutate(['list', path, createPageInit(params, cursor)], undefined, { revalidate: false });
+      await setSize(loadedPages.length + 1);
     }
+    if (loadingPagesRef.current === pages) loadingPagesRef.current = undefined;
   }
 
-  const currentPageState = pageState?.pageId === nextPageId ? pageState : null;
   return {
-    ...(query as Query<unknown> as Query<QueryData<Path> & Page<ListItem<Path>>>),
-    hasMore: Boolean(nextCursor),
-    isLoadingMore: currentPageState !== null && !currentPageState.error,
-    loadMoreError: currentPageState?.error,
+    data: error?.isUnavailable ? undefined : data,
+    error: isPageMissing && !error?.isUnavailable ? undefined : error,
+    refresh,
+    isPrevious,
+    hasMore,
+    isLoadingMore: isPageMissing && !error,
+    loadMoreError: isPageMissing ? error : undefined,
     loadMore,
   };
 }

@@ -1,18 +1,46 @@
+import { createQueryHook } from 'swr-openapi';
+
 import { createCacheKey } from './cache/entries';
-import { client, readData } from './client';
-import type { QueryData, QueryParams, QueryPath } from './types';
-import { useCachedRequest, type Query, type QueryOptions } from './useCachedRequest';
+import { createReadConfig, useRevalidation, type ReadOptions } from './cache/readPolicy';
+import { client } from './client';
+import type { ApiError } from './errors';
+import type { QueryData, QueryParams, QueryPath, UntypedParams, UntypedPaths } from './types';
+
+export interface Query<Data> {
+  /** Undefined until the first response, and after a 403 or 404. */
+  data: Data | undefined;
+  /** The latest request's failure. `data` can still hold an earlier response. */
+  error: ApiError | undefined;
+  /** Refetches, resolves when the request has settled and never rejects. */
+  refresh(): Promise<void>;
+}
+
+const useApiQuery = createQueryHook<UntypedPaths<unknown>, 'application/json', 'query'>(
+  client,
+  'query',
+);
 
 /** Reads one resource through the persisted cache. Null `params` disable the request. */
 export function useQuery<Path extends QueryPath>(
   path: Path,
   params: QueryParams<Path> | null,
-  options?: QueryOptions,
-): Query<QueryData<Path>> {
-  return useCachedRequest(
-    params && createCacheKey('query', path, params),
-    () =>
-      readData(client.GET(path as '/me', { params: params as never })) as Promise<QueryData<Path>>,
-    options,
+  options?: ReadOptions<QueryData<Path>>,
+): Query<QueryData<Path>>;
+export function useQuery(
+  path: QueryPath,
+  params: UntypedParams | null,
+  options?: ReadOptions<unknown>,
+): Query<unknown> {
+  const { data, error, mutate } = useApiQuery(
+    path,
+    params && { params },
+    createReadConfig(options),
   );
+  const refresh = useRevalidation(
+    'query',
+    path,
+    params && createCacheKey('query', path, params),
+    mutate,
+  );
+  return { data: error?.isUnavailable ? undefined : data, error, refresh };
 }

@@ -1,18 +1,22 @@
-import { setQueryData, updateQueryData } from './cache/updates';
+import { removeListItem, setQueryData, updateListItem, updateQueryData } from './cache/updates';
 import { client } from './client';
 import type { RequestBody, Schemas } from './types';
-import type { Query } from './useCachedRequest';
 import { usePagedList, type PagedList } from './usePagedList';
-import { useQuery } from './useQuery';
+import { useQuery, type Query } from './useQuery';
 import { useWrite, type Write } from './useWrite';
 
 export type Profile = Schemas['Profile'];
 
 type ProfileChanges = RequestBody<'patch', '/me'>;
 
+const RESEARCHER_LIST_PATHS = ['/search', '/tasks/{id}/suggested-researchers'] as const;
+
 /** A null `id` disables the request. */
 export function useUser(id: string | null): Query<Profile> {
-  return useQuery('/users/{id}', id === null ? null : { path: { id } });
+  return useQuery('/users/{id}', id === null ? null : { path: { id } }, {
+    onFetched: (profile) => updateListItem(RESEARCHER_LIST_PATHS, profile.id, profile),
+    onUnavailable: () => id && removeListItem(RESEARCHER_LIST_PATHS, id),
+  });
 }
 
 /** The open tasks on a profile. */

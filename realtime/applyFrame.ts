@@ -1,9 +1,24 @@
-import { invalidate } from '@/api/cache/updates';
-import { invalidateResources } from '@/api/resources';
+import { invalidate } from '@/api/cache/revalidation';
+import { invalidateResources, type Resource } from '@/api/resources';
 
 import { applyMessage, applyReadSequence, insertConversation } from './conversationCache';
 import type { ServerFrame } from './frames';
 import { removeOutboxEntry } from './outbox';
+
+/** One write sends several frames, whose resources share queries. */
+const CHANGE_BATCH_MS = 50;
+
+const changedResources = new Set<Resource>();
+
+function refetchChangedResources(): void {
+  void invalidateResources([...changedResources]);
+  changedResources.clear();
+}
+
+function recordChange(resource: Resource): void {
+  if (changedResources.size === 0) setTimeout(refetchChangedResources, CHANGE_BATCH_MS);
+  changedResources.add(resource);
+}
 
 /** Updates the cache and the outbox, so that open screens change without a refresh. */
 export function applyFrame(frame: ServerFrame, viewerId: string): void {
@@ -14,7 +29,7 @@ export function applyFrame(frame: ServerFrame, viewerId: string): void {
       if (frame.message.senderId === viewerId) removeOutboxEntry(frame.message.clientId);
       break;
     case 'message.error':
-      if (frame.error.code === 'forbidden') void invalidateResources(['conversation']);
+      if (frame.error.code === 'forbidden') recordChange('conversation');
       break;
     case 'conversation.new':
       insertConversation(frame.conversation);
@@ -24,10 +39,10 @@ export function applyFrame(frame: ServerFrame, viewerId: string): void {
       applyReadSequence(frame, viewerId);
       break;
     case 'notification.new':
-      void invalidateResources(['notification']);
+      recordChange('notification');
       break;
     case 'resource.changed':
-      void invalidateResources([frame.resource]);
+      recordChange(frame.resource);
       break;
   }
 }

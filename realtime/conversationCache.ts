@@ -1,11 +1,6 @@
 import type { Schemas } from '@/api';
-import {
-  findListItem,
-  getQueryData,
-  invalidate,
-  setQueryData,
-  updateListItems,
-} from '@/api/cache/updates';
+import { invalidate } from '@/api/cache/revalidation';
+import { findListItem, getQueryData, setQueryData, updateListItems } from '@/api/cache/updates';
 import { fetchMessagesAfter, getMessageListParams } from '@/api/conversations';
 
 import type { FrameOfType } from './frames';

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
-import { invalidate } from '@/api/cache/updates';
+import { invalidate, revalidateAfterReconnect } from '@/api/cache/revalidation';
+import { invalidateResources } from '@/api/resources';
 import type { Services, Unsubscribe } from '@/services';
 import { useConnectivityStore } from '@/stores/connectivity';
 
@@ -27,7 +28,8 @@ export function startRealtime(
       sender.flush();
       // Events are not replayed, so whatever they would have changed is fetched again. At launch
       // the screens have just done that, and only what changes by the second is repeated.
-      void (wasInterrupted ? invalidate('*') : invalidate('/conversations*', '/notifications*'));
+      if (wasInterrupted) revalidateAfterReconnect();
+      else void invalidateResources(['conversation', 'notification']);
     },
     onFrame(frame) {
       if (frame.type === 'message.error') sender.handleError(frame);

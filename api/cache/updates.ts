@@ -1,97 +1,36 @@
-import { mutate } from 'swr';
-
-import type { ListItem, ListPath, QueryData, QueryParams, QueryPath } from '../types';
+import type { ListItem, ListPath, Page, QueryData, QueryParams, QueryPath } from '../types';
 import {
+  cache,
   createCacheKey,
-  listCacheEntries,
-  readCacheData,
+  entriesByKey,
+  isDeepEqual,
+  isUnavailable,
+  touchEntry,
   writeCacheData,
-  type CachedList,
+  type CacheKind,
 } from './entries';
-import { recordCacheChange } from './persistence';
+import { scheduleSave } from './persistence';
 
-/** A path template such as `/tasks/{id}`, or a prefix followed by an asterisk such as `/tasks*`. */
-export type PathPattern = QueryPath | `/${string}*` | '*';
-
-function matchesPattern(pathTemplate: string, pattern: string): boolean {
-  return pattern.endsWith('*')
-    ? pathTemplate.startsWith(pattern.slice(0, -1))
-    : pathTemplate === pattern;
-}
-
-export function commitCacheData(key: string, data: unknown): void {
-  writeCacheData(key, data);
-  recordCacheChange(key);
-}
-
-/**
- * Refetches the matching queries and lists, whatever their parameters: mounted ones at once, the
- * others when they next mount. Resolves when the mounted ones have settled and never rejects.
- */
-export async function invalidate(...patterns: PathPattern[]): Promise<void> {
-  const entries = listCacheEntries().filter(({ pathTemplate }) =>
-    patterns.some((pattern) => matchesPattern(pathTemplate, pattern)),
-  );
-  await Promise.all(entries.map(({ key }) => mutate(key)));
+function storeData(kind: CacheKind, path: QueryPath, key: string, data: unknown): void {
+  writeCacheData(touchEntry({ key, kind, path }).key, data);
+  scheduleSave();
 }
 
 export function getQueryData<Path extends QueryPath>(
   path: Path,
   params: QueryParams<Path>,
 ): QueryData<Path> | undefined {
-  return readCacheData(createCacheKey('query', path, params));
+  const key = createCacheKey('query', path, params);
+  return isUnavailable(key) ? undefined : cache.get(key)?.data;
 }
 
-/** Stores what `useQuery(path, params)` returns: a write's response, or a list item as a seed. */
+/** Stores what `useQuery(path, params)` returns. */
 export function setQueryData<Path extends QueryPath>(
   path: Path,
   params: QueryParams<Path>,
   data: QueryData<Path>,
 ): void {
-  commitCacheData(createCacheKey('query', path, params), data);
-}
-
-function findCachedLists<Item>(paths: string[]): { key: string; list: CachedList<Item> }[] {
-  return listCacheEntries()
-    .filter(
-      ({ kind, pathTemplate, data }) => kind === 'list' && data && paths.includes(pathTemplate),
-    )
-    .map(({ key, data }) => ({ key, list: data as CachedList<Item> }));
-}
-
-/** Replaces the loaded items of the list with `params`, or of every list at `path` for 'all'. */
-export function updateListItems<Path extends ListPath>(
-  path: Path,
-  params: QueryParams<Path> | 'all',
-  update: (items: ListItem<Path>[]) => ListItem<Path>[],
-): void {
-  for (const { key, list } of findCachedLists<ListItem<Path>>([path])) {
-    if (params === 'all' || key === createCacheKey('list', path, params)) {
-      commitCacheData(key, { ...list, items: update(list.items) });
-    }
-  }
-}
-
-function hasId(value: unknown, id: string): boolean {
-  return typeof value === 'object' && value !== null && 'id' in value && value.id === id;
-}
-
-/** Finds an item in the cached lists at `paths`, so that a detail screen can render at once. */
-export function findListItem<Path extends ListPath>(
-  paths: Path[],
-  id: string,
-): ListItem<Path> | undefined {
-  return findCachedLists<ListItem<Path>>(paths)
-    .flatMap(({ list }) => list.items)
-    .find((item) => hasId(item, id));
-}
-
-export function invalidateWhere(isAffected: (path: QueryPath) => boolean): Promise<void> {
-  return invalidate(
-    ...listCacheEntries()
-      .map((entry) => entry.pathTemplate)
-      .filter(isAffected),
-  );
+  storeData('query', path, createCacheKey('query', path, params), data);
 }
 
 /** Changes what `useQuery(path, params)` returns, if it is cached. */
@@ -101,33 +40,89 @@ export function updateQueryData<Path extends QueryPath>(
   update: (data: QueryData<Path>) => QueryData<Path>,
 ): void {
   const data = getQueryData(path, params);
-  if (data) setQueryData(path, params, update(data));
+  const nextData = data && update(data);
+  if (nextData && !isDeepEqual(data, nextData)) setQueryData(path, params, nextData);
 }
 
-/** Lets a list item stand in for its detail, unless a detail is cached. */
+/** Lets a list item stand in for its detail, unless the detail or its 404 is cached. */
 export function seedQueryData<Path extends QueryPath>(
   path: Path,
   params: QueryParams<Path>,
   data: QueryData<Path>,
 ): void {
-  if (!getQueryData(path, params)) setQueryData(path, params, data);
+  const key = createCacheKey('query', path, params);
+  if (!cache.get(key)?.data && !isUnavailable(key)) storeData('query', path, key, data);
 }
 
-/** Merges `changes` into the item with `id` in every cached list at `paths`. */
-export function updateListItem<Path extends ListPath>(
+/** Stores the page that `fetchPage` returns, unless the list is cached. A failure is ignored. */
+export async function prefetchList<Path extends ListPath>(
+  path: Path,
+  params: QueryParams<Path>,
+  fetchPage: () => Promise<QueryData<Path>>,
+): Promise<void> {
+  const key = createCacheKey('list', path, params);
+  const page = cache.get(key)?.data ? undefined : await fetchPage().catch(() => undefined);
+  if (page) storeData('list', path, key, [page]);
+}
+
+function findCachedLists<Item>(path: QueryPath): { key: string; pages: Page<Item>[] }[] {
+  return [...entriesByKey.values()]
+    .filter((entry) => entry.kind === 'list' && entry.path === path && !isUnavailable(entry.key))
+    .map(({ key }) => ({ key, pages: cache.get(key)?.data ?? [] }));
+}
+
+/** Replaces the loaded items of the list with `params`, or of every list at `path` for 'all'. */
+export function updateListItems<Path extends ListPath>(
+  path: Path,
+  params: QueryParams<Path> | 'all',
+  update: (items: ListItem<Path>[]) => ListItem<Path>[],
+): void {
+  const onlyKey = params === 'all' ? undefined : createCacheKey('list', path, params);
+  for (const { key, pages } of findCachedLists<ListItem<Path>>(path)) {
+    if (pages.length === 0 || (onlyKey && key !== onlyKey)) continue;
+    const items = [...update(pages.flatMap((page) => page.items))];
+    // Every page but the last keeps its length.
+    const nextPages = pages.map((page, index) => ({
+      ...page,
+      items: index < pages.length - 1 ? items.splice(0, page.items.length) : items,
+    }));
+    if (!isDeepEqual(pages, nextPages)) storeData('list', path, key, nextPages);
+  }
+}
+
+export function getItemId(item: unknown): unknown {
+  return typeof item === 'object' && item !== null && 'id' in item ? item.id : item;
+}
+
+export function findListItem<Path extends ListPath>(
   paths: Path[],
+  id: string,
+): ListItem<Path> | undefined {
+  return paths
+    .flatMap((path) => findCachedLists<ListItem<Path>>(path))
+    .flatMap(({ pages }) => pages.flatMap((page) => page.items))
+    .find((item) => getItemId(item) === id);
+}
+
+/** Changes the item with `id` in every list at `paths`. It takes only the properties that it has. */
+export function updateListItem<Path extends ListPath>(
+  paths: readonly Path[],
   id: string,
   changes: Partial<ListItem<Path>>,
 ): void {
+  function applyChanges(item: ListItem<Path>): ListItem<Path> {
+    const properties = Object.entries(changes).filter(([name]) => name in Object(item));
+    return Object.assign({}, item, Object.fromEntries(properties));
+  }
   for (const path of paths) {
     updateListItems(path, 'all', (items) =>
-      items.map((item) => (hasId(item, id) ? Object.assign({}, item, changes) : item)),
+      items.map((item) => (getItemId(item) === id ? applyChanges(item) : item)),
     );
   }
 }
 
-export function removeListItem(paths: ListPath[], id: string): void {
+export function removeListItem(paths: readonly ListPath[], id: string): void {
   for (const path of paths) {
-    updateListItems(path, 'all', (items) => items.filter((item) => !hasId(item, id)));
+    updateListItems(path, 'all', (items) => items.filter((item) => getItemId(item) !== id));
   }
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { invalidate } from '@/api/cache/updates';
+import { invalidate } from '@/api/cache/revalidation';
 import type { Collaboration } from '@/api/collaborations';
 import { saveDraft, useDraftStore } from '@/stores/drafts';
 import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';

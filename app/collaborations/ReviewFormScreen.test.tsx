@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { invalidate } from '@/api/cache/updates';
+import { invalidate } from '@/api/cache/revalidation';
 import type { Collaboration } from '@/api/collaborations';
 import { getDraft } from '@/stores/drafts';
 import { FakeApi } from '@/test/FakeApi';

@@ -1,6 +1,11 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmCollaboration, type Collaboration } from '@/api/collaborations';
+import {
+  fetchCollaboration,
+  useConfirmCollaboration,
+  type Collaboration,
+} from '@/api/collaborations';
 import { useDialog } from '@/ui/Dialog';
 import { playHeavyHaptic } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
@@ -19,18 +24,44 @@ export function useConfirmCompletion(
     if (status === 'completed') showToast(t('completion.completed'));
   }
 
-  const sentences = [
-    openMilestoneCount > 0 && t('completion.openMilestones', { count: openMilestoneCount }),
-    nextAction === 'confirm'
-      ? t('completion.dialogSecond')
-      : t('completion.dialogFirst', { name: partner.displayName }),
-  ];
-  return () =>
-    void dialog.confirm({
+  const isFinal = nextAction === 'confirm';
+  /** Set while the dialog is open with the promise that the confirmation can be withdrawn. */
+  const revocableDialogIdRef = useRef<string | null>(null);
+
+  /** The partner can have confirmed without this device having been told yet. */
+  async function confirmUnlessFinal(): Promise<void> {
+    revocableDialogIdRef.current = null;
+    const current = await fetchCollaboration(id).catch(() => undefined);
+    if (current?.nextAction === 'confirm') void showDialog(true);
+    else await sendConfirmation();
+  }
+
+  async function sendConfirmation(): Promise<void> {
+    await confirmation.run(undefined, { onSuccess: announceConfirmation });
+  }
+
+  async function showDialog(showsFinal: boolean): Promise<void> {
+    const sentences = [
+      openMilestoneCount > 0 && t('completion.openMilestones', { count: openMilestoneCount }),
+      showsFinal
+        ? t('completion.dialogSecond')
+        : t('completion.dialogFirst', { name: partner.displayName }),
+    ];
+    revocableDialogIdRef.current = showsFinal ? null : id;
+    await dialog.confirm({
       title: t('completion.dialogTitle'),
       message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('completion.dialogConfirm'),
       cancelLabel: t('completion.dialogCancel'),
-      onConfirm: () => confirmation.run(undefined, { onSuccess: announceConfirmation }),
+      onConfirm: showsFinal ? sendConfirmation : confirmUnlessFinal,
     });
+    revocableDialogIdRef.current = null;
+  }
+
+  const showFinalDialog = useEffectEvent(() => void showDialog(true));
+  useEffect(() => {
+    if (isFinal && revocableDialogIdRef.current === id) showFinalDialog();
+  }, [id, isFinal]);
+
+  return () => void showDialog(isFinal);
 }

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { ListItem } from '@/api';
-import { invalidate, updateListItems } from '@/api/cache/updates';
+import { invalidate } from '@/api/cache/revalidation';
+import { updateListItems } from '@/api/cache/updates';
 import { usePagedList } from '@/api/usePagedList';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { renderScreen } from '@/test/renderScreen';

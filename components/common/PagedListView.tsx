@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -54,8 +54,7 @@ function ListFooter({ list }: { list: PagedList<unknown> }): ReactElement | null
   );
 }
 
-/** Renders every state of `list`, with pull to refresh and paging. It fills an unpadded screen. */
-export function PagedListView<Item, Row = Item>({
+function ListContent<Item, Row = Item>({
   list,
   rows = list.data?.items as Row[] | undefined,
   keyExtractor = getRowId,
@@ -69,6 +68,7 @@ export function PagedListView<Item, Row = Item>({
   const staleDataBanner = useStaleDataBanner(list);
   const { isRefreshing, onRefresh } = useManualRefresh(list);
   const listRef = useRef<FlashListRef<Row>>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   useScrollToTop(listRef);
 
   const scrollProps = {
@@ -109,15 +109,41 @@ export function PagedListView<Item, Row = Item>({
       ListHeaderComponent={listHeader}
       ListFooterComponent={<ListFooter list={list} />}
       onEndReached={list.loadMore}
-      // FlashList's default keeps the first row in view, which hides a new row above it.
-      maintainVisibleContentPosition={{ disabled: true }}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      // A refetch must not move what is being read, but at the top a new row must come into view.
+      maintainVisibleContentPosition={{ disabled: !isScrolled }}
       {...scrollProps}
       {...listProps}
     />
   );
 }
 
+/**
+ * Renders every state of `list`, with pull to refresh and paging. It fills an unpadded screen.
+ * The results of earlier parameters are dimmed under a spinner.
+ */
+export function PagedListView<Item, Row = Item>(
+  props: PagedListViewProps<Item, Row>,
+): ReactElement {
+  const { isPrevious } = props.list;
+  return (
+    <View style={styles.frame}>
+      <View aria-busy={isPrevious} style={[styles.frame, isPrevious && styles.dimmed]}>
+        <ListContent {...props} />
+      </View>
+      {isPrevious && (
+        <View style={styles.spinner}>
+          <Spinner padded />
+        </View>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  dimmed: { opacity: 0.35 },
+  spinner: { position: 'absolute', top: spacing.gutter, left: 0, right: 0, pointerEvents: 'none' },
   fill: { flexGrow: 1 },
   banner: { paddingBottom: spacing.lg },
   footer: { paddingVertical: spacing.gutter },

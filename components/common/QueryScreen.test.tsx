@@ -1,8 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { unloadCache } from '@/api/cache/persistence';
-import { startCacheRevalidation } from '@/api/cache/revalidation';
-import { invalidate } from '@/api/cache/updates';
+import { invalidate } from '@/api/cache/revalidation';
 import { useQuery } from '@/api/useQuery';
 import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import { createMe } from '@/test/fixtures/users';
@@ -79,13 +78,13 @@ test('QueryScreen loads uncached data when the connection returns', async () => 
   stopRevalidation();
 });
 
-test('QueryScreen shows new data after its path is invalidated by prefix', async () => {
+test('QueryScreen shows new data after its path is invalidated', async () => {
   const api = new FakeApi().on('get', '/me', createMe());
   await renderWithEmptyCache(api);
   await screen.findByText('Maya Okafor');
   api.on('get', '/me', createMe({ displayName: 'Maya O.' }));
 
-  await act(() => invalidate('/me*'));
+  await act(() => invalidate('/me'));
 
   expect(screen.getByText('Maya O.')).toBeOnTheScreen();
 });
