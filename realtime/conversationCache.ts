@@ -128,4 +128,6 @@ export function applyReadSequence(
     unreadCount: sequence >= getLastSequence(current) ? 0 : current.unreadCount,
   }));
   void invalidate('/conversations/unread-count');
+  // Only the server can count what is unread after a position below the last message.
+  if (findConversation(conversationId)?.unreadCount) void invalidate('/conversations', '/conversations/{id}');
 }

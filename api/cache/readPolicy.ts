@@ -7,7 +7,7 @@ import { useConnectivityStore } from '@/stores/connectivity';
 import type { ApiError } from '../errors';
 import { applyPendingToggles } from '../toggle';
 import type { QueryPath } from '../types';
-import { cache, entriesByKey, touchEntry, writeCacheData, type CacheKind } from './entries';
+import { cache, entriesByKey, touchEntry, writeCacheData, type CacheEntry, type CacheKind } from './entries';
 import { scheduleSave } from './persistence';
 import { refreshEntry, revalidateEntry } from './revalidation';
 
@@ -72,12 +72,14 @@ export function createReadConfig<Data>({
 }
 
 /** A list opens at its start, so reopening it takes one request. */
-function dropLaterPages(key: string): void {
+function dropLaterPages(entry: CacheEntry): void {
+  const { key } = entry;
   const pages: unknown[] = cache.get(key)?.data ?? [];
   if (pages.length <= 1) return;
   // Deleting the key also resets the page count.
   cache.delete(key);
   writeCacheData(key, pages.slice(0, 1));
+  entry.refreshedAt = 0;
 }
 
 /**
@@ -112,7 +114,7 @@ export function useRevalidation(
     return () => {
       unsubscribe?.();
       entry.readers.delete(reader);
-      if (kind === 'list' && entry.readers.size === 0) dropLaterPages(key);
+      if (kind === 'list' && entry.readers.size === 0) dropLaterPages(entry);
     };
   }, [key, kind, mutate, navigation, path]);
 

@@ -41,7 +41,7 @@ test('CollaborationScreen keeps a milestone ticked when a refetch arrives before
   api.on('patch', '/milestones/{id}', createPendingReply);
 
   await fireEvent.press(getCheckbox());
-  await act(() => invalidate('/collaborations*'));
+  await act(() => invalidate('/collaborations/{id}'));
 
   expect(getCheckbox()).toBeChecked();
   expect(screen.getByText('Milestones · 1 of 1')).toBeOnTheScreen();

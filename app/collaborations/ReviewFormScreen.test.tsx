@@ -93,7 +93,7 @@ test('ReviewFormScreen keeps the text when reviewing closes while it is open', a
   await fillForm();
   api.on('get', '/collaborations/{id}', createCollaboration({ ...REVIEW_DUE, allowedActions: [] }));
 
-  await act(() => invalidate('/collaborations*'));
+  await act(() => invalidate('/collaborations/{id}'));
 
   expect(screen.getByLabelText('Your review')).toHaveDisplayValue(COMMENT);
 });
@@ -118,7 +118,7 @@ test('ReviewFormScreen stops offering to save when the review is released during
   });
   api.on('get', '/collaborations/{id}', released);
 
-  await act(() => invalidate('/collaborations*'));
+  await act(() => invalidate('/collaborations/{id}'));
 
   expect(await screen.findByText('Your review is published')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Save changes' })).toBeNull();

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 
 import { FakePushGateway } from '@/dev/fakes/FakePushGateway';
-import { createErrorResponse, FakeApi } from '@/test/FakeApi';
+import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import { createNotificationPreferences } from '@/test/fixtures/notifications';
 import { renderScreen } from '@/test/renderScreen';
 import { setOnline } from '@/test/session';
@@ -19,7 +19,7 @@ function createApi(): FakeApi {
 }
 
 test('NotificationSettingsScreen sends only the changed switch', async () => {
-  const api = createApi();
+  const api = createApi().on('patch', PATH, createPendingReply);
   await renderScreen(NotificationSettingsScreen, { api });
 
   await fireEvent.press(await screen.findByRole('switch', { name: 'Messages: Email' }));

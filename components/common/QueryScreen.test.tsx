@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { unloadCache } from '@/api/cache/persistence';
-import { invalidate } from '@/api/cache/revalidation';
+import { invalidate, startCacheRevalidation } from '@/api/cache/revalidation';
 import { useQuery } from '@/api/useQuery';
 import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import { createMe } from '@/test/fixtures/users';

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 
-import { markNotificationRead, markResourceRead, refreshNotifications } from '@/api/notifications';
+import { markNotificationRead, markResourceRead, refreshNotifications, useUnreadNotificationCount } from '@/api/notifications';
 import { subscribeToFrames } from '@/realtime/frames';
 import { useServices } from '@/services';
 import { usePushTapStore } from '@/stores/pushTaps';
@@ -9,7 +9,6 @@ import { useIsInBackground } from '@/utils/useIsInBackground';
 import { NotificationPrompts } from './NotificationPrompts';
 import { showAlert } from './showAlert';
 import { useOpenResource } from './useOpenResource';
-import { useUnreadNotificationCount } from '@/api/notifications';
 
 function useAlerts(openResourceId: string | undefined): void {
   const { pushGateway, crashReporter } = useServices();
