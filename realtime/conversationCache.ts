@@ -129,5 +129,6 @@ export function applyReadSequence(
   }));
   void invalidate('/conversations/unread-count');
   // Only the server can count what is unread after a position below the last message.
-  if (findConversation(conversationId)?.unreadCount) void invalidate('/conversations', '/conversations/{id}');
+  if (findConversation(conversationId)?.unreadCount)
+    void invalidate('/conversations', '/conversations/{id}');
 }

@@ -7,7 +7,14 @@ import { useConnectivityStore } from '@/stores/connectivity';
 import type { ApiError } from '../errors';
 import { applyPendingToggles } from '../toggle';
 import type { QueryPath } from '../types';
-import { cache, entriesByKey, touchEntry, writeCacheData, type CacheEntry, type CacheKind } from './entries';
+import {
+  cache,
+  entriesByKey,
+  touchEntry,
+  writeCacheData,
+  type CacheEntry,
+  type CacheKind,
+} from './entries';
 import { scheduleSave } from './persistence';
 import { refreshEntry, revalidateEntry } from './revalidation';
 

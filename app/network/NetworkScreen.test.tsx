@@ -58,7 +58,10 @@ test('NetworkScreen removes a connection only after a confirmation', async () =>
 test('NetworkScreen follows a follower back', async () => {
   let isFollowing = false;
   const api = new FakeApi()
-    .on('get', '/me/followers', () => ({ items: [{ user: createUserSummary(), isFollowing }], nextCursor: null }))
+    .on('get', '/me/followers', () => ({
+      items: [{ user: createUserSummary(), isFollowing }],
+      nextCursor: null,
+    }))
     .on('put', '/users/{id}/follow', () => void (isFollowing = true));
   await renderScreen(NetworkScreen, { params: { segment: 'followers' }, api });
 

@@ -5,6 +5,7 @@ import {
   markNotificationRead,
   useMarkAllNotificationsRead,
   useNotifications,
+  useUnreadNotificationCount,
   type Notification,
 } from '@/api/notifications';
 import type { ScreenProps } from '@/app/navigation/types';
@@ -12,7 +13,6 @@ import { PagedListView } from '@/components/common/PagedListView';
 import { StackScreen } from '@/components/common/StackScreen';
 import { ExplanationSheet } from '@/components/notifications/ExplanationSheet';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
-import { useUnreadNotificationCount } from '@/api/notifications';
 import { getRowType, insertSectionRows } from '@/components/tasks/sectionRows';
 import { openDeepLink } from '@/stores/deepLinks';
 import { EmptyState } from '@/ui/EmptyState';

@@ -1,6 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 
-import { markNotificationRead, markResourceRead, refreshNotifications, useUnreadNotificationCount } from '@/api/notifications';
+import {
+  markNotificationRead,
+  markResourceRead,
+  refreshNotifications,
+  useUnreadNotificationCount,
+} from '@/api/notifications';
 import { subscribeToFrames } from '@/realtime/frames';
 import { useServices } from '@/services';
 import { usePushTapStore } from '@/stores/pushTaps';
