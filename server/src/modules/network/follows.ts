@@ -13,11 +13,14 @@ import { profilePolicy } from './profilePolicy.ts';
 import { getRelationship, selectIsFollowing } from './relationship.ts';
 import type { Follow } from './schemas.ts';
 
-/** The stored count of the row of `users` without the unlisted followers, whom the list omits. */
-export function selectListedFollowerCount(): SQL<number> {
+/**
+ * The stored count of the row of `users` without the unlisted followers, whom the list omits. With
+ * `userId` as a parameter, PostgreSQL starts from the followers or the unlisted, whichever are fewer.
+ */
+export function selectListedFollowerCount(userId: string): SQL<number> {
   const unlistedCount = sql`
     select count(*)::int from ${follows} edge join ${users} follower on follower.id = edge.follower_id
-    where edge.followee_id = ${users.id} and not follower.is_listed`;
+    where edge.followee_id = ${userId} and not follower.is_listed`;
   return sql<number>`${users.followerCount} - (${unlistedCount})`;
 }
 

@@ -5,6 +5,7 @@ import { isUserVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { listAllowedActions } from '../../policy.ts';
 import { getConnectionState, isConnectionBetween } from '../network/connectionState.ts';
+import { selectListedFollowerCount } from '../network/follows.ts';
 import { profilePolicy } from '../network/profilePolicy.ts';
 import { selectIsFollowing } from '../network/relationship.ts';
 import { selectUserTagIds } from '../users/userTagIds.ts';
@@ -20,6 +21,7 @@ export async function getProfile(
   const [row] = await context.db
     .select({
       ...profileDetailsColumns,
+      followerCount: selectListedFollowerCount(userId),
       viewerTagIds: selectUserTagIds(viewerId),
       connection: connections,
       isFollowing: selectIsFollowing(viewerId, userId),

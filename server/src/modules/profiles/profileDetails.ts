@@ -1,16 +1,14 @@
 import { users, type UserRow } from '../../db/schema/index.ts';
-import { selectListedFollowerCount } from '../network/follows.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
 import { buildUserSummary } from '../users/userSummary.ts';
 import type { Education, ProfileDetails } from './schemas.ts';
 
-/** The columns to select for `buildProfileDetails`. */
+/** The columns to select for `buildProfileDetails`, together with `followerCount`. */
 export const profileDetailsColumns = {
   user: users,
   fields: selectTagLabels(users.fieldIds),
   methods: selectTagLabels(users.methodIds),
   instruments: selectTagLabels(users.instrumentIds),
-  followerCount: selectListedFollowerCount(),
 };
 
 interface ProfileDetailsRow {
