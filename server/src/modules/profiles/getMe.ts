@@ -10,7 +10,10 @@ import type { Me } from './schemas.ts';
 
 export async function getMe(context: Context, viewerId: string): Promise<Me> {
   const row = getFirstRow(
-    await context.db.select({ ...profileDetailsColumns, followerCount: selectListedFollowerCount(viewerId) }).from(users).where(eq(users.id, viewerId)),
+    await context.db
+      .select({ ...profileDetailsColumns, followerCount: selectListedFollowerCount(viewerId) })
+      .from(users)
+      .where(eq(users.id, viewerId)),
   );
   const { user } = row;
   const email = user.email ?? '';
