@@ -27,6 +27,37 @@ const productionZone = {
   message: 'Production code must not import development, test or server code.',
 };
 
+const RESTRICTED_IMPORTS = [
+  {
+    name: 'zustand/middleware',
+    message: 'Persist state with createUserStore, which versions it and erases it at sign-out.',
+  },
+];
+
+const RESTRICTED_SYNTAX = [
+  {
+    selector: 'JSXText[value=/[A-Za-z]{2}/]',
+    message: 'User-visible text belongs in locales/.',
+  },
+  {
+    selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
+    message: 'Only dev/ may branch on the browser. Pass a service to <App> instead.',
+  },
+];
+
+const API_INTERNALS = {
+  regex:
+    '(^|/)api/(cache/|(client|resources|toggle|upload|usePagedList|useQuery|useWrite)$)|^(swr|openapi-fetch)',
+  message: 'Screens read and write through the named hooks in api/.',
+};
+
+/** Text that starts with a slash and a letter, except the server's web pages. */
+const API_PATH_PATTERN = String.raw`/^\x2F(?!web\x2F)[a-z]/`;
+const API_PATH = {
+  selector: `Literal[value=${API_PATH_PATTERN}], TemplateElement[value.raw=${API_PATH_PATTERN}]`,
+  message: 'An API path belongs in a named hook in api/.',
+};
+
 module.exports = defineConfig([
   globalIgnores([
     'server/',
@@ -82,25 +113,16 @@ module.exports = defineConfig([
         { basePath: __dirname, zones: [...layerZones, productionZone] },
       ],
       'no-console': 'error',
-      'no-restricted-imports': [
-        'error',
-        {
-          name: 'zustand/middleware',
-          message:
-            'Persist state with createUserStore, which versions it and erases it at sign-out.',
-        },
-      ],
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'JSXText[value=/[A-Za-z]{2}/]',
-          message: 'User-visible text belongs in locales/.',
-        },
-        {
-          selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
-          message: 'Only dev/ may branch on the browser. Pass a service to <App> instead.',
-        },
-      ],
+      'no-restricted-imports': ['error', ...RESTRICTED_IMPORTS],
+      'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
+    },
+  },
+  {
+    files: ['{app,components}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': ['error', { paths: RESTRICTED_IMPORTS, patterns: [API_INTERNALS] }],
+      'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX, API_PATH],
     },
   },
   {

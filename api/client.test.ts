@@ -99,3 +99,19 @@ test('client.DELETE succeeds when the resource is already gone', async () => {
     client.DELETE('/questions/{id}', { params: { path: { id: 'q1' } } }),
   ).resolves.toMatchObject({ data: undefined });
 });
+
+test('client.GET rejects with network_error when a captive portal answers with a page', async () => {
+  await setUpSession({ api: new FakeApi().on('get', '/me', new Response('<h1>Log in</h1>')) });
+
+  await expect(client.GET('/me')).rejects.toMatchObject({ code: 'network_error' });
+});
+
+test.each([200, 204])(
+  'client accepts status %i from expo/fetch, whose response is no Response',
+  async (status) => {
+    const response = { ok: true, status, headers: new Headers(), text: async () => '{}' };
+    await setUpSession({ services: { fetch: async () => response } });
+
+    expect((await client.POST('/auth/code', { body })).response.status).toBe(status);
+  },
+);

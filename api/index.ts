@@ -1,6 +1,7 @@
+export { startCacheRevalidation } from './cache/revalidation';
 export { ApiError, getUserMessage } from './errors';
 export { useMe } from './me';
-export type { ListItem, Schemas } from './types';
+export type { Schemas } from './types';
 export type { Query } from './useQuery';
 export type { PagedList } from './usePagedList';
 export type { RunOptions, Write } from './useWrite';

@@ -4,7 +4,8 @@ import type { ListItem, QueryData, Schemas } from './types';
 import { type PagedList, usePagedList } from './usePagedList';
 
 export type SearchScope = Schemas['SearchScope'];
-export type SearchResults = PagedList<ListItem<'/search'>, QueryData<'/search'>>;
+export type SearchResult = ListItem<'/search'>;
+type SearchResults = PagedList<SearchResult, QueryData<'/search'>>;
 
 type Task = Schemas['TaskSummary'];
 

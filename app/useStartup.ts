@@ -1,7 +1,7 @@
 import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 
-import { startCacheRevalidation } from '@/api/cache/revalidation';
+import { startCacheRevalidation } from '@/api';
 import { restoreSession } from '@/api/session';
 import { startTokenRevocation } from '@/api/tokenRevocation';
 import type { Services } from '@/services';

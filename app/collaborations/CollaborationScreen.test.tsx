@@ -165,3 +165,28 @@ test.each([
     expect(Object.keys(useDraftStore.getState().drafts)).toHaveLength(draftCount);
   },
 );
+
+/** Opens the completion dialog, after which the partner confirms on the server. */
+async function openDialogBeforePartnerConfirms() {
+  const { api } = await renderCollaboration();
+  await pressButton('Confirm completion');
+  await screen.findByText(/You can withdraw your confirmation/);
+  return api.on('get', '/collaborations/{id}', createCollaboration({ nextAction: 'confirm' }));
+}
+
+test('CollaborationScreen says in the open dialog that completion is final once the partner confirms', async () => {
+  await openDialogBeforePartnerConfirms();
+
+  await act(() => invalidate('/collaborations/{id}'));
+
+  expect(await screen.findByText(/can’t be undone/)).toBeOnTheScreen();
+});
+
+test('CollaborationScreen asks again when the partner has confirmed without a frame arriving', async () => {
+  const api = await openDialogBeforePartnerConfirms();
+
+  await pressButton(/^Yes/);
+
+  expect(await screen.findByText(/can’t be undone/)).toBeOnTheScreen();
+  expect(api.getRequests('post', '/collaborations/{id}/confirm')).toEqual([]);
+});

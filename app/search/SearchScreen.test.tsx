@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { createErrorResponse, FakeApi } from '@/test/FakeApi';
+import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import { createResearcher } from '@/test/fixtures/search';
 import { createTask } from '@/test/fixtures/tasks';
 import { pressButton } from '@/test/pressButton';
@@ -115,4 +115,15 @@ test('SearchScreen replaces the previous results with Retry when a search fails'
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.queryByText(task.title)).toBeNull();
+});
+
+test('SearchScreen dims the previous results under a spinner while a search hangs', async () => {
+  const { api } = await renderSearch();
+  expect(screen.queryByLabelText('Loading')).toBeNull();
+  api.on('get', '/search', createPendingReply);
+
+  await typeText('zeolite');
+
+  expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+  expect(within(screen.getByTestId('previous-results')).getByText(task.title)).toBeOnTheScreen();
 });

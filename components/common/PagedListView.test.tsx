@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { ListItem } from '@/api';
+import type { ListItem } from '@/api/types';
 import { invalidate } from '@/api/cache/revalidation';
 import { updateListItems } from '@/api/cache/updates';
 import { usePagedList } from '@/api/usePagedList';

@@ -128,7 +128,11 @@ export function PagedListView<Item, Row = Item>(
   const { isPrevious } = props.list;
   return (
     <View style={styles.frame}>
-      <View aria-busy={isPrevious} style={[styles.frame, isPrevious && styles.dimmed]}>
+      <View
+        aria-busy={isPrevious}
+        testID={isPrevious ? 'previous-results' : undefined}
+        style={[styles.frame, isPrevious && styles.dimmed]}
+      >
         <ListContent {...props} />
       </View>
       {isPrevious && (

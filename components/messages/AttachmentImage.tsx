@@ -1,22 +1,15 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api';
-import { useServices } from '@/services';
-import { useSessionStore } from '@/stores/session';
+import { useAttachmentSource } from '@/api/attachments';
 
 type AttachmentImageProps = Pick<ImageProps, 'style' | 'contentFit' | 'onError' | 'onLoad'> & {
   attachment: Schemas['Attachment'];
 };
 
 export function AttachmentImage({ attachment, ...imageProps }: AttachmentImageProps): ReactElement {
-  const { apiUrl } = useServices();
-  const token = useSessionStore((state) => state.token);
-  const uri = `${apiUrl}/attachments/${attachment.id}/content`;
-  const source = useMemo(
-    () => ({ uri, headers: { Authorization: `Bearer ${token}` } }),
-    [uri, token],
-  );
+  const source = useAttachmentSource(attachment.id);
   return (
     <Image
       source={source}

@@ -3,8 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ListItem } from '@/api';
-import { type SearchFilters, type SearchScope, useSearch } from '@/api/search';
+import { type SearchFilters, type SearchResult, type SearchScope, useSearch } from '@/api/search';
 import { PagedListView } from '@/components/common/PagedListView';
 import { TaskCard } from '@/components/tasks/TaskCard';
 import { addRecentSearch } from '@/stores/recentSearches';
@@ -25,7 +24,7 @@ interface SearchResultListProps {
   onSelectShortcut: (text: string) => void;
 }
 
-function renderResult({ item }: { item: ListItem<'/search'> }): ReactElement {
+function renderResult({ item }: { item: SearchResult }): ReactElement {
   return 'title' in item ? <TaskCard task={item} /> : <ResearcherCard researcher={item} />;
 }
 

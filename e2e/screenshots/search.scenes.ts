@@ -89,6 +89,18 @@ defineScenes('search', [
     },
   },
   {
+    name: 'pending',
+    setup: setUpCommunity(),
+    isStatic: true,
+    steps: async (app) => {
+      await searchFor(app, 'perovskite');
+      await app.getByText('Diffraction patterns of perovskite films').waitFor();
+      await app.page.route(/q=zeolite/, () => undefined);
+      await searchFor(app, 'zeolite');
+      await app.page.getByTestId('previous-results').waitFor();
+    },
+  },
+  {
     name: 'no-match',
     setup: setUpCommunity(),
     isStatic: true,

@@ -1,0 +1,10 @@
+import { renderHook } from '@testing-library/react-native';
+
+import type { FakeApi } from './FakeApi';
+import { setUpSession } from './session';
+
+/** Signs in and mounts the read hooks that `useReads` calls, outside any screen. */
+export async function renderReads<Result>(api: FakeApi, useReads: () => Result) {
+  await setUpSession({ api });
+  return renderHook(useReads);
+}
