@@ -90,9 +90,11 @@ test('The app returns to Welcome when its session has been revoked', async ({
   const user = await createUser(server.context);
   const app = await openApp({ user });
   await expect(app.getByRole('tab', { name: 'For You' })).toBeVisible();
-
+  await app.goOffline();
   await apiAs(user).POST('/auth/signout');
   await app.launch();
+
+  await app.goOnline();
 
   await expect(app.getByText(/You were signed out/)).toBeVisible();
 });

@@ -20,6 +20,8 @@ const TESTED_ROUTE_NAME = 'ScreenUnderTest';
 interface RenderOptions extends SessionOptions {
   /** Runs after sign-in and before the first render, to fill the cache or a user store. */
   beforeRender?(): void;
+  /** Empty routes to register under their own names, for code that reads the current route. */
+  routeNames?: (keyof RootStackParamList)[];
 }
 
 type ParamsOf<Props> = Props extends { route: { params?: infer Params } } ? Params : undefined;
@@ -51,7 +53,12 @@ function MeProvider({
 /** Renders one screen above the tabs, with the app's providers. Every other route is empty. */
 export async function renderScreen<Props>(
   Screen: ComponentType<Props>,
-  { params, beforeRender, ...sessionOptions }: RenderOptions & { params?: ParamsOf<Props> } = {},
+  {
+    params,
+    beforeRender,
+    routeNames = [],
+    ...sessionOptions
+  }: RenderOptions & { params?: ParamsOf<Props> } = {},
 ): Promise<RenderedScreen> {
   const services = await setUpSession(sessionOptions);
   const navigationRef = createNavigationContainerRef<RootStackParamList>();
@@ -66,8 +73,9 @@ export async function renderScreen<Props>(
       <MeProvider isSignedIn={sessionOptions.me !== null}>
         <NavigationRoot ref={navigationRef} initialState={{ routes }}>
           <TestStack.Navigator>
-            <TestStack.Screen name="Tabs" component={EmptyScreen} />
-            <TestStack.Screen name={OTHER_ROUTE_NAME} component={EmptyScreen} />
+            {['Tabs', OTHER_ROUTE_NAME, ...routeNames].map((name) => (
+              <TestStack.Screen key={name} name={name} component={EmptyScreen} />
+            ))}
             <TestStack.Screen name={TESTED_ROUTE_NAME} component={Screen as ComponentType} />
           </TestStack.Navigator>
         </NavigationRoot>

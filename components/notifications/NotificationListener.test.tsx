@@ -43,7 +43,11 @@ async function renderListener(
     .on('post', '/notifications/read', undefined)
     .on('post', '/notifications/{id}/read', undefined)
     .on('patch', '/notification-preferences', createNotificationPreferences());
-  await renderComponent(<ListenerWithTriggers />, { api, services: { pushGateway } });
+  await renderComponent(<ListenerWithTriggers />, {
+    api,
+    services: { pushGateway },
+    routeNames: ['Proposal'],
+  });
   return { api, pushGateway };
 }
 
