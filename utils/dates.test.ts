@@ -40,7 +40,9 @@ test('formatDate adds the year outside the current year', () => {
 test.each([
   ['2027-01-18', '2027-02-12', '18 Jan – 12 Feb'],
   ['2027-01-18', '2027-01-18', '18 Jan'],
-  ['2027-11-01', '2028-02-12', '1 Nov – 12 Feb 2028'],
+  ['2027-11-01', '2028-02-12', '1 Nov 2027 – 12 Feb 2028'],
+  ['2027-03-10', '2028-06-15', '10 Mar 2027 – 15 Jun 2028'],
+  ['2026-11-01', '2027-02-12', '1 Nov 2026 – 12 Feb 2027'],
   ['2028-01-18', '2028-02-12', '18 Jan – 12 Feb 2028'],
 ])('formatDateRange formats %s to %s as "%s"', (startDate, endDate, expected) => {
   expect(formatDateRange(startDate, endDate)).toBe(expected);

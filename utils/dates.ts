@@ -46,14 +46,13 @@ export function formatLongDate(dateOrTimestamp: string): string {
   return formatWithYearIfNeeded(dayjs(dateOrTimestamp), 'D MMMM');
 }
 
-/** "18 Jan – 12 Feb". A year that both dates share appears at most once. */
+/** "18 Jan – 12 Feb". A year that both dates share appears at most once; different years both appear. */
 export function formatDateRange(startDate: string, endDate: string): string {
   if (startDate === endDate) return formatDate(endDate);
-  const start = dayjs(startDate);
-  const formattedStart = start.isSame(endDate, 'year')
-    ? start.format('D MMM')
-    : formatDate(startDate);
-  return `${formattedStart} – ${formatDate(endDate)}`;
+  const [start, end] = [dayjs(startDate), dayjs(endDate)];
+  return start.isSame(end, 'year')
+    ? `${start.format('D MMM')} – ${formatDate(endDate)}`
+    : `${start.format('D MMM YYYY')} – ${end.format('D MMM YYYY')}`;
 }
 
 /** "today", "tomorrow", "in 5 days", "in 5 weeks", "3 months ago". */

@@ -11,7 +11,16 @@ function createItem(
   title: string,
   duplicateIn: ParsedPublication['duplicateIn'] = null,
 ): ParsedPublication {
-  return { title, venue: '', year: 2020, doi: null, url: null, duplicateIn };
+  return {
+    title,
+    venue: '',
+    year: 2020,
+    doi: null,
+    url: null,
+    keywords: [],
+    duplicateIn,
+    addsDetails: false,
+  };
 }
 
 function createApi(preview: Partial<ImportPreview>): FakeApi {
@@ -44,6 +53,19 @@ test('ImportPublicationsScreen saves only the selected new works', async () => {
 
   await pressControl('Waves', 'checkbox');
   await pressControl('Add 1 publication');
+
+  await waitFor(() =>
+    expect(api.getRequests('post', '/me/publications/import')).toMatchObject([
+      { body: { items: [{ title: 'Tides' }] } },
+    ]),
+  );
+});
+
+test('ImportPublicationsScreen saves a duplicate that adds details, also on a full profile', async () => {
+  const api = createApi({ items: [{ ...createItem('Tides', 'profile'), addsDetails: true }] });
+  await pickFile(api, { me: createMe({ publicationCount: 2000 }) });
+
+  await pressControl('Update 1 publication');
 
   await waitFor(() =>
     expect(api.getRequests('post', '/me/publications/import')).toMatchObject([

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { countCharacters } from '@/utils/text';
+import { countCharacters, countVisibleCharacters } from '@/utils/text';
 
 // Each function returns the error message, or undefined for a valid value.
 
@@ -25,7 +25,9 @@ export function validateText(
 ): string | undefined {
   const length = countCharacters(text);
   if (length === 0 && minLength === 1) return t('common:validation.required');
-  if (length < minLength) return t('common:validation.minLength', formatLimit(minLength));
+  if (countVisibleCharacters(text) < minLength) {
+    return t('common:validation.minLength', formatLimit(minLength));
+  }
   if (length > maxLength) return t('common:validation.maxLength', formatLimit(maxLength));
   return undefined;
 }
@@ -41,5 +43,5 @@ export function validateList(
 
 /** Catches typing slips before a request. The server applies the full rule. */
 export function validateEmail(email: string): string | undefined {
-  return /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(email.trim()) ? undefined : t('common:validation.email');
+  return /\S[@＠]\S+\.\S/.test(email) ? undefined : t('common:validation.email');
 }

@@ -20,12 +20,20 @@ export function ImportFooter({ items, selectionError, onSaved }: ImportFooterPro
   const [progress, setProgress] = useState({ savedCount: 0, total: 0 });
   const [failureMessage, setFailureMessage] = useState<string>();
   const saving = useImportPublications(setProgress);
+  const updateCount = items.filter((item) => item.addsDetails).length;
+  const newCount = items.length - updateCount;
+
+  function getSaveLabel(): string {
+    if (updateCount === 0) return t('preview.save', { count: newCount });
+    if (newCount === 0) return t('preview.update', { count: updateCount });
+    return t('preview.saveAndUpdate', { newCount, updateCount });
+  }
 
   function saveItems(): void {
     setFailureMessage(undefined);
     void saving.run(items, {
       onSuccess: (count) => {
-        showToast(t('preview.saved', { count }));
+        showToast(newCount === 0 ? t('preview.updated') : t('preview.saved', { count }));
         onSaved();
       },
       onError: (error) => setFailureMessage(error.userMessage),
@@ -48,9 +56,7 @@ export function ImportFooter({ items, selectionError, onSaved }: ImportFooterPro
       )}
       <FieldError message={selectionError ?? failureMessage} />
       <Button
-        label={
-          failureMessage ? t('common:actions.retry') : t('preview.save', { count: items.length })
-        }
+        label={failureMessage ? t('common:actions.retry') : getSaveLabel()}
         icon={failureMessage ? 'refresh' : 'check'}
         busy={saving.isPending}
         disabled={items.length === 0 || selectionError !== undefined}

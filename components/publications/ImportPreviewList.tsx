@@ -31,6 +31,10 @@ interface ImportPreviewListProps {
   onSaved(): void;
 }
 
+function isSelectable(item: ParsedPublication): boolean {
+  return item.duplicateIn === null || item.addsDetails;
+}
+
 function buildSection(label: string, rows: PreviewRow[]): PreviewRow[] {
   return rows.length === 0 ? [] : [label, ...rows];
 }
@@ -56,7 +60,7 @@ function ExcludedRow({ icon, title, reason }: ExcludedRowProps): ReactElement {
   );
 }
 
-/** Lets the user choose among a file's new works, above its duplicates and unreadable entries. */
+/** Lets the user choose among a file's new works and updates, above its duplicates and unreadable entries. */
 export function ImportPreviewList({
   preview: { items, skipped },
   onBack,
@@ -66,12 +70,15 @@ export function ImportPreviewList({
   const { colors } = useTheme();
   const contentStyle = useListContentStyle();
   const newItems = items.filter((item) => item.duplicateIn === null);
-  const duplicates = items.filter((item) => item.duplicateIn !== null);
+  const updates = items.filter((item) => item.addsDetails);
+  const selectableItems = items.filter(isSelectable);
+  const duplicates = items.filter((item) => !isSelectable(item));
   const { publicationCount } = useMe();
   // Fixed at the start, since the batches of a failed save raise the count but stay selected.
   const [capacity] = useState(PUBLICATION_LIMIT - publicationCount);
-  const [selection, setSelection] = useState(() => new Set(newItems));
-  const isAllSelected = selection.size === newItems.length;
+  const [selection, setSelection] = useState(() => new Set(selectableItems));
+  const isAllSelected = selection.size === selectableItems.length;
+  const selectedNewCount = newItems.filter((item) => selection.has(item)).length;
 
   function toggleItem(item: ParsedPublication): void {
     const nextSelection = new Set(selection);
@@ -96,7 +103,7 @@ export function ImportPreviewList({
         />
       );
     }
-    if (row.duplicateIn) {
+    if (row.duplicateIn && !row.addsDetails) {
       return (
         <ExcludedRow
           icon={<Icon name="content_copy" />}
@@ -122,13 +129,13 @@ export function ImportPreviewList({
           {t('preview.skippedSummary', { count: skipped.length })}
         </Notice>
       )}
-      {newItems.length === 0 ? (
+      {selectableItems.length === 0 ? (
         <Notice icon="info">{t('preview.nothingNew')}</Notice>
       ) : (
         <SectionLabel
           action={{
             label: t(isAllSelected ? 'preview.selectNone' : 'preview.selectAll'),
-            onPress: () => setSelection(new Set(isAllSelected ? [] : newItems)),
+            onPress: () => setSelection(new Set(isAllSelected ? [] : selectableItems)),
           }}
         >
           {t('preview.selectedCount', { count: selection.size })}
@@ -137,13 +144,13 @@ export function ImportPreviewList({
     </Column>
   );
   const footer =
-    newItems.length === 0 ? (
+    selectableItems.length === 0 ? (
       <Button label={t('preview.chooseAnother')} variant="secondary" onPress={onBack} />
     ) : (
       <ImportFooter
-        items={newItems.filter((item) => selection.has(item))}
+        items={selectableItems.filter((item) => selection.has(item))}
         selectionError={
-          selection.size > capacity
+          selectedNewCount > capacity
             ? t('preview.overLimit', { limit: PUBLICATION_LIMIT, count: capacity })
             : undefined
         }
@@ -160,6 +167,7 @@ export function ImportPreviewList({
       <FlashList
         data={[
           ...newItems,
+          ...buildSection(t('preview.updates', { count: updates.length }), updates),
           ...buildSection(t('preview.duplicates', { count: duplicates.length }), duplicates),
           ...buildSection(t('preview.skipped', { count: skipped.length }), skipped),
         ]}

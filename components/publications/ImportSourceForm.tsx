@@ -43,7 +43,7 @@ export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps)
   }
 
   async function parsePickedFile(): Promise<void> {
-    // Phones have no reliable media type for .bib and .ris, so every file can be picked.
+    // Phones have no reliable media type for .bib, .ris and .nbib, so every file can be picked.
     const file = await filePicker.pickDocument();
     if (!file) return;
     if (file.size > MAX_FILE_BYTES) setFailure({ message: t('source.tooLarge'), canRetry: false });

@@ -38,6 +38,7 @@ const BIBLIOGRAPHY = String.raw`
 @article{a, title = {Halide exchange at grain boundaries of {CsPbBr$_3$}}, journal = {Crystal Letters}, year = 2026}
 @article{b, title = {{\"U}ber d{\"u}nne Schichten}, journal = {Zeitschrift f{\"u}r Filme}, year = 2023}
 @article{c, title = {Strain and texture in sputtered bismuth oxide}, year = 2022}
+@article{e, title = {A humidity stage for grazing-incidence diffraction}, journal = {Instrument Notes}, year = 2024, doi = {10.5555/in.24}}
 @article{d, title = {A paper in press}}
 `;
 
@@ -203,7 +204,7 @@ defineScenes('profile', [
       await pressButtons(/, Publications$/, 'Import publications')(app);
       await app.getByRole('textbox', { name: 'Or paste entries' }).fill(BIBLIOGRAPHY);
       await pressButtons('Preview pasted entries')(app);
-      await app.getByRole('heading', { name: '3 publications found' }).waitFor();
+      await app.getByRole('heading', { name: '4 publications found' }).waitFor();
     },
     isStatic: true,
   },

@@ -21,6 +21,11 @@ const RATE_LIMITS = {
     message: 'You can send up to 100 connection requests a day',
   },
   invitations: { points: 50, windowMs: DAY_MS, message: 'You can send up to 50 invitations a day' },
+  publicationImports: {
+    points: 60,
+    windowMs: HOUR_MS,
+    message: 'You’ve imported many publications in the last hour',
+  },
   questions: { points: 20, windowMs: DAY_MS, message: 'You can ask up to 20 questions a day' },
   reports: { points: 50, windowMs: DAY_MS, message: 'You can send up to 50 reports a day' },
 };

@@ -44,7 +44,8 @@ function renderParagraphs(paragraphs: string[]): ReturnType<typeof html>[] {
 function renderField(field: PageField): ReturnType<typeof html> {
   const attributes = {
     hidden: html`type="hidden"`,
-    email: html`type="email" autocomplete="email" required`,
+    // With type="email", a browser refuses addresses that the server accepts.
+    email: html`inputmode="email" autocomplete="email" autocapitalize="none" required`,
     code: html`inputmode="numeric" autocomplete="one-time-code" required`,
   }[field.type];
   const input = html`<input name="${field.name}" value="${field.value}" ${attributes} />`;

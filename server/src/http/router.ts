@@ -22,6 +22,8 @@ interface RouteDefinition extends Omit<RouteConfig, 'middleware' | 'security'> {
   summary: string;
   access: AccessLevel;
   bodySizeLimit?: BodySizeLimit;
+  /** Runs after the access check and the size limit, before the body is parsed. */
+  middleware?: MiddlewareHandler[];
 }
 
 interface JsonContent<Schema> {
@@ -72,13 +74,14 @@ export function limitBodySize({
 export function defineRoute<const Definition extends RouteDefinition>(
   definition: Definition,
 ): Definition {
-  const { access, bodySizeLimit, ...route } = definition;
+  const { access, bodySizeLimit, middleware = [], ...route } = definition;
   const guardedRoute: RouteConfig = {
     ...route,
     security: access === 'public' ? [] : [{ bearer: [] }],
     middleware: [
       ...(access === 'public' ? [] : [requireAccess(access)]),
       ...(route.method === 'get' ? [] : [limitBodySize(bodySizeLimit)]),
+      ...middleware,
     ],
     responses: { ...route.responses, default: describeJson(errorSchema, 'A refusal or failure') },
   };

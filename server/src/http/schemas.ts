@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { ERROR_CODES } from '../errors.ts';
+import { countVisibleCharacters } from '../utils/text.ts';
 
 /** The largest value of a PostgreSQL integer column. */
 export const MAX_INTEGER = 2 ** 31 - 1;
@@ -20,14 +21,18 @@ function isStorableText(text: string): boolean {
   return text.isWellFormed() && !text.includes('\0');
 }
 
-/** Text that a user types. It is trimmed, and its limits count Unicode code points. */
+/**
+ * Text that a user types. It is trimmed, and its limits count Unicode code points. Invisible ones do
+ * not count towards `minLength`, and text with nothing else is empty.
+ */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
+    .overwrite((text) => (countVisibleCharacters(text) === 0 ? '' : text))
     .refine(isStorableText, 'Remove the unsupported characters')
     .refine(
-      (text) => [...text].length >= minLength,
+      (text) => countVisibleCharacters(text) >= minLength,
       minLength === 1 ? 'Fill this in' : `Use at least ${minLength} characters`,
     )
     .refine(

@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { idSchema, instantSchema } from '../../http/schemas.ts';
-import { codeSchema, emailSchema } from '../auth/schemas.ts';
+import { emailSchema } from '../auth/emailAddress.ts';
+import { codeSchema } from '../auth/schemas.ts';
 
 export const emailChangeRequestSchema = z
   .object({ email: emailSchema, code: codeSchema })

@@ -8,6 +8,7 @@ import { ApiError, createFieldError } from '../../errors.ts';
 import { renderEmail, type EmailContent } from '../../mail/renderEmail.ts';
 import { computeKeyedHash } from '../../utils/hash.ts';
 import { addMilliseconds, MINUTE_MS } from '../../utils/time.ts';
+import { assertNoEmailTypo } from './emailAddress.ts';
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 
@@ -52,6 +53,7 @@ async function sendEmail(context: Context, email: string, content: EmailContent)
 /** Earlier codes stay valid, so that a third party cannot cancel them by requesting another. */
 export async function sendEmailCode(context: Context, target: CodeTarget): Promise<void> {
   const { email, purpose } = target;
+  await assertNoEmailTypo(context, email);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
 
   await runTransaction(context, async (context) => {

@@ -1,14 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { createTextSchema } from '../../http/schemas.ts';
 import { meSchema } from '../profiles/schemas.ts';
-
-export const emailSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(254, 'Use at most 254 characters')
-  .check(z.email({ pattern: z.regexes.html5Email, message: 'Enter a valid email address' }))
-  .regex(/@.+\./, 'Enter a valid email address');
+import { emailSchema } from './emailAddress.ts';
 
 export const codeSchema = z
   .string()

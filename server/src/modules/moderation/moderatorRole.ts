@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { users } from '../../db/schema/index.ts';
 import { publishChanges } from '../../realtime/events.ts';
-import { emailSchema } from '../auth/schemas.ts';
+import { emailSchema } from '../auth/emailAddress.ts';
 import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 
 /** Only the command line calls this: no route changes the role. */

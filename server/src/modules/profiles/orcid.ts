@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
+import { removeInvisibleCharacters } from '../../utils/text.ts';
 
-const ORCID_PATTERN = /^(?:(?:HTTPS?:\/\/)?(?:WWW\.)?ORCID\.ORG\/)?(\d{15}[\dX])\/?$/;
+const ORCID_PATTERN = /(?<!\d)\d{15}[\dX](?!\d)/g;
 
 /** Computes the ISO 7064 MOD 11-2 check character of the first 15 digits. */
 function computeCheckCharacter(digits: string): string {
@@ -9,17 +10,19 @@ function computeCheckCharacter(digits: string): string {
   return checkValue === 10 ? 'X' : String(checkValue);
 }
 
-/** Accepts an iD or its URL and yields 0000-0000-0000-0000. An empty string yields null. */
+/** Finds the one iD in a pasted label or URL, and yields 0000-0000-0000-0000. An empty string yields null. */
 export const orcidSchema = z
   .string()
-  .max(100, 'An ORCID iD has 16 characters')
+  .max(500, 'An ORCID iD has 16 characters')
   .transform((text, context) => {
-    const compactText = text.replace(/[\s\p{Dash}]/gu, '').toUpperCase();
+    const compactText = removeInvisibleCharacters(text)
+      .replace(/[\s\p{Dash}]/gu, '')
+      .toUpperCase();
     if (compactText === '') {
       return null;
     }
-    const characters = ORCID_PATTERN.exec(compactText)?.[1];
-    if (characters === undefined) {
+    const [characters, otherCharacters] = new Set(compactText.match(ORCID_PATTERN));
+    if (characters === undefined || otherCharacters !== undefined) {
       context.addIssue('An ORCID iD has 16 characters, like 0000-0002-1825-0097');
       return z.NEVER;
     }

@@ -60,6 +60,8 @@ test.each([
   ['careerStage', { careerStage: 'dean' }],
   ['orcid', { orcid: '0000-0000-0000-1081' }],
   ['orcid', { orcid: '0000-0000' }],
+  ['orcid', { orcid: '10000-0000-0000-108X' }],
+  ['orcid', { orcid: '0000-0000-0000-108X, 0000-0002-1825-0097' }],
   ['education', { education: Array(21).fill(DEGREE) }],
   ['education.0.endYear', { education: [{ ...DEGREE, endYear: 2014 }] }],
 ])('updateMe returns 422 naming %s for an invalid value (%#)', async (name, update) => {
@@ -68,14 +70,19 @@ test.each([
   expect([response.status, Object.keys(response.body.fieldErrors)]).toEqual([422, [name]]);
 });
 
-test.each(['0000-0000-0000-108X', '000000000000108x', ' https://orcid.org/0000-0000-0000-108X '])(
-  'updateMe accepts the ORCID iD %j',
-  async (orcid) => {
-    const response = await (await createClient()).patch('/me', { orcid });
+test.each([
+  '0000-0000-0000-108X',
+  '000000000000108x',
+  ' https://orcid.org/0000-0000-0000-108X ',
+  'https://orcid.org/my-orcid?orcid=0000-0000-0000-108X',
+  'https://orcid.org/0000-0000-0000-108X?lang=en',
+  'ORCID: 0000-0000-0000-108X',
+  '\u202A0000–0000–0000–108X\u200B',
+])('updateMe accepts the ORCID iD %j', async (orcid) => {
+  const response = await (await createClient()).patch('/me', { orcid });
 
-    expect(response.body.orcid).toBe('0000-0000-0000-108X');
-  },
-);
+  expect(response.body.orcid).toBe('0000-0000-0000-108X');
+});
 
 test('updateMe replaces education and lists an ongoing entry first', async () => {
   const api = await createClient();

@@ -1,6 +1,24 @@
+import { decodeHTMLStrict } from 'entities';
+import { removeInvisibleCharacters } from '../../utils/text.ts';
+import { MAX_DOI_LENGTH } from './limits.ts';
+
 const DOI_PATTERN = /^10\.\d{4,9}(\.\d+)*\/[^\s\p{C}]+$/u;
-const DOI_LABEL = /^doi[:\s]+/i;
-const DOI_RESOLVER = /^(https?:\/\/)?((dx|www)\.)?doi\.org\//i;
+const DOI_LABEL = /^(info:doi\/|doi[:\s]+)/i;
+const DOI_RESOLVER = /^((https?:\/\/)?((dx|www)\.)?doi\.org\/)+/i;
+/** A final "#" is the check character of an old Wiley DOI. */
+const QUERY_AND_FRAGMENT = /\/?([?#].+)?$/;
+const SENTENCE_PUNCTUATION = /[.,;]{1,3}$/;
+const DOI_IN_PATH = /(?<=\/)10\.\d{4,9}\/.+/;
+/** A parameter holds the DOI itself, or the address that a proxy's sign-in page leads to. */
+const DOI_IN_QUERY = /(?<=[=/:])10\.\d{4,9}\/[^&?#]+/;
+/** What publishers append to a DOI in the address of its page. */
+const PAGE_SUFFIXES = [
+  /;jsessionid=.*/i,
+  /(\/(full|fulltext|abstract|summary|meta|html|e?pdf|references)|\.pdf|\.html)?\/?$/,
+  // bioRxiv's version and view, and Oxford Academic's article number.
+  /(?<=^10\.1101\/[\d.]+)v\d+.*/,
+  /(?<=^10\.1093\/[a-z]+\/[a-z]+\d+)\/\d+.*/,
+];
 const URL_SCHEME = /^[a-z][a-z\d+-]*:/i;
 
 function decodePercentEscapes(text: string): string | null {
@@ -11,13 +29,38 @@ function decodePercentEscapes(text: string): string | null {
   }
 }
 
+function validateDoi(text: string | null): string | null {
+  const doi = text?.replace(SENTENCE_PUNCTUATION, '') ?? '';
+  return doi.length <= MAX_DOI_LENGTH && DOI_PATTERN.test(doi) ? doi : null;
+}
+
+function cleanPastedText(text: string): string {
+  return decodeHTMLStrict(removeInvisibleCharacters(text)).trim().replace(DOI_LABEL, '');
+}
+
 /** Returns the bare DOI in `text`, which may have a "doi:" label or be a doi.org URL. */
+export function parseExplicitDoi(text: string): string | null {
+  const cleanText = cleanPastedText(text);
+  const isEncoded = DOI_RESOLVER.test(cleanText) || !cleanText.includes('/');
+  return validateDoi(
+    isEncoded
+      ? decodePercentEscapes(cleanText.replace(DOI_RESOLVER, '').replace(QUERY_AND_FRAGMENT, ''))
+      : cleanText,
+  );
+}
+
+function findDoiInUrl(text: string): string | null {
+  const url = URL.parse(parseWebUrl(cleanPastedText(text)) ?? '');
+  const [path, query] = [url?.pathname, url?.search].map((part) =>
+    decodePercentEscapes(part ?? ''),
+  );
+  const [tail = ''] = DOI_IN_PATH.exec(path ?? '') ?? DOI_IN_QUERY.exec(query ?? '') ?? [];
+  return validateDoi(PAGE_SUFFIXES.reduce((doi, suffix) => doi.replace(suffix, ''), tail));
+}
+
+/** Like `parseExplicitDoi`, but also finds the DOI in a publisher's or a library proxy's URL. */
 export function parseDoi(text: string): string | null {
-  const unlabelledText = text.trim().replace(DOI_LABEL, '');
-  const doi = DOI_RESOLVER.test(unlabelledText)
-    ? decodePercentEscapes(unlabelledText.replace(DOI_RESOLVER, ''))
-    : unlabelledText;
-  return doi !== null && DOI_PATTERN.test(doi) ? doi : null;
+  return parseExplicitDoi(text) ?? findDoiInUrl(text);
 }
 
 export function buildDoiUrl(doi: string): string {

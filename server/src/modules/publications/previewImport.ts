@@ -2,7 +2,7 @@ import { extname } from 'node:path';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../errors.ts';
 import { ParserPool } from './ParserPool.ts';
-import { selectAllPublications } from './publicationQueries.ts';
+import { listAllPublications } from './publicationQueries.ts';
 import type { ImportPreview } from './schemas.ts';
 
 // The extension is .ts when the source runs and .js in the build.
@@ -16,14 +16,15 @@ const parserPool = new ParserPool({
   timeoutMs: 60_000,
 });
 
-/** Reads a BibTeX or RIS file and marks the works that the viewer already has. Stores nothing. */
+/** Reads a bibliography file and marks the works that the viewer already has. Stores nothing. */
 export async function previewImport(
   context: Context,
   viewerId: string,
   bytes: Uint8Array,
+  signal: AbortSignal,
 ): Promise<ImportPreview> {
-  const existingWorks = await selectAllPublications(context, viewerId);
-  const result = await parserPool.parseFile({ bytes, existingWorks });
+  const existingWorks = await listAllPublications(context, viewerId);
+  const result = await parserPool.parseFile(viewerId, { bytes, existingWorks }, signal);
   if ('refusal' in result) {
     throw new ApiError('invalid_input', result.refusal, { fieldErrors: { file: result.refusal } });
   }

@@ -19,7 +19,7 @@ function buildPublication(row: PublicationRow): Publication {
   return { ...row, link: row.doi ? buildDoiUrl(row.doi) : row.url };
 }
 
-export function selectAllPublications(context: Context, userId: string): Promise<PublicationRow[]> {
+export function listAllPublications(context: Context, userId: string): Promise<PublicationRow[]> {
   return context.db
     .select(publicationColumns)
     .from(publications)

@@ -8,7 +8,7 @@ import { ApiError } from '../../errors.ts';
 import { publishChanges } from '../../realtime/events.ts';
 import { DuplicateIndex, type Work } from './DuplicateIndex.ts';
 import { MAX_PUBLICATION_COUNT, PUBLICATION_LIMIT_MESSAGE } from './limits.ts';
-import { getOwnPublication, selectAllPublications } from './publicationQueries.ts';
+import { getOwnPublication, listAllPublications } from './publicationQueries.ts';
 import type { ImportResult, PublicationInput, PublicationUpdate } from './schemas.ts';
 
 // The user's lock guards their publications: the limit, the count and the duplicate checks.
@@ -21,7 +21,7 @@ async function updatePublicationCount(context: Context, userId: string): Promise
 }
 
 function assertNotDuplicate(work: Work, otherWorks: Work[]): void {
-  if (new DuplicateIndex(otherWorks).has(work)) {
+  if (new DuplicateIndex(otherWorks).find(work)) {
     throw new ApiError('conflict', 'This publication is already on your profile');
   }
 }
@@ -52,6 +52,21 @@ async function insertPublications(
   return rows;
 }
 
+async function updateDetails(
+  context: Context,
+  userId: string,
+  works: (Work & { id: string })[],
+): Promise<void> {
+  if (works.length === 0) {
+    return;
+  }
+  await context.db.execute(sql`
+    update ${publications} set venue = input.venue, doi = input.doi, url = input.url
+    from json_to_recordset(${JSON.stringify(works)}) as input (id uuid, venue text, doi text, url text)
+    where ${publications.id} = input.id`);
+  await publishChanges(context, [{ resource: 'user', id: userId, userIds: [userId] }]);
+}
+
 /** Returns the new publication's id. */
 export function createPublication(
   context: Context,
@@ -60,14 +75,17 @@ export function createPublication(
 ): Promise<string> {
   return runTransaction(context, async (context) => {
     await lockActor(context, viewerId);
-    const existingRows = await selectAllPublications(context, viewerId);
+    const existingRows = await listAllPublications(context, viewerId);
     assertNotDuplicate(input, existingRows);
     return getFirstRow(await insertPublications(context, viewerId, existingRows.length, [input]))
       .id;
   });
 }
 
-/** Saves the inputs that are not duplicates, or none if they would exceed the limit. */
+/**
+ * Saves the inputs that are not duplicates, or none if they would exceed the limit. A duplicate
+ * gives the work that it repeats the fields that it lacks.
+ */
 export function importPublications(
   context: Context,
   viewerId: string,
@@ -75,15 +93,24 @@ export function importPublications(
 ): Promise<ImportResult> {
   return runTransaction(context, async (context) => {
     await lockActor(context, viewerId);
-    const existingRows = await selectAllPublications(context, viewerId);
-    const index = new DuplicateIndex(existingRows);
+    const existingRows = await listAllPublications(context, viewerId);
+    const index = new DuplicateIndex<Work>(existingRows);
     const newInputs: PublicationInput[] = [];
+    const changedWorks = new Set<Work>();
     for (const input of inputs) {
-      if (!index.has(input)) {
+      const work = index.find(input);
+      if (!work) {
         index.add(input);
         newInputs.push(input);
+      } else if (index.fillMissingFields(work, input)) {
+        changedWorks.add(work);
       }
     }
+    await updateDetails(
+      context,
+      viewerId,
+      existingRows.filter((row) => changedWorks.has(row)),
+    );
     await insertPublications(context, viewerId, existingRows.length, newInputs);
     return { importedCount: newInputs.length, duplicateCount: inputs.length - newInputs.length };
   });
@@ -99,9 +126,9 @@ export function updatePublication(
     await lockActor(context, viewerId);
     const current = await getOwnPublication(context, viewerId, publicationId);
     const { title, venue, year, doi, url } = { ...current, ...update };
-    const existingRows = await selectAllPublications(context, viewerId);
+    const existingRows = await listAllPublications(context, viewerId);
     assertNotDuplicate(
-      { title, year, doi },
+      { title, venue, year, doi },
       existingRows.filter((row) => row.id !== publicationId),
     );
     await context.db

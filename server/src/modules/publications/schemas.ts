@@ -1,7 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema, createTextSchema, idSchema } from '../../http/schemas.ts';
 import {
-  MAX_DOI_LENGTH,
   MAX_PUBLICATION_COUNT,
   MAX_TITLE_LENGTH,
   MAX_URL_LENGTH,
@@ -16,11 +15,10 @@ const YEAR_MESSAGE = 'Enter a four-digit year, like 2024';
 
 /** Normalises the text with `parse`. An empty string yields null. */
 function createLinkSchema(
-  maxLength: number,
   parse: (text: string) => string | null,
   message: string,
 ): z.ZodType<string | null | undefined, string | null | undefined> {
-  return createTextSchema(0, maxLength)
+  return createTextSchema(0, MAX_URL_LENGTH)
     .refine((text) => text === '' || parse(text) !== null, message)
     .transform(parse)
     .nullable()
@@ -31,12 +29,8 @@ const publicationInputShape = {
   title: createTextSchema(1, MAX_TITLE_LENGTH),
   venue: createTextSchema(0, MAX_VENUE_LENGTH).optional(),
   year: z.int(YEAR_MESSAGE).min(MIN_YEAR, YEAR_MESSAGE).max(MAX_YEAR, YEAR_MESSAGE),
-  doi: createLinkSchema(MAX_DOI_LENGTH, parseDoi, 'A DOI looks like 10.1000/xyz123'),
-  url: createLinkSchema(
-    MAX_URL_LENGTH,
-    parseWebUrl,
-    'Enter a web address, like https://example.org/paper',
-  ),
+  doi: createLinkSchema(parseDoi, 'A DOI looks like 10.1000/xyz123'),
+  url: createLinkSchema(parseWebUrl, 'Enter a web address, like https://example.org/paper'),
 };
 
 export const publicationInputSchema = z.object(publicationInputShape).openapi('PublicationInput');
@@ -83,11 +77,18 @@ export const publicationSchema = z
 
 export const publicationPageSchema = createPageSchema(publicationSchema);
 
+const parsedCitationSchema = citationSchema.extend({
+  keywords: z.array(z.string()).describe('The keywords that the file gives. They are not stored.'),
+});
+
 const parsedPublicationSchema = z
   .object({
-    ...citationSchema.shape,
+    ...parsedCitationSchema.shape,
     /** Where the same work already is: on the profile, or earlier in the file. */
     duplicateIn: z.enum(['profile', 'file']).nullable(),
+    addsDetails: z
+      .boolean()
+      .describe('Importing it gives its duplicate on the profile a missing venue, DOI or link'),
   })
   .openapi('ParsedPublication');
 
@@ -102,6 +103,7 @@ export const importPreviewSchema = z
 export type Citation = z.infer<typeof citationSchema>;
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
 export type ImportResult = z.infer<typeof importResultSchema>;
+export type ParsedCitation = z.infer<typeof parsedCitationSchema>;
 export type ParsedPublication = z.infer<typeof parsedPublicationSchema>;
 export type Publication = z.infer<typeof publicationSchema>;
 export type PublicationInput = z.infer<typeof publicationInputSchema>;

@@ -4,8 +4,9 @@ import { getClientAddress } from '../../../http/clientAddress.ts';
 import { createValidationError, reportError } from '../../../http/errorResponses.ts';
 import { renderPage, type PageContent } from '../../../http/renderPage.ts';
 import { createRouter, limitBodySize } from '../../../http/router.ts';
+import { emailSchema } from '../../auth/emailAddress.ts';
 import { consumeEmailCode, sendEmailCode, type CodeTarget } from '../../auth/emailCodes.ts';
-import { codeSchema, emailSchema } from '../../auth/schemas.ts';
+import { codeSchema } from '../../auth/schemas.ts';
 import { deleteAccount } from '../deletion/deleteAccount.ts';
 import { findUserByEmail } from '../emailOwner.ts';
 
