@@ -22,7 +22,7 @@ const RATE_LIMITS = {
   },
   invitations: { points: 50, windowMs: DAY_MS, message: 'You can send up to 50 invitations a day' },
   publicationImports: {
-    points: 60,
+    points: 120,
     windowMs: HOUR_MS,
     message: 'You’ve imported many publications in the last hour',
   },

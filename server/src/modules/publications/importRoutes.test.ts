@@ -65,8 +65,8 @@ test.each([
   expect((await postImport(Buffer.from(`{"items":${json}}`))).status).toBe(413);
 });
 
-test('importPublications returns 429 after 60 requests in an hour, refused ones included', async () => {
-  for (let index = 0; index < 60; index += 1) await postImport({ items: 'invalid' });
+test('importPublications returns 429 after 120 requests in an hour, refused ones included', async () => {
+  for (let index = 0; index < 120; index += 1) await postImport({ items: 'invalid' });
 
   expect((await postImport({ items: [TIDES] })).status).toBe(429);
 });
