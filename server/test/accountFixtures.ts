@@ -86,6 +86,7 @@ async function sendProposal(
   const { body } = await createStrictClient(server, proposer).post(`/tasks/${taskId}/proposals`, {
     approach: `I can measure all of the samples next week, with ${marker} as the reference.`,
     terms: `Terms of ${marker}`,
+    contributionRoles: ['investigation'],
     estimatedDate: getFutureDate(server.context, 21),
   });
   return body.id;

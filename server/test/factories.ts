@@ -118,6 +118,7 @@ export async function createProposal(
         proposerId: proposer.id,
         approach:
           'I can measure all of the samples next week and send the fitted patterns the day after.',
+        deliverables: sql`(select deliverables from ${tasks} where id = ${task.id})`,
         terms: 'An acknowledgement in the paper.',
         estimatedDate: getFutureDate(context, 21),
         createdAt: context.clock.now(),

@@ -13,6 +13,7 @@ const VIOLATION_QUERIES: Record<string, SQL> = {
     select id from tasks t where proposal_count <> (
       select count(*) from proposals p join users u on u.id = proposer_id
       where task_id = t.id
+        and not exists (select from collaborations c where c.proposal_id = p.id and c.status = 'cancelled')
         and (p.status = 'accepted' or (p.status = 'pending' and p.hidden_at is null and u.is_listed)))`,
   'similarCount counts active taps': sql`
     select id from tasks t

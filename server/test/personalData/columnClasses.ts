@@ -71,15 +71,16 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
       work_mode country hidden_reason`,
     exportedOnly: 'id owner_id type start_date due_date status created_at',
     erasedOnly: 'tag_ids',
-    retained: 'proposal_count similar_count overdue_reminded_at hidden_at deleted_at',
+    retained: 'version proposal_count similar_count overdue_reminded_at hidden_at deleted_at',
   },
   {
     table: 'proposals',
     userIds: 'proposer_id',
-    exportedAndErased: 'approach terms hidden_reason',
+    exportedAndErased: 'approach terms contribution_roles hidden_reason',
     exportedOnly: 'id task_id proposer_id estimated_date status created_at',
     retained: 'decline_cause version hidden_at',
   },
+  { table: 'proposals', userIds: TASK_OWNER, erasedOnly: 'deliverables' },
   {
     table: 'questions',
     userIds: 'asker_id',
@@ -105,7 +106,7 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
     table: 'collaborations',
     userIds: MEMBERS,
     exportedOnly: `id owner_id collaborator_id conversation_id status title deliverables approach
-      terms due_date created_at completed_at cancelled_at`,
+      terms contribution_roles due_date created_at completed_at cancelled_at`,
     retained: `task_id proposal_id owner_confirmed_at collaborator_confirmed_at cancelled_by_id
       confirmation_reminder_count review_reminder_count`,
   },

@@ -51,6 +51,8 @@ export const READ_CASES: ReadCase[] = [
   ],
   ['ben', '/tasks/{open task}/questions', { items: [{ answer: 'Two of them are.' }] }],
   ['ada', '/tasks/{open task}/proposals', buildPage('pending proposal', 'cancelled proposal')],
+  ['ada', '/tasks/{open task}', { proposalCount: 1, version: 1 }],
+  ['ben', '/proposals/{pending proposal}', { deliverables: 'Raw patterns', contributionRoles: [] }],
   ['ben', '/proposals/{declined proposal}', { task: null, declineCause: 'task_closed' }],
   ['ben', '/me/export', { invitationsReceived: [{ task: { id: getRowId('open task') } }] }],
 

@@ -21,6 +21,7 @@ const REWRITTEN_COLUMNS = [
   'similar_idea_taps.conversation_id',
   'tags.aliases',
   'tags.alias_keys',
+  'tasks.proposal_count',
 ];
 
 let databaseUrl;

@@ -19,7 +19,7 @@ import {
   createModerationColumns,
 } from './columns.ts';
 import { conversations } from './conversations.ts';
-import { proposals } from './proposals.ts';
+import { createContributionRolesColumn, proposals } from './proposals.ts';
 import { createTaskIdColumn } from './tasks.ts';
 import { createUserIdColumn, users } from './users.ts';
 
@@ -51,6 +51,7 @@ export const collaborations = pgTable(
     approach: text().notNull(),
     terms: text().notNull(),
     dueDate: date().notNull(),
+    contributionRoles: createContributionRolesColumn(),
     createdAt: createInstantColumn().notNull(),
     ownerConfirmedAt: createInstantColumn(),
     collaboratorConfirmedAt: createInstantColumn(),

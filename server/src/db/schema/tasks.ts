@@ -56,7 +56,9 @@ export const tasks = pgTable(
     /** An ISO 3166-1 alpha-2 code. */
     country: text(),
     status: taskStatus().notNull().default('open'),
-    /** The number of pending and accepted proposals. */
+    /** Incremented by each edit. */
+    version: integer().notNull().default(1),
+    /** The number of pending proposals, plus an accepted one unless its collaboration was cancelled. */
     proposalCount: createCounterColumn(),
     similarCount: createCounterColumn(),
     createdAt: createInstantColumn().notNull(),

@@ -5,6 +5,7 @@ import { assertAllowed } from '../../policy.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 import { changeTaskStatus } from '../tasks/changeTaskStatus.ts';
+import { updateProposalCounts } from '../tasks/proposalCount.ts';
 import { collaborationPolicy } from './collaborationPolicy.ts';
 import { lockCollaborationAsMember, updateLockedCollaboration } from './lockCollaboration.ts';
 import { getPartnerId, publishCollaborationChange } from './members.ts';
@@ -28,6 +29,7 @@ export async function cancelLockedCollaboration(
     cancelledById,
     cancellationReason: reason || null,
   });
+  await updateProposalCounts(context, [taskId]);
   await changeTaskStatus(context, [taskId], taskTransition, collaboratorId);
   await resolveNotifications(context, {
     types: ['confirmation_needed', 'partner_suspended', 'proposal_accepted'],

@@ -1,7 +1,7 @@
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { collaborations, type ProposalRow, type TaskRow } from '../../db/schema/index.ts';
-import { createConversation } from '../conversations/createConversation.ts';
+import { openCollaborationConversation } from '../conversations/openCollaborationConversation.ts';
 
 /** Copies the agreement from the locked task and its accepted proposal. Returns the new id. */
 export async function createCollaboration(
@@ -9,11 +9,11 @@ export async function createCollaboration(
   task: TaskRow,
   proposal: ProposalRow,
 ): Promise<string> {
-  const conversationId = await createConversation(context, {
-    kind: 'collaboration',
-    memberIds: [task.ownerId, proposal.proposerId],
-    taskId: task.id,
-  });
+  const conversationId = await openCollaborationConversation(
+    context,
+    [task.ownerId, proposal.proposerId],
+    task.id,
+  );
   const rows = await context.db
     .insert(collaborations)
     .values({
@@ -23,10 +23,11 @@ export async function createCollaboration(
       collaboratorId: proposal.proposerId,
       conversationId,
       title: task.title,
-      deliverables: task.deliverables,
+      deliverables: proposal.deliverables,
       approach: proposal.approach,
       terms: proposal.terms,
-      dueDate: task.dueDate,
+      dueDate: proposal.estimatedDate,
+      contributionRoles: proposal.contributionRoles,
       createdAt: context.clock.now(),
     })
     .returning({ id: collaborations.id });

@@ -38,6 +38,7 @@ export async function getCollaboration(
     deliverables: collaboration.deliverables,
     approach: collaboration.approach,
     terms: collaboration.terms,
+    contributionRoles: collaboration.contributionRoles,
     milestones,
     cancellation: collaboration.cancelledAt && {
       isByViewer: collaboration.cancelledById === viewerId,

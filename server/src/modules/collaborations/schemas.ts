@@ -3,6 +3,7 @@ import { collaborationStatus, taskType } from '../../db/schema/index.ts';
 import { createTextSchema, dateSchema, idSchema, instantSchema } from '../../http/schemas.ts';
 import { participantSchema } from '../users/userSummary.ts';
 import { COLLABORATION_ACTIONS } from './collaborationPolicy.ts';
+import { contributionRolesSchema } from './contributionRoles.ts';
 import { reviewSchema } from './reviews/schemas.ts';
 
 export const MAX_MILESTONE_COUNT = 100;
@@ -83,6 +84,7 @@ export const collaborationSchema = z
     deliverables: z.string(),
     approach: z.string(),
     terms: z.string(),
+    contributionRoles: contributionRolesSchema,
     milestones: z.array(milestoneSchema).max(MAX_MILESTONE_COUNT),
     cancellation: z.object({ isByViewer: z.boolean(), reason: z.string().nullable() }).nullable(),
     isTaskVisible: z.boolean(),

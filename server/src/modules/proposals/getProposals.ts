@@ -16,7 +16,14 @@ function buildProposal(record: ProposalRecord): Proposal {
     id: proposal.id,
     taskId: task.id,
     task: isTaskVisible
-      ? { title: task.title, type: task.type, status: task.status, dueDate: task.dueDate }
+      ? {
+          title: task.title,
+          type: task.type,
+          status: task.status,
+          dueDate: task.dueDate,
+          deliverables: task.deliverables,
+          version: task.version,
+        }
       : null,
     proposerId: proposer.id,
     proposer: buildUserSummary(proposer),
@@ -26,12 +33,15 @@ function buildProposal(record: ProposalRecord): Proposal {
     approach: proposal.approach,
     terms: proposal.terms,
     estimatedDate: proposal.estimatedDate,
+    deliverables: isTaskVisible ? proposal.deliverables : '',
+    contributionRoles: proposal.contributionRoles,
     status: proposal.status,
     declineCause: proposal.declineCause,
     version: proposal.version,
     createdAt: proposal.createdAt.toISOString(),
     hiddenReason: proposal.hiddenAt ? (proposal.hiddenReason ?? '') : null,
     collaborationId: record.collaborationId,
+    collaborationStatus: record.collaborationStatus,
     allowedActions: listAllowedActions(proposalPolicy, record),
   };
 }

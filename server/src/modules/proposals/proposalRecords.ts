@@ -6,6 +6,7 @@ import {
   proposals,
   tasks,
   users,
+  type CollaborationRow,
   type ProposalRow,
   type TaskRow,
   type UserRow,
@@ -25,6 +26,7 @@ export interface ProposalRecord {
   proposer: UserSummaryRow & Pick<UserRow, 'completedCount' | 'publicationCount'>;
   sharedTags: string[];
   collaborationId: string | null;
+  collaborationStatus: CollaborationRow['status'] | null;
 }
 
 /** Lists, newest first, the proposals that match `condition` and that the viewer may read. */
@@ -47,6 +49,7 @@ export async function listProposalRecords(
       },
       sharedTags: selectTagLabels(sql`${tasks.tagIds} & ${users.tagIds}`),
       collaborationId: collaborations.id,
+      collaborationStatus: collaborations.status,
     })
     .from(proposals)
     .innerJoin(tasks, eq(tasks.id, proposals.taskId))

@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { declineCause, proposalStatus } from '../../db/schema/index.ts';
+import { collaborationStatus, declineCause, proposalStatus } from '../../db/schema/index.ts';
 import {
   createPageSchema,
   createTextSchema,
@@ -9,25 +9,31 @@ import {
   pageQuerySchema,
   MAX_INTEGER,
 } from '../../http/schemas.ts';
+import { contributionRolesSchema } from '../collaborations/contributionRoles.ts';
 import { taskStatusSchema, taskTypeSchema } from '../tasks/schemas.ts';
 import { userSummarySchema } from '../users/userSummary.ts';
 import { PROPOSAL_ACTIONS } from './proposalPolicy.ts';
 
 const proposalStatusSchema = z.enum(proposalStatus.enumValues);
 
+const versionSchema = z.int().min(1).max(MAX_INTEGER);
+
 const proposalInputSchema = z.object({
   approach: createTextSchema(50, 3000),
   terms: createTextSchema(0, 1000).optional(),
   estimatedDate: dateSchema,
+  contributionRoles: contributionRolesSchema.optional(),
+  taskVersion: versionSchema.optional().openapi({
+    description:
+      'The `version` of the task that the proposer read; 409 if it is stale. In an edit, it adopts the deliverables of that version.',
+  }),
 });
 
 export const newProposalSchema = proposalInputSchema.openapi('NewProposal');
 
 export const proposalChangesSchema = proposalInputSchema.partial().openapi('ProposalChanges');
 
-export const acceptRequestSchema = z
-  .object({ version: z.int().min(1).max(MAX_INTEGER) })
-  .openapi('AcceptRequest');
+export const acceptRequestSchema = z.object({ version: versionSchema }).openapi('AcceptRequest');
 
 export const proposalListQuerySchema = pageQuerySchema.extend({
   status: proposalStatusSchema.optional(),
@@ -44,6 +50,8 @@ export const proposalSchema = z
         type: taskTypeSchema,
         status: taskStatusSchema,
         dueDate: dateSchema,
+        deliverables: z.string(),
+        version: z.int(),
       })
       .nullable(),
     proposerId: idSchema,
@@ -55,6 +63,10 @@ export const proposalSchema = z
     approach: z.string(),
     terms: z.string(),
     estimatedDate: dateSchema,
+    deliverables: z.string().openapi({
+      description: 'The task’s, as the proposer read them. Empty if `task` is null.',
+    }),
+    contributionRoles: contributionRolesSchema,
     status: proposalStatusSchema,
     declineCause: z.enum(declineCause.enumValues).nullable(),
     version: z.int(),
@@ -62,6 +74,7 @@ export const proposalSchema = z
     /** Only the proposer can read a hidden proposal. */
     hiddenReason: z.string().nullable(),
     collaborationId: idSchema.nullable(),
+    collaborationStatus: z.enum(collaborationStatus.enumValues).nullable(),
     allowedActions: z.array(z.enum(PROPOSAL_ACTIONS)),
   })
   .openapi('Proposal');

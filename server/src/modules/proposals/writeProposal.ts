@@ -1,13 +1,15 @@
+import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { consumeRateLimit } from '../../db/rateLimits.ts';
-import { proposals } from '../../db/schema/index.ts';
+import { proposals, type ProposalRow, type TaskRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { createFieldError } from '../../errors.ts';
+import { ApiError, createFieldError } from '../../errors.ts';
 import { assertAllowed } from '../../policy.ts';
 import { publishChanges } from '../../realtime/events.ts';
 import { getEarliestCurrentDate } from '../../utils/time.ts';
+import { normalizeContributionRoles } from '../collaborations/contributionRoles.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 import { updateProposalCounts } from '../tasks/proposalCount.ts';
@@ -23,23 +25,39 @@ function assertDateNotPast(context: Context, estimatedDate: string): void {
   }
 }
 
+function assertCurrentTaskVersion(task: TaskRow, taskVersion: number | undefined): void {
+  if (taskVersion !== undefined && taskVersion !== task.version) {
+    throw new ApiError('stale_version', 'This task was just edited. Read it again first.', {
+      detail: `task ${task.id} has version ${task.version}, expected ${taskVersion}`,
+    });
+  }
+}
+
 /** Returns the new proposal's id. */
 export function sendProposal(
   context: Context,
   viewerId: string,
   taskId: string,
-  input: NewProposal,
+  { taskVersion, contributionRoles = [], ...input }: NewProposal,
 ): Promise<string> {
   return runTransaction(context, async (context) => {
     const task = await lockVisibleTask(context, viewerId, taskId);
     assertAllowed(taskPolicy, task, 'propose');
+    assertCurrentTaskVersion(task, taskVersion);
     assertDateNotPast(context, input.estimatedDate);
     await consumeRateLimit(context, 'proposals', viewerId);
 
     const { id } = getFirstRow(
       await context.db
         .insert(proposals)
-        .values({ ...input, taskId, proposerId: viewerId, createdAt: context.clock.now() })
+        .values({
+          ...input,
+          deliverables: task.deliverables,
+          contributionRoles: normalizeContributionRoles(contributionRoles),
+          taskId,
+          proposerId: viewerId,
+          createdAt: context.clock.now(),
+        })
         .returning({ id: proposals.id }),
     );
     await updateProposalCounts(context, [taskId]);
@@ -72,20 +90,27 @@ export function editProposal(
     const record = await lockProposal(context, viewerId, proposalId);
     assertAllowed(proposalPolicy, record, 'edit');
     const { proposal, task } = record;
-    const {
-      approach = proposal.approach,
-      terms = proposal.terms,
-      estimatedDate = proposal.estimatedDate,
-    } = changes;
-    if (estimatedDate !== proposal.estimatedDate) {
-      assertDateNotPast(context, estimatedDate);
-    } else if (approach === proposal.approach && terms === proposal.terms) {
+    assertCurrentTaskVersion(task, changes.taskVersion);
+    const edited: ProposalRow = {
+      ...proposal,
+      approach: changes.approach ?? proposal.approach,
+      terms: changes.terms ?? proposal.terms,
+      estimatedDate: changes.estimatedDate ?? proposal.estimatedDate,
+      contributionRoles: normalizeContributionRoles(
+        changes.contributionRoles ?? proposal.contributionRoles,
+      ),
+      deliverables: changes.taskVersion === undefined ? proposal.deliverables : task.deliverables,
+    };
+    if (isDeepStrictEqual(edited, proposal)) {
       return;
+    }
+    if (edited.estimatedDate !== proposal.estimatedDate) {
+      assertDateNotPast(context, edited.estimatedDate);
     }
 
     await context.db
       .update(proposals)
-      .set({ approach, terms, estimatedDate, version: proposal.version + 1 })
+      .set({ ...edited, version: proposal.version + 1 })
       .where(eq(proposals.id, proposalId));
     await resolveNotifications(context, {
       types: ['task_edited'],

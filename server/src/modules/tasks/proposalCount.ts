@@ -1,7 +1,12 @@
 import { inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { proposals, tasks, users } from '../../db/schema/index.ts';
+import { collaborations, proposals, tasks, users } from '../../db/schema/index.ts';
 import { isProposalVisible, type UserIdExpression } from '../../db/visibility.ts';
+
+/** An accepted proposal keeps its status when its collaboration is cancelled, but stops counting. */
+const isAcceptedAndNotCancelled = sql`(${proposals.status} = 'accepted' and not exists (
+  select from ${collaborations}
+  where ${collaborations.proposalId} = ${proposals.id} and ${collaborations.status} = 'cancelled'))`;
 
 /**
  * Sets each task's `proposalCount` to the number of accepted proposals plus the pending ones that
@@ -11,7 +16,7 @@ export async function updateProposalCounts(context: Context, taskIds: string[]):
   const proposalCount = sql`(
     select count(*) from ${proposals} join ${users} on ${users.id} = ${proposals.proposerId}
     where ${proposals.taskId} = ${tasks.id} and (
-      ${proposals.status} = 'accepted'
+      ${isAcceptedAndNotCancelled}
       or (${proposals.status} = 'pending' and ${proposals.hiddenAt} is null and ${users.isListed})
     ))`;
   await context.db.update(tasks).set({ proposalCount }).where(inArray(tasks.id, taskIds));
@@ -21,7 +26,7 @@ export async function updateProposalCounts(context: Context, taskIds: string[]):
 export function selectProposalCount(viewerId: UserIdExpression): SQL<number> {
   const omittedCount = sql`
     select count(*)::int from ${proposals}
-    where ${proposals.taskId} = ${tasks.id} and ${proposals.status} = 'accepted'
+    where ${proposals.taskId} = ${tasks.id} and ${isAcceptedAndNotCancelled}
       and not ${isProposalVisible(viewerId)}`;
   return sql<number>`${tasks.proposalCount}
     - case when ${tasks.ownerId} = ${viewerId} then (${omittedCount}) else 0 end`;

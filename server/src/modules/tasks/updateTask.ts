@@ -53,7 +53,7 @@ export function updateTask(
     const overdueRemindedAt = dueDate === task.dueDate ? task.overdueRemindedAt : null;
     await context.db
       .update(tasks)
-      .set({ ...columns, overdueRemindedAt })
+      .set({ ...columns, overdueRemindedAt, version: task.version + 1 })
       .where(eq(tasks.id, taskId));
     if (dueDate !== task.dueDate) {
       await resolveNotifications(context, { types: ['task_overdue'], refIds: [taskId] });

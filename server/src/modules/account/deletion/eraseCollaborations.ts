@@ -21,7 +21,7 @@ async function eraseUnreadableAgreements({ db }: Context, userId: string): Promi
   await db.delete(milestones).where(inArray(milestones.collaborationId, collaborationIds));
   await db
     .update(collaborations)
-    .set({ title: '', deliverables: '', approach: '', terms: '' })
+    .set({ title: '', deliverables: '', approach: '', terms: '', contributionRoles: [] })
     .where(inArray(collaborations.id, collaborationIds));
 }
 

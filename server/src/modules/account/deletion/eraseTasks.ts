@@ -26,6 +26,7 @@ export async function eraseOwnTasks(
   const ownTaskIds = db.select({ id: tasks.id }).from(tasks).where(isOwnTask);
   await db.delete(questions).where(inArray(questions.taskId, ownTaskIds));
   await db.delete(invitations).where(inArray(invitations.taskId, ownTaskIds));
+  await db.update(proposals).set({ deliverables: '' }).where(inArray(proposals.taskId, ownTaskIds));
   await db
     .update(tasks)
     .set({
@@ -58,7 +59,13 @@ async function eraseProposals(context: Context, userId: string): Promise<void> {
     .returning({ id: proposals.id });
   await db
     .update(proposals)
-    .set({ status: 'withdrawn', approach: '', terms: '', hiddenReason: null })
+    .set({
+      status: 'withdrawn',
+      approach: '',
+      terms: '',
+      contributionRoles: [],
+      hiddenReason: null,
+    })
     .where(isOwnProposal);
   await resolveNotifications(context, {
     types: ['proposal_received'],

@@ -25,6 +25,7 @@ export const COLLABORATION_SECTIONS: Record<string, SectionLoader> = {
         deliverables: collaborations.deliverables,
         approach: collaborations.approach,
         terms: collaborations.terms,
+        contributionRoles: collaborations.contributionRoles,
         dueDate: collaborations.dueDate,
         createdAt: collaborations.createdAt,
         completedAt: collaborations.completedAt,

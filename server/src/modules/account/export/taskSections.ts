@@ -44,6 +44,7 @@ export const TASK_SECTIONS: Record<string, SectionLoader> = {
         approach: proposals.approach,
         terms: proposals.terms,
         estimatedDate: proposals.estimatedDate,
+        contributionRoles: proposals.contributionRoles,
         status: proposals.status,
         hiddenReason: proposals.hiddenReason,
         createdAt: proposals.createdAt,
