@@ -1,54 +1,113 @@
 import { collaborations, proposals, tasks } from '../../server/src/db/schema';
-import { createProposal, createTask, createUser, getFutureDate } from '../../server/test/factories';
-import { acceptProposal, APPROACH, fillProposal } from '../steps/proposals';
-import { fillWizardUntilTimeline, pickDate } from '../steps/tasks';
-import { expect, test } from '../support/fixtures';
+import { createProposal, createTask, createUser } from '../../server/test/factories';
+import { loseProposalResponse, losePublishResponse } from '../steps/lostResponses';
+import { acceptProposal, APPROACH } from '../steps/proposals';
+import { WIZARD_TITLE } from '../steps/tasks';
+import { expect, test, type Fixtures } from '../support/fixtures';
 
-test('publishing leaves one task, with the edit, when the draft is edited after a lost response', async ({
+const OTHER_TITLE = 'Dendrochronology of three roof beams';
+
+async function setUpLostPublish({ server, openApp }: Pick<Fixtures, 'server' | 'openApp'>) {
+  const app = await openApp({ user: await createUser(server.context), pushPermission: 'granted' });
+  await losePublishResponse(app, server.context);
+  return app;
+}
+
+async function setUpLostProposal({ server, openApp }: Pick<Fixtures, 'server' | 'openApp'>) {
+  const owner = await createUser(server.context);
+  const task = await createTask(server.context, owner);
+  const user = await createUser(server.context);
+  const app = await openApp({ user, link: `tasks/${task.id}`, pushPermission: 'granted' });
+  await loseProposalResponse(app, server.context, task.id);
+  return { app, owner, task };
+}
+
+test('publishing leaves one task when it is retried after a lost response', async ({
   server,
   openApp,
 }) => {
-  const dueDate = getFutureDate(server.context, 40);
-  const app = await openApp({ user: await createUser(server.context), pushPermission: 'granted' });
-  await fillWizardUntilTimeline(app);
-  await pickDate(app, 'Start date', getFutureDate(server.context, 7));
-  await pickDate(app, 'Due date', getFutureDate(server.context, 30));
-  await app.getByRole('button', { name: 'Review' }).click();
-  await app.dropNextResponse('/tasks');
-  await app.getByRole('button', { name: 'Publish' }).click();
-  await expect(app.getByRole('button', { name: 'Retry' })).toBeVisible();
+  const app = await setUpLostPublish({ server, openApp });
+
+  await app.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(app.getByRole('button', { name: 'No proposals' })).toBeVisible();
   expect(await server.context.db.$count(tasks)).toBe(1);
+});
+
+test('the wizard says that the task was published, and opens empty, after a lost response', async ({
+  server,
+  openApp,
+}) => {
+  const app = await setUpLostPublish({ server, openApp });
 
   await app.launch();
   await app.getByRole('button', { name: 'Post a task' }).click();
-  await app.getByRole('button', { name: 'Edit Timeline' }).click();
-  await pickDate(app, 'Due date', dueDate);
-  await app.getByRole('button', { name: 'Review' }).click();
-  await app.getByRole('button', { name: 'Publish' }).click();
 
-  await expect(app.getByRole('button', { name: 'No proposals' })).toBeVisible();
-  expect(await server.context.db.select().from(tasks)).toMatchObject([{ dueDate }]);
+  await expect(app.page.getByText('Your earlier task was published')).toBeVisible();
+  await expect(app.getByRole('textbox', { name: 'Title' })).toHaveValue('');
 });
 
-test('proposing leaves one proposal, with the edit, when it is edited after a lost response', async ({
+test('publishing leaves two tasks when the draft is rewritten after a lost response', async ({
+  server,
+  openApp,
+}) => {
+  const app = await setUpLostPublish({ server, openApp });
+  await app.getByRole('button', { name: 'Edit Title' }).click();
+  await app.getByRole('textbox', { name: 'Title' }).fill(OTHER_TITLE);
+  await app.getByRole('button', { name: 'Review' }).click();
+
+  await app.launch();
+  await app.getByRole('button', { name: 'Post a task' }).click();
+  await expect(app.getByText('An earlier version went through')).toBeVisible();
+  await app.getByRole('button', { name: 'Publish', exact: true }).click();
+
+  await expect(app.getByRole('button', { name: 'No proposals' })).toBeVisible();
+  const rows = await server.context.db.select().from(tasks).orderBy(tasks.title);
+  expect(rows).toMatchObject([{ title: OTHER_TITLE }, { title: WIZARD_TITLE }]);
+});
+
+test('text written after a lost response changes the proposal only when the user asks for it', async ({
   server,
   openApp,
 }) => {
   const approach = `${APPROACH} I can also refine the patterns.`;
-  const task = await createTask(server.context, await createUser(server.context));
-  const user = await createUser(server.context);
-  const app = await openApp({ user, link: `tasks/${task.id}`, pushPermission: 'granted' });
-  await app.getByRole('button', { name: 'Send proposal' }).click();
-  await fillProposal(app, getFutureDate(server.context, 20));
-  await app.dropNextResponse(`/tasks/${task.id}/proposals`);
-  await app.getByRole('button', { name: 'Send proposal' }).click();
-  await expect(app.getByRole('button', { name: 'Retry' })).toBeVisible();
-
+  const { app } = await setUpLostProposal({ server, openApp });
   await app.getByRole('textbox', { name: 'Your approach' }).fill(approach);
   await app.getByRole('button', { name: 'Retry' }).click();
+  await expect(app.getByText('An earlier version went through')).toBeVisible();
+  expect(await server.context.db.select().from(proposals)).toMatchObject([{ approach: APPROACH }]);
+
+  await app.getByRole('button', { name: 'Edit it with this text' }).click();
+  await app.getByRole('button', { name: 'Save changes' }).click();
+
+  await expect.poll(() => server.context.db.select().from(proposals)).toMatchObject([{ approach }]);
+});
+
+test('a draft sends a new proposal when the one whose response was lost is declined and the task reopens', async ({
+  server,
+  openApp,
+  apiAs,
+}) => {
+  const { app, owner, task } = await setUpLostProposal({ server, openApp });
+  const rival = await createProposal(server.context, task, await createUser(server.context));
+  const { data: collaboration } = await apiAs(owner).POST('/proposals/{id}/accept', {
+    params: { path: { id: rival.id } },
+    body: { version: rival.version },
+  });
+  await apiAs(owner).POST('/collaborations/{id}/cancel', {
+    params: { path: { id: collaboration.id } },
+    body: {},
+  });
+
+  await app.launch(`tasks/${task.id}`);
+  await app.getByRole('button', { name: /^Send (proposal|again)/ }).click();
+  await expect(app.getByText('This went through earlier')).toBeVisible();
+  await app.getByRole('button', { name: 'Send proposal' }).click();
 
   await expect(app.getByText('Proposal sent')).toBeVisible();
-  expect(await server.context.db.select().from(proposals)).toMatchObject([{ approach }]);
+  const rows = await server.context.db.select().from(proposals);
+  const statuses = rows.filter(({ id }) => id !== rival.id).map(({ status }) => status);
+  expect(statuses.sort()).toEqual(['declined', 'pending']);
 });
 
 test('accepting leaves one collaboration when it is retried after a lost response', async ({
