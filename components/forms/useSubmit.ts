@@ -57,17 +57,14 @@ export function useSubmit<Values extends FieldValues, Input, Data>(
     }
     setFailure(message ? { message, canRetry: error.isTransient } : undefined);
     onError?.(error);
-    scrollToError();
   }
 
   function submit(): void {
     setFailure(undefined);
     // A server error on a field without an input would otherwise block every later attempt.
     form.clearErrors();
-    void form.handleSubmit(
-      (values) => run(values, { onSuccess, onError: showError }),
-      scrollToError,
-    )();
+    const sendForm = form.handleSubmit((values) => run(values, { onSuccess, onError: showError }));
+    void sendForm().then(scrollToError);
   }
 
   return { submit, isPending, failure };

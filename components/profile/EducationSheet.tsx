@@ -98,7 +98,7 @@ export function EducationSheet({ entry, onDone, onClose }: EducationSheetProps):
       </Row>
       <Button
         label={t('common:actions.done')}
-        onPress={form.handleSubmit(finishEntry, scrollToError)}
+        onPress={() => void form.handleSubmit(finishEntry)().then(scrollToError)}
       />
     </Sheet>
   );

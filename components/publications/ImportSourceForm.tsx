@@ -50,14 +50,12 @@ export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps)
     else startParsing(file);
   }
 
-  const parsePastedText = pasteForm.handleSubmit(
-    ({ text }) =>
-      startParsing({
-        name: t('source.pastedText'),
-        isPasted: true,
-        readBytes: async () => new TextEncoder().encode(text),
-      }),
-    scrollToError,
+  const parsePastedText = pasteForm.handleSubmit(({ text }) =>
+    startParsing({
+      name: t('source.pastedText'),
+      isPasted: true,
+      readBytes: async () => new TextEncoder().encode(text),
+    }),
   );
   const retryAction =
     source && failure?.canRetry
@@ -78,7 +76,7 @@ export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps)
           variant="secondary"
           trailingIcon="arrow_forward"
           busy={parsing.isPending}
-          onPress={parsePastedText}
+          onPress={() => void parsePastedText().then(scrollToError)}
         />
       }
     >

@@ -14,9 +14,9 @@ const TEXT = 'Typed before the restart';
 
 type Start = { user: TestUser; link: string };
 
-async function setUpProfile(context: Context): Promise<Start> {
-  const user = await createUser(context);
-  return { user, link: `users/${user.id}` };
+/** The empty For You screen has an "Edit profile" button. */
+async function setUpFeed(context: Context): Promise<Start> {
+  return { user: await createUser(context), link: 'feed' };
 }
 
 async function setUpOwnTask(context: Context): Promise<Start> {
@@ -57,7 +57,7 @@ async function setUpCase(context: Context): Promise<Start> {
 /** The buttons that lead from the start to the form, and the label of one of its text fields. */
 const FORMS: [
   name: string,
-  setUp: typeof setUpProfile,
+  setUp: typeof setUpFeed,
   buttons: (string | RegExp)[],
   label: string,
 ][] = [
@@ -69,16 +69,16 @@ const FORMS: [
   ['a milestone', setUpCollaboration, ['Add milestone'], 'Milestone'],
   ['a cancellation', setUpCollaboration, ['More', 'Cancel collaboration'], 'Reason'],
   ['a moderation reason', setUpCase, [/\d reports?,/, 'Decide', 'Hide task'], 'Reason'],
-  ['a skill', setUpProfile, ['Edit profile'], 'Skills'],
+  ['a skill', setUpFeed, ['Edit profile'], 'Skills'],
   [
     'an education entry',
-    setUpProfile,
+    setUpFeed,
     ['Edit profile', /^(Add education|Finish your entry)/],
     'Degree',
   ],
-  ['a publication', setUpProfile, ['Edit profile', /^Add (a )?publication/], 'Title'],
-  ['pasted BibTeX', setUpProfile, ['Edit profile', /^Import/], 'Or paste entries'],
-  ['a change of email', setUpProfile, ['Settings', /^Change email/], 'New email'],
+  ['a publication', setUpFeed, ['Edit profile', /^Add (a )?publication/], 'Title'],
+  ['pasted BibTeX', setUpFeed, ['Edit profile', /^Import/], 'Or paste entries'],
+  ['a change of email', setUpFeed, ['Your profile', 'Settings', /^Change email/], 'New email'],
 ];
 
 for (const [name, setUp, buttons, label] of FORMS) {
@@ -120,7 +120,7 @@ test('Edit profile scrolls to an off-screen field that the server refuses', asyn
   server,
   openApp,
 }) => {
-  const app = await openApp(await setUpProfile(server.context));
+  const app = await openApp(await setUpFeed(server.context));
   await app.getByRole('button', { name: 'Edit profile' }).click();
   const orcidField = app.getByRole('textbox', { name: 'ORCID iD' });
   await orcidField.fill('0000-0000-0000-1081');
