@@ -1,0 +1,26 @@
+import type { Scenario } from '../types';
+import { account, profiles } from './accounts';
+import { collaborations } from './collaborations';
+import { moderation } from './moderation';
+import { conversations, network } from './network';
+import { proposals, tasks } from './tasks';
+
+export const SCENARIOS: Record<string, Scenario> = {
+  tasks,
+  proposals,
+  collaborations,
+  network,
+  conversations,
+  profiles,
+  account,
+  moderation,
+};
+
+/** The writes that no case checks, each with the reason. */
+export const EXEMPT_WRITES: Record<string, string> = {
+  'POST /auth/code': 'It only sends an email.',
+  'POST /me/email/code': 'It only sends an email.',
+  'POST /auth/signout': 'It closes the screens of its own session. settings.spec.ts covers it.',
+  'POST /me/publications/parse': 'It stores nothing.',
+  'POST /conversations/{id}/attachments': 'No screen shows the file until a message carries it.',
+};
