@@ -41,16 +41,16 @@ export async function createScreenVisits({
   url,
 }: TestServer): Promise<{ user: TestUser; visits: ScreenVisits }> {
   const dataset = await createDataset(context, url);
-  const { owner: user, member, stranger, thirdParty } = dataset.users;
+  const { owner: user, member, unrelated, thirdParty } = dataset.users;
   const { taskId, conversationId } = dataset;
   await updateUser(context, user, { isModerator: true });
-  await createProposal(context, { id: taskId }, stranger);
+  await createProposal(context, { id: taskId }, unrelated);
   await createBlock(context, user, await createUser(context, { displayName: 'Victor Spam' }));
 
-  const otherTask = await createTask(context, stranger, { title: OTHER_TASK_TITLE });
+  const otherTask = await createTask(context, unrelated, { title: OTHER_TASK_TITLE });
   await saveTask(context, user.id, otherTask.id);
   await createSpamReport(context, thirdParty, { targetType: 'task', targetId: otherTask.id });
-  const reportId = await createSpamReport(context, stranger, {
+  const reportId = await createSpamReport(context, unrelated, {
     targetType: 'user',
     targetId: thirdParty.id,
   });
