@@ -12,7 +12,10 @@ test('For You keeps the card being read in position when a refetch adds tasks ab
     await createTask(server.context, owner, { title: `Earlier task number ${number}` });
   }
   const app = await openApp({ user });
-  await app.getByText(/^Earlier task/).first().hover();
+  await app
+    .getByText(/^Earlier task/)
+    .first()
+    .hover();
   await app.page.mouse.wheel(0, 900);
   const card = app.getByText(/^Earlier task/).nth(4);
   await expect(card).toBeInViewport();

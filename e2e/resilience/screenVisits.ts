@@ -85,7 +85,7 @@ export async function createScreenVisits({
     SuggestedResearchers: {
       link: `tasks/${dataset.newTaskId}`,
       buttons: ['See all suggested researchers'],
-      content: 'Sam Stranger',
+      content: 'Sam Okoro',
     },
 
     ProposalForm: {
@@ -93,12 +93,12 @@ export async function createScreenVisits({
       buttons: ['Send proposal'],
       content: OTHER_TASK_TITLE,
     },
-    Proposals: { link: `${task}/proposals`, content: 'Sam Stranger' },
+    Proposals: { link: `${task}/proposals`, content: 'Sam Okoro' },
     Proposal: {
       link: `proposals/${dataset.proposalId}`,
       content: 'An acknowledgement in the paper.',
     },
-    CompareProposals: { link: `${task}/proposals`, buttons: ['Compare'], content: 'Sam Stranger' },
+    CompareProposals: { link: `${task}/proposals`, buttons: ['Compare'], content: 'Sam Okoro' },
 
     Conversation: { link: conversation, content: 'Here is the holder.' },
     ImagePreview: { link: conversation, buttons: [/holder\.png/], content: 'holder.png' },

@@ -95,7 +95,10 @@ defineScenes('search', [
     steps: async (app) => {
       await searchFor(app, 'perovskite');
       await app.getByText('Diffraction patterns of perovskite films').waitFor();
-      await app.page.route(/q=zeolite/, () => undefined);
+      // The harness would wait for a request that hangs on the network.
+      await app.page.evaluate(() => {
+        window.fetch = () => new Promise(() => undefined);
+      });
       await searchFor(app, 'zeolite');
       await app.page.getByTestId('previous-results').waitFor();
     },
