@@ -45,10 +45,10 @@ export function dropDatabase(databaseUrl: string): Promise<void> {
   );
 }
 
-/** Deletes everything but the vocabulary. One statement, so that foreign keys are checked last. */
+/** Deletes everything but the loaded data files. One statement, so that foreign keys are checked last. */
 export async function clearDatabase({ db }: Context): Promise<void> {
   const { rows } = await db.execute<{ name: string }>(
-    sql`select tablename as name from pg_tables where schemaname = 'public' and tablename <> 'tags'`,
+    sql`select tablename as name from pg_tables where schemaname = 'public' and tablename not in ('tags', 'word_forms')`,
   );
   const deletions = rows.map(({ name }) => `deleted_${name} as (delete from ${name})`).join(', ');
   await db.execute(sql.raw(`with ${deletions} delete from tags where is_custom`));

@@ -203,7 +203,11 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
   },
 
   // Tags are shared. The export has their labels, and a custom tag goes with its last use.
-  { table: 'tags', retained: 'id kind label aliases key alias_keys is_custom user_count' },
+  {
+    table: 'tags',
+    retained: 'id kind label aliases key alias_keys folded_names is_custom user_count',
+  },
+  { table: 'word_forms', retained: 'fragment replacement' },
   {
     table: 'search_documents',
     userIds: 'id, (select owner_id from tasks where tasks.id = search_documents.id)',

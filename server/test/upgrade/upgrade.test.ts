@@ -22,6 +22,7 @@ const REWRITTEN_COLUMNS = [
   'tags.aliases',
   'tags.alias_keys',
   'tasks.proposal_count',
+  'tags.key',
 ];
 
 let databaseUrl;

@@ -16,3 +16,4 @@ export * from './similarIdeas.ts';
 export * from './tags.ts';
 export * from './tasks.ts';
 export * from './users.ts';
+export * from './wordForms.ts';

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { customType, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createInstantColumn } from './columns.ts';
 
-// Only the triggers of migrations/0002_search_triggers.sql add to these tables.
+// Only the SQL function search_refresh_documents, which triggers call, adds to these tables.
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 

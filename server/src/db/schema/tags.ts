@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgEnum, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { createCounterColumn, createTextListColumn } from './columns.ts';
 
@@ -10,9 +11,11 @@ export const tags = pgTable(
     kind: tagKind().notNull(),
     label: text().notNull(),
     aliases: createTextListColumn(),
-    /** `key` and `aliasKeys` are `label` and `aliases` folded by `foldTagKey`. */
+    /** `key` and `aliasKeys` are `label` and `aliases` after the SQL function `tag_key`. */
     key: text().notNull(),
     aliasKeys: createTextListColumn(),
+    /** `label`, then `aliases`, after `fold_text`. Empty while `key` has to be computed again. */
+    foldedNames: createTextListColumn(),
     isCustom: boolean().notNull(),
     /** The number of listed users who have the tag. */
     userCount: createCounterColumn(),
@@ -20,6 +23,9 @@ export const tags = pgTable(
   (table) => [
     unique('tags_kind_key_key').on(table.kind, table.key),
     index('tags_alias_keys_index').using('gin', table.aliasKeys),
+    index('tags_vocabulary_keys_index')
+      .using('gin', sql`(alias_keys || key)`)
+      .where(sql`not is_custom`),
   ],
 );
 

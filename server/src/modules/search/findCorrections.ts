@@ -1,13 +1,14 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { searchWords } from '../../db/schema/index.ts';
-import type { Corrections, SearchText } from './searchText.ts';
 
 const MIN_WORD_LENGTH = 4;
 const MAX_WORD_LENGTH = 40;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 const CANDIDATE_COUNT = 30;
 const CORRECTION_COUNT = 4;
+/** Each word costs a search of the trigram index. */
+const MAX_WORD_COUNT = 4;
 
 /** Swapping two letters changes most trigrams of a short word, so these are looked up directly. */
 function listTranspositions(word: string): string[] {
@@ -19,28 +20,33 @@ function listTranspositions(word: string): string[] {
 }
 
 /**
- * Finds the indexed words that are one or two edits away from each word of `text`. They can come
+ * Finds the indexed words that are one or two edits away from each of `words`. They can come
  * from content that the viewer may not see, so they may widen a query but must never be returned.
  */
-export async function findCorrections(context: Context, text: SearchText): Promise<Corrections> {
-  const typedWords = text.terms
-    .filter((term) => term.tagLabels.length === 0)
-    .flatMap((term) => term.words)
+export async function findCorrections(
+  context: Context,
+  words: string[],
+): Promise<Map<string, string[]>> {
+  const typedWords = words
     .filter((word) => word.length >= MIN_WORD_LENGTH && word.length <= MAX_WORD_LENGTH)
+    .slice(0, MAX_WORD_COUNT)
     .map((word) => ({
       word,
       swaps: listTranspositions(word),
       edits: word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2,
     }));
+  if (typedWords.length === 0) {
+    return new Map();
+  }
   const { rows } = await context.db.execute<{ word: string; corrections: string[] }>(sql`
     select typed.word, array(
       select candidate.word
       from (
         select word, 1 as distance from ${searchWords} where word = any(typed.swaps)
         union
-        (select word, levenshtein(word, unaccent(typed.word)) from ${searchWords}
+        (select word, levenshtein(word, typed.word) from ${searchWords}
           where word <> '' -- The predicate of search_words_trigram_index.
-          order by word <-> unaccent(typed.word) limit ${CANDIDATE_COUNT})
+          order by word <-> typed.word limit ${CANDIDATE_COUNT})
       ) candidate
       where distance between 1 and typed.edits
       order by distance, candidate.word <-> typed.word, candidate.word

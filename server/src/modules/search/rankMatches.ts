@@ -5,8 +5,9 @@ import { cursorInstantSchema } from '../../db/pagination.ts';
 import { searchDocuments } from '../../db/schema/index.ts';
 
 // Ranking every match of a common word is too slow, so matches are ranked in windows: the newest
-// RANKED_WINDOW_SIZE first, then the next older ones, until none is left.
+// first, then the next older ones, until none is left.
 
+/** The size of a window where a tier can have very many matches. */
 export const RANKED_WINDOW_SIZE = 200;
 
 const documentKeySchema = z.object({ createdAt: cursorInstantSchema, id: z.guid() });
@@ -25,12 +26,19 @@ type DocumentKey = z.infer<typeof documentKeySchema>;
 type Window = z.infer<typeof windowSchema>;
 export type Match = z.infer<typeof matchSchema>;
 
+export interface Tier {
+  /** A condition on `searchDocuments`. */
+  condition: SQL;
+  /** How many matches are ranked against each other. */
+  windowSize: number;
+}
+
 export interface Ranking {
   /**
-   * Disjoint conditions on `searchDocuments`, or null for a tier that is known to be empty. All
+   * Disjoint tiers, or null for a tier that is known to be empty. All
    * matches of a tier precede those of the next.
    */
-  tiers: (SQL | null)[];
+  tiers: (Tier | null)[];
   /** Orders the matches inside a window. Without it they are ordered newest first. */
   rank?: SQL<number>;
 }
@@ -56,20 +64,20 @@ async function readWindow(
   context: Context,
   { tiers, rank = sql<number>`0` }: Ranking,
   window: Window,
-  windowSize: number,
 ): Promise<{ matches: Match[]; nextWindow: Window }> {
   const { tierIndex, after, through } = window;
   const tier = tiers[tierIndex];
   if (!tier) {
     return { matches: [], nextWindow: { tierIndex: tierIndex + 1 } };
   }
+  const { condition, windowSize } = tier;
   const rows = await context.db
     .select({ id: searchDocuments.id, createdAt: searchDocuments.createdAt, rank })
     .from(searchDocuments)
-    .where(and(tier, after && isOlderThan(after), through && sql`not ${isOlderThan(through)}`))
+    .where(and(condition, after && isOlderThan(after), through && sql`not ${isOlderThan(through)}`))
     .orderBy(desc(searchDocuments.createdAt), desc(searchDocuments.id))
     // A window that was read before can have gained matches since.
-    .limit(through ? 2 * RANKED_WINDOW_SIZE : windowSize);
+    .limit(through ? windowSize + RANKED_WINDOW_SIZE : windowSize);
 
   const newestFirst = rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
   const oldest = newestFirst.at(-1);
@@ -90,17 +98,16 @@ export async function rankMatches(
   matchCount: number,
   previousMatch?: Match,
 ): Promise<Match[]> {
-  const windowSize = ranking.rank ? RANKED_WINDOW_SIZE : matchCount;
   const matches: Match[] = [];
   let window: Window = { tierIndex: 0 };
 
   if (previousMatch) {
-    const result = await readWindow(context, ranking, previousMatch.window, windowSize);
+    const result = await readWindow(context, ranking, previousMatch.window);
     matches.push(...result.matches.filter((match) => compareMatches(previousMatch, match) < 0));
     window = result.nextWindow;
   }
   while (matches.length < matchCount && window.tierIndex < ranking.tiers.length) {
-    const result = await readWindow(context, ranking, window, windowSize);
+    const result = await readWindow(context, ranking, window);
     matches.push(...result.matches);
     window = result.nextWindow;
   }

@@ -35,10 +35,15 @@ const researcherSummarySchema = z
   })
   .openapi('ResearcherSummary');
 
+const matchShape = {
+  /** The item has only some of the words of `q`. Such items follow those that have every word. */
+  isPartialMatch: z.boolean(),
+};
+
 export const searchPageSchema = createPageSchema(
-  z.union([taskSummarySchema, researcherSummarySchema]),
+  z.union([taskSummarySchema.extend(matchShape), researcherSummarySchema.extend(matchShape)]),
 ).extend({
-  /** Nothing matched `q` as typed, and the items match a close spelling of it. */
+  /** A word of `q` matched nothing as typed, so its close spellings were searched for. */
   isCorrected: z.boolean(),
 });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createTask, createUser } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { publications, searchDocuments, searchWords, tasks, users } from '../../db/schema/index.ts';
@@ -24,14 +24,18 @@ async function markDeleted(user: { id: string }): Promise<void> {
     .where(eq(users.id, user.id));
 }
 
-async function insertPublications(user: { id: string }, titles: string[]): Promise<void> {
+async function insertPublications(
+  user: { id: string },
+  titles: string[],
+  year = 2020,
+): Promise<void> {
   await server.context.db
     .insert(publications)
-    .values(titles.map((title) => ({ userId: user.id, title, year: 2020, createdAt: new Date() })));
+    .values(titles.map((title) => ({ userId: user.id, title, year, createdAt: new Date() })));
 }
 
 describe('the search triggers', () => {
-  it('keep no word of a deleted user', async () => {
+  test('keep no word of a deleted user', async () => {
     const user = await createUser(server.context, { displayName: 'Quillon Zarathy' });
     await insertPublications(user, ['Xylophage beetles']);
     expect(await readIndexText()).toContain('xylophage');
@@ -41,7 +45,7 @@ describe('the search triggers', () => {
     expect(await readIndexText()).not.toMatch(/quillon|zarath|xylophag/);
   });
 
-  it('keep no word of a hidden task', async () => {
+  test('keep no word of a hidden task', async () => {
     await createTask(server.context, await createUser(server.context), { title: 'Xylophages' });
 
     await server.context.db.update(tasks).set({ hiddenAt: server.clock.now() });
@@ -49,7 +53,7 @@ describe('the search triggers', () => {
     expect(await readIndexText()).not.toContain('xylophag');
   });
 
-  it('keep no word of a deleted publication', async () => {
+  test('keep no word of a deleted publication', async () => {
     await insertPublications(await createUser(server.context), ['Xylophage beetles']);
 
     await server.context.db.delete(publications);
@@ -57,7 +61,7 @@ describe('the search triggers', () => {
     expect(await readIndexText()).not.toContain('xylophag');
   });
 
-  it('keep a word of a deleted user that another document has', async () => {
+  test('keep a word of a deleted user that another document has', async () => {
     const user = await createUser(server.context, { displayName: 'Ana Quillon' });
     const sameNameUser = await createUser(server.context, { displayName: 'Ben Quillon' });
 
@@ -68,18 +72,32 @@ describe('the search triggers', () => {
     ).toEqual([{ documentId: sameNameUser.id, word: 'quillon' }]);
   });
 
-  it('index 2,000 publications whose distinct words exceed the size of a tsvector', async () => {
+  test('index 2,000 publications whose distinct words exceed the size of a tsvector', async () => {
     const user = await createUser(server.context);
     const createTitle = (): string =>
       Array.from({ length: 15 }, () => `z${randomUUID().replaceAll('-', '')}`).join(' ');
 
-    await insertPublications(user, ['Aardvarks', ...Array.from({ length: 1999 }, createTitle)]);
+    await insertPublications(user, ['Aardvarks'], 2021);
+    await insertPublications(user, Array.from({ length: 1999 }, createTitle));
 
     const { body } = await server.as(user).get('/search?scope=researchers&q=aardvark');
     expect(body.items).toMatchObject([{ id: user.id }]);
   });
 
-  it('let a writer commit while another open transaction adds the same new word', async () => {
+  test('index the words of the oldest of 2,000 publications', async () => {
+    const user = await createUser(server.context);
+
+    await insertPublications(user, ['Aardvarks'], 1990);
+    await insertPublications(
+      user,
+      Array(1999).fill('A long title about the tidal marshes of the northern coast'),
+    );
+
+    const { body } = await server.as(user).get('/search?scope=researchers&q=aardvark');
+    expect(body.items).toMatchObject([{ id: user.id }]);
+  });
+
+  test('let a writer commit while another open transaction adds the same new word', async () => {
     const owner = await createUser(server.context);
 
     await runTransaction(server.context, async (context) => {
@@ -90,7 +108,7 @@ describe('the search triggers', () => {
     expect((await server.as(owner).get('/search?q=xylofage')).body.items).toHaveLength(2);
   });
 
-  it('let a task close when another task added the same new word simultaneously', async () => {
+  test('let a task close when another task added the same new word simultaneously', async () => {
     const owner = await createUser(server.context);
     const task = await runTransaction(server.context, async (context) => {
       const firstTask = await createTask(context, owner, { title: 'Xylophage survey' });
@@ -106,7 +124,7 @@ describe('the search triggers', () => {
 });
 
 describe('deleteOrphanedSearchWords', () => {
-  it('deletes the word that two users had when they were deleted simultaneously', async () => {
+  test('deletes the word that two users had when they were deleted simultaneously', async () => {
     const user = await createUser(server.context, { displayName: 'Ana Quillon' });
     const sameNameUser = await createUser(server.context, { displayName: 'Ben Quillon' });
     await createUser(server.context, { displayName: 'Cleo Marsh' });

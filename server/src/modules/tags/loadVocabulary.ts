@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { and, eq, not, notInArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { tagKind, tags, type TagKind } from '../../db/schema/index.ts';
-import { foldTagKey } from './foldTagKey.ts';
 import { mergeAliasedTags } from './mergeAliasedTags.ts';
+import { refreshTagKeys } from './refreshTagKeys.ts';
+import { selectTagKeyColumns } from './tagKeys.ts';
 
 /** Returns the aliases of each label of a kind. */
 export async function readVocabulary(kind: TagKind): Promise<Record<string, string[]>> {
@@ -16,16 +17,16 @@ export async function readVocabulary(kind: TagKind): Promise<Record<string, stri
  * A tag that the files no longer list becomes a custom tag.
  */
 export async function loadVocabulary(db: Database): Promise<void> {
+  await refreshTagKeys(db);
   for (const kind of tagKind.enumValues) {
     const rows = Object.entries(await readVocabulary(kind)).map(([label, aliases]) => ({
       kind,
       label,
       aliases,
-      key: foldTagKey(label),
-      aliasKeys: aliases.map(foldTagKey),
+      ...selectTagKeyColumns(label, sql.param(aliases)),
       isCustom: false,
     }));
-    await db
+    const loadedTags = await db
       .insert(tags)
       .values(rows)
       .onConflictDoUpdate({
@@ -34,14 +35,16 @@ export async function loadVocabulary(db: Database): Promise<void> {
           label: sql`excluded.label`,
           aliases: sql`excluded.aliases`,
           aliasKeys: sql`excluded.alias_keys`,
+          foldedNames: sql`excluded.folded_names`,
           isCustom: false,
         },
-      });
-    const keys = rows.map((row) => row.key);
+      })
+      .returning({ id: tags.id });
+    const loadedIds = loadedTags.map((tag) => tag.id);
     await db
       .update(tags)
-      .set({ isCustom: true, aliases: [], aliasKeys: [] })
-      .where(and(eq(tags.kind, kind), not(tags.isCustom), notInArray(tags.key, keys)));
+      .set({ isCustom: true, aliases: [], ...selectTagKeyColumns(tags.label) })
+      .where(and(eq(tags.kind, kind), not(tags.isCustom), notInArray(tags.id, loadedIds)));
   }
   await mergeAliasedTags(db);
 }

@@ -2,11 +2,11 @@ import { and, arrayOverlaps, eq, inArray, or } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { tags, type TagKind } from '../../db/schema/index.ts';
 import { createFieldError } from '../../errors.ts';
-import { foldTagKey } from './foldTagKey.ts';
+import { computeTagKeys, selectTagKeyColumns, type KeyedLabel } from './tagKeys.ts';
 
 type TagRow = typeof tags.$inferSelect;
 
-async function selectTagsByKey(context: Context, kind: TagKind, keys: string[]): Promise<TagRow[]> {
+async function findTagsByKey(context: Context, kind: TagKind, keys: string[]): Promise<TagRow[]> {
   if (keys.length === 0) {
     return [];
   }
@@ -18,19 +18,15 @@ async function selectTagsByKey(context: Context, kind: TagKind, keys: string[]):
     );
 }
 
-/**
- * Returns, for each label, the id of the tag that has it as its label or alias, or undefined if
- * there is none. Throws a 422 for `fieldName` if a label is an alias of several tags.
- */
-export async function findTagIds(
+async function findTagIdsByKey(
   context: Context,
   kind: TagKind,
-  labels: string[],
+  keyedLabels: KeyedLabel[],
   fieldName: string,
 ): Promise<(number | undefined)[]> {
-  const candidates = await selectTagsByKey(context, kind, labels.map(foldTagKey));
-  return labels.map((label) => {
-    const key = foldTagKey(label);
+  const keys = keyedLabels.map(({ key }) => key);
+  const candidates = await findTagsByKey(context, kind, keys);
+  return keyedLabels.map(({ label, key }) => {
     if (key === '') {
       throw createFieldError(fieldName, `“${label}” needs a letter or a digit`);
     }
@@ -47,15 +43,28 @@ export async function findTagIds(
   });
 }
 
+/**
+ * Returns, for each label, the id of the tag that has it as its label or alias, or undefined if
+ * there is none. Throws a 422 for `fieldName` if a label is an alias of several tags.
+ */
+export async function findTagIds(
+  context: Context,
+  kind: TagKind,
+  labels: string[],
+  fieldName: string,
+): Promise<(number | undefined)[]> {
+  return findTagIdsByKey(context, kind, await computeTagKeys(context, labels), fieldName);
+}
+
 /** Keeps `deleteUnusedCustomTags` from deleting a tag before the caller has stored its id. */
-async function lockCustomTags(context: Context, kind: TagKind, labels: string[]): Promise<void> {
-  if (labels.length === 0) {
+async function lockCustomTags(context: Context, kind: TagKind, keys: string[]): Promise<void> {
+  if (keys.length === 0) {
     return;
   }
   await context.db
     .select({ id: tags.id })
     .from(tags)
-    .where(and(eq(tags.kind, kind), inArray(tags.key, labels.map(foldTagKey)), tags.isCustom))
+    .where(and(eq(tags.kind, kind), inArray(tags.key, keys), tags.isCustom))
     .for('key share');
 }
 
@@ -66,21 +75,22 @@ export async function resolveTags(
   labels: string[],
   fieldName: string,
 ): Promise<number[]> {
-  await lockCustomTags(context, kind, labels);
-  let tagIds = await findTagIds(context, kind, labels, fieldName);
-  const customTags = labels
+  const keyedLabels = await computeTagKeys(context, labels);
+  await lockCustomTags(
+    context,
+    kind,
+    keyedLabels.map(({ key }) => key),
+  );
+  let tagIds = await findTagIdsByKey(context, kind, keyedLabels, fieldName);
+  const customTags = keyedLabels
     .filter((_, index) => tagIds[index] === undefined)
-    .map((label) => ({
-      kind,
-      label: label.replace(/\s+/g, ' '),
-      key: foldTagKey(label),
-      isCustom: true,
-    }))
     // Concurrent transactions insert in the same order, so that they cannot deadlock.
-    .sort((first, second) => Buffer.compare(Buffer.from(first.key), Buffer.from(second.key)));
+    .sort((first, second) => Buffer.compare(Buffer.from(first.key), Buffer.from(second.key)))
+    .map(({ label }) => label.replace(/\s+/g, ' '))
+    .map((label) => ({ kind, label, ...selectTagKeyColumns(label), isCustom: true }));
   if (customTags.length > 0) {
     await context.db.insert(tags).values(customTags).onConflictDoNothing();
-    tagIds = await findTagIds(context, kind, labels, fieldName);
+    tagIds = await findTagIdsByKey(context, kind, keyedLabels, fieldName);
   }
   return [...new Set(tagIds.filter((tagId) => tagId !== undefined))];
 }

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createTask, createUser } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { getFirstRow } from '../../db/database.ts';
@@ -31,7 +31,7 @@ async function insertMethod(key: string, isCustom: boolean): Promise<number> {
 }
 
 describe('GET /tags', () => {
-  it('lists the tag of an exact alias first, with that alias first and its user count', async () => {
+  test('lists the tag of an exact alias first, with that alias first and its user count', async () => {
     await createUser(server.context, { methods: ['X-ray diffraction'] });
 
     const [tag] = await listMethods('pxrd');
@@ -40,24 +40,32 @@ describe('GET /tags', () => {
     expect(tag?.aliases[0]).toBe('PXRD');
   });
 
-  it('lists every meaning of an ambiguous alias first', async () => {
+  test('lists every meaning of an ambiguous alias first', async () => {
     expect((await listMethods('SEM')).slice(0, 2)).toMatchObject([
       { isExactMatch: true },
       { isExactMatch: true },
     ]);
   });
 
-  it('finds a word in the middle of a label', async () => {
+  test('finds a word in the middle of a label', async () => {
     expect((await listMethods('diffract')).map((tag) => tag.label)).toContain('X-ray diffraction');
   });
 
-  it('lists the most used tags when the text is empty', async () => {
+  test.each([
+    ['behaviou', 'Behavioural assays'],
+    ['paleog', 'Palaeography'],
+    ['Mixed model', 'Mixed models'],
+  ])('lists for %j the tag %j', async (q, label) => {
+    expect((await listMethods(q)).map((tag) => tag.label)).toContain(label);
+  });
+
+  test('lists the most used tags when the text is empty', async () => {
     await createUser(server.context, { methods: ['X-ray diffraction'] });
 
     expect((await listMethods(''))[0]?.label).toBe('X-ray diffraction');
   });
 
-  it('suggests a custom tag once three users have it', async () => {
+  test('suggests a custom tag once three users have it', async () => {
     await createUser(server.context, { methods: ['Moth tickling'] });
     await createUser(server.context, { methods: ['moth-tickling'] });
     expect(await listMethods('moth tick')).toEqual([]);
@@ -69,11 +77,11 @@ describe('GET /tags', () => {
     ]);
   });
 
-  it.each(['%', '\0'])('lists nothing for %j', async (q) => {
+  test.each(['%', '\0'])('lists nothing for %j', async (q) => {
     expect(await listMethods(q)).toEqual([]);
   });
 
-  it('continues after the cursor', async () => {
+  test('continues after the cursor', async () => {
     const client = server.as(await createUser(server.context));
     const { items } = (await client.get('/tags?kind=field&limit=2')).body as { items: Tag[] };
     const { nextCursor } = (await client.get('/tags?kind=field&limit=1')).body;
@@ -85,22 +93,34 @@ describe('GET /tags', () => {
 });
 
 describe('resolveTags', () => {
-  it('resolves spellings and aliases of a tag to one id', async () => {
+  test('resolves spellings and aliases of a tag to one id', async () => {
     expect(await resolveMethods(['xrd', 'PXRD', 'X-Ray Diffraction'])).toHaveLength(1);
   });
 
-  it('keeps C, C++ and C# apart', async () => {
+  test('resolves the singular of a label to its tag', async () => {
+    const labels = ['randomised controlled trial', 'Randomised controlled trials'];
+
+    expect(await resolveMethods(labels)).toHaveLength(1);
+  });
+
+  test('keeps a label with a decimal point apart from an earlier one without it', async () => {
+    const earlierIds = await resolveMethods(['15 T magnet']);
+
+    expect(await resolveMethods(['1.5 T magnet'])).not.toEqual(earlierIds);
+  });
+
+  test('keeps C, C++ and C# apart', async () => {
     expect(await resolveMethods(['C', 'C++', 'C#'])).toHaveLength(3);
   });
 
-  it.each(['SEM', '???'])('throws a field error for "%s"', async (label) => {
+  test.each(['SEM', '???'])('throws a field error for "%s"', async (label) => {
     await expect(resolveMethods([label])).rejects.toMatchObject({
       status: 422,
       fieldErrors: { methods: expect.stringContaining(label) as string },
     });
   });
 
-  it('creates each custom tag once for simultaneous transactions', async () => {
+  test('creates each custom tag once for simultaneous transactions', async () => {
     const labels = ['Moth tickling', 'Newt juggling'];
 
     const results = await Promise.all(
@@ -116,7 +136,7 @@ describe('resolveTags', () => {
 });
 
 describe('deleteUnusedCustomTags', () => {
-  it('deletes only the custom tags that no user and no task has', async () => {
+  test('deletes only the custom tags that no user and no task has', async () => {
     const suspendedAt = server.clock.now();
     const owner = await createUser(server.context, { methods: ['Kept 1'], suspendedAt });
     await createTask(server.context, owner, { techniques: ['Kept 2'], status: 'closed' });
@@ -129,7 +149,7 @@ describe('deleteUnusedCustomTags', () => {
     ).toMatchObject([{ label: 'Kept 1' }, { label: 'Kept 2' }]);
   });
 
-  it('keeps a tag that an open transaction has resolved', async () => {
+  test('keeps a tag that an open transaction has resolved', async () => {
     const [tagId] = await resolveMethods(['Moth tickling']);
 
     await runTransaction(server.context, async (context) => {
@@ -142,7 +162,7 @@ describe('deleteUnusedCustomTags', () => {
 });
 
 describe('loadVocabulary', () => {
-  it('changes nothing when it runs again', async () => {
+  test('changes nothing when it runs again', async () => {
     const expectedRows = await server.context.db.select().from(tags).orderBy(tags.id);
 
     await loadVocabulary(server.context.db);
@@ -150,7 +170,7 @@ describe('loadVocabulary', () => {
     expect(await server.context.db.select().from(tags).orderBy(tags.id)).toEqual(expectedRows);
   });
 
-  it.each([
+  test.each([
     ['a custom tag', true],
     ['a former label', false],
   ])('merges %s that has become an alias', async (_, isCustom) => {
@@ -174,7 +194,7 @@ describe('loadVocabulary', () => {
     ]);
   });
 
-  it('keeps a custom tag that has become an alias of several tags', async () => {
+  test('keeps a custom tag that has become an alias of several tags', async () => {
     const methodIds = [await insertMethod('sem', true)];
     await createUser(server.context, { methodIds });
 
