@@ -98,6 +98,25 @@ test('SearchScreen offers to clear the filters when they leave no result', async
   expect(screen.queryByRole('button', { name: 'Remove Co-author' })).toBeNull();
 });
 
+test('SearchScreen divides the partial matches from the full ones', async () => {
+  const { api } = await renderSearch();
+  const items = ['Fossil bones', 'Fossil leaves', 'Bird bones'].map((title, index) => ({
+    ...createTask({ id: `task-${index}`, title }),
+    isPartialMatch: index > 0,
+  }));
+  api.on('get', '/search', { ...EMPTY_PAGE, items });
+
+  await typeText('fossil bones');
+
+  await screen.findByText('Bird bones');
+  expect(screen.getAllByText(/^Fossil|^Bird|^With some/).map((text) => text.children)).toEqual([
+    ['Fossil bones'],
+    ['With some of your words'],
+    ['Fossil leaves'],
+    ['Bird bones'],
+  ]);
+});
+
 test('SearchScreen says so when the results match a close spelling', async () => {
   const { api } = await renderSearch();
   api.on('get', '/search', { ...EMPTY_PAGE, items: [task], isCorrected: true });

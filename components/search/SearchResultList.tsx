@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { type SearchFilters, type SearchResult, type SearchScope, useSearch } from '@/api/search';
 import { PagedListView } from '@/components/common/PagedListView';
+import { getRowType, insertSectionRows, type SectionRow } from '@/components/tasks/sectionRows';
 import { TaskCard } from '@/components/tasks/TaskCard';
 import { addRecentSearch } from '@/stores/recentSearches';
 import { IconLine } from '@/ui/IconLine';
@@ -24,7 +25,22 @@ interface SearchResultListProps {
   onSelectShortcut: (text: string) => void;
 }
 
-function renderResult({ item }: { item: SearchResult }): ReactElement {
+type ResultRow = SearchResult | SectionRow<'full' | 'partial'>;
+
+/** Only the partial matches get a label, which divides them from the full ones. */
+function buildRows(results: SearchResult[]): ResultRow[] {
+  return insertSectionRows(results, (result) =>
+    result.isPartialMatch ? 'partial' : 'full',
+  ).filter((row) => row.id !== 'full');
+}
+
+function PartialMatchesLabel(): ReactElement {
+  const { t } = useTranslation('search');
+  return <SectionLabel>{t('partialMatches')}</SectionLabel>;
+}
+
+function renderResult({ item }: { item: ResultRow }): ReactElement {
+  if ('section' in item) return <PartialMatchesLabel />;
   return 'title' in item ? <TaskCard task={item} /> : <ResearcherCard researcher={item} />;
 }
 
@@ -70,6 +86,8 @@ export function SearchResultList({
       // A new search starts at the top of the list.
       key={JSON.stringify([text, filters])}
       list={list}
+      rows={list.data && buildRows(list.data.items)}
+      getItemType={getRowType}
       header={renderHeader()}
       renderItem={renderResult}
       ItemSeparatorComponent={CardSeparator}

@@ -104,6 +104,12 @@ defineScenes('search', [
     },
   },
   {
+    name: 'partial-matches',
+    setup: setUpCommunity(),
+    isStatic: true,
+    steps: (app) => searchFor(app, 'XRD of perovskite films'),
+  },
+  {
     name: 'no-match',
     setup: setUpCommunity(),
     isStatic: true,
