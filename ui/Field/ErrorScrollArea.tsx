@@ -1,10 +1,8 @@
 import {
   createContext,
   type ReactElement,
-  type RefCallback,
   type RefObject,
   use,
-  useCallback,
   useEffect,
   useRef,
   useState,
@@ -23,16 +21,17 @@ export function scrollToFirstError(): void {
   for (const scroll of mountedScrollFunctions) void scroll();
 }
 
-/** Returns the ref that makes a view an error of the enclosing `ErrorScrollArea`. */
-export function useErrorViewRef(): RefCallback<ViewInstance> {
+/** Returns the ref that makes a view, while `isShown`, an error of the enclosing `ErrorScrollArea`. */
+export function useErrorViewRef(isShown: boolean): RefObject<ViewInstance | null> {
   const errorViews = use(ErrorViewsContext);
-  return useCallback(
-    (view: ViewInstance) => {
-      errorViews?.add(view);
-      return () => void errorViews?.delete(view);
-    },
-    [errorViews],
-  );
+  const ref = useRef<ViewInstance>(null);
+  useEffect(() => {
+    const view = ref.current;
+    if (!isShown || !view) return undefined;
+    errorViews?.add(view);
+    return () => void errorViews?.delete(view);
+  }, [errorViews, isShown]);
+  return ref;
 }
 
 function measureTop(view: ViewInstance, container: ViewInstance): Promise<number> {

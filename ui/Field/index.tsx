@@ -12,7 +12,7 @@ import { useErrorViewRef } from './ErrorScrollArea';
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
   useAnnouncement(message);
-  const ref = useErrorViewRef();
+  const ref = useErrorViewRef(Boolean(message));
   if (!message) return null;
   return (
     <View ref={ref} accessible role="alert">
