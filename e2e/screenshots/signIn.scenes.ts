@@ -29,4 +29,25 @@ defineScenes('signIn', [
       }),
     },
   },
+  {
+    name: 'code-unanswered',
+    isStatic: true,
+    setup: async () => ({}),
+    steps: async (app) => {
+      await submitEmail(app, 'maya@example.edu');
+      await app.dropNextResponse('/auth/verify');
+      await enterCode(app, '000000');
+      await app.getByRole('button', { name: 'Retry' }).click();
+    },
+  },
+  {
+    name: 'email-refused-offline',
+    isStatic: true,
+    setup: async () => ({}),
+    steps: async (app) => {
+      await app.getByRole('button', { name: 'Continue with email' }).waitFor();
+      await app.goOffline();
+      await submitEmail(app, 'maya@example.edu');
+    },
+  },
 ]);
