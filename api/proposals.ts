@@ -30,8 +30,8 @@ export function fetchProposal(id: string): Promise<Proposal> {
   return readData(client.GET('/proposals/{id}', { params: { path: { id } } }));
 }
 
-export function useTaskProposals(taskId: string): PagedList<Proposal> {
-  return usePagedList('/tasks/{id}/proposals', { path: { id: taskId } });
+export function useTaskProposals(taskId: string, status?: Proposal['status']): PagedList<Proposal> {
+  return usePagedList('/tasks/{id}/proposals', { path: { id: taskId }, query: { status } });
 }
 
 export function useOwnProposals(): PagedList<Proposal> {

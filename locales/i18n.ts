@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import agreement from './en/agreement.json';
 import auth from './en/auth.json';
 import collaborations from './en/collaborations.json';
 import common from './en/common.json';
@@ -22,6 +23,7 @@ import tasks from './en/tasks.json';
 import ui from './en/ui.json';
 
 const en = {
+  agreement,
   auth,
   collaborations,
   common,

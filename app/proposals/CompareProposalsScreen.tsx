@@ -18,7 +18,7 @@ export function CompareProposalsScreen({
   const { t } = useTranslation(['proposals', 'common']);
   const { taskId } = route.params;
   const task = useTask(taskId).data;
-  const list = useTaskProposals(taskId);
+  const list = useTaskProposals(taskId, 'pending');
   const pendingProposals =
     list.data?.items.filter((proposal) => proposal.status === 'pending') ?? [];
 

@@ -77,6 +77,43 @@ test('ProposalFormScreen opens a draft whose task is gone', async () => {
   expect(await screen.findByDisplayValue(approach)).toBeOnTheScreen();
 });
 
+test('ProposalFormScreen says so when a draft opens for a closed task', async () => {
+  await renderDraft(createApi().on('get', '/tasks/{id}', { ...task, status: 'closed' }));
+
+  expect(await screen.findByText('This task isn’t taking proposals')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send proposal' })).toBeDisabled();
+});
+
+test('ProposalFormScreen sends the chosen roles and the task version that was read', async () => {
+  const api = createApi()
+    .on('get', '/tasks/{id}', { ...task, version: 4 })
+    .on('post', '/tasks/{id}/proposals', proposal);
+  await renderDraft(api);
+
+  await pressButton('Choose roles');
+  await fireEvent.press(await screen.findByRole('checkbox', { name: 'Software' }));
+  await pressButton('Done');
+  await pressButton('Send proposal');
+
+  await waitFor(() =>
+    expect(api.getRequests('post', '/tasks/{id}/proposals')).toMatchObject([
+      { body: { contributionRoles: ['software'], taskVersion: 4 } },
+    ]),
+  );
+});
+
+test('ProposalFormScreen disables sending when the deliverables change while it is open', async () => {
+  const api = createApi();
+  await renderDraft(api);
+  await screen.findByText(task.deliverables);
+
+  api.on('get', '/tasks/{id}', { ...task, deliverables: 'A full paper.', version: 2 });
+  await act(() => invalidateResources(['task']));
+
+  expect(await screen.findByLabelText('Now: A full paper.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send proposal' })).toBeDisabled();
+});
+
 test('ProposalFormScreen prefills a proposal that is being resent', async () => {
   await renderScreen(ProposalFormScreen, {
     params: { taskId: task.id, prefillProposalId: proposal.id },

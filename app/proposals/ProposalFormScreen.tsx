@@ -41,6 +41,7 @@ function NewProposalScreen({
           taskId={taskId}
           taskTitle={title}
           task={taskQuery.data}
+          isTaskUnavailable={taskQuery.error?.isUnavailable ?? false}
           prefill={prefillQuery.data}
         />
       )}

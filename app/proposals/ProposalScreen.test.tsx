@@ -1,7 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { seedProposal } from '@/api/proposals';
-import { createErrorResponse, FakeApi } from '@/test/FakeApi';
+import { invalidateResources } from '@/api/resources';
+import { FakeApi } from '@/test/FakeApi';
 import { createProposal } from '@/test/fixtures/proposals';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
@@ -31,18 +31,51 @@ test('ProposalScreen opens the collaboration once the owner confirms the accepta
   );
 });
 
-test('ProposalScreen accepts the version that was shown when an edit arrives behind the dialog', async () => {
-  const refusal = createErrorResponse(409, { code: 'stale_version', message: 'Just edited' });
-  const api = new FakeApi().on('post', '/proposals/{id}/accept', refusal);
+async function editBehindAcceptSheet() {
+  const api = new FakeApi().on('post', '/proposals/{id}/accept', { id: 'collaboration-1' });
   await renderProposal(createProposal(), api);
-
   await pressButton('Accept');
-  await act(() => seedProposal(createProposal({ version: 2 })));
+  api.on('get', '/proposals/{id}', createProposal({ version: 2, terms: 'First authorship' }));
+  await act(() => invalidateResources(['proposal']));
+  return api;
+}
+
+test('ProposalScreen shows the change and disables acceptance when an edit arrives', async () => {
+  await editBehindAcceptSheet();
+
+  expect(await screen.findAllByLabelText('Now: First authorship')).not.toEqual([]);
+  expect(screen.getByRole('button', { name: 'Accept proposal' })).toBeDisabled();
+});
+
+test('ProposalScreen accepts the edited version once the owner has read the changes', async () => {
+  const api = await editBehindAcceptSheet();
+
+  await fireEvent.press((await screen.findAllByText('I’ve read the changes')).at(-1));
   await pressButton('Accept proposal');
 
   expect(api.getRequests('post', '/proposals/{id}/accept')).toMatchObject([
-    { body: { version: 1 } },
+    { body: { version: 2 } },
   ]);
+});
+
+test('ProposalScreen adopts the task version that the proposer was shown', async () => {
+  const task = { ...createProposal().task, deliverables: 'Fitted patterns too.', version: 3 };
+  const proposal = createProposal({ proposerId: 'user-me', task, allowedActions: ['edit'] });
+  const api = new FakeApi().on('patch', '/proposals/{id}', proposal);
+  await renderProposal(proposal, api);
+
+  await pressButton('Adopt the new deliverables');
+
+  expect(api.getRequests('patch', '/proposals/{id}')).toMatchObject([{ body: { taskVersion: 3 } }]);
+});
+
+test('ProposalScreen shows an accepted proposal as cancelled when its collaboration is', async () => {
+  await renderProposal(
+    createProposal({ status: 'accepted', collaborationStatus: 'cancelled', allowedActions: [] }),
+  );
+
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+  expect(screen.queryByText('Accepted')).toBeNull();
 });
 
 test('ProposalScreen tells the proposer why a proposal was declined and offers to resend it', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '@/test/FakeApi';
 import { createProposal } from '@/test/fixtures/proposals';
@@ -18,7 +18,10 @@ function renderWithProposals(Screen, items) {
   const task = createOwnedTask();
   const api = new FakeApi()
     .on('get', '/tasks/{id}', task)
-    .on('get', '/tasks/{id}/proposals', { items, nextCursor: null });
+    .on('get', '/tasks/{id}/proposals', ({ query }) => ({
+      items: items.filter(({ status }) => status === (query.status ?? status)),
+      nextCursor: null,
+    }));
   return renderScreen(Screen, { params: { taskId: task.id }, api });
 }
 
@@ -31,8 +34,18 @@ test('ProposalsScreen offers invitations when the task has no proposals', async 
 test('ProposalsScreen omits Compare when only one proposal is pending', async () => {
   await renderWithProposals(ProposalsScreen, [createProposal(), declinedProposal]);
 
-  expect(await screen.findByText('2 proposals')).toBeOnTheScreen();
+  expect(await screen.findByText('1 proposal')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Compare' })).toBeNull();
+});
+
+test('ProposalsScreen lists declined proposals only under All', async () => {
+  await renderWithProposals(ProposalsScreen, [createProposal(), declinedProposal]);
+  await screen.findByText('1 proposal');
+  expect(screen.queryByText('Declined')).toBeNull();
+
+  await fireEvent.press(screen.getByRole('radio', { name: 'All' }));
+
+  expect(await screen.findByText('Declined')).toBeOnTheScreen();
 });
 
 test('CompareProposalsScreen shows pending proposals only', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { Proposal } from '@/api/proposals';
+import { formatContributionRoles } from '@/components/agreement/contributionRoles';
 import { formatPersonDetails, PersonRating } from '@/components/common/PersonRow';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
@@ -101,6 +102,15 @@ export function ComparisonTable({ proposals }: { proposals: Proposal[] }): React
           )
         }
       </TableRow>
+      {proposals.some((proposal) => proposal.contributionRoles.length > 0) && (
+        <TableRow proposals={proposals} label={t('compare.roles')}>
+          {({ contributionRoles }) => (
+            <Text variant="secondary" tone={contributionRoles.length > 0 ? 'default' : 'secondary'}>
+              {formatContributionRoles(contributionRoles) || t('compare.noTerms')}
+            </Text>
+          )}
+        </TableRow>
+      )}
       <TableRow proposals={proposals} label={t('compare.rating')}>
         {({ proposer }) => <PersonRating person={proposer} />}
       </TableRow>

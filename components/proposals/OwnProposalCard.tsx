@@ -8,6 +8,7 @@ import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { formatDate } from '@/utils/dates';
 
+import { getDisplayStatus, hasOutdatedDeliverables } from './proposalState';
 import { ProposalStatusChip } from './ProposalStatusChip';
 import { useOpenProposal } from './useOpenProposal';
 
@@ -15,7 +16,7 @@ import { useOpenProposal } from './useOpenProposal';
 export function OwnProposalCard({ proposal }: { proposal: Proposal }): ReactElement {
   const { t } = useTranslation('proposals');
   const openProposal = useOpenProposal();
-  const { status } = proposal;
+  const status = getDisplayStatus(proposal);
   const title = proposal.task?.title ?? t('unavailableTask');
   const isReopened = status === 'declined' && proposal.allowedActions.includes('resend');
   return (
@@ -25,7 +26,7 @@ export function OwnProposalCard({ proposal }: { proposal: Proposal }): ReactElem
       onPress={() => openProposal(proposal)}
     >
       <Row justify="space-between" wrap>
-        <ProposalStatusChip status={status} />
+        <ProposalStatusChip proposal={proposal} />
         <Text variant="secondary">{t('mine.sent', { date: formatDate(proposal.createdAt) })}</Text>
       </Row>
       <Text variant="cardTitle" tone={proposal.task ? 'default' : 'secondary'} numberOfLines={3}>
@@ -38,6 +39,11 @@ export function OwnProposalCard({ proposal }: { proposal: Proposal }): ReactElem
       ) : (
         <IconLine icon="event_available">
           {t('dueBy', { date: formatDate(proposal.estimatedDate) })}
+        </IconLine>
+      )}
+      {hasOutdatedDeliverables(proposal) && (
+        <IconLine icon="edit_note" hue="amber">
+          {t('outdated.title')}
         </IconLine>
       )}
     </Card>

@@ -10,6 +10,7 @@ import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { formatDate } from '@/utils/dates';
 
+import { getDisplayStatus, hasOutdatedDeliverables } from './proposalState';
 import { ProposalStatusChip } from './ProposalStatusChip';
 import { TrackRecord } from './TrackRecord';
 import { useOpenProposal } from './useOpenProposal';
@@ -18,7 +19,8 @@ import { useOpenProposal } from './useOpenProposal';
 export function ProposalCard({ proposal }: { proposal: Proposal }): ReactElement {
   const { t } = useTranslation('proposals');
   const openProposal = useOpenProposal();
-  const { proposer, status, sharedTags } = proposal;
+  const { proposer, sharedTags } = proposal;
+  const status = getDisplayStatus(proposal);
   const dueBy = t('dueBy', { date: formatDate(proposal.estimatedDate) });
   return (
     <Card
@@ -30,10 +32,15 @@ export function ProposalCard({ proposal }: { proposal: Proposal }): ReactElement
       <Text numberOfLines={2}>{proposal.approach}</Text>
       <TagChips tags={sharedTags} sharedTags={sharedTags} maxCount={4} />
       <Row wrap>
-        {status !== 'pending' && <ProposalStatusChip status={status} />}
+        {status !== 'pending' && <ProposalStatusChip proposal={proposal} />}
         <IconLine icon="event_available">{dueBy}</IconLine>
         <TrackRecord proposal={proposal} />
       </Row>
+      {hasOutdatedDeliverables(proposal) && (
+        <IconLine icon="edit_note" hue="amber">
+          {t('outdated.ownerSummary')}
+        </IconLine>
+      )}
     </Card>
   );
 }

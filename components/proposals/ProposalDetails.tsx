@@ -9,7 +9,6 @@ import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { TagChips } from '@/components/tags/TagChips';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
-import { IconLine } from '@/ui/IconLine';
 import { Column, Row } from '@/ui/Layout';
 import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
@@ -17,8 +16,11 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { formatDate } from '@/utils/dates';
 
+import { OutdatedDeliverablesNotice, UnreadEditsNotice } from './ProposalNotices';
 import { ProposalStatusChip } from './ProposalStatusChip';
+import { ProposedAgreement } from './ProposedAgreement';
 import { TrackRecord } from './TrackRecord';
+import type { UnreadChanges } from './useUnreadChanges';
 
 interface ProposalProps {
   proposal: Proposal;
@@ -37,27 +39,17 @@ function TaskLink({ proposal: { task, taskId } }: ProposalProps): ReactElement {
   );
 }
 
-function EstimateLine({ proposal: { task, estimatedDate } }: ProposalProps): ReactElement {
-  const { t } = useTranslation('proposals');
-  const date = formatDate(estimatedDate);
-  if (task && estimatedDate > task.dueDate) {
-    return (
-      <IconLine icon="event_available" hue="amber">
-        {t('detail.estimateLate', { date })}
-      </IconLine>
-    );
-  }
-  return <IconLine icon="event_available">{t('detail.estimate', { date })}</IconLine>;
-}
-
-export function ProposalDetails({ proposal }: ProposalProps): ReactElement {
+export function ProposalDetails({
+  proposal,
+  unreadEdits,
+}: ProposalProps & { unreadEdits: UnreadChanges }): ReactElement {
   const { t } = useTranslation('proposals');
   const isProposer = useMe().id === proposal.proposerId;
-  const { declineCause, hiddenReason, sharedTags, terms } = proposal;
+  const { declineCause, hiddenReason, sharedTags } = proposal;
   return (
     <>
       <Row wrap>
-        <ProposalStatusChip status={proposal.status} />
+        <ProposalStatusChip proposal={proposal} />
         <Text variant="secondary">
           {t(proposal.version > 1 ? 'detail.edited' : 'detail.sent', {
             date: formatDate(proposal.createdAt),
@@ -74,24 +66,28 @@ export function ProposalDetails({ proposal }: ProposalProps): ReactElement {
           {t(`detail.declineCauses.${declineCause}`)}
         </Notice>
       )}
+      {proposal.collaborationStatus === 'cancelled' && (
+        <Notice icon="info" hue="gray">
+          {t('detail.cancelled')}
+        </Notice>
+      )}
+      <UnreadEditsNotice proposal={proposal} unreadEdits={unreadEdits} />
+      <OutdatedDeliverablesNotice proposal={proposal} />
       {!isProposer && (
         <Card variant="filled">
           <PersonRow compact showsRating person={proposal.proposer} />
         </Card>
       )}
-      <Column gap="sm">
-        <EstimateLine proposal={proposal} />
-        {!isProposer && <TrackRecord proposal={proposal} />}
-      </Column>
+      {!isProposer && proposal.proposerPublicationCount + proposal.proposerCompletedCount > 0 && (
+        <Row wrap>
+          <TrackRecord proposal={proposal} />
+        </Row>
+      )}
       <Section label={t('detail.approach')}>
         <Text selectable>{proposal.approach}</Text>
       </Section>
-      <Section label={t('detail.terms')}>
-        <Card variant="filled">
-          <Text selectable tone={terms ? 'default' : 'secondary'}>
-            {terms || t('detail.noTerms')}
-          </Text>
-        </Card>
+      <Section label={t('detail.agreement')}>
+        <ProposedAgreement proposal={proposal} isProposer={isProposer} />
       </Section>
       {!isProposer && sharedTags.length > 0 && (
         <Section label={t('detail.sharedExpertise')}>

@@ -3,6 +3,7 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits';
+import { FormRolesField } from '@/components/agreement/FormRolesField';
 import { FormDateField } from '@/components/forms/FormDateField';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { formatLongDate, getToday } from '@/utils/dates';
@@ -56,6 +57,7 @@ export function ProposalFields({
         multiline
         minLines={2}
       />
+      <FormRolesField control={control} name="contributionRoles" />
     </>
   );
 }

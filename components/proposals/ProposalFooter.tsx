@@ -6,16 +6,20 @@ import type { Proposal } from '@/api/proposals';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Layout';
 
-import { useConfirmAcceptance, useConfirmEnding } from './useProposalDecisions';
+import { useConfirmEnding } from './useConfirmEnding';
 
 export function hasProposalFooter({ status, collaborationId, allowedActions }: Proposal): boolean {
   return status === 'pending' || collaborationId !== null || allowedActions.includes('resend');
 }
 
-export function ProposalFooter({ proposal }: { proposal: Proposal }): ReactElement {
+interface ProposalFooterProps {
+  proposal: Proposal;
+  onAccept(): void;
+}
+
+export function ProposalFooter({ proposal, onAccept }: ProposalFooterProps): ReactElement {
   const { t } = useTranslation('proposals');
   const navigation = useNavigation();
-  const acceptProposal = useConfirmAcceptance(proposal);
   const declineProposal = useConfirmEnding(proposal, 'decline');
   const withdrawProposal = useConfirmEnding(proposal, 'withdraw');
   const { id, taskId, collaborationId, allowedActions } = proposal;
@@ -25,7 +29,7 @@ export function ProposalFooter({ proposal }: { proposal: Proposal }): ReactEleme
         <Button grow variant="outlined" label={t('decline.action')} onPress={declineProposal} />
       )}
       {allowedActions.includes('accept') && (
-        <Button grow icon="check" label={t('accept.action')} onPress={acceptProposal} />
+        <Button grow icon="check" label={t('accept.action')} onPress={onAccept} />
       )}
       {allowedActions.includes('withdraw') && (
         <Button grow variant="outlined" label={t('withdraw.action')} onPress={withdrawProposal} />
@@ -49,6 +53,7 @@ export function ProposalFooter({ proposal }: { proposal: Proposal }): ReactEleme
       {collaborationId !== null && (
         <Button
           grow
+          variant={proposal.collaborationStatus === 'cancelled' ? 'outlined' : 'primary'}
           icon="handshake"
           label={t('detail.openCollaboration')}
           onPress={() => navigation.navigate('Collaboration', { collaborationId })}

@@ -4,14 +4,18 @@ import { useTranslation } from 'react-i18next';
 import type { Proposal } from '@/api/proposals';
 import { Chip } from '@/ui/Chip';
 
+import { getDisplayStatus } from './proposalState';
+
 const APPEARANCES = {
   pending: { hue: 'amber', icon: 'hourglass_top' },
   accepted: { hue: 'mint', icon: 'handshake' },
   declined: { hue: 'gray', icon: 'cancel' },
   withdrawn: { hue: 'gray', icon: 'undo' },
+  cancelled: { hue: 'gray', icon: 'block' },
 } as const;
 
-export function ProposalStatusChip({ status }: Pick<Proposal, 'status'>): ReactElement {
+export function ProposalStatusChip({ proposal }: { proposal: Proposal }): ReactElement {
   const { t } = useTranslation('proposals');
+  const status = getDisplayStatus(proposal);
   return <Chip label={t(`statuses.${status}`)} {...APPEARANCES[status]} />;
 }

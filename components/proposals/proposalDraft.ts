@@ -2,13 +2,17 @@ import { t } from 'i18next';
 
 import { ApiError } from '@/api';
 import { fetchProposal } from '@/api/proposals';
+import type { ContributionRole } from '@/components/agreement/contributionRoles';
 import type { CreateOptions } from '@/components/forms/createAttempts';
+
+import { getDisplayStatus } from './proposalState';
 
 export interface ProposalValues {
   approach: string;
   terms: string;
   /** Empty until the user picks a date. */
   estimatedDate: string;
+  contributionRoles: ContributionRole[];
 }
 
 /** The task's id follows it. */
@@ -22,13 +26,14 @@ export function pickProposalValues(source: ProposalValues | undefined): Proposal
     approach: source?.approach ?? '',
     terms: source?.terms ?? '',
     estimatedDate: source?.estimatedDate ?? '',
+    contributionRoles: source?.contributionRoles ?? [],
   };
 }
 
 async function fetchHasEnded(proposalId: string): Promise<boolean> {
   try {
-    const { status } = await fetchProposal(proposalId);
-    return status === 'declined' || status === 'withdrawn';
+    const status = getDisplayStatus(await fetchProposal(proposalId));
+    return status !== 'pending' && status !== 'accepted';
   } catch (error) {
     if (error instanceof ApiError && error.isUnavailable) return true;
     throw error;

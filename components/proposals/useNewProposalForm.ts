@@ -24,6 +24,7 @@ interface NewProposalFormState {
 export function useNewProposalForm(
   taskId: string,
   taskTitle: string,
+  taskVersion: number,
   prefill: ProposalValues | undefined,
 ): NewProposalFormState {
   const { t } = useTranslation('proposals');
@@ -39,7 +40,7 @@ export function useNewProposalForm(
   }
 
   const submission = useSubmit(form, useSendProposal(taskId), {
-    buildInput: (values) => values,
+    buildInput: (values) => ({ ...values, taskVersion }),
     create: { ...getProposalCreateOptions(), onRecognized: returnToTask },
     onSuccess: () => {
       playHeavyHaptic();

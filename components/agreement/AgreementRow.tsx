@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Column } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+
+export interface AgreementChange {
+  label: string;
+  previousValue: string;
+  value: string;
+}
+
+/** One labelled value of an agreement. An empty value reads "None". */
+export function AgreementRow({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation('agreement');
+  return (
+    <Column gap="xxs">
+      <Text variant="label">{label}</Text>
+      <Text selectable tone={children ? 'default' : 'secondary'}>
+        {children || t('none')}
+      </Text>
+    </Column>
+  );
+}
+
+/** The previous value, struck through, above the new one. Its parent is an amber card. */
+export function AgreementChangeRow({ label, previousValue, value }: AgreementChange): ReactElement {
+  const { t } = useTranslation('agreement');
+  const previousText = previousValue || t('none');
+  const text = value || t('none');
+  return (
+    <Column gap="xxs">
+      <Text variant="label" hue="amber">
+        {label}
+      </Text>
+      <Text
+        variant="secondary"
+        hue="amber"
+        aria-label={t('change.before', { value: previousText })}
+        style={styles.struck}
+      >
+        {previousText}
+      </Text>
+      <Text
+        selectable
+        hue="amber"
+        weight="semibold"
+        aria-label={t('change.after', { value: text })}
+      >
+        {text}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  struck: { textDecorationLine: 'line-through' },
+});

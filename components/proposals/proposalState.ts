@@ -1,0 +1,16 @@
+import type { Proposal } from '@/api/proposals';
+
+export type DisplayStatus = Proposal['status'] | 'cancelled';
+
+/** An accepted proposal keeps its stored status when its collaboration is cancelled. */
+export function getDisplayStatus({
+  status,
+  collaborationStatus,
+}: Pick<Proposal, 'status' | 'collaborationStatus'>): DisplayStatus {
+  return collaborationStatus === 'cancelled' ? 'cancelled' : status;
+}
+
+/** True if the owner has edited the task's deliverables since this pending proposal took them. */
+export function hasOutdatedDeliverables({ status, task, deliverables }: Proposal): boolean {
+  return status === 'pending' && task !== null && task.deliverables !== deliverables;
+}
