@@ -46,16 +46,17 @@ function createLimiter(context: Context, name: RateLimitName): RateLimiterPostgr
 }
 
 /**
- * Counts one use by `subject` and throws a 429 past the limit. Inside a transaction, a rollback
+ * Counts `useCount` uses by `subject` and throws a 429 past the limit. Inside a transaction, a rollback
  * undoes the count. `subject` is stored hashed, since it can be an email or IP address.
  */
 export async function consumeRateLimit(
   context: Context,
   name: RateLimitName,
   subject: string,
+  useCount = 1,
 ): Promise<void> {
   try {
-    await createLimiter(context, name).consume(computeKeyedHash(context.config, name, subject));
+    await createLimiter(context, name).consume(computeKeyedHash(context.config, name, subject), useCount);
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) {
       throw error;

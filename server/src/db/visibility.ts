@@ -1,5 +1,5 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { blocks, messages, proposals, questions, reviews, tasks, users } from './schema/index.ts';
+import { blocks, detailGrants, invitations, messages, proposals, questions, reviews, tasks, users } from './schema/index.ts';
 
 // What a viewer may see. Every read filters with these conditions and repeats none of them.
 
@@ -31,22 +31,45 @@ export function isUserVisible(viewerId: UserIdExpression, userId: UserIdExpressi
   return wrapCondition(sql`${userId}::uuid = ${viewerId} or ${isUserListed(viewerId, userId)}`);
 }
 
+/** An invited-only task exists only for its owner, its invitees and its proposers. */
+function isInTaskAudience(viewerId: UserIdExpression): SQL<boolean> {
+  // Unlike `exists`, an uncorrelated `in` runs at most once and leaves the feed's plan unchanged.
+  return wrapCondition(sql`
+    ${tasks.visibility} <> 'invited' or ${tasks.ownerId} = ${viewerId}
+    or ${tasks.id} in (select invited.task_id from ${invitations} invited where invited.user_id = ${viewerId})
+    or ${tasks.id} in (select sent.task_id from ${proposals} sent where sent.proposer_id = ${viewerId})`);
+}
+
 /** The task may appear in the feed, in search and on a profile. Its status is not considered. */
 export function isTaskListed(viewerId: UserIdExpression): SQL<boolean> {
   return wrapCondition(sql`
-    ${tasks.hiddenAt} is null and ${tasks.deletedAt} is null and ${isUserListed(viewerId, tasks.ownerId)}`);
+    ${tasks.hiddenAt} is null and ${tasks.deletedAt} is null
+    and ${isInTaskAudience(viewerId)} and ${isUserListed(viewerId, tasks.ownerId)}`);
+}
+
+function isOwnTask(viewerId: UserIdExpression): SQL<boolean> {
+  return wrapCondition(sql`${tasks.ownerId} = ${viewerId} and ${tasks.deletedAt} is null`);
 }
 
 /** An owner can also open their hidden task, to read the reason. */
 export function isTaskVisible(viewerId: UserIdExpression): SQL<boolean> {
-  return wrapCondition(sql`${tasks.ownerId} = ${viewerId} or ${isTaskListed(viewerId)}`);
+  return wrapCondition(sql`${isOwnTask(viewerId)} or ${isTaskListed(viewerId)}`);
+}
+
+/** The viewer may read the task's private details and private files. */
+export function canReadPrivateDetails(viewerId: UserIdExpression): SQL<boolean> {
+  return wrapCondition(sql`
+    ${isOwnTask(viewerId)} or (
+      exists (select from ${detailGrants} granted where granted.task_id = ${tasks.id} and granted.user_id = ${viewerId})
+      and ${isTaskListed(viewerId)}
+    )`);
 }
 
 /** Only the proposer and the task's owner can read a proposal. The query must join `tasks`. */
 export function isProposalVisible(viewerId: UserIdExpression): SQL<boolean> {
   return wrapCondition(sql`
     ${proposals.proposerId} = ${viewerId}
-    or (${tasks.ownerId} = ${viewerId} and ${proposals.hiddenAt} is null and ${isUserListed(viewerId, proposals.proposerId)})`);
+    or (${isOwnTask(viewerId)} and ${proposals.hiddenAt} is null and ${isUserListed(viewerId, proposals.proposerId)})`);
 }
 
 /** A question is private to the asker and the owner until answered. The query must join `tasks`. */

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { date, index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { date, index, integer, pgEnum, pgTable, primaryKey, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
 import {
   createCounterColumn,
   createIdColumn,
@@ -30,6 +30,9 @@ export const taskOffer = pgEnum('task_offer', [
 
 export const workMode = pgEnum('work_mode', ['remote', 'samples_by_post', 'on_site']);
 
+/** "link" is "members" plus a public page. */
+export const taskVisibility = pgEnum('task_visibility', ['members', 'link', 'invited']);
+
 export const tasks = pgTable(
   'tasks',
   {
@@ -55,6 +58,11 @@ export const tasks = pgTable(
     workMode: workMode(),
     /** An ISO 3166-1 alpha-2 code. */
     country: text(),
+    visibility: taskVisibility().notNull().default('members'),
+    /** Read it only under `canReadPrivateDetails`. */
+    privateDetails: text().notNull().default(''),
+    /** The latest task that posted this one again. */
+    nextTaskId: uuid().references((): AnyPgColumn => tasks.id),
     status: taskStatus().notNull().default('open'),
     /** Incremented by each edit. */
     version: integer().notNull().default(1),
@@ -64,7 +72,7 @@ export const tasks = pgTable(
     createdAt: createInstantColumn().notNull(),
     overdueRemindedAt: createInstantColumn(),
     ...createModerationColumns(),
-    /** Set, and the text erased, when the owner deletes their account. */
+    /** Set, and the text erased, when the owner deletes the task or their account. */
     deletedAt: createInstantColumn(),
   },
   (table) => [
@@ -82,8 +90,10 @@ export const tasks = pgTable(
         table.techniqueIds,
         table.instrumentIds,
         table.tagIds,
+        table.visibility,
       )
       .where(sql`status = 'open' and hidden_at is null and deleted_at is null`),
+    index('tasks_next_task_id_index').on(table.nextTaskId).where(sql`next_task_id is not null`),
     index('tasks_open_tag_ids_index')
       .using('gin', table.tagIds.op('gin__int_ops'))
       .where(sql`status = 'open'`),
@@ -101,6 +111,20 @@ export const savedTasks = pgTable(
     createdAt: createInstantColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.taskId] })],
+);
+
+/** Lets a user read a task's private details and private files. */
+export const detailGrants = pgTable(
+  'detail_grants',
+  {
+    taskId: createTaskIdColumn().notNull(),
+    userId: createUserIdColumn(),
+    createdAt: createInstantColumn().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.taskId, table.userId] }),
+    index('detail_grants_user_id_index').on(table.userId),
+  ],
 );
 
 export type TaskRow = typeof tasks.$inferSelect;

@@ -2,16 +2,14 @@ import { and, desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
-import { consumeRateLimit } from '../../db/rateLimits.ts';
 import { invitations, proposals, tasks, users } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { isTaskListed, isUserListed } from '../../db/visibility.ts';
 import { ApiError, createNotFoundError } from '../../errors.ts';
 import { assertAllowed } from '../../policy.ts';
-import { publishChanges } from '../../realtime/events.ts';
 import { profilePolicy } from '../network/profilePolicy.ts';
 import { getRelationship } from '../network/relationship.ts';
-import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { addInvitees } from '../tasks/addInvitees.ts';
 import { taskPolicy } from '../tasks/taskPolicy.ts';
 import { lockVisibleTask } from '../tasks/visibleTask.ts';
 import type { InvitableTask, Invitation, InvitationState } from './schemas.ts';
@@ -65,23 +63,7 @@ export function inviteResearcher(
       });
     }
 
-    await consumeRateLimit(context, 'invitations', viewerId);
-    const invitation = getFirstRow(
-      await context.db
-        .insert(invitations)
-        .values({ taskId, userId, createdAt: context.clock.now() })
-        .returning({ id: invitations.id }),
-    );
-    await notifyUsers(context, [userId], {
-      type: 'invitation',
-      refId: taskId,
-      actorId: viewerId,
-      taskId,
-    });
-    await publishChanges(context, [
-      { resource: 'task', id: taskId, userIds: [task.ownerId, userId] },
-    ]);
-    return invitation.id;
+    return getFirstRow(await addInvitees(context, task, [userId])).id;
   });
 }
 

@@ -3,9 +3,10 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { cachePreparedQuery } from '../../db/database.ts';
 import { collaborations, tasks, users } from '../../db/schema/index.ts';
-import { isTaskVisible } from '../../db/visibility.ts';
+import { canReadPrivateDetails, isTaskVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { idSchema } from '../../http/schemas.ts';
+import { hasPrivateContent } from './detailGrants.ts';
 import { buildTaskSummary, getTaskSummaryColumns, taskSummaryShape } from './taskSummary.ts';
 
 export const taskSchema = z
@@ -13,6 +14,8 @@ export const taskSchema = z
     ...taskSummaryShape,
     /** The task's active or completed collaboration, if the viewer is a member of it. */
     collaborationId: idSchema.nullable(),
+    hasPrivateDetails: z.boolean().openapi({ description: 'There is private text or a private file.' }),
+    privateDetails: z.string().nullable().openapi({ description: 'Null unless the viewer is the owner or has a grant.' }),
   })
   .openapi('Task');
 
@@ -23,6 +26,8 @@ const getTaskQuery = cachePreparedQuery((db) => {
   return db
     .select({
       ...getTaskSummaryColumns(viewerId),
+      hasPrivateDetails: hasPrivateContent(),
+      privateDetails: sql<string | null>`case when ${canReadPrivateDetails(viewerId)} then ${tasks.privateDetails} end`,
       collaborationId: sql<string | null>`case when ${tasks.status} <> 'open' then (
         select ${collaborations.id} from ${collaborations}
         where ${collaborations.taskId} = ${tasks.id} and ${collaborations.status} <> 'cancelled'
@@ -39,5 +44,6 @@ export async function getTask(context: Context, viewerId: string, taskId: string
   if (!row) {
     throw createNotFoundError('task', taskId);
   }
-  return { ...buildTaskSummary(row, viewerId), collaborationId: row.collaborationId };
+  const { collaborationId, hasPrivateDetails, privateDetails } = row;
+  return { ...buildTaskSummary(row, viewerId), collaborationId, hasPrivateDetails, privateDetails };
 }

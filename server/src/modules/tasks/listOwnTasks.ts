@@ -9,7 +9,7 @@ import {
   type PageRequest,
 } from '../../db/pagination.ts';
 import { proposals, questions, tasks } from '../../db/schema/index.ts';
-import { isProposalVisible, isQuestionVisible } from '../../db/visibility.ts';
+import { isProposalVisible, isQuestionVisible, isTaskVisible } from '../../db/visibility.ts';
 import { isTaskOverdue } from './overdueTasks.ts';
 import { addTaskSummaries, taskSummaryShape } from './taskSummary.ts';
 
@@ -80,7 +80,7 @@ export async function listOwnTasks(
       isOverdue,
     })
     .from(tasks)
-    .where(and(eq(tasks.ownerId, viewerId), isAfterCursor(groupCase, cursor)))
+    .where(and(eq(tasks.ownerId, viewerId), isTaskVisible(viewerId), isAfterCursor(groupCase, cursor)))
     .orderBy(desc(selectPriority(groupCase)), desc(tasks.createdAt), desc(tasks.id))
     .limit(limit + 1);
   const page = buildPage(

@@ -1,21 +1,37 @@
+import { and, inArray, ne } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { lockActor } from '../../db/locks.ts';
 import { consumeRateLimit } from '../../db/rateLimits.ts';
-import { tasks } from '../../db/schema/index.ts';
+import { tasks, users } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import { isUserListed } from '../../db/visibility.ts';
+import { createFieldError } from '../../errors.ts';
 import { publishChanges } from '../../realtime/events.ts';
+import { addInvitees } from './addInvitees.ts';
 import type { CreateTaskRequest } from './schemas.ts';
 import { assertValidTimeline, resolveTaskColumns } from './taskInput.ts';
+
+/** Returns `inviteeIds` without repetitions. Throws if one of them cannot be invited. */
+async function resolveInviteeIds(context: Context, viewerId: string, inviteeIds: string[]): Promise<string[]> {
+  const rows = await context.db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(inArray(users.id, inviteeIds), ne(users.id, viewerId), isUserListed(viewerId, users.id)));
+  if (rows.length < new Set(inviteeIds).size) {
+    throw createFieldError('inviteeIds', 'Someone on this list can no longer be invited');
+  }
+  return rows.map((row) => row.id);
+}
 
 /** Creates an open task and returns its id. */
 export function publishTask(
   context: Context,
   viewerId: string,
-  request: CreateTaskRequest,
+  { inviteeIds = [], ...request }: CreateTaskRequest,
 ): Promise<string> {
   return runTransaction(context, async (context) => {
-    await lockActor(context, viewerId);
+    await lockActor(context, viewerId, inviteeIds);
     const now = context.clock.now();
     assertValidTimeline(now, request);
     await consumeRateLimit(context, 'tasks', viewerId);
@@ -25,6 +41,7 @@ export function publishTask(
       .values({ ...columns, ownerId: viewerId, createdAt: now })
       .returning({ id: tasks.id });
     const { id } = getFirstRow(rows);
+    await addInvitees(context, { id, ownerId: viewerId }, await resolveInviteeIds(context, viewerId, inviteeIds));
     await publishChanges(context, [{ resource: 'task', id, userIds: [viewerId] }]);
     return id;
   });

@@ -1,12 +1,13 @@
 import { z } from '@hono/zod-openapi';
 import { countries } from 'countries-list';
-import { taskOffer, taskStatus, taskType, workMode } from '../../db/schema/index.ts';
-import { createTextSchema, dateSchema } from '../../http/schemas.ts';
+import { taskOffer, taskStatus, taskType, taskVisibility, workMode } from '../../db/schema/index.ts';
+import { createTextSchema, dateSchema, idSchema } from '../../http/schemas.ts';
 import { createTagListSchema } from '../tags/schemas.ts';
 
 export const taskTypeSchema = z.enum(taskType.enumValues, 'Choose a task type');
 export const taskStatusSchema = z.enum(taskStatus.enumValues);
 export const taskOfferSchema = z.enum(taskOffer.enumValues);
+export const taskVisibilitySchema = z.enum(taskVisibility.enumValues);
 export const workModeSchema = z.enum(workMode.enumValues);
 
 /** An ISO 3166-1 alpha-2 code. */
@@ -27,9 +28,13 @@ const taskInputSchema = z.object({
   openTo: z.array(taskOfferSchema).max(taskOffer.enumValues.length).optional(),
   workMode: workModeSchema.nullable().optional(),
   country: countrySchema.nullable().optional(),
+  visibility: taskVisibilitySchema.optional(),
+  privateDetails: createTextSchema(0, 4000).optional(),
 });
 
-export const createTaskRequestSchema = taskInputSchema.openapi('CreateTaskRequest');
+export const createTaskRequestSchema = taskInputSchema
+  .extend({ inviteeIds: z.array(idSchema).max(50, 'You can invite up to 50 people').optional() })
+  .openapi('CreateTaskRequest');
 export const updateTaskRequestSchema = taskInputSchema.partial().openapi('UpdateTaskRequest');
 
 export type CreateTaskRequest = z.infer<typeof createTaskRequestSchema>;

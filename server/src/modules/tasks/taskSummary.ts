@@ -11,7 +11,7 @@ import { selectTagLabels } from '../tags/tagLabels.ts';
 import { buildUserSummary, userSummaryColumns, userSummarySchema } from '../users/userSummary.ts';
 import { selectUserTagIds } from '../users/userTagIds.ts';
 import { selectProposalCount } from './proposalCount.ts';
-import { taskOfferSchema, taskStatusSchema, taskTypeSchema, workModeSchema } from './schemas.ts';
+import { taskOfferSchema, taskStatusSchema, taskTypeSchema, taskVisibilitySchema, workModeSchema } from './schemas.ts';
 import { TASK_ACTIONS, taskPolicy } from './taskPolicy.ts';
 import { selectViewerProposal, viewerProposalSchema } from './viewerProposal.ts';
 
@@ -39,6 +39,7 @@ export const taskSummaryShape = {
   version: z.int(),
   workMode: workModeSchema.nullable(),
   country: z.string().nullable(),
+  visibility: taskVisibilitySchema,
   status: taskStatusSchema,
   proposalCount: z.int(),
   similarCount: z.int(),
@@ -81,6 +82,7 @@ export function getTaskSummaryColumns(viewerId: UserIdExpression) {
     version: tasks.version,
     workMode: tasks.workMode,
     country: tasks.country,
+    visibility: tasks.visibility,
     status: tasks.status,
     proposalCount: selectProposalCount(viewerId),
     similarCount: tasks.similarCount,
@@ -127,6 +129,7 @@ export function buildTaskSummary(row: TaskSummaryRow, viewerId: string): TaskSum
     version: row.version,
     workMode: row.workMode,
     country: row.country,
+    visibility: row.visibility,
     status: row.status,
     proposalCount: row.proposalCount,
     similarCount: row.similarCount,

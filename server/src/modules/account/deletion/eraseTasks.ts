@@ -2,6 +2,7 @@ import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
 import type { Context } from '../../../context.ts';
 import {
   collaborations,
+  detailGrants,
   invitations,
   proposals,
   questions,
@@ -25,6 +26,7 @@ export async function eraseOwnTasks(
   const isOwnTask = eq(tasks.ownerId, user.id);
   const ownTaskIds = db.select({ id: tasks.id }).from(tasks).where(isOwnTask);
   await db.delete(questions).where(inArray(questions.taskId, ownTaskIds));
+  await db.delete(detailGrants).where(inArray(detailGrants.taskId, ownTaskIds));
   await db.delete(invitations).where(inArray(invitations.taskId, ownTaskIds));
   await db.update(proposals).set({ deliverables: '' }).where(inArray(proposals.taskId, ownTaskIds));
   await db
@@ -34,6 +36,7 @@ export async function eraseOwnTasks(
       title: '',
       objective: '',
       deliverables: '',
+      privateDetails: '',
       fieldIds: [],
       techniqueIds: [],
       instrumentIds: [],
@@ -119,6 +122,7 @@ export async function eraseContributions(
   await eraseProposals(context, user.id);
   await eraseQuestions(context, user.id);
   await eraseTaps(context, user.id);
+  await context.db.delete(detailGrants).where(eq(detailGrants.userId, user.id));
   await context.db.delete(invitations).where(eq(invitations.userId, user.id));
   await updateProposalCounts(
     context,

@@ -1,5 +1,6 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import {
+  detailGrants,
   invitations,
   proposals,
   questions,
@@ -7,7 +8,7 @@ import {
   similarIdeaTaps,
   tasks,
 } from '../../../db/schema/index.ts';
-import { isQuestionVisible } from '../../../db/visibility.ts';
+import { isQuestionVisible, isTaskVisible } from '../../../db/visibility.ts';
 import { selectTagLabels } from '../../tags/tagLabels.ts';
 import { selectPerson, selectTask, type SectionLoader } from './section.ts';
 
@@ -28,12 +29,14 @@ export const TASK_SECTIONS: Record<string, SectionLoader> = {
         openTo: tasks.openTo,
         workMode: tasks.workMode,
         country: tasks.country,
+        visibility: tasks.visibility,
+        privateDetails: tasks.privateDetails,
         status: tasks.status,
         hiddenReason: tasks.hiddenReason,
         createdAt: tasks.createdAt,
       })
       .from(tasks)
-      .where(eq(tasks.ownerId, userId))
+      .where(and(eq(tasks.ownerId, userId), isTaskVisible(userId)))
       .orderBy(tasks.createdAt),
 
   proposals: ({ db }, userId) =>
@@ -108,6 +111,22 @@ export const TASK_SECTIONS: Record<string, SectionLoader> = {
       .innerJoin(tasks, eq(tasks.id, invitations.taskId))
       .where(eq(tasks.ownerId, userId))
       .orderBy(invitations.createdAt),
+
+  detailGrantsGiven: ({ db }, userId) =>
+    db
+      .select({ taskId: detailGrants.taskId, person: selectPerson(userId, detailGrants.userId), createdAt: detailGrants.createdAt })
+      .from(detailGrants)
+      .innerJoin(tasks, eq(tasks.id, detailGrants.taskId))
+      .where(eq(tasks.ownerId, userId))
+      .orderBy(detailGrants.createdAt),
+
+  // The details themselves are the owner's data.
+  detailGrantsReceived: ({ db }, userId) =>
+    db
+      .select({ task: selectTask(userId, detailGrants.taskId), createdAt: detailGrants.createdAt })
+      .from(detailGrants)
+      .where(eq(detailGrants.userId, userId))
+      .orderBy(detailGrants.createdAt),
 
   invitationsReceived: ({ db }, userId) =>
     db
