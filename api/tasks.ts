@@ -52,7 +52,11 @@ export function useSavedTasks(): PagedList<TaskSummary> {
 }
 
 export function seedTask(task: TaskSummary): void {
-  seedQueryData('/tasks/{id}', { path: { id: task.id } }, { collaborationId: null, hasPrivateDetails: false, privateDetails: null, ...task });
+  seedQueryData(
+    '/tasks/{id}',
+    { path: { id: task.id } },
+    { collaborationId: null, hasPrivateDetails: false, privateDetails: null, ...task },
+  );
 }
 
 /** Changes the task in its detail and on its cards. */

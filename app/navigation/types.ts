@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
 
+import type { TaskFormValues } from '@/components/tasks/form/taskFormValues';
 import type { IconName } from '@/ui/Icon';
 
 import type { AccountState } from './accountState';
@@ -28,7 +29,8 @@ export type RootStackParamList = {
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
-  TaskWizard: { repostTaskId?: string } | undefined;
+  /** Either parameter replaces an existing draft only if the user agrees. */
+  TaskWizard: { repostTaskId?: string; prefill?: Partial<TaskFormValues> } | undefined;
   Task: { taskId: string };
   EditTask: { taskId: string };
   SavedTasks: undefined;

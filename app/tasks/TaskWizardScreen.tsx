@@ -5,7 +5,7 @@ import { useTask, type Task } from '@/api/tasks';
 import type { ScreenProps } from '@/app/navigation/types';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { usePushPermissionPrompt } from '@/components/notifications/usePushPermissionPrompt';
-import { getTaskValues } from '@/components/tasks/form/taskFormValues';
+import { EMPTY_TASK_VALUES, getTaskValues } from '@/components/tasks/form/taskFormValues';
 import { TaskWizard } from '@/components/tasks/wizard/TaskWizard';
 import { showToast } from '@/ui/Toast';
 
@@ -22,7 +22,15 @@ export function TaskWizardScreen({ route, navigation }: ScreenProps<'TaskWizard'
     promptForPushPermission();
   }
 
-  if (repostTaskId === null) return <TaskWizard onPublished={handlePublished} />;
+  if (repostTaskId === null) {
+    const prefill = route.params?.prefill;
+    return (
+      <TaskWizard
+        prefill={prefill && { ...EMPTY_TASK_VALUES, ...prefill }}
+        onPublished={handlePublished}
+      />
+    );
+  }
   return (
     <QueryScreen modal query={repostQuery}>
       {(task) => (

@@ -73,7 +73,12 @@ function createStrictClient(server: Server, user: TestUser): ApiClient {
 
 async function createMarkedTask(server: Server, owner: TestUser, marker: string): Promise<string> {
   const text = `Task about ${marker}`;
-  const overrides = { title: text, objective: text, deliverables: text, privateDetails: `Hypothesis about ${marker}` };
+  const overrides = {
+    title: text,
+    objective: text,
+    deliverables: text,
+    privateDetails: `Hypothesis about ${marker}`,
+  };
   return (await createTask(server.context, owner, overrides)).id;
 }
 

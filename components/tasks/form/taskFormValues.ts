@@ -6,9 +6,13 @@ import { getToday } from '@/utils/dates';
 
 type TaskRequest = Required<Schemas['CreateTaskRequest']>;
 
+export type Invitee = Schemas['UserSummary'];
+
 /** A date that has not been chosen is an empty string. */
-export interface TaskFormValues extends Omit<TaskRequest, 'type'> {
+export interface TaskFormValues extends Omit<TaskRequest, 'type' | 'inviteeIds'> {
   type: TaskRequest['type'] | null;
+  /** Those whom publishing invites. */
+  invitees: Invitee[];
   /** Text that is typed into a picker and not yet chosen. */
   pendingText: Record<'fields' | 'techniques' | 'instruments' | 'country', string>;
 }
@@ -28,6 +32,9 @@ export const EMPTY_TASK_VALUES: TaskFormValues = {
   dueDate: '',
   workMode: null,
   country: null,
+  visibility: 'members',
+  privateDetails: '',
+  invitees: [],
   pendingText: { fields: '', techniques: '', instruments: '', country: '' },
 };
 
@@ -45,17 +52,21 @@ export function getTaskValues(task: Task): TaskFormValues {
     dueDate: task.dueDate,
     workMode: task.workMode,
     country: task.country,
+    visibility: task.visibility,
+    privateDetails: task.privateDetails ?? '',
+    invitees: [],
     pendingText: EMPTY_TASK_VALUES.pendingText,
   };
 }
 
 export function buildTaskRequest({
   type,
+  invitees,
   pendingText: _pendingText,
   ...values
 }: TaskFormValues): Schemas['CreateTaskRequest'] {
   if (type === null) throw new Error('values.type is null, expected a validated form');
-  return { ...values, type };
+  return { ...values, type, inviteeIds: invitees.map((invitee) => invitee.id) };
 }
 
 /** Returns a message for each invalid date. A date that equals the one in `saved` may be past. */

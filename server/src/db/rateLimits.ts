@@ -56,7 +56,10 @@ export async function consumeRateLimit(
   useCount = 1,
 ): Promise<void> {
   try {
-    await createLimiter(context, name).consume(computeKeyedHash(context.config, name, subject), useCount);
+    await createLimiter(context, name).consume(
+      computeKeyedHash(context.config, name, subject),
+      useCount,
+    );
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) {
       throw error;

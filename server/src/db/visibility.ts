@@ -1,5 +1,15 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { blocks, detailGrants, invitations, messages, proposals, questions, reviews, tasks, users } from './schema/index.ts';
+import {
+  blocks,
+  detailGrants,
+  invitations,
+  messages,
+  proposals,
+  questions,
+  reviews,
+  tasks,
+  users,
+} from './schema/index.ts';
 
 // What a viewer may see. Every read filters with these conditions and repeats none of them.
 

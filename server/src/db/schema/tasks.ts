@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { date, index, integer, pgEnum, pgTable, primaryKey, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import {
+  date,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
 import {
   createCounterColumn,
   createIdColumn,
@@ -93,7 +103,9 @@ export const tasks = pgTable(
         table.visibility,
       )
       .where(sql`status = 'open' and hidden_at is null and deleted_at is null`),
-    index('tasks_next_task_id_index').on(table.nextTaskId).where(sql`next_task_id is not null`),
+    index('tasks_next_task_id_index')
+      .on(table.nextTaskId)
+      .where(sql`next_task_id is not null`),
     index('tasks_open_tag_ids_index')
       .using('gin', table.tagIds.op('gin__int_ops'))
       .where(sql`status = 'open'`),

@@ -24,7 +24,12 @@ export async function addInvitees(
     .values(userIds.map((userId) => ({ taskId, userId, createdAt })))
     .returning({ id: invitations.id });
   await addImpliedGrants(context, taskId, userIds);
-  await notifyUsers(context, userIds, { type: 'invitation', refId: taskId, actorId: ownerId, taskId });
+  await notifyUsers(context, userIds, {
+    type: 'invitation',
+    refId: taskId,
+    actorId: ownerId,
+    taskId,
+  });
   await publishChanges(context, [{ resource: 'task', id: taskId, userIds: [ownerId, ...userIds] }]);
   return rows;
 }

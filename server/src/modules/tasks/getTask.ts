@@ -14,8 +14,13 @@ export const taskSchema = z
     ...taskSummaryShape,
     /** The task's active or completed collaboration, if the viewer is a member of it. */
     collaborationId: idSchema.nullable(),
-    hasPrivateDetails: z.boolean().openapi({ description: 'There is private text or a private file.' }),
-    privateDetails: z.string().nullable().openapi({ description: 'Null unless the viewer is the owner or has a grant.' }),
+    hasPrivateDetails: z
+      .boolean()
+      .openapi({ description: 'There is private text or a private file.' }),
+    privateDetails: z
+      .string()
+      .nullable()
+      .openapi({ description: 'Null unless the viewer is the owner or has a grant.' }),
   })
   .openapi('Task');
 
@@ -27,7 +32,9 @@ const getTaskQuery = cachePreparedQuery((db) => {
     .select({
       ...getTaskSummaryColumns(viewerId),
       hasPrivateDetails: hasPrivateContent(),
-      privateDetails: sql<string | null>`case when ${canReadPrivateDetails(viewerId)} then ${tasks.privateDetails} end`,
+      privateDetails: sql<
+        string | null
+      >`case when ${canReadPrivateDetails(viewerId)} then ${tasks.privateDetails} end`,
       collaborationId: sql<string | null>`case when ${tasks.status} <> 'open' then (
         select ${collaborations.id} from ${collaborations}
         where ${collaborations.taskId} = ${tasks.id} and ${collaborations.status} <> 'cancelled'

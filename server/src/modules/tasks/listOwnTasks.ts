@@ -80,7 +80,9 @@ export async function listOwnTasks(
       isOverdue,
     })
     .from(tasks)
-    .where(and(eq(tasks.ownerId, viewerId), isTaskVisible(viewerId), isAfterCursor(groupCase, cursor)))
+    .where(
+      and(eq(tasks.ownerId, viewerId), isTaskVisible(viewerId), isAfterCursor(groupCase, cursor)),
+    )
     .orderBy(desc(selectPriority(groupCase)), desc(tasks.createdAt), desc(tasks.id))
     .limit(limit + 1);
   const page = buildPage(

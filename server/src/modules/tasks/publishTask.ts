@@ -13,11 +13,17 @@ import type { CreateTaskRequest } from './schemas.ts';
 import { assertValidTimeline, resolveTaskColumns } from './taskInput.ts';
 
 /** Returns `inviteeIds` without repetitions. Throws if one of them cannot be invited. */
-async function resolveInviteeIds(context: Context, viewerId: string, inviteeIds: string[]): Promise<string[]> {
+async function resolveInviteeIds(
+  context: Context,
+  viewerId: string,
+  inviteeIds: string[],
+): Promise<string[]> {
   const rows = await context.db
     .select({ id: users.id })
     .from(users)
-    .where(and(inArray(users.id, inviteeIds), ne(users.id, viewerId), isUserListed(viewerId, users.id)));
+    .where(
+      and(inArray(users.id, inviteeIds), ne(users.id, viewerId), isUserListed(viewerId, users.id)),
+    );
   if (rows.length < new Set(inviteeIds).size) {
     throw createFieldError('inviteeIds', 'Someone on this list can no longer be invited');
   }
@@ -41,7 +47,11 @@ export function publishTask(
       .values({ ...columns, ownerId: viewerId, createdAt: now })
       .returning({ id: tasks.id });
     const { id } = getFirstRow(rows);
-    await addInvitees(context, { id, ownerId: viewerId }, await resolveInviteeIds(context, viewerId, inviteeIds));
+    await addInvitees(
+      context,
+      { id, ownerId: viewerId },
+      await resolveInviteeIds(context, viewerId, inviteeIds),
+    );
     await publishChanges(context, [{ resource: 'task', id, userIds: [viewerId] }]);
     return id;
   });

@@ -1,6 +1,12 @@
 import { z } from '@hono/zod-openapi';
 import { countries } from 'countries-list';
-import { taskOffer, taskStatus, taskType, taskVisibility, workMode } from '../../db/schema/index.ts';
+import {
+  taskOffer,
+  taskStatus,
+  taskType,
+  taskVisibility,
+  workMode,
+} from '../../db/schema/index.ts';
 import { createTextSchema, dateSchema, idSchema } from '../../http/schemas.ts';
 import { createTagListSchema } from '../tags/schemas.ts';
 

@@ -11,7 +11,13 @@ import { selectTagLabels } from '../tags/tagLabels.ts';
 import { buildUserSummary, userSummaryColumns, userSummarySchema } from '../users/userSummary.ts';
 import { selectUserTagIds } from '../users/userTagIds.ts';
 import { selectProposalCount } from './proposalCount.ts';
-import { taskOfferSchema, taskStatusSchema, taskTypeSchema, taskVisibilitySchema, workModeSchema } from './schemas.ts';
+import {
+  taskOfferSchema,
+  taskStatusSchema,
+  taskTypeSchema,
+  taskVisibilitySchema,
+  workModeSchema,
+} from './schemas.ts';
 import { TASK_ACTIONS, taskPolicy } from './taskPolicy.ts';
 import { selectViewerProposal, viewerProposalSchema } from './viewerProposal.ts';
 

@@ -114,7 +114,11 @@ export const TASK_SECTIONS: Record<string, SectionLoader> = {
 
   detailGrantsGiven: ({ db }, userId) =>
     db
-      .select({ taskId: detailGrants.taskId, person: selectPerson(userId, detailGrants.userId), createdAt: detailGrants.createdAt })
+      .select({
+        taskId: detailGrants.taskId,
+        person: selectPerson(userId, detailGrants.userId),
+        createdAt: detailGrants.createdAt,
+      })
       .from(detailGrants)
       .innerJoin(tasks, eq(tasks.id, detailGrants.taskId))
       .where(eq(tasks.ownerId, userId))
