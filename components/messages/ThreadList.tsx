@@ -58,6 +58,8 @@ export function ThreadList({
   const [viewedSequence, setViewedSequence] = useState(0);
   const setViewedSequenceLater = useDebouncedCallback(setViewedSequence, SCROLL_READ_DELAY_MS);
   const seenSequence = isFollowing ? (messages.data?.items[0]?.sequence ?? 0) : viewedSequence;
+  // FlashList does not correct its offset for rows that are prepended during its initial scroll.
+  const isPositioned = !opensAtDivider || viewedSequence > 0;
   const markSeenAsRead = useEffectEvent(() => unread.markAsRead(seenSequence));
   useEffect(() => {
     if (unread.canMarkAsRead) markSeenAsRead();
@@ -132,7 +134,7 @@ export function ThreadList({
         onViewableItemsChanged={handleViewableRows}
         onLayout={handleLayout}
         onScroll={handleScroll}
-        onStartReached={messages.loadMore}
+        onStartReached={isPositioned ? messages.loadMore : undefined}
         onStartReachedThreshold={1}
         ListHeaderComponent={<HistoryStatus messages={messages} />}
       />
