@@ -12,6 +12,14 @@ export function useQuestions(taskId: string): QuestionList {
   return usePagedList('/tasks/{id}/questions', { path: { id: taskId } });
 }
 
+/** The server returns them only to the owner and their askers. An undefined `taskId` disables the request. */
+export function useUnansweredQuestions(taskId: string | undefined): QuestionList {
+  return usePagedList(
+    '/tasks/{id}/questions',
+    taskId === undefined ? null : { path: { id: taskId }, query: { status: 'unanswered' } },
+  );
+}
+
 export function useAskQuestion(taskId: string): Write<string, Question> {
   return useWrite(
     (body: string, headers) =>

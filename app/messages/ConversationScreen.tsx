@@ -6,6 +6,7 @@ import { useConversation, useMessages } from '@/api/conversations';
 import type { ScreenProps } from '@/app/navigation/types';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { StackScreen } from '@/components/common/StackScreen';
+import { AgreementButton } from '@/components/messages/AgreementButton';
 import { Composer } from '@/components/messages/Composer';
 import { ConversationHeader } from '@/components/messages/ConversationHeader';
 import { MessageList } from '@/components/messages/MessageList';
@@ -22,6 +23,7 @@ function Thread({ conversation }: { conversation: Schemas['Conversation'] }): Re
       avoidsKeyboard
       offlineMessage={t('offline')}
       headerContent={<ConversationHeader conversation={conversation} />}
+      actions={<AgreementButton conversation={conversation} />}
       footer={
         readOnlyReason ? (
           <ReadOnlyNotice reason={readOnlyReason} otherMember={otherMember} />

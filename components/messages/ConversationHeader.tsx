@@ -9,6 +9,8 @@ import { Avatar } from '@/ui/Avatar';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 
+import { getDisplayKind } from './getDisplayKind';
+
 /** The other member and the subject. It opens the conversation's links and actions. */
 export function ConversationHeader({
   conversation,
@@ -19,9 +21,11 @@ export function ConversationHeader({
   const navigation = useNavigation();
   const actionMenu = useActionMenu();
   const blockUser = useBlockUser();
-  const { id: conversationId, kind, taskId, taskTitle, collaborationId } = conversation;
+  const { id: conversationId, taskId, taskTitle, collaborationId } = conversation;
   const { id: userId, displayName: name } = conversation.otherMember;
-  const subtitle = [t(`kinds.${kind}`), taskTitle].filter(Boolean).join(' · ');
+  const subtitle = [t(`kinds.${getDisplayKind(conversation)}`), taskTitle]
+    .filter(Boolean)
+    .join(' · ');
 
   function showMenu(): void {
     const description = taskTitle ?? undefined;

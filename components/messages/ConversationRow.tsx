@@ -16,29 +16,32 @@ import { spacing, useIsNarrowScreen, type Hue } from '@/ui/theme';
 import { formatShortTimestamp } from '@/utils/dates';
 
 import { describeMessage } from './describeMessage';
+import { getDisplayKind, type DisplayKind } from './getDisplayKind';
 import { useMessageDraft } from './messageDraft';
 
 type Conversation = Schemas['Conversation'];
 
-const HUE_BY_KIND: Record<Conversation['kind'], Hue> = {
+const HUE_BY_KIND: Record<DisplayKind, Hue> = {
   direct: 'gray',
   collaboration: 'mint',
   similar_idea: 'amber',
+  cancelled: 'gray',
 };
 
 function getPreview(
-  { kind, lastMessage, unreadCount }: Conversation,
+  conversation: Conversation,
   viewerId: string,
   unsentEntry: OutboxEntry | undefined,
   draft: string,
 ): string {
+  const { lastMessage, unreadCount } = conversation;
   if (unsentEntry) {
     const text = unsentEntry.body || unsentEntry.file?.fileName;
     const hasFailed = unsentEntry.status === 'failed';
     return t(hasFailed ? 'messages:preview.unsent' : 'messages:preview.queued', { text });
   }
   if (draft && unreadCount === 0) return t('messages:preview.draft', { text: draft });
-  if (!lastMessage) return t(`messages:greeting.${kind}`);
+  if (!lastMessage) return t(`messages:greeting.${getDisplayKind(conversation)}`);
   const text = describeMessage(lastMessage);
   return lastMessage.senderId === viewerId ? t('messages:preview.own', { text }) : text;
 }
@@ -51,7 +54,8 @@ export const ConversationRow = memo(function ConversationRow({
   const navigation = useNavigation();
   const me = useMe();
   const isNarrow = useIsNarrowScreen();
-  const { id, kind, otherMember, unreadCount } = conversation;
+  const { id, otherMember, taskTitle, unreadCount } = conversation;
+  const kind = getDisplayKind(conversation);
   const { text, file } = useMessageDraft(id);
   const draft = text.trim() || (file?.fileName ?? '');
   const unsentEntry = useOutboxStore(({ entries }) =>
@@ -75,7 +79,14 @@ export const ConversationRow = memo(function ConversationRow({
 
   return (
     <PressableScale
-      accessibilityLabel={[otherMember.displayName, kindLabel, unreadLabel, preview, time]
+      accessibilityLabel={[
+        otherMember.displayName,
+        kindLabel,
+        taskTitle,
+        unreadLabel,
+        preview,
+        time,
+      ]
         .filter(Boolean)
         .join(', ')}
       onPress={openThread}
@@ -94,6 +105,11 @@ export const ConversationRow = memo(function ConversationRow({
             {time}
           </Text>
         </Row>
+        {taskTitle ? (
+          <Text variant="secondary" tone="default" weight="medium" numberOfLines={1}>
+            {taskTitle}
+          </Text>
+        ) : null}
         <Row gap="sm">
           {isNarrow && kindChip}
           <Text

@@ -9,6 +9,7 @@ import { useOutboxStore } from '@/realtime/outbox';
 import { EmptyState } from '@/ui/EmptyState';
 import { spacing } from '@/ui/theme';
 
+import { getDisplayKind } from './getDisplayKind';
 import { ThreadList } from './ThreadList';
 import { buildThreadRows } from './threadRows';
 import { ThreadSkeleton } from './ThreadSkeleton';
@@ -26,7 +27,7 @@ function EmptyThread({ conversation }: { conversation: Schemas['Conversation'] }
       icon={isSimilarIdea ? 'lightbulb-fill' : 'forum'}
       hue={isSimilarIdea ? 'amber' : undefined}
       title={t('thread.emptyTitle')}
-      message={t(`greeting.${conversation.kind}`)}
+      message={t(`greeting.${getDisplayKind(conversation)}`)}
     />
   );
 }

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Schemas } from '@/api';
 import { useCreateConversation } from '@/api/conversations';
 
-/** Returns a function that opens the direct conversation with a connection or about a proposal. */
+/** Returns a function that opens the conversation with a person or about a proposal. */
 export function useOpenConversation(): (
   recipient: Schemas['OpenConversationRequest'],
 ) => Promise<boolean> {

@@ -21,10 +21,11 @@ export function VisitorActions({ profile }: { profile: Profile }): ReactElement 
   const { request, confirmEnd } = useConnectionActions(profile);
   const { connection, displayName: name } = profile;
   const isConnected = connection?.status === 'accepted';
+  const canMessage = isConnected || profile.allowedActions.includes('message');
   const isIncoming = connection?.allowedActions.includes('accept') ?? false;
 
   function pressMessage(): void {
-    if (isConnected) {
+    if (canMessage) {
       void openConversation({ userId: profile.id });
     } else if (connection) {
       showToast(t(isIncoming ? 'connectToMessage.incoming' : 'connectToMessage.pending'), {

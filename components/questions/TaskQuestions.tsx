@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useQuestions } from '@/api/questions';
+import { useQuestions, useUnansweredQuestions } from '@/api/questions';
 import type { Task } from '@/api/tasks';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Section';
@@ -11,15 +11,24 @@ import { Text } from '@/ui/Text';
 import { QuestionCard } from './QuestionCard';
 import { useQuestionSheets } from './useQuestionSheets';
 
-const PREVIEW_COUNT = 2;
+const ANSWERED_PREVIEW_COUNT = 2;
 
-/** The newest questions of a task. It renders nothing if there are none and the viewer cannot ask. */
+/**
+ * The unanswered questions that the viewer may read, then the newest answered ones. It renders
+ * nothing if there are no questions and the viewer cannot ask.
+ */
 export function TaskQuestions({ task }: { task: Task }): ReactElement | null {
   const { t } = useTranslation('questions');
   const navigation = useNavigation();
-  const { data } = useQuestions(task.id);
+  const { data, hasMore } = useQuestions(task.id);
+  // An unanswered question can be older than the first page.
+  const unansweredPage = useUnansweredQuestions(hasMore ? task.id : undefined).data;
   const { sheets, openAskSheet, openAnswerSheet } = useQuestionSheets(task.id);
   const questions = data?.items ?? [];
+  const previewedQuestions = [
+    ...(unansweredPage?.items ?? questions).filter((question) => question.answer === null),
+    ...questions.filter((question) => question.answer !== null).slice(0, ANSWERED_PREVIEW_COUNT),
+  ];
   const canAsk = data?.canAsk ?? task.allowedActions.includes('ask');
   if (questions.length === 0 && !canAsk) return null;
 
@@ -30,10 +39,10 @@ export function TaskQuestions({ task }: { task: Task }): ReactElement | null {
   return (
     <Section
       label={t('title')}
-      action={questions.length > PREVIEW_COUNT ? seeAllAction : undefined}
+      action={hasMore || questions.length > previewedQuestions.length ? seeAllAction : undefined}
     >
       {questions.length === 0 && <Text variant="secondary">{t('noneYet')}</Text>}
-      {questions.slice(0, PREVIEW_COUNT).map((question) => (
+      {previewedQuestions.map((question) => (
         <QuestionCard
           key={question.id}
           question={question}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Task } from '@/api/tasks';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
+import { getDisplayStatus } from '@/components/proposals/proposalState';
 import { SimilarIdeaStatus } from '@/components/similarIdea/SimilarIdeaStatus';
 import { IconAvatar } from '@/ui/Avatar';
 import { Card } from '@/ui/Card';
@@ -20,7 +21,7 @@ const PROPOSAL_ICONS = {
   accepted: 'handshake',
   declined: 'cancel',
   withdrawn: 'undo',
-  reopened: 'replay',
+  cancelled: 'block',
 } as const;
 
 interface LinkCardProps {
@@ -78,11 +79,10 @@ export function VisitorNotices({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
   const { status, viewerProposal: proposal } = task;
-  const isAccepted = proposal?.status === 'accepted';
-  const proposalState = isAccepted && status === 'open' ? 'reopened' : proposal?.status;
+  const proposalState = proposal && getDisplayStatus(proposal);
   return (
     <>
-      {status !== 'open' && !isAccepted && (
+      {status !== 'open' && proposalState !== 'accepted' && (
         <Notice icon="lock" hue="gray">
           {t(`detail.notOpen.${status}`)}
         </Notice>
@@ -90,6 +90,7 @@ export function VisitorNotices({ task }: { task: Task }): ReactElement {
       {proposal && proposalState && (
         <LinkCard
           icon={PROPOSAL_ICONS[proposalState]}
+          hue={proposalState === 'cancelled' ? 'gray' : undefined}
           title={t(`detail.proposalStatuses.${proposalState}`)}
           subtitle={t('detail.viewProposal')}
           onPress={() => navigation.navigate('Proposal', { proposalId: proposal.id })}

@@ -92,7 +92,7 @@ export function blockUser(
     await removeRelations(context, viewerId, userId);
     const userIds = [viewerId];
     await resolveNotifications(context, {
-      types: ['proposal_received'],
+      types: ['proposal_received', 'proposal_edited'],
       refIds: proposalIds,
       userIds,
     });

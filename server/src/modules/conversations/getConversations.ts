@@ -9,10 +9,11 @@ import {
   conversationMembers,
   conversations,
   messages,
+  proposals,
   tasks,
   users,
 } from '../../db/schema/index.ts';
-import { isTaskVisible } from '../../db/visibility.ts';
+import { isProposalVisible, isTaskVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { attachmentColumns } from '../attachments/schemas.ts';
 import { buildParticipant, userSummaryColumns } from '../users/userSummary.ts';
@@ -24,6 +25,18 @@ import type { Conversation, ConversationQuery } from './schemas.ts';
 const otherLastReadSequence = sql<number>`(
   select other_member.last_read_sequence from ${conversationMembers} other_member
   where other_member.conversation_id = ${conversations.id} and other_member.user_id = ${users.id})`;
+
+/** The latest proposal between the members, for a direct conversation about a task. */
+function selectProposalId(viewerId: string): SQL<string | null> {
+  return sql<
+    string | null
+  >`case when ${conversations.kind} = 'direct' and ${conversations.taskId} is not null then (
+    select ${proposals.id} from ${proposals} join ${tasks} on ${tasks.id} = ${proposals.taskId}
+    where ${proposals.taskId} = ${conversations.taskId}
+      and ${proposals.proposerId} in (${conversationMembers.userId}, ${conversationMembers.otherUserId})
+      and ${isProposalVisible(viewerId)}
+    order by ${proposals.createdAt} desc limit 1) end`;
+}
 
 /** Returns the viewer's conversations that satisfy `condition`, most recently active first. */
 async function listConversations(
@@ -39,7 +52,12 @@ async function listConversations(
       otherUser: userSummaryColumns,
       otherLastReadSequence,
       task: { id: tasks.id, title: tasks.title },
-      collaboration: { id: collaborations.id, title: collaborations.title },
+      collaboration: {
+        id: collaborations.id,
+        title: collaborations.title,
+        status: collaborations.status,
+      },
+      proposalId: selectProposalId(viewerId),
       message: messages,
       attachment: attachmentColumns,
       readOnlyReason,
@@ -72,6 +90,8 @@ async function listConversations(
       taskId: row.task?.id ?? null,
       taskTitle: row.collaboration?.title ?? row.task?.title ?? null,
       collaborationId: row.collaboration?.id ?? null,
+      collaborationStatus: row.collaboration?.status ?? null,
+      proposalId: row.proposalId,
       lastMessage: message && buildMessage({ message, attachment }, viewerId),
       lastMessageAt: member.lastMessageAt.toISOString(),
       unreadCount: member.unreadCount,

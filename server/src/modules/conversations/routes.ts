@@ -37,7 +37,7 @@ conversationsRouter.openapi(
 conversationsRouter.openapi(
   defineRoute({
     operationId: 'openConversation',
-    summary: 'Get or create the direct conversation with a connection, or about a proposal',
+    summary: 'Get or create the conversation with a person, or about a proposal',
     method: 'post',
     path: '/conversations',
     access: 'member',

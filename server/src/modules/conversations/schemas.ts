@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { conversationKind } from '../../db/schema/index.ts';
+import { collaborationStatus, conversationKind } from '../../db/schema/index.ts';
 import { idSchema, instantSchema, pageQuerySchema, MAX_INTEGER } from '../../http/schemas.ts';
 import { attachmentSchema } from '../attachments/schemas.ts';
 import { participantSchema } from '../users/userSummary.ts';
@@ -40,6 +40,9 @@ export const conversationSchema = z
     taskId: idSchema.nullable(),
     taskTitle: z.string().nullable(),
     collaborationId: idSchema.nullable(),
+    collaborationStatus: z.enum(collaborationStatus.enumValues).nullable(),
+    /** Set for a direct conversation about a proposal that the viewer may read. */
+    proposalId: idSchema.nullable(),
     lastMessage: z.union([messageSchema, z.null()]),
     lastMessageAt: instantSchema,
     unreadCount: z.int(),

@@ -45,7 +45,10 @@ const updateProposal: Update = async (context, id, columns) => {
   await context.db.update(proposals).set(columns).where(eq(proposals.id, id));
   await updateProposalCounts(context, [task.id]);
   if (columns.hiddenAt) {
-    await resolveNotifications(context, { types: ['proposal_received'], refIds: [id] });
+    await resolveNotifications(context, {
+      types: ['proposal_received', 'proposal_edited'],
+      refIds: [id],
+    });
   }
   await publishChanges(context, [
     { resource: 'proposal', id, userIds: [proposerId, task.ownerId] },

@@ -29,7 +29,7 @@ const SELF_REFUSALS: Record<Exclude<ProfileAction, 'edit' | 'report'>, Refusal> 
 };
 
 function findProfileRefusal(
-  { viewerId, userId, isFollowing, connection }: Relationship,
+  { viewerId, userId, isFollowing, connection, hasSharedWork }: Relationship,
   action: ProfileAction,
 ): Refusal | undefined {
   if (action === 'report') {
@@ -50,7 +50,7 @@ function findProfileRefusal(
   if (action === 'connect' && connection) {
     return { code: 'conflict', userMessage: 'You already have a connection or a request' };
   }
-  if (action === 'message' && connection?.status !== 'accepted') {
+  if (action === 'message' && connection?.status !== 'accepted' && !hasSharedWork) {
     return { code: 'forbidden', userMessage: 'Connect to message' };
   }
   return undefined;

@@ -4,6 +4,7 @@ import { connections, follows, users } from '../../db/schema/index.ts';
 import type { UserIdExpression } from '../../db/visibility.ts';
 import { getConnectionState, isConnectionBetween } from './connectionState.ts';
 import type { ConnectionState } from './schemas.ts';
+import { selectHasSharedWork } from './sharedWork.ts';
 
 /** What links the viewer to the user `userId`. */
 export interface Relationship {
@@ -11,6 +12,7 @@ export interface Relationship {
   userId: string;
   isFollowing: boolean;
   connection: ConnectionState | null;
+  hasSharedWork: boolean;
 }
 
 export function selectIsFollowing(
@@ -28,7 +30,11 @@ export async function getRelationship(
   userId: string,
 ): Promise<Relationship> {
   const [row] = await context.db
-    .select({ isFollowing: selectIsFollowing(viewerId, userId), connection: connections })
+    .select({
+      isFollowing: selectIsFollowing(viewerId, userId),
+      connection: connections,
+      hasSharedWork: selectHasSharedWork(viewerId, userId),
+    })
     .from(users)
     .leftJoin(connections, isConnectionBetween(viewerId, userId))
     .where(eq(users.id, userId));
@@ -37,5 +43,6 @@ export async function getRelationship(
     userId,
     isFollowing: row?.isFollowing ?? false,
     connection: row?.connection ? getConnectionState(row.connection, viewerId) : null,
+    hasSharedWork: row?.hasSharedWork ?? false,
   };
 }

@@ -33,6 +33,11 @@ const DEFINITIONS = {
     subjectKind: 'proposal',
     formatTitle: (name) => `${name} sent you a proposal`,
   },
+  proposal_edited: {
+    category: 'proposals',
+    subjectKind: 'proposal',
+    formatTitle: (name) => `${name} edited their proposal`,
+  },
   proposal_accepted: {
     category: 'proposals',
     subjectKind: 'collaboration',

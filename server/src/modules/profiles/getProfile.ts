@@ -8,6 +8,7 @@ import { getConnectionState, isConnectionBetween } from '../network/connectionSt
 import { selectListedFollowerCount } from '../network/follows.ts';
 import { profilePolicy } from '../network/profilePolicy.ts';
 import { selectIsFollowing } from '../network/relationship.ts';
+import { selectHasSharedWork } from '../network/sharedWork.ts';
 import { selectUserTagIds } from '../users/userTagIds.ts';
 import { listEducation } from './education.ts';
 import { buildProfileDetails, profileDetailsColumns } from './profileDetails.ts';
@@ -25,6 +26,7 @@ export async function getProfile(
       viewerTagIds: selectUserTagIds(viewerId),
       connection: connections,
       isFollowing: selectIsFollowing(viewerId, userId),
+      hasSharedWork: selectHasSharedWork(viewerId, userId),
       followsViewer: selectIsFollowing(userId, viewerId),
     })
     .from(users)
@@ -52,6 +54,7 @@ export async function getProfile(
       userId,
       isFollowing,
       connection,
+      hasSharedWork: row.hasSharedWork,
     }),
   };
 }

@@ -16,7 +16,10 @@ async function endLockedProposal(
   outcome: ProposalOutcome,
 ): Promise<void> {
   await endPendingProposals(context, eq(proposals.id, proposal.id), outcome);
-  await resolveNotifications(context, { types: ['proposal_received'], refIds: [proposal.id] });
+  await resolveNotifications(context, {
+    types: ['proposal_received', 'proposal_edited'],
+    refIds: [proposal.id],
+  });
   await resolveNotifications(context, {
     types: ['task_edited'],
     refIds: [task.id],

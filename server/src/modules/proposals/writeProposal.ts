@@ -117,6 +117,12 @@ export function editProposal(
       refIds: [task.id],
       userIds: [viewerId],
     });
+    await notifyUsers(context, [task.ownerId], {
+      type: 'proposal_edited',
+      refId: proposalId,
+      actorId: viewerId,
+      taskId: task.id,
+    });
     await publishChanges(context, [
       { resource: 'proposal', id: proposalId, userIds: [viewerId, task.ownerId] },
     ]);

@@ -1,6 +1,6 @@
 import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { buildPage, isAfterTimeCursor, type PageRequest } from '../../db/pagination.ts';
+import { buildPage, isAfterTimeCursor } from '../../db/pagination.ts';
 import { questions, tasks, users } from '../../db/schema/index.ts';
 import { isQuestionVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
@@ -9,7 +9,7 @@ import { taskPolicy } from '../tasks/taskPolicy.ts';
 import { getVisibleTask } from '../tasks/visibleTask.ts';
 import { buildUserSummary, userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
 import { questionPolicy, type QuestionState } from './questionPolicy.ts';
-import type { Question, QuestionPage } from './schemas.ts';
+import type { Question, QuestionListQuery, QuestionPage } from './schemas.ts';
 
 export type QuestionRecord = QuestionState & { asker: UserSummaryRow };
 
@@ -86,13 +86,17 @@ export async function listQuestions(
   context: Context,
   viewerId: string,
   taskId: string,
-  { cursor, limit }: PageRequest,
+  { cursor, limit, status }: QuestionListQuery,
 ): Promise<QuestionPage> {
   const task = await getVisibleTask(context, viewerId, taskId);
   const records = await listQuestionRecords(
     context,
     viewerId,
-    and(eq(questions.taskId, taskId), isAfterTimeCursor(cursor, questions.createdAt, questions.id)),
+    and(
+      eq(questions.taskId, taskId),
+      status && isNull(questions.answeredAt),
+      isAfterTimeCursor(cursor, questions.createdAt, questions.id),
+    ),
     limit + 1,
   );
   const page = buildPage(

@@ -1,10 +1,11 @@
 import { createOnce, idempotencyHeadersSchema } from '../../http/idempotency.ts';
 import { createRouter, defineRoute, describeJson, describeJsonBody } from '../../http/router.ts';
-import { idParamsSchema, pageQuerySchema } from '../../http/schemas.ts';
+import { idParamsSchema } from '../../http/schemas.ts';
 import { getQuestion, listQuestions } from './getQuestions.ts';
 import {
   newAnswerSchema,
   newQuestionSchema,
+  questionListQuerySchema,
   questionPageSchema,
   questionSchema,
 } from './schemas.ts';
@@ -19,7 +20,7 @@ questionsRouter.openapi(
     method: 'get',
     path: '/tasks/{id}/questions',
     access: 'member',
-    request: { params: idParamsSchema, query: pageQuerySchema },
+    request: { params: idParamsSchema, query: questionListQuerySchema },
     responses: {
       200: describeJson(
         questionPageSchema,

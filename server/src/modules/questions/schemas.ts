@@ -1,5 +1,11 @@
 import { z } from '@hono/zod-openapi';
-import { createPageSchema, createTextSchema, idSchema, instantSchema } from '../../http/schemas.ts';
+import {
+  createPageSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+} from '../../http/schemas.ts';
 import { userSummarySchema } from '../users/userSummary.ts';
 import { QUESTION_ACTIONS } from './questionPolicy.ts';
 
@@ -8,6 +14,10 @@ export const newQuestionSchema = z
   .openapi('NewQuestion');
 
 export const newAnswerSchema = z.object({ answer: createTextSchema(1, 1000) }).openapi('NewAnswer');
+
+export const questionListQuerySchema = pageQuerySchema.extend({
+  status: z.enum(['unanswered']).optional(),
+});
 
 export const questionSchema = z
   .object({
@@ -30,4 +40,5 @@ export const questionPageSchema = createPageSchema(questionSchema).extend({
 });
 
 export type Question = z.infer<typeof questionSchema>;
+export type QuestionListQuery = z.infer<typeof questionListQuerySchema>;
 export type QuestionPage = z.infer<typeof questionPageSchema>;

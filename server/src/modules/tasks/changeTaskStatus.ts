@@ -21,6 +21,7 @@ import {
 /** The notifications that ask for something that is possible only while the task is open. */
 const OPEN_TASK_NOTIFICATION_TYPES: NotificationType[] = [
   'invitation',
+  'proposal_edited',
   'proposal_received',
   'question_asked',
   'task_edited',

@@ -117,7 +117,7 @@ function getSharedTags(row: TaskSummaryRow, viewerId: string): string[] {
 }
 
 export function buildTaskSummary(row: TaskSummaryRow, viewerId: string): TaskSummary {
-  const proposalStatus = row.viewerProposal?.status;
+  const { status: proposalStatus, collaborationStatus } = row.viewerProposal ?? {};
   return {
     id: row.id,
     ownerId: row.ownerId,
@@ -143,9 +143,9 @@ export function buildTaskSummary(row: TaskSummaryRow, viewerId: string): TaskSum
     hiddenReason: row.hiddenAt ? (row.hiddenReason ?? '') : null,
     sharedTags: getSharedTags(row, viewerId),
     isSaved: row.isSaved,
-    // An accepted proposal on an open task belongs to a cancelled collaboration.
     hasApplied:
-      proposalStatus === 'pending' || (proposalStatus === 'accepted' && row.status !== 'open'),
+      proposalStatus === 'pending' ||
+      (proposalStatus === 'accepted' && collaborationStatus !== 'cancelled'),
     similarIdea: row.similarIdea ?? { active: false, conversationId: null },
     viewerProposal: row.viewerProposal,
     allowedActions: listAllowedActions(taskPolicy, { ...row, viewerId }),

@@ -71,7 +71,7 @@ async function eraseProposals(context: Context, userId: string): Promise<void> {
     })
     .where(isOwnProposal);
   await resolveNotifications(context, {
-    types: ['proposal_received'],
+    types: ['proposal_received', 'proposal_edited'],
     refIds: deletedProposals.map((proposal) => proposal.id),
   });
 }
