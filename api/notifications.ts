@@ -74,6 +74,13 @@ export function useEnableWeeklyEmail(): Write {
 function applyToCache(changes: PreferenceChanges): void {
   updateQueryData('/notification-preferences', {}, (preferences) => ({
     weeklyEmail: changes.weeklyEmail ?? preferences.weeklyEmail,
+    openTo: (changes.offers ?? []).reduce(
+      (openTo, { offer, isSelected }) => [
+        ...openTo.filter((other) => other !== offer),
+        ...(isSelected ? [offer] : []),
+      ],
+      preferences.openTo,
+    ),
     categories: preferences.categories.map((channels) => ({
       ...channels,
       ...changes.categories?.find(({ category }) => category === channels.category),

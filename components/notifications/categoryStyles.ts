@@ -8,6 +8,7 @@ export const CATEGORY_STYLES: Record<
 > = {
   proposals: { icon: 'description', hue: 'mint' },
   tasks: { icon: 'campaign', hue: 'orange' },
+  matching_tasks: { icon: 'sparkles-fill', hue: 'mint' },
   messages: { icon: 'chat_bubble', hue: 'sky' },
   similar_ideas: { icon: 'lightbulb-fill', hue: 'amber' },
   collaborations: { icon: 'handshake', hue: 'mint' },

@@ -27,7 +27,7 @@ export async function startJobRunner(
       retryBackoff: true,
       heartbeatSeconds: 30,
     });
-    await boss.schedule(job.name, job.cron);
+    await boss.schedule(job.name, job.cron, null, { precision: 'second' });
     // Catches up on whatever fell due while no process was running. Queued before the worker starts,
     // the job is found by its first poll.
     await boss.send(job.name);

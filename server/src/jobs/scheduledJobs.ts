@@ -10,18 +10,23 @@ import {
 } from '../modules/collaborations/reminders.ts';
 import { releaseDueReviews } from '../modules/collaborations/reviews/releaseReviews.ts';
 import { sendWeeklyEmails } from '../modules/feed/sendWeeklyEmails.ts';
+import { sendMatchAlerts } from '../modules/matching/sendMatchAlerts.ts';
 import { eraseExpiredSnapshots } from '../modules/moderation/eraseExpiredSnapshots.ts';
 import { sendActivityEmails } from '../modules/notifications/sendActivityEmails.ts';
+import { sendMatchEmails } from '../modules/notifications/sendMatchEmails.ts';
 import { deleteOrphanedSearchWords } from '../modules/search/deleteOrphanedSearchWords.ts';
 import { deleteUnusedCustomTags } from '../modules/tags/deleteUnusedCustomTags.ts';
 import { closeExpiredTasks, remindOverdueTaskOwners } from '../modules/tasks/overdueTasks.ts';
 import { DAILY_CRON, processEach, type ScheduledJob } from './job.ts';
 import { requestJobs } from './requestJobs.ts';
 
+const EVERY_15_SECONDS_CRON = '*/15 * * * * *';
 const EVERY_MINUTE_CRON = '* * * * *';
 const EVERY_FIVE_MINUTES_CRON = '*/5 * * * *';
 
 export const SCHEDULED_JOBS: ScheduledJob[] = [
+  { name: 'send-match-alerts', cron: EVERY_15_SECONDS_CRON, run: sendMatchAlerts },
+  { name: 'send-match-emails', cron: EVERY_MINUTE_CRON, run: sendMatchEmails },
   { name: 'send-activity-emails', cron: EVERY_MINUTE_CRON, run: sendActivityEmails },
   { name: 'send-weekly-emails', cron: EVERY_MINUTE_CRON, run: sendWeeklyEmails },
   { name: 'send-email-change-notices', cron: EVERY_FIVE_MINUTES_CRON, run: sendDueChangeNotices },

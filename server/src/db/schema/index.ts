@@ -4,6 +4,7 @@ export * from './auth.ts';
 export * from './collaborations.ts';
 export * from './conversations.ts';
 export * from './invitations.ts';
+export * from './matchAlerts.ts';
 export * from './moderation.ts';
 export * from './network.ts';
 export * from './notifications.ts';

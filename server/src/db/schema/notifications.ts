@@ -10,7 +10,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { createIdColumn, createInstantColumn } from './columns.ts';
-import { createTaskIdColumn } from './tasks.ts';
+import { createTaskIdColumn, taskOffer } from './tasks.ts';
 import { createUserIdColumn, users } from './users.ts';
 
 /** Holds ids only. Names and titles are joined on read, so hiding or deleting them takes effect. */
@@ -48,6 +48,7 @@ export const notifications = pgTable(
 export const notificationCategory = pgEnum('notification_category', [
   'proposals',
   'tasks',
+  'matching_tasks',
   'messages',
   'similar_ideas',
   'collaborations',
@@ -69,8 +70,15 @@ export const notificationPreferences = pgTable(
       .array()
       .notNull()
       .default(sql`'{}'`),
+    /** Unless it is empty, match alerts and the weekly email need a task open to one of these. */
+    openTo: taskOffer()
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
     /** No activity email is sent before this time. */
     nextActivityEmailAt: createInstantColumn(),
+    /** No email of match alerts is sent before this time. */
+    nextMatchEmailAt: createInstantColumn(),
     /** Null while the weekly email is off. */
     nextWeeklyEmailAt: createInstantColumn(),
   },

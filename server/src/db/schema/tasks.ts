@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   date,
   index,
   integer,
@@ -80,6 +81,8 @@ export const tasks = pgTable(
     proposalCount: createCounterColumn(),
     similarCount: createCounterColumn(),
     createdAt: createInstantColumn().notNull(),
+    /** True until the task's best matches have been alerted. */
+    isAlertDue: boolean().notNull().default(true),
     overdueRemindedAt: createInstantColumn(),
     ...createModerationColumns(),
     /** Set, and the text erased, when the owner deletes the task or their account. */
@@ -106,6 +109,9 @@ export const tasks = pgTable(
     index('tasks_next_task_id_index')
       .on(table.nextTaskId)
       .where(sql`next_task_id is not null`),
+    index('tasks_alert_due_index')
+      .on(table.createdAt)
+      .where(sql`is_alert_due and status = 'open' and visibility <> 'invited'`),
     index('tasks_open_tag_ids_index')
       .using('gin', table.tagIds.op('gin__int_ops'))
       .where(sql`status = 'open'`),

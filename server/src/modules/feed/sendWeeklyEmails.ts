@@ -13,7 +13,7 @@ import {
   deliverEmail,
   MAX_RECIPIENTS_PER_RUN,
 } from '../notifications/deliverEmail.ts';
-import { WEEKLY_EMAIL_INTERVAL_MS } from '../notifications/preferences.ts';
+import { acceptsOffers, WEEKLY_EMAIL_INTERVAL_MS } from '../notifications/preferences.ts';
 import { renderListEmail } from '../notifications/renderListEmail.ts';
 import { hasAnyTag, selectOverlapScore } from '../tags/tagOverlap.ts';
 import { addTaskSummaries, type TaskSummary } from '../tasks/taskSummary.ts';
@@ -39,6 +39,7 @@ async function findNewMatches(context: Context, user: UserRow, now: Date): Promi
         hasAnyTag(tasks.tagIds, user.tagIds),
         ne(tasks.ownerId, user.id),
         isTaskListed(user.id),
+        acceptsOffers(user.id, tasks.openTo),
       ),
     )
     .orderBy(desc(score), desc(tasks.createdAt), desc(tasks.id))

@@ -26,6 +26,16 @@ function getContentNoun({ subject }: LoadedNotification): string {
   return targetType === 'user' ? 'profile' : targetType;
 }
 
+const MAX_NAMED_TAGS = 3;
+const LIST_FORMAT = new Intl.ListFormat('en-GB');
+
+function formatMatchedTags({ subject }: LoadedNotification): string {
+  const tags = subject?.matchedTags ?? [];
+  const otherCount = tags.length - MAX_NAMED_TAGS;
+  const names = otherCount > 0 ? [...tags.slice(0, MAX_NAMED_TAGS), `${otherCount} more`] : tags;
+  return LIST_FORMAT.format(names) || 'your expertise';
+}
+
 // A key is stored in `notifications.type`, so renaming or removing one takes a migration.
 const DEFINITIONS = {
   proposal_received: {
@@ -77,6 +87,12 @@ const DEFINITIONS = {
     category: 'tasks',
     subjectKind: 'task',
     formatTitle: (name) => `${name} invited you to send a proposal`,
+  },
+  task_match: {
+    category: 'matching_tasks',
+    subjectKind: 'task',
+    formatTitle: (name, notification) =>
+      `${name} posted a task that matches ${formatMatchedTags(notification)}`,
   },
   question_asked: {
     category: 'tasks',

@@ -1,12 +1,14 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import {
   notificationCategory,
   notificationPreferences,
+  taskOffer,
   users,
   type NotificationCategory,
 } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import type { UserIdExpression } from '../../db/visibility.ts';
 import { publishChanges } from '../../realtime/events.ts';
 import { addMilliseconds, DAY_MS } from '../../utils/time.ts';
 import type { PreferenceChanges, Preferences } from './schemas.ts';
@@ -35,7 +37,16 @@ export async function getPreferences(context: Context, userId: string): Promise<
       email: !row?.mutedEmailCategories.includes(category),
     })),
     weeklyEmail: Boolean(row?.nextWeeklyEmailAt),
+    openTo: row?.openTo ?? [],
   };
+}
+
+/** The user has not limited their matches, or has limited them to one of a task's `offers`. */
+export function acceptsOffers(userId: UserIdExpression, offers: SQLWrapper): SQL {
+  const { openTo } = notificationPreferences;
+  return sql`not exists (
+    select from ${notificationPreferences}
+    where ${notificationPreferences.userId} = ${userId} and ${openTo} <> '{}' and not ${openTo} && ${offers})`;
 }
 
 function applyCategoryChanges(
@@ -69,6 +80,11 @@ export function updatePreferences(
     const values: Partial<PreferencesRow> = {
       mutedAlertCategories: applyCategoryChanges(row?.mutedAlertCategories, changes, 'alert'),
       mutedEmailCategories: applyCategoryChanges(row?.mutedEmailCategories, changes, 'email'),
+      openTo: taskOffer.enumValues.filter(
+        (offer) =>
+          changes.offers?.find((change) => change.offer === offer)?.isSelected ??
+          row?.openTo.includes(offer),
+      ),
     };
     if (changes.weeklyEmail === false) {
       values.nextWeeklyEmailAt = null;

@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { notificationCategory } from '../../db/schema/index.ts';
+import { notificationCategory, taskOffer } from '../../db/schema/index.ts';
 import { idSchema, instantSchema } from '../../http/schemas.ts';
 import { NOTIFICATION_TYPE_NAMES } from './notificationTypes.ts';
 
@@ -42,10 +42,14 @@ export const readNotificationsInputSchema = z
 
 const channelsSchema = z.object({ alert: z.boolean(), email: z.boolean() });
 
+const offerSchema = z.enum(taskOffer.enumValues);
+
 export const preferencesSchema = z
   .object({
     categories: z.array(channelsSchema.extend({ category: categorySchema })),
     weeklyEmail: z.boolean(),
+    /** Unless it is empty, match alerts and the weekly email need a task open to one of these. */
+    openTo: z.array(offerSchema),
   })
   .openapi('NotificationPreferences');
 
@@ -56,6 +60,11 @@ export const preferenceChangesSchema = z
       .max(notificationCategory.enumValues.length)
       .optional(),
     weeklyEmail: z.boolean().optional(),
+    /** Adds offers to `openTo` or removes them. */
+    offers: z
+      .array(z.object({ offer: offerSchema, isSelected: z.boolean() }))
+      .max(taskOffer.enumValues.length)
+      .optional(),
   })
   .openapi('NotificationPreferenceChanges');
 

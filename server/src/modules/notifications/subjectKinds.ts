@@ -6,8 +6,11 @@ import {
   questions,
   reports,
   tasks,
+  users,
 } from '../../db/schema/index.ts';
 import { isProposalVisible, isQuestionVisible, isTaskVisible } from '../../db/visibility.ts';
+import { selectTagLabels } from '../tags/tagLabels.ts';
+import { selectMatchedTagIds } from '../users/matchedTags.ts';
 import type { NotificationRow } from './notificationRows.ts';
 
 /** What a tap on a notification opens. */
@@ -20,6 +23,8 @@ export interface Target {
 export interface SubjectDetails {
   /** Replaces the title of the notification's task. */
   taskTitle?: string | null;
+  /** The task's tags that the recipient is matched by: methods, instruments, then fields. */
+  matchedTags?: string[];
   targetType?: string;
   targetId?: string;
   reason?: string;
@@ -61,10 +66,19 @@ function getModeratedContentLink(subject: SubjectDetails | undefined): string | 
   }
 }
 
+function selectMatchedTagLabels(): SQL<string[]> {
+  const tagIds = selectMatchedTagIds();
+  return selectTagLabels(
+    sql`((${tasks.techniqueIds} & ${tagIds}) || (${tasks.instrumentIds} & ${tagIds}) || (${tasks.fieldIds} & ${tagIds}))`,
+  );
+}
+
 const KINDS = {
   task: {
-    buildQuery: (viewerId) =>
-      sql`select id, ${NO_DETAILS} from ${tasks} where ${isTaskVisible(viewerId)}`,
+    buildQuery: (viewerId) => sql`
+      select ${tasks.id}, json_build_object('matchedTags', ${selectMatchedTagLabels()})
+      from ${tasks} join ${users} on ${users.id} = ${viewerId}
+      where ${isTaskVisible(viewerId)}`,
     getTarget: ({ subject, refId }) =>
       createTargetIfVisible(subject !== undefined, `tasks/${refId}`, 'task'),
   },

@@ -6,7 +6,9 @@ import { computeKeyedHash } from '../../utils/hash.ts';
 import { updatePreferences } from './preferences.ts';
 import type { PreferenceChanges } from './schemas.ts';
 
-export type MailingList = 'activity' | 'weekly';
+const MAILING_LISTS = ['activity', 'matches', 'weekly'] as const;
+
+export type MailingList = (typeof MAILING_LISTS)[number];
 
 export interface Subscription {
   userId: string;
@@ -17,6 +19,7 @@ const CHANGES_BY_LIST: Record<MailingList, PreferenceChanges> = {
   activity: {
     categories: notificationCategory.enumValues.map((category) => ({ category, email: false })),
   },
+  matches: { categories: [{ category: 'matching_tasks', email: false }] },
   weekly: { weeklyEmail: false },
 };
 
@@ -27,8 +30,9 @@ export function createUnsubscribeToken(config: Config, { userId, list }: Subscri
 
 /** Returns undefined unless this server signed `token`. */
 export function verifyUnsubscribeToken(config: Config, token = ''): Subscription | undefined {
-  const [userId = '', list] = token.split('.');
-  if (list !== 'activity' && list !== 'weekly') {
+  const [userId = '', listName] = token.split('.');
+  const list = MAILING_LISTS.find((name) => name === listName);
+  if (!list) {
     return undefined;
   }
   const actual = Buffer.from(token);

@@ -62,7 +62,7 @@ export function sendProposal(
     );
     await updateProposalCounts(context, [taskId]);
     await resolveNotifications(context, {
-      types: ['invitation', 'task_reopened'],
+      types: ['invitation', 'task_match', 'task_reopened'],
       refIds: [taskId],
       userIds: [viewerId],
     });

@@ -13,9 +13,9 @@ export function hasAnyTag(tagIdsColumn: SQLWrapper, tagIds: number[]): SQL {
 
 export function selectOverlapScore(
   columns: Record<TagKind, SQLWrapper>,
-  tagIds: number[],
+  tagIds: number[] | SQL,
 ): SQL<number> {
-  const otherTagIds = sql`${sql.param(tagIds)}::int[]`;
+  const otherTagIds = Array.isArray(tagIds) ? sql`${sql.param(tagIds)}::int[]` : tagIds;
   return sql<number>`(${TAG_WEIGHTS.field} * icount(${columns.field} & ${otherTagIds})
     + ${TAG_WEIGHTS.method} * icount(${columns.method} & ${otherTagIds})
     + ${TAG_WEIGHTS.instrument} * icount(${columns.instrument} & ${otherTagIds}))`;

@@ -25,6 +25,7 @@ const OPEN_TASK_NOTIFICATION_TYPES: NotificationType[] = [
   'proposal_received',
   'question_asked',
   'task_edited',
+  'task_match',
   'task_overdue',
   'task_reopened',
 ];

@@ -9,7 +9,8 @@ import {
 const SETTINGS_LINK = { label: 'Choose in the app', url: 'etal://settings/notifications' };
 
 const LIST_DESCRIPTIONS: Record<MailingList, string> = {
-  activity: 'emails about unread proposals, messages and other activity',
+  activity: 'emails about unread proposals, messages, matching tasks and other activity',
+  matches: 'the daily email about tasks that match your expertise',
   weekly: 'the weekly email of new matching tasks',
 };
 

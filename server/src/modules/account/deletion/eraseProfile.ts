@@ -5,6 +5,7 @@ import {
   emailChanges,
   emailCodes,
   idempotencyKeys,
+  matchAlerts,
   notificationPreferences,
   notifications,
   publications,
@@ -59,7 +60,13 @@ export async function eraseCredentials(context: Context, { user }: LockedAccount
 
 /** The user's reports stay for the moderators, without the text that the user wrote. */
 export async function erasePrivateRows({ db }: Context, { user }: LockedAccount): Promise<void> {
-  for (const table of [savedTasks, notifications, notificationPreferences, idempotencyKeys]) {
+  for (const table of [
+    savedTasks,
+    matchAlerts,
+    notifications,
+    notificationPreferences,
+    idempotencyKeys,
+  ]) {
     await db.delete(table).where(eq(table.userId, user.id));
   }
   await db.update(reports).set({ details: null }).where(eq(reports.reporterId, user.id));

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import {
   emailChanges,
+  matchAlerts,
   notifications,
   publications,
   reports,
@@ -8,7 +9,7 @@ import {
 } from '../../../db/schema/index.ts';
 import { getPreferences } from '../../notifications/preferences.ts';
 import { getMe } from '../../profiles/getMe.ts';
-import type { SectionLoader } from './section.ts';
+import { selectTask, type SectionLoader } from './section.ts';
 
 export const ACCOUNT_SECTIONS: Record<string, SectionLoader> = {
   profile: getMe,
@@ -56,6 +57,13 @@ export const ACCOUNT_SECTIONS: Record<string, SectionLoader> = {
       .from(notifications)
       .where(eq(notifications.userId, userId))
       .orderBy(notifications.createdAt),
+
+  matchAlerts: ({ db }, userId) =>
+    db
+      .select({ task: selectTask(userId, matchAlerts.taskId), createdAt: matchAlerts.createdAt })
+      .from(matchAlerts)
+      .where(eq(matchAlerts.userId, userId))
+      .orderBy(matchAlerts.createdAt),
 
   // The snapshot is another user's content.
   reports: ({ db }, userId) =>
