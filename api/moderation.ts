@@ -6,7 +6,8 @@ import { usePagedList, type PagedList } from './usePagedList';
 import { useQuery, type Query } from './useQuery';
 import { useWrite, type Write } from './useWrite';
 
-export type ReportTarget = Pick<Schemas['Report'], 'targetType' | 'targetId'>;
+export type ReportTarget = Pick<Schemas['ReportInput'], 'targetType' | 'targetId'>;
+export type CaseTarget = Pick<Schemas['Report'], 'targetType' | 'targetId'>;
 export type ModerationAction = Schemas['ModerationAction'];
 export type ModerationCase = Schemas['ModerationCase'];
 export type CaseSummary = Schemas['ModerationCaseSummary'];
@@ -16,7 +17,7 @@ export function useModerationCases(status: Schemas['ReportStatus']): PagedList<C
   return usePagedList('/moderation/reports', { query: { status } });
 }
 
-export function useModerationCase({ targetType, targetId }: ReportTarget): Query<ModerationCase> {
+export function useModerationCase({ targetType, targetId }: CaseTarget): Query<ModerationCase> {
   return useQuery('/moderation/cases/{targetType}/{targetId}', { path: { targetType, targetId } });
 }
 

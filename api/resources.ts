@@ -51,6 +51,7 @@ const RESOURCES_BY_PATH: Record<QueryPath, Resource[] | 'not cached'> = {
 
   '/collaborations': ['collaboration', 'user'],
   '/collaborations/{id}': ['collaboration', 'user'],
+  '/collaborations/{id}/amendments': ['collaboration'],
   '/users/{id}/collaborations': ['collaboration', 'user'],
   '/users/{id}/reviews': ['collaboration', 'user'],
 

@@ -6,12 +6,9 @@ import type { ComponentType } from 'react';
 import type { TaskFormValues } from '@/components/tasks/form/taskFormValues';
 import type { IconName } from '@/ui/Icon';
 
-import type { AccountState } from './accountState';
+import type { CaseTarget, ReportTarget } from '@/api/moderation';
 
-type ReportTarget = {
-  targetType: 'task' | 'user' | 'message' | 'proposal' | 'review' | 'question';
-  targetId: string;
-};
+import type { AccountState } from './accountState';
 
 export type TabParamList = {
   ForYou: undefined;
@@ -65,7 +62,7 @@ export type RootStackParamList = {
 
   Report: ReportTarget;
   Staff: undefined;
-  StaffCase: ReportTarget;
+  StaffCase: CaseTarget;
   AuditLog: undefined;
   BlockedUsers: undefined;
 

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api';
-import { enumValues, limits } from '@/api/generated/limits';
+import { limits } from '@/api/generated/limits';
 import { useCreateReport, type ReportTarget } from '@/api/moderation';
 import { DraftFormScreen } from '@/components/forms/DraftFormScreen';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -20,9 +20,23 @@ interface ReportFormProps {
   onSent(report: Schemas['Report']): void;
 }
 
+type Reason = Schemas['ReportInput']['reason'];
+
 interface ReportValues {
-  reason: Schemas['ReportReason'] | null;
+  reason: Reason | null;
   details: string;
+}
+
+function listReasons({ targetType }: ReportTarget): Reason[] {
+  const isAboutReview = targetType === 'review' || targetType === 'review_reply';
+  return limits.ReportInput.reason.values.filter(
+    (reason) => isAboutReview || reason !== 'false_or_retaliatory',
+  );
+}
+
+/** A reply has the id of its review, so its draft needs a prefix of its own. */
+function getDraftId({ targetType, targetId }: ReportTarget): string {
+  return `${targetType === 'review_reply' ? 'replyReport' : 'report'}:${targetId}`;
 }
 
 function buildReport(
@@ -36,7 +50,7 @@ function buildReport(
 export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
   const { t } = useTranslation('moderation');
   const navigation = useNavigation();
-  const form = useDraftForm<ReportValues>(`report:${target.targetId}`, {
+  const form = useDraftForm<ReportValues>(getDraftId(target), {
     reason: null,
     details: '',
   });
@@ -63,7 +77,7 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
       <RadioGroup
         variant="rows"
         accessibilityLabel={t('report.reasonLabel')}
-        options={enumValues.ReportReason.map((reason) => ({
+        options={listReasons(target).map((reason) => ({
           value: reason,
           label: t(`reasons.${reason}`),
           icon: REASON_ICONS[reason],

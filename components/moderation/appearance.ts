@@ -10,6 +10,9 @@ export const TARGET_ICONS: Record<Schemas['ReportTargetType'], IconName> = {
   proposal: 'description',
   review: 'rate_review',
   question: 'help',
+  amendment: 'edit_note',
+  review_reply: 'reply',
+  collaboration: 'handshake',
 };
 
 export const REASON_ICONS: Record<Schemas['ReportReason'], IconName> = {
@@ -18,7 +21,9 @@ export const REASON_ICONS: Record<Schemas['ReportReason'], IconName> = {
   impersonation: 'badge',
   authorship_for_sale: 'payments',
   personal_data: 'lock',
+  false_or_retaliatory: 'fact_check',
   other: 'more_horiz',
+  unconfirmed_delivery: 'hourglass_top',
 };
 
 export const ACTION_APPEARANCE: Record<ModerationAction, { icon: IconName; hue: Hue }> = {
@@ -27,4 +32,5 @@ export const ACTION_APPEARANCE: Record<ModerationAction, { icon: IconName; hue: 
   restore: { icon: 'visibility', hue: 'mint' },
   suspend: { icon: 'person_off', hue: 'red' },
   reinstate: { icon: 'person_check', hue: 'mint' },
+  close_as_delivered: { icon: 'task_alt', hue: 'mint' },
 };

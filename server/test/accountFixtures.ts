@@ -32,6 +32,9 @@ export const MARKERS = {
   fileContent: 'zqxcontent',
   cancellation: 'zqxcancellation',
   report: 'zqxreport',
+  amendment: 'zqxamendment',
+  statement: 'zqxstatement',
+  reviewReply: 'zqxreply',
   /** In the tasks and proposals that became collaborations. */
   agreement: 'zqxagreement',
   /** In the message that `partner` reported. */
@@ -222,13 +225,25 @@ async function createCollaborations(
     rating: 5,
     comment: 'Careful measurements and clear notes.',
   });
-  await partnerApi.post(`${completed.path}/reviews`, {
+  const review = await partnerApi.post(`${completed.path}/reviews`, {
     rating: 3,
     comment: `Working with ${MARKERS.name} went well.`,
   });
+  await userApi.post(`/reviews/${review.body.id}/reply`, { body: MARKERS.reviewReply });
   const cancelled = await startCollaboration(server, user, partner, 'collaborator');
   await userApi.post(`${cancelled.path}/cancel`, { reason: MARKERS.cancellation });
-  await startCollaboration(server, user, partner, 'owner');
+  const active = await startCollaboration(server, user, partner, 'owner');
+  const accepted = await userApi.post(`${active.path}/amendments`, {
+    terms: `New terms of ${MARKERS.agreement}`,
+    note: MARKERS.amendment,
+  });
+  await partnerApi.post(`/amendments/${accepted.body.id}/accept`);
+  await userApi.post(`${active.path}/amendments`, { deliverables: MARKERS.amendment });
+  const escalated = await startCollaboration(server, user, partner, 'owner');
+  await partnerApi.post(`${escalated.path}/confirm`);
+  await userApi.post(`${escalated.path}/cancel`, {});
+  await partnerApi.post(`${escalated.path}/escalate`, { details: PARTNER_MARKER });
+  await userApi.post(`${escalated.path}/statement`, { details: MARKERS.statement });
   return (await startCollaboration(server, user, partner, 'collaborator')).taskId;
 }
 

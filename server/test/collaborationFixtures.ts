@@ -9,6 +9,7 @@ import {
   type TaskRow,
   type UserRow,
 } from '../src/db/schema/index.ts';
+import { cancelCollaboration } from '../src/modules/collaborations/cancelCollaboration.ts';
 import { confirmCompletion } from '../src/modules/collaborations/confirmCompletion.ts';
 import type { NotificationType } from '../src/modules/notifications/notificationTypes.ts';
 import { updateUser } from '../src/modules/users/updateUser.ts';
@@ -24,6 +25,22 @@ export interface CollaborationFixture {
 }
 
 export const REVIEW_INPUT = { rating: 4, comment: 'Careful measurements and clear notes.' };
+
+export const AMENDMENT_INPUT = {
+  terms: 'Second author.',
+  note: 'The reviewer asked for eight more films.',
+};
+
+export const STATEMENT_INPUT = { details: 'I sent all twelve patterns on 4 March.' };
+
+/** The owner cancels after the collaborator has confirmed, which allows an escalation at once. */
+export async function cancelAfterDelivery(
+  context: Context,
+  { id, ownerId, collaboratorId }: Pick<CollaborationRow, 'id' | 'ownerId' | 'collaboratorId'>,
+): Promise<void> {
+  await confirmCompletion(context, collaboratorId, id);
+  await cancelCollaboration(context, ownerId, id);
+}
 
 export async function createActiveCollaboration(context: Context): Promise<CollaborationFixture> {
   const owner = await createUser(context, { displayName: 'Lena Brandt' });

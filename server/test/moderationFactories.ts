@@ -3,14 +3,21 @@ import { getFirstRow } from '../src/db/database.ts';
 import { questions, reviews, type ReviewRow } from '../src/db/schema/index.ts';
 import { uploadAttachment } from '../src/modules/conversations/attachments/uploadAttachment.ts';
 import { createReport } from '../src/modules/moderation/createReport.ts';
-import type { TargetType } from '../src/modules/moderation/schemas.ts';
+import { proposeAmendment } from '../src/modules/collaborations/amendments/proposeAmendment.ts';
+import { replyToReview } from '../src/modules/collaborations/reviews/replyToReview.ts';
+import type { ContentType } from '../src/modules/moderation/schemas.ts';
 import { recomputeUserRating } from '../src/modules/collaborations/reviews/recomputeUserRating.ts';
-import { createCompletedCollaboration, REVIEW_INPUT } from './collaborationFixtures.ts';
+import {
+  AMENDMENT_INPUT,
+  createActiveCollaboration,
+  createCompletedCollaboration,
+  REVIEW_INPUT,
+} from './collaborationFixtures.ts';
 import { createConversationPair, createMessage } from './conversationFactories.ts';
 import { createProposal, createTask, createUser, type TestUser } from './factories.ts';
 
 export interface ReportableTarget {
-  targetType: TargetType;
+  targetType: ContentType;
   targetId: string;
   author: TestUser;
   /** A user other than the author who can see the target. */
@@ -69,10 +76,20 @@ export async function createReviewTarget(
 
 export async function createTarget(
   context: Context,
-  targetType: TargetType,
+  targetType: ContentType,
 ): Promise<ReportableTarget> {
   if (targetType === 'review') {
     return createReviewTarget(context);
+  }
+  if (targetType === 'review_reply') {
+    const { targetId, author, reader } = await createReviewTarget(context);
+    await replyToReview(context, reader.id, targetId, 'The samples arrived two weeks late.');
+    return { targetType, targetId, author: reader, reader: author };
+  }
+  if (targetType === 'amendment') {
+    const { owner, collaborator, collaboration } = await createActiveCollaboration(context);
+    const targetId = await proposeAmendment(context, owner.id, collaboration.id, AMENDMENT_INPUT);
+    return { targetType, targetId, author: owner, reader: collaborator };
   }
   const { ada: reader, ben: author, conversationId } = await createConversationPair(context);
   const target = { targetType, author, reader, conversationId };
@@ -130,7 +147,7 @@ export interface CaseFixture extends ReportableTarget {
 /** Creates a moderator and a target that its `reader` has reported. */
 export async function createOpenCase(
   context: Context,
-  targetType: TargetType,
+  targetType: ContentType,
 ): Promise<CaseFixture> {
   const moderator = await createModerator(context);
   const target = await createTarget(context, targetType);

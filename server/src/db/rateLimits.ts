@@ -27,6 +27,7 @@ const RATE_LIMITS = {
     message: 'You’ve imported many publications in the last hour',
   },
   questions: { points: 20, windowMs: DAY_MS, message: 'You can ask up to 20 questions a day' },
+  amendments: { points: 30, windowMs: DAY_MS, message: 'You can propose up to 30 changes a day' },
   reports: { points: 50, windowMs: DAY_MS, message: 'You can send up to 50 reports a day' },
 };
 

@@ -1,11 +1,13 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import {
+  amendments,
   blocks,
   detailGrants,
   invitations,
   messages,
   proposals,
   questions,
+  reviewReplies,
   reviews,
   tasks,
   users,
@@ -103,6 +105,19 @@ export function isReviewVisible(viewerId: UserIdExpression): SQL<boolean> {
   return wrapCondition(
     sql`${reviews.authorId} is not distinct from ${viewerId} or ${isReviewPublic()}`,
   );
+}
+
+/** The query must select a review that the viewer may read. */
+export function isReviewReplyVisible(viewerId: UserIdExpression): SQL<boolean> {
+  return wrapCondition(
+    sql`${reviewReplies.hiddenAt} is null or ${reviewReplies.authorId} = ${viewerId}`,
+  );
+}
+
+/** For a member of its collaboration. Hiding an accepted amendment hides only its note. */
+export function isAmendmentVisible(viewerId: UserIdExpression): SQL<boolean> {
+  return wrapCondition(sql`
+    ${amendments.hiddenAt} is null or ${amendments.proposerId} = ${viewerId} or ${amendments.status} = 'accepted'`);
 }
 
 /** A member of the conversation may read the text and attachment; otherwise they see a placeholder. */

@@ -1,6 +1,15 @@
 import type { Context } from '../context.ts';
+import { DAY_MS, HOUR_MS } from '../utils/time.ts';
 
-export const DAILY_CRON = '0 3 * * *';
+const DAILY_UTC_HOUR = 3;
+
+export const DAILY_CRON = `0 ${DAILY_UTC_HOUR} * * *`;
+
+/** Returns the first time that `DAILY_CRON` matches, at or after `instant`. */
+export function getNextDailyRun(instant: Date): Date {
+  const offsetMs = DAILY_UTC_HOUR * HOUR_MS;
+  return new Date(Math.ceil((instant.getTime() - offsetMs) / DAY_MS) * DAY_MS + offsetMs);
+}
 
 /**
  * A job has no payload: it finds its due rows in the database. It must be idempotent and safe to

@@ -106,11 +106,21 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
     table: 'collaborations',
     userIds: MEMBERS,
     exportedOnly: `id owner_id collaborator_id conversation_id status title deliverables approach
-      terms contribution_roles due_date created_at completed_at cancelled_at`,
+      terms contribution_roles due_date created_at completed_at cancelled_at delivered_at`,
     retained: `task_id proposal_id owner_confirmed_at collaborator_confirmed_at cancelled_by_id
-      confirmation_reminder_count review_reminder_count`,
+      escalation_id confirmation_reminded_at confirmation_reminder_count review_reminder_count`,
   },
   { table: 'collaborations', userIds: 'cancelled_by_id', exportedAndErased: 'cancellation_reason' },
+  // Of a deleted member's amendments, only the values that were agreed stay.
+  {
+    table: 'amendments',
+    userIds: `select unnest(array[${MEMBERS}]) from collaborations where id = collaboration_id`,
+    exportedOnly: `id collaboration_id status terms deliverables due_date contribution_roles
+      previous_terms previous_deliverables previous_due_date previous_contribution_roles created_at
+      resolved_at`,
+    retained: 'sequence proposer_id hidden_at',
+  },
+  { table: 'amendments', userIds: 'proposer_id', exportedAndErased: 'note hidden_reason' },
   {
     table: 'milestones',
     userIds: `select unnest(array[${MEMBERS}]) from collaborations where id = collaboration_id`,
@@ -129,6 +139,12 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
     userIds: 'subject_id',
     exportedAndErased: 'collaboration_id subject_id rating comment submitted_at released_at',
     erasedOnly: 'id hidden_at',
+  },
+  {
+    table: 'review_replies',
+    userIds: 'author_id',
+    exportedAndErased: 'id author_id body created_at hidden_reason',
+    erasedOnly: 'hidden_at',
   },
 
   {
@@ -194,6 +210,12 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
     exportedAndErased: 'details',
     exportedOnly: 'reporter_id target_type target_id reason status created_at',
     retained: 'id sequence target_user_id affected_user_id snapshot resolved_at',
+  },
+  {
+    table: 'reports',
+    userIds: 'target_user_id',
+    exportedAndErased: 'statement',
+    exportedOnly: 'statement_at',
   },
   { table: 'report_attachments', retained: 'report_id content' },
   {

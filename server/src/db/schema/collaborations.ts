@@ -19,7 +19,8 @@ import {
   createModerationColumns,
 } from './columns.ts';
 import { conversations } from './conversations.ts';
-import { createContributionRolesColumn, proposals } from './proposals.ts';
+import { reports } from './moderation.ts';
+import { contributionRole, createContributionRolesColumn, proposals } from './proposals.ts';
 import { createTaskIdColumn } from './tasks.ts';
 import { createUserIdColumn, users } from './users.ts';
 
@@ -45,7 +46,7 @@ export const collaborations = pgTable(
       .unique('collaborations_conversation_id_key')
       .references(() => conversations.id),
     status: collaborationStatus().notNull().default('active'),
-    // The agreement, frozen when the proposal was accepted.
+    // The agreement. It is copied from the proposal, and only an accepted amendment changes it.
     title: text().notNull(),
     deliverables: text().notNull(),
     approach: text().notNull(),
@@ -57,8 +58,14 @@ export const collaborations = pgTable(
     collaboratorConfirmedAt: createInstantColumn(),
     completedAt: createInstantColumn(),
     cancelledAt: createInstantColumn(),
+    /** Null if staff closed the collaboration as delivered. */
     cancelledById: uuid().references(() => users.id),
     cancellationReason: text(),
+    /** The report in which the collaborator asked staff about their current confirmation. */
+    escalationId: uuid().references(() => reports.id),
+    /** When staff found that the collaborator delivered, although the owner did not confirm. */
+    deliveredAt: createInstantColumn(),
+    confirmationRemindedAt: createInstantColumn(),
     /** How many of the scheduled reminders have fallen due and been handled. */
     confirmationReminderCount: createCounterColumn(),
     reviewReminderCount: createCounterColumn(),
@@ -90,6 +97,49 @@ export const milestones = pgTable(
   (table) => [index('milestones_collaboration_id_index').on(table.collaborationId)],
 );
 
+export const amendmentStatus = pgEnum('amendment_status', [
+  'pending',
+  'accepted',
+  'declined',
+  'withdrawn',
+  'lapsed',
+]);
+
+/** Its values never change, so accepting an id accepts exactly what was read. */
+export const amendments = pgTable(
+  'amendments',
+  {
+    id: createIdColumn(),
+    sequence: integer().generatedAlwaysAsIdentity(),
+    collaborationId: uuid()
+      .notNull()
+      .references(() => collaborations.id),
+    proposerId: createUserIdColumn(),
+    status: amendmentStatus().notNull().default('pending'),
+    // The proposed values. Null leaves a value as it is.
+    terms: text(),
+    deliverables: text(),
+    dueDate: date(),
+    contributionRoles: contributionRole().array(),
+    // The whole agreement at the time of the proposal.
+    previousTerms: text().notNull(),
+    previousDeliverables: text().notNull(),
+    previousDueDate: date().notNull(),
+    previousContributionRoles: createContributionRolesColumn(),
+    note: text(),
+    createdAt: createInstantColumn().notNull(),
+    resolvedAt: createInstantColumn(),
+    ...createModerationColumns(),
+  },
+  (table) => [
+    uniqueIndex('amendments_one_pending_key')
+      .on(table.collaborationId)
+      .where(sql`status = 'pending'`),
+    index('amendments_collaboration_id_index').on(table.collaborationId, table.sequence),
+    index('amendments_proposer_id_index').on(table.proposerId),
+  ],
+);
+
 export const reviews = pgTable(
   'reviews',
   {
@@ -117,6 +167,23 @@ export const reviews = pgTable(
   ],
 );
 
+export const reviewReplies = pgTable(
+  'review_replies',
+  {
+    /** The id of the review, which has at most one reply. */
+    id: uuid()
+      .primaryKey()
+      .references(() => reviews.id, { onDelete: 'cascade' }),
+    /** The subject of the review. */
+    authorId: createUserIdColumn(),
+    body: text().notNull(),
+    createdAt: createInstantColumn().notNull(),
+    ...createModerationColumns(),
+  },
+  (table) => [index('review_replies_author_id_index').on(table.authorId)],
+);
+
+export type AmendmentRow = typeof amendments.$inferSelect;
 export type CollaborationRow = typeof collaborations.$inferSelect;
 export type MilestoneRow = typeof milestones.$inferSelect;
 export type ReviewRow = typeof reviews.$inferSelect;

@@ -19,6 +19,9 @@ export const reportTargetType = pgEnum('report_target_type', [
   'proposal',
   'review',
   'question',
+  'amendment',
+  'review_reply',
+  'collaboration',
 ]);
 
 export const reportReason = pgEnum('report_reason', [
@@ -27,7 +30,9 @@ export const reportReason = pgEnum('report_reason', [
   'impersonation',
   'authorship_for_sale',
   'personal_data',
+  'false_or_retaliatory',
   'other',
+  'unconfirmed_delivery',
 ]);
 
 export const reportStatus = pgEnum('report_status', ['open', 'resolved']);
@@ -41,13 +46,16 @@ export const reports = pgTable(
     reporterId: createUserIdColumn(),
     targetType: reportTargetType().notNull(),
     targetId: uuid().notNull(),
-    /** The author of the target; null for a review whose author deleted their account. */
+    /** The target's author, or a collaboration's owner. Null for a review that has lost its author. */
     targetUserId: uuid().references(() => users.id),
-    /** The subject of a review, or the owner of a question's task. */
+    /** The target's other party, such as the subject of a review or the owner of a question's task. */
     affectedUserId: uuid().references(() => users.id),
     reason: reportReason().notNull(),
     details: text(),
-    /** Erased, with `details`, some time after `resolvedAt`. */
+    /** The owner's answer to the report of a collaboration. */
+    statement: text(),
+    statementAt: createInstantColumn(),
+    /** Erased, with `details` and `statement`, some time after `resolvedAt`. */
     snapshot: jsonb(),
     status: reportStatus().notNull().default('open'),
     createdAt: createInstantColumn().notNull(),
@@ -82,6 +90,7 @@ export const moderationActionType = pgEnum('moderation_action_type', [
   'restore',
   'suspend',
   'reinstate',
+  'close_as_delivered',
 ]);
 
 /** The audit log. */

@@ -1,12 +1,14 @@
-import type { CollaborationRow, ReviewRow } from '../../db/schema/index.ts';
+import type { AmendmentRow, CollaborationRow, ReviewRow } from '../../db/schema/index.ts';
 import { isAllowed, type Policy, type Refusal } from '../../policy.ts';
 import { addMilliseconds, DAY_MS } from '../../utils/time.ts';
-import { getPartnerId, hasConfirmed } from './members.ts';
+import { getEscalationOpensAt, type EscalationRow } from './escalation.ts';
+import { getMemberRole, getPartnerId, hasConfirmed } from './members.ts';
 
-// The states of a collaboration and its reviews. Both members have the same rights.
+// The states of a collaboration and its reviews. Only an escalation tells the members apart.
 //
 //   active ── both members confirm ──> completed
 //   active ── either member cancels ─> cancelled
+//   active or cancelled ── staff uphold the collaborator's escalation ─> cancelled, with deliveredAt
 //
 //   review: submitted ── the second review arrives, or the review window ends ──> released
 
@@ -19,7 +21,12 @@ export const COLLABORATION_ACTIONS = [
   'cancel',
   'review',
   'edit_review',
+  'amend',
+  'escalate',
+  'give_statement',
 ] as const;
+
+export const NEXT_ACTIONS = ['confirm', 'give_statement', 'answer_amendment', 'review'] as const;
 
 type CollaborationAction = (typeof COLLABORATION_ACTIONS)[number];
 
@@ -28,6 +35,10 @@ export interface CollaborationState {
   collaboration: CollaborationRow;
   viewerId: string;
   partner: { deletedAt: Date | null };
+  /** Neither member has blocked the other. */
+  isUnblocked: boolean;
+  pendingAmendment: AmendmentRow | null;
+  escalation: EscalationRow | null;
   viewerReview: ReviewRow | null;
   /** Present even while unreleased, so it must not be copied into a response. */
   partnerReview: ReviewRow | null;
@@ -82,6 +93,27 @@ const requireOpenReviewWindow: Precondition = (state) => {
     : null;
 };
 
+const requireNoPendingAmendment: Precondition = ({ pendingAmendment }) =>
+  pendingAmendment ? 'Another change is waiting for an answer' : null;
+
+const requireNoEscalation: Precondition = ({ escalation }) =>
+  escalation ? 'You have already asked Etal staff about this' : null;
+
+const requireUnansweredConfirmation: Precondition = ({ collaboration, now }) => {
+  const opensAt = getEscalationOpensAt(collaboration);
+  if (!opensAt) {
+    return 'Staff step in only when the task’s owner leaves your confirmation unanswered';
+  }
+  return now < opensAt ? 'You can ask staff 14 days after you confirmed' : null;
+};
+
+const requireUnansweredEscalation: Precondition = ({ escalation }) => {
+  if (escalation?.status !== 'open') {
+    return 'Etal staff are not looking at this collaboration';
+  }
+  return escalation.statementAt ? 'You have already given your side' : null;
+};
+
 const PRECONDITIONS_BY_ACTION: Record<CollaborationAction, Precondition[]> = {
   edit_milestones: [requireActive],
   confirm: [requireActive, requireNoConfirmation],
@@ -89,9 +121,29 @@ const PRECONDITIONS_BY_ACTION: Record<CollaborationAction, Precondition[]> = {
   cancel: [requireActive],
   review: [requireNoReview, requireOpenReviewWindow, requireExistingPartner],
   edit_review: [requireUnreleasedReview, requireOpenReviewWindow, requireExistingPartner],
+  amend: [requireActive, requireNoPendingAmendment],
+  escalate: [requireNoEscalation, requireUnansweredConfirmation],
+  give_statement: [requireUnansweredEscalation],
 };
 
-function findCollaborationRefusal(
+function findPermissionRefusal(
+  { collaboration, viewerId, isUnblocked }: CollaborationState,
+  action: CollaborationAction,
+): Refusal | undefined {
+  const role = getMemberRole(collaboration, viewerId);
+  if (action === 'escalate' && role === 'owner') {
+    return { code: 'forbidden', userMessage: 'Only the collaborator can ask staff to step in' };
+  }
+  if (action === 'give_statement' && role === 'collaborator') {
+    return { code: 'forbidden', userMessage: 'Only the task’s owner gives a statement' };
+  }
+  if (action === 'amend' && !isUnblocked) {
+    return { code: 'forbidden', userMessage: 'You can’t propose a change to this researcher' };
+  }
+  return undefined;
+}
+
+function findStateRefusal(
   state: CollaborationState,
   action: CollaborationAction,
 ): Refusal | undefined {
@@ -103,17 +155,24 @@ function findCollaborationRefusal(
 
 export const collaborationPolicy: Policy<CollaborationState, CollaborationAction> = {
   actions: COLLABORATION_ACTIONS,
-  findRefusal: findCollaborationRefusal,
+  findRefusal: (state, action) =>
+    findPermissionRefusal(state, action) ?? findStateRefusal(state, action),
   describeState: ({ collaboration: { id, status } }) =>
     `collaboration ${id} with status "${status}"`,
 };
 
 /** Returns the action that the collaboration is waiting for the viewer to take. */
-export function getNextAction(state: CollaborationState): 'confirm' | 'review' | null {
-  const { collaboration, viewerId } = state;
+export function getNextAction(state: CollaborationState): (typeof NEXT_ACTIONS)[number] | null {
+  const { collaboration, viewerId, pendingAmendment } = state;
   const hasPartnerConfirmed = hasConfirmed(collaboration, getPartnerId(collaboration, viewerId));
   if (hasPartnerConfirmed && isAllowed(collaborationPolicy, state, 'confirm')) {
     return 'confirm';
+  }
+  if (isAllowed(collaborationPolicy, state, 'give_statement')) {
+    return 'give_statement';
+  }
+  if (pendingAmendment && pendingAmendment.proposerId !== viewerId) {
+    return 'answer_amendment';
   }
   return isAllowed(collaborationPolicy, state, 'review') ? 'review' : null;
 }

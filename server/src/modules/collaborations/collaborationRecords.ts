@@ -2,14 +2,16 @@ import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.ts';
 import {
+  amendments,
   collaborations,
   milestones,
+  reports,
   reviews,
   tasks,
   users,
   type TaskRow,
 } from '../../db/schema/index.ts';
-import { isReviewPublic, isTaskVisible, isUserListed } from '../../db/visibility.ts';
+import { isReviewPublic, isTaskVisible, isUnblocked, isUserListed } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { listAllowedActions } from '../../policy.ts';
 import { buildParticipant, userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
@@ -19,6 +21,7 @@ import {
   getReviewDeadline,
   type CollaborationState,
 } from './collaborationPolicy.ts';
+import { escalationColumns } from './escalation.ts';
 import { getMemberRole, isCollaborationMember } from './members.ts';
 import type { Collaboration, CollaborationSummary } from './schemas.ts';
 
@@ -47,6 +50,9 @@ export async function findCollaborationRecords(
     .select({
       collaboration: collaborations,
       partner: { ...userSummaryColumns, suspendedAt: users.suspendedAt },
+      isUnblocked: isUnblocked(viewerId, users.id),
+      pendingAmendment: amendments,
+      escalation: escalationColumns,
       viewerReview: viewerReviews,
       partnerReview: reviews,
       taskType: tasks.type,
@@ -59,6 +65,11 @@ export async function findCollaborationRecords(
     .from(collaborations)
     .innerJoin(tasks, eq(tasks.id, collaborations.taskId))
     .innerJoin(users, eq(users.id, partnerId))
+    .leftJoin(
+      amendments,
+      and(eq(amendments.collaborationId, collaborations.id), eq(amendments.status, 'pending')),
+    )
+    .leftJoin(reports, eq(reports.id, collaborations.escalationId))
     // Reviews are matched by subject, because a deleted author's review has no authorId.
     .leftJoin(
       reviews,
@@ -108,6 +119,7 @@ export function buildCommonProperties(
     collaboratorConfirmedAt: collaboration.collaboratorConfirmedAt?.toISOString() ?? null,
     completedAt: collaboration.completedAt?.toISOString() ?? null,
     cancelledAt: collaboration.cancelledAt?.toISOString() ?? null,
+    deliveredAt: collaboration.deliveredAt?.toISOString() ?? null,
     conversationId: collaboration.conversationId,
     reviewDeadline: getReviewDeadline(collaboration)?.toISOString() ?? null,
     nextAction: getNextAction(record),

@@ -6,6 +6,8 @@ import { assertAllowed } from '../../policy.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 import { changeTaskStatus } from '../tasks/changeTaskStatus.ts';
+import { endPendingAmendment } from './amendments/endAmendment.ts';
+import { closeEscalation } from './closeEscalation.ts';
 import { collaborationPolicy } from './collaborationPolicy.ts';
 import { lockCollaborationAsMember, updateLockedCollaboration } from './lockCollaboration.ts';
 import {
@@ -18,7 +20,8 @@ import {
   publishMemberChanges,
 } from './members.ts';
 
-async function setConfirmation(
+/** The owner's confirmation and the collaborator's withdrawal both settle an escalation. */
+export async function setConfirmation(
   context: Context,
   collaboration: CollaborationRow,
   memberId: string,
@@ -27,7 +30,9 @@ async function setConfirmation(
   await updateLockedCollaboration(context, collaboration.id, {
     [CONFIRMATION_COLUMN_BY_ROLE[getMemberRole(collaboration, memberId)]]: confirmedAt,
     confirmationReminderCount: 0,
+    confirmationRemindedAt: null,
   });
+  await closeEscalation(context, collaboration);
   await resolveNotifications(context, {
     types: ['confirmation_needed'],
     refIds: [collaboration.id],
@@ -43,6 +48,7 @@ async function completeLockedCollaboration(
 ): Promise<void> {
   const memberIds = getMemberIds(collaboration);
   await updateLockedCollaboration(context, collaboration.id, { status: 'completed', completedAt });
+  await endPendingAmendment(context, collaboration.id, 'lapsed');
   await changeTaskStatus(context, [collaboration.taskId], 'complete');
   await context.db
     .update(users)

@@ -1,9 +1,13 @@
 import type { Context } from '../../context.ts';
+import { getNextDailyRun } from '../../jobs/job.ts';
+import { buildAmendment, findAmendedAt } from './amendments/getAmendments.ts';
+import { getReviewDeadline } from './collaborationPolicy.ts';
 import {
   buildCommonProperties,
   getCollaborationRecord,
   type CollaborationRecord,
 } from './collaborationRecords.ts';
+import { getEscalationOpensAt, getStatementDeadline } from './escalation.ts';
 import { listMilestones } from './getMilestones.ts';
 import { listCollaborationReviews } from './reviews/getReviews.ts';
 import type { Collaboration } from './schemas.ts';
@@ -18,6 +22,24 @@ function getPartnerReviewStatus(record: CollaborationRecord): Collaboration['par
   return record.isPartnerReviewPublic ? 'released' : 'removed';
 }
 
+function buildEscalation({
+  collaboration,
+  escalation,
+  viewerId,
+}: CollaborationRecord): Collaboration['escalation'] {
+  if (!escalation) {
+    return null;
+  }
+  const outcome = collaboration.deliveredAt ? 'delivered' : 'dismissed';
+  return {
+    status: escalation.status === 'open' ? 'open' : outcome,
+    createdAt: escalation.createdAt.toISOString(),
+    statementDeadline: getStatementDeadline(escalation).toISOString(),
+    statementAt: escalation.statementAt?.toISOString() ?? null,
+    viewerStatement: viewerId === collaboration.ownerId ? escalation.statement : escalation.details,
+  };
+}
+
 /** Only the two members can read a collaboration. A block, suspension or deletion keeps it readable. */
 export async function getCollaboration(
   context: Context,
@@ -25,11 +47,13 @@ export async function getCollaboration(
   collaborationId: string,
 ): Promise<Collaboration> {
   const record = await getCollaborationRecord(context, viewerId, collaborationId);
-  const { collaboration } = record;
+  const { collaboration, pendingAmendment } = record;
   const common = buildCommonProperties(record);
   const isOwner = common.viewerRole === 'owner';
   const milestones = await listMilestones(context, collaborationId);
   const visibleReviews = await listCollaborationReviews(context, viewerId, collaborationId);
+  const amendedAt = await findAmendedAt(context, collaborationId);
+  const reviewDeadline = getReviewDeadline(collaboration);
   return {
     ...common,
     proposalId: collaboration.proposalId,
@@ -39,11 +63,20 @@ export async function getCollaboration(
     approach: collaboration.approach,
     terms: collaboration.terms,
     contributionRoles: collaboration.contributionRoles,
+    pendingAmendment: pendingAmendment && buildAmendment(pendingAmendment, viewerId),
+    amendedAt: amendedAt?.toISOString() ?? null,
     milestones,
-    cancellation: collaboration.cancelledAt && {
-      isByViewer: collaboration.cancelledById === viewerId,
-      reason: collaboration.cancellationReason,
-    },
+    cancellation:
+      collaboration.cancelledById === null
+        ? null
+        : {
+            isByViewer: collaboration.cancelledById === viewerId,
+            reason: collaboration.cancellationReason,
+          },
+    confirmationRemindedAt: collaboration.confirmationRemindedAt?.toISOString() ?? null,
+    escalationOpensAt: getEscalationOpensAt(collaboration)?.toISOString() ?? null,
+    escalation: buildEscalation(record),
+    reviewReleaseAt: reviewDeadline && getNextDailyRun(reviewDeadline).toISOString(),
     isTaskVisible: record.isTaskVisible,
     isPartnerVisible: record.isPartnerVisible,
     isPartnerSuspended: record.partner.suspendedAt !== null && record.partner.deletedAt === null,

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context.ts';
 import {
@@ -30,13 +30,22 @@ const statusChangedAt =
     collaborations.createdAt,
   );
 
+const creditedAt =
+  sql`coalesce(${collaborations.completedAt}, ${collaborations.deliveredAt})`.mapWith(
+    collaborations.createdAt,
+  );
+
 /** Returns the ids of the collaborations that have a next action for the viewer. */
 async function findActionableIds(context: Context, viewerId: string): Promise<string[]> {
   const reviewCutoff = addMilliseconds(context.clock.now(), -REVIEW_WINDOW_MS);
   const records = await findCollaborationRecords(
     context,
     viewerId,
-    or(eq(collaborations.status, 'active'), gt(collaborations.completedAt, reviewCutoff)),
+    or(
+      eq(collaborations.status, 'active'),
+      isNotNull(collaborations.escalationId),
+      gt(collaborations.completedAt, reviewCutoff),
+    ),
   );
   return records
     .filter((record) => getNextAction(record) !== null)
@@ -92,7 +101,7 @@ export async function listCollaborations(
   return { items, nextCursor };
 }
 
-/** Lists the completed collaborations on a profile, without the partner or the agreement. */
+/** Lists what a user completed, or delivered as the collaborator, without partner or agreement. */
 export async function listUserCollaborations(
   context: Context,
   viewerId: string,
@@ -103,7 +112,7 @@ export async function listUserCollaborations(
   const rows = await context.db
     .select({
       collaboration: collaborations,
-      completedAt: statusChangedAt,
+      completedAt: creditedAt,
       taskType: tasks.type,
       isTaskVisible: isTaskVisible(viewerId),
     })
@@ -112,12 +121,15 @@ export async function listUserCollaborations(
     .where(
       and(
         isCollaborationMember(userId),
-        eq(collaborations.status, 'completed'),
+        or(
+          eq(collaborations.status, 'completed'),
+          and(isNotNull(collaborations.deliveredAt), eq(collaborations.collaboratorId, userId)),
+        ),
         isNull(tasks.hiddenAt),
-        isAfterTimeCursor(cursor, collaborations.completedAt, collaborations.id),
+        isAfterTimeCursor(cursor, creditedAt, collaborations.id),
       ),
     )
-    .orderBy(desc(collaborations.completedAt), desc(collaborations.id))
+    .orderBy(desc(creditedAt), desc(collaborations.id))
     .limit(limit + 1);
   return buildPage(
     rows,
@@ -130,6 +142,7 @@ export async function listUserCollaborations(
       taskType: row.taskType,
       role: getMemberRole(collaboration, userId),
       completedAt: row.completedAt.toISOString(),
+      deliveredAt: collaboration.deliveredAt?.toISOString() ?? null,
     }),
   );
 }

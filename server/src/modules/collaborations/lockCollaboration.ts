@@ -6,7 +6,8 @@ import { collaborations, type CollaborationRow } from '../../db/schema/index.ts'
 import { getCollaborationRecord, type CollaborationRecord } from './collaborationRecords.ts';
 import { getMemberIds } from './members.ts';
 
-async function lockTaskAndCollaboration(
+/** The caller holds the lock of a member. Returns the current row. */
+export async function lockTaskAndCollaboration(
   context: Context,
   { id, taskId }: CollaborationRow,
 ): Promise<CollaborationRow> {

@@ -8,7 +8,7 @@ import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 import { getNextAction, REVIEW_WINDOW_MS } from './collaborationPolicy.ts';
 import { getCollaborationRecord } from './collaborationRecords.ts';
-import { lockCollaboration } from './lockCollaboration.ts';
+import { lockCollaboration, updateLockedCollaboration } from './lockCollaboration.ts';
 import { getMemberIds, getPartnerId, publishCollaborationChange } from './members.ts';
 
 const CONFIRMATION_REMINDER_DAYS = [5, 12];
@@ -37,6 +37,10 @@ async function remindMember(
   if (action === 'confirm') {
     const actorId = getPartnerId(collaboration, memberId);
     await notifyUsers(context, [memberId], { type: 'confirmation_needed', actorId, ...target });
+    await updateLockedCollaboration(context, collaboration.id, {
+      confirmationRemindedAt: context.clock.now(),
+    });
+    await publishCollaborationChange(context, collaboration);
   } else if (action === 'review') {
     // No actorId: a block does not remove the right to review.
     await notifyUsers(context, [memberId], { type: 'review_due', ...target });

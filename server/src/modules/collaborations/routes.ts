@@ -1,5 +1,6 @@
 import { createRouter, defineRoute, describeJson, describeJsonBody } from '../../http/router.ts';
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '../../http/schemas.ts';
+import { amendmentsRouter } from './amendments/routes.ts';
 import { cancelCollaboration } from './cancelCollaboration.ts';
 import { confirmCompletion, withdrawConfirmation } from './confirmCompletion.ts';
 import { getCollaboration } from './getCollaboration.ts';
@@ -17,6 +18,7 @@ export const collaborationsRouter = createRouter();
 
 const collaborationResponses = { 200: describeJson(collaborationSchema, 'The collaboration') };
 
+collaborationsRouter.route('/', amendmentsRouter);
 collaborationsRouter.route('/', milestonesRouter);
 collaborationsRouter.route('/', reviewsRouter);
 
@@ -110,7 +112,7 @@ collaborationsRouter.openapi(
 collaborationsRouter.openapi(
   defineRoute({
     operationId: 'listUserCollaborations',
-    summary: "List a researcher's completed collaborations",
+    summary: "List a researcher's completed and delivered collaborations",
     method: 'get',
     path: '/users/{id}/collaborations',
     access: 'member',

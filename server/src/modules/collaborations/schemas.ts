@@ -2,7 +2,8 @@ import { z } from '@hono/zod-openapi';
 import { collaborationStatus, taskType } from '../../db/schema/index.ts';
 import { createTextSchema, dateSchema, idSchema, instantSchema } from '../../http/schemas.ts';
 import { participantSchema } from '../users/userSummary.ts';
-import { COLLABORATION_ACTIONS } from './collaborationPolicy.ts';
+import { amendmentSchema } from './amendments/schemas.ts';
+import { COLLABORATION_ACTIONS, NEXT_ACTIONS } from './collaborationPolicy.ts';
 import { contributionRolesSchema } from './contributionRoles.ts';
 import { reviewSchema } from './reviews/schemas.ts';
 
@@ -60,9 +61,12 @@ const collaborationSummaryShape = {
   collaboratorConfirmedAt: instantSchema.nullable(),
   completedAt: instantSchema.nullable(),
   cancelledAt: instantSchema.nullable(),
+  deliveredAt: instantSchema.nullable().openapi({
+    description: 'When staff closed it as delivered, although the owner did not confirm.',
+  }),
   conversationId: idSchema,
   reviewDeadline: instantSchema.nullable(),
-  nextAction: z.enum(['confirm', 'review']).nullable(),
+  nextAction: z.enum(NEXT_ACTIONS).nullable(),
   allowedActions: z.array(z.enum(COLLABORATION_ACTIONS)),
 };
 
@@ -75,6 +79,18 @@ export const collaborationSummarySchema = z
   })
   .openapi('CollaborationSummary');
 
+const escalationSchema = z
+  .object({
+    status: z.enum(['open', 'dismissed', 'delivered']),
+    createdAt: instantSchema,
+    statementDeadline: instantSchema,
+    statementAt: instantSchema.nullable(),
+    viewerStatement: z.string().nullable().openapi({
+      description: 'What the viewer told staff. Neither member reads the other’s text.',
+    }),
+  })
+  .openapi('Escalation');
+
 export const collaborationSchema = z
   .object({
     ...collaborationSummaryShape,
@@ -85,8 +101,20 @@ export const collaborationSchema = z
     approach: z.string(),
     terms: z.string(),
     contributionRoles: contributionRolesSchema,
+    pendingAmendment: z.union([amendmentSchema, z.null()]),
+    amendedAt: instantSchema
+      .nullable()
+      .openapi({ description: 'When an amendment was last accepted.' }),
     milestones: z.array(milestoneSchema).max(MAX_MILESTONE_COUNT),
     cancellation: z.object({ isByViewer: z.boolean(), reason: z.string().nullable() }).nullable(),
+    confirmationRemindedAt: instantSchema.nullable().openapi({
+      description: 'When the member who has not confirmed was last reminded.',
+    }),
+    escalationOpensAt: instantSchema.nullable(),
+    escalation: z.union([escalationSchema, z.null()]),
+    reviewReleaseAt: instantSchema.nullable().openapi({
+      description: 'When the daily job releases a review that is still alone at `reviewDeadline`.',
+    }),
     isTaskVisible: z.boolean(),
     isPartnerVisible: z.boolean(),
     isPartnerSuspended: z.boolean(),
@@ -96,7 +124,7 @@ export const collaborationSchema = z
   })
   .openapi('Collaboration');
 
-/** What a profile shows of a completed collaboration. */
+/** What a profile shows of a completed or delivered collaboration. */
 export const publicCollaborationSchema = z
   .object({
     id: idSchema,
@@ -104,7 +132,10 @@ export const publicCollaborationSchema = z
     title: z.string(),
     taskType: z.enum(taskType.enumValues),
     role: memberRoleSchema,
-    completedAt: instantSchema,
+    completedAt: instantSchema.openapi({ description: 'Equals `deliveredAt` if that is set.' }),
+    deliveredAt: instantSchema.nullable().openapi({
+      description: 'Set if the work was delivered but not confirmed.',
+    }),
   })
   .openapi('PublicCollaboration');
 

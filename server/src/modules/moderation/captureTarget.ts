@@ -1,13 +1,16 @@
 import { and, between, desc, eq, exists, isNull, or } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import {
+  amendments,
   attachments,
+  collaborations,
   conversationAttachments,
   conversationMembers,
   messages,
   proposals,
   publications,
   questions,
+  reviewReplies,
   reviews,
   tasks,
   users,
@@ -22,11 +25,13 @@ import {
 } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { attachmentColumns } from '../attachments/schemas.ts';
+import { getPartnerId, isCollaborationMember } from '../collaborations/members.ts';
 import { buildMessage } from '../conversations/getMessages.ts';
 import { isMember } from '../conversations/membership.ts';
+import { getTargetNoun } from '../notifications/notificationTypes.ts';
 import { listEducation } from '../profiles/education.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
-import type { Snapshot, Target, TargetType } from './schemas.ts';
+import type { ContentType, ReportInput, Snapshot } from './schemas.ts';
 
 const PRECEDING_MESSAGE_COUNT = 5;
 const PUBLICATION_COUNT = 20;
@@ -47,7 +52,7 @@ type Capture = (
 type PropertyName = Snapshot['properties'][number]['name'];
 
 /** Omits the properties that have no text. */
-function buildSnapshot(
+export function buildSnapshot(
   headline: string,
   texts: Partial<Record<PropertyName, string | null>>,
 ): Snapshot {
@@ -209,24 +214,71 @@ const captureQuestion: Capture = async ({ db }, viewerId, id) => {
   };
 };
 
-const CAPTURE_BY_TYPE: Record<TargetType, Capture> = {
+const captureReviewReply: Capture = async ({ db }, viewerId, id) => {
+  const [row] = await db
+    .select({ reply: reviewReplies, review: reviews })
+    .from(reviewReplies)
+    .innerJoin(reviews, eq(reviews.id, reviewReplies.id))
+    .where(
+      and(
+        eq(reviewReplies.id, id),
+        isNull(reviewReplies.hiddenAt),
+        isReviewPublic(),
+        // The review's author reads the reply in the collaboration, even after a block.
+        or(eq(reviews.authorId, viewerId), isUserVisible(viewerId, reviews.subjectId)),
+      ),
+    );
+  if (!row) {
+    return undefined;
+  }
+  const { authorId, body } = row.reply;
+  const { rating, comment } = row.review;
+  return {
+    authorId,
+    affectedUserId: row.review.authorId ?? undefined,
+    snapshot: buildSnapshot(body, { reply: body, comment, rating: `${rating} / 5` }),
+  };
+};
+
+const captureAmendment: Capture = async ({ db }, viewerId, id) => {
+  const [row] = await db
+    .select({ amendment: amendments, collaboration: collaborations })
+    .from(amendments)
+    .innerJoin(collaborations, eq(collaborations.id, amendments.collaborationId))
+    .where(
+      and(eq(amendments.id, id), isNull(amendments.hiddenAt), isCollaborationMember(viewerId)),
+    );
+  if (!row) {
+    return undefined;
+  }
+  const { proposerId, note, terms, deliverables } = row.amendment;
+  return {
+    authorId: proposerId,
+    affectedUserId: getPartnerId(row.collaboration, proposerId),
+    snapshot: buildSnapshot(row.collaboration.title, { note, terms, deliverables }),
+  };
+};
+
+const CAPTURE_BY_TYPE: Record<ContentType, Capture> = {
   task: captureTask,
   user: captureUser,
   message: captureMessage,
   proposal: captureProposal,
   review: captureReview,
   question: captureQuestion,
+  amendment: captureAmendment,
+  review_reply: captureReviewReply,
 };
 
 /** Reads a target as the reporter sees it, and throws a 404 if they cannot. */
 export async function captureTarget(
   context: Context,
   viewerId: string,
-  { targetType, targetId }: Target,
+  { targetType, targetId }: ReportInput,
 ): Promise<CapturedTarget> {
   const captured = await CAPTURE_BY_TYPE[targetType](context, viewerId, targetId);
   if (!captured) {
-    throw createNotFoundError(targetType === 'user' ? 'profile' : targetType, targetId);
+    throw createNotFoundError(getTargetNoun(targetType), targetId);
   }
   return captured;
 }

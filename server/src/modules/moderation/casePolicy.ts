@@ -6,20 +6,33 @@ import type { ModerationAction } from './schemas.ts';
 export const CASE_CHANGED_MESSAGE = 'This case has changed. Check it again before deciding.';
 
 /** An open case can be upheld with a measure that another case has already put in force. */
-function findCaseRefusal(
-  { isOpen, target, author }: CaseState,
-  action: ModerationAction,
-): Refusal | undefined {
+function getApplicableActions({
+  targetType,
+  isOpen,
+  target,
+  author,
+}: CaseState): Partial<Record<ModerationAction, boolean>> {
+  if (targetType === 'collaboration') {
+    return { dismiss: isOpen, close_as_delivered: isOpen };
+  }
   const isHidden = Boolean(target?.hiddenAt);
   const isSuspended = Boolean(author?.suspendedAt);
-  const isApplicable: Record<ModerationAction, boolean> = {
+  return {
     dismiss: isOpen,
     hide: target !== undefined && (isOpen || !isHidden),
     restore: isHidden,
     suspend: author !== undefined && (isOpen || !isSuspended),
     reinstate: isSuspended,
   };
-  return isApplicable[action] ? undefined : { code: 'conflict', userMessage: CASE_CHANGED_MESSAGE };
+}
+
+function findCaseRefusal(state: CaseState, action: ModerationAction): Refusal | undefined {
+  if (!getApplicableActions(state)[action]) {
+    return { code: 'conflict', userMessage: CASE_CHANGED_MESSAGE };
+  }
+  return state.isAwaitingStatement
+    ? { code: 'conflict', userMessage: 'The task’s owner has 7 days to confirm or give their side' }
+    : undefined;
 }
 
 export const casePolicy: Policy<CaseState, ModerationAction> = {

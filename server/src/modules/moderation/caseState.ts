@@ -1,22 +1,22 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { users } from '../../db/schema/index.ts';
+import { users, type ReportRow } from '../../db/schema/index.ts';
+import { getStatementDeadline } from '../collaborations/escalation.ts';
 import type { Target } from './schemas.ts';
 import { findTargetState, type TargetState } from './targetState.ts';
 
 export interface CaseState extends Target {
   isOpen: boolean;
+  /** The owner of an escalated collaboration has given no statement, and still has time to. */
+  isAwaitingStatement: boolean;
   /** Undefined once the target is deleted. */
   target: TargetState | undefined;
   /** Undefined for a review that had lost its author when it was reported. */
   author: { id: string; suspendedAt: Date | null; suspensionReason: string | null } | undefined;
 }
 
-export async function getCaseState(
-  context: Context,
-  report: Target & { targetUserId: string | null },
-  isOpen: boolean,
-): Promise<CaseState> {
+/** Takes the case's latest report, which has the case's status. */
+export async function getCaseState(context: Context, report: ReportRow): Promise<CaseState> {
   const [author] = report.targetUserId
     ? await context.db
         .select({
@@ -28,5 +28,18 @@ export async function getCaseState(
         .where(eq(users.id, report.targetUserId))
     : [];
   const { targetType, targetId } = report;
-  return { targetType, targetId, isOpen, target: await findTargetState(context, report), author };
+  const isOpen = report.status === 'open';
+  const isAwaitingStatement =
+    targetType === 'collaboration' &&
+    isOpen &&
+    report.statementAt === null &&
+    context.clock.now() < getStatementDeadline(report);
+  return {
+    targetType,
+    targetId,
+    isOpen,
+    isAwaitingStatement,
+    target: await findTargetState(context, report),
+    author,
+  };
 }

@@ -12,9 +12,10 @@ import {
   createTarget,
 } from '../../../test/moderationFactories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
-import { reports, reportTargetType, tasks } from '../../db/schema/index.ts';
+import { reports, tasks } from '../../db/schema/index.ts';
 import { getCase } from './readCases.ts';
 import type { Target } from './schemas.ts';
+import { reportInputSchema } from './schemas.ts';
 
 const server = setUpTestServer();
 
@@ -28,7 +29,7 @@ function sendReport(
     .post('/reports', { targetType, targetId, reason: 'spam', ...overrides });
 }
 
-test.each(reportTargetType.enumValues)(
+test.each(reportInputSchema.shape.targetType.options)(
   'createReport opens a report of a visible %s',
   async (targetType) => {
     const target = await createTarget(server.context, targetType);
@@ -43,7 +44,7 @@ test.each(reportTargetType.enumValues)(
   },
 );
 
-test.each(reportTargetType.enumValues)(
+test.each(reportInputSchema.shape.targetType.options)(
   'createReport returns 403 for the reporter’s own %s',
   async (targetType) => {
     const target = await createTarget(server.context, targetType);

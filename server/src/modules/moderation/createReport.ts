@@ -32,6 +32,15 @@ async function copyReportedAttachment({ db }: Context, report: ReportRow): Promi
   );
 }
 
+/** Tells the moderators who may decide `report`, and the reporter's devices. */
+export async function announceReport(context: Context, report: ReportRow): Promise<void> {
+  const moderatorIds = await findModeratorIds(context, report);
+  await notifyUsers(context, moderatorIds, { type: 'report_received', refId: report.id });
+  await publishChanges(context, [
+    { resource: 'moderation', id: report.id, userIds: [report.reporterId, ...moderatorIds] },
+  ]);
+}
+
 /** Returns the report's id. */
 export function createReport(
   context: Context,
@@ -69,11 +78,7 @@ export function createReport(
     if (targetType === 'message') {
       await copyReportedAttachment(context, report);
     }
-    const moderatorIds = await findModeratorIds(context, report);
-    await notifyUsers(context, moderatorIds, { type: 'report_received', refId: report.id });
-    await publishChanges(context, [
-      { resource: 'moderation', id: report.id, userIds: [viewerId, ...moderatorIds] },
-    ]);
+    await announceReport(context, report);
     return report.id;
   });
 }

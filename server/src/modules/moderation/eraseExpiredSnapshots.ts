@@ -17,6 +17,6 @@ export async function eraseExpiredSnapshots({ db, clock }: Context): Promise<voi
     );
   await db
     .update(reports)
-    .set({ snapshot: null, details: null })
+    .set({ snapshot: null, details: null, statement: null })
     .where(and(isExpired, isNotNull(reports.snapshot)));
 }

@@ -2,9 +2,21 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { lockTask } from '../../db/locks.ts';
-import { messages, proposals, questions, reviews, tasks } from '../../db/schema/index.ts';
+import {
+  amendments,
+  collaborations,
+  messages,
+  proposals,
+  questions,
+  reviewReplies,
+  reviews,
+  tasks,
+} from '../../db/schema/index.ts';
 import { publishChanges } from '../../realtime/events.ts';
+import { endPendingAmendment } from '../collaborations/amendments/endAmendment.ts';
+import { publishCollaborationChange } from '../collaborations/members.ts';
 import { recomputeUserRating } from '../collaborations/reviews/recomputeUserRating.ts';
+import { publishReviewChange } from '../collaborations/reviews/replyToReview.ts';
 import { getMemberIds } from '../conversations/membership.ts';
 import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 import { resolveOpenTaskNotifications } from '../tasks/changeTaskStatus.ts';
@@ -56,9 +68,10 @@ const updateProposal: Update = async (context, id, columns) => {
 };
 
 const updateReview: Update = async (context, id, columns) => {
-  const { authorId, subjectId, collaborationId } = getFirstRow(
+  const review = getFirstRow(
     await context.db.update(reviews).set(columns).where(eq(reviews.id, id)).returning(),
   );
+  const { subjectId, collaborationId } = review;
   await recomputeUserRating(context, subjectId);
   if (columns.hiddenAt) {
     await resolveNotifications(context, {
@@ -67,11 +80,34 @@ const updateReview: Update = async (context, id, columns) => {
       userIds: [subjectId],
     });
   }
-  const userIds = authorId ? [authorId, subjectId] : [subjectId];
-  await publishChanges(context, [
-    { resource: 'user', id: subjectId, userIds },
-    { resource: 'collaboration', id: collaborationId, userIds },
-  ]);
+  await publishReviewChange(context, review);
+};
+
+const updateReviewReply: Update = async (context, id, columns) => {
+  await context.db.update(reviewReplies).set(columns).where(eq(reviewReplies.id, id));
+  const review = getFirstRow(await context.db.select().from(reviews).where(eq(reviews.id, id)));
+  if (columns.hiddenAt && review.authorId) {
+    await resolveNotifications(context, {
+      types: ['review_replied'],
+      refIds: [review.collaborationId],
+      userIds: [review.authorId],
+    });
+  }
+  await publishReviewChange(context, review);
+};
+
+/** A pending amendment lapses for good. The values of an accepted one remain the agreement. */
+const updateAmendment: Update = async (context, id, columns) => {
+  const { collaborationId, status } = getFirstRow(
+    await context.db.update(amendments).set(columns).where(eq(amendments.id, id)).returning(),
+  );
+  if (status === 'pending') {
+    await endPendingAmendment(context, collaborationId, 'lapsed');
+  }
+  const collaboration = getFirstRow(
+    await context.db.select().from(collaborations).where(eq(collaborations.id, collaborationId)),
+  );
+  await publishCollaborationChange(context, collaboration);
 };
 
 const updateQuestion: Update = async (context, id, columns) => {
@@ -96,6 +132,10 @@ const UPDATE_BY_TYPE: Record<TargetType, Update> = {
   proposal: updateProposal,
   review: updateReview,
   question: updateQuestion,
+  amendment: updateAmendment,
+  review_reply: updateReviewReply,
+  collaboration: (_context, id) =>
+    Promise.reject(new Error(`collaboration ${id} cannot be hidden`)),
 };
 
 // The caller of these functions holds the locks of the target's author and of the affected user.

@@ -12,6 +12,7 @@ import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 import { isOwnCase, isSameTarget } from './caseConditions.ts';
 import { CASE_CHANGED_MESSAGE, casePolicy } from './casePolicy.ts';
 import { getCaseState, type CaseState } from './caseState.ts';
+import { decideEscalation } from './escalations.ts';
 import { findModeratorIds } from './findModeratorIds.ts';
 import { hideTarget, restoreTarget } from './hideTarget.ts';
 import type { ModerationAction, Target } from './schemas.ts';
@@ -67,10 +68,11 @@ async function isRepeatedAction(
   return latest?.moderatorId === viewerId && latest.action === action;
 }
 
+/** Without `outcome`, the caller tells the reporters. */
 async function resolveReports(
   context: Context,
   target: Target,
-  outcome: 'report_actioned' | 'report_dismissed',
+  outcome?: 'report_actioned' | 'report_dismissed',
 ): Promise<void> {
   const resolvedReports = await context.db
     .update(reports)
@@ -79,10 +81,16 @@ async function resolveReports(
     .returning({ id: reports.id, reporterId: reports.reporterId });
   const refIds = resolvedReports.map((report) => report.id);
   await resolveNotifications(context, { types: ['report_received'], refIds });
-  await sendNotifications(
-    context,
-    resolvedReports.map(({ id, reporterId }) => ({ userId: reporterId, type: outcome, refId: id })),
-  );
+  if (outcome) {
+    await sendNotifications(
+      context,
+      resolvedReports.map(({ id, reporterId }) => ({
+        userId: reporterId,
+        type: outcome,
+        refId: id,
+      })),
+    );
+  }
 }
 
 /** The notice replaces the unread ones about earlier actions on the same target. */
@@ -108,6 +116,14 @@ async function applyAction(
   loggedAction: LoggedAction,
   { target, author }: CaseState,
 ): Promise<void> {
+  if (loggedAction.targetType === 'collaboration') {
+    await resolveReports(context, loggedAction);
+    return decideEscalation(
+      context,
+      loggedAction.targetId,
+      loggedAction.action === 'close_as_delivered',
+    );
+  }
   const authorIds = target?.authorId ? [target.authorId] : [];
   switch (loggedAction.action) {
     case 'dismiss':
@@ -144,11 +160,18 @@ export function moderateCase(
   return runTransaction(context, async (context) => {
     const report = await lockCase(context, viewerId, reportId);
     const target = { targetType: report.targetType, targetId: report.targetId };
-    const openCount = await context.db.$count(
-      reports,
-      and(isSameTarget(reports, target), eq(reports.status, 'open')),
+    const latestReport = getFirstRow(
+      await context.db
+        .select()
+        .from(reports)
+        .where(isSameTarget(reports, target))
+        .orderBy(desc(reports.sequence))
+        .limit(1),
     );
-    const state = await getCaseState(context, report, openCount > 0);
+    const state = await getCaseState(context, {
+      ...latestReport,
+      targetUserId: report.targetUserId,
+    });
     if (
       !isAllowed(casePolicy, state, action) &&
       (await isRepeatedAction(context, viewerId, target, action))

@@ -16,6 +16,7 @@ import { getAuditPage } from './auditLog.ts';
 import { isOwnCase, isSameTarget } from './caseConditions.ts';
 import { casePolicy } from './casePolicy.ts';
 import { getCaseState } from './caseState.ts';
+import { findCaseEscalation } from './escalations.ts';
 import {
   snapshotSchema,
   type CaseQuery,
@@ -145,7 +146,7 @@ export async function getCase(
   if (!row) {
     throw createNotFoundError('case', target.targetId);
   }
-  const state = await getCaseState(context, row.report, row.report.status === 'open');
+  const state = await getCaseState(context, row.report);
   const history = await getAuditPage(context, isSameTarget(moderationActions, target), {
     limit: CASE_DETAIL_LIMIT,
   });
@@ -154,6 +155,7 @@ export async function getCase(
     isTargetDeleted: state.target === undefined,
     hiddenReason: state.target?.hiddenReason ?? null,
     suspensionReason: state.author?.suspensionReason ?? null,
+    escalation: await findCaseEscalation(context, row.report),
     reports: await listCaseReports(context, target),
     history: history.items,
     allowedActions: listAllowedActions(casePolicy, state),

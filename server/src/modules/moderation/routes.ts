@@ -5,6 +5,7 @@ import { idParamsSchema, pageQuerySchema } from '../../http/schemas.ts';
 import { binaryContent } from '../attachments/schemas.ts';
 import { listAuditLog } from './auditLog.ts';
 import { createReport, getOwnReport } from './createReport.ts';
+import { escalationsRouter } from './escalationRoutes.ts';
 import { moderateCase } from './moderateCase.ts';
 import { getCase, getReportedAttachment, listCases } from './readCases.ts';
 import {
@@ -21,10 +22,12 @@ import {
 
 export const moderationRouter = createRouter();
 
+moderationRouter.route('/', escalationsRouter);
+
 moderationRouter.openapi(
   defineRoute({
     operationId: 'createReport',
-    summary: 'Report a task, user, message, proposal, review or question',
+    summary: 'Report a task, user, message, proposal, review, reply, question or amendment',
     method: 'post',
     path: '/reports',
     access: 'member',
@@ -69,7 +72,8 @@ moderationRouter.openapi(
 moderationRouter.openapi(
   defineRoute({
     operationId: 'resolveReport',
-    summary: 'Dismiss, hide or suspend, resolving every open report of the same target',
+    summary:
+      'Dismiss, hide, suspend or close as delivered, resolving every open report of the same target',
     method: 'post',
     path: '/moderation/reports/{id}/resolve',
     access: 'moderator',

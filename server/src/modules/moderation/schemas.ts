@@ -13,20 +13,29 @@ import {
   pageQuerySchema,
 } from '../../http/schemas.ts';
 import { attachmentSchema } from '../attachments/schemas.ts';
+import { agreementSchema } from '../collaborations/amendments/schemas.ts';
 import { participantSchema } from '../users/userSummary.ts';
 
 const targetTypeSchema = z.enum(reportTargetType.enumValues).openapi('ReportTargetType');
-const reportReasonSchema = z
-  .enum(reportReason.enumValues, 'Choose a reason')
-  .openapi('ReportReason');
+const reportReasonSchema = z.enum(reportReason.enumValues).openapi('ReportReason');
 const reportStatusSchema = z.enum(reportStatus.enumValues).openapi('ReportStatus');
 const actionSchema = z.enum(moderationActionType.enumValues).openapi('ModerationAction');
 
 export const targetSchema = z.object({ targetType: targetTypeSchema, targetId: idSchema });
 
-export const reportInputSchema = targetSchema
-  .extend({ reason: reportReasonSchema, details: createTextSchema(0, 1000).optional() })
+/** A collaboration is reported by escalating it, which has its own route and reason. */
+export const reportInputSchema = z
+  .object({
+    targetType: z.enum(reportTargetType.enumValues).exclude(['collaboration']),
+    targetId: idSchema,
+    reason: z.enum(reportReason.enumValues).exclude(['unconfirmed_delivery'], 'Choose a reason'),
+    details: createTextSchema(0, 1000).optional(),
+  })
   .openapi('ReportInput');
+
+export const statementInputSchema = z
+  .object({ details: createTextSchema(1, 2000) })
+  .openapi('StatementInput');
 
 /** A report as its reporter sees it. */
 export const reportSchema = targetSchema
@@ -59,6 +68,9 @@ const snapshotPropertySchema = z.object({
     'comment',
     'question',
     'answer',
+    'note',
+    'reply',
+    'milestones',
   ]),
   text: z.string(),
 });
@@ -82,6 +94,8 @@ export const snapshotSchema = z
     properties: z.array(snapshotPropertySchema),
     /** Oldest first. Empty unless the target is a message. */
     messages: z.array(snapshotMessageSchema),
+    /** Present if the target is a collaboration. */
+    agreement: agreementSchema.optional(),
   })
   .openapi('ReportSnapshot');
 
@@ -124,11 +138,25 @@ const caseReportSchema = z
   })
   .openapi('CaseReport');
 
+const caseEscalationSchema = z
+  .object({
+    confirmedAt: instantSchema.nullable(),
+    remindedAt: instantSchema.nullable(),
+    cancellation: z.object({ isByOwner: z.boolean(), createdAt: instantSchema }).nullable(),
+    statementDeadline: instantSchema,
+    /** `statement` is null until `statementAt`, and once it is erased. */
+    statement: z.string().nullable(),
+    statementAt: instantSchema.nullable(),
+  })
+  .openapi('CaseEscalation');
+
 export const caseSchema = caseSummarySchema
   .extend({
     isTargetDeleted: z.boolean(),
     hiddenReason: z.string().nullable(),
     suspensionReason: z.string().nullable(),
+    /** Null unless the target is a collaboration. */
+    escalation: z.union([caseEscalationSchema, z.null()]),
     /** The latest 50 of each, newest first. */
     reports: z.array(caseReportSchema),
     history: z.array(auditEntrySchema),
@@ -145,7 +173,10 @@ export const auditPageSchema = createPageSchema(auditEntrySchema);
 const actionReasonSchema = createTextSchema(1, 500);
 
 export const resolutionSchema = z
-  .object({ action: z.enum(['dismiss', 'hide', 'suspend']), reason: actionReasonSchema })
+  .object({
+    action: z.enum(['dismiss', 'hide', 'suspend', 'close_as_delivered']),
+    reason: actionReasonSchema,
+  })
   .openapi('ResolutionInput');
 
 export const reversalSchema = z
@@ -154,6 +185,8 @@ export const reversalSchema = z
 
 export type Target = z.infer<typeof targetSchema>;
 export type TargetType = Target['targetType'];
+/** The targets that have an author and can be hidden. */
+export type ContentType = Exclude<TargetType, 'collaboration'>;
 export type ModerationAction = z.infer<typeof actionSchema>;
 export type ReportInput = z.infer<typeof reportInputSchema>;
 export type Report = z.infer<typeof reportSchema>;

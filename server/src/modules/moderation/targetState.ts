@@ -1,6 +1,15 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { messages, proposals, questions, reviews, tasks, users } from '../../db/schema/index.ts';
+import {
+  amendments,
+  messages,
+  proposals,
+  questions,
+  reviewReplies,
+  reviews,
+  tasks,
+  users,
+} from '../../db/schema/index.ts';
 import type { Target } from './schemas.ts';
 
 const SOURCE_BY_TYPE = {
@@ -10,6 +19,8 @@ const SOURCE_BY_TYPE = {
   proposal: { table: proposals, authorId: proposals.proposerId },
   review: { table: reviews, authorId: reviews.authorId },
   question: { table: questions, authorId: questions.askerId },
+  amendment: { table: amendments, authorId: amendments.proposerId },
+  review_reply: { table: reviewReplies, authorId: reviewReplies.authorId },
 };
 
 export interface TargetState {
@@ -23,6 +34,10 @@ export async function findTargetState(
   context: Context,
   { targetType, targetId }: Target,
 ): Promise<TargetState | undefined> {
+  if (targetType === 'collaboration') {
+    // It is never hidden or deleted.
+    return { authorId: null, hiddenAt: null, hiddenReason: null };
+  }
   const { table, authorId } = SOURCE_BY_TYPE[targetType];
   const [state] = await context.db
     .select({ authorId, hiddenAt: table.hiddenAt, hiddenReason: table.hiddenReason })

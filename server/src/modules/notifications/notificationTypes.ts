@@ -20,10 +20,20 @@ interface TypeDefinition {
   isShownOnTask?: boolean;
 }
 
+const NOUN_BY_TARGET_TYPE: Record<string, string> = {
+  user: 'profile',
+  amendment: 'proposed change',
+  review_reply: 'reply',
+};
+
+/** Names a type of report target in the users' words. */
+export function getTargetNoun(targetType: string): string {
+  return NOUN_BY_TARGET_TYPE[targetType] ?? targetType;
+}
+
 /** Names the reported or moderated content. */
 function getContentNoun({ subject }: LoadedNotification): string {
-  const targetType = subject?.targetType ?? 'content';
-  return targetType === 'user' ? 'profile' : targetType;
+  return getTargetNoun(subject?.targetType ?? 'content');
 }
 
 const MAX_NAMED_TAGS = 3;
@@ -131,6 +141,36 @@ const DEFINITIONS = {
     subjectKind: 'collaboration',
     formatTitle: () => 'Your collaboration was cancelled',
   },
+  amendment_proposed: {
+    category: 'collaborations',
+    subjectKind: 'collaboration',
+    formatTitle: (name) => `${name} proposes a change to your agreement`,
+  },
+  amendment_accepted: {
+    category: 'collaborations',
+    subjectKind: 'collaboration',
+    formatTitle: (name) => `${name} agreed to your change`,
+  },
+  amendment_declined: {
+    category: 'collaborations',
+    subjectKind: 'collaboration',
+    formatTitle: (name) => `${name} declined your change`,
+  },
+  collaboration_escalated: {
+    category: 'moderation',
+    subjectKind: 'collaboration',
+    formatTitle: () => 'Your collaborator asked Etal staff to step in: you have 7 days to answer',
+  },
+  collaboration_delivered: {
+    category: 'moderation',
+    subjectKind: 'collaboration',
+    formatTitle: () => 'Etal staff closed your collaboration as delivered',
+  },
+  escalation_dismissed: {
+    category: 'moderation',
+    subjectKind: 'collaboration',
+    formatTitle: () => 'Etal staff looked at your collaboration and left it as it is',
+  },
   partner_suspended: {
     category: 'collaborations',
     subjectKind: 'collaboration',
@@ -146,6 +186,11 @@ const DEFINITIONS = {
     category: 'reviews',
     subjectKind: 'collaboration',
     formatTitle: () => 'Your partner’s review is ready to read',
+  },
+  review_replied: {
+    category: 'reviews',
+    subjectKind: 'collaboration',
+    formatTitle: () => 'Your partner replied to your review',
   },
   connection_request: {
     category: 'network',

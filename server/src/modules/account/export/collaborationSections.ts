@@ -1,6 +1,16 @@
-import { and, eq } from 'drizzle-orm';
-import { collaborations, milestones, reviews } from '../../../db/schema/index.ts';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import {
+  collaborations,
+  milestones,
+  reports,
+  reviewReplies,
+  reviews,
+} from '../../../db/schema/index.ts';
 import { isReviewPublic } from '../../../db/visibility.ts';
+import {
+  buildAmendment,
+  findAmendmentRows,
+} from '../../collaborations/amendments/getAmendments.ts';
 import { isCollaborationMember } from '../../collaborations/members.ts';
 import { selectPerson, type SectionLoader } from './section.ts';
 
@@ -30,11 +40,26 @@ export const COLLABORATION_SECTIONS: Record<string, SectionLoader> = {
         createdAt: collaborations.createdAt,
         completedAt: collaborations.completedAt,
         cancelledAt: collaborations.cancelledAt,
+        deliveredAt: collaborations.deliveredAt,
         cancellationReason: collaborations.cancellationReason,
       })
       .from(collaborations)
       .where(isCollaborationMember(userId))
       .orderBy(collaborations.createdAt),
+
+  amendments: async (context, userId) =>
+    (await findAmendmentRows(context, userId)).map((row) => buildAmendment(row, userId)),
+
+  statementsToStaff: ({ db }, userId) =>
+    db
+      .select({
+        collaborationId: reports.targetId,
+        details: reports.statement,
+        createdAt: reports.statementAt,
+      })
+      .from(reports)
+      .where(and(eq(reports.targetUserId, userId), isNotNull(reports.statement)))
+      .orderBy(reports.sequence),
 
   milestones: ({ db }, userId) =>
     db
@@ -66,4 +91,16 @@ export const COLLABORATION_SECTIONS: Record<string, SectionLoader> = {
       .from(reviews)
       .where(and(eq(reviews.subjectId, userId), isReviewPublic()))
       .orderBy(reviews.releasedAt),
+
+  reviewReplies: ({ db }, userId) =>
+    db
+      .select({
+        reviewId: reviewReplies.id,
+        body: reviewReplies.body,
+        createdAt: reviewReplies.createdAt,
+        hiddenReason: reviewReplies.hiddenReason,
+      })
+      .from(reviewReplies)
+      .where(eq(reviewReplies.authorId, userId))
+      .orderBy(reviewReplies.createdAt),
 };

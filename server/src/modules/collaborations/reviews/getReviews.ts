@@ -6,25 +6,40 @@ import {
   type Page,
   type PageRequest,
 } from '../../../db/pagination.ts';
-import { collaborations, reviews, tasks, users } from '../../../db/schema/index.ts';
-import { isReviewPublic, isReviewVisible } from '../../../db/visibility.ts';
+import { collaborations, reviewReplies, reviews, tasks, users } from '../../../db/schema/index.ts';
+import { isReviewPublic, isReviewReplyVisible, isReviewVisible } from '../../../db/visibility.ts';
 import { createNotFoundError } from '../../../errors.ts';
+import { listAllowedActions } from '../../../policy.ts';
 import { assertUserVisible } from '../../users/assertUserVisible.ts';
-import { buildParticipant, userSummaryColumns } from '../../users/userSummary.ts';
+import {
+  buildParticipant,
+  userSummaryColumns,
+  type UserSummaryRow,
+} from '../../users/userSummary.ts';
+import { getReplyDeadline, reviewPolicy, type ReviewState } from './reviewPolicy.ts';
 import type { Review } from './schemas.ts';
 
 const MAX_REVIEWS_PER_COLLABORATION = 2;
 
-/** Every review in a response comes from here, so none escapes the visibility condition. */
-async function findVisibleReviews(
+interface ReviewRecord extends ReviewState {
+  /** Null unless the viewer may read it. */
+  reply: typeof reviewReplies.$inferSelect | null;
+  author: UserSummaryRow | null;
+  taskTitle: string | null;
+}
+
+/** Every review in a response comes from here, so none escapes the visibility conditions. */
+async function findReviewRecords(
   context: Context,
   viewerId: string,
   condition: SQL | undefined,
   limit: number,
-): Promise<Review[]> {
+): Promise<ReviewRecord[]> {
   const rows = await context.db
     .select({
       review: reviews,
+      reply: reviewReplies,
+      isReplyVisible: isReviewReplyVisible(viewerId),
       author: userSummaryColumns,
       taskTitle: collaborations.title,
       taskHiddenAt: tasks.hiddenAt,
@@ -33,25 +48,63 @@ async function findVisibleReviews(
     .innerJoin(collaborations, eq(collaborations.id, reviews.collaborationId))
     .innerJoin(tasks, eq(tasks.id, collaborations.taskId))
     .leftJoin(users, eq(users.id, reviews.authorId))
+    .leftJoin(reviewReplies, eq(reviewReplies.id, reviews.id))
     .where(and(isReviewVisible(viewerId), condition))
     .orderBy(desc(reviews.releasedAt), desc(reviews.id))
     .limit(limit);
-  return rows.map(({ review, ...row }) => {
-    const author = buildParticipant(row.author);
-    return {
-      id: review.id,
-      collaborationId: review.collaborationId,
-      authorId: author.id,
-      author,
-      subjectId: review.subjectId,
-      taskTitle: row.taskHiddenAt ? null : row.taskTitle,
-      rating: review.rating,
-      comment: review.comment,
-      submittedAt: review.submittedAt.toISOString(),
-      releasedAt: review.releasedAt?.toISOString() ?? null,
-      hiddenReason: review.hiddenAt ? (review.hiddenReason ?? '') : null,
-    };
-  });
+  const now = context.clock.now();
+  return rows.map((row) => ({
+    review: row.review,
+    hasReply: row.reply !== null,
+    reply: row.isReplyVisible ? row.reply : null,
+    author: row.author,
+    taskTitle: row.taskHiddenAt ? null : row.taskTitle,
+    viewerId,
+    now,
+  }));
+}
+
+function buildReview(record: ReviewRecord): Review {
+  const { review, reply } = record;
+  const author = buildParticipant(record.author);
+  return {
+    id: review.id,
+    collaborationId: review.collaborationId,
+    authorId: author.id,
+    author,
+    subjectId: review.subjectId,
+    taskTitle: record.taskTitle,
+    rating: review.rating,
+    comment: review.comment,
+    submittedAt: review.submittedAt.toISOString(),
+    releasedAt: review.releasedAt?.toISOString() ?? null,
+    hiddenReason: review.hiddenAt ? (review.hiddenReason ?? '') : null,
+    reply: reply && { body: reply.body, createdAt: reply.createdAt.toISOString() },
+    replyHiddenReason: reply?.hiddenReason ?? null,
+    replyDeadline: getReplyDeadline(review)?.toISOString() ?? null,
+    allowedActions: listAllowedActions(reviewPolicy, record),
+  };
+}
+
+async function findVisibleReviews(
+  context: Context,
+  viewerId: string,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<Review[]> {
+  return (await findReviewRecords(context, viewerId, condition, limit)).map(buildReview);
+}
+
+export async function getReviewRecord(
+  context: Context,
+  viewerId: string,
+  reviewId: string,
+): Promise<ReviewRecord> {
+  const [record] = await findReviewRecords(context, viewerId, eq(reviews.id, reviewId), 1);
+  if (!record) {
+    throw createNotFoundError('review', reviewId);
+  }
+  return record;
 }
 
 export async function getReview(
@@ -59,11 +112,7 @@ export async function getReview(
   viewerId: string,
   reviewId: string,
 ): Promise<Review> {
-  const [review] = await findVisibleReviews(context, viewerId, eq(reviews.id, reviewId), 1);
-  if (!review) {
-    throw createNotFoundError('review', reviewId);
-  }
-  return review;
+  return buildReview(await getReviewRecord(context, viewerId, reviewId));
 }
 
 export function listCollaborationReviews(

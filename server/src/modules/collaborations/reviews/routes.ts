@@ -2,7 +2,8 @@ import { createOnce, idempotencyHeadersSchema } from '../../../http/idempotency.
 import { createRouter, defineRoute, describeJson, describeJsonBody } from '../../../http/router.ts';
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '../../../http/schemas.ts';
 import { getReview, listUserReviews } from './getReviews.ts';
-import { newReviewSchema, reviewChangesSchema, reviewSchema } from './schemas.ts';
+import { replyToReview } from './replyToReview.ts';
+import { newReplySchema, newReviewSchema, reviewChangesSchema, reviewSchema } from './schemas.ts';
 import { submitReview, updateReview } from './writeReview.ts';
 
 export const reviewsRouter = createRouter();
@@ -45,6 +46,29 @@ reviewsRouter.openapi(
     const { id } = c.req.valid('param');
     await updateReview(context, viewer.id, id, c.req.valid('json'));
     return c.json(await getReview(context, viewer.id, id), 200);
+  },
+);
+
+reviewsRouter.openapi(
+  defineRoute({
+    operationId: 'replyToReview',
+    summary: 'Reply once to a review about you, within 28 days of its release',
+    method: 'post',
+    path: '/reviews/{id}/reply',
+    access: 'member',
+    request: {
+      params: idParamsSchema,
+      headers: idempotencyHeadersSchema,
+      body: describeJsonBody(newReplySchema),
+    },
+    responses: { 201: describeJson(reviewSchema, 'The review with its reply') },
+  }),
+  async (c) => {
+    const { viewer } = c.var;
+    const reviewId = await createOnce(c, (context) =>
+      replyToReview(context, viewer.id, c.req.valid('param').id, c.req.valid('json').body),
+    );
+    return c.json(await getReview(c.var.context, viewer.id, reviewId), 201);
   },
 );
 

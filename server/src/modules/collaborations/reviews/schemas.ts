@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { createTextSchema, idSchema, instantSchema } from '../../../http/schemas.ts';
 import { participantSchema } from '../../users/userSummary.ts';
+import { REVIEW_ACTIONS } from './reviewPolicy.ts';
 
 const RATING_MESSAGE = 'Choose from 1 to 5 stars';
 
@@ -12,6 +13,10 @@ const reviewInputShape = {
 export const newReviewSchema = z.object(reviewInputShape).openapi('NewReview');
 
 export const reviewChangesSchema = z.object(reviewInputShape).partial().openapi('ReviewChanges');
+
+export const newReplySchema = z
+  .object({ body: createTextSchema(1, 1000) })
+  .openapi('NewReviewReply');
 
 export const reviewSchema = z
   .object({
@@ -28,6 +33,12 @@ export const reviewSchema = z
     hiddenReason: z.string().nullable().openapi({
       description: 'Why a moderator hid the review. Only its author receives a hidden review.',
     }),
+    reply: z.object({ body: z.string(), createdAt: instantSchema }).nullable(),
+    replyHiddenReason: z.string().nullable().openapi({
+      description: 'Why a moderator hid the reply. Only its author receives a hidden reply.',
+    }),
+    replyDeadline: instantSchema.nullable(),
+    allowedActions: z.array(z.enum(REVIEW_ACTIONS)),
   })
   .openapi('Review');
 
