@@ -56,6 +56,7 @@ export interface PickedFile {
 /** Each method resolves with null when the user cancels. */
 export interface FilePicker {
   pickDocument(mimeTypes?: string[]): Promise<PickedFile | null>;
+  /** The image is re-encoded, which removes metadata such as its location. */
   pickImage(): Promise<PickedFile | null>;
 }
 
@@ -73,7 +74,9 @@ export interface Sharing {
   shareLink(link: { url: string; title: string }): Promise<void>;
   /** Opens the system share sheet, from which the file can also be saved. */
   shareFile(file: FileContent): Promise<void>;
-  /** Deletes the copy that `shareFile` leaves on the device. */
+  /** Shows the file in the system's viewer, or shares it if there is none for its type. */
+  openFile(file: FileContent): Promise<void>;
+  /** Deletes the copy that `shareFile` or `openFile` leaves on the device. */
   deleteSharedFile(): Promise<void>;
 }
 

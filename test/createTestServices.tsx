@@ -53,6 +53,7 @@ export function createTestServices(api: FakeApi, overrides: Partial<Services> = 
     sharing: {
       shareLink: jest.fn(async () => undefined),
       shareFile: jest.fn(async () => undefined),
+      openFile: jest.fn(async () => undefined),
       deleteSharedFile: jest.fn(async () => undefined),
     },
     deleteCachedFiles: jest.fn(async () => undefined),

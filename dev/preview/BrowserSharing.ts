@@ -17,6 +17,10 @@ export class BrowserSharing implements Sharing {
     URL.revokeObjectURL(anchor.href);
   }
 
+  openFile(file: FileContent): Promise<void> {
+    return this.shareFile(file);
+  }
+
   async deleteSharedFile(): Promise<void> {
     // A download leaves no copy in the page's storage.
   }

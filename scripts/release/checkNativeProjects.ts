@@ -17,6 +17,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
 
 const EXPECTED_IOS_PERMISSIONS = [
   'NSLocalNetworkUsageDescription', // expo-dev-client, whose build phase removes it from a release
+  'NSPhotoLibraryAddUsageDescription', // "Save Image" in the share sheet
   'NSPhotoLibraryUsageDescription',
 ];
 

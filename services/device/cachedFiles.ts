@@ -1,8 +1,8 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-/** expo-document-picker and expo-image-picker copy each picked file into these. */
-const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker'];
+/** The Expo modules of these names copy each picked file into them. */
+const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 
 export async function deleteCachedFiles(): Promise<void> {
   for (const name of PICKER_DIRECTORY_NAMES) {

@@ -2,7 +2,25 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
-import type { Sharing } from '../types';
+import type { FileContent, Sharing } from '../types';
+
+const MAX_NAME_BYTES = 255;
+const EXTENSION_PATTERN = /\.\w{1,16}$/;
+
+/**
+ * A name can come from another user and must not be interpreted as a path. On Android,
+ * expo-file-system also passes `[`, `]`, `|` and `^` unencoded to `URI.create`, which throws.
+ */
+const UNSAFE_NAME_PATTERN = /^\.+|[/\\%?#[\]|^]/g;
+
+function buildLocalName(name: string): string {
+  const safeName = name.replace(UNSAFE_NAME_PATTERN, '_');
+  const extension = EXTENSION_PATTERN.exec(safeName)?.[0] ?? '';
+  const stem = [...safeName.replace(EXTENSION_PATTERN, '')];
+  const encoder = new TextEncoder();
+  while (encoder.encode(stem.join('') + extension).length > MAX_NAME_BYTES) stem.pop();
+  return stem.join('') + extension;
+}
 
 function getShareDirectory(): Directory {
   return new Directory(Paths.cache, 'shared');
@@ -13,6 +31,21 @@ async function deleteSharedFile(): Promise<void> {
   if (directory.exists) directory.delete();
 }
 
+async function writeSharedFile({ name, bytes }: FileContent): Promise<File> {
+  // The receiver reads a file after the hand-over has resolved, so each call deletes the previous
+  // file instead of its own.
+  await deleteSharedFile();
+  const directory = getShareDirectory();
+  directory.create();
+  const file = new File(directory, buildLocalName(name));
+  await file.write(bytes);
+  return file;
+}
+
+function showShareSheet(file: File, { name, mimeType }: FileContent): Promise<void> {
+  return shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
 export const sharing: Sharing = {
   deleteSharedFile,
 
@@ -21,16 +54,14 @@ export const sharing: Sharing = {
     await Share.share(Platform.OS === 'ios' ? { url, title } : { message: url, title });
   },
 
-  async shareFile({ name, mimeType, bytes }) {
-    // On Android the receiving app reads the file after `shareAsync` resolves, so each call deletes
-    // the previous file instead of its own.
-    await deleteSharedFile();
-    const directory = getShareDirectory();
-    directory.create();
+  async shareFile(content) {
+    await showShareSheet(await writeSharedFile(content), content);
+  },
 
-    // `name` can come from another user and must not be interpreted as a path.
-    const file = new File(directory, name.replace(/^\.+|[/\\%?#]/g, '_'));
-    await file.write(bytes);
-    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  async openFile(content) {
+    const file = await writeSharedFile(content);
+    // The extension selects the viewer. `mimeType` is the sender's, and could select an installer.
+    if (await file.canPreview()) await file.preview({ title: content.name });
+    else await showShareSheet(file, content);
   },
 };

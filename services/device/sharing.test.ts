@@ -1,0 +1,57 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { sharing } from './sharing';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const CONTENT = { name: 'report.pdf', mimeType: 'application/pdf', bytes: new Uint8Array([1, 2]) };
+
+/** The characters that `java.net.URI` accepts in a path. */
+const JAVA_URI_PATTERN = /^file:\/\/[\w\-.!~*'()%:@&=+$,;/]+$/;
+
+beforeEach(() => jest.mocked(shareAsync).mockClear());
+afterEach(() => jest.restoreAllMocks());
+
+async function getSharedUri(name: string) {
+  await sharing.shareFile({ ...CONTENT, name });
+  return String(jest.mocked(shareAsync).mock.lastCall?.[0]);
+}
+
+test.each(['Smith [2024].pdf', 'a|b^c.csv', '{x} "y" <z>`.txt', '50% #1?.xy', 'Αποτελέσματα.pdf'])(
+  'shareFile gives %s a URI that Android can parse',
+  async (name) => {
+    expect(await getSharedUri(name)).toMatch(JAVA_URI_PATTERN);
+  },
+);
+
+test('shareFile writes a name with a path inside the share directory', async () => {
+  expect(await getSharedUri('../../token.txt')).toMatch(/\/shared\/[^/]+token\.txt$/);
+});
+
+test('shareFile cuts a name to 255 bytes and keeps its extension', async () => {
+  const uri = await getSharedUri(`${'試'.repeat(200)}.xlsx`);
+
+  expect(decodeURIComponent(uri).split('/').at(-1)).toBe(`${'試'.repeat(83)}.xlsx`);
+});
+
+test('openFile previews a file that the system can show', async () => {
+  jest.spyOn(File.prototype, 'canPreview').mockResolvedValue(true);
+  const preview = jest.spyOn(File.prototype, 'preview').mockResolvedValue();
+
+  await sharing.openFile(CONTENT);
+
+  expect(preview).toHaveBeenCalledWith({ title: 'report.pdf' });
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('openFile shares a file that the system cannot show', async () => {
+  jest.spyOn(File.prototype, 'canPreview').mockResolvedValue(false);
+
+  await sharing.openFile(CONTENT);
+
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/report\.pdf$/), {
+    mimeType: 'application/pdf',
+    dialogTitle: 'report.pdf',
+  });
+});
