@@ -19,13 +19,13 @@ jest.mock('expo-linking', () => ({
 
 const mockOnRender = jest.fn();
 
-jest.mock('@/components/messages/MessageText', () => {
+jest.mock('@/components/common/LinkedText', () => {
   const { Profiler } = jest.requireActual('react');
-  const { MessageText } = jest.requireActual('@/components/messages/MessageText');
+  const { LinkedText } = jest.requireActual('@/components/common/LinkedText');
   return {
-    MessageText: (props: { text: string }) => (
-      <Profiler id={props.text} onRender={mockOnRender}>
-        <MessageText {...props} />
+    LinkedText: (props: { children: string }) => (
+      <Profiler id={props.children} onRender={mockOnRender}>
+        <LinkedText {...props} />
       </Profiler>
     ),
   };

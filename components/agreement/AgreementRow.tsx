@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { LinkedText } from '@/components/common/LinkedText';
 import { Column } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 
@@ -17,15 +18,15 @@ export function AgreementRow({
   children,
 }: {
   label: string;
-  children: ReactNode;
+  children: string;
 }): ReactElement {
   const { t } = useTranslation('agreement');
   return (
     <Column gap="xxs">
       <Text variant="label">{label}</Text>
-      <Text selectable tone={children ? 'default' : 'secondary'}>
+      <LinkedText selectable tone={children ? 'default' : 'secondary'}>
         {children || t('none')}
-      </Text>
+      </LinkedText>
     </Column>
   );
 }

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Collaboration } from '@/api/collaborations';
+import { LinkedText } from '@/components/common/LinkedText';
 import { Card } from '@/ui/Card';
 import { IconLine } from '@/ui/IconLine';
 import { Section } from '@/ui/Section';
-import { Text } from '@/ui/Text';
 import { formatDate } from '@/utils/dates';
 
 /** The terms, deliverables and approach as they were when the proposal was accepted. */
@@ -19,16 +19,16 @@ export function AgreementSections({
     <>
       <Section label={t('agreement.terms')}>
         <Card variant="filled">
-          <Text selectable tone={terms ? 'default' : 'secondary'}>
+          <LinkedText selectable tone={terms ? 'default' : 'secondary'}>
             {terms || t('agreement.noTerms')}
-          </Text>
+          </LinkedText>
         </Card>
       </Section>
       <Section label={t('agreement.deliverables')}>
-        <Text selectable>{deliverables}</Text>
+        <LinkedText selectable>{deliverables}</LinkedText>
       </Section>
       <Section label={t('agreement.approach')}>
-        <Text selectable>{approach}</Text>
+        <LinkedText selectable>{approach}</LinkedText>
         <IconLine icon="lock">{t('agreement.frozen', { date: formatDate(createdAt) })}</IconLine>
       </Section>
     </>

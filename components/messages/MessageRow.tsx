@@ -1,3 +1,5 @@
+import { LinkedText } from '@/components/common/LinkedText';
+import { splitLinks } from '@/components/common/splitLinks';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +17,6 @@ import { Bubble } from './Bubble';
 import { copyText } from './copyText';
 import { getPlaceholder } from './describeMessage';
 import { FileSummary } from './FileSummary';
-import { MessageText } from './MessageText';
-import { splitLinks } from './splitLinks';
 import { useAttachmentActions } from './useAttachmentActions';
 
 const MAX_MENU_LINK_COUNT = 3;
@@ -121,7 +121,9 @@ export const MessageRow = memo(function MessageRow({
       )}
       {body !== '' && (
         <Bubble {...bubbleProps} accessibilityLabel={`${senderName}: ${body}`}>
-          <MessageText text={body} tone={isOwn ? 'onPrimary' : 'default'} onLongPress={showMenu} />
+          <LinkedText tone={isOwn ? 'onPrimary' : 'default'} onLinkLongPress={showMenu}>
+            {body}
+          </LinkedText>
         </Bubble>
       )}
       {endsGroup && (

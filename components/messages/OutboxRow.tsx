@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LinkedText } from '@/components/common/LinkedText';
 import { removeOutboxEntry, retryOutboxEntry, type OutboxEntry } from '@/realtime/outbox';
 import { useUploadProgressStore } from '@/realtime/OutboxUploader';
 import { useActionMenu } from '@/ui/ActionMenu';
@@ -15,7 +16,6 @@ import { playLightHaptic, spacing, useTheme } from '@/ui/theme';
 import { Bubble } from './Bubble';
 import { copyText } from './copyText';
 import { FileSummary } from './FileSummary';
-import { MessageText } from './MessageText';
 
 function UploadProgress({ name }: { name: string }): ReactElement {
   const { t } = useTranslation('messages');
@@ -118,7 +118,7 @@ export const OutboxRow = memo(function OutboxRow({ entry }: { entry: OutboxEntry
       >
         {file && <FileSummary file={file} variant="pending" />}
         {file && isUploading && <UploadProgress name={file.fileName} />}
-        {body !== '' && <MessageText text={body} tone="default" onLongPress={showMenu} />}
+        {body !== '' && <LinkedText onLinkLongPress={showMenu}>{body}</LinkedText>}
       </Bubble>
       <OutboxStatusLine entry={entry} isUploading={isUploading} />
     </View>

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '@/api/users';
+import { LinkedText } from '@/components/common/LinkedText';
 import { TagChips } from '@/components/tags/TagChips';
 import { Section } from '@/ui/Section';
-import { Text } from '@/ui/Text';
 
 import { EducationRow } from './EducationRow';
 
@@ -43,7 +43,9 @@ export function BioSection({ bio }: Pick<Profile, 'bio'>): ReactElement | null {
   const expandAction = { label: t('sections.readMore'), onPress: () => setIsExpanded(true) };
   return (
     <Section label={t('sections.about')} action={isCollapsed ? expandAction : undefined}>
-      <Text numberOfLines={isCollapsed ? COLLAPSED_BIO_LINE_COUNT : undefined}>{bio}</Text>
+      <LinkedText numberOfLines={isCollapsed ? COLLAPSED_BIO_LINE_COUNT : undefined}>
+        {bio}
+      </LinkedText>
     </Section>
   );
 }

@@ -1,3 +1,4 @@
+import { LinkedText } from '@/components/common/LinkedText';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -84,7 +85,7 @@ export function ProposalDetails({
         </Row>
       )}
       <Section label={t('detail.approach')}>
-        <Text selectable>{proposal.approach}</Text>
+        <LinkedText selectable>{proposal.approach}</LinkedText>
       </Section>
       <Section label={t('detail.agreement')}>
         <ProposedAgreement proposal={proposal} isProposer={isProposer} />

@@ -1,3 +1,4 @@
+import { LinkedText } from '@/components/common/LinkedText';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -82,9 +83,9 @@ export function QuestionCard({ question, isTaskOpen, onAnswer }: QuestionCardPro
   return (
     <Card testID="question-card">
       <Row align="flex-start">
-        <Text variant="rowTitle" selectable grow>
+        <LinkedText variant="rowTitle" selectable grow>
           {question.body}
-        </Text>
+        </LinkedText>
         <QuestionMenuButton question={question} />
       </Row>
       <Row gap="sm">
@@ -99,7 +100,7 @@ export function QuestionCard({ question, isTaskOpen, onAnswer }: QuestionCardPro
         <>
           <Divider />
           <IconLine icon="reply">{t('ownerAnswer')}</IconLine>
-          <Text selectable>{answer}</Text>
+          <LinkedText selectable>{answer}</LinkedText>
         </>
       )}
       {answer === null && isAsker && hiddenReason === null && (

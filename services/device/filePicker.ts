@@ -66,6 +66,10 @@ export const filePicker: FilePicker = {
     const { extension, mimeType, saveOptions } =
       asset.mimeType === PNG_ENCODING.mimeType ? PNG_ENCODING : JPEG_ENCODING;
     const stem = (asset.fileName ?? 'photo').replace(/\.\w+$/, '');
-    return toPickedFile(await encodeImage(asset.uri, saveOptions), `${stem}.${extension}`, mimeType);
+    return toPickedFile(
+      await encodeImage(asset.uri, saveOptions),
+      `${stem}.${extension}`,
+      mimeType,
+    );
   },
 };

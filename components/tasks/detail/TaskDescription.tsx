@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Task } from '@/api/tasks';
+import { LinkedText } from '@/components/common/LinkedText';
 import { TagChips } from '@/components/tags/TagChips';
 import { Section } from '@/ui/Section';
-import { Text } from '@/ui/Text';
 
 export function TaskDescription({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation('tasks');
@@ -12,7 +12,7 @@ export function TaskDescription({ task }: { task: Task }): ReactElement {
   return (
     <>
       <Section label={t('labels.objective')}>
-        <Text selectable>{task.objective}</Text>
+        <LinkedText selectable>{task.objective}</LinkedText>
       </Section>
       {techniquesAndInstruments.length > 0 && (
         <Section label={t('labels.techniquesAndInstruments')}>
@@ -20,7 +20,7 @@ export function TaskDescription({ task }: { task: Task }): ReactElement {
         </Section>
       )}
       <Section label={t('labels.deliverables')}>
-        <Text selectable>{task.deliverables}</Text>
+        <LinkedText selectable>{task.deliverables}</LinkedText>
       </Section>
       <Section label={t('labels.fields')}>
         <TagChips tags={task.fields} sharedTags={task.sharedTags} />
