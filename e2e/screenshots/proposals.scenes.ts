@@ -118,7 +118,7 @@ defineScenes('proposals', [
     ...createSetups(({ owner, proposal }) => ({ user: owner, link: `proposals/${proposal.id}` })),
   },
   {
-    name: 'accept-dialog',
+    name: 'accept-sheet',
     isStatic: true,
     ...createSetups(({ owner, proposal }) => ({ user: owner, link: `proposals/${proposal.id}` })),
     steps: (app) => app.getByRole('button', { name: 'Accept' }).click(),
