@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+
+import { FakeApi } from '@/test/FakeApi';
+import { createOwnedTask } from '@/test/fixtures/tasks';
+import { createUserSummary } from '@/test/fixtures/users';
+import { renderScreen } from '@/test/renderScreen';
+
+import { TaskQuestions } from './TaskQuestions';
+
+const task = createOwnedTask();
+
+function createQuestion(body, answer) {
+  return {
+    id: body,
+    taskId: task.id,
+    asker: createUserSummary(),
+    body,
+    answer,
+    createdAt: '2026-12-02T09:00:00.000Z',
+    answeredAt: answer && '2026-12-03T09:00:00.000Z',
+    hiddenReason: null,
+    allowedActions: [],
+  };
+}
+
+const answeredQuestions = ['First?', 'Second?', 'Third?'].map((body) => createQuestion(body, 'Yes.'));
+const unansweredQuestion = createQuestion('Still open?', null);
+
+function renderQuestions(getPage) {
+  const api = new FakeApi().on('get', '/tasks/{id}/questions', getPage);
+  return renderScreen(() => <TaskQuestions task={task} />, { api });
+}
+
+test('TaskQuestions shows an unanswered question that is older than the answered ones', async () => {
+  await renderQuestions({ items: [...answeredQuestions, unansweredQuestion], nextCursor: null, canAsk: false });
+
+  expect(await screen.findByText('Still open?')).toBeOnTheScreen();
+  expect(screen.queryByText('Third?')).toBeNull();
+});
+
+test('TaskQuestions shows an unanswered question that is beyond the first page', async () => {
+  await renderQuestions(({ query }) =>
+    query.status === 'unanswered'
+      ? { items: [unansweredQuestion], nextCursor: null, canAsk: false }
+      : { items: answeredQuestions, nextCursor: 'next', canAsk: false },
+  );
+
+  expect(await screen.findByText('Still open?')).toBeOnTheScreen();
+});
