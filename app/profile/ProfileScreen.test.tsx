@@ -87,6 +87,17 @@ test('ProfileScreen offers to connect when Message is pressed for an unrelated u
   );
 });
 
+test('ProfileScreen opens the shared conversation when Message is pressed for a collaborator', async () => {
+  const api = createApi({ allowedActions: ['message'] }).on('post', '/conversations', {
+    id: 'chat',
+  });
+  const { getCurrentRoute } = await renderProfile(api);
+
+  await pressControl('Message');
+
+  await waitFor(() => expect(getCurrentRoute()?.params).toEqual({ conversationId: 'chat' }));
+});
+
 test('ProfileScreen shows Accept instead of Connect for an incoming request', async () => {
   await renderProfile(createApi({ connection: createConnection() }));
 

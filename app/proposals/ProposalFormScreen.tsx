@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProposal } from '@/api/proposals';
@@ -29,6 +29,11 @@ function NewProposalScreen({
   const taskQuery = useTask(taskId);
   const prefillQuery = useProposal(prefillProposalId);
   const [draftTitle] = useState(() => getDraft(NEW_PROPOSAL_DRAFT_PREFIX + taskId)?.title);
+  // The cached task can be from just before it closed, and a mount's own refetch is throttled.
+  const refreshDraftTask = useEffectEvent(() => {
+    if (draftTitle !== undefined && taskQuery.data) void taskQuery.refresh();
+  });
+  useEffect(() => refreshDraftTask(), []);
   const isPrefillLoading =
     prefillProposalId !== undefined && !prefillQuery.data && !prefillQuery.error;
   // A draft opens without its task, so that its text stays reachable offline or once the task is gone.

@@ -11,18 +11,25 @@ import { ContributionStatement } from './ContributionStatement';
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 function renderStatement(overrides) {
-  return renderScreen(() => <ContributionStatement collaboration={createCollaboration(overrides)} />);
+  return renderScreen(() => (
+    <ContributionStatement collaboration={createCollaboration(overrides)} />
+  ));
 }
 
 test.each([
   ['collaborator', createMe().displayName],
   ['owner', createCollaboration().partner.displayName],
 ])('ContributionStatement copies the collaborator’s roles for the %s', async (viewerRole, name) => {
-  await renderStatement({ viewerRole, contributionRoles: ['investigation', 'writing_review_editing'] });
+  await renderStatement({
+    viewerRole,
+    contributionRoles: ['investigation', 'writing_review_editing'],
+  });
 
   await pressButton('Copy statement');
 
-  expect(setStringAsync).toHaveBeenLastCalledWith(`${name}: Investigation, Writing – review & editing.`);
+  expect(setStringAsync).toHaveBeenLastCalledWith(
+    `${name}: Investigation, Writing – review & editing.`,
+  );
 });
 
 test('ContributionStatement offers nothing to copy when no roles were agreed', async () => {

@@ -23,7 +23,9 @@ function createQuestion(body, answer) {
   };
 }
 
-const answeredQuestions = ['First?', 'Second?', 'Third?'].map((body) => createQuestion(body, 'Yes.'));
+const answeredQuestions = ['First?', 'Second?', 'Third?'].map((body) =>
+  createQuestion(body, 'Yes.'),
+);
 const unansweredQuestion = createQuestion('Still open?', null);
 
 function renderQuestions(getPage) {
@@ -32,7 +34,11 @@ function renderQuestions(getPage) {
 }
 
 test('TaskQuestions shows an unanswered question that is older than the answered ones', async () => {
-  await renderQuestions({ items: [...answeredQuestions, unansweredQuestion], nextCursor: null, canAsk: false });
+  await renderQuestions({
+    items: [...answeredQuestions, unansweredQuestion],
+    nextCursor: null,
+    canAsk: false,
+  });
 
   expect(await screen.findByText('Still open?')).toBeOnTheScreen();
   expect(screen.queryByText('Third?')).toBeNull();

@@ -19,7 +19,11 @@ test('an owner and a proposer negotiate, and both accept the same agreement', as
   const task = await createTask(context, owner, { deliverables: 'Raw patterns.' });
   await createProposal(context, task, await createUser(context));
 
-  const proposerApp = await openApp({ user: proposer, link: `tasks/${task.id}`, pushPermission: 'granted' });
+  const proposerApp = await openApp({
+    user: proposer,
+    link: `tasks/${task.id}`,
+    pushPermission: 'granted',
+  });
   await test.step('the proposer names a role', async () => {
     await proposerApp.getByRole('button', { name: 'Send proposal' }).click();
     await fillProposal(proposerApp, getFutureDate(context, 20));
@@ -38,7 +42,10 @@ test('an owner and a proposer negotiate, and both accept the same agreement', as
     await ownerApp.getByRole('button', { name: 'Message', exact: true }).click();
     await sendMessage(ownerApp, QUESTION);
     await goBack(ownerApp);
-    await apiAs(owner).PATCH('/tasks/{id}', { params: { path: { id: task.id } }, body: { deliverables: NEW_DELIVERABLES } });
+    await apiAs(owner).PATCH('/tasks/{id}', {
+      params: { path: { id: task.id } },
+      body: { deliverables: NEW_DELIVERABLES },
+    });
     await ownerApp.getByRole('button', { name: 'Accept', exact: true }).click();
     await expect(acceptSheet).toContainText('you agree on the earlier ones');
   });

@@ -19,7 +19,9 @@ async function createNegotiation({ server: { context }, apiAs }: Fixtures) {
     estimatedDate: getFutureDate(context, 44),
     contributionRoles: ['formal_analysis', 'investigation'],
   });
-  const { data: conversation } = await apiAs(owner).POST('/conversations', { body: { proposalId: proposal.id } });
+  const { data: conversation } = await apiAs(owner).POST('/conversations', {
+    body: { proposalId: proposal.id },
+  });
   return {
     owner,
     proposer,
@@ -33,15 +35,23 @@ async function createNegotiation({ server: { context }, apiAs }: Fixtures) {
 
 async function createOutdatedProposal(fixtures: Fixtures) {
   const negotiation = await createNegotiation(fixtures);
-  await fixtures.apiAs(negotiation.owner).PATCH('/tasks/{id}', { params: negotiation.taskParams, body: NEW_DELIVERABLES });
+  await fixtures
+    .apiAs(negotiation.owner)
+    .PATCH('/tasks/{id}', { params: negotiation.taskParams, body: NEW_DELIVERABLES });
   return negotiation;
 }
 
 async function createCancellation(fixtures: Fixtures) {
   const negotiation = await createNegotiation(fixtures);
   const ownerApi = fixtures.apiAs(negotiation.owner);
-  const { data } = await ownerApi.POST('/proposals/{id}/accept', { params: negotiation.proposalParams, body: { version: 1 } });
-  await ownerApi.POST('/collaborations/{id}/cancel', { params: { path: { id: data!.id } }, body: {} });
+  const { data } = await ownerApi.POST('/proposals/{id}/accept', {
+    params: negotiation.proposalParams,
+    body: { version: 1 },
+  });
+  await ownerApi.POST('/collaborations/{id}/cancel', {
+    params: { path: { id: data!.id } },
+    body: {},
+  });
   return negotiation;
 }
 
@@ -72,10 +82,13 @@ defineScenes('agreement', [
         const { owner, proposer, proposalLink, proposalParams } = await createNegotiation(fixtures);
         async function steps(app: Device) {
           await pressButton(app, 'Accept');
-          await fixtures.apiAs(proposer).PATCH('/proposals/{id}', { params: proposalParams, body: {
-            terms: 'First author. You cover postage.',
-            estimatedDate: getFutureDate(fixtures.server.context, 60),
-          }});
+          await fixtures.apiAs(proposer).PATCH('/proposals/{id}', {
+            params: proposalParams,
+            body: {
+              terms: 'First author. You cover postage.',
+              estimatedDate: getFutureDate(fixtures.server.context, 60),
+            },
+          });
           await app.getByRole('dialog').getByTestId('changes-card').waitFor();
         }
         return { user: owner, link: proposalLink, steps };
@@ -122,7 +135,12 @@ defineScenes('agreement', [
     isStatic: true,
     setup: async (fixtures) => {
       const { owner, proposer, conversationId } = await createNegotiation(fixtures);
-      await createMessage(fixtures.server.context, conversationId, owner, 'Could you start sooner?');
+      await createMessage(
+        fixtures.server.context,
+        conversationId,
+        owner,
+        'Could you start sooner?',
+      );
       return { user: proposer, link: `conversations/${conversationId}` };
     },
   },
@@ -138,7 +156,10 @@ defineScenes('agreement', [
         const { proposer, taskLink } = await createCancellation(fixtures);
         return { user: proposer, link: taskLink };
       },
-      inbox: async (fixtures) => ({ user: (await createCancellation(fixtures)).proposer, link: 'messages' }),
+      inbox: async (fixtures) => ({
+        user: (await createCancellation(fixtures)).proposer,
+        link: 'messages',
+      }),
     },
   },
 ]);

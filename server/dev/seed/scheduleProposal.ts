@@ -1,7 +1,7 @@
 import { openConversation } from '../../src/modules/conversations/openConversation.ts';
 import { acceptProposal } from '../../src/modules/proposals/acceptProposal.ts';
 import { declineProposal, withdrawProposal } from '../../src/modules/proposals/endProposal.ts';
-import { sendProposal } from '../../src/modules/proposals/writeProposal.ts';
+import { editProposal, sendProposal } from '../../src/modules/proposals/writeProposal.ts';
 import type { SeedProposal, SeedTask } from './data/types.ts';
 import { scheduleCollaboration } from './scheduleCollaboration.ts';
 import { scheduleMessages } from './scheduleMessages.ts';
@@ -39,11 +39,18 @@ export function scheduleProposal(timeline: Timeline, task: SeedTask, proposal: S
     const proposalId = await sendProposal(context, proposerId, timeline.getTaskId(task.key), {
       approach: proposal.approach,
       terms: proposal.terms,
+      contributionRoles: proposal.contributionRoles,
       estimatedDate: timeline.getDate(proposal.estimatedInDays),
     });
     scheduleMessages(timeline, proposal.messages, (context) =>
       openConversation(context, proposerId, { proposalId }),
     );
+    const { edit } = proposal;
+    if (edit) {
+      timeline.schedule(edit.daysAgo, (context) =>
+        editProposal(context, proposerId, proposalId, { terms: edit.terms }),
+      );
+    }
     scheduleDecision(timeline, task, proposal, proposalId);
   });
 }

@@ -5,6 +5,7 @@ import { closeTask } from '../../src/modules/tasks/closeTask.ts';
 import { publishTask } from '../../src/modules/tasks/publishTask.ts';
 import { saveTask } from '../../src/modules/tasks/savedTasks.ts';
 import { createTaskRequestSchema } from '../../src/modules/tasks/schemas.ts';
+import { updateTask } from '../../src/modules/tasks/updateTask.ts';
 import type { SeedTask } from './data/types.ts';
 import { scheduleMessages } from './scheduleMessages.ts';
 import { scheduleProposal } from './scheduleProposal.ts';
@@ -60,6 +61,12 @@ export function scheduleTask(timeline: Timeline, task: SeedTask): void {
     scheduleQuestions(timeline, task, taskId);
     scheduleSimilarIdeas(timeline, task, taskId);
     task.proposals?.forEach((proposal) => scheduleProposal(timeline, task, proposal));
+    const { edit } = task;
+    if (edit) {
+      timeline.schedule(edit.daysAgo, (context) =>
+        updateTask(context, owner.id, taskId, { deliverables: edit.deliverables }),
+      );
+    }
     if (task.closedDaysAgo !== undefined) {
       timeline.schedule(task.closedDaysAgo, (context) => closeTask(context, owner.id, taskId));
     }

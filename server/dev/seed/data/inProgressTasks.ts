@@ -28,6 +28,7 @@ export const inProgressTasks: SeedTask[] = [
         approach:
           'I would align each film, scan at 0.3° and 1° to separate surface from bulk, and measure a bare substrate for reference. Our airtight dome will keep them dry.',
         terms: 'Co-authorship if the data are published. Lena pays for shipping both ways.',
+        contributionRoles: ['formal_analysis', 'investigation', 'visualization'],
         outcome: 'accepted',
         decidedDaysAgo: 12,
       },
@@ -108,6 +109,7 @@ export const inProgressTasks: SeedTask[] = [
         approach:
           'I would enumerate copper arrangements in a supercell, relax the lowest ten, and calculate migration paths both beside a copper site and far from one.',
         terms: 'Second authorship, with the inputs deposited openly.',
+        contributionRoles: ['methodology', 'software', 'writing_original_draft'],
         outcome: 'accepted',
         decidedDaysAgo: 36,
       },

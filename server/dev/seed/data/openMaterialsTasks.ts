@@ -87,6 +87,11 @@ export const openMaterialsTasks: SeedTask[] = [
     openTo: ['coauthorship', 'instrument_time'],
     workMode: 'samples_by_post',
     country: 'PE',
+    edit: {
+      daysAgo: 7,
+      deliverables:
+        'Quantitative mineralogy for each sample, with detection limits and the refinement files.',
+    },
     proposals: [
       {
         proposer: 'maya',
@@ -95,6 +100,7 @@ export const openMaterialsTasks: SeedTask[] = [
         approach:
           'I would spike each sediment with corundum so that we can estimate the poorly crystalline iron phases, then scan with a detector setting that suppresses iron fluorescence.',
         terms: 'Co-authorship, and ICP analysis of four of my oxides.',
+        contributionRoles: ['formal_analysis', 'investigation'],
         outcome: 'pending',
       },
       {
@@ -104,6 +110,8 @@ export const openMaterialsTasks: SeedTask[] = [
         approach:
           'I can run all twenty over two weekends and identify the major phases. I would need a little longer for the quantitative fits.',
         terms: 'Co-authorship, with return postage covered.',
+        contributionRoles: ['investigation'],
+        edit: { daysAgo: 2, terms: 'Co-authorship. I can cover the return postage myself.' },
         outcome: 'pending',
       },
     ],

@@ -1,3 +1,5 @@
+import type { ProposalRow } from '../../../src/db/schema/index.ts';
+
 /**
  * Every person, institution, journal and event in this directory is fictional.
  *
@@ -83,6 +85,9 @@ export interface SeedProposal {
   estimatedInDays: number;
   approach: string;
   terms: string;
+  contributionRoles?: ProposalRow['contributionRoles'];
+  /** A later change of the terms, for a pending proposal. */
+  edit?: { daysAgo: number; terms: string };
   /** `auto_declined` follows from accepting another proposal or closing the task. */
   outcome: 'pending' | 'accepted' | 'declined' | 'auto_declined' | 'withdrawn';
   /** Present when `outcome` is `accepted`, `declined` or `withdrawn`. */
@@ -131,6 +136,8 @@ export interface SeedTask {
   /** ISO 3166-1 alpha-2 code. */
   country?: string;
   proposals?: SeedProposal[];
+  /** The proposals sent before it keep the earlier deliverables. */
+  edit?: { daysAgo: number; deliverables: string };
   collaboration?: SeedCollaboration;
   /** In tap order: the first is matched with the second, the third with the fourth. */
   similarIdeaTaps?: { researcher: ResearcherKey; daysAgo: number }[];

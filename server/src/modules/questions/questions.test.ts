@@ -127,3 +127,12 @@ test('listQuestions leaves out a question whose asker the viewer has blocked', a
 
   expect((await listQuestions(unrelatedUser)).items).toEqual([]);
 });
+
+test('listQuestions leaves out the answered ones when status is "unanswered"', async () => {
+  await answerQuestion((await askQuestion(unrelatedUser)).body);
+  const { body: question } = await askQuestion();
+
+  const { body } = await server.as(owner).get(`/tasks/${task.id}/questions?status=unanswered`);
+
+  expect(body.items).toMatchObject([{ id: question.id }]);
+});
