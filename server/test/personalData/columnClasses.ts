@@ -191,6 +191,18 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
     erasedOnly: 'attachment_id',
   },
   {
+    table: 'task_attachments',
+    userIds: TASK_OWNER,
+    exportedAndErased: 'task_id is_private',
+    erasedOnly: 'attachment_id position',
+  },
+  {
+    table: 'proposal_attachments',
+    userIds: 'select proposer_id from proposals where proposals.id = proposal_id',
+    exportedAndErased: 'proposal_id',
+    erasedOnly: 'attachment_id position',
+  },
+  {
     table: 'notifications',
     userIds: 'user_id',
     exportedAndErased: 'type read created_at',
@@ -217,7 +229,7 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
     exportedAndErased: 'statement',
     exportedOnly: 'statement_at',
   },
-  { table: 'report_attachments', retained: 'report_id content' },
+  { table: 'report_attachments', retained: 'report_id file_index content' },
   {
     table: 'moderation_actions',
     retained:

@@ -5,6 +5,7 @@ import {
   jsonb,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
@@ -76,13 +77,19 @@ export const reports = pgTable(
   ],
 );
 
-/** The file of a reported message. It is a copy, because the sender can delete the original. */
-export const reportAttachments = pgTable('report_attachments', {
-  reportId: uuid()
-    .primaryKey()
-    .references(() => reports.id, { onDelete: 'cascade' }),
-  content: createByteaColumn().notNull(),
-});
+/** The files of a reported target. They are copies, because the author can delete the originals. */
+export const reportAttachments = pgTable(
+  'report_attachments',
+  {
+    reportId: uuid()
+      .notNull()
+      .references(() => reports.id, { onDelete: 'cascade' }),
+    /** The index among the snapshot's files. */
+    fileIndex: integer().notNull().default(0),
+    content: createByteaColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.reportId, table.fileIndex] })],
+);
 
 export const moderationActionType = pgEnum('moderation_action_type', [
   'dismiss',

@@ -25,7 +25,11 @@ import type { Report, ReportInput } from './schemas.ts';
 async function copyReportedAttachment({ db }: Context, report: ReportRow): Promise<void> {
   await db.insert(reportAttachments).select(
     db
-      .select({ reportId: sql`${report.id}::uuid`.as('report_id'), content: attachments.content })
+      .select({
+        reportId: sql`${report.id}::uuid`.as('report_id'),
+        fileIndex: sql`0`.as('file_index'),
+        content: attachments.content,
+      })
       .from(attachments)
       .innerJoin(conversationAttachments, eq(conversationAttachments.attachmentId, attachments.id))
       .where(eq(conversationAttachments.messageId, report.targetId)),
