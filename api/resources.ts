@@ -1,4 +1,4 @@
-import { invalidateWhere } from './cache/revalidation';
+import { invalidate } from './cache/revalidation';
 import type { QueryPath, Schemas } from './types';
 
 export type Resource = Extract<Schemas['ServerFrame'], { type: 'resource.changed' }>['resource'];
@@ -79,8 +79,9 @@ const RESOURCES_BY_PATH: Record<QueryPath, Resource[] | 'not cached'> = {
 
 /** Refetches every query that depends on one of `resources`. An unknown resource matches none. */
 export function invalidateResources(resources: Resource[]): Promise<void> {
-  return invalidateWhere((path) => {
-    const dependencies = RESOURCES_BY_PATH[path];
-    return dependencies !== 'not cached' && resources.some((name) => dependencies.includes(name));
-  });
+  const rows = Object.entries(RESOURCES_BY_PATH).filter(
+    (row): row is [QueryPath, Resource[]] =>
+      row[1] !== 'not cached' && row[1].some((resource) => resources.includes(resource)),
+  );
+  return invalidate(...rows.map(([path]) => path));
 }

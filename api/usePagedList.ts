@@ -1,9 +1,15 @@
-import { useRef, useState } from 'react';
-import { mutate } from 'swr';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { createInfiniteHook } from 'swr-openapi';
 
-import { cache, createCacheKey, createPageInit, entriesByKey, isDeepEqual } from './cache/entries';
-import { createReadConfig, useRevalidation, type ReadOptions } from './cache/readPolicy';
+import {
+  cache,
+  createListKey,
+  createPageInit,
+  deleteCachedPages,
+  isDeepEqual,
+} from './cache/entries';
+import { createReadConfig, type ReadOptions } from './cache/readConfig';
+import { useRevalidation } from './cache/revalidation';
 import { getItemId } from './cache/updates';
 import { client } from './client';
 import type { ApiError } from './errors';
@@ -31,9 +37,9 @@ export interface PagedList<Item, Data = Page<Item>> extends Query<Data & Page<It
 
 type ListOptions = Pick<ReadOptions<unknown>, 'keepPreviousData'>;
 
-const useApiPages = createInfiniteHook<UntypedPaths<Page>, 'application/json', 'list'>(
+const useApiPages = createInfiniteHook<UntypedPaths<Page>, 'application/json', 'page'>(
   client,
-  'list',
+  'page',
 );
 
 /** Lists each item once, and reuses the unchanged ones of `previous` so that their rows skip rendering. */
@@ -71,7 +77,9 @@ export function usePagedList(
   params: UntypedParams | null,
   options?: ListOptions,
 ): PagedList<unknown, unknown> {
-  const key = params && createCacheKey('list', path, params);
+  const key = params && createListKey(path, params);
+  // Precedes SWR's revalidation on mount, which would otherwise reuse an earlier visit's pages.
+  useLayoutEffect(() => deleteCachedPages(path), [key, path]);
   const swr = useApiPages(
     path,
     (_index: number, previous: Page | null) =>
@@ -79,7 +87,7 @@ export function usePagedList(
     { ...createReadConfig<Page[]>(options), revalidateFirstPage: false },
   );
   const { data: pages, error, size, setSize } = swr;
-  const refresh = useRevalidation('list', path, key, swr.mutate);
+  const refresh = useRevalidation(path, key);
   const data = useMergedPages(pages);
   // State would not yet be updated for a second call in the same frame.
   const loadingPagesRef = useRef<Page[]>(undefined);
@@ -88,17 +96,9 @@ export function usePagedList(
   const isPageMissing = hasMore && size > (pages?.length ?? 0);
 
   async function loadMore(): Promise<void> {
-    if (!key || !params || !hasMore || loadingPagesRef.current === pages) return;
+    if (!pages || !hasMore || loadingPagesRef.current === pages) return;
     loadingPagesRef.current = pages;
-    // Changing the size would discard a refresh in flight.
-    await entriesByKey.get(key)?.pendingRefresh;
-    const loadedPages: Page[] = cache.get(key)?.data ?? [];
-    const cursor = loadedPages.at(-1)?.nextCursor;
-    if (cursor) {
-      // SWR would reuse this page from an earlier visit, however old.
-      void mutate(['list', path, createPageInit(params, cursor)], undefined, { revalidate: false });
-      await setSize(loadedPages.length + 1);
-    }
+    await setSize(pages.length + 1);
     if (loadingPagesRef.current === pages) loadingPagesRef.current = undefined;
   }
 

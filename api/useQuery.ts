@@ -1,7 +1,8 @@
 import { createQueryHook } from 'swr-openapi';
 
-import { createCacheKey } from './cache/entries';
-import { createReadConfig, useRevalidation, type ReadOptions } from './cache/readPolicy';
+import { createQueryKey } from './cache/entries';
+import { createReadConfig, type ReadOptions } from './cache/readConfig';
+import { useRevalidation } from './cache/revalidation';
 import { client } from './client';
 import type { ApiError } from './errors';
 import type { QueryData, QueryParams, QueryPath, UntypedParams, UntypedPaths } from './types';
@@ -31,16 +32,7 @@ export function useQuery(
   params: UntypedParams | null,
   options?: ReadOptions<unknown>,
 ): Query<unknown> {
-  const { data, error, mutate } = useApiQuery(
-    path,
-    params && { params },
-    createReadConfig(options),
-  );
-  const refresh = useRevalidation(
-    'query',
-    path,
-    params && createCacheKey('query', path, params),
-    mutate,
-  );
+  const { data, error } = useApiQuery(path, params && { params }, createReadConfig(options));
+  const refresh = useRevalidation(path, params && createQueryKey(path, params));
   return { data: error?.isUnavailable ? undefined : data, error, refresh };
 }

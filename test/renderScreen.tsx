@@ -4,7 +4,7 @@ import type { ComponentType, ReactElement, ReactNode } from 'react';
 import useSWR from 'swr';
 
 import type { Schemas } from '@/api';
-import { createCacheKey } from '@/api/cache/entries';
+import { createQueryKey } from '@/api/cache/entries';
 import { MeContext } from '@/api/me';
 import { AppProviders } from '@/app/AppProviders';
 import { NavigationRoot } from '@/app/navigation/NavigationRoot';
@@ -44,7 +44,7 @@ function MeProvider({
   isSignedIn: boolean;
   children: ReactNode;
 }): ReactNode {
-  const { data: me } = useSWR<Schemas['Me']>(createCacheKey('query', '/me', {}), null);
+  const { data: me } = useSWR<Schemas['Me']>(createQueryKey('/me', {}), null);
   const hasSession = useSessionStore((state) => state.userId !== null);
   if (isSignedIn && !(hasSession && me)) return null;
   return <MeContext value={me}>{children}</MeContext>;

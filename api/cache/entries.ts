@@ -6,66 +6,54 @@ import type { QueryPath, UntypedParams } from '../types';
 // The app uses SWR's default cache, so that code outside React can read and update it.
 export const { cache, compare: isDeepEqual } = SWRConfig.defaultValue;
 
-/** The prefixes that swr-openapi puts in its keys. A list's data is the array of its pages. */
-export type CacheKind = 'query' | 'list';
-
-/** A mounted hook. */
-export interface Reader {
-  refresh(): Promise<unknown>;
-  isVisible(): boolean;
-}
-
-export interface CacheEntry {
-  /** SWR's serialized key. */
-  key: string;
-  kind: CacheKind;
-  path: QueryPath;
-  readers: Set<Reader>;
-  /** When the latest request started, or 0 if the data is known to be stale. */
-  refreshedAt: number;
-  /** The end of the delay that the server asked for with Retry-After. */
-  retryAt: number;
-  pendingRefresh?: Promise<unknown>;
-}
-
-/** Least recently used first. */
-export const entriesByKey = new Map<string, CacheEntry>();
-
 export function createPageInit(params: UntypedParams, cursor?: string): { params: UntypedParams } {
   return { params: { ...params, query: { ...params.query, cursor } } };
 }
 
-export function createCacheKey(kind: CacheKind, path: QueryPath, params: UntypedParams): string {
-  return kind === 'query'
-    ? serializeKey([kind, path, { params }])
-    : serializeListKey(() => [kind, path, createPageInit(params)]);
+export function createQueryKey(path: QueryPath, params: UntypedParams): string {
+  return serializeKey(['query', path, { params }]);
 }
 
-/** Returns the entry at `key`, created if necessary, and marks it as the most recently used. */
-export function touchEntry({
-  key,
-  kind,
-  path,
-}: Pick<CacheEntry, 'key' | 'kind' | 'path'>): CacheEntry {
-  const entry = entriesByKey.get(key) ?? {
-    key,
-    kind,
-    path,
-    readers: new Set(),
-    refreshedAt: 0,
-    retryAt: 0,
-  };
-  entriesByKey.delete(key);
-  entriesByKey.set(key, entry);
-  return entry;
+/** The data at a list's key is the array of its pages. SWR also caches each page by itself. */
+export function createListKey(path: QueryPath, params: UntypedParams): string {
+  return serializeListKey(() => ['page', path, createPageInit(params)]);
 }
 
-/** True after a 403 or 404, although SWR still holds the earlier data. */
-export function isUnavailable(key: string): boolean {
-  return cache.get(key)?.error?.isUnavailable === true;
+function findKeys(prefixes: string[]): string[] {
+  return [...cache.keys()].filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
+}
+
+/** Finds the cached queries and lists at `paths`, or at any path, in the cache's order. */
+export function findCacheKeys(paths?: readonly QueryPath[]): string[] {
+  return findKeys(
+    (paths?.map((path) => [path]) ?? [[]]).flatMap((parts) => [
+      serializeKey(['query', ...parts]),
+      serializeListKey(() => ['page', ...parts]),
+    ]),
+  );
+}
+
+/** SWR fetches only the pages of a list that it has not cached by themselves. */
+export function deleteCachedPages(path: QueryPath): void {
+  for (const key of findKeys([serializeKey(['page', path])])) cache.delete(key);
+}
+
+/** Returns undefined after a 403 or 404, although SWR still holds the earlier data. */
+export function readCacheData<Data>(key: string): Data | undefined {
+  const { data, error } = cache.get(key) ?? {};
+  return error?.isUnavailable ? undefined : data;
 }
 
 export function writeCacheData(key: string, data: unknown): void {
   // SWR discards the response of a request that overlaps a write, so such a request is repeated.
   void mutate(key, data, { revalidate: cache.get(key)?.isValidating === true });
+}
+
+/** A list opens at its start, so reopening it takes one request. */
+export function dropLaterPages(key: string): void {
+  const pages = readCacheData(key);
+  if (!Array.isArray(pages) || pages.length <= 1) return;
+  // Deleting the key also resets the page count.
+  cache.delete(key);
+  void mutate(key, pages.slice(0, 1));
 }

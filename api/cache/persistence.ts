@@ -2,97 +2,71 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { unload } from 'swr';
 
 import { SCHEMA_HASH } from '../generated/schemaHash';
-import type { Page } from '../types';
-import {
-  cache,
-  entriesByKey,
-  isUnavailable,
-  touchEntry,
-  writeCacheData,
-  type CacheEntry,
-} from './entries';
+import type { Page, QueryPath } from '../types';
+import { cache, findCacheKeys, readCacheData, writeCacheData } from './entries';
 
 const STORAGE_KEY = 'apiCache';
 
 /** A cache of another version is dropped. Increment the number when the format or keys change. */
 const CACHE_VERSION = `2:${SCHEMA_HASH}`;
 
-/**
- * Android reads a row of at most 2 MB and stores 6 MB in total. A UTF-16 code unit takes at most
- * 3 bytes in UTF-8, so the cache stays under 1.8 MB.
- */
+/** At 3 bytes a UTF-16 code unit, this is under the 2 MB that Android can read from one row. */
 const MAX_CACHE_LENGTH = 600_000;
-/** Leaves room for an entry of each of `TAB_PATHS`. */
-const MAX_ENTRY_LENGTH = MAX_CACHE_LENGTH / 6;
-export const MAX_KEYS_IN_MEMORY = 1_000;
+/** Leaves room for a page of each of `TAB_PATHS`. */
+const MAX_PAGE_LENGTH = MAX_CACHE_LENGTH / 6;
 const SAVE_DELAY_MS = 500;
 
-const TAB_PATHS = ['/me', '/feed', '/conversations', '/collaborations', '/notifications'];
-const TYPEAHEAD_PATHS = ['/search', '/tags', '/audience'];
+const TAB_PATHS: QueryPath[] = [
+  '/me',
+  '/feed',
+  '/conversations',
+  '/collaborations',
+  '/notifications',
+];
+const TYPEAHEAD_PATHS: QueryPath[] = ['/search', '/tags', '/audience'];
 
-type StoredEntry = Pick<CacheEntry, 'key' | 'kind' | 'path'> & { data: unknown };
-
-interface StoredCache {
-  version: string;
-  userId: string;
-  entries: StoredEntry[];
-}
+type StoredEntry = [key: string, data: unknown];
 
 let ownerId: string | null = null;
 let saveTimer: ReturnType<typeof setTimeout> | undefined;
 
-function getPriority({ path }: CacheEntry): number {
-  return Number(TAB_PATHS.includes(path)) - Number(TYPEAHEAD_PATHS.includes(path));
+/** Moves `key` to the end of the cache, whose order is that of latest use. */
+export function markUsed(key: string): void {
+  const state = cache.get(key) ?? {};
+  cache.delete(key);
+  cache.set(key, state);
 }
 
 /** Halves a page of long items until it fits, so that its first items still open offline. */
 function fitPage(page: Page): Page {
-  if (page.items.length <= 1 || JSON.stringify(page).length < MAX_ENTRY_LENGTH) return page;
+  if (page.items.length <= 1 || JSON.stringify(page).length < MAX_PAGE_LENGTH) return page;
   return fitPage({ ...page, items: page.items.slice(0, page.items.length / 2) });
 }
 
 /** The tabs come first, searches last and the rest by latest use, with one page of each list. */
 function selectEntriesToStore(): StoredEntry[] {
-  const candidates = [...entriesByKey.values()]
-    .reverse()
-    .sort((left, right) => getPriority(right) - getPriority(left));
+  const typeaheadKeys = new Set(findCacheKeys(TYPEAHEAD_PATHS).reverse());
+  const otherKeys = findCacheKeys().filter((key) => !typeaheadKeys.has(key));
+  const keys = new Set([...findCacheKeys(TAB_PATHS), ...otherKeys.reverse(), ...typeaheadKeys]);
   const entries: StoredEntry[] = [];
   let remainingLength = MAX_CACHE_LENGTH;
-  for (const { key, kind, path } of candidates) {
-    const data = cache.get(key)?.data;
-    if (data === undefined || isUnavailable(key)) continue;
-    const entry = { key, kind, path, data: kind === 'list' ? [fitPage(data[0])] : data };
+  for (const key of keys) {
+    const data = readCacheData(key);
+    const entry: StoredEntry = [key, Array.isArray(data) ? [fitPage(data[0])] : data];
     const { length } = JSON.stringify(entry);
-    if (length > remainingLength) continue;
+    if (data === undefined) continue;
+    if (length > remainingLength) break;
     entries.push(entry);
     remainingLength -= length;
   }
-  return entries.slice(0, MAX_KEYS_IN_MEMORY / 2);
-}
-
-/** Once memory is full, it keeps only `storedEntries` and what is mounted. */
-function trimMemory(storedEntries: StoredEntry[]): void {
-  const keys = [...cache.keys()];
-  if (keys.length <= MAX_KEYS_IN_MEMORY) return;
-  const storedKeys = new Set(storedEntries.map(({ key }) => key));
-  for (const key of keys) {
-    if (storedKeys.has(key) || entriesByKey.get(key)?.readers.size) continue;
-    cache.delete(key);
-    entriesByKey.delete(key);
-  }
-}
-
-function cancelSave(): void {
-  clearTimeout(saveTimer);
-  saveTimer = undefined;
+  return entries.reverse();
 }
 
 export async function saveCache(): Promise<void> {
-  cancelSave();
+  clearTimeout(saveTimer);
+  saveTimer = undefined;
   if (!ownerId) return;
-  const entries = selectEntriesToStore();
-  trimMemory(entries);
-  const storedCache: StoredCache = { version: CACHE_VERSION, userId: ownerId, entries };
+  const storedCache = { version: CACHE_VERSION, userId: ownerId, entries: selectEntriesToStore() };
   await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(storedCache));
 }
 
@@ -102,9 +76,7 @@ export function scheduleSave(): void {
 
 async function readStoredEntries(userId: string): Promise<StoredEntry[]> {
   try {
-    const stored: StoredCache | null = JSON.parse(
-      (await AsyncStorage.getItem(STORAGE_KEY)) ?? 'null',
-    );
+    const stored = JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? 'null');
     return stored?.version === CACHE_VERSION && stored.userId === userId ? stored.entries : [];
   } catch {
     // The server holds everything in the cache, so an unreadable cache is equivalent to none.
@@ -115,8 +87,8 @@ async function readStoredEntries(userId: string): Promise<StoredEntry[]> {
 /** Empties the in-memory cache, discards requests in flight and stops saving. */
 export function unloadCache(): void {
   ownerId = null;
-  cancelSave();
-  entriesByKey.clear();
+  clearTimeout(saveTimer);
+  saveTimer = undefined;
   unload({ revalidate: false });
 }
 
@@ -125,7 +97,7 @@ export async function loadCache(userId: string): Promise<void> {
   const entries = await readStoredEntries(userId);
   unloadCache();
   ownerId = userId;
-  for (const entry of entries.reverse()) writeCacheData(touchEntry(entry).key, entry.data);
+  for (const [key, data] of entries) writeCacheData(key, data);
 }
 
 export async function eraseCache(): Promise<void> {

@@ -9,8 +9,7 @@ import { Text } from '@/ui/Text';
 
 import { invalidateResources } from '../resources';
 import { useFeed } from '../tasks';
-import { FOCUS_THROTTLE_MS } from './readPolicy';
-import { RECONNECT_JITTER_MS, startCacheRevalidation } from './revalidation';
+import { FOCUS_THROTTLE_MS, RECONNECT_JITTER_MS, startCacheRevalidation } from './revalidation';
 
 const task = createTask();
 const RETRY_AFTER_MS = 60_000;

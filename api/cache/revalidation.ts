@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { mutate } from 'swr';
 
@@ -5,56 +7,77 @@ import type { Unsubscribe } from '@/services';
 import { useConnectivityStore } from '@/stores/connectivity';
 
 import type { QueryPath } from '../types';
-import { cache, entriesByKey, type CacheEntry } from './entries';
-import { saveCache } from './persistence';
+import { cache, deleteCachedPages, dropLaterPages, findCacheKeys } from './entries';
+import { markUsed, saveCache } from './persistence';
 
+export const FOCUS_THROTTLE_MS = 5_000;
 /** Spreads the requests of all the devices that reconnect after an outage. */
 export const RECONNECT_JITTER_MS = 4_000;
 
+const fetchedAtByKey = new Map<string, number>();
+const mountedHooks = new Set<{ key: string; revalidate(): void }>();
 let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
-/** Refetches `entry` now if it is mounted, and otherwise when it next mounts. Never rejects. */
-export async function refreshEntry(entry: CacheEntry): Promise<void> {
-  const [reader] = entry.readers;
-  entry.refreshedAt = reader ? Date.now() : 0;
-  // Without a reader, `mutate` sends no request and discards the one in flight.
-  entry.pendingRefresh = reader ? reader.refresh() : mutate(entry.key);
-  await entry.pendingRefresh;
+export function markFresh(key: string): void {
+  fetchedAtByKey.set(key, Date.now());
 }
 
-/** A refresh that the user did not ask for. During a Retry-After delay it is left to the retry. */
-export async function revalidateEntry(entry: CacheEntry): Promise<void> {
-  if (Date.now() >= entry.retryAt) await refreshEntry(entry);
+async function refetchKey(path: QueryPath, key: string | null): Promise<void> {
+  deleteCachedPages(path);
+  await mutate(key);
 }
 
-export async function invalidateWhere(isAffected: (path: QueryPath) => boolean): Promise<void> {
-  const entries = [...entriesByKey.values()].filter(({ path }) => isAffected(path));
-  await Promise.all(entries.map(revalidateEntry));
+/** After a response with Retry-After, only the scheduled retry or the user refetches. */
+function isBackingOff(key: string): boolean {
+  return Boolean(cache.get(key)?.error?.retryAfterSeconds);
 }
 
-/** Refetches the queries and lists at `paths`, whatever their parameters. */
-export function invalidate(...paths: QueryPath[]): Promise<void> {
-  return invalidateWhere((path) => paths.includes(path));
+/** Refetches the queries and lists at `paths`: mounted ones now, the others when they mount. */
+export async function invalidate(...paths: QueryPath[]): Promise<void> {
+  paths.forEach(deleteCachedPages);
+  const keys = findCacheKeys(paths).filter((key) => !isBackingOff(key));
+  await Promise.all(keys.map((key) => mutate(key)));
 }
 
-function markAllStale(): void {
-  for (const entry of entriesByKey.values()) entry.refreshedAt = 0;
+/** Revalidates `key` on focus and on reconnect, throttled. Returns the user's refresh. */
+export function useRevalidation(path: QueryPath, key: string | null): () => Promise<void> {
+  const navigation = use(NavigationContext);
+
+  useEffect(() => {
+    if (key === null) return undefined;
+    const revalidate = (): void => {
+      const isStale = Date.now() - (fetchedAtByKey.get(key) ?? 0) >= FOCUS_THROTTLE_MS;
+      const isVisible = navigation?.isFocused() ?? true;
+      if (!isStale || !isVisible || isBackingOff(key)) return;
+      markFresh(key);
+      void refetchKey(path, key);
+    };
+    // SWR revalidates on mount itself.
+    markFresh(key);
+    markUsed(key);
+    const hook = { key, revalidate };
+    mountedHooks.add(hook);
+    const unsubscribe = navigation?.addListener('focus', revalidate);
+    return () => {
+      unsubscribe?.();
+      mountedHooks.delete(hook);
+      if (![...mountedHooks].some((other) => other.key === key)) dropLaterPages(key);
+    };
+  }, [key, navigation, path]);
+
+  return useCallback(() => refetchKey(path, key), [key, path]);
 }
 
-/** A screen that is not visible refetches when it regains focus. */
-function revalidateVisible(isSelected: (entry: CacheEntry) => boolean = () => true): void {
-  for (const entry of [...entriesByKey.values()]) {
-    const isVisible = [...entry.readers].some((reader) => reader.isVisible());
-    if (isVisible && entry.refreshedAt === 0 && isSelected(entry)) void revalidateEntry(entry);
-  }
+function revalidateVisible(): void {
+  mountedHooks.forEach(({ revalidate }) => revalidate());
 }
 
 /** Only what has nothing to show is fetched at once. */
 export function revalidateAfterReconnect(): void {
-  markAllStale();
-  revalidateVisible(({ key }) => cache.get(key)?.data === undefined);
+  fetchedAtByKey.clear();
+  for (const { key, revalidate } of mountedHooks) if (!cache.get(key)?.data) revalidate();
   clearTimeout(reconnectTimer);
-  reconnectTimer = setTimeout(() => revalidateVisible(), Math.random() * RECONNECT_JITTER_MS);
+  reconnectTimer = setTimeout(revalidateVisible, Math.random() * RECONNECT_JITTER_MS);
 }
 
 /** Revalidates on foreground and on reconnect, and saves the cache on background. */
@@ -68,7 +91,7 @@ export function startCacheRevalidation(): Unsubscribe {
       void saveCache();
     } else if (state === 'active' && wasInBackground) {
       wasInBackground = false;
-      markAllStale();
+      fetchedAtByKey.clear();
       revalidateVisible();
     }
   });

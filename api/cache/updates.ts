@@ -1,18 +1,18 @@
 import type { ListItem, ListPath, Page, QueryData, QueryParams, QueryPath } from '../types';
 import {
   cache,
-  createCacheKey,
-  entriesByKey,
+  createListKey,
+  createQueryKey,
+  findCacheKeys,
   isDeepEqual,
-  isUnavailable,
-  touchEntry,
+  readCacheData,
   writeCacheData,
-  type CacheKind,
 } from './entries';
 import { scheduleSave } from './persistence';
 
-function storeData(kind: CacheKind, path: QueryPath, key: string, data: unknown): void {
-  writeCacheData(touchEntry({ key, kind, path }).key, data);
+function storeData(key: string, data: unknown): void {
+  if (isDeepEqual(data, readCacheData(key))) return;
+  writeCacheData(key, data);
   scheduleSave();
 }
 
@@ -20,8 +20,7 @@ export function getQueryData<Path extends QueryPath>(
   path: Path,
   params: QueryParams<Path>,
 ): QueryData<Path> | undefined {
-  const key = createCacheKey('query', path, params);
-  return isUnavailable(key) ? undefined : cache.get(key)?.data;
+  return readCacheData(createQueryKey(path, params));
 }
 
 /** Stores what `useQuery(path, params)` returns. */
@@ -30,7 +29,7 @@ export function setQueryData<Path extends QueryPath>(
   params: QueryParams<Path>,
   data: QueryData<Path>,
 ): void {
-  storeData('query', path, createCacheKey('query', path, params), data);
+  storeData(createQueryKey(path, params), data);
 }
 
 /** Changes what `useQuery(path, params)` returns, if it is cached. */
@@ -40,8 +39,7 @@ export function updateQueryData<Path extends QueryPath>(
   update: (data: QueryData<Path>) => QueryData<Path>,
 ): void {
   const data = getQueryData(path, params);
-  const nextData = data && update(data);
-  if (nextData && !isDeepEqual(data, nextData)) setQueryData(path, params, nextData);
+  if (data) setQueryData(path, params, update(data));
 }
 
 /** Lets a list item stand in for its detail, unless the detail or its 404 is cached. */
@@ -50,8 +48,8 @@ export function seedQueryData<Path extends QueryPath>(
   params: QueryParams<Path>,
   data: QueryData<Path>,
 ): void {
-  const key = createCacheKey('query', path, params);
-  if (!cache.get(key)?.data && !isUnavailable(key)) storeData('query', path, key, data);
+  const state = cache.get(createQueryKey(path, params));
+  if (!state?.data && !state?.error?.isUnavailable) setQueryData(path, params, data);
 }
 
 /** Stores the page that `fetchPage` returns, unless the list is cached. A failure is ignored. */
@@ -60,15 +58,9 @@ export async function prefetchList<Path extends ListPath>(
   params: QueryParams<Path>,
   fetchPage: () => Promise<QueryData<Path>>,
 ): Promise<void> {
-  const key = createCacheKey('list', path, params);
+  const key = createListKey(path, params);
   const page = cache.get(key)?.data ? undefined : await fetchPage().catch(() => undefined);
-  if (page) storeData('list', path, key, [page]);
-}
-
-function findCachedLists<Item>(path: QueryPath): { key: string; pages: Page<Item>[] }[] {
-  return [...entriesByKey.values()]
-    .filter((entry) => entry.kind === 'list' && entry.path === path && !isUnavailable(entry.key))
-    .map(({ key }) => ({ key, pages: cache.get(key)?.data ?? [] }));
+  if (page) storeData(key, [page]);
 }
 
 /** Replaces the loaded items of the list with `params`, or of every list at `path` for 'all'. */
@@ -77,16 +69,16 @@ export function updateListItems<Path extends ListPath>(
   params: QueryParams<Path> | 'all',
   update: (items: ListItem<Path>[]) => ListItem<Path>[],
 ): void {
-  const onlyKey = params === 'all' ? undefined : createCacheKey('list', path, params);
-  for (const { key, pages } of findCachedLists<ListItem<Path>>(path)) {
-    if (pages.length === 0 || (onlyKey && key !== onlyKey)) continue;
+  for (const key of params === 'all' ? findCacheKeys([path]) : [createListKey(path, params)]) {
+    const pages = readCacheData<Page<ListItem<Path>>[]>(key);
+    if (!pages) continue;
     const items = [...update(pages.flatMap((page) => page.items))];
     // Every page but the last keeps its length.
     const nextPages = pages.map((page, index) => ({
       ...page,
       items: index < pages.length - 1 ? items.splice(0, page.items.length) : items,
     }));
-    if (!isDeepEqual(pages, nextPages)) storeData('list', path, key, nextPages);
+    storeData(key, nextPages);
   }
 }
 
@@ -98,9 +90,9 @@ export function findListItem<Path extends ListPath>(
   paths: Path[],
   id: string,
 ): ListItem<Path> | undefined {
-  return paths
-    .flatMap((path) => findCachedLists<ListItem<Path>>(path))
-    .flatMap(({ pages }) => pages.flatMap((page) => page.items))
+  return findCacheKeys(paths)
+    .flatMap((key) => readCacheData<Page<ListItem<Path>>[]>(key) ?? [])
+    .flatMap((page) => page.items)
     .find((item) => getItemId(item) === id);
 }
 
