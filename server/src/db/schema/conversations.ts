@@ -56,6 +56,7 @@ export const conversationMembers = pgTable(
       table.lastMessageAt,
       table.conversationId,
     ),
+    index('conversation_members_pair_index').on(table.userId, table.otherUserId),
   ],
 );
 

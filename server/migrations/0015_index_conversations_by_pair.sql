@@ -1,0 +1,1 @@
+CREATE INDEX "conversation_members_pair_index" ON "conversation_members" USING btree ("user_id","other_user_id");
