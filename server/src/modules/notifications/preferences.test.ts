@@ -18,6 +18,7 @@ test('GET /notification-preferences has every category on and the weekly email o
       email: true,
     })),
     weeklyEmail: false,
+    openTo: [],
   });
 });
 
@@ -37,6 +38,7 @@ test('PATCH /notification-preferences keeps every one of several concurrent chan
       { category: 'network', alert: true, email: true },
     ]),
     weeklyEmail: true,
+    openTo: [],
   });
 });
 
