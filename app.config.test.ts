@@ -1,6 +1,7 @@
 import type { ConfigContext } from 'expo/config';
 
 import getAppConfig from './app.config';
+import { APP_LINK_PATHS } from './server/src/mail/appLinks';
 
 const context = { config: { name: 'Etal' } } as ConfigContext;
 
@@ -20,11 +21,44 @@ test.each([undefined, '', 'api.example.com', 'http://api.example.com'])(
   },
 );
 
-test('getAppConfig returns the configuration in production when the API URL is HTTPS', () => {
-  setEnvironment('production', 'https://api.example.com');
+test('getAppConfig associates the app with the host of an HTTPS API URL', () => {
+  setEnvironment('production', 'https://api.example.com/');
 
-  expect(getAppConfig(context)).toEqual({ name: 'Etal' });
+  expect(getAppConfig(context)).toMatchObject({
+    name: 'Etal',
+    ios: { associatedDomains: ['applinks:api.example.com'] },
+    android: {
+      intentFilters: [
+        {
+          autoVerify: true,
+          data: expect.arrayContaining([
+            { scheme: 'https', host: 'api.example.com', path: '/web/feed' },
+          ]),
+        },
+      ],
+    },
+  });
 });
+
+function isOpenedOnAndroid(urlPath: string) {
+  setEnvironment('production', 'https://api.example.com');
+  return [getAppConfig(context).android?.intentFilters?.[0]?.data ?? []]
+    .flat()
+    .some(({ path, pathPrefix }) =>
+      pathPrefix ? urlPath.startsWith(pathPrefix) : urlPath === path,
+    );
+}
+
+test.each(APP_LINK_PATHS)('getAppConfig lets Android open %s in the app', (path) => {
+  expect(isOpenedOnAndroid(path)).toBe(true);
+});
+
+test.each(['/', '/web/unsubscribe', '/web/undo-email-change', '/web/delete-account', '/web/terms'])(
+  'getAppConfig leaves %s to the browser on Android',
+  (path) => {
+    expect(isOpenedOnAndroid(path)).toBe(false);
+  },
+);
 
 test('getAppConfig needs no API URL in development', () => {
   setEnvironment('development', undefined);

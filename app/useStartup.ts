@@ -6,6 +6,7 @@ import { restoreSession } from '@/api/session';
 import { startTokenRevocation } from '@/api/tokenRevocation';
 import type { Services } from '@/services';
 import { startConnectivityMonitor } from '@/stores/connectivity';
+import { loadPendingDeepLink } from '@/stores/deepLinks';
 import { loadPendingSignIn } from '@/stores/pendingSignIn';
 import { usePreferencesStore } from '@/stores/preferences';
 import { openPushMessage } from '@/stores/pushTaps';
@@ -19,6 +20,7 @@ async function loadStoredState(services: Services): Promise<void> {
     loadAsync(fontAssets),
     usePreferencesStore.persist.rehydrate(),
     loadPendingSignIn(),
+    loadPendingDeepLink(),
     restoreSession(services),
   ]);
   for (const result of results) {

@@ -1,5 +1,5 @@
 /** Renders assets/glyph.svg to the app's icons. */
-import { readFileSync } from 'node:fs';
+import { copyFileSync, readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 import { mint } from '@radix-ui/colors';
@@ -61,6 +61,7 @@ async function generateAppIcons(): Promise<void> {
   } finally {
     await browser.close();
   }
+  copyFileSync('assets/splash-icon.png', 'server/data/web/preview.png');
 }
 
 void generateAppIcons();

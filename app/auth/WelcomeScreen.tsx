@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '@/app/navigation/types';
 import { WelcomeIllustration } from '@/components/auth/WelcomeIllustration';
 import { useServices } from '@/services';
+import { useDeepLinkStore } from '@/stores/deepLinks';
 import { useSessionStore } from '@/stores/session';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
@@ -40,6 +41,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
   const hasExpired = useSessionStore((state) => state.hasExpired);
+  const hasPendingLink = useDeepLinkStore((state) => state.pendingUrl !== null);
 
   return (
     <ScrollView
@@ -51,6 +53,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       ]}
     >
       {hasExpired && <Banner icon="lock" message={t('welcome.sessionExpired')} />}
+      {hasPendingLink && !hasExpired && <Banner icon="link" message={t('welcome.pendingLink')} />}
       <WelcomeIllustration />
       <Column style={styles.copy}>
         <Text variant="hero">

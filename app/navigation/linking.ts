@@ -9,14 +9,14 @@ import * as Linking from 'expo-linking';
 import { useEffect } from 'react';
 
 import type { Unsubscribe } from '@/services';
-import { openDeepLink, useDeepLinkStore } from '@/stores/deepLinks';
+import { clearPendingDeepLink, openDeepLink, useDeepLinkStore } from '@/stores/deepLinks';
 
 import { getScreens } from './screens';
 
 // NavigationContainer's `linking` prop drops a link whose screen is not mounted yet. Links are held
 // in a store instead, and opened on top of the tabs once the account is active.
 
-const URL_PREFIX_PATTERN = /^(etal:\/\/|https?:\/\/[^/]+)/;
+const URL_PREFIX_PATTERN = /^(etal:\/\/|https?:\/\/[^/]+(\/web(?=\/))?)/;
 
 const LINKS = Object.fromEntries(
   getScreens('active').flatMap(({ name, link }) => (link ? [[name, link]] : [])),
@@ -33,10 +33,15 @@ export function getDeepLinkAction(url: string): NavigationAction | undefined {
     : CommonActions.navigate(route.name, route.params);
 }
 
+/** A URL that names no screen must not replace a pending link. */
+function receiveUrl(url: string | null): void {
+  if (url && getDeepLinkAction(url)) openDeepLink(url);
+}
+
 /** Receives the URL that launched the app and every URL opened while it runs. */
 export function startDeepLinkListener(): Unsubscribe {
-  void Linking.getInitialURL().then((url) => url && openDeepLink(url));
-  const subscription = Linking.addEventListener('url', ({ url }) => openDeepLink(url));
+  void Linking.getInitialURL().then(receiveUrl);
+  const subscription = Linking.addEventListener('url', ({ url }) => receiveUrl(url));
   return () => subscription.remove();
 }
 
@@ -46,7 +51,7 @@ export function usePendingDeepLink(): void {
 
   useEffect(() => {
     if (!pendingUrl) return;
-    useDeepLinkStore.setState({ pendingUrl: null });
+    clearPendingDeepLink();
     const action = getDeepLinkAction(pendingUrl);
     if (action) navigation.dispatch(action);
   }, [navigation, pendingUrl]);

@@ -8,6 +8,14 @@ export const databaseUrlSchema = z
   .string()
   .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL');
 
+const storeUrlSchema = z.url({ protocol: /^https$/ });
+
+const fingerprintSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'expected SHA-256 fingerprints such as 14:6D:E9:…');
+
 const configSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
@@ -17,6 +25,18 @@ const configSchema = z.object({
   TRUSTED_PROXY_COUNT: wholeNumberSchema,
   /** Shown on the contact page. Defaults to the address in MAIL_FROM. */
   CONTACT_EMAIL: z.email().optional(),
+  APP_STORE_URL: storeUrlSchema.optional(),
+  PLAY_STORE_URL: storeUrlSchema.optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'expected 10 capital letters or digits')
+    .optional(),
+  /** Of the certificates that sign the Android app, separated by commas. */
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .transform((list) => list.split(','))
+    .pipe(z.array(fingerprintSchema))
+    .optional(),
   HOST: z.string().default('0.0.0.0'),
   PORT: portSchema.default(3000),
   METRICS_HOST: z.string().default('127.0.0.1'),

@@ -1,16 +1,11 @@
-import type { Context as RequestContext } from 'hono';
 import { html } from 'hono/html';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
-
-const CONTENT_SECURITY_POLICY = [
-  "default-src 'none'",
-  "style-src 'self'",
-  "font-src 'self'",
-  "img-src 'self'",
-  "form-action 'self'",
-  "base-uri 'none'",
-  "frame-ancestors 'none'",
-].join('; ');
+import {
+  renderDocument,
+  renderStoreLinks,
+  type Html,
+  type RequestContext,
+} from './renderDocument.ts';
 
 interface PageLink {
   label: string;
@@ -37,11 +32,11 @@ export interface PageContent {
   note?: string;
 }
 
-function renderParagraphs(paragraphs: string[]): ReturnType<typeof html>[] {
+function renderParagraphs(paragraphs: string[]): Html[] {
   return paragraphs.map((paragraph) => html`<p>${paragraph}</p>`);
 }
 
-function renderField(field: PageField): ReturnType<typeof html> {
+function renderField(field: PageField): Html {
   const attributes = {
     hidden: html`type="hidden"`,
     // With type="email", a browser refuses addresses that the server accepts.
@@ -52,7 +47,7 @@ function renderField(field: PageField): ReturnType<typeof html> {
   return field.type === 'hidden' ? input : html`<label>${field.label} ${input}</label>`;
 }
 
-function renderForm({ fields, error, submitLabel }: PageContent): ReturnType<typeof html> {
+function renderForm({ fields, error, submitLabel }: PageContent): Html {
   return html`<form method="post">
     ${fields?.map(renderField)} ${error && html`<p class="error" role="alert">${error}</p>`}
     <button class="button">${submitLabel}</button>
@@ -66,37 +61,21 @@ export function renderPage(
   status: ContentfulStatusCode = 200,
 ): Response | Promise<Response> {
   const { title, paragraphs, sections, submitLabel, link, note } = content;
-  c.header('Content-Security-Policy', CONTENT_SECURITY_POLICY);
-  // A page's URL can hold a token.
-  c.header('Referrer-Policy', 'no-referrer');
-  const page = html`<!doctype html>
-    <html lang="en">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <meta name="robots" content="noindex" />
-        <meta property="og:site_name" content="Etal" />
-        <meta property="og:title" content="${title}" />
-        <title>${title} · Etal</title>
-        <link rel="icon" href="/web/assets/icon.svg" />
-        <link rel="stylesheet" href="/web/assets/page.css" />
-      </head>
-      <body>
-        <main class="${sections ? 'document' : 'notice'}">
-          <img src="/web/assets/icon.svg" alt="Etal" width="88" height="88" />
-          <h1>${title}</h1>
-          ${renderParagraphs(paragraphs)}
-          ${sections?.map(
-            (section) =>
-              html`<h2>${section.heading}</h2>
-                ${renderParagraphs(section.paragraphs)}`,
-          )}
-          ${submitLabel && renderForm(content)}
-          ${link && html`<a class="button" href="${link.url}">${link.label}</a>`}
-          ${note && html`<p class="note">${note}</p>`}
-        </main>
-        <footer>Find your et al.</footer>
-      </body>
-    </html>`;
-  return c.html(page, status);
+  const opensApp = link?.url.startsWith('etal://');
+  const body = html`<main class="${sections ? 'document' : 'notice'}">
+      <img src="/web/assets/icon.svg" alt="Etal" width="88" height="88" />
+      <h1>${title}</h1>
+      ${renderParagraphs(paragraphs)}
+      ${sections?.map(
+        (section) =>
+          html`<h2>${section.heading}</h2>
+            ${renderParagraphs(section.paragraphs)}`,
+      )}
+      ${submitLabel && renderForm(content)}
+      ${link && html`<a class="button" href="${link.url}">${link.label}</a>`}
+      ${opensApp && renderStoreLinks(c.var.context.config)}
+      ${note && html`<p class="note">${note}</p>`}
+    </main>
+    <footer>Find your et al.</footer>`;
+  return renderDocument(c, { title, body }, status);
 }

@@ -94,3 +94,15 @@ test('sendWeeklyEmails sends nothing after the user turns it off', async () => {
 
   expect(server.mailer.sentEmails).toEqual([]);
 });
+
+test('sendWeeklyEmails lists only tasks that are open to an offer the subscriber selected', async () => {
+  const offers = [{ offer: 'paid_work', isSelected: true }];
+  await updatePreferences(server.context, subscriber.id, { offers });
+  const paidTask = await createTask(server.context, owner, { openTo: ['paid_work'] });
+  const unpaidTask = await createTask(server.context, owner, { openTo: ['coauthorship'] });
+
+  await runJobAfter(6 * DAY_MS);
+
+  expect(server.mailer.sentEmails[0].text).toContain(paidTask.id);
+  expect(server.mailer.sentEmails[0].text).not.toContain(unpaidTask.id);
+});

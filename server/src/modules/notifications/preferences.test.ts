@@ -59,3 +59,15 @@ test('GET /notifications lists a row without its alert when the category is mute
     { isAlertEnabled: false },
   ]);
 });
+
+test('PATCH /notification-preferences changes only the offers that it names', async () => {
+  const client = server.as(await createUser(server.context));
+  const offers = ['paid_work', 'coauthorship'].map((offer) => ({ offer, isSelected: true }));
+  await client.patch(PATH, { offers });
+
+  const { body } = await client.patch(PATH, {
+    offers: [{ offer: 'paid_work', isSelected: false }],
+  });
+
+  expect(body.openTo).toEqual(['coauthorship']);
+});

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { SITE_STYLE_SHEET } from './siteStyleSheet.ts';
 
 interface Asset {
   contentType: string;
@@ -38,6 +39,8 @@ form p.error { margin: 6px 0 0; color: var(--danger); font-size: 0.875rem; text-
   font: inherit; font-weight: 700; text-decoration: none; cursor: pointer;
 }
 form + .button { margin-top: 10px; background: var(--fill); color: var(--text); }
+.stores { display: flex; gap: 10px; margin-top: 10px; }
+.stores .button { min-height: 46px; margin: 0; padding: 8px; border: 1px solid #7ecfbd80; background: none; color: var(--accent); font-size: 1rem; font-weight: 600; }
 .button:active { scale: 0.95; }
 .button:focus-visible { outline: 2px solid var(--accent); outline-offset: 3px; }
 .note { margin-top: 20px; font-size: 0.875rem; }
@@ -51,6 +54,9 @@ const ICON = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-3.5 -5 110 110">
   <circle cx="78.5" cy="75.8" r="4.8" fill="#16433c"/>
 </svg>`;
 
+/** The picture in the preview of a shared link. `npm run generate:app-icons` writes it. */
+const PREVIEW_URL = new URL('../../../data/web/preview.png', import.meta.url);
+
 function loadFont(family: string): Asset {
   const path = createRequire(import.meta.url).resolve(
     `@fontsource-variable/${family}/files/${family}-latin-wght-normal.woff2`,
@@ -61,6 +67,8 @@ function loadFont(family: string): Asset {
 /** The files that pages load, by name. A page requests nothing from another host. */
 export const ASSETS: Record<string, Asset> = {
   'page.css': { contentType: 'text/css; charset=utf-8', content: STYLE_SHEET },
+  'site.css': { contentType: 'text/css; charset=utf-8', content: SITE_STYLE_SHEET },
+  'preview.png': { contentType: 'image/png', content: new Uint8Array(readFileSync(PREVIEW_URL)) },
   'icon.svg': { contentType: 'image/svg+xml', content: ICON },
   'jost.woff2': loadFont('jost'),
   'bricolage.woff2': loadFont('bricolage-grotesque'),

@@ -28,7 +28,7 @@ test.each([
   expect(response.body).toContain(`href="etal://${link}"`);
 });
 
-test('GET /web/tasks/{id} is the same page for an existing and an unknown task', async () => {
+test('GET /web/tasks/{id} is the same page for a members-only and an unknown task', async () => {
   const task = await createTask(server.context, await createUser(server.context));
 
   const existing = await server.anonymous.get(`/web/tasks/${task.id}`);

@@ -1,13 +1,28 @@
 import { renderPage } from '../../http/renderPage.ts';
 import { createRouter } from '../../http/router.ts';
+import { idSchema } from '../../http/schemas.ts';
 import { TITLES_BY_LINK_PATTERN } from '../../mail/appLinks.ts';
 import { ASSETS } from './assets.ts';
+import { associationRouter } from './associationRoutes.ts';
+import { findPublicTask } from './findPublicTask.ts';
+import { renderLandingPage } from './landingPage.ts';
+import { renderTaskPage } from './taskPage.ts';
 import { unsubscribeRouter } from './unsubscribeRoutes.ts';
 
 // These routes serve browsers, so they are not part of the OpenAPI document.
 export const webRouter = createRouter();
 
+webRouter.route('/', associationRouter);
 webRouter.route('/', unsubscribeRouter);
+
+webRouter.get('/', renderLandingPage);
+
+// Any other task gets the blank page below, which does not tell whether it exists.
+webRouter.get('/web/tasks/:id', async (c, next) => {
+  const taskId = idSchema.safeParse(c.req.param('id')).data;
+  const task = taskId && (await findPublicTask(c.var.context, taskId));
+  return task ? renderTaskPage(c, task) : next();
+});
 
 for (const [name, { contentType, content }] of Object.entries(ASSETS)) {
   webRouter.get(`/web/assets/${name}`, (c) => {

@@ -10,7 +10,7 @@ export const PRIVACY_PAGE: PageContent = {
     {
       heading: 'What we store',
       paragraphs: [
-        'Your email address and what you add: your profile, publications, tasks, proposals, questions, messages, files, milestones, reviews and reports. Also whom you follow, connect with, invite or block, the tasks you save or tap “Similar idea” on, and your notifications and their settings.',
+        'Your email address and what you add: your profile, publications, tasks, proposals, questions, messages, files, milestones, reviews and reports. Also whom you follow, connect with, invite or block, the tasks you save or tap “Similar idea” on, the tasks we told you about, and your notifications and their settings.',
         'For each signed-in device, its model name and when it was last used. To limit abuse, we count sign-in attempts under a keyed hash of your email and IP address, for up to two days.',
         'Drafts, unsent messages and recent searches stay on your phone, with a copy of what you last viewed. Signing out erases them.',
       ],
@@ -18,7 +18,8 @@ export const PRIVACY_PAGE: PageContent = {
     {
       heading: 'Who can see it',
       paragraphs: [
-        'Signed-in researchers can see your profile, publications, tasks, answered questions, completed collaborations and released reviews. Nothing is shown on the open web.',
+        'Signed-in researchers can see your profile, publications, tasks, answered questions, completed collaborations and released reviews.',
+        'Nothing is shown on the open web unless you set a task to “Anyone with the link”. Its link then shows your name and affiliation, and the task’s title, type, objective, tags, dates, status and what it is open to. It never shows private details or files, and it asks search engines not to list it. An app in which the link is posted may keep a preview of the title and objective, even after you change the setting.',
         'Other researchers never see your email address. They see its domain only if you turn on the badge.',
         'A proposal, or a question that has no answer yet, is for you and the task’s owner. Messages, files, milestones and agreed terms are for you and the other person. They are not end-to-end encrypted, so the people who run the server could technically read them.',
         'Nobody else can read a review you wrote until it is released.',
@@ -35,7 +36,7 @@ export const PRIVACY_PAGE: PageContent = {
       heading: 'Emails',
       paragraphs: [
         'We email you codes, and a notice if your address is changed. Your previous address is kept for about 7 days, so that you can undo the change.',
-        'Activity you haven’t read is emailed at most once an hour, without message or proposal text. The weekly email of matching tasks is off until you turn it on. Both have an unsubscribe link. Our mail provider handles these emails to deliver them.',
+        'Activity you haven’t read is emailed at most once an hour, without message or proposal text. Tasks that match your expertise are emailed at most once a day; their owners learn how many people were told, but not who. The weekly email is off until you turn it on. Each has an unsubscribe link. Our mail provider handles these emails to deliver them.',
       ],
     },
     {
