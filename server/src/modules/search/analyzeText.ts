@@ -69,12 +69,23 @@ const getAnalysisQuery = cachePreparedQuery((db) =>
     .prepare('analyze_search_text'),
 );
 
+/** Measures each character as it is normalised, since one can expand to four words (ﷺ). */
+function truncateText(text: string): string {
+  let length = 0;
+  return [...text.slice(0, 2 * MAX_TEXT_LENGTH)]
+    .filter((character) => {
+      length += [...character.normalize('NFKC')].length;
+      return length <= MAX_TEXT_LENGTH;
+    })
+    .join('');
+}
+
 /** Normalises `typedText` as the documents are. What exceeds `MAX_TEXT_LENGTH` is ignored. */
 export async function analyzeText(
   context: Context,
   scope: SearchScope,
   typedText: string,
 ): Promise<TextAnalysis> {
-  const text = [...typedText.replaceAll('\0', ' ')].slice(0, MAX_TEXT_LENGTH).join('');
+  const text = truncateText(typedText).replaceAll('\0', ' ');
   return getFirstRow(await getAnalysisQuery(context.db).execute({ scope, text }));
 }

@@ -118,6 +118,12 @@ describe('GET /search', () => {
     expect(await searchTitles('R or Python')).toEqual(['Port a model to R']);
   });
 
+  test('ignores the words after 400 characters, counted as they are normalised', async () => {
+    await createTasks(['Zeolite films']);
+
+    expect(await searchTitles(`${'ﷺ'.repeat(30)} zeolite`)).toEqual([]);
+  });
+
   test('corrects a word that matches nothing, and only that word', async () => {
     await createTasks(['Perovskite films', 'Perovskite firms']);
 
