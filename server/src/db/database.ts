@@ -7,9 +7,10 @@ import type { Config } from '../config.ts';
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 // PostgreSQL's defaults suit long queries on spinning disks. Ours read a few cached rows, so
-// compiling them, or trying every order of more than four joins, takes longer than running them.
-// In such a query, write the most selective table first.
-const PLANNER_SETTINGS = 'set random_page_cost = 1.1; set jit = off; set join_collapse_limit = 4';
+// compiling them, starting parallel workers, or trying every order of more than four joins, takes
+// longer than running them. In such a query, write the most selective table first.
+const PLANNER_SETTINGS = `set random_page_cost = 1.1; set jit = off;
+  set max_parallel_workers_per_gather = 0; set join_collapse_limit = 4`;
 
 export type Database = NodePgDatabase & { $client: Pool | PoolClient };
 

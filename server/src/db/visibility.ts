@@ -45,11 +45,12 @@ export function isUserVisible(viewerId: UserIdExpression, userId: UserIdExpressi
 
 /** An invited-only task exists only for its owner, its invitees and its proposers. */
 function isInTaskAudience(viewerId: UserIdExpression): SQL<boolean> {
-  // Unlike `exists`, an uncorrelated `in` runs at most once and leaves the feed's plan unchanged.
+  // The planner charges an `array(…)` once. It charges `in` or `exists` for each task that a join
+  // looks up, and then prefers to read every task.
   return wrapCondition(sql`
     ${tasks.visibility} <> 'invited' or ${tasks.ownerId} = ${viewerId}
-    or ${tasks.id} in (select invited.task_id from ${invitations} invited where invited.user_id = ${viewerId})
-    or ${tasks.id} in (select sent.task_id from ${proposals} sent where sent.proposer_id = ${viewerId})`);
+    or ${tasks.id} = any(array(select invited.task_id from ${invitations} invited where invited.user_id = ${viewerId}))
+    or ${tasks.id} = any(array(select sent.task_id from ${proposals} sent where sent.proposer_id = ${viewerId}))`);
 }
 
 /** The task may appear in the feed, in search and on a profile. Its status is not considered. */
