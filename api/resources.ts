@@ -41,6 +41,7 @@ const RESOURCES_BY_PATH: Record<QueryPath, Resource[] | 'not cached'> = {
   '/users/{id}/tasks': TASK_LIST,
   '/users/{id}/invitable-tasks': TASK_LIST,
   '/tasks/{id}/suggested-researchers': TASK_LIST,
+  '/tasks/{id}/access': [...TASK_LIST, 'collaboration'],
   '/tasks/{id}/questions': ['task', 'user'],
   '/audience': ['user'],
   '/tags': ['task', 'user'],

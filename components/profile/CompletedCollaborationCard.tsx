@@ -16,7 +16,8 @@ export function CompletedCollaborationCard({
 }): ReactElement {
   const { t } = useTranslation('profile');
   const navigation = useNavigation();
-  const { taskId, title, taskType, role, completedAt } = collaboration;
+  const { taskId, taskType, role, completedAt } = collaboration;
+  const title = collaboration.title ?? t('collaborations.privateTitle');
   const details = t('collaborations.details', {
     role: t(`collaborations.${role}`),
     date: formatDate(completedAt),

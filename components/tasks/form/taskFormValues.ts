@@ -35,6 +35,7 @@ export const EMPTY_TASK_VALUES: TaskFormValues = {
   visibility: 'members',
   privateDetails: '',
   invitees: [],
+  sourceTaskId: null,
   pendingText: { fields: '', techniques: '', instruments: '', country: '' },
 };
 
@@ -55,6 +56,7 @@ export function getTaskValues(task: Task): TaskFormValues {
     visibility: task.visibility,
     privateDetails: task.privateDetails ?? '',
     invitees: [],
+    sourceTaskId: null,
     pendingText: EMPTY_TASK_VALUES.pendingText,
   };
 }

@@ -3,10 +3,11 @@ import { account, profiles } from './accounts';
 import { collaborations } from './collaborations';
 import { moderation } from './moderation';
 import { conversations, network } from './network';
-import { proposals, tasks } from './tasks';
+import { privateTasks, proposals, tasks } from './tasks';
 
 export const SCENARIOS: Record<string, Scenario> = {
   tasks,
+  privateTasks,
   proposals,
   collaborations,
   network,

@@ -1,4 +1,4 @@
-import { createTask, getFutureDate } from '../../../server/test/factories';
+import { createProposal, createTask, getFutureDate } from '../../../server/test/factories';
 import type { TestServer } from '../../support/startTestServer';
 import type { Scenario } from '../types';
 
@@ -87,6 +87,23 @@ export const tasks: Scenario = {
       ben: [TASK],
     },
     { by: 'ada', write: 'POST /tasks/:task/close', ada: [TASK, MY_TASKS], ben: [TASK, 'feed'] },
+  ],
+};
+
+export const privateTasks: Scenario = {
+  setUp: async ({ context }, { ada, ben }) => {
+    const task = await createTask(context, ada, { privateDetails: 'We expect a second phase.' });
+    return { task: task.id, proposal: (await createProposal(context, task, ben)).id };
+  },
+  cases: [
+    { by: 'ada', write: 'PUT /tasks/:task/detail-grants/:ben', ada: [TASK, PROPOSAL], ben: [TASK] },
+    {
+      by: 'ada',
+      write: 'DELETE /tasks/:task/detail-grants/:ben',
+      ada: [TASK, PROPOSAL],
+      ben: [TASK],
+    },
+    { by: 'ada', write: 'DELETE /tasks/:task', ada: [MY_TASKS], ben: [TASK, PROPOSAL] },
   ],
 };
 

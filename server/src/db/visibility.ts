@@ -69,6 +69,11 @@ export function isTaskVisible(viewerId: UserIdExpression): SQL<boolean> {
   return wrapCondition(sql`${isOwnTask(viewerId)} or ${isTaskListed(viewerId)}`);
 }
 
+/** The task's title may appear on profiles and reviews, whoever reads them. */
+export function isTaskTitlePublic(): SQL<boolean> {
+  return wrapCondition(sql`${tasks.hiddenAt} is null and ${tasks.visibility} <> 'invited'`);
+}
+
 /** The viewer may read the task's private details and private files. */
 export function canReadPrivateDetails(viewerId: UserIdExpression): SQL<boolean> {
   return wrapCondition(sql`

@@ -1,14 +1,29 @@
 import type { RouteConfig } from '@hono/zod-openapi';
-import { sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { getFirstRow } from '../../src/db/database.ts';
+import { tasks } from '../../src/db/schema/index.ts';
 import { blockUser } from '../../src/modules/blocks/blocks.ts';
 import { suspendUser } from '../../src/modules/moderation/suspendUser.ts';
+import { addInvitees } from '../../src/modules/tasks/addInvitees.ts';
+import { grantDetails } from '../../src/modules/tasks/taskAccess.ts';
 import { createApiClient, type ApiResponse } from '../apiClient.ts';
 import type { TestUser } from '../factories.ts';
 import { setUpDatasetServer } from './datasetServer.ts';
-import { EXPECTED_STATUSES, ROLES, type OperationId, type Role } from './expectedStatuses.ts';
+import {
+  EXPECTED_STATUSES,
+  PRIVATE_TASK_ROLES,
+  PRIVATE_TASK_STATUSES,
+  ROLES,
+  type OperationId,
+  type PrivateTaskRole,
+  type Role as PublicTaskRole,
+} from './expectedStatuses.ts';
 import { OPERATIONS, parseResponseBody, sendOperation } from './operations.ts';
+
+type Role = PublicTaskRole | PrivateTaskRole;
+
+const ALL_ROLES = [...ROLES, ...PRIVATE_TASK_ROLES];
 
 interface Result {
   role: Role;
@@ -17,6 +32,35 @@ interface Result {
 }
 
 const server = setUpDatasetServer();
+
+async function preparePrivateTaskRole(role: PrivateTaskRole): Promise<TestUser> {
+  const { context } = server;
+  const { users, taskId, newTaskId } = server.dataset;
+  const ownerId = users.owner.id;
+  await context.db
+    .update(tasks)
+    .set({ visibility: 'invited', privateDetails: 'We expect a second phase.' })
+    .where(inArray(tasks.id, [taskId, newTaskId]));
+  if (role === 'grantedProposer') {
+    await grantDetails(context, ownerId, taskId, users.member.id);
+    // The member can send a first proposal only to a task that they can see.
+    await addInvitees(context, { id: newTaskId, ownerId }, [users.member.id]);
+    return users.member;
+  }
+  for (const id of role === 'invitee' ? [taskId, newTaskId] : []) {
+    await addInvitees(context, { id, ownerId }, [users.unrelated.id]);
+  }
+  return users.unrelated;
+}
+
+/** Returns a status for each of `ALL_ROLES`. */
+function getExpectedStatuses(operationId: OperationId): number[] {
+  const statuses: number[] = EXPECTED_STATUSES[operationId] ?? [];
+  const defaultStatuses = (['unrelated', 'unrelated', 'member'] as const).map(
+    (role) => statuses[ROLES.indexOf(role)],
+  );
+  return [...statuses, ...(PRIVATE_TASK_STATUSES[operationId] ?? defaultStatuses)];
+}
 
 /** Puts the user of `role` into that role's state and returns them. */
 async function prepareRole(role: Role): Promise<TestUser | undefined> {
@@ -31,6 +75,10 @@ async function prepareRole(role: Role): Promise<TestUser | undefined> {
     case 'suspended':
       await suspendUser(context, users.owner.id, 'Spam.');
       return users.owner;
+    case 'uninvited':
+    case 'invitee':
+    case 'grantedProposer':
+      return preparePrivateTaskRole(role);
     default:
       return users[role];
   }
@@ -64,18 +112,17 @@ describe.each(OPERATIONS)('$operationId', (operation) => {
   const results: Result[] = [];
 
   beforeAll(async () => {
-    for (const role of ROLES) {
+    for (const role of ALL_ROLES) {
       const sendRequest = await prepareRequest(operation, role);
       results.push(await sendRequest());
     }
   });
 
   test('returns the expected status to each role', () => {
-    const expectedStatuses: number[] | undefined =
-      EXPECTED_STATUSES[operation.operationId as OperationId];
+    const expectedStatuses = getExpectedStatuses(operation.operationId as OperationId);
 
     expect(results.map(({ role, response }) => `${role} ${response.status}`)).toEqual(
-      ROLES.map((role, index) => `${role} ${expectedStatuses?.[index]}`),
+      ALL_ROLES.map((role, index) => `${role} ${expectedStatuses[index]}`),
     );
   });
 

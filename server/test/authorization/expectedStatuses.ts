@@ -83,6 +83,10 @@ export const EXPECTED_STATUSES = {
   getTask:                     [401,      200,      200,      200,      404,      403,      200],
   updateTask:                  [401,      403,      403,      200,      404,      403,      403],
   closeTask:                   [401,      403,      403,      200,      404,      403,      403],
+  deleteTask:                  [401,      403,      403,      204,      404,      403,      403],
+  listTaskAccess:              [401,      403,      403,      200,      404,      403,      403],
+  grantDetails:                [401,      403,      403,      204,      404,      403,      403],
+  revokeDetails:               [401,      403,      403,      204,      404,      403,      403],
   listOwnTasks:                [401,      200,      200,      200,      200,      403,      200],
   listSavedTasks:              [401,      200,      200,      200,      200,      403,      200],
   saveTask:                    [401,      204,      204,      403,      404,      403,      204],
@@ -150,3 +154,35 @@ export const EXPECTED_STATUSES = {
 } satisfies Record<string, Statuses>;
 
 export type OperationId = keyof typeof EXPECTED_STATUSES;
+
+/**
+ * For these roles, the owner's open tasks are invited-only and have private details.
+ * - uninvited: the unrelated user;
+ * - invitee: the unrelated user, after an invitation;
+ * - grantedProposer: the member, with a grant.
+ */
+export const PRIVATE_TASK_ROLES = ['uninvited', 'invitee', 'grantedProposer'] as const;
+
+export type PrivateTaskRole = (typeof PRIVATE_TASK_ROLES)[number];
+
+/** An operation without a row answers these roles as it answers the unrelated user and the member. */
+// prettier-ignore
+export const PRIVATE_TASK_STATUSES: Partial<Record<OperationId, [number, number, number]>> = {
+  //                            uninvited invitee   grantedProposer
+  getTask:                     [404,      200,      200],
+  updateTask:                  [404,      403,      403],
+  closeTask:                   [404,      403,      403],
+  deleteTask:                  [404,      403,      403],
+  listTaskAccess:              [404,      403,      403],
+  grantDetails:                [404,      403,      403],
+  revokeDetails:               [404,      403,      403],
+  saveTask:                    [404,      204,      204],
+  listSuggestedResearchers:    [404,      403,      403],
+  inviteResearcher:            [404,      403,      403],
+  setSimilarIdea:              [404,      200,      200],
+  listQuestions:               [404,      200,      200],
+  askQuestion:                 [404,      201,      201],
+  sendProposal:                [404,      201,      201],
+  listTaskProposals:           [404,      403,      403],
+  createReport:                [404,      201,      201],
+};

@@ -3,9 +3,11 @@ import type { Context } from '../../src/context.ts';
 import { connections, conversations, notifications } from '../../src/db/schema/index.ts';
 import { sendEmailCode, type CodeTarget } from '../../src/modules/auth/emailCodes.ts';
 import { confirmCompletion } from '../../src/modules/collaborations/confirmCompletion.ts';
+import { grantDetails } from '../../src/modules/tasks/taskAccess.ts';
 import { REVIEW_INPUT } from '../collaborationFixtures.ts';
 import { getFutureDate } from '../factories.ts';
 import type { FakeMailer } from '../fakes.ts';
+import { buildTaskRequest } from '../taskRequest.ts';
 import type { Dataset } from './dataset.ts';
 import type { OperationId } from './expectedStatuses.ts';
 
@@ -91,20 +93,20 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
   listInvitableTasks: buildOwnerRequest,
   setSimilarIdea: createRequestBuilder('taskId', { active: true }),
 
-  publishTask: ({ context }) => ({
-    body: {
-      title: 'Raman spectra of four inks',
-      type: 'instrument_run',
-      objective: 'Identify the pigments.',
-      fields: ['Materials chemistry'],
-      deliverables: 'The spectra.',
-      startDate: getFutureDate(context, 1),
-      dueDate: getFutureDate(context, 9),
-    },
-  }),
+  publishTask: ({ context }) => ({ body: buildTaskRequest(context) }),
   getTask: createRequestBuilder('taskId'),
   updateTask: createRequestBuilder('taskId', { title: 'Phase analysis of nine powders' }),
   closeTask: createRequestBuilder('taskId'),
+  deleteTask: createRequestBuilder('taskId'),
+  listTaskAccess: async ({ context, taskId, users }) => {
+    await grantDetails(context, users.owner.id, taskId, users.member.id);
+    return { path: { id: taskId } };
+  },
+  grantDetails: ({ taskId, users }) => ({ path: { id: taskId, userId: users.member.id } }),
+  revokeDetails: async ({ context, taskId, users }) => {
+    await grantDetails(context, users.owner.id, taskId, users.member.id);
+    return { path: { id: taskId, userId: users.member.id } };
+  },
   saveTask: createRequestBuilder('taskId'),
   unsaveTask: createRequestBuilder('taskId'),
 

@@ -19,6 +19,7 @@ import { profilePolicy } from '../network/profilePolicy.ts';
 import { getRelationship } from '../network/relationship.ts';
 import { removeRelations } from '../network/removeRelations.ts';
 import { resolveNotifications } from '../notifications/resolveNotifications.ts';
+import { deleteGrantsBetween } from '../tasks/detailGrants.ts';
 import { endPendingProposals } from '../tasks/endPendingProposals.ts';
 import type { BlockedUser, BlockResult } from './schemas.ts';
 
@@ -90,6 +91,7 @@ export function blockUser(
       .onConflictDoNothing();
     const proposalIds = await withdrawProposalsBetween(context, viewerId, userId);
     await removeRelations(context, viewerId, userId);
+    await deleteGrantsBetween(context, viewerId, userId);
     const userIds = [viewerId];
     await resolveNotifications(context, {
       types: ['proposal_received', 'proposal_edited'],
@@ -116,7 +118,7 @@ export function blockUser(
   });
 }
 
-/** Restores no follow, connection or proposal. */
+/** Restores no follow, connection, proposal or grant. */
 export function unblockUser(context: Context, viewerId: string, userId: string): Promise<void> {
   return runTransaction(context, async (context) => {
     await lockActor(context, viewerId, [userId]);

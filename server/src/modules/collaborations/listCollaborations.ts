@@ -10,7 +10,7 @@ import {
   type PageRequest,
 } from '../../db/pagination.ts';
 import { collaborations, tasks } from '../../db/schema/index.ts';
-import { isTaskVisible } from '../../db/visibility.ts';
+import { isTaskTitlePublic, isTaskVisible } from '../../db/visibility.ts';
 import { addMilliseconds } from '../../utils/time.ts';
 import { assertUserVisible } from '../users/assertUserVisible.ts';
 import { getNextAction, REVIEW_WINDOW_MS } from './collaborationPolicy.ts';
@@ -115,6 +115,7 @@ export async function listUserCollaborations(
       completedAt: creditedAt,
       taskType: tasks.type,
       isTaskVisible: isTaskVisible(viewerId),
+      isTitlePublic: isTaskTitlePublic(),
     })
     .from(collaborations)
     .innerJoin(tasks, eq(tasks.id, collaborations.taskId))
@@ -138,7 +139,7 @@ export async function listUserCollaborations(
     ({ collaboration, ...row }) => ({
       id: collaboration.id,
       taskId: row.isTaskVisible ? collaboration.taskId : null,
-      title: collaboration.title,
+      title: row.isTitlePublic ? collaboration.title : null,
       taskType: row.taskType,
       role: getMemberRole(collaboration, userId),
       completedAt: row.completedAt.toISOString(),

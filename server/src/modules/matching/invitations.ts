@@ -10,6 +10,7 @@ import { assertAllowed } from '../../policy.ts';
 import { profilePolicy } from '../network/profilePolicy.ts';
 import { getRelationship } from '../network/relationship.ts';
 import { addInvitees } from '../tasks/addInvitees.ts';
+import { hasPrivateContent } from '../tasks/detailGrants.ts';
 import { taskPolicy } from '../tasks/taskPolicy.ts';
 import { lockVisibleTask } from '../tasks/visibleTask.ts';
 import type { InvitableTask, Invitation, InvitationState } from './schemas.ts';
@@ -89,6 +90,7 @@ export async function listInvitableTasks(
       id: tasks.id,
       title: tasks.title,
       dueDate: tasks.dueDate,
+      hasPrivateDetails: hasPrivateContent(),
       createdAt: tasks.createdAt,
       invitationState: selectInvitationState(tasks.id, userId),
     })
@@ -107,6 +109,6 @@ export async function listInvitableTasks(
     rows,
     limit,
     (row) => [row.createdAt, row.id],
-    ({ id, title, dueDate, invitationState }) => ({ id, title, dueDate, invitationState }),
+    ({ createdAt: _createdAt, ...task }) => task,
   );
 }

@@ -35,6 +35,7 @@ export const invitableTaskSchema = z
     id: idSchema,
     title: z.string(),
     dueDate: dateSchema,
+    hasPrivateDetails: z.boolean().openapi({ description: 'An invitation grants them.' }),
     invitationState: invitationStateSchema,
   })
   .openapi('InvitableTask');

@@ -31,6 +31,7 @@ import { isMember } from '../conversations/membership.ts';
 import { getTargetNoun } from '../notifications/notificationTypes.ts';
 import { listEducation } from '../profiles/education.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
+import { selectPrivateDetails } from '../tasks/detailGrants.ts';
 import type { ContentType, ReportInput, Snapshot } from './schemas.ts';
 
 const PRECEDING_MESSAGE_COUNT = 5;
@@ -69,6 +70,7 @@ const captureTask: Capture = async ({ db }, viewerId, id) => {
       title: tasks.title,
       objective: tasks.objective,
       deliverables: tasks.deliverables,
+      privateDetails: selectPrivateDetails(viewerId),
       tags: selectTagLabels(tasks.tagIds),
     })
     .from(tasks)
@@ -76,10 +78,15 @@ const captureTask: Capture = async ({ db }, viewerId, id) => {
   if (!row) {
     return undefined;
   }
-  const { ownerId, title, objective, deliverables, tags } = row;
+  const { ownerId, title, objective, deliverables, privateDetails, tags } = row;
   return {
     authorId: ownerId,
-    snapshot: buildSnapshot(title, { objective, deliverables, tags: tags.join(', ') }),
+    snapshot: buildSnapshot(title, {
+      objective,
+      deliverables,
+      privateDetails,
+      tags: tags.join(', '),
+    }),
   };
 };
 

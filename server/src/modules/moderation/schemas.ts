@@ -53,6 +53,7 @@ const snapshotPropertySchema = z.object({
   name: z.enum([
     'objective',
     'deliverables',
+    'privateDetails',
     'tags',
     'affiliation',
     'orcid',

@@ -83,6 +83,21 @@ const DEFINITIONS = {
     subjectKind: 'task',
     formatTitle: () => 'A task is open again: you can resend your proposal',
   },
+  task_deleted: {
+    category: 'proposals',
+    subjectKind: 'proposal',
+    formatTitle: () => 'A task you sent a proposal for was deleted',
+  },
+  task_republished: {
+    category: 'proposals',
+    subjectKind: 'proposal',
+    formatTitle: (name) => `${name} chose someone, and a place is still open`,
+  },
+  details_shared: {
+    category: 'proposals',
+    subjectKind: 'task',
+    formatTitle: (name) => `${name} shared private details with you`,
+  },
   task_overdue: {
     category: 'tasks',
     subjectKind: 'task',

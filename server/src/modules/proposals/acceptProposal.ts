@@ -8,6 +8,8 @@ import { publishChanges } from '../../realtime/events.ts';
 import { createCollaboration } from '../collaborations/createCollaboration.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { changeTaskStatus } from '../tasks/changeTaskStatus.ts';
+import { addImpliedGrants } from '../tasks/detailGrants.ts';
+import { republishTask } from '../tasks/republishTask.ts';
 import { proposalPolicy } from './proposalPolicy.ts';
 import { lockProposal } from './proposalRecords.ts';
 
@@ -20,6 +22,7 @@ export function acceptProposal(
   viewerId: string,
   proposalId: string,
   version: number,
+  { shouldRepublishTask = false } = {},
 ): Promise<string> {
   return runTransaction(context, async (context) => {
     const record = await lockProposal(context, viewerId, proposalId);
@@ -42,7 +45,11 @@ export function acceptProposal(
       .update(proposals)
       .set({ status: 'accepted' })
       .where(eq(proposals.id, proposalId));
-    await changeTaskStatus(context, [task.id], 'start');
+    if (shouldRepublishTask) {
+      await republishTask(context, task);
+    }
+    await changeTaskStatus(context, [task.id], shouldRepublishTask ? 'startAndRepublish' : 'start');
+    await addImpliedGrants(context, task.id, [proposal.proposerId]);
     const collaborationId = await createCollaboration(context, task, proposal);
     await notifyUsers(context, [proposal.proposerId], {
       type: 'proposal_accepted',

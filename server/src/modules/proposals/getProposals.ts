@@ -23,8 +23,12 @@ function buildProposal(record: ProposalRecord): Proposal {
           dueDate: task.dueDate,
           deliverables: task.deliverables,
           version: task.version,
+          proposalCount: task.proposalCount,
+          hasPrivateDetails: record.hasPrivateDetails,
         }
       : null,
+    openNextTask: record.openNextTask,
+    hasDetailGrant: record.hasDetailGrant,
     proposerId: proposer.id,
     proposer: buildUserSummary(proposer),
     proposerCompletedCount: proposer.completedCount,

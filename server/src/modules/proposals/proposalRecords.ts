@@ -14,19 +14,36 @@ import {
 import { isProposalVisible, isTaskVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
+import { hasDetailGrant, hasPrivateContent } from '../tasks/detailGrants.ts';
+import { selectFromNextTask } from '../tasks/nextTask.ts';
 import type { ViewedTask } from '../tasks/taskPolicy.ts';
 import { selectViewerProposal } from '../tasks/viewerProposal.ts';
+import { selectHasCollaboration } from '../tasks/visibleTask.ts';
 import { userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
+import type { OpenNextTask } from './schemas.ts';
 
 /** A proposal with everything that its response and its rules need. */
 export interface ProposalRecord {
   proposal: ProposalRow;
   task: ViewedTask<TaskRow>;
   isTaskVisible: boolean;
+  hasPrivateDetails: boolean;
+  hasDetailGrant: boolean;
+  openNextTask: OpenNextTask | null;
   proposer: UserSummaryRow & Pick<UserRow, 'completedCount' | 'publicationCount'>;
   sharedTags: string[];
   collaborationId: string | null;
   collaborationStatus: CollaborationRow['status'] | null;
+}
+
+function selectOpenNextTask(viewerId: string): SQL<OpenNextTask | null> {
+  const takesProposal = sql`${tasks.status} = 'open' and ${tasks.ownerId} <> ${viewerId} and not exists (
+    select from ${proposals} sent where sent.task_id = ${tasks.id} and sent.proposer_id = ${viewerId})`;
+  return selectFromNextTask(
+    viewerId,
+    sql<OpenNextTask>`case when ${takesProposal} then json_build_object(
+      'id', ${tasks.id}, 'deliverables', ${tasks.deliverables}, 'version', ${tasks.version}) end`,
+  );
 }
 
 /** Lists, newest first, the proposals that match `condition` and that the viewer may read. */
@@ -41,7 +58,11 @@ export async function listProposalRecords(
       proposal: proposals,
       task: tasks,
       viewerProposal: selectViewerProposal(viewerId),
+      hasCollaboration: selectHasCollaboration(viewerId),
       isTaskVisible: isTaskVisible(viewerId),
+      hasPrivateDetails: hasPrivateContent(),
+      hasDetailGrant: hasDetailGrant(proposals.proposerId),
+      openNextTask: selectOpenNextTask(viewerId),
       proposer: {
         ...userSummaryColumns,
         completedCount: users.completedCount,
@@ -58,9 +79,9 @@ export async function listProposalRecords(
     .where(and(condition, isProposalVisible(viewerId)))
     .orderBy(desc(proposals.createdAt), desc(proposals.id))
     .limit(limit);
-  return rows.map(({ task, viewerProposal, ...row }) => ({
+  return rows.map(({ task, viewerProposal, hasCollaboration, ...row }) => ({
     ...row,
-    task: { ...task, viewerId, viewerProposal },
+    task: { ...task, viewerId, viewerProposal, hasCollaboration },
   }));
 }
 

@@ -2,11 +2,12 @@ import { createOnce, idempotencyHeadersSchema } from '../../http/idempotency.ts'
 import { createRouter, defineRoute, describeJson, describeJsonBody } from '../../http/router.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { getCollaboration } from '../collaborations/getCollaboration.ts';
-import { collaborationSchema } from '../collaborations/schemas.ts';
+import { getTask } from '../tasks/getTask.ts';
 import { acceptProposal } from './acceptProposal.ts';
 import { declineProposal, withdrawProposal } from './endProposal.ts';
 import { getProposal, listOwnProposals, listTaskProposals } from './getProposals.ts';
 import {
+  acceptanceSchema,
   acceptRequestSchema,
   newProposalSchema,
   proposalChangesSchema,
@@ -114,17 +115,17 @@ proposalsRouter.openapi(
     path: '/proposals/{id}/accept',
     access: 'member',
     request: { params: idParamsSchema, body: describeJsonBody(acceptRequestSchema) },
-    responses: { 200: describeJson(collaborationSchema, 'The collaboration') },
+    responses: { 200: describeJson(acceptanceSchema, 'The collaboration') },
   }),
   async (c) => {
     const { context, viewer } = c.var;
-    const id = await acceptProposal(
-      context,
-      viewer.id,
-      c.req.valid('param').id,
-      c.req.valid('json').version,
-    );
-    return c.json(await getCollaboration(context, viewer.id, id), 200);
+    const { version, ...options } = c.req.valid('json');
+    const id = await acceptProposal(context, viewer.id, c.req.valid('param').id, version, options);
+    const collaboration = await getCollaboration(context, viewer.id, id);
+    const nextTaskId = options.shouldRepublishTask
+      ? (await getTask(context, viewer.id, collaboration.taskId)).nextTaskId
+      : null;
+    return c.json({ ...collaboration, nextTaskId }, 200);
   },
 );
 

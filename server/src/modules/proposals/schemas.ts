@@ -10,6 +10,7 @@ import {
   MAX_INTEGER,
 } from '../../http/schemas.ts';
 import { contributionRolesSchema } from '../collaborations/contributionRoles.ts';
+import { collaborationSchema } from '../collaborations/schemas.ts';
 import { taskStatusSchema, taskTypeSchema } from '../tasks/schemas.ts';
 import { userSummarySchema } from '../users/userSummary.ts';
 import { PROPOSAL_ACTIONS } from './proposalPolicy.ts';
@@ -33,7 +34,28 @@ export const newProposalSchema = proposalInputSchema.openapi('NewProposal');
 
 export const proposalChangesSchema = proposalInputSchema.partial().openapi('ProposalChanges');
 
-export const acceptRequestSchema = z.object({ version: versionSchema }).openapi('AcceptRequest');
+export const acceptRequestSchema = z
+  .object({
+    version: versionSchema,
+    shouldRepublishTask: z
+      .boolean()
+      .optional()
+      .openapi({
+        description: 'Also publishes a copy of the task, and tells the other proposers.',
+      }),
+  })
+  .openapi('AcceptRequest');
+
+export const acceptanceSchema = z
+  .object({
+    ...collaborationSchema.shape,
+    nextTaskId: idSchema
+      .nullable()
+      .openapi({ description: 'The copy that `shouldRepublishTask` published.' }),
+  })
+  .openapi('Acceptance');
+
+const openNextTaskSchema = z.object({ id: idSchema, deliverables: z.string(), version: z.int() });
 
 export const proposalListQuerySchema = pageQuerySchema.extend({
   status: proposalStatusSchema.optional(),
@@ -52,8 +74,17 @@ export const proposalSchema = z
         dueDate: dateSchema,
         deliverables: z.string(),
         version: z.int(),
+        proposalCount: z.int(),
+        hasPrivateDetails: z.boolean(),
       })
       .nullable(),
+    openNextTask: openNextTaskSchema
+      .nullable()
+      .openapi({
+        description:
+          'For the proposer: the task’s successor, while it is open and has no proposal of theirs.',
+      }),
+    hasDetailGrant: z.boolean().openapi({ description: 'The proposer has a grant on the task.' }),
     proposerId: idSchema,
     proposer: userSummarySchema,
     proposerCompletedCount: z.int(),
@@ -81,6 +112,7 @@ export const proposalSchema = z
 
 export const proposalPageSchema = createPageSchema(proposalSchema);
 
+export type OpenNextTask = z.infer<typeof openNextTaskSchema>;
 export type NewProposal = z.infer<typeof newProposalSchema>;
 export type ProposalChanges = z.infer<typeof proposalChangesSchema>;
 export type ProposalListQuery = z.infer<typeof proposalListQuerySchema>;

@@ -1,19 +1,16 @@
 import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { proposals, questions, tasks } from '../../db/schema/index.ts';
+import { detailGrants, proposals, questions, tasks } from '../../db/schema/index.ts';
 import { isTaskListed } from '../../db/visibility.ts';
 import { publishChanges } from '../../realtime/events.ts';
-import type { NotificationType } from '../notifications/notificationTypes.ts';
+import { NOTIFICATION_TYPES, type NotificationType } from '../notifications/notificationTypes.ts';
 import { sendNotifications, type UserNotification } from '../notifications/notifyUsers.ts';
 import { resolveNotifications } from '../notifications/resolveNotifications.ts';
-import {
-  endPendingProposals,
-  type DeclineCause,
-  type EndedProposal,
-} from './endPendingProposals.ts';
+import { endPendingProposals, type EndedProposal } from './endPendingProposals.ts';
 import { publishTaskChanges } from './publishTaskChanges.ts';
 import {
   TASK_TRANSITIONS,
+  type ProposalDecline,
   type TaskTransition,
   type TaskTransitionName,
 } from './taskTransitions.ts';
@@ -108,11 +105,11 @@ function buildProposerNotification(
 async function declineProposals(
   context: Context,
   taskIds: string[],
-  declineCause: DeclineCause,
+  { cause, notification }: ProposalDecline,
 ): Promise<UserNotification[]> {
   const declinedProposals = await endPendingProposals(context, inArray(proposals.taskId, taskIds), {
     status: 'declined',
-    declineCause,
+    declineCause: cause,
   });
   // One frame a user is enough, because a device refetches all of its proposals.
   const proposalIdsByUserId = new Map(
@@ -129,10 +126,13 @@ async function declineProposals(
       userIds: [userId],
     })),
   );
+  const isAboutProposal = NOTIFICATION_TYPES[notification].subjectKind === 'proposal';
   return declinedProposals.map((proposal) =>
-    declineCause === 'task_closed'
-      ? buildProposerNotification(proposal, 'task_closed')
-      : buildProposerNotification(proposal, 'proposal_declined', proposal.id),
+    buildProposerNotification(
+      proposal,
+      notification,
+      isAboutProposal ? proposal.id : proposal.taskId,
+    ),
   );
 }
 
@@ -140,13 +140,13 @@ async function declineProposals(
 async function applyEffects(
   context: Context,
   changedTasks: ChangedTask[],
-  { declineCause, ownerNotification, formerProposerNotification }: TaskTransition,
+  { decline, ownerNotification, formerProposerNotification }: TaskTransition,
   collaboratorId: string | undefined,
 ): Promise<UserNotification[]> {
   const taskIds = changedTasks.map((task) => task.id);
   const notifications: UserNotification[] = [];
-  if (declineCause) {
-    notifications.push(...(await declineProposals(context, taskIds, declineCause)));
+  if (decline) {
+    notifications.push(...(await declineProposals(context, taskIds, decline)));
   }
   if (formerProposerNotification) {
     for (const proposer of await findFormerProposers(context, taskIds, collaboratorId)) {
@@ -164,7 +164,8 @@ async function applyEffects(
 /**
  * The only function that changes a task's status. It takes a fixed number of queries, however many
  * tasks and proposals there are. The caller holds the locks of `taskIds`, and passes
- * `collaboratorId` if a collaboration is cancelled, who is then not asked to propose again.
+ * `collaboratorId` if a collaboration is cancelled, who then loses the private details and is not
+ * asked to propose again.
  */
 export async function changeTaskStatus(
   context: Context,
@@ -176,6 +177,11 @@ export async function changeTaskStatus(
   const changedTasks = await updateStatus(context, taskIds, transition);
   if (transition.from === 'open') {
     await resolveOpenTaskNotifications(context, taskIds);
+  }
+  if (collaboratorId !== undefined) {
+    await context.db
+      .delete(detailGrants)
+      .where(and(inArray(detailGrants.taskId, taskIds), eq(detailGrants.userId, collaboratorId)));
   }
   const notifications = await applyEffects(context, changedTasks, transition, collaboratorId);
   await sendNotifications(context, notifications);

@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { detailGrants, tasks } from '../../db/schema/index.ts';
+import { canReadPrivateDetails, type UserIdExpression } from '../../db/visibility.ts';
 
 /** The row of `tasks` has something that only a grant opens. */
 export function hasPrivateContent(): SQL<boolean> {
@@ -21,4 +22,29 @@ export async function addImpliedGrants(
     select ${tasks.id}, unnest(${sql.param(userIds)}::uuid[]), ${context.clock.now()}
     from ${tasks} where ${tasks.id} = ${taskId} and ${hasPrivateContent()}
     on conflict do nothing`);
+}
+
+/** The private details of the row of `tasks`, or null if the viewer may not read them. */
+export function selectPrivateDetails(viewerId: UserIdExpression): SQL<string | null> {
+  return sql<
+    string | null
+  >`case when ${canReadPrivateDetails(viewerId)} then ${tasks.privateDetails} end`;
+}
+
+/** `userId` has a grant on the row of `tasks`. */
+export function hasDetailGrant(userId: UserIdExpression): SQL<boolean> {
+  const grant = sql`select from ${detailGrants} where ${detailGrants.taskId} = ${tasks.id} and ${detailGrants.userId} = ${userId}`;
+  return sql<boolean>`exists (${grant})`;
+}
+
+/** Deletes the grants that either user has given the other. The caller holds both users' locks. */
+export async function deleteGrantsBetween(
+  context: Context,
+  userId: string,
+  otherUserId: string,
+): Promise<void> {
+  await context.db.execute(sql`
+    delete from ${detailGrants} using ${tasks}
+    where ${tasks.id} = ${detailGrants.taskId}
+      and (${detailGrants.userId}, ${tasks.ownerId}) in ((${userId}, ${otherUserId}), (${otherUserId}, ${userId}))`);
 }

@@ -38,10 +38,14 @@ describe('GET /tasks/{id}', () => {
   });
 
   test.each([
-    ['open', ['invite', 'edit', 'close'], ['propose', 'tap', 'ask', 'save', 'report']],
-    ['in_progress', [], ['save', 'report']],
-    ['completed', [], ['save', 'report']],
-    ['closed', ['repost'], ['save', 'report']],
+    [
+      'open',
+      ['invite', 'edit', 'close', 'duplicate', 'delete', 'grant'],
+      ['propose', 'tap', 'ask', 'save', 'report'],
+    ],
+    ['in_progress', ['duplicate', 'delete', 'grant'], ['save', 'report']],
+    ['completed', ['duplicate', 'delete', 'grant'], ['save', 'report']],
+    ['closed', ['repost', 'duplicate', 'delete', 'grant'], ['save', 'report']],
   ] as const)('returns each role’s actions when the status is %s', async (status, ...expected) => {
     const task = await createTask(server.context, owner, { status });
 
@@ -100,7 +104,7 @@ describe('GET /tasks/{id}', () => {
 
     expect(await readTask(owner, task)).toMatchObject({
       hiddenReason: 'Sells authorship',
-      allowedActions: ['close'],
+      allowedActions: ['close', 'delete', 'grant'],
     });
     expect((await server.as(visitor).get(`/tasks/${task.id}`)).status).toBe(404);
   });

@@ -3,10 +3,10 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { cachePreparedQuery } from '../../db/database.ts';
 import { collaborations, tasks, users } from '../../db/schema/index.ts';
-import { canReadPrivateDetails, isTaskVisible } from '../../db/visibility.ts';
+import { isTaskVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { idSchema } from '../../http/schemas.ts';
-import { hasPrivateContent } from './detailGrants.ts';
+import { hasPrivateContent, selectPrivateDetails } from './detailGrants.ts';
 import { buildTaskSummary, getTaskSummaryColumns, taskSummaryShape } from './taskSummary.ts';
 
 export const taskSchema = z
@@ -32,9 +32,7 @@ const getTaskQuery = cachePreparedQuery((db) => {
     .select({
       ...getTaskSummaryColumns(viewerId),
       hasPrivateDetails: hasPrivateContent(),
-      privateDetails: sql<
-        string | null
-      >`case when ${canReadPrivateDetails(viewerId)} then ${tasks.privateDetails} end`,
+      privateDetails: selectPrivateDetails(viewerId),
       collaborationId: sql<string | null>`case when ${tasks.status} <> 'open' then (
         select ${collaborations.id} from ${collaborations}
         where ${collaborations.taskId} = ${tasks.id} and ${collaborations.status} <> 'cancelled'

@@ -1,14 +1,15 @@
-import { and, inArray, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { lockActor } from '../../db/locks.ts';
 import { consumeRateLimit } from '../../db/rateLimits.ts';
 import { tasks, users } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { isUserListed } from '../../db/visibility.ts';
+import { isTaskVisible, isUserListed } from '../../db/visibility.ts';
 import { createFieldError } from '../../errors.ts';
 import { publishChanges } from '../../realtime/events.ts';
 import { addInvitees } from './addInvitees.ts';
+import { setNextTask } from './nextTask.ts';
 import type { CreateTaskRequest } from './schemas.ts';
 import { assertValidTimeline, resolveTaskColumns } from './taskInput.ts';
 
@@ -30,14 +31,41 @@ async function resolveInviteeIds(
   return rows.map((row) => row.id);
 }
 
+/**
+ * Locks and returns the task that a copy of `sourceTaskId` succeeds. A source that is open, or was
+ * deleted while the copy was a draft, has no successor.
+ */
+async function lockPreviousTask(
+  context: Context,
+  viewerId: string,
+  sourceTaskId: string,
+): Promise<{ id: string } | undefined> {
+  const [previousTask] = await context.db
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(
+      and(
+        eq(tasks.id, sourceTaskId),
+        eq(tasks.ownerId, viewerId),
+        ne(tasks.status, 'open'),
+        isTaskVisible(viewerId),
+      ),
+    )
+    .for('no key update');
+  return previousTask;
+}
+
 /** Creates an open task and returns its id. */
 export function publishTask(
   context: Context,
   viewerId: string,
-  { inviteeIds = [], ...request }: CreateTaskRequest,
+  { inviteeIds = [], sourceTaskId, ...request }: CreateTaskRequest,
 ): Promise<string> {
   return runTransaction(context, async (context) => {
     await lockActor(context, viewerId, inviteeIds);
+    const previousTask = sourceTaskId
+      ? await lockPreviousTask(context, viewerId, sourceTaskId)
+      : undefined;
     const now = context.clock.now();
     assertValidTimeline(now, request);
     await consumeRateLimit(context, 'tasks', viewerId);
@@ -52,6 +80,9 @@ export function publishTask(
       { id, ownerId: viewerId },
       await resolveInviteeIds(context, viewerId, inviteeIds),
     );
+    if (previousTask) {
+      await setNextTask(context, previousTask.id, id);
+    }
     await publishChanges(context, [{ resource: 'task', id, userIds: [viewerId] }]);
     return id;
   });

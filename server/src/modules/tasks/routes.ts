@@ -1,7 +1,9 @@
 import { createOnce, idempotencyHeadersSchema } from '../../http/idempotency.ts';
 import { createRouter, defineRoute, describeJson, describeJsonBody } from '../../http/router.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
+import { taskAccessRouter } from './accessRoutes.ts';
 import { closeTask } from './closeTask.ts';
+import { deleteTask } from './deleteTask.ts';
 import { getTask, taskSchema } from './getTask.ts';
 import { taskListsRouter } from './listRoutes.ts';
 import { publishTask } from './publishTask.ts';
@@ -78,4 +80,21 @@ tasksRouter.openapi(
   },
 );
 
+tasksRouter.openapi(
+  defineRoute({
+    operationId: 'deleteTask',
+    summary: 'Erase a task that never had a collaboration, and decline its pending proposals',
+    method: 'delete',
+    path: '/tasks/{id}',
+    access: 'member',
+    request: { params: idParamsSchema },
+    responses: { 204: { description: 'The task is deleted' } },
+  }),
+  async (c) => {
+    await deleteTask(c.var.context, c.var.viewer.id, c.req.valid('param').id);
+    return c.body(null, 204);
+  },
+);
+
+tasksRouter.route('/', taskAccessRouter);
 tasksRouter.route('/', taskListsRouter);

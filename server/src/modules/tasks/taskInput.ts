@@ -5,7 +5,7 @@ import { getEarliestCurrentDate } from '../../utils/time.ts';
 import { resolveTags } from '../tags/resolveTags.ts';
 import type { UpdateTaskRequest } from './schemas.ts';
 
-type Timeline = Pick<TaskRow, 'startDate' | 'dueDate'>;
+export type Timeline = Pick<TaskRow, 'startDate' | 'dueDate'>;
 
 /** A date that equals the one in `previous` may lie in the past. */
 export function assertValidTimeline(now: Date, timeline: Timeline, previous?: Timeline): void {

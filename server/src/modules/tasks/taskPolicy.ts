@@ -13,6 +13,9 @@ export const TASK_ACTIONS = [
   'edit',
   'close',
   'repost',
+  'duplicate',
+  'delete',
+  'grant',
 ] as const;
 
 type TaskAction = (typeof TASK_ACTIONS)[number];
@@ -33,6 +36,9 @@ const ACTION_RULES: Record<Exclude<TaskAction, 'report'>, ActionRule> = {
   edit: { role: 'owner', status: 'open' },
   close: { role: 'owner', status: 'open', allowsHidden: true },
   repost: { role: 'owner', status: 'closed' },
+  duplicate: { role: 'owner' },
+  delete: { role: 'owner', allowsHidden: true },
+  grant: { role: 'owner', allowsHidden: true },
 };
 
 type TaskState = Pick<TaskRow, 'id' | 'ownerId' | 'status' | 'hiddenAt'>;
@@ -41,6 +47,8 @@ type TaskState = Pick<TaskRow, 'id' | 'ownerId' | 'status' | 'hiddenAt'>;
 export type ViewedTask<Task extends TaskState = TaskState> = Task & {
   viewerId: string;
   viewerProposal: ViewerProposal | null;
+  /** In any status. Always false for a viewer other than the owner. */
+  hasCollaboration: boolean;
 };
 
 export const TASK_NOT_OPEN: Refusal = {
@@ -68,6 +76,9 @@ function findTaskRefusal(task: ViewedTask, action: TaskAction): Refusal | undefi
   }
   if (task.hiddenAt && !rule.allowsHidden) {
     return { code: 'conflict', userMessage: 'This task was hidden by Etal staff' };
+  }
+  if (action === 'delete' && task.hasCollaboration) {
+    return { code: 'conflict', userMessage: 'A task that had a collaboration can’t be deleted' };
   }
   if (action === 'propose' && viewerProposal?.status === 'pending') {
     return { code: 'conflict', userMessage: 'You already have a pending proposal on this task' };

@@ -10,6 +10,7 @@ import { listAllowedActions } from '../../policy.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
 import { buildUserSummary, userSummaryColumns, userSummarySchema } from '../users/userSummary.ts';
 import { selectUserTagIds } from '../users/userTagIds.ts';
+import { selectFromNextTask } from './nextTask.ts';
 import { selectProposalCount } from './proposalCount.ts';
 import {
   taskOfferSchema,
@@ -20,6 +21,7 @@ import {
 } from './schemas.ts';
 import { TASK_ACTIONS, taskPolicy } from './taskPolicy.ts';
 import { selectViewerProposal, viewerProposalSchema } from './viewerProposal.ts';
+import { selectHasCollaboration } from './visibleTask.ts';
 
 const similarIdeaSchema = z.object({
   active: z.boolean(),
@@ -47,6 +49,9 @@ export const taskSummaryShape = {
   country: z.string().nullable(),
   visibility: taskVisibilitySchema,
   status: taskStatusSchema,
+  nextTaskId: idSchema
+    .nullable()
+    .openapi({ description: 'The task that posted this one again, if the viewer can see it.' }),
   proposalCount: z.int(),
   similarCount: z.int(),
   createdAt: instantSchema,
@@ -90,6 +95,8 @@ export function getTaskSummaryColumns(viewerId: UserIdExpression) {
     country: tasks.country,
     visibility: tasks.visibility,
     status: tasks.status,
+    nextTaskId: selectFromNextTask(viewerId, sql<string>`${tasks.id}`),
+    hasCollaboration: selectHasCollaboration(viewerId),
     proposalCount: selectProposalCount(viewerId),
     similarCount: tasks.similarCount,
     createdAt: tasks.createdAt,
@@ -137,6 +144,7 @@ export function buildTaskSummary(row: TaskSummaryRow, viewerId: string): TaskSum
     country: row.country,
     visibility: row.visibility,
     status: row.status,
+    nextTaskId: row.nextTaskId,
     proposalCount: row.proposalCount,
     similarCount: row.similarCount,
     createdAt: row.createdAt.toISOString(),

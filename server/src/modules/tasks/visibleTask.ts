@@ -1,11 +1,17 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { lockActor, lockTask } from '../../db/locks.ts';
-import { tasks, type TaskRow } from '../../db/schema/index.ts';
-import { isTaskVisible } from '../../db/visibility.ts';
+import { collaborations, tasks, type TaskRow } from '../../db/schema/index.ts';
+import { isTaskVisible, type UserIdExpression } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import type { ViewedTask } from './taskPolicy.ts';
 import { selectViewerProposal } from './viewerProposal.ts';
+
+/** Selects `ViewedTask.hasCollaboration` for the row of `tasks`. */
+export function selectHasCollaboration(viewerId: UserIdExpression): SQL<boolean> {
+  const collaboration = sql`select from ${collaborations} where ${collaborations.taskId} = ${tasks.id}`;
+  return sql<boolean>`(${tasks.ownerId} = ${viewerId} and exists (${collaboration}))`;
+}
 
 /** Reads a task without locking it. Throws a 404 if the viewer may not see it. */
 export async function getVisibleTask(
@@ -14,13 +20,18 @@ export async function getVisibleTask(
   taskId: string,
 ): Promise<ViewedTask<TaskRow>> {
   const [row] = await context.db
-    .select({ task: tasks, viewerProposal: selectViewerProposal(viewerId) })
+    .select({
+      task: tasks,
+      viewerProposal: selectViewerProposal(viewerId),
+      hasCollaboration: selectHasCollaboration(viewerId),
+    })
     .from(tasks)
     .where(and(eq(tasks.id, taskId), isTaskVisible(viewerId)));
   if (!row) {
     throw createNotFoundError('task', taskId);
   }
-  return { ...row.task, viewerId, viewerProposal: row.viewerProposal };
+  const { task, ...viewerState } = row;
+  return { ...task, ...viewerState, viewerId };
 }
 
 /**

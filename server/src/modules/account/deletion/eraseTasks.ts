@@ -12,40 +12,17 @@ import {
 import { publishChanges } from '../../../realtime/events.ts';
 import { resolveNotifications } from '../../notifications/resolveNotifications.ts';
 import { changeTaskStatus } from '../../tasks/changeTaskStatus.ts';
+import { eraseTasks } from '../../tasks/eraseTasks.ts';
 import { updateProposalCounts } from '../../tasks/proposalCount.ts';
 import type { LockedAccount } from './deletionLocks.ts';
 
-/** Keeps the rows, which other users' proposals, collaborations and conversations reference. */
-export async function eraseOwnTasks(
-  context: Context,
-  { user, ownTasks }: LockedAccount,
-): Promise<void> {
-  const { db } = context;
+export async function eraseOwnTasks(context: Context, { ownTasks }: LockedAccount): Promise<void> {
   const openTaskIds = ownTasks.filter((task) => task.status === 'open').map((task) => task.id);
   await changeTaskStatus(context, openTaskIds, 'close');
-  const isOwnTask = eq(tasks.ownerId, user.id);
-  const ownTaskIds = db.select({ id: tasks.id }).from(tasks).where(isOwnTask);
-  await db.delete(questions).where(inArray(questions.taskId, ownTaskIds));
-  await db.delete(detailGrants).where(inArray(detailGrants.taskId, ownTaskIds));
-  await db.delete(invitations).where(inArray(invitations.taskId, ownTaskIds));
-  await db.update(proposals).set({ deliverables: '' }).where(inArray(proposals.taskId, ownTaskIds));
-  await db
-    .update(tasks)
-    .set({
-      deletedAt: context.clock.now(),
-      title: '',
-      objective: '',
-      deliverables: '',
-      privateDetails: '',
-      fieldIds: [],
-      techniqueIds: [],
-      instrumentIds: [],
-      openTo: [],
-      workMode: null,
-      country: null,
-      hiddenReason: null,
-    })
-    .where(isOwnTask);
+  await eraseTasks(
+    context,
+    ownTasks.map((task) => task.id),
+  );
 }
 
 /** A proposal that a collaboration references stays as a withdrawn one without text. */

@@ -7,7 +7,12 @@ import {
   type PageRequest,
 } from '../../../db/pagination.ts';
 import { collaborations, reviewReplies, reviews, tasks, users } from '../../../db/schema/index.ts';
-import { isReviewPublic, isReviewReplyVisible, isReviewVisible } from '../../../db/visibility.ts';
+import {
+  isReviewPublic,
+  isReviewReplyVisible,
+  isReviewVisible,
+  isTaskTitlePublic,
+} from '../../../db/visibility.ts';
 import { createNotFoundError } from '../../../errors.ts';
 import { listAllowedActions } from '../../../policy.ts';
 import { assertUserVisible } from '../../users/assertUserVisible.ts';
@@ -42,7 +47,7 @@ async function findReviewRecords(
       isReplyVisible: isReviewReplyVisible(viewerId),
       author: userSummaryColumns,
       taskTitle: collaborations.title,
-      taskHiddenAt: tasks.hiddenAt,
+      isTitlePublic: isTaskTitlePublic(),
     })
     .from(reviews)
     .innerJoin(collaborations, eq(collaborations.id, reviews.collaborationId))
@@ -58,7 +63,7 @@ async function findReviewRecords(
     hasReply: row.reply !== null,
     reply: row.isReplyVisible ? row.reply : null,
     author: row.author,
-    taskTitle: row.taskHiddenAt ? null : row.taskTitle,
+    taskTitle: row.isTitlePublic ? row.taskTitle : null,
     viewerId,
     now,
   }));
