@@ -1,5 +1,6 @@
 import type { Context } from '../src/context.ts';
 import { uploadAttachment } from '../src/modules/conversations/attachments/uploadAttachment.ts';
+import { alertResearchers } from '../src/modules/matching/alertResearchers.ts';
 import { updatePreferences } from '../src/modules/notifications/preferences.ts';
 import { createApiClient, type ApiClient, type ApiResponse } from './apiClient.ts';
 import { createMessage } from './conversationFactories.ts';
@@ -134,7 +135,10 @@ async function fillProfile(server: Server, user: TestUser): Promise<void> {
     education: [{ degree: 'PhD', institution: MARKERS.education, startYear: 2019 }],
   });
   await api.post('/me/publications', { title: `On ${MARKERS.publication}`, year: 2024 });
-  await updatePreferences(server.context, user.id, { weeklyEmail: true });
+  await updatePreferences(server.context, user.id, {
+    weeklyEmail: true,
+    offers: [{ offer: 'paid_work', isSelected: true }],
+  });
 }
 
 async function createTaskActivity(
@@ -254,6 +258,7 @@ export async function createAccountFixture(server: Server): Promise<AccountFixtu
     displayName: 'Lena Brandt',
     email: `${PARTNER_MARKER}@example.org`,
   });
+  await alertResearchers(server.context, await createTask(server.context, partner), [user.id]);
   await fillProfile(server, user);
   return {
     user,

@@ -71,7 +71,8 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
       work_mode country hidden_reason`,
     exportedOnly: 'id owner_id type start_date due_date status created_at',
     erasedOnly: 'tag_ids',
-    retained: 'version proposal_count similar_count overdue_reminded_at hidden_at deleted_at',
+    retained:
+      'version proposal_count similar_count is_alert_due overdue_reminded_at hidden_at deleted_at',
   },
   {
     table: 'proposals',
@@ -94,6 +95,7 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
     exportedAndErased: 'task_id user_id created_at',
     erasedOnly: 'id',
   },
+  { table: 'match_alerts', userIds: 'user_id', exportedAndErased: 'task_id user_id created_at' },
   { table: 'saved_tasks', userIds: 'user_id', exportedAndErased: 'user_id task_id created_at' },
   {
     table: 'similar_idea_taps',
@@ -211,8 +213,8 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
   {
     table: 'notification_preferences',
     userIds: 'user_id',
-    exportedAndErased: 'muted_alert_categories muted_email_categories',
-    erasedOnly: 'user_id next_activity_email_at next_weekly_email_at',
+    exportedAndErased: 'muted_alert_categories muted_email_categories open_to',
+    erasedOnly: 'user_id next_activity_email_at next_match_email_at next_weekly_email_at',
   },
 
   // The evidence of a report, in `snapshot` and `report_attachments`, expires after its resolution.
