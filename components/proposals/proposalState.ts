@@ -1,6 +1,6 @@
 import type { Proposal } from '@/api/proposals';
 
-export type DisplayStatus = Proposal['status'] | 'cancelled';
+type DisplayStatus = Proposal['status'] | 'cancelled';
 
 /** An accepted proposal keeps its stored status when its collaboration is cancelled. */
 export function getDisplayStatus({
