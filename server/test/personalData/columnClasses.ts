@@ -40,7 +40,7 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
   {
     table: 'publications',
     userIds: 'user_id',
-    exportedAndErased: 'title venue year doi url',
+    exportedAndErased: 'title venue year doi url keywords',
     erasedOnly: 'id user_id created_at',
   },
   {

@@ -1,5 +1,5 @@
 import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { createIdColumn, createInstantColumn } from './columns.ts';
+import { createIdColumn, createInstantColumn, createTextListColumn } from './columns.ts';
 import { createUserIdColumn } from './users.ts';
 
 export const educationEntries = pgTable(
@@ -25,6 +25,8 @@ export const publications = pgTable(
     year: integer().notNull(),
     doi: text(),
     url: text(),
+    /** From the imported file. They are used only to suggest tags. */
+    keywords: createTextListColumn(),
     createdAt: createInstantColumn().notNull(),
   },
   (table) => [index('publications_user_id_index').on(table.userId, table.year, table.id)],

@@ -22,6 +22,7 @@ export const ACCOUNT_SECTIONS: Record<string, SectionLoader> = {
         year: publications.year,
         doi: publications.doi,
         url: publications.url,
+        keywords: publications.keywords,
       })
       .from(publications)
       .where(eq(publications.userId, userId))

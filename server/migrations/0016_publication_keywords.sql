@@ -1,0 +1,1 @@
+ALTER TABLE "publications" ADD COLUMN "keywords" text[] DEFAULT '{}' NOT NULL;
