@@ -1,0 +1,208 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { createUpload } from '../../../test/attachmentFactories.ts';
+import { createConversationPair } from '../../../test/conversationFactories.ts';
+import { createBlock, createTask, createUser, getFutureDate } from '../../../test/factories.ts';
+import { setUpTestServer } from '../../../test/testServer.ts';
+import { attachments, detailGrants, tasks } from '../../db/schema/index.ts';
+import { DAY_MS } from '../../utils/time.ts';
+import { purgeUnclaimedAttachments } from '../attachments/deleteAttachments.ts';
+import { uploadAttachment } from '../conversations/attachments/uploadAttachment.ts';
+import { copyTaskFiles, eraseTaskFiles } from './taskFiles.ts';
+
+const server = setUpTestServer();
+
+function publishTask(owner: { token: string }, files: { id: string; isPrivate: boolean }[]) {
+  return server.as(owner).post('/tasks', {
+    title: 'Sequence 48 soil samples',
+    type: 'instrument_run',
+    objective: 'Compare the drought plots with the controls.',
+    fields: ['Microbiology'],
+    deliverables: 'Demultiplexed reads',
+    startDate: getFutureDate(server.context, 1),
+    dueDate: getFutureDate(server.context, 30),
+    files,
+  });
+}
+
+async function createTaskWithFiles() {
+  const { context } = server;
+  const owner = await createUser(context);
+  const openFile = { id: await createUpload(context, owner, 'protocol.pdf'), isPrivate: false };
+  const privateFile = { id: await createUpload(context, owner, 'sheet.csv'), isPrivate: true };
+  const { body: task } = await publishTask(owner, [privateFile, openFile]);
+  const visitor = await createUser(context);
+  return { owner, visitor, task, openFile, privateFile, path: `/tasks/${task.id}` as const };
+}
+
+async function getDownloadStatus(user: { token: string }, file: { id: string }) {
+  return (await server.as(user).get(`/attachments/${file.id}/content`)).status;
+}
+
+function countAttachments() {
+  return server.context.db.$count(attachments);
+}
+
+describe('POST /tasks with files', () => {
+  test('returns the files in the order of the request', async () => {
+    const { task } = await createTaskWithFiles();
+
+    expect(task.files).toMatchObject([
+      { fileName: 'sheet.csv', isPrivate: true, createdAt: server.clock.now().toISOString() },
+      { fileName: 'protocol.pdf', isPrivate: false },
+    ]);
+  });
+
+  test('keeps the files from the purge', async () => {
+    await createTaskWithFiles();
+    server.clock.advance(8 * DAY_MS);
+
+    await purgeUnclaimedAttachments(server.context);
+
+    expect(await countAttachments()).toBe(2);
+  });
+
+  test('stores no second copy of a file of the owner’s other task', async () => {
+    const { owner, openFile } = await createTaskWithFiles();
+
+    const { body } = await publishTask(owner, [openFile]);
+
+    expect(body.files).toMatchObject([openFile]);
+    expect(await countAttachments()).toBe(2);
+  });
+
+  test('returns 422 for six files', async () => {
+    const files = Array.from({ length: 6 }, () => ({ id: randomUUID(), isPrivate: false }));
+
+    const { body } = await publishTask(await createUser(server.context), files);
+
+    expect(body.fieldErrors).toEqual({ files: 'A task can have up to 5 files' });
+  });
+
+  test('returns 422 for a file that is listed twice', async () => {
+    const { owner, openFile } = await createTaskWithFiles();
+
+    const { body } = await publishTask(owner, [openFile, { ...openFile, isPrivate: true }]);
+
+    expect(body.fieldErrors).toEqual({ files: 'A file can be attached only once' });
+  });
+
+  test('returns 422 and creates no task for another user’s file', async () => {
+    const { visitor, privateFile } = await createTaskWithFiles();
+
+    const { status } = await publishTask(visitor, [privateFile]);
+
+    expect(status).toBe(422);
+    expect(await server.context.db.$count(tasks)).toBe(1);
+  });
+
+  test('returns 422 for an upload to a conversation', async () => {
+    const { ada, conversationId } = await createConversationPair(server.context);
+    const file = { conversationId, fileName: 'a.csv', mediaType: 'text/csv', content: Buffer.from('1') };
+    const id = await uploadAttachment(server.context, ada.id, file);
+
+    expect((await publishTask(ada, [{ id, isPrivate: false }])).status).toBe(422);
+  });
+});
+
+describe('reading a task’s files', () => {
+  test('a visitor gets the open file and learns only that private content exists', async () => {
+    const { visitor, path, openFile } = await createTaskWithFiles();
+
+    const { body } = await server.as(visitor).get(path);
+
+    expect(body).toMatchObject({ files: [openFile], hasPrivateDetails: true });
+  });
+
+  test('a visitor can download only the open file', async () => {
+    const { visitor, openFile, privateFile } = await createTaskWithFiles();
+
+    expect(await getDownloadStatus(visitor, openFile)).toBe(200);
+    expect(await getDownloadStatus(visitor, privateFile)).toBe(404);
+  });
+
+  test('a visitor with a grant can download the private file', async () => {
+    const { visitor, task, privateFile } = await createTaskWithFiles();
+    const grant = { taskId: task.id, userId: visitor.id, createdAt: server.clock.now() };
+    await server.context.db.insert(detailGrants).values(grant);
+
+    expect(await getDownloadStatus(visitor, privateFile)).toBe(200);
+  });
+
+  test.each([{ visibility: 'invited' as const }, { hiddenAt: new Date(0) }])(
+    'a visitor cannot download the open file of a task with %o',
+    async (columns) => {
+      const { visitor, openFile } = await createTaskWithFiles();
+      await server.context.db.update(tasks).set(columns);
+
+      expect(await getDownloadStatus(visitor, openFile)).toBe(404);
+    },
+  );
+
+  test('a blocked user cannot download the open file', async () => {
+    const { owner, visitor, openFile } = await createTaskWithFiles();
+    await createBlock(server.context, owner, visitor);
+
+    expect(await getDownloadStatus(visitor, openFile)).toBe(404);
+  });
+});
+
+describe('PATCH /tasks/:id', () => {
+  test('withdraws a file that it makes private', async () => {
+    const { owner, visitor, path, openFile } = await createTaskWithFiles();
+
+    await server.as(owner).patch(path, { files: [{ ...openFile, isPrivate: true }] });
+
+    expect(await getDownloadStatus(visitor, openFile)).toBe(404);
+  });
+
+  test('deletes a file that it removes and increments the version', async () => {
+    const { owner, path, openFile } = await createTaskWithFiles();
+
+    const { body } = await server.as(owner).patch(path, { files: [openFile] });
+
+    expect(body).toMatchObject({ files: [openFile], version: 2 });
+    expect(await countAttachments()).toBe(1);
+  });
+
+  test('keeps the version for unchanged files', async () => {
+    const { owner, path, openFile, privateFile } = await createTaskWithFiles();
+
+    const { body } = await server.as(owner).patch(path, { files: [privateFile, openFile] });
+
+    expect(body.version).toBe(1);
+  });
+
+  test('keeps the files if the request has none', async () => {
+    const { owner, path } = await createTaskWithFiles();
+
+    const { body } = await server.as(owner).patch(path, { title: 'Sequence 96 soil samples' });
+
+    expect(body.files).toHaveLength(2);
+  });
+});
+
+test('DELETE /attachments/:id returns 409 for a task’s file', async () => {
+  const { owner, openFile } = await createTaskWithFiles();
+
+  expect((await server.as(owner).delete(`/attachments/${openFile.id}`)).status).toBe(409);
+});
+
+test('eraseTaskFiles deletes the stored files', async () => {
+  const { task } = await createTaskWithFiles();
+
+  await eraseTaskFiles(server.context, task.id);
+
+  expect(await countAttachments()).toBe(0);
+});
+
+test('eraseTaskFiles keeps the files of a copy', async () => {
+  const { owner, task, openFile, privateFile } = await createTaskWithFiles();
+  const copy = await createTask(server.context, owner);
+  await copyTaskFiles(server.context, task.id, copy.id);
+
+  await eraseTaskFiles(server.context, task.id);
+
+  const { body } = await server.as(owner).get(`/tasks/${copy.id}`);
+  expect(body.files).toMatchObject([privateFile, openFile]);
+});
