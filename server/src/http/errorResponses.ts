@@ -38,9 +38,16 @@ export function convertToApiError(error: unknown): ApiError {
   });
 }
 
+/** Node fails the read of a body with ECONNRESET when the client disconnects before its end. */
+function isCancelledUpload(error: unknown, c: RequestContext): boolean {
+  return c.req.raw.signal.aborted && error instanceof Error && 'code' in error && error.code === 'ECONNRESET';
+}
+
 /** Converts `error`, logs it if it is the server's fault, and sets the Retry-After header. */
 export function reportError(error: unknown, c: RequestContext): ApiError {
-  const apiError = convertToApiError(error);
+  const apiError = isCancelledUpload(error, c)
+    ? new ApiError('malformed_request', 'The request was cancelled')
+    : convertToApiError(error);
   if (apiError.status >= 500) {
     c.var.context.logger.error(
       { error: apiError.cause ?? error, requestId: c.var.requestId },

@@ -16,6 +16,11 @@ const IMAGE_MEDIA_TYPES = ['image/png', 'image/jpeg', 'image/gif', 'image/webp',
 /** Path separators, control characters and the bidirectional controls that disguise an extension. */
 const UNSAFE_NAME_CHARACTERS = /[/\\\p{Cc}\p{Bidi_Control}]/gu;
 
+/** Instruments write many formats, so only programs and installers are refused. */
+export const programExtensionSchema = z
+  .enum('apk bat cmd dll dmg exe ipa jar lnk msi pkg scr vbs'.split(' '))
+  .describe('An upload whose name ends in one of these extensions is refused');
+
 export const uploadQuerySchema = z.object({
   fileName: createTextSchema(1, 255).overwrite((name) => name.replace(UNSAFE_NAME_CHARACTERS, '_')),
   mediaType: z

@@ -6,19 +6,20 @@ import { ApiError, createFieldError, createNotFoundError } from '../../errors.ts
 import {
   attachmentColumns,
   BYTES_PER_MB,
+  programExtensionSchema,
   UPLOAD_SIZE_LIMIT,
   type AttachmentRow,
 } from './schemas.ts';
 
-// This module does not know what a file belongs to or who may read it. Its callers check that, and
-// hold the viewer's lock.
+// Callers hold the viewer's lock.
 
 const MAX_USER_BYTES = 100 * BYTES_PER_MB;
 
-/** Instruments write many formats, so only programs and installers are refused. */
-const PROGRAM_NAME_PATTERN = /\.(apk|bat|cmd|dll|dmg|exe|ipa|jar|lnk|msi|pkg|scr|vbs)[.\s]*$/i;
+const PROGRAM_NAME_PATTERN = new RegExp(`\\.(${programExtensionSchema.options.join('|')})[.\\s]*$`, 'i');
 
 export interface NewAttachment {
+  /** Generated if absent. */
+  id?: string;
   fileName: string;
   mediaType: string;
   content: Buffer;
@@ -38,7 +39,7 @@ async function sumStoredBytes(context: Context, condition?: SQL): Promise<number
   return getFirstRow(rows).byteCount;
 }
 
-async function assertWithinQuotas(
+async function assertWithinUserQuota(
   context: Context,
   viewerId: string,
   byteCount: number,
@@ -47,24 +48,28 @@ async function assertWithinQuotas(
   if (userBytes + byteCount > MAX_USER_BYTES) {
     throw new ApiError(
       'payload_too_large',
-      'You can keep up to 100 MB of files. Delete some that you sent to make room.',
+      'You can keep up to 100 MB of files. Delete some from your chats, tasks or proposals to make room.',
       { detail: `user ${viewerId} stores ${userBytes} of ${MAX_USER_BYTES} bytes` },
     );
   }
-  // Serialises uploads until commit, so that concurrent ones cannot pass the total together.
-  await context.db.execute(sql`select pg_advisory_xact_lock(hashtext('attachment_total'))`);
+}
+
+async function assertWithinTotalQuota(context: Context, addedByteCount: number): Promise<void> {
   const totalBytes = await sumStoredBytes(context);
-  if (totalBytes + byteCount > context.config.ATTACHMENT_TOTAL_MB * BYTES_PER_MB) {
+  if (totalBytes + addedByteCount > context.config.ATTACHMENT_TOTAL_MB * BYTES_PER_MB) {
     context.logger.warn({ totalBytes }, 'upload refused: ATTACHMENT_TOTAL_MB reached');
     throw new ApiError('payload_too_large', 'Etal’s file storage is full. Try again later.');
   }
 }
 
-/** Stores a file within the limits and quotas. A job deletes it unless `claimAttachment` follows. */
+/**
+ * Stores a file within the limits and quotas. Call it in a transaction, which an error must roll back.
+ * A job deletes the file unless it is claimed.
+ */
 export async function storeAttachment(
   context: Context,
   viewerId: string,
-  { fileName, mediaType, content }: NewAttachment,
+  { id, fileName, mediaType, content }: NewAttachment,
 ): Promise<AttachmentRow> {
   const byteCount = content.byteLength;
   assertFileNameAllowed(fileName);
@@ -76,11 +81,12 @@ export async function storeAttachment(
       detail: `content has ${byteCount} bytes, expected at most ${UPLOAD_SIZE_LIMIT.maxBytes}`,
     });
   }
-  await assertWithinQuotas(context, viewerId, byteCount);
-  return getFirstRow(
-    await context.db
+  await assertWithinUserQuota(context, viewerId, byteCount);
+  await assertWithinTotalQuota(context, byteCount);
+  const [row] = await context.db
       .insert(attachments)
       .values({
+        id,
         uploaderId: viewerId,
         fileName,
         mediaType,
@@ -88,8 +94,18 @@ export async function storeAttachment(
         content,
         createdAt: context.clock.now(),
       })
-      .returning(attachmentColumns),
-  );
+      .onConflictDoNothing()
+      .returning(attachmentColumns);
+  if (!row) {
+    throw new ApiError('conflict', 'This file couldn’t be stored. Attach it again.', {
+      detail: `attachment ${id} exists with another uploader, name or size`,
+    });
+  }
+  // Concurrent uploads cannot pass the total together: each counts again under a lock that it holds
+  // until commit. The lock is taken after the insert, which is the slow part.
+  await context.db.execute(sql`select pg_advisory_xact_lock(hashtext('attachment_total'))`);
+  await assertWithinTotalQuota(context, 0);
+  return row;
 }
 
 /** Keeps an upload until `deleteAttachments`. Throws a 404 if it is another user's or already claimed. */

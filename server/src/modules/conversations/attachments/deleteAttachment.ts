@@ -1,13 +1,14 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../../context.ts';
 import { lockActor } from '../../../db/locks.ts';
-import { conversationAttachments, messages } from '../../../db/schema/index.ts';
+import { attachments, conversationAttachments, messages } from '../../../db/schema/index.ts';
 import { runTransaction } from '../../../db/transaction.ts';
+import { getFirstRow } from '../../../db/database.ts';
 import { ApiError } from '../../../errors.ts';
 import { publishChanges } from '../../../realtime/events.ts';
 import { deleteAttachments } from '../../attachments/deleteAttachments.ts';
+import { getAttachment } from '../../attachments/getAttachment.ts';
 import { getMemberIds } from '../membership.ts';
-import { getAttachment } from './getAttachments.ts';
 
 /** Frees the uploader's quota. The message that carried the file stays. */
 export function deleteAttachment(
@@ -23,10 +24,16 @@ export function deleteAttachment(
         detail: `attachment ${attachmentId} has uploader ${uploaderId}, expected ${viewerId}`,
       });
     }
-    const [link] = await context.db
-      .select()
-      .from(conversationAttachments)
-      .where(eq(conversationAttachments.attachmentId, attachmentId));
+    const { isClaimed, link } = getFirstRow(await context.db
+      .select({ isClaimed: attachments.isClaimed, link: conversationAttachments })
+      .from(attachments)
+      .leftJoin(conversationAttachments, eq(conversationAttachments.attachmentId, attachments.id))
+      .where(eq(attachments.id, attachmentId)));
+    if (isClaimed && !link) {
+      throw new ApiError('conflict', 'Edit the task or proposal to remove this file', {
+        detail: `attachment ${attachmentId} belongs to a task or proposal`,
+      });
+    }
     await deleteAttachments(context, [attachmentId]);
     // The other member has never seen an upload that was not sent.
     if (link?.messageId) {

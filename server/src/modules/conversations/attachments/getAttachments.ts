@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import type { Context } from '../../../context.ts';
 import {
   buildPage,
@@ -8,36 +8,8 @@ import {
 } from '../../../db/pagination.ts';
 import { attachments, conversationAttachments, messages } from '../../../db/schema/index.ts';
 import { isMessageContentVisible } from '../../../db/visibility.ts';
-import { createNotFoundError } from '../../../errors.ts';
 import { attachmentColumns, buildAttachment, type Attachment } from '../../attachments/schemas.ts';
-import { assertMember, isMember } from '../membership.ts';
-
-/** The query must join `conversationAttachments` and left-join `messages`. */
-function isReadableAttachment(viewerId: string, attachmentId: string): SQL | undefined {
-  return and(
-    eq(attachments.id, attachmentId),
-    isMember(viewerId, conversationAttachments.conversationId),
-    isMessageContentVisible(),
-    or(isNotNull(conversationAttachments.messageId), eq(attachments.uploaderId, viewerId)),
-  );
-}
-
-export async function getAttachment(
-  context: Context,
-  viewerId: string,
-  attachmentId: string,
-): Promise<Attachment> {
-  const [row] = await context.db
-    .select(attachmentColumns)
-    .from(conversationAttachments)
-    .innerJoin(attachments, eq(attachments.id, conversationAttachments.attachmentId))
-    .leftJoin(messages, eq(messages.id, conversationAttachments.messageId))
-    .where(isReadableAttachment(viewerId, attachmentId));
-  if (!row) {
-    throw createNotFoundError('file', attachmentId);
-  }
-  return buildAttachment(row);
-}
+import { assertMember } from '../membership.ts';
 
 /** Lists the files that were sent in a conversation, newest first. */
 export async function getAttachmentPage(

@@ -1,18 +1,16 @@
 import { createOnce, idempotencyHeadersSchema } from '../../../http/idempotency.ts';
 import { createRouter, defineRoute, describeJson } from '../../../http/router.ts';
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '../../../http/schemas.ts';
+import { getAttachment } from '../../attachments/getAttachment.ts';
 import {
   attachmentSchema,
   binaryContent,
   UPLOAD_SIZE_LIMIT,
   uploadQuerySchema,
 } from '../../attachments/schemas.ts';
-import {
-  buildDownloadHeaders,
-  streamAttachmentContent,
-} from '../../attachments/streamAttachmentContent.ts';
+import { uploadQueue } from '../../attachments/uploadQueue.ts';
 import { deleteAttachment } from './deleteAttachment.ts';
-import { getAttachment, getAttachmentPage } from './getAttachments.ts';
+import { getAttachmentPage } from './getAttachments.ts';
 import { assertCanUpload, uploadAttachment } from './uploadAttachment.ts';
 
 export const attachmentsRouter = createRouter();
@@ -38,9 +36,9 @@ attachmentsRouter.openapi(
     const file = { ...c.req.valid('query'), conversationId: c.req.valid('param').id };
     await assertCanUpload(context, viewer.id, file);
     const content = Buffer.from(await c.req.arrayBuffer());
-    const id = await createOnce(c, (context) =>
+    const id = await uploadQueue.add(() => createOnce(c, (context) =>
       uploadAttachment(context, viewer.id, { ...file, content }),
-    );
+    ));
     return c.json(await getAttachment(context, viewer.id, id), 201);
   },
 );
@@ -64,44 +62,8 @@ attachmentsRouter.openapi(
 
 attachmentsRouter.openapi(
   defineRoute({
-    operationId: 'getAttachment',
-    summary: 'Get the name, type and size of a file',
-    method: 'get',
-    path: '/attachments/{id}',
-    access: 'member',
-    request: { params: idParamsSchema },
-    responses: { 200: describeJson(attachmentSchema, 'The file') },
-  }),
-  async (c) =>
-    c.json(await getAttachment(c.var.context, c.var.viewer.id, c.req.valid('param').id), 200),
-);
-
-attachmentsRouter.openapi(
-  defineRoute({
-    operationId: 'downloadAttachment',
-    summary: 'Download a file',
-    method: 'get',
-    path: '/attachments/{id}/content',
-    access: 'member',
-    request: { params: idParamsSchema },
-    responses: { 200: { description: 'The bytes of the file', content: binaryContent } },
-  }),
-  async (c) => {
-    const { context, viewer } = c.var;
-    const { id } = c.req.valid('param');
-    const attachment = await getAttachment(context, viewer.id, id);
-    return c.body(
-      streamAttachmentContent(context, attachment),
-      200,
-      buildDownloadHeaders(attachment),
-    );
-  },
-);
-
-attachmentsRouter.openapi(
-  defineRoute({
     operationId: 'deleteAttachment',
-    summary: 'Delete a file that the viewer uploaded',
+    summary: 'Delete a file that the viewer sent in a conversation or has not used yet',
     method: 'delete',
     path: '/attachments/{id}',
     access: 'member',
