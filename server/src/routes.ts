@@ -3,6 +3,7 @@ import type { Environment } from './http/environment.ts';
 import { idempotencyRouter } from './http/idempotencyRoutes.ts';
 import { createRouter } from './http/router.ts';
 import { accountRouter } from './modules/account/routes.ts';
+import { attachmentsRouter } from './modules/attachments/routes.ts';
 import { authRouter } from './modules/auth/routes.ts';
 import { blocksRouter } from './modules/blocks/routes.ts';
 import { collaborationsRouter } from './modules/collaborations/routes.ts';
@@ -25,6 +26,7 @@ import { webRouter } from './modules/web/routes.ts';
 
 const MODULE_ROUTERS = [
   accountRouter,
+  attachmentsRouter,
   authRouter,
   blocksRouter,
   collaborationsRouter,

@@ -9,6 +9,7 @@ import {
   questions,
   reviewReplies,
   reviews,
+  taskAttachments,
   tasks,
   users,
 } from './schema/index.ts';
@@ -81,6 +82,12 @@ export function canReadPrivateDetails(viewerId: UserIdExpression): SQL<boolean> 
       exists (select from ${detailGrants} granted where granted.task_id = ${tasks.id} and granted.user_id = ${viewerId})
       and ${isTaskListed(viewerId)}
     )`);
+}
+
+/** The query must join `tasks` and `taskAttachments`. */
+export function isTaskFileVisible(viewerId: UserIdExpression): SQL<boolean> {
+  return wrapCondition(sql`
+    case when ${taskAttachments.isPrivate} then ${canReadPrivateDetails(viewerId)} else ${isTaskVisible(viewerId)} end`);
 }
 
 /** Only the proposer and the task's owner can read a proposal. The query must join `tasks`. */

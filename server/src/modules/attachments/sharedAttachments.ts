@@ -4,6 +4,7 @@ import {
   attachments,
   conversationAttachments,
   proposalAttachments,
+  proposals,
   taskAttachments,
 } from '../../db/schema/index.ts';
 import { createFieldError } from '../../errors.ts';
@@ -72,3 +73,15 @@ export function selectAttachmentJson(): SQL {
 export function parseAttachmentJson(json: AttachmentJson): Attachment {
   return buildAttachment({ ...json, createdAt: new Date(json.createdAt) });
 }
+
+/** The files of `proposals`, in the proposer's order. */
+export function selectProposalFiles(): SQL<Attachment[]> {
+  const subquery = sql`
+    select jsonb_agg(${selectAttachmentJson()} order by ${proposalAttachments.position})
+    from ${proposalAttachments} join ${attachments} on ${attachments.id} = ${proposalAttachments.attachmentId}
+    where ${proposalAttachments.proposalId} = ${proposals.id}`;
+  return sql`coalesce((${subquery}), '[]')`.mapWith((files: AttachmentJson[]) =>
+    files.map(parseAttachmentJson),
+  );
+}
+

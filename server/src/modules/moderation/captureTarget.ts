@@ -26,12 +26,14 @@ import {
 import { createNotFoundError } from '../../errors.ts';
 import { attachmentColumns } from '../attachments/schemas.ts';
 import { getPartnerId, isCollaborationMember } from '../collaborations/members.ts';
+import { selectProposalFiles } from '../attachments/sharedAttachments.ts';
 import { buildMessage } from '../conversations/getMessages.ts';
 import { isMember } from '../conversations/membership.ts';
 import { getTargetNoun } from '../notifications/notificationTypes.ts';
 import { listEducation } from '../profiles/education.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
 import { selectPrivateDetails } from '../tasks/detailGrants.ts';
+import { selectTaskFiles } from '../tasks/taskFiles.ts';
 import type { ContentType, ReportInput, Snapshot } from './schemas.ts';
 
 const PRECEDING_MESSAGE_COUNT = 5;
@@ -72,6 +74,7 @@ const captureTask: Capture = async ({ db }, viewerId, id) => {
       deliverables: tasks.deliverables,
       privateDetails: selectPrivateDetails(viewerId),
       tags: selectTagLabels(tasks.tagIds),
+      files: selectTaskFiles(viewerId),
     })
     .from(tasks)
     .where(and(eq(tasks.id, id), isTaskVisible(viewerId)));
@@ -81,12 +84,12 @@ const captureTask: Capture = async ({ db }, viewerId, id) => {
   const { ownerId, title, objective, deliverables, privateDetails, tags } = row;
   return {
     authorId: ownerId,
-    snapshot: buildSnapshot(title, {
+    snapshot: { ...buildSnapshot(title, {
       objective,
       deliverables,
       privateDetails,
       tags: tags.join(', '),
-    }),
+    }), files: row.files },
   };
 };
 
@@ -173,7 +176,7 @@ const captureMessage: Capture = async ({ db }, viewerId, id) => {
 
 const captureProposal: Capture = async ({ db }, viewerId, id) => {
   const [row] = await db
-    .select({ proposal: proposals, task: tasks.title })
+    .select({ proposal: proposals, task: tasks.title, files: selectProposalFiles() })
     .from(proposals)
     .innerJoin(tasks, eq(tasks.id, proposals.taskId))
     .where(and(eq(proposals.id, id), isProposalVisible(viewerId)));
@@ -183,7 +186,7 @@ const captureProposal: Capture = async ({ db }, viewerId, id) => {
   const { proposerId, approach, terms } = row.proposal;
   return {
     authorId: proposerId,
-    snapshot: buildSnapshot(approach, { approach, terms, task: row.task }),
+    snapshot: { ...buildSnapshot(approach, { approach, terms, task: row.task }), files: row.files },
   };
 };
 

@@ -1,13 +1,10 @@
-import { and, eq, isNull, notExists, sql } from 'drizzle-orm';
+import { and, eq, isNull, notExists } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { lockActor } from '../../db/locks.ts';
 import { consumeRateLimit } from '../../db/rateLimits.ts';
 import {
-  attachments,
   blocks,
-  conversationAttachments,
-  reportAttachments,
   reports,
   users,
   type ReportRow,
@@ -20,21 +17,8 @@ import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { reportPolicy } from '../users/reportPolicy.ts';
 import { captureTarget } from './captureTarget.ts';
 import { findModeratorIds } from './findModeratorIds.ts';
+import { copyReportedFiles } from './reportedFiles.ts';
 import type { Report, ReportInput } from './schemas.ts';
-
-async function copyReportedAttachment({ db }: Context, report: ReportRow): Promise<void> {
-  await db.insert(reportAttachments).select(
-    db
-      .select({
-        reportId: sql`${report.id}::uuid`.as('report_id'),
-        fileIndex: sql`0`.as('file_index'),
-        content: attachments.content,
-      })
-      .from(attachments)
-      .innerJoin(conversationAttachments, eq(conversationAttachments.attachmentId, attachments.id))
-      .where(eq(conversationAttachments.messageId, report.targetId)),
-  );
-}
 
 /** Tells the moderators who may decide `report`, and the reporter's devices. */
 export async function announceReport(context: Context, report: ReportRow): Promise<void> {
@@ -79,9 +63,7 @@ export function createReport(
       });
     }
     await consumeRateLimit(context, 'reports', viewerId);
-    if (targetType === 'message') {
-      await copyReportedAttachment(context, report);
-    }
+    await copyReportedFiles(context, report.id, snapshot);
     await announceReport(context, report);
     return report.id;
   });

@@ -3,14 +3,12 @@ import type { Context } from '../../context.ts';
 import { buildPage, isAfterTimeCursor, type Page } from '../../db/pagination.ts';
 import {
   moderationActions,
-  reportAttachments,
   reports,
   users,
   type ReportRow,
 } from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { listAllowedActions } from '../../policy.ts';
-import type { Attachment } from '../attachments/schemas.ts';
 import { buildParticipant, userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
 import { getAuditPage } from './auditLog.ts';
 import { isOwnCase, isSameTarget } from './caseConditions.ts';
@@ -160,23 +158,4 @@ export async function getCase(
     history: history.items,
     allowedActions: listAllowedActions(casePolicy, state),
   };
-}
-
-/** Returns the file of the reported message. The files of the messages before it are not stored. */
-export async function getReportedAttachment(
-  context: Context,
-  viewerId: string,
-  reportId: string,
-): Promise<{ attachment: Attachment; content: Buffer }> {
-  const [row] = await context.db
-    .select({ report: reports, content: reportAttachments.content })
-    .from(reports)
-    .innerJoin(reportAttachments, eq(reportAttachments.reportId, reports.id))
-    .where(and(eq(reports.id, reportId), not(isOwnCase(viewerId, reports))));
-  const attachment =
-    row && parseSnapshot(row.report)?.messages.find((message) => message.isReported)?.attachment;
-  if (!attachment) {
-    throw createNotFoundError('file', reportId);
-  }
-  return { attachment, content: row.content };
 }

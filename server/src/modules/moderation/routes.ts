@@ -7,12 +7,14 @@ import { listAuditLog } from './auditLog.ts';
 import { createReport, getOwnReport } from './createReport.ts';
 import { escalationsRouter } from './escalationRoutes.ts';
 import { moderateCase } from './moderateCase.ts';
-import { getCase, getReportedAttachment, listCases } from './readCases.ts';
+import { getCase, listCases } from './readCases.ts';
+import { getReportedFile } from './reportedFiles.ts';
 import {
   auditPageSchema,
   casePageSchema,
   caseQuerySchema,
   caseSchema,
+  reportedFileQuerySchema,
   reportInputSchema,
   reportSchema,
   resolutionSchema,
@@ -117,11 +119,11 @@ moderationRouter.openapi(
 moderationRouter.openapi(
   defineRoute({
     operationId: 'downloadReportedAttachment',
-    summary: 'Download the file of a reported message',
+    summary: 'Download a file of a reported message, task or proposal',
     method: 'get',
     path: '/moderation/reports/{id}/attachment',
     access: 'moderator',
-    request: { params: idParamsSchema },
+    request: { params: idParamsSchema, query: reportedFileQuerySchema },
     responses: {
       200: {
         description: 'The bytes of the file',
@@ -131,10 +133,7 @@ moderationRouter.openapi(
   }),
   async (c) => {
     const { context, viewer } = c.var;
-    const { attachment, content } = await getReportedAttachment(
-      context,
-      viewer.id,
-      c.req.valid('param').id,
+    const { attachment, content } = await getReportedFile(context, viewer.id, c.req.valid('param').id, c.req.valid('query').fileIndex
     );
     return c.body(new Uint8Array(content), 200, {
       'Content-Type': 'application/octet-stream',

@@ -10,6 +10,7 @@ import {
   createTextSchema,
   idSchema,
   instantSchema,
+  MAX_INTEGER,
   pageQuerySchema,
 } from '../../http/schemas.ts';
 import { attachmentSchema } from '../attachments/schemas.ts';
@@ -24,6 +25,10 @@ const actionSchema = z.enum(moderationActionType.enumValues).openapi('Moderation
 export const targetSchema = z.object({ targetType: targetTypeSchema, targetId: idSchema });
 
 /** A collaboration is reported by escalating it, which has its own route and reason. */
+export const reportedFileQuerySchema = z.object({
+  fileIndex: z.coerce.number().int().min(0).max(MAX_INTEGER).default(0).describe('The index in the snapshot’s `files`'),
+});
+
 export const reportInputSchema = z
   .object({
     targetType: z.enum(reportTargetType.enumValues).exclude(['collaboration']),
@@ -95,6 +100,8 @@ export const snapshotSchema = z
     properties: z.array(snapshotPropertySchema),
     /** Oldest first. Empty unless the target is a message. */
     messages: z.array(snapshotMessageSchema),
+    /** Those of a task's or proposal's files that the reporter could read. */
+    files: z.array(attachmentSchema).optional(),
     /** Present if the target is a collaboration. */
     agreement: agreementSchema.optional(),
   })

@@ -39,6 +39,7 @@ function buildProposal(record: ProposalRecord): Proposal {
     estimatedDate: proposal.estimatedDate,
     deliverables: isTaskVisible ? proposal.deliverables : '',
     contributionRoles: proposal.contributionRoles,
+    files: record.files,
     status: proposal.status,
     declineCause: proposal.declineCause,
     version: proposal.version,

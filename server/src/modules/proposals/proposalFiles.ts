@@ -1,16 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { z } from '@hono/zod-openapi';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { attachments, proposalAttachments, proposals } from '../../db/schema/index.ts';
+import { proposalAttachments } from '../../db/schema/index.ts';
 import { idSchema } from '../../http/schemas.ts';
-import type { Attachment } from '../attachments/schemas.ts';
 import {
   claimSharedAttachments,
   deleteUnlinkedAttachments,
-  parseAttachmentJson,
-  selectAttachmentJson,
-  type AttachmentJson,
 } from '../attachments/sharedAttachments.ts';
 
 const MAX_FILE_COUNT = 3;
@@ -20,17 +16,6 @@ export const proposalFileIdsSchema = z
   .max(MAX_FILE_COUNT, `A proposal can have up to ${MAX_FILE_COUNT} files`)
   .refine((ids) => new Set(ids).size === ids.length, 'A file can be attached only once')
   .describe('Uploads of PUT /attachments/{id}, or files of the viewer’s other proposals');
-
-/** The files of `proposals`, in the proposer's order. */
-export function selectProposalFiles(): SQL<Attachment[]> {
-  const subquery = sql`
-    select jsonb_agg(${selectAttachmentJson()} order by ${proposalAttachments.position})
-    from ${proposalAttachments} join ${attachments} on ${attachments.id} = ${proposalAttachments.attachmentId}
-    where ${proposalAttachments.proposalId} = ${proposals.id}`;
-  return sql`coalesce((${subquery}), '[]')`.mapWith((files: AttachmentJson[]) =>
-    files.map(parseAttachmentJson),
-  );
-}
 
 /**
  * Returns whether the proposal's files changed. They stay as they are if `fileIds` is undefined.

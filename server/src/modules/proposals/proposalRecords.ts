@@ -13,6 +13,8 @@ import {
 } from '../../db/schema/index.ts';
 import { isProposalVisible, isTaskVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
+import type { Attachment } from '../attachments/schemas.ts';
+import { selectProposalFiles } from '../attachments/sharedAttachments.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
 import { hasDetailGrant, hasPrivateContent } from '../tasks/detailGrants.ts';
 import { selectFromNextTask } from '../tasks/nextTask.ts';
@@ -32,6 +34,7 @@ export interface ProposalRecord {
   openNextTask: OpenNextTask | null;
   proposer: UserSummaryRow & Pick<UserRow, 'completedCount' | 'publicationCount'>;
   sharedTags: string[];
+  files: Attachment[];
   collaborationId: string | null;
   collaborationStatus: CollaborationRow['status'] | null;
 }
@@ -69,6 +72,7 @@ export async function listProposalRecords(
         publicationCount: users.publicationCount,
       },
       sharedTags: selectTagLabels(sql`${tasks.tagIds} & ${users.tagIds}`),
+      files: selectProposalFiles(),
       collaborationId: collaborations.id,
       collaborationStatus: collaborations.status,
     })

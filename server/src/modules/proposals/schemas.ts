@@ -9,10 +9,12 @@ import {
   pageQuerySchema,
   MAX_INTEGER,
 } from '../../http/schemas.ts';
+import { attachmentSchema } from '../attachments/schemas.ts';
 import { contributionRolesSchema } from '../collaborations/contributionRoles.ts';
 import { collaborationSchema } from '../collaborations/schemas.ts';
 import { taskStatusSchema, taskTypeSchema } from '../tasks/schemas.ts';
 import { userSummarySchema } from '../users/userSummary.ts';
+import { proposalFileIdsSchema } from './proposalFiles.ts';
 import { PROPOSAL_ACTIONS } from './proposalPolicy.ts';
 
 const proposalStatusSchema = z.enum(proposalStatus.enumValues);
@@ -24,6 +26,7 @@ const proposalInputSchema = z.object({
   terms: createTextSchema(0, 1000).optional(),
   estimatedDate: dateSchema,
   contributionRoles: contributionRolesSchema.optional(),
+  fileIds: proposalFileIdsSchema.optional(),
   taskVersion: versionSchema.optional().openapi({
     description:
       'The `version` of the task that the proposer read; 409 if it is stale. In an edit, it adopts the deliverables of that version.',
@@ -98,6 +101,7 @@ export const proposalSchema = z
       description: 'The task’s, as the proposer read them. Empty if `task` is null.',
     }),
     contributionRoles: contributionRolesSchema,
+    files: z.array(attachmentSchema),
     status: proposalStatusSchema,
     declineCause: z.enum(declineCause.enumValues).nullable(),
     version: z.int(),

@@ -15,6 +15,7 @@ import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 import { updateProposalCounts } from '../tasks/proposalCount.ts';
 import { taskPolicy } from '../tasks/taskPolicy.ts';
 import { lockVisibleTask } from '../tasks/visibleTask.ts';
+import { setProposalFiles } from './proposalFiles.ts';
 import { proposalPolicy } from './proposalPolicy.ts';
 import { lockProposal } from './proposalRecords.ts';
 import type { NewProposal, ProposalChanges } from './schemas.ts';
@@ -38,7 +39,7 @@ export function sendProposal(
   context: Context,
   viewerId: string,
   taskId: string,
-  { taskVersion, contributionRoles = [], ...input }: NewProposal,
+  { taskVersion, contributionRoles = [], fileIds, ...input }: NewProposal,
 ): Promise<string> {
   return runTransaction(context, async (context) => {
     const task = await lockVisibleTask(context, viewerId, taskId);
@@ -60,6 +61,7 @@ export function sendProposal(
         })
         .returning({ id: proposals.id }),
     );
+    await setProposalFiles(context, viewerId, id, fileIds);
     await updateProposalCounts(context, [taskId]);
     await resolveNotifications(context, {
       types: ['invitation', 'task_match', 'task_reopened'],
@@ -101,7 +103,8 @@ export function editProposal(
       ),
       deliverables: changes.taskVersion === undefined ? proposal.deliverables : task.deliverables,
     };
-    if (isDeepStrictEqual(edited, proposal)) {
+    const hasFileChanges = await setProposalFiles(context, viewerId, proposalId, changes.fileIds);
+    if (!hasFileChanges && isDeepStrictEqual(edited, proposal)) {
       return;
     }
     if (edited.estimatedDate !== proposal.estimatedDate) {

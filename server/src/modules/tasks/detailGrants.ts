@@ -2,10 +2,11 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { detailGrants, tasks } from '../../db/schema/index.ts';
 import { canReadPrivateDetails, type UserIdExpression } from '../../db/visibility.ts';
+import { hasPrivateFiles } from './taskFiles.ts';
 
 /** The row of `tasks` has something that only a grant opens. */
 export function hasPrivateContent(): SQL<boolean> {
-  return sql<boolean>`(${tasks.privateDetails} <> '')`;
+  return sql<boolean>`(${tasks.privateDetails} <> '' or ${hasPrivateFiles()})`;
 }
 
 /**

@@ -7,6 +7,7 @@ import { isTaskVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { idSchema } from '../../http/schemas.ts';
 import { hasPrivateContent, selectPrivateDetails } from './detailGrants.ts';
+import { selectTaskFiles, taskFileSchema } from './taskFiles.ts';
 import { buildTaskSummary, getTaskSummaryColumns, taskSummaryShape } from './taskSummary.ts';
 
 export const taskSchema = z
@@ -21,6 +22,7 @@ export const taskSchema = z
       .string()
       .nullable()
       .openapi({ description: 'Null unless the viewer is the owner or has a grant.' }),
+    files: z.array(taskFileSchema).describe('Private files are listed only with a grant.'),
   })
   .openapi('Task');
 
@@ -31,6 +33,7 @@ const getTaskQuery = cachePreparedQuery((db) => {
   return db
     .select({
       ...getTaskSummaryColumns(viewerId),
+      files: selectTaskFiles(viewerId),
       hasPrivateDetails: hasPrivateContent(),
       privateDetails: selectPrivateDetails(viewerId),
       collaborationId: sql<string | null>`case when ${tasks.status} <> 'open' then (
@@ -49,6 +52,6 @@ export async function getTask(context: Context, viewerId: string, taskId: string
   if (!row) {
     throw createNotFoundError('task', taskId);
   }
-  const { collaborationId, hasPrivateDetails, privateDetails } = row;
-  return { ...buildTaskSummary(row, viewerId), collaborationId, hasPrivateDetails, privateDetails };
+  const { collaborationId, hasPrivateDetails, privateDetails, files } = row;
+  return { ...buildTaskSummary(row, viewerId), collaborationId, hasPrivateDetails, privateDetails, files };
 }

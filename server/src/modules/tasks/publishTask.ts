@@ -11,6 +11,7 @@ import { publishChanges } from '../../realtime/events.ts';
 import { addInvitees } from './addInvitees.ts';
 import { setNextTask } from './nextTask.ts';
 import type { CreateTaskRequest } from './schemas.ts';
+import { setTaskFiles } from './taskFiles.ts';
 import { assertValidTimeline, resolveTaskColumns } from './taskInput.ts';
 
 /** Returns `inviteeIds` without repetitions. Throws if one of them cannot be invited. */
@@ -59,7 +60,7 @@ async function lockPreviousTask(
 export function publishTask(
   context: Context,
   viewerId: string,
-  { inviteeIds = [], sourceTaskId, ...request }: CreateTaskRequest,
+  { inviteeIds = [], sourceTaskId, files, ...request }: CreateTaskRequest,
 ): Promise<string> {
   return runTransaction(context, async (context) => {
     await lockActor(context, viewerId, inviteeIds);
@@ -75,6 +76,7 @@ export function publishTask(
       .values({ ...columns, ownerId: viewerId, createdAt: now })
       .returning({ id: tasks.id });
     const { id } = getFirstRow(rows);
+    await setTaskFiles(context, viewerId, id, files);
     await addInvitees(
       context,
       { id, ownerId: viewerId },

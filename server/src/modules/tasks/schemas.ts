@@ -9,6 +9,7 @@ import {
 } from '../../db/schema/index.ts';
 import { createTextSchema, dateSchema, idSchema } from '../../http/schemas.ts';
 import { createTagListSchema } from '../tags/schemas.ts';
+import { taskFileLinksSchema } from './taskFiles.ts';
 
 export const taskTypeSchema = z.enum(taskType.enumValues, 'Choose a task type');
 export const taskStatusSchema = z.enum(taskStatus.enumValues);
@@ -34,6 +35,7 @@ const taskInputSchema = z.object({
   openTo: z.array(taskOfferSchema).max(taskOffer.enumValues.length).optional(),
   workMode: workModeSchema.nullable().optional(),
   country: countrySchema.nullable().optional(),
+  files: taskFileLinksSchema.optional(),
   visibility: taskVisibilitySchema.optional(),
   privateDetails: createTextSchema(0, 4000).optional(),
 });

@@ -8,6 +8,7 @@ import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 import { publishTaskChanges } from './publishTaskChanges.ts';
 import type { UpdateTaskRequest } from './schemas.ts';
+import { setTaskFiles } from './taskFiles.ts';
 import { assertValidTimeline, resolveTaskColumns } from './taskInput.ts';
 import { taskPolicy } from './taskPolicy.ts';
 import { lockVisibleTask } from './visibleTask.ts';
@@ -38,7 +39,7 @@ export function updateTask(
   context: Context,
   viewerId: string,
   taskId: string,
-  request: UpdateTaskRequest,
+  { files, ...request }: UpdateTaskRequest,
 ): Promise<void> {
   return runTransaction(context, async (context) => {
     const task = await lockVisibleTask(context, viewerId, taskId);
@@ -47,7 +48,8 @@ export function updateTask(
     assertValidTimeline(context.clock.now(), { startDate, dueDate }, task);
 
     const columns = await resolveTaskColumns(context, request);
-    if (!hasChanges(task, columns)) {
+    const hasFileChanges = await setTaskFiles(context, viewerId, taskId, files);
+    if (!hasFileChanges && !hasChanges(task, columns)) {
       return;
     }
     const overdueRemindedAt = dueDate === task.dueDate ? task.overdueRemindedAt : null;

@@ -1,7 +1,7 @@
 import { ReadableStream } from 'node:stream/web';
-import { eq } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../../context.ts';
-import { attachments, conversationAttachments } from '../../../db/schema/index.ts';
+import { attachments, conversationAttachments, proposalAttachments, taskAttachments } from '../../../db/schema/index.ts';
 import { ACCOUNT_SECTIONS } from './accountSections.ts';
 import { COLLABORATION_SECTIONS } from './collaborationSections.ts';
 import { CONTACT_SECTIONS } from './contactSections.ts';
@@ -18,6 +18,20 @@ function formatJson(value: unknown): string {
   return JSON.stringify(value, null, 2);
 }
 
+function selectFileTasks(attachmentId: string): SQL {
+  const query = sql`
+    select json_agg(json_build_object('taskId', ${taskAttachments.taskId}, 'isPrivate', ${taskAttachments.isPrivate}))
+    from ${taskAttachments} where ${taskAttachments.attachmentId} = ${attachmentId}`;
+  return sql`coalesce((${query}), '[]')`;
+}
+
+function selectFileProposalIds(attachmentId: string): SQL {
+  const query = sql`
+    select json_agg(${proposalAttachments.proposalId})
+    from ${proposalAttachments} where ${proposalAttachments.attachmentId} = ${attachmentId}`;
+  return sql`coalesce((${query}), '[]')`;
+}
+
 /** Yields the items of a JSON array. It reads one file at a time and holds no connection between. */
 async function* generateFileItems({ db }: Context, viewerId: string): AsyncGenerator<string> {
   const fileIds = await db
@@ -31,6 +45,8 @@ async function* generateFileItems({ db }: Context, viewerId: string): AsyncGener
       .select({
         conversationId: conversationAttachments.conversationId,
         messageId: conversationAttachments.messageId,
+        tasks: selectFileTasks(id),
+        proposalIds: selectFileProposalIds(id),
         fileName: attachments.fileName,
         mediaType: attachments.mediaType,
         createdAt: attachments.createdAt,
