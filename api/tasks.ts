@@ -55,7 +55,7 @@ export function seedTask(task: TaskSummary): void {
   seedQueryData(
     '/tasks/{id}',
     { path: { id: task.id } },
-    { collaborationId: null, hasPrivateDetails: false, privateDetails: null, ...task },
+    { collaborationId: null, hasPrivateDetails: false, privateDetails: null, files: [], ...task },
   );
 }
 

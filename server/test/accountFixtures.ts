@@ -3,6 +3,7 @@ import { uploadAttachment } from '../src/modules/conversations/attachments/uploa
 import { alertResearchers } from '../src/modules/matching/alertResearchers.ts';
 import { updatePreferences } from '../src/modules/notifications/preferences.ts';
 import { createApiClient, type ApiClient, type ApiResponse } from './apiClient.ts';
+import { createUpload } from './attachmentFactories.ts';
 import { createMessage } from './conversationFactories.ts';
 import { createTask, createUser, getFutureDate, type TestUser } from './factories.ts';
 import type { FakeMailer } from './fakes.ts';
@@ -163,6 +164,15 @@ async function createTaskActivity(
   await sendProposal(server, partner, userTaskId, PARTNER_MARKER);
   const proposalId = await sendProposal(server, user, partnerTaskId, MARKERS.proposal);
   await partnerApi.post('/conversations', { proposalId });
+
+  const fileId = await createUpload(
+    server.context,
+    user,
+    `${MARKERS.fileName}.csv`,
+    MARKERS.fileContent,
+  );
+  await userApi.patch(`/tasks/${userTaskId}`, { files: [{ id: fileId, isPrivate: true }] });
+  await userApi.patch(`/proposals/${proposalId}`, { fileIds: [fileId] });
 
   const tapperApi = createStrictClient(server, await createUser(server.context));
   await tapperApi.post(`/tasks/${partnerTaskId}/similar`, { active: true });

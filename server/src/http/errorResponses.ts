@@ -40,7 +40,12 @@ export function convertToApiError(error: unknown): ApiError {
 
 /** Node fails the read of a body with ECONNRESET when the client disconnects before its end. */
 function isCancelledUpload(error: unknown, c: RequestContext): boolean {
-  return c.req.raw.signal.aborted && error instanceof Error && 'code' in error && error.code === 'ECONNRESET';
+  return (
+    c.req.raw.signal.aborted &&
+    error instanceof Error &&
+    'code' in error &&
+    error.code === 'ECONNRESET'
+  );
 }
 
 /** Converts `error`, logs it if it is the server's fault, and sets the Retry-After header. */

@@ -128,6 +128,7 @@ export const EXPECTED_STATUSES = {
   listMessages:                [401,      404,      200,      200,      200,      403,      404],
   listAttachments:             [401,      404,      200,      200,      200,      403,      404],
   uploadAttachment:            [401,      404,      201,      201,      403,      403,      404],
+  putAttachment:               [401,      200,      200,      200,      200,      403,      200],
   getAttachment:               [401,      404,      200,      200,      200,      403,      404],
   downloadAttachment:          [401,      404,      200,      200,      200,      403,      404],
   deleteAttachment:            [401,      404,      403,      204,      403,      403,      404],

@@ -155,6 +155,11 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
     query: { fileName: 'notes.txt' },
     body: Buffer.from('Notes'),
   }),
+  putAttachment: () => ({
+    path: { id: crypto.randomUUID() },
+    query: { fileName: 'notes.txt' },
+    body: Buffer.from('Notes'),
+  }),
   getAttachment: createRequestBuilder('attachmentId'),
   downloadAttachment: createRequestBuilder('attachmentId'),
   deleteAttachment: createRequestBuilder('attachmentId'),

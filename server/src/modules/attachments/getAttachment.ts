@@ -24,7 +24,10 @@ function isInVisibleMessage({ db }: Context, viewerId: string): SQL {
       .select({ id: messages.id })
       .from(conversationAttachments)
       .innerJoin(messages, eq(messages.id, conversationAttachments.messageId))
-      .innerJoin(conversationMembers, eq(conversationMembers.conversationId, messages.conversationId))
+      .innerJoin(
+        conversationMembers,
+        eq(conversationMembers.conversationId, messages.conversationId),
+      )
       .where(
         and(
           eq(conversationAttachments.attachmentId, attachments.id),

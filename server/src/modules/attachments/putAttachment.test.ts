@@ -98,7 +98,12 @@ describe('PUT /attachments/:id', () => {
       onTestFinished(() => void vi.restoreAllMocks());
       const outgoing = request(`${server.url}/attachments/${randomUUID()}?fileName=a.csv`, {
         method: 'PUT',
-        headers: { ...headers, authorization: `Bearer ${ada.token}`, expect: '100-continue', 'content-type': 'application/octet-stream' },
+        headers: {
+          ...headers,
+          authorization: `Bearer ${ada.token}`,
+          expect: '100-continue',
+          'content-type': 'application/octet-stream',
+        },
       });
       await once(outgoing, 'continue');
 

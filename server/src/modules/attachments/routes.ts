@@ -79,4 +79,3 @@ attachmentsRouter.openapi(
     );
   },
 );
-

@@ -8,12 +8,18 @@ import {
   taskAttachments,
 } from '../../db/schema/index.ts';
 import { createFieldError } from '../../errors.ts';
-import { attachmentColumns, buildAttachment, type Attachment, type AttachmentRow } from './schemas.ts';
+import {
+  attachmentColumns,
+  buildAttachment,
+  type Attachment,
+  type AttachmentRow,
+} from './schemas.ts';
 
 // Any number of a user's tasks and proposals can refer to one stored file. Callers hold that
 // user's lock.
 
-type LinkTable = typeof conversationAttachments | typeof proposalAttachments | typeof taskAttachments;
+type LinkTable =
+  typeof conversationAttachments | typeof proposalAttachments | typeof taskAttachments;
 
 function hasNoLink({ db }: Context, table: LinkTable): SQL {
   return notExists(db.select().from(table).where(eq(table.attachmentId, attachments.id)));
@@ -84,4 +90,3 @@ export function selectProposalFiles(): SQL<Attachment[]> {
     files.map(parseAttachmentJson),
   );
 }
-

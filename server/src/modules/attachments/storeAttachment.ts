@@ -15,7 +15,10 @@ import {
 
 const MAX_USER_BYTES = 100 * BYTES_PER_MB;
 
-const PROGRAM_NAME_PATTERN = new RegExp(`\\.(${programExtensionSchema.options.join('|')})[.\\s]*$`, 'i');
+const PROGRAM_NAME_PATTERN = new RegExp(
+  `\\.(${programExtensionSchema.options.join('|')})[.\\s]*$`,
+  'i',
+);
 
 export interface NewAttachment {
   /** Generated if absent. */
@@ -84,18 +87,18 @@ export async function storeAttachment(
   await assertWithinUserQuota(context, viewerId, byteCount);
   await assertWithinTotalQuota(context, byteCount);
   const [row] = await context.db
-      .insert(attachments)
-      .values({
-        id,
-        uploaderId: viewerId,
-        fileName,
-        mediaType,
-        byteCount,
-        content,
-        createdAt: context.clock.now(),
-      })
-      .onConflictDoNothing()
-      .returning(attachmentColumns);
+    .insert(attachments)
+    .values({
+      id,
+      uploaderId: viewerId,
+      fileName,
+      mediaType,
+      byteCount,
+      content,
+      createdAt: context.clock.now(),
+    })
+    .onConflictDoNothing()
+    .returning(attachmentColumns);
   if (!row) {
     throw new ApiError('conflict', 'This file couldn’t be stored. Attach it again.', {
       detail: `attachment ${id} exists with another uploader, name or size`,

@@ -84,12 +84,15 @@ const captureTask: Capture = async ({ db }, viewerId, id) => {
   const { ownerId, title, objective, deliverables, privateDetails, tags } = row;
   return {
     authorId: ownerId,
-    snapshot: { ...buildSnapshot(title, {
-      objective,
-      deliverables,
-      privateDetails,
-      tags: tags.join(', '),
-    }), files: row.files },
+    snapshot: {
+      ...buildSnapshot(title, {
+        objective,
+        deliverables,
+        privateDetails,
+        tags: tags.join(', '),
+      }),
+      files: row.files,
+    },
   };
 };
 

@@ -3,12 +3,7 @@ import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { lockActor } from '../../db/locks.ts';
 import { consumeRateLimit } from '../../db/rateLimits.ts';
-import {
-  blocks,
-  reports,
-  users,
-  type ReportRow,
-} from '../../db/schema/index.ts';
+import { blocks, reports, users, type ReportRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
 import { assertAllowed } from '../../policy.ts';

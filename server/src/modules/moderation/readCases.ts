@@ -1,12 +1,7 @@
 import { and, desc, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { buildPage, isAfterTimeCursor, type Page } from '../../db/pagination.ts';
-import {
-  moderationActions,
-  reports,
-  users,
-  type ReportRow,
-} from '../../db/schema/index.ts';
+import { moderationActions, reports, users, type ReportRow } from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { listAllowedActions } from '../../policy.ts';
 import { buildParticipant, userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';

@@ -20,11 +20,14 @@ async function createTaskWithFiles() {
 }
 
 async function report(reporter: { token: string }, targetType: string, targetId: string) {
-  const { body } = await server.as(reporter).post('/reports', { targetType, targetId, reason: 'personal_data' });
+  const { body } = await server
+    .as(reporter)
+    .post('/reports', { targetType, targetId, reason: 'personal_data' });
   const staffApi = server.as(await createUser(server.context, { isModerator: true }));
   return {
     getCase: () => staffApi.get(`/moderation/cases/${targetType}/${targetId}`),
-    download: (fileIndex: number) => staffApi.get(`/moderation/reports/${body.id}/attachment?fileIndex=${fileIndex}`),
+    download: (fileIndex: number) =>
+      staffApi.get(`/moderation/reports/${body.id}/attachment?fileIndex=${fileIndex}`),
   };
 }
 
@@ -32,7 +35,7 @@ test('a task’s report keeps a file that the owner then removes', async () => {
   const { task, visitor } = await createTaskWithFiles();
   const { download } = await report(visitor, 'task', task.id);
 
-  await eraseTaskFiles(server.context, task.id);
+  await eraseTaskFiles(server.context, [task.id]);
 
   expect((await download(0)).body).toBe('Content of open.csv');
 });
@@ -42,7 +45,9 @@ test('a report by a user without a grant omits the private file', async () => {
 
   const { getCase, download } = await report(visitor, 'task', task.id);
 
-  expect((await getCase()).body).toMatchObject({ reports: [{ snapshot: { files: [{ fileName: 'open.csv' }] } }] });
+  expect((await getCase()).body).toMatchObject({
+    reports: [{ snapshot: { files: [{ fileName: 'open.csv' }] } }],
+  });
   expect((await download(1)).status).toBe(404);
 });
 

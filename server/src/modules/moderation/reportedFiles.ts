@@ -8,11 +8,17 @@ import { snapshotSchema, type Snapshot } from './schemas.ts';
 
 /** The target's own files. The files of the messages before a reported one are not among them. */
 function listReportedFiles({ files, messages }: Snapshot): Attachment[] {
-  return files ?? messages.flatMap(({ isReported, attachment }) => (isReported && attachment) || []);
+  return (
+    files ?? messages.flatMap(({ isReported, attachment }) => (isReported && attachment) || [])
+  );
 }
 
 /** The caller holds the lock of the files' uploader. */
-export async function copyReportedFiles({ db }: Context, reportId: string, snapshot: Snapshot): Promise<void> {
+export async function copyReportedFiles(
+  { db }: Context,
+  reportId: string,
+  snapshot: Snapshot,
+): Promise<void> {
   const fileIds = listReportedFiles(snapshot).map((file) => file.id);
   await db.execute(sql`
     insert into ${reportAttachments} (report_id, file_index, content)
@@ -38,7 +44,9 @@ export async function getReportedFile(
         not(isOwnCase(viewerId, reports)),
       ),
     );
-  const attachment = row?.snapshot ? listReportedFiles(snapshotSchema.parse(row.snapshot))[fileIndex] : undefined;
+  const attachment = row?.snapshot
+    ? listReportedFiles(snapshotSchema.parse(row.snapshot))[fileIndex]
+    : undefined;
   if (!row || !attachment) {
     throw createNotFoundError('file', reportId);
   }

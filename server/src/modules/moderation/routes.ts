@@ -133,7 +133,11 @@ moderationRouter.openapi(
   }),
   async (c) => {
     const { context, viewer } = c.var;
-    const { attachment, content } = await getReportedFile(context, viewer.id, c.req.valid('param').id, c.req.valid('query').fileIndex
+    const { attachment, content } = await getReportedFile(
+      context,
+      viewer.id,
+      c.req.valid('param').id,
+      c.req.valid('query').fileIndex,
     );
     return c.body(new Uint8Array(content), 200, {
       'Content-Type': 'application/octet-stream',

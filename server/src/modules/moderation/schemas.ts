@@ -26,7 +26,13 @@ export const targetSchema = z.object({ targetType: targetTypeSchema, targetId: i
 
 /** A collaboration is reported by escalating it, which has its own route and reason. */
 export const reportedFileQuerySchema = z.object({
-  fileIndex: z.coerce.number().int().min(0).max(MAX_INTEGER).default(0).describe('The index in the snapshot’s `files`'),
+  fileIndex: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(MAX_INTEGER)
+    .default(0)
+    .describe('The index in the snapshot’s `files`'),
 });
 
 export const reportInputSchema = z

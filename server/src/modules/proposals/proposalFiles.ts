@@ -32,7 +32,11 @@ export async function setProposalFiles(
   }
   const { db } = context;
   const isLink = eq(proposalAttachments.proposalId, proposalId);
-  const links = await db.select().from(proposalAttachments).where(isLink).orderBy(proposalAttachments.position);
+  const links = await db
+    .select()
+    .from(proposalAttachments)
+    .where(isLink)
+    .orderBy(proposalAttachments.position);
   const previousIds = links.map((link) => link.attachmentId);
   if (isDeepStrictEqual(fileIds, previousIds)) {
     return false;

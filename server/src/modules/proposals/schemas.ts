@@ -40,12 +40,9 @@ export const proposalChangesSchema = proposalInputSchema.partial().openapi('Prop
 export const acceptRequestSchema = z
   .object({
     version: versionSchema,
-    shouldRepublishTask: z
-      .boolean()
-      .optional()
-      .openapi({
-        description: 'Also publishes a copy of the task, and tells the other proposers.',
-      }),
+    shouldRepublishTask: z.boolean().optional().openapi({
+      description: 'Also publishes a copy of the task, and tells the other proposers.',
+    }),
   })
   .openapi('AcceptRequest');
 
@@ -81,12 +78,10 @@ export const proposalSchema = z
         hasPrivateDetails: z.boolean(),
       })
       .nullable(),
-    openNextTask: openNextTaskSchema
-      .nullable()
-      .openapi({
-        description:
-          'For the proposer: the task’s successor, while it is open and has no proposal of theirs.',
-      }),
+    openNextTask: openNextTaskSchema.nullable().openapi({
+      description:
+        'For the proposer: the task’s successor, while it is open and has no proposal of theirs.',
+    }),
     hasDetailGrant: z.boolean().openapi({ description: 'The proposer has a grant on the task.' }),
     proposerId: idSchema,
     proposer: userSummarySchema,

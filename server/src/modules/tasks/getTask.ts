@@ -53,5 +53,11 @@ export async function getTask(context: Context, viewerId: string, taskId: string
     throw createNotFoundError('task', taskId);
   }
   const { collaborationId, hasPrivateDetails, privateDetails, files } = row;
-  return { ...buildTaskSummary(row, viewerId), collaborationId, hasPrivateDetails, privateDetails, files };
+  return {
+    ...buildTaskSummary(row, viewerId),
+    collaborationId,
+    hasPrivateDetails,
+    privateDetails,
+    files,
+  };
 }

@@ -14,6 +14,7 @@ import { formatUtcDate } from '../../utils/time.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { setNextTask } from './nextTask.ts';
 import { publishTaskChanges } from './publishTaskChanges.ts';
+import { copyTaskFiles } from './taskFiles.ts';
 import type { Timeline } from './taskInput.ts';
 
 /** A past start becomes today. A past due date moves so that the task takes as long as before. */
@@ -93,6 +94,7 @@ async function notifyInvitees(context: Context, task: TaskRow, copyId: string): 
 export async function republishTask(context: Context, task: TaskRow): Promise<void> {
   await consumeRateLimit(context, 'tasks', task.ownerId);
   const copyId = await insertCopy(context, task);
+  await copyTaskFiles(context, task.id, copyId);
   await copyInvitees(context, task, copyId);
   await notifyInvitees(context, task, copyId);
   await setNextTask(context, task.id, copyId);

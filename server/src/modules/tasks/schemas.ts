@@ -43,13 +43,10 @@ const taskInputSchema = z.object({
 export const createTaskRequestSchema = taskInputSchema
   .extend({
     inviteeIds: z.array(idSchema).max(50, 'You can invite up to 50 people').optional(),
-    sourceTaskId: idSchema
-      .nullable()
-      .optional()
-      .openapi({
-        description:
-          'The viewer’s task that this one copies. Unless that is still open, it gets this one as its `nextTaskId`.',
-      }),
+    sourceTaskId: idSchema.nullable().optional().openapi({
+      description:
+        'The viewer’s task that this one copies. Unless that is still open, it gets this one as its `nextTaskId`.',
+    }),
   })
   .openapi('CreateTaskRequest');
 export const updateTaskRequestSchema = taskInputSchema.partial().openapi('UpdateTaskRequest');

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { z } from '@hono/zod-openapi';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { attachments, taskAttachments, tasks } from '../../db/schema/index.ts';
 import { isTaskFileVisible, type UserIdExpression } from '../../db/visibility.ts';
@@ -61,20 +61,29 @@ function listFileLinks({ db }: Context, taskId: string): Promise<TaskFileLinks> 
     .orderBy(taskAttachments.position);
 }
 
-async function insertFileLinks({ db }: Context, taskId: string, files: TaskFileLinks): Promise<void> {
-  const rows = files.map(({ id, isPrivate }, position) => ({ taskId, attachmentId: id, isPrivate, position }));
+async function insertFileLinks(
+  { db }: Context,
+  taskId: string,
+  files: TaskFileLinks,
+): Promise<void> {
+  const rows = files.map(({ id, isPrivate }, position) => ({
+    taskId,
+    attachmentId: id,
+    isPrivate,
+    position,
+  }));
   if (rows.length > 0) {
     await db.insert(taskAttachments).values(rows);
   }
 }
 
-async function replaceFileLinks(context: Context, taskId: string, files: TaskFileLinks): Promise<void> {
-  const removedLinks = await context.db
+/** Returns the ids of the files that the tasks had. */
+async function deleteFileLinks({ db }: Context, taskIds: string[]): Promise<string[]> {
+  const links = await db
     .delete(taskAttachments)
-    .where(eq(taskAttachments.taskId, taskId))
+    .where(inArray(taskAttachments.taskId, taskIds))
     .returning();
-  await insertFileLinks(context, taskId, files);
-  await deleteUnlinkedAttachments(context, removedLinks.map((link) => link.attachmentId));
+  return links.map((link) => link.attachmentId);
 }
 
 /** Returns whether the task's files changed. They stay as they are if `files` is undefined. */
@@ -87,17 +96,28 @@ export async function setTaskFiles(
   if (!files || isDeepStrictEqual(files, await listFileLinks(context, taskId))) {
     return false;
   }
-  await claimSharedAttachments(context, viewerId, files.map((file) => file.id), 'files');
-  await replaceFileLinks(context, taskId, files);
+  await claimSharedAttachments(
+    context,
+    viewerId,
+    files.map((file) => file.id),
+    'files',
+  );
+  const previousIds = await deleteFileLinks(context, [taskId]);
+  await insertFileLinks(context, taskId, files);
+  await deleteUnlinkedAttachments(context, previousIds);
   return true;
 }
 
 /** Gives a new task the files of another task of the same owner. It uses no quota. */
-export async function copyTaskFiles(context: Context, sourceTaskId: string, newTaskId: string): Promise<void> {
+export async function copyTaskFiles(
+  context: Context,
+  sourceTaskId: string,
+  newTaskId: string,
+): Promise<void> {
   await insertFileLinks(context, newTaskId, await listFileLinks(context, sourceTaskId));
 }
 
 /** A file that a copy of the task also has stays for that copy. */
-export function eraseTaskFiles(context: Context, taskId: string): Promise<void> {
-  return replaceFileLinks(context, taskId, []);
+export async function eraseTaskFiles(context: Context, taskIds: string[]): Promise<void> {
+  await deleteUnlinkedAttachments(context, await deleteFileLinks(context, taskIds));
 }

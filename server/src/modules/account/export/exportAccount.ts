@@ -1,7 +1,12 @@
 import { ReadableStream } from 'node:stream/web';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../../context.ts';
-import { attachments, conversationAttachments, proposalAttachments, taskAttachments } from '../../../db/schema/index.ts';
+import {
+  attachments,
+  conversationAttachments,
+  proposalAttachments,
+  taskAttachments,
+} from '../../../db/schema/index.ts';
 import { ACCOUNT_SECTIONS } from './accountSections.ts';
 import { COLLABORATION_SECTIONS } from './collaborationSections.ts';
 import { CONTACT_SECTIONS } from './contactSections.ts';

@@ -24,11 +24,13 @@ export function deleteAttachment(
         detail: `attachment ${attachmentId} has uploader ${uploaderId}, expected ${viewerId}`,
       });
     }
-    const { isClaimed, link } = getFirstRow(await context.db
-      .select({ isClaimed: attachments.isClaimed, link: conversationAttachments })
-      .from(attachments)
-      .leftJoin(conversationAttachments, eq(conversationAttachments.attachmentId, attachments.id))
-      .where(eq(attachments.id, attachmentId)));
+    const { isClaimed, link } = getFirstRow(
+      await context.db
+        .select({ isClaimed: attachments.isClaimed, link: conversationAttachments })
+        .from(attachments)
+        .leftJoin(conversationAttachments, eq(conversationAttachments.attachmentId, attachments.id))
+        .where(eq(attachments.id, attachmentId)),
+    );
     if (isClaimed && !link) {
       throw new ApiError('conflict', 'Edit the task or proposal to remove this file', {
         detail: `attachment ${attachmentId} belongs to a task or proposal`,

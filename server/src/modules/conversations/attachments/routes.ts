@@ -36,9 +36,9 @@ attachmentsRouter.openapi(
     const file = { ...c.req.valid('query'), conversationId: c.req.valid('param').id };
     await assertCanUpload(context, viewer.id, file);
     const content = Buffer.from(await c.req.arrayBuffer());
-    const id = await uploadQueue.add(() => createOnce(c, (context) =>
-      uploadAttachment(context, viewer.id, { ...file, content }),
-    ));
+    const id = await uploadQueue.add(() =>
+      createOnce(c, (context) => uploadAttachment(context, viewer.id, { ...file, content })),
+    );
     return c.json(await getAttachment(context, viewer.id, id), 201);
   },
 );
