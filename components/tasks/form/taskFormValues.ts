@@ -2,6 +2,7 @@ import { t } from 'i18next';
 
 import type { Schemas } from '@/api';
 import type { Task } from '@/api/tasks';
+import { listUniqueFiles, toDraftFile, type DraftFile } from '@/components/files/draftFiles';
 import { getToday } from '@/utils/dates';
 
 type TaskRequest = Required<Schemas['CreateTaskRequest']>;
@@ -9,10 +10,11 @@ type TaskRequest = Required<Schemas['CreateTaskRequest']>;
 export type Invitee = Schemas['UserSummary'];
 
 /** A date that has not been chosen is an empty string. */
-export interface TaskFormValues extends Omit<TaskRequest, 'type' | 'inviteeIds'> {
+export interface TaskFormValues extends Omit<TaskRequest, 'type' | 'inviteeIds' | 'files'> {
   type: TaskRequest['type'] | null;
   /** Those whom publishing invites. */
   invitees: Invitee[];
+  files: DraftFile[];
   /** Text that is typed into a picker and not yet chosen. */
   pendingText: Record<'fields' | 'techniques' | 'instruments' | 'country', string>;
 }
@@ -34,6 +36,7 @@ export const EMPTY_TASK_VALUES: TaskFormValues = {
   country: null,
   visibility: 'members',
   privateDetails: '',
+  files: [],
   invitees: [],
   sourceTaskId: null,
   pendingText: { fields: '', techniques: '', instruments: '', country: '' },
@@ -55,6 +58,7 @@ export function getTaskValues(task: Task): TaskFormValues {
     country: task.country,
     visibility: task.visibility,
     privateDetails: task.privateDetails ?? '',
+    files: task.files.map(toDraftFile),
     invitees: [],
     sourceTaskId: null,
     pendingText: EMPTY_TASK_VALUES.pendingText,
@@ -64,11 +68,17 @@ export function getTaskValues(task: Task): TaskFormValues {
 export function buildTaskRequest({
   type,
   invitees,
+  files,
   pendingText: _pendingText,
   ...values
 }: TaskFormValues): Schemas['CreateTaskRequest'] {
   if (type === null) throw new Error('values.type is null, expected a validated form');
-  return { ...values, type, inviteeIds: invitees.map((invitee) => invitee.id) };
+  return {
+    ...values,
+    type,
+    inviteeIds: invitees.map((invitee) => invitee.id),
+    files: listUniqueFiles(files).map(({ id, isPrivate }) => ({ id, isPrivate })),
+  };
 }
 
 /** Returns a message for each invalid date. A date that equals the one in `saved` may be past. */

@@ -11,6 +11,7 @@ const SILENT_OPERATIONS: Partial<Record<OperationId, string>> = {
   requestEmailChange: 'A code is read from the mailbox only',
   parsePublications: 'It stores nothing',
   uploadAttachment: 'Nobody sees the file before the message that carries it',
+  putAttachment: 'Nobody sees the file before the task or proposal that carries it',
 };
 
 /** The writes that the other user must not learn of, each with its reason. */
