@@ -71,3 +71,17 @@ test("NotificationSettingsScreen opens the phone's settings when the permission 
 
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
+
+test('NotificationSettingsScreen ticks an offer and sends only that offer', async () => {
+  const api = createApi().on('patch', PATH, createPendingReply);
+  await renderScreen(NotificationSettingsScreen, { api });
+
+  await fireEvent.press(await screen.findByRole('checkbox', { name: 'Paid work' }));
+
+  expect(screen.getByRole('checkbox', { name: 'Paid work' })).toBeChecked();
+  await waitFor(() =>
+    expect(api.getRequests('patch', PATH).map(({ body }) => body)).toEqual([
+      { offers: [{ offer: 'paid_work', isSelected: true }] },
+    ]),
+  );
+});

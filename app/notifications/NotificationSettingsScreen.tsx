@@ -5,6 +5,7 @@ import { setPreference, useNotificationPreferences } from '@/api/notifications';
 import { QueryView } from '@/components/common/QueryView';
 import { StackScrollScreen } from '@/components/common/StackScreen';
 import { CategorySwitches } from '@/components/notifications/CategorySwitches';
+import { OfferFilter } from '@/components/notifications/OfferFilter';
 import { PermissionNotice } from '@/components/notifications/PermissionNotice';
 import { Column, Row } from '@/ui/Layout';
 import { SettingsGroup, SettingsSwitchRow } from '@/ui/Settings';
@@ -48,6 +49,7 @@ export function NotificationSettingsScreen(): ReactElement {
                 onChange={(value) => void setPreference((weeklyEmail) => ({ weeklyEmail }), value)}
               />
             </SettingsGroup>
+            <OfferFilter openTo={preferences.openTo} />
           </>
         )}
       </QueryView>

@@ -1,4 +1,5 @@
 import { inviteResearcher } from '../../src/modules/matching/invitations.ts';
+import { sendMatchAlerts } from '../../src/modules/matching/sendMatchAlerts.ts';
 import { answerQuestion, askQuestion } from '../../src/modules/questions/writeQuestion.ts';
 import { setSimilarIdea } from '../../src/modules/similarIdeas/setSimilarIdea.ts';
 import { closeTask } from '../../src/modules/tasks/closeTask.ts';
@@ -49,6 +50,7 @@ export function scheduleTask(timeline: Timeline, task: SeedTask): void {
     const owner = timeline.getUser(task.owner);
     const taskId = await publishTask(context, owner.id, request);
     timeline.taskIds.set(task.key, taskId);
+    await sendMatchAlerts(context);
     for (const researcher of task.savedBy ?? []) {
       await saveTask(context, timeline.getUser(researcher).id, taskId);
     }

@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { checkAlertDelivery, killAlertJob } from './alertRecovery.ts';
 import { Deployment } from './Deployment.ts';
 import {
   checkEmailDelivery,
@@ -24,6 +25,7 @@ await deployment.startServices();
 const emailRecipients = await createEmailRecipients(deployment.context);
 await Promise.all([deployment.startProcess(0), deployment.startProcess(1)]);
 await waitForEmailFailure(deployment);
+const alertCases = await killAlertJob(deployment);
 
 await checkDeliveryUnderFaults(deployment, faults, messageCount);
 await checkProcessRecovery(deployment);
@@ -34,6 +36,7 @@ if (options.short) {
 }
 await checkStalledReaders(deployment);
 await checkEmailDelivery(deployment, emailRecipients);
+await checkAlertDelivery(deployment.context, alertCases);
 
 console.log(`The fault run passed in ${Math.round(process.uptime())} s`);
 process.exit(0);

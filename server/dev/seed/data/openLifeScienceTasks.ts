@@ -72,6 +72,7 @@ export const openLifeScienceTasks: SeedTask[] = [
   },
   {
     key: 'frog-classifier',
+    visibility: 'link',
     owner: 'joao',
     status: 'open',
     type: 'coauthor',

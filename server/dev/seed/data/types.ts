@@ -118,6 +118,7 @@ export interface SeedTask {
   owner: ResearcherKey;
   /** The status after all of the task's events. */
   status: 'open' | 'in_progress' | 'completed' | 'closed';
+  visibility?: 'members' | 'link' | 'invited';
   type: 'instrument_run' | 'methods_review' | 'statistical_analysis' | 'coauthor' | 'other';
   title: string;
   objective: string;
