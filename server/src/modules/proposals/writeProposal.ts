@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { consumeRateLimit } from '../../db/rateLimits.ts';
-import { proposals, type ProposalRow, type TaskRow } from '../../db/schema/index.ts';
+import { proposals, type TaskRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError, createFieldError } from '../../errors.ts';
 import { assertAllowed } from '../../policy.ts';
@@ -93,8 +93,7 @@ export function editProposal(
     assertAllowed(proposalPolicy, record, 'edit');
     const { proposal, task } = record;
     assertCurrentTaskVersion(task, changes.taskVersion);
-    const edited: ProposalRow = {
-      ...proposal,
+    const edited = {
       approach: changes.approach ?? proposal.approach,
       terms: changes.terms ?? proposal.terms,
       estimatedDate: changes.estimatedDate ?? proposal.estimatedDate,
@@ -104,7 +103,7 @@ export function editProposal(
       deliverables: changes.taskVersion === undefined ? proposal.deliverables : task.deliverables,
     };
     const hasFileChanges = await setProposalFiles(context, viewerId, proposalId, changes.fileIds);
-    if (!hasFileChanges && isDeepStrictEqual(edited, proposal)) {
+    if (!hasFileChanges && isDeepStrictEqual({ ...proposal, ...edited }, proposal)) {
       return;
     }
     if (edited.estimatedDate !== proposal.estimatedDate) {
