@@ -5,6 +5,7 @@ import { useSessionStore } from '@/stores/session';
 
 import { seedQueryData } from './cache/updates';
 import { client, readData } from './client';
+import { ApiError } from './errors';
 import type { Schemas } from './types';
 import { createUploadOptions, type UploadControls } from './upload';
 import { usePagedList, type PagedList } from './usePagedList';
@@ -56,25 +57,54 @@ export function uploadAttachment({
   );
 }
 
-/** Opens the share sheet with the content that `download` fetches for an attachment. */
-export function useShareDownload(
-  download: (id: string) => Promise<ArrayBuffer>,
-): Write<Attachment> {
-  const { sharing } = useServices();
-  return useWrite(
-    async ({ id, fileName, mediaType }: Attachment) => {
-      const bytes = new Uint8Array(await download(id));
-      return { data: await sharing.shareFile({ name: fileName, mimeType: mediaType, bytes }) };
-    },
-    { action: 'download', changes: [] },
+/** Uploads a file for a task or proposal to carry. Repeating it stores nothing more. */
+export function putAttachment(
+  id: string,
+  file: FileContent,
+  controls: UploadControls,
+): Promise<Attachment> {
+  return readData(
+    client.PUT('/attachments/{id}', {
+      params: { path: { id }, query: { fileName: file.name, mediaType: file.mimeType } },
+      ...createUploadOptions(file.bytes, controls),
+    }),
   );
 }
 
-export function useShareAttachment(): Write<Attachment> {
-  return useShareDownload((id) =>
-    readData(
-      client.GET('/attachments/{id}/content', { params: { path: { id } }, parseAs: 'arrayBuffer' }),
-    ),
+export async function fetchIsAttachmentStored(id: string): Promise<boolean> {
+  try {
+    await client.GET('/attachments/{id}', { params: { path: { id } } });
+    return true;
+  } catch (error) {
+    if (error instanceof ApiError && error.status === 404) return false;
+    throw error;
+  }
+}
+
+/** Frees the quota of an unused upload. Any failure is ignored, since the server purges those too. */
+export function discardAttachment(id: string): void {
+  client.DELETE('/attachments/{id}', { params: { path: { id } } }).catch(() => undefined);
+}
+
+function downloadAttachment({ id }: Attachment): Promise<ArrayBuffer> {
+  return readData(
+    client.GET('/attachments/{id}/content', { params: { path: { id } }, parseAs: 'arrayBuffer' }),
+  );
+}
+
+/** Passes the content that `download` fetches for an attachment to the `method` of `Sharing`. */
+export function useDownload(
+  method: 'openFile' | 'shareFile',
+  download: (attachment: Attachment) => Promise<ArrayBuffer> = downloadAttachment,
+): Write<Attachment> {
+  const { sharing } = useServices();
+  return useWrite(
+    async (attachment: Attachment) => {
+      const bytes = new Uint8Array(await download(attachment));
+      const { fileName: name, mediaType: mimeType } = attachment;
+      return { data: await sharing[method]({ name, mimeType, bytes }) };
+    },
+    { action: 'download', changes: [] },
   );
 }
 

@@ -1,4 +1,4 @@
-import { useShareDownload } from './attachments';
+import { useDownload } from './attachments';
 import { removeListItem, setQueryData } from './cache/updates';
 import { client, readData } from './client';
 import type { Schemas } from './types';
@@ -74,11 +74,11 @@ export function useActOnCase(
   );
 }
 
-export function useShareReportedAttachment(id: string): Write<Schemas['Attachment']> {
-  return useShareDownload(() =>
+export function useOpenReportedFile(id: string, fileIndex = 0): Write<Schemas['Attachment']> {
+  return useDownload('openFile', () =>
     readData(
       client.GET('/moderation/reports/{id}/attachment', {
-        params: { path: { id } },
+        params: { path: { id }, query: { fileIndex } },
         parseAs: 'arrayBuffer',
       }),
     ),

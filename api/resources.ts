@@ -61,7 +61,7 @@ const RESOURCES_BY_PATH: Record<QueryPath, Resource[] | 'not cached'> = {
   '/conversations/unread-count': ['conversation', 'user'],
   '/conversations/{id}/messages': ['conversation'],
   '/conversations/{id}/attachments': ['conversation'],
-  '/attachments/{id}': ['conversation'],
+  '/attachments/{id}': ['conversation', 'proposal', 'task'],
 
   '/notifications': ['notification', 'connection', 'user'],
   '/notifications/unread-count': ['notification', 'connection', 'user'],

@@ -6,6 +6,7 @@ import auth from './en/auth.json';
 import collaborations from './en/collaborations.json';
 import common from './en/common.json';
 import feed from './en/feed.json';
+import files from './en/files.json';
 import matching from './en/matching.json';
 import messages from './en/messages.json';
 import moderation from './en/moderation.json';
@@ -28,6 +29,7 @@ const en = {
   collaborations,
   common,
   feed,
+  files,
   matching,
   messages,
   moderation,

@@ -1,19 +1,10 @@
-import { t } from 'i18next';
-import { create } from 'zustand';
-
-import { getUserMessage } from '@/api';
 import { uploadAttachment } from '@/api/attachments';
 import type { FileStore } from '@/services';
 import { useConnectivityStore } from '@/stores/connectivity';
 import type { StoredFile } from '@/stores/storedFiles';
 
 import { findOutboxEntry, updateOutboxEntry, useOutboxStore, type OutboxEntry } from './outbox';
-
-/** The outbox entry whose file is being uploaded, and the uploaded fraction. */
-export const useUploadProgressStore = create<{ clientId: string | null; fraction: number }>(() => ({
-  clientId: null,
-  fraction: 0,
-}));
+import { describeUploadError, uploadStoredFile } from './uploads';
 
 /** Uploads the outbox's files one at a time. An entry joins the queue when its file has arrived. */
 export class OutboxUploader {
@@ -34,7 +25,7 @@ export class OutboxUploader {
   /** Cancels the active upload, whose entry stays due. */
   reset(): void {
     this.activeUpload?.controller.abort();
-    this.clearActiveUpload();
+    this.activeUpload = undefined;
   }
 
   /** Deletes the stored files of those `previousEntries` that have been sent or discarded. */
@@ -44,41 +35,27 @@ export class OutboxUploader {
     }
   }
 
-  private clearActiveUpload(): void {
-    this.activeUpload = undefined;
-    useUploadProgressStore.setState({ clientId: null, fraction: 0 });
-  }
-
-  private async uploadEntry(entry: OutboxEntry, file: StoredFile): Promise<void> {
-    const { clientId } = entry;
+  private async uploadEntry(
+    { clientId, conversationId }: OutboxEntry,
+    storedFile: StoredFile,
+  ): Promise<void> {
     const controller = new AbortController();
     this.activeUpload = { clientId, controller };
-    useUploadProgressStore.setState({ clientId, fraction: 0 });
-    const changes = await this.uploadFile(entry, file, controller.signal).catch(
+    const changes = await uploadStoredFile(
+      this.fileStore,
+      storedFile,
+      controller.signal,
+      (file, controls) =>
+        uploadAttachment({ conversationId, file, idempotencyKey: clientId, ...controls }),
+    ).then(
+      ({ id }): Partial<OutboxEntry> => ({ status: 'queued', attachmentId: id }),
       (error: unknown): Partial<OutboxEntry> => ({
         status: 'failed',
-        failureMessage: getUserMessage(error),
+        failureMessage: describeUploadError(error),
       }),
     );
     if (controller.signal.aborted) return;
-    this.clearActiveUpload();
+    this.activeUpload = undefined;
     updateOutboxEntry(clientId, changes);
-  }
-
-  private async uploadFile(
-    { clientId, conversationId }: OutboxEntry,
-    { id, fileName, mediaType }: StoredFile,
-    signal: AbortSignal,
-  ): Promise<Partial<OutboxEntry>> {
-    const bytes = await this.fileStore.readFile(id);
-    if (!bytes) return { status: 'failed', failureMessage: t('messages:files.lost') };
-    const attachment = await uploadAttachment({
-      conversationId,
-      file: { name: fileName, mimeType: mediaType, bytes },
-      idempotencyKey: clientId,
-      signal,
-      onProgress: (fraction) => useUploadProgressStore.setState({ fraction }),
-    });
-    return { status: 'queued', attachmentId: attachment.id };
   }
 }

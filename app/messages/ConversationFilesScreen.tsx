@@ -6,7 +6,7 @@ import { useConversation } from '@/api/conversations';
 import type { ScreenProps } from '@/app/navigation/types';
 import { PagedListView } from '@/components/common/PagedListView';
 import { StackScreen } from '@/components/common/StackScreen';
-import { FileRow } from '@/components/messages/FileRow';
+import { ConversationFileRow } from '@/components/messages/ConversationFileRow';
 import { EmptyState } from '@/ui/EmptyState';
 import { RowsSkeleton } from '@/ui/Skeleton';
 
@@ -23,9 +23,7 @@ export function ConversationFilesScreen({
     <StackScreen title={t('files.title')} subtitle={name && t('files.sharedWith', { name })}>
       <PagedListView
         list={files}
-        renderItem={({ item }) => (
-          <FileRow attachment={item} conversationId={conversationId} allowsDeletion />
-        )}
+        renderItem={({ item }) => <ConversationFileRow attachment={item} allowsDeletion />}
         skeleton={<RowsSkeleton count={4} />}
         empty={
           <EmptyState

@@ -7,8 +7,9 @@ import { useAttachment } from '@/api/attachments';
 import type { ScreenProps } from '@/app/navigation/types';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { StackScreen } from '@/components/common/StackScreen';
+import { useAttachmentActions } from '@/components/files/useAttachmentActions';
 import { AttachmentImage } from '@/components/messages/AttachmentImage';
-import { useAttachmentActions } from '@/components/messages/useAttachmentActions';
+import { useIsOnline } from '@/stores/connectivity';
 import { Button } from '@/ui/Button';
 import { ErrorState } from '@/ui/ErrorState';
 import { ListRow } from '@/ui/ListRow';
@@ -17,14 +18,10 @@ import { formatFileSize } from '@/utils/formatFileSize';
 
 const MAX_ZOOM_SCALE = 5;
 
-interface ImagePreviewProps {
-  attachment: Schemas['Attachment'];
-  conversationId: string;
-}
-
-function ImagePreview({ attachment, conversationId }: ImagePreviewProps): ReactElement {
+function ImagePreview({ attachment }: { attachment: Schemas['Attachment'] }): ReactElement {
   const { t } = useTranslation('messages');
-  const { isDownloading, shareFile } = useAttachmentActions(conversationId);
+  const { isDownloading, shareFile } = useAttachmentActions();
+  const isOnline = useIsOnline();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
 
   return (
@@ -54,7 +51,11 @@ function ImagePreview({ attachment, conversationId }: ImagePreviewProps): ReactE
         </View>
       )}
       {status === 'failed' ? (
-        <ErrorState title={t('files.imageFailed')} onRetry={() => setStatus('loading')} />
+        <ErrorState
+          title={t('files.imageFailed')}
+          message={isOnline ? t('files.imageDamaged') : undefined}
+          onRetry={() => setStatus('loading')}
+        />
       ) : (
         <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={styles.fill}>
           <AttachmentImage
@@ -72,8 +73,7 @@ function ImagePreview({ attachment, conversationId }: ImagePreviewProps): ReactE
 
 export function ImagePreviewScreen({ route }: ScreenProps<'ImagePreview'>): ReactElement {
   const { t } = useTranslation('messages');
-  const { attachmentId, conversationId } = route.params;
-  const query = useAttachment(attachmentId);
+  const query = useAttachment(route.params.attachmentId);
   return (
     <QueryScreen
       modal
@@ -81,7 +81,7 @@ export function ImagePreviewScreen({ route }: ScreenProps<'ImagePreview'>): Reac
       skeleton={<Spinner padded />}
       unavailableTitle={t('files.unavailableTitle')}
     >
-      {(attachment) => <ImagePreview attachment={attachment} conversationId={conversationId} />}
+      {(attachment) => <ImagePreview attachment={attachment} />}
     </QueryScreen>
   );
 }

@@ -12,7 +12,7 @@ import { ProposalDetails } from '@/components/proposals/ProposalDetails';
 import { hasProposalFooter, ProposalFooter } from '@/components/proposals/ProposalFooter';
 import { ProposalHeaderActions } from '@/components/proposals/ProposalHeaderActions';
 import { useUnreadChanges } from '@/components/proposals/useUnreadChanges';
-import { formatLongDate } from '@/utils/dates';
+import { formatDate, formatLongDate, formatTime } from '@/utils/dates';
 
 interface LoadedProposalProps {
   query: Query<Proposal>;
@@ -27,6 +27,13 @@ function LoadedProposal({ query, proposal }: LoadedProposalProps): ReactElement 
     estimatedDate: formatLongDate(proposal.estimatedDate),
     deliverables: proposal.deliverables,
     contributionRoles: formatContributionRoles(proposal.contributionRoles),
+    // The upload time tells a file from the earlier one of the same name that it replaced.
+    files: proposal.files
+      .map(
+        ({ fileName, createdAt }) =>
+          `${fileName} (${formatDate(createdAt)}, ${formatTime(createdAt)})`,
+      )
+      .join('\n'),
   });
   const footer = <ProposalFooter proposal={proposal} onAccept={() => setIsAccepting(true)} />;
   return (

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { limits } from '@/api/generated/limits';
+import { FileRow } from '@/components/files/FileRow';
+import { useChooseFile } from '@/components/files/useChooseFile';
 import { useDraftForm } from '@/components/forms/useDraftForm';
 import { addOutboxEntry, isOutboxFull, MAX_OUTBOX_ENTRY_COUNT } from '@/realtime/outbox';
 import { useServices } from '@/services';
@@ -13,20 +15,18 @@ import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { CharacterCounter } from '@/ui/TextField/CharacterCounter';
 import { TextInput } from '@/ui/TextInput';
-import { createStyles, radii, sizes, spacing, typography } from '@/ui/theme';
+import { createStyles, sizes, spacing, typography } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
 import { countCharacters } from '@/utils/text';
 
-import { FileSummary } from './FileSummary';
 import { EMPTY_MESSAGE_DRAFT, getMessageDraftId } from './messageDraft';
-import { useChooseFile } from './useChooseFile';
 
 const MAX_BODY_LENGTH = limits.SendMessageFrame.body.maxLength;
 const COUNTER_THRESHOLD = MAX_BODY_LENGTH * 0.9;
 
 /** Owns the draft, so that typing renders nothing else. */
 export function Composer({ conversationId }: { conversationId: string }): ReactElement {
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation(['messages', 'files']);
   const styles = useStyles();
   const { fileStore } = useServices();
   const form = useDraftForm(getMessageDraftId(conversationId), EMPTY_MESSAGE_DRAFT);
@@ -57,14 +57,17 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
   return (
     <>
       {file && (
-        <Row justify="space-between" style={styles.file}>
-          <FileSummary file={file} variant="received" />
-          <IconButton
-            icon="close"
-            accessibilityLabel={t('composer.removeFile', { name: file.fileName })}
-            onPress={() => replaceFile(null)}
-          />
-        </Row>
+        <FileRow
+          file={file}
+          actions={
+            <IconButton
+              icon="close"
+              variant="text"
+              accessibilityLabel={t('files:remove', { name: file.fileName })}
+              onPress={() => replaceFile(null)}
+            />
+          }
+        />
       )}
       {characterCount >= COUNTER_THRESHOLD && (
         <Row justify="flex-end">
@@ -74,7 +77,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
       <Row align="flex-end" style={styles.controls}>
         <IconButton
           icon="attach_file"
-          accessibilityLabel={t('composer.attach')}
+          accessibilityLabel={t('files:attach')}
           onPress={() => void chooseFile()}
         />
         <View style={styles.field}>
@@ -107,13 +110,6 @@ const TEXT_PADDING = (sizes.touchTarget - typography.body.lineHeight) / 2;
 
 const useStyles = createStyles(({ colors }) => ({
   controls: { gap: 8 },
-  file: {
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.card,
-    backgroundColor: colors.control,
-  },
   field: { flex: 1, borderRadius: sizes.touchTarget / 2, backgroundColor: colors.control },
   text: {
     paddingHorizontal: spacing.card,

@@ -8,7 +8,7 @@ import { Column } from '@/ui/Layout';
 import { Section } from '@/ui/Section';
 import { RowsSkeleton } from '@/ui/Skeleton';
 
-import { FileRow } from './FileRow';
+import { ConversationFileRow } from './ConversationFileRow';
 
 const PREVIEW_COUNT = 3;
 
@@ -34,7 +34,7 @@ export function ConversationFilesSection({
         {!data && error && <IconLine icon="cloud_off">{t('files.loadFailed')}</IconLine>}
         {isEmpty && <IconLine icon="attach_file">{t('files.emptyMessage')}</IconLine>}
         {data?.items.slice(0, PREVIEW_COUNT).map((attachment) => (
-          <FileRow key={attachment.id} attachment={attachment} conversationId={conversationId} />
+          <ConversationFileRow key={attachment.id} attachment={attachment} />
         ))}
       </Column>
     </Section>

@@ -1,5 +1,6 @@
 import { LinkedText } from '@/components/common/LinkedText';
 import { splitLinks } from '@/components/common/splitLinks';
+import { useAttachmentActions } from '@/components/files/useAttachmentActions';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ import { Bubble } from './Bubble';
 import { copyText } from './copyText';
 import { getPlaceholder } from './describeMessage';
 import { FileSummary } from './FileSummary';
-import { useAttachmentActions } from './useAttachmentActions';
+import { useConfirmFileDeletion } from './useConfirmFileDeletion';
 
 const MAX_MENU_LINK_COUNT = 3;
 
@@ -41,9 +42,8 @@ export const MessageRow = memo(function MessageRow({
   const navigation = useNavigation();
   const actionMenu = useActionMenu();
   const { body, attachment } = message;
-  const { isDownloading, openFile, shareFile, deleteFile } = useAttachmentActions(
-    message.conversationId,
-  );
+  const { isDownloading, openFile, shareFile } = useAttachmentActions();
+  const confirmFileDeletion = useConfirmFileDeletion();
   // The list recycles rows, so the state names the image that it belongs to.
   const [brokenImageId, setBrokenImageId] = useState<string>();
   const showsImage = attachment?.isImage === true && attachment.id !== brokenImageId;
@@ -79,7 +79,7 @@ export const MessageRow = memo(function MessageRow({
             label: t('files.delete'),
             icon: 'delete',
             destructive: true,
-            onPress: () => deleteFile(attachment),
+            onPress: () => confirmFileDeletion(attachment.id),
           },
         !isOwn && {
           label: t('actions.report'),

@@ -3,31 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LinkedText } from '@/components/common/LinkedText';
+import { UploadProgress } from '@/components/files/UploadProgress';
 import { removeOutboxEntry, retryOutboxEntry, type OutboxEntry } from '@/realtime/outbox';
-import { useUploadProgressStore } from '@/realtime/OutboxUploader';
+import { useUploadProgressStore } from '@/realtime/uploads';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/Layout';
-import { ProgressBar } from '@/ui/Progress';
 import { Text } from '@/ui/Text';
 import { playLightHaptic, spacing, useTheme } from '@/ui/theme';
 
 import { Bubble } from './Bubble';
 import { copyText } from './copyText';
 import { FileSummary } from './FileSummary';
-
-function UploadProgress({ name }: { name: string }): ReactElement {
-  const { t } = useTranslation('messages');
-  const percentage = useUploadProgressStore(({ fraction }) => Math.round(fraction * 100));
-  return (
-    <ProgressBar
-      accessibilityLabel={t('files.progress', { name })}
-      value={percentage}
-      total={100}
-    />
-  );
-}
 
 function OutboxStatusLine({
   entry,
@@ -85,7 +73,9 @@ export const OutboxRow = memo(function OutboxRow({ entry }: { entry: OutboxEntry
   const { t } = useTranslation('messages');
   const actionMenu = useActionMenu();
   const { clientId, body, file, status } = entry;
-  const isUploading = useUploadProgressStore((progress) => progress.clientId === clientId);
+  const isUploading = useUploadProgressStore(
+    (fractions) => file !== undefined && fractions[file.id] !== undefined,
+  );
 
   function showMenu(): void {
     playLightHaptic();
@@ -117,7 +107,7 @@ export const OutboxRow = memo(function OutboxRow({ entry }: { entry: OutboxEntry
         onLongPress={showMenu}
       >
         {file && <FileSummary file={file} variant="pending" />}
-        {file && isUploading && <UploadProgress name={file.fileName} />}
+        {file && <UploadProgress file={file} />}
         {body !== '' && <LinkedText onLinkLongPress={showMenu}>{body}</LinkedText>}
       </Bubble>
       <OutboxStatusLine entry={entry} isUploading={isUploading} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
-import { useShareReportedAttachment } from '@/api/moderation';
+import { useOpenReportedFile } from '@/api/moderation';
 import { Button } from '@/ui/Button';
 import { IconLine } from '@/ui/IconLine';
 import { Text } from '@/ui/Text';
@@ -26,7 +26,7 @@ export function SnapshotMessage({
   const styles = useStyles();
   const { body, attachment, isReported, isByReporter, sentAt } = message;
   const hue = isReported ? 'red' : undefined;
-  const download = useShareReportedAttachment(reportId);
+  const download = useOpenReportedFile(reportId);
 
   return (
     <View style={[styles.bubble, isByReporter && styles.reporter, isReported && styles.reported]}>

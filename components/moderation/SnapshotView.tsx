@@ -7,6 +7,7 @@ import { Column } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 
+import { SnapshotFileRow } from './SnapshotFileRow';
 import { SnapshotMessage } from './SnapshotMessage';
 
 interface SnapshotViewProps {
@@ -48,6 +49,9 @@ export function SnapshotView({ report, authorName }: SnapshotViewProps): ReactEl
           <Text variant="secondary">{t(`properties.${name}`)}</Text>
           <Text>{text}</Text>
         </Column>
+      ))}
+      {snapshot.files?.map((file, fileIndex) => (
+        <SnapshotFileRow key={file.id} reportId={report.id} file={file} fileIndex={fileIndex} />
       ))}
     </Card>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEditProposal, type Proposal } from '@/api/proposals';
+import { fetchProposal, useEditProposal, type Proposal } from '@/api/proposals';
 import { DraftFormScreen } from '@/components/forms/DraftFormScreen';
 import { pickChanges } from '@/components/forms/formValues';
 import { SubmitButton } from '@/components/forms/SubmitButton';
@@ -10,7 +10,11 @@ import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { showToast } from '@/ui/Toast';
 
-import { EDIT_PROPOSAL_DRAFT_PREFIX, pickProposalValues } from './proposalDraft';
+import {
+  buildProposalRequest,
+  EDIT_PROPOSAL_DRAFT_PREFIX,
+  pickProposalValues,
+} from './proposalDraft';
 import { ProposalFields } from './ProposalFields';
 
 export function EditProposalForm({ proposal }: { proposal: Proposal }): ReactElement {
@@ -18,7 +22,9 @@ export function EditProposalForm({ proposal }: { proposal: Proposal }): ReactEle
   const navigation = useNavigation();
   const form = useDraftForm(EDIT_PROPOSAL_DRAFT_PREFIX + proposal.id, pickProposalValues(proposal));
   const submission = useSubmit(form, useEditProposal(proposal.id), {
-    buildInput: (values, savedValues) => pickChanges(savedValues, values),
+    buildInput: (values, saved) =>
+      pickChanges(buildProposalRequest(saved), buildProposalRequest(values)),
+    fetchSavedValues: async () => pickProposalValues(await fetchProposal(proposal.id)),
     onSuccess: () => {
       showToast(t('form.saved'));
       if (navigation.isFocused()) navigation.goBack();

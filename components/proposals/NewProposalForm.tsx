@@ -1,3 +1,4 @@
+import type { Proposal } from '@/api/proposals';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 
 import { ChangesCard } from './ChangesCard';
-import { EDIT_PROPOSAL_DRAFT_PREFIX, type ProposalValues } from './proposalDraft';
+import { EDIT_PROPOSAL_DRAFT_PREFIX } from './proposalDraft';
 import { ProposalFields } from './ProposalFields';
 import { useNewProposalForm } from './useNewProposalForm';
 import { useUnreadChanges } from './useUnreadChanges';
@@ -28,7 +29,7 @@ interface NewProposalFormProps {
   /** Undefined when a draft opens without its task. */
   task: Task | undefined;
   isTaskUnavailable: boolean;
-  prefill: ProposalValues | undefined;
+  prefill: Proposal | undefined;
 }
 
 export function NewProposalForm({

@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits';
 import { FormRolesField } from '@/components/agreement/FormRolesField';
+import { FormFilesField } from '@/components/files/FormFilesField';
 import { FormDateField } from '@/components/forms/FormDateField';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { formatLongDate, getToday } from '@/utils/dates';
 
 import type { ProposalValues } from './proposalDraft';
+
+const MAX_FILE_COUNT = limits.NewProposal.fileIds.maxItems;
 
 interface ProposalFieldsProps {
   control: Control<ProposalValues>;
@@ -22,7 +25,7 @@ export function ProposalFields({
   taskDueDate,
   savedDate,
 }: ProposalFieldsProps): ReactElement {
-  const { t } = useTranslation('proposals');
+  const { t } = useTranslation(['proposals', 'files']);
   return (
     <>
       <FormTextField
@@ -35,6 +38,12 @@ export function ProposalFields({
         multiline
         minLines={5}
         alwaysShowsCounter
+      />
+      <FormFilesField
+        control={control}
+        name="files"
+        maxCount={MAX_FILE_COUNT}
+        hint={t('files:field.proposalHint', { count: MAX_FILE_COUNT })}
       />
       <FormDateField
         control={control}

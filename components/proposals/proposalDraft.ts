@@ -1,8 +1,9 @@
 import { t } from 'i18next';
 
-import { ApiError } from '@/api';
-import { fetchProposal } from '@/api/proposals';
+import { ApiError, type Schemas } from '@/api';
+import { fetchProposal, type Proposal } from '@/api/proposals';
 import type { ContributionRole } from '@/components/agreement/contributionRoles';
+import { listUniqueFiles, toDraftFile, type DraftFile } from '@/components/files/draftFiles';
 import type { CreateOptions } from '@/components/forms/createAttempts';
 
 import { getDisplayStatus } from './proposalState';
@@ -13,6 +14,7 @@ export interface ProposalValues {
   /** Empty until the user picks a date. */
   estimatedDate: string;
   contributionRoles: ContributionRole[];
+  files: DraftFile[];
 }
 
 /** The task's id follows it. */
@@ -21,13 +23,18 @@ export const NEW_PROPOSAL_DRAFT_PREFIX = 'newProposal:';
 /** The proposal's id follows it. */
 export const EDIT_PROPOSAL_DRAFT_PREFIX = 'proposal:';
 
-export function pickProposalValues(source: ProposalValues | undefined): ProposalValues {
+export function pickProposalValues(source: Proposal | undefined): ProposalValues {
   return {
     approach: source?.approach ?? '',
     terms: source?.terms ?? '',
     estimatedDate: source?.estimatedDate ?? '',
     contributionRoles: source?.contributionRoles ?? [],
+    files: source?.files.map(toDraftFile) ?? [],
   };
+}
+
+export function buildProposalRequest({ files, ...values }: ProposalValues): Schemas['NewProposal'] {
+  return { ...values, fileIds: listUniqueFiles(files).map((file) => file.id) };
 }
 
 async function fetchHasEnded(proposalId: string): Promise<boolean> {

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useSendProposal } from '@/api/proposals';
+import { useSendProposal, type Proposal } from '@/api/proposals';
 import { useDraftForm, type DraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit, type Submission } from '@/components/forms/useSubmit';
 import { usePushPermissionPrompt } from '@/components/notifications/usePushPermissionPrompt';
@@ -9,6 +9,7 @@ import { playHeavyHaptic } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
 
 import {
+  buildProposalRequest,
   getProposalCreateOptions,
   NEW_PROPOSAL_DRAFT_PREFIX,
   pickProposalValues,
@@ -25,7 +26,7 @@ export function useNewProposalForm(
   taskId: string,
   taskTitle: string,
   taskVersion: number,
-  prefill: ProposalValues | undefined,
+  prefill: Proposal | undefined,
 ): NewProposalFormState {
   const { t } = useTranslation('proposals');
   const navigation = useNavigation();
@@ -40,7 +41,7 @@ export function useNewProposalForm(
   }
 
   const submission = useSubmit(form, useSendProposal(taskId), {
-    buildInput: (values) => ({ ...values, taskVersion }),
+    buildInput: (values) => ({ ...buildProposalRequest(values), taskVersion }),
     create: { ...getProposalCreateOptions(), onRecognized: returnToTask },
     onSuccess: () => {
       playHeavyHaptic();

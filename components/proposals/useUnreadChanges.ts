@@ -9,6 +9,7 @@ const FIELD_NAMES = [
   'deliverables',
   'contributionRoles',
   'approach',
+  'files',
 ] as const;
 
 /** The values as they are displayed. */

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { StoredFile } from '@/stores/storedFiles';
+import { IconAvatar } from '@/ui/Avatar';
+import { ListRow } from '@/ui/ListRow';
+import { Spinner } from '@/ui/Spinner';
+import { formatFileSize } from '@/utils/formatFileSize';
+
+export interface FileRowProps {
+  file: Omit<StoredFile, 'id'>;
+  /** Follows the size. */
+  detail?: string;
+  isBusy?: boolean;
+  onPress?(): void;
+  actions?: ReactNode;
+}
+
+export function FileRow({ file, detail, isBusy, onPress, actions }: FileRowProps): ReactElement {
+  const size = formatFileSize(file.byteCount);
+  return (
+    <ListRow
+      title={file.fileName}
+      subtitle={detail ? `${size} · ${detail}` : size}
+      leading={<IconAvatar icon={file.mediaType.startsWith('image/') ? 'image' : 'description'} />}
+      trailing={isBusy && <Spinner />}
+      onPress={onPress}
+      actions={actions}
+    />
+  );
+}
