@@ -29,7 +29,7 @@ export function fetchCollaboration(id: string): Promise<Collaboration> {
   return readData(client.GET('/collaborations/{id}', { params: { path: { id } } }));
 }
 
-/** The completed collaborations on a profile. */
+/** The completed and delivered collaborations on a profile. */
 export function useUserCollaborations(userId: string): PagedList<Schemas['PublicCollaboration']> {
   return usePagedList('/users/{id}/collaborations', { path: { id: userId } });
 }
@@ -71,6 +71,24 @@ export function useCancelCollaboration(): Write<Cancellation, Collaboration> {
     ({ id, ...body }: Cancellation, headers) =>
       client.POST('/collaborations/{id}/cancel', { params: { path: { id } }, body, headers }),
     { ...STATUS_CHANGE, action: 'cancel' },
+  );
+}
+
+type Statement = Schemas['StatementInput'];
+
+export function useEscalateCollaboration(id: string): Write<Statement> {
+  return useWrite(
+    (body: Statement, headers) =>
+      client.POST('/collaborations/{id}/escalate', { params: { path: { id } }, body, headers }),
+    { action: 'sendRequest', changes: ['collaboration'] },
+  );
+}
+
+export function useGiveStatement(id: string): Write<Statement> {
+  return useWrite(
+    (body: Statement, headers) =>
+      client.POST('/collaborations/{id}/statement', { params: { path: { id } }, body, headers }),
+    { action: 'sendStatement', changes: ['collaboration'], updateCache: setCachedCollaboration },
   );
 }
 

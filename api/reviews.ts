@@ -1,4 +1,4 @@
-import { updateQueryData } from './cache/updates';
+import { updateListItem, updateQueryData } from './cache/updates';
 import { client } from './client';
 import type { SaveInput, Schemas } from './types';
 import { usePagedList, type PagedList } from './usePagedList';
@@ -29,6 +29,22 @@ export function useSaveReview(
       changes: ['collaboration', 'user'],
       updateCache: (viewerReview) =>
         updateQueryData('/collaborations/{id}', params, (cached) => ({ ...cached, viewerReview })),
+    },
+  );
+}
+
+export function useReplyToReview(id: string): Write<Schemas['NewReviewReply'], Review> {
+  return useWrite(
+    (body: Schemas['NewReviewReply'], headers) =>
+      client.POST('/reviews/{id}/reply', { params: { path: { id } }, body, headers }),
+    {
+      action: 'sendReply',
+      changes: ['collaboration', 'user'],
+      updateCache: (partnerReview) => {
+        const params = { path: { id: partnerReview.collaborationId } };
+        updateQueryData('/collaborations/{id}', params, (cached) => ({ ...cached, partnerReview }));
+        updateListItem(['/users/{id}/reviews'], id, partnerReview);
+      },
     },
   );
 }

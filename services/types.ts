@@ -72,6 +72,7 @@ export interface FileStore {
 
 export interface Sharing {
   shareLink(link: { url: string; title: string }): Promise<void>;
+  shareText(text: string): Promise<void>;
   /** Opens the system share sheet, from which the file can also be saved. */
   shareFile(file: FileContent): Promise<void>;
   /** Shows the file in the system's viewer, or shares it if there is none for its type. */

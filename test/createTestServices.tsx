@@ -52,6 +52,7 @@ export function createTestServices(api: FakeApi, overrides: Partial<Services> = 
     fileStore: createFileStore(),
     sharing: {
       shareLink: jest.fn(async () => undefined),
+      shareText: jest.fn(async () => undefined),
       shareFile: jest.fn(async () => undefined),
       openFile: jest.fn(async () => undefined),
       deleteSharedFile: jest.fn(async () => undefined),

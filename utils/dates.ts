@@ -46,6 +46,11 @@ export function formatLongDate(dateOrTimestamp: string): string {
   return formatWithYearIfNeeded(dayjs(dateOrTimestamp), 'D MMMM');
 }
 
+/** "18 January 2027", for text that is read outside the app. */
+export function formatFullDate(dateOrTimestamp: string): string {
+  return dayjs(dateOrTimestamp).format('D MMMM YYYY');
+}
+
 /** "18 Jan – 12 Feb". A year that both dates share appears at most once; different years both appear. */
 export function formatDateRange(startDate: string, endDate: string): string {
   if (startDate === endDate) return formatDate(endDate);

@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { Query } from '@/api';
 import { useCollaboration, type Collaboration } from '@/api/collaborations';
 import type { ScreenProps } from '@/app/navigation/types';
-import { AgreementSections } from '@/components/collaborations/AgreementSections';
-import { CollaborationFooter } from '@/components/collaborations/CollaborationFooter';
+import { ContributionStatement } from '@/components/agreement/ContributionStatement';
+import { AgreementSection, ApproachSection } from '@/components/collaborations/AgreementSections';
+import { PendingAmendmentCard } from '@/components/collaborations/amendments/PendingAmendmentCard';
+import { CollaborationFooter, hasFooterAction } from '@/components/collaborations/CollaborationFooter';
 import { CollaborationHeader } from '@/components/collaborations/CollaborationHeader';
 import { CollaborationMenu } from '@/components/collaborations/CollaborationMenu';
+import { EscalationNotice } from '@/components/collaborations/EscalationNotice';
 import { MilestonesSection } from '@/components/collaborations/MilestonesSection';
 import { ReviewsSection } from '@/components/collaborations/ReviewsSection';
 import { StatusNotices } from '@/components/collaborations/StatusNotices';
@@ -26,7 +29,8 @@ function CollaborationDetail({ collaboration, query }: CollaborationDetailProps)
   useReviewDraftCleanup(collaboration);
   const milestoneControls = useMilestones(collaboration);
   const openMilestoneCount = milestoneControls.milestones.filter(({ done }) => !done).length;
-  const footer = collaboration.allowedActions.length > 0 && (
+  const { pendingAmendment } = collaboration;
+  const footer = hasFooterAction(collaboration) && (
     <CollaborationFooter collaboration={collaboration} openMilestoneCount={openMilestoneCount} />
   );
   return (
@@ -37,9 +41,18 @@ function CollaborationDetail({ collaboration, query }: CollaborationDetailProps)
     >
       <CollaborationHeader collaboration={collaboration} />
       <StatusNotices collaboration={collaboration} />
+      <EscalationNotice collaboration={collaboration} />
+      {pendingAmendment && (
+        <>
+          <PendingAmendmentCard key={pendingAmendment.id} collaboration={collaboration} amendment={pendingAmendment} />
+          <AgreementSection collaboration={collaboration} />
+        </>
+      )}
       <ReviewsSection collaboration={collaboration} />
       <MilestonesSection collaboration={collaboration} controls={milestoneControls} />
-      <AgreementSections collaboration={collaboration} />
+      {!pendingAmendment && <AgreementSection collaboration={collaboration} />}
+      <ContributionStatement collaboration={collaboration} />
+      <ApproachSection collaboration={collaboration} />
       <ConversationFilesSection conversationId={collaboration.conversationId} />
     </StackScrollScreen>
   );

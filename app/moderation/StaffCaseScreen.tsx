@@ -11,6 +11,7 @@ import { AuditEntryRow } from '@/components/moderation/AuditEntryRow';
 import { CaseChips } from '@/components/moderation/CaseChips';
 import { CaseFooter } from '@/components/moderation/CaseFooter';
 import { CaseReportCard } from '@/components/moderation/CaseReportCard';
+import { EscalationSections } from '@/components/moderation/EscalationSections';
 import { SnapshotView } from '@/components/moderation/SnapshotView';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Layout';
@@ -27,13 +28,12 @@ function hasDifferentSnapshot(report: CaseReport, latestReport: CaseReport | und
   );
 }
 
-function CaseDetails({ moderationCase }: { moderationCase: ModerationCase }): ReactElement {
+function ContentSections({ moderationCase }: { moderationCase: ModerationCase }): ReactElement {
   const { t } = useTranslation('moderation');
-  const { targetType, author, reports, history, hiddenReason, suspensionReason } = moderationCase;
+  const { targetType, author, reports, hiddenReason, suspensionReason } = moderationCase;
   const [latestReport] = reports;
   return (
     <>
-      <CaseChips summary={moderationCase} />
       <Text variant="title">{t('case.title', { target: t(`targetNouns.${targetType}`) })}</Text>
       <Card variant="filled">
         <PersonRow compact person={author} />
@@ -68,6 +68,22 @@ function CaseDetails({ moderationCase }: { moderationCase: ModerationCase }): Re
           />
         ))}
       </Section>
+    </>
+  );
+}
+
+function CaseDetails({ moderationCase }: { moderationCase: ModerationCase }): ReactElement {
+  const { t } = useTranslation('moderation');
+  const { escalation, reports, history } = moderationCase;
+  const [latestReport] = reports;
+  return (
+    <>
+      <CaseChips summary={moderationCase} />
+      {escalation && latestReport ? (
+        <EscalationSections moderationCase={moderationCase} escalation={escalation} report={latestReport} />
+      ) : (
+        <ContentSections moderationCase={moderationCase} />
+      )}
       {history.length > 0 && (
         <Section label={t('case.history')}>
           <Column gap="none">

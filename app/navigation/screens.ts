@@ -1,6 +1,8 @@
 import { SignInCodeScreen } from '@/app/auth/SignInCodeScreen';
 import { SignInEmailScreen } from '@/app/auth/SignInEmailScreen';
 import { WelcomeScreen } from '@/app/auth/WelcomeScreen';
+import { AgreementHistoryScreen } from '@/app/collaborations/AgreementHistoryScreen';
+import { AmendmentFormScreen } from '@/app/collaborations/AmendmentFormScreen';
 import { CollaborationScreen } from '@/app/collaborations/CollaborationScreen';
 import { CollaborationsScreen } from '@/app/collaborations/CollaborationsScreen';
 import { ReviewFormScreen } from '@/app/collaborations/ReviewFormScreen';
@@ -113,6 +115,9 @@ const SCREENS: ScreenTable = {
     access: ['active'],
     link: 'collaborations/:collaborationId',
   },
+  AmendmentForm: { component: AmendmentFormScreen, access: ['active'], presentation: 'modal' },
+  AgreementHistory: {
+ component: AgreementHistoryScreen, access: ['active'] },
   ReviewForm: {
     component: ReviewFormScreen,
     access: ['active'],

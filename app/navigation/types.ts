@@ -45,6 +45,8 @@ export type RootStackParamList = {
   ConversationFiles: { conversationId: string };
 
   Collaboration: { collaborationId: string };
+  AmendmentForm: { collaborationId: string };
+  AgreementHistory: { collaborationId: string };
   ReviewForm: { collaborationId: string };
 
   Notifications: undefined;

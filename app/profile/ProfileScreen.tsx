@@ -95,7 +95,7 @@ function ProfileView({ profile, query, navigation }: ProfileViewProps): ReactEle
         list={reviews}
         previewCount={2}
         expectsItems={profile.reviewCount > 0}
-        renderItem={(review) => <ReviewCard review={review} />}
+        renderItem={(review) => <ReviewCard review={review} subjectName={profile.displayName} />}
         onSeeAll={() => navigation.navigate('ProfileReviews', { userId })}
       />
       <TagSection label={t('sections.skills')} tags={profile.skills} />

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { LinkedText } from '@/components/common/LinkedText';
 import { Column } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
+import type { Hue } from '@/ui/theme';
 
 export interface AgreementChange {
   label: string;
@@ -31,19 +32,19 @@ export function AgreementRow({
   );
 }
 
-/** The previous value, struck through, above the new one. Its parent is an amber card. */
-export function AgreementChangeRow({ label, previousValue, value }: AgreementChange): ReactElement {
+/** The previous value, struck through, above the new one. `hue` is that of its card. */
+export function AgreementChangeRow({ label, previousValue, value, hue = 'amber' }: AgreementChange & { hue?: Hue }): ReactElement {
   const { t } = useTranslation('agreement');
   const previousText = previousValue || t('none');
   const text = value || t('none');
   return (
     <Column gap="xxs">
-      <Text variant="label" hue="amber">
+      <Text variant="label" hue={hue}>
         {label}
       </Text>
       <Text
         variant="secondary"
-        hue="amber"
+        hue={hue}
         aria-label={t('change.before', { value: previousText })}
         style={styles.struck}
       >
@@ -51,7 +52,7 @@ export function AgreementChangeRow({ label, previousValue, value }: AgreementCha
       </Text>
       <Text
         selectable
-        hue="amber"
+        hue={hue}
         weight="semibold"
         aria-label={t('change.after', { value: text })}
       >

@@ -1,36 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Collaboration } from '@/api/collaborations';
 import { LinkedText } from '@/components/common/LinkedText';
-import { Card } from '@/ui/Card';
+import { Button } from '@/ui/Button';
 import { IconLine } from '@/ui/IconLine';
 import { Section } from '@/ui/Section';
 import { formatDate } from '@/utils/dates';
 
-/** The terms, deliverables and approach as they were when the proposal was accepted. */
-export function AgreementSections({
-  collaboration: { terms, deliverables, approach, createdAt },
-}: {
+import { AgreementCard } from './amendments/AgreementCard';
+
+interface SectionProps {
   collaboration: Collaboration;
-}): ReactElement {
+}
+
+/** What the members have agreed, with every accepted amendment applied. */
+export function AgreementSection({ collaboration }: SectionProps): ReactElement {
   const { t } = useTranslation('collaborations');
+  const navigation = useNavigation();
+  const { id: collaborationId, createdAt, amendedAt, allowedActions } = collaboration;
+  const date = formatDate(createdAt);
   return (
-    <>
-      <Section label={t('agreement.terms')}>
-        <Card variant="filled">
-          <LinkedText selectable tone={terms ? 'default' : 'secondary'}>
-            {terms || t('agreement.noTerms')}
-          </LinkedText>
-        </Card>
-      </Section>
-      <Section label={t('agreement.deliverables')}>
-        <LinkedText selectable>{deliverables}</LinkedText>
-      </Section>
-      <Section label={t('agreement.approach')}>
-        <LinkedText selectable>{approach}</LinkedText>
-        <IconLine icon="lock">{t('agreement.frozen', { date: formatDate(createdAt) })}</IconLine>
-      </Section>
-    </>
+    <Section
+      label={t('agreement.label')}
+      action={{
+        label: t('history.action'),
+        accessibilityLabel: t('history.title'),
+        onPress: () => navigation.navigate('AgreementHistory', { collaborationId }),
+      }}
+    >
+      <AgreementCard agreement={collaboration}>
+        <IconLine icon="handshake">
+          {amendedAt
+            ? t('agreement.amended', { date, amendedDate: formatDate(amendedAt) })
+            : t('agreement.agreed', { date })}
+        </IconLine>
+      </AgreementCard>
+      {allowedActions.includes('amend') && (
+        <Button
+          size="small"
+          variant="outlined"
+          icon="edit_note"
+          label={t('amendments.propose')}
+          onPress={() => navigation.navigate('AmendmentForm', { collaborationId })}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function ApproachSection({ collaboration }: SectionProps): ReactElement {
+  const { t } = useTranslation('agreement');
+  return (
+    <Section label={t('fields.approach')}>
+      <LinkedText selectable>{collaboration.approach}</LinkedText>
+    </Section>
   );
 }

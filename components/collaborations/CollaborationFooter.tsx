@@ -8,6 +8,7 @@ import { IconLine } from '@/ui/IconLine';
 import { Row } from '@/ui/Layout';
 import { showToast } from '@/ui/Toast';
 
+import { canWriteReview } from './describeCollaboration';
 import { useConfirmCompletion } from './useConfirmCompletion';
 
 interface CollaborationFooterProps {
@@ -15,7 +16,11 @@ interface CollaborationFooterProps {
   openMilestoneCount: number;
 }
 
-/** The main action of a collaboration that has at least one allowed action. */
+export function hasFooterAction(collaboration: Collaboration): boolean {
+  return collaboration.status === 'active' || canWriteReview(collaboration);
+}
+
+/** The main action of a collaboration for which `hasFooterAction` is true. */
 export function CollaborationFooter({
   collaboration,
   openMilestoneCount,
@@ -29,7 +34,7 @@ export function CollaborationFooter({
   if (allowedActions.includes('confirm')) {
     return (
       <>
-        {nextAction === null && (
+        {nextAction !== 'confirm' && (
           <Row justify="center">
             <IconLine icon="hourglass_top">{t('completion.hint')}</IconLine>
           </Row>

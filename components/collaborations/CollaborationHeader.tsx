@@ -17,6 +17,7 @@ const CHIP_PROPS_BY_STATUS = {
   active: { selected: true },
   completed: { hue: 'mint', icon: 'task_alt' },
   cancelled: { hue: 'gray' },
+  delivered: { hue: 'sky', icon: 'fact_check' },
 } as const;
 
 export function CollaborationHeader({
@@ -26,8 +27,9 @@ export function CollaborationHeader({
 }): ReactElement {
   const { t } = useTranslation('collaborations');
   const navigation = useNavigation();
-  const { status, conversationId } = collaboration;
-  const endedAt = collaboration.completedAt ?? collaboration.cancelledAt;
+  const { conversationId, deliveredAt } = collaboration;
+  const status = deliveredAt ? 'delivered' : collaboration.status;
+  const endedAt = deliveredAt ?? collaboration.completedAt ?? collaboration.cancelledAt;
   const partnerRole = collaboration.viewerRole === 'owner' ? 'collaborator' : 'owner';
   return (
     <>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { CollaborationSummary } from '@/api/collaborations';
 import { TaskTypeChip } from '@/components/tasks/TaskTypeChip';
 import { Avatar } from '@/ui/Avatar';
-import { Button } from '@/ui/Button';
+import { Button, type ButtonProps } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { IconLine } from '@/ui/IconLine';
 import { Row } from '@/ui/Layout';
@@ -27,31 +27,41 @@ function useOpenCollaboration(collaborationId: string): () => void {
   return () => navigation.navigate('Collaboration', { collaborationId });
 }
 
-/** A collaboration that waits for the user's confirmation or review. */
+/** A collaboration that waits for the user. */
 export function ActionableCollaborationCard({ collaboration }: ItemProps): ReactElement {
   const { t } = useTranslation('collaborations');
   const navigation = useNavigation();
-  const { id, title, partner, reviewDeadline } = collaboration;
+  const { id, title, partner, reviewDeadline, nextAction } = collaboration;
   const openCollaboration = useOpenCollaboration(id);
   const confirmCompletion = useConfirmCompletion(
     collaboration,
     collaboration.milestoneCount - collaboration.doneMilestoneCount,
   );
 
-  const { subtitle, ...action } = reviewDeadline
-    ? {
+  const name = partner.displayName;
+
+  function describeNextAction(): ButtonProps & { subtitle: string } {
+    if (reviewDeadline) {
+      return {
         subtitle: t('list.reviewCloses', { when: formatRelativeDate(reviewDeadline) }),
         label: t('reviews.write'),
-        icon: 'rate_review' as const,
+        icon: 'rate_review',
         onPress: () => navigation.navigate('ReviewForm', { collaborationId: id }),
-      }
-    : {
-        subtitle: t('list.partnerConfirmed', { name: partner.displayName }),
-        label: t('completion.confirm'),
-        icon: 'check' as const,
-        onPress: confirmCompletion,
       };
+    }
+    if (nextAction === 'answer_amendment') {
+      const subtitle = t('amendments.partnerProposes', { name });
+      return { subtitle, label: t('list.seeChange'), icon: 'edit_note', onPress: openCollaboration };
+    }
+    if (nextAction === 'give_statement') {
+      const subtitle = t('escalation.statementDue.title', { name });
+      return { subtitle, label: t('statement.owner.action'), icon: 'gavel', onPress: openCollaboration };
+    }
+    const subtitle = t('list.partnerConfirmed', { name });
+    return { subtitle, label: t('completion.confirm'), icon: 'check', onPress: confirmCompletion };
+  }
 
+  const { subtitle, ...action } = describeNextAction();
   return (
     <Card
       hue="amber"

@@ -7,22 +7,30 @@ import { useBlockUser } from '@/components/moderation/useBlockUser';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { IconButton } from '@/ui/IconButton';
 
+import { useAgreementSharing } from './amendments/useAgreementSharing';
 import { CancellationSheet } from './CancellationSheet';
 
 export function CollaborationMenu({
   collaboration,
 }: {
   collaboration: Collaboration;
-}): ReactElement | null {
+}): ReactElement {
   const { t } = useTranslation('collaborations');
   const navigation = useNavigation();
   const menu = useActionMenu();
   const blockUser = useBlockUser();
   const [isCancelling, setIsCancelling] = useState(false);
-  const { taskId, allowedActions } = collaboration;
+  const sharing = useAgreementSharing(collaboration.id);
+  const { id: collaborationId, taskId, allowedActions } = collaboration;
   const { id: partnerId, displayName: name } = collaboration.partner;
 
   const actions: Parameters<typeof menu.show>[0]['actions'] = [
+    allowedActions.includes('amend') && {
+      label: t('amendments.propose'),
+      icon: 'edit_note',
+      onPress: () => navigation.navigate('AmendmentForm', { collaborationId }),
+    },
+    { label: t('agreement.share'), icon: 'ios_share', onPress: () => void sharing.run() },
     collaboration.isTaskVisible && {
       label: t('detail.viewTask'),
       icon: 'description',
@@ -46,7 +54,6 @@ export function CollaborationMenu({
       onPress: () => setIsCancelling(true),
     },
   ];
-  if (!actions.some(Boolean)) return null;
 
   return (
     <>

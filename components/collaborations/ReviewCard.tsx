@@ -13,12 +13,16 @@ import { StarRating } from '@/ui/StarRating';
 import { Text } from '@/ui/Text';
 import { formatDate } from '@/utils/dates';
 
+import { ReviewReply } from './ReviewReply';
+
 interface ReviewCardProps {
   review: Review;
+  /** The name of the person who was reviewed, which signs their reply. */
+  subjectName: string;
   hidesTaskTitle?: boolean;
 }
 
-export function ReviewCard({ review, hidesTaskTitle = false }: ReviewCardProps): ReactElement {
+export function ReviewCard({ review, subjectName, hidesTaskTitle = false }: ReviewCardProps): ReactElement {
   const { t } = useTranslation('collaborations');
   const navigation = useNavigation();
   const isOwn = useMe().id === review.author.id;
@@ -55,6 +59,7 @@ export function ReviewCard({ review, hidesTaskTitle = false }: ReviewCardProps):
         <IconLine icon="visibility_off">{t('reviews.unreleased')}</IconLine>
       )}
       {review.hiddenReason !== null && <HiddenNotice reason={review.hiddenReason} />}
+      <ReviewReply key={review.id} review={review} subjectName={subjectName} />
     </Card>
   );
 }

@@ -20,7 +20,7 @@ import { useReviewForm } from './useReviewForm';
 
 function ReleaseNotice({ collaboration }: { collaboration: Collaboration }): ReactElement {
   const { t } = useTranslation('collaborations');
-  const { partner, partnerReviewStatus, reviewDeadline } = collaboration;
+  const { partner, partnerReviewStatus, reviewReleaseAt } = collaboration;
   if (!canWriteReview(collaboration)) {
     const reason = getReviewUnavailableReason(collaboration);
     return (
@@ -42,7 +42,7 @@ function ReleaseNotice({ collaboration }: { collaboration: Collaboration }): Rea
       <Trans
         t={t}
         i18nKey="reviewForm.hidden"
-        values={{ date: reviewDeadline && formatLongDate(reviewDeadline) }}
+        values={{ date: reviewReleaseAt && formatLongDate(reviewReleaseAt) }}
         components={{ strong: <Strong /> }}
       />
     </Notice>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMe } from '@/api';
 import type { Collaboration } from '@/api/collaborations';
 import { Notice } from '@/ui/Notice';
 import { Section } from '@/ui/Section';
@@ -35,23 +36,25 @@ export function ReviewsSection({
   collaboration: Collaboration;
 }): ReactElement | null {
   const { t } = useTranslation('collaborations');
-  const { reviewDeadline, viewerReview, partnerReview, partner } = collaboration;
-  if (reviewDeadline === null) return null;
+  const me = useMe();
+  const { reviewDeadline, reviewReleaseAt, viewerReview, partnerReview, partner } = collaboration;
+  if (reviewDeadline === null || reviewReleaseAt === null) return null;
 
   const noticeKey = getNoticeKey(collaboration);
   return (
     <Section label={t('reviews.label')}>
       {partnerReview ? (
-        <ReviewCard review={partnerReview} hidesTaskTitle />
+        <ReviewCard review={partnerReview} subjectName={me.displayName} hidesTaskTitle />
       ) : (
         <Notice {...NOTICE_PROPS[noticeKey]}>
           {t(`reviews.partner.${noticeKey}`, {
             name: partner.displayName,
             date: formatLongDate(reviewDeadline),
+ releaseDate: formatLongDate(reviewReleaseAt),
           })}
         </Notice>
       )}
-      {viewerReview && <ReviewCard review={viewerReview} hidesTaskTitle />}
+      {viewerReview && <ReviewCard review={viewerReview} subjectName={partner.displayName} hidesTaskTitle />}
     </Section>
   );
 }

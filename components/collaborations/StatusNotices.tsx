@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Collaboration } from '@/api/collaborations';
 import { Notice } from '@/ui/Notice';
+import { formatDate } from '@/utils/dates';
 
 import { isAwaitingPartner } from './describeCollaboration';
 
@@ -11,6 +12,13 @@ export function StatusNotices({ collaboration }: { collaboration: Collaboration 
   const { t } = useTranslation('collaborations');
   const { cancellation, status, nextAction, isPartnerSuspended } = collaboration;
   const name = collaboration.partner.displayName;
+  const confirmedAt = collaboration.ownerConfirmedAt ?? collaboration.collaboratorConfirmedAt;
+  const { confirmationRemindedAt, escalation, escalationOpensAt } = collaboration;
+  const waitingSentences = [
+ confirmedAt && t('completion.viewerConfirmed', { name, date: formatDate(confirmedAt) }),
+ confirmationRemindedAt && t('completion.reminded', { date: formatDate(confirmationRemindedAt) }),
+ escalationOpensAt && !escalation && !collaboration.allowedActions.includes('escalate') && t('escalation.opensLater', { date: formatDate(escalationOpensAt) }),
+ ];
   return (
     <>
       {cancellation && (
@@ -26,13 +34,13 @@ export function StatusNotices({ collaboration }: { collaboration: Collaboration 
           {t('detail.partnerSuspended', { name })}
         </Notice>
       )}
-      {nextAction === 'confirm' && (
+      {nextAction === 'confirm' && escalation?.status !== 'open' && (
         <Notice icon="task_alt" hue="amber">
           {t('completion.partnerConfirmed', { name })}
         </Notice>
       )}
       {isAwaitingPartner(collaboration) && (
-        <Notice icon="hourglass_top">{t('completion.viewerConfirmed', { name })}</Notice>
+        <Notice icon="hourglass_top">{waitingSentences.filter(Boolean).join(' ')}</Notice>
       )}
     </>
   );

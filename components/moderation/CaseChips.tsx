@@ -14,9 +14,11 @@ export function CaseChips({ summary }: { summary: CaseSummary }): ReactElement {
   return (
     <Row gap="sm" wrap>
       <Chip label={t(`targets.${targetType}`)} icon={TARGET_ICONS[targetType]} hue="sky" />
-      {status === 'resolved' && latestAction ? (
+      {status === 'resolved' && latestAction && (
         <Chip label={t(`actions.${latestAction}.status`)} {...ACTION_APPEARANCE[latestAction]} />
-      ) : (
+      )}
+      {status === 'resolved' && !latestAction && <Chip label={t('staff.resolved')} hue="gray" />}
+      {status === 'open' && (
         <Chip label={t('staff.reportCount', { count: reportCount })} icon="flag" hue="amber" />
       )}
     </Row>

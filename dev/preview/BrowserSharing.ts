@@ -9,6 +9,10 @@ export class BrowserSharing implements Sharing {
     console.info(`Shared "${link.title}": ${link.url}`);
   }
 
+  async shareText(text: string): Promise<void> {
+    console.info(`Shared text:\n${text}`);
+  }
+
   async shareFile(file: FileContent): Promise<void> {
     const anchor = document.createElement('a');
     anchor.href = URL.createObjectURL(new Blob([file.bytes], { type: file.mimeType }));

@@ -112,6 +112,16 @@ export async function createScreenVisits({
       link: `collaborations/${dataset.activeCollaborationId}`,
       content: 'Samples received',
     },
+    AmendmentForm: {
+      link: `collaborations/${dataset.activeCollaborationId}`,
+      buttons: [/^Propose a change$/],
+      content: 'It applies once Max Member agrees',
+    },
+    AgreementHistory: {
+      link: `collaborations/${dataset.activeCollaborationId}`,
+      buttons: [/^Agreement history$/],
+      content: 'Original agreement',
+    },
     ReviewForm: {
       link: `collaborations/${dataset.completedCollaborationId}/review`,
       content: 'Max Member',

@@ -54,6 +54,10 @@ export const sharing: Sharing = {
     await Share.share(Platform.OS === 'ios' ? { url, title } : { message: url, title });
   },
 
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+
   async shareFile(content) {
     await showShareSheet(await writeSharedFile(content), content);
   },

@@ -1,7 +1,7 @@
 import type { Theme } from '@/ui/theme';
 
 export type ButtonVariant =
-  'primary' | 'secondary' | 'tonal' | 'outlined' | 'amber' | 'destructive' | 'text';
+  'primary' | 'secondary' | 'tonal' | 'outlined' | 'amber' | 'amberPrimary' | 'amberOutlined' | 'destructive' | 'text';
 
 interface ButtonColors {
   background: string;
@@ -33,6 +33,15 @@ export function getButtonColors(
       };
     case 'amber':
       return { background: hues.amber.fill, label: hues.amber.text, icon: hues.amber.icon };
+    case 'amberPrimary':
+      return { background: hues.amber.text, label: hues.amber.surface, icon: hues.amber.surface };
+    case 'amberOutlined':
+      return {
+        background: 'transparent',
+        border: hues.amber.border,
+        label: hues.amber.label,
+        icon: hues.amber.icon,
+      };
     case 'destructive':
       return { background: hues.red.control, label: hues.red.label, icon: hues.red.icon };
     case 'text':
