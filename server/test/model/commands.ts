@@ -1,32 +1,12 @@
 import { processEach } from '../../src/jobs/job.ts';
 import { runJob, SCHEDULED_JOBS } from '../../src/jobs/scheduledJobs.ts';
 import { DAY_MS } from '../../src/utils/time.ts';
-import type { ApiClient } from '../apiClient.ts';
 import { REVIEW_INPUT } from '../collaborationFixtures.ts';
 import { getFutureDate } from '../factories.ts';
 import { connectSocket, type SocketClient } from '../socketClient.ts';
-import { getUser, type Model, type Target, type TargetKind } from './model.ts';
-
-export interface CommandInput extends Target {
-  model: Model;
-  /** The clients of the target's `userId` and `otherUserId`. */
-  user: ApiClient;
-  otherUser: ApiClient;
-  /** A random integer for the command's remaining choices. */
-  variant: number;
-}
-
-/** Socket frames and jobs report the status of the equivalent HTTP response. */
-interface Outcome {
-  status: number;
-}
-
-export interface Command {
-  /** The relative frequency among the commands that have a target. */
-  weight: number;
-  targetKind: TargetKind;
-  run(input: CommandInput): Promise<Outcome>;
-}
+import { AGREEMENT_COMMANDS } from './agreementCommands.ts';
+import { defineCommand, pickItem, type Command, type CommandInput, type Outcome } from './command.ts';
+import { getUser, type TargetKind } from './model.ts';
 
 const SUCCESS: Outcome = { status: 200 };
 const REFUSAL: Outcome = { status: 409 };
@@ -51,14 +31,6 @@ const READ_PATHS = [
   '/notifications',
 ];
 
-function pickItem<Item>(items: Item[], index: number): Item {
-  return items[index % items.length]!;
-}
-
-function defineCommand(weight: number, targetKind: TargetKind, run: Command['run']): Command {
-  return { weight, targetKind, run };
-}
-
 function publishTask({ model, user, variant }: CommandInput): Promise<Outcome> {
   return user.post('/tasks', {
     title: 'Phase analysis of oxide powders',
@@ -69,18 +41,6 @@ function publishTask({ model, user, variant }: CommandInput): Promise<Outcome> {
     startDate: getFutureDate(model.server.context, 0),
     dueDate: getFutureDate(model.server.context, variant % 20),
   });
-}
-
-function sendProposal({ model, otherUser, id }: CommandInput): Promise<Outcome> {
-  return otherUser.post(`/tasks/${id}/proposals`, {
-    approach: 'I can measure all of the powders next week and fit each pattern.',
-    estimatedDate: getFutureDate(model.server.context, 20),
-  });
-}
-
-async function acceptProposal({ otherUser, id }: CommandInput): Promise<Outcome> {
-  const { body } = await otherUser.get(`/proposals/${id}`);
-  return otherUser.post(`/proposals/${id}/accept`, { version: body.version ?? 1 });
 }
 
 async function submitReview(input: CommandInput): Promise<Outcome> {
@@ -204,17 +164,13 @@ export const COMMANDS = {
     user.post(`/tasks/${id}/similar`, { active: false }),
   ),
 
-  sendProposal: defineCommand(18, 'openTasks', sendProposal),
-  editProposal: defineCommand(2, 'pendingProposals', ({ user, id, variant }) =>
-    user.patch(`/proposals/${id}`, { terms: `Option ${variant}` }),
-  ),
+  ...AGREEMENT_COMMANDS,
   withdrawProposal: defineCommand(2, 'pendingProposals', ({ user, id }) =>
     user.post(`/proposals/${id}/withdraw`),
   ),
   declineProposal: defineCommand(2, 'pendingProposals', ({ otherUser, id }) =>
     otherUser.post(`/proposals/${id}/decline`),
   ),
-  acceptProposal: defineCommand(16, 'pendingProposals', acceptProposal),
 
   confirmCompletion: defineCommand(24, 'confirmingMembers', ({ user, id }) =>
     user.post(`/collaborations/${id}/confirm`),
@@ -229,6 +185,8 @@ export const COMMANDS = {
   editReview: defineCommand(2, 'reviews', ({ user, id, variant }) =>
     user.patch(`/reviews/${id}`, { rating: 1 + (variant % 5) }),
   ),
+  replyToReview: defineCommand(2, 'reviews', ({ otherUser, id }) =>
+ otherUser.post(`/reviews/${id}/reply`, { body: 'Thank you.' })),
 
   editProfile: defineCommand(2, 'userPairs', ({ user, variant }) =>
     user.patch('/me', { fields: pickItem(TAG_LISTS, variant) }),
@@ -268,6 +226,7 @@ export const COMMANDS = {
   moderateTask: defineModeration('task', 'openTasks'),
   moderateProposal: defineModeration('proposal', 'pendingProposals'),
   moderateReview: defineModeration('review', 'reviews'),
+  moderateAmendment: defineModeration('amendment', 'pendingAmendments'),
   moderateMessage: defineModeration('message', 'messages'),
   restoreTarget: defineReversal('restore', 'hiddenTargets'),
   reinstateUser: defineReversal('reinstate', 'suspensions'),

@@ -65,6 +65,28 @@ const VIOLATION_QUERIES: Record<string, SQL> = {
   'a collaboration is completed exactly if both members confirmed': sql`
     select id from collaborations
     where (status = 'completed') <> (owner_confirmed_at is not null and collaborator_confirmed_at is not null)`,
+  'only an active collaboration has a pending amendment': sql`
+    select a.id from amendments a join collaborations c on c.id = collaboration_id
+    where a.status = 'pending' and c.status <> 'active'`,
+  'a pending amendment shows the current agreement as its previous values': sql`
+    select a.id from amendments a join collaborations c on c.id = collaboration_id
+    where a.status = 'pending'
+      and (previous_terms, previous_deliverables, previous_due_date, previous_contribution_roles)
+        <> (c.terms, c.deliverables, c.due_date, c.contribution_roles)`,
+  'an open escalation belongs to a confirmation that only the collaborator has given': sql`
+    select id from reports where target_type = 'collaboration' and status = 'open'
+    except select escalation_id from collaborations
+    where collaborator_confirmed_at is not null and owner_confirmed_at is null and delivered_at is null`,
+  'a delivered collaboration is cancelled, and was decided after the owner had their turn': sql`
+    select id from collaborations c where delivered_at is not null and not (status = 'cancelled' and exists (
+      select from reports r where r.id = escalation_id and r.status = 'resolved'
+        and (statement_at is not null or delivered_at >= r.created_at + interval '168 hours')))`,
+  'a collaboration that no member cancelled was delivered, and its task is closed': sql`
+    select c.id from collaborations c join tasks t on t.id = task_id
+    where c.status = 'cancelled' and cancelled_by_id is null and (delivered_at is null or t.status <> 'closed')`,
+  'a reply is by the subject of a released review': sql`
+    select id from review_replies reply join reviews r using (id)
+    where reply.author_id <> subject_id or released_at is null`,
   'a review is submitted within 14 days of a completion': sql`
     select r.id from reviews r join collaborations c on c.id = collaboration_id
     where c.status <> 'completed' or submitted_at >= completed_at + interval '336 hours'`,
@@ -94,6 +116,8 @@ const VIOLATION_QUERIES: Record<string, SQL> = {
       questions: sql`select asker_id from questions union select owner_id from questions join tasks t on t.id = task_id`,
       messages: sql`select sender_id from messages where body <> ''`,
       reviews: sql`select unnest(array[author_id, subject_id]) from reviews`,
+      'amendment notes': sql`select proposer_id from amendments where note is not null or status <> 'accepted'`,
+      statements: sql`select target_user_id from reports where statement is not null`,
       taps: sql`select unnest(array[user_id, matched_user_id]) from similar_idea_taps`,
       follows: sql`select unnest(array[follower_id, followee_id]) from follows`,
       connections: sql`select unnest(array[requester_id, addressee_id]) from connections`,

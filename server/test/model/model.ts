@@ -10,6 +10,8 @@ export interface Model {
   usersById: Map<string, TestUser>;
   reviews: { id: string; collaborationId: string; authorId: string; subjectId: string }[];
   messageIds: Set<string>;
+  /** The values of agreements that each user wrote or read before committing to them. */
+  seenValueKeys: Set<string>;
 }
 
 /** A row that a command can act on, with the user who created it and the user who answers it. */
@@ -43,6 +45,22 @@ const TARGET_QUERIES = {
         select owner_id, collaborator_id where owner_confirmed_at is null
         union select collaborator_id, owner_id where collaborator_confirmed_at is null) member
     where status = 'active'`,
+  pendingAmendments: sql`
+    select a.id, proposer_id, case proposer_id when owner_id then collaborator_id else owner_id end, a.created_at
+    from amendments a join collaborations c on c.id = collaboration_id where a.status = 'pending'`,
+  answeringMembers: sql`
+    select c.id, case proposer_id when owner_id then collaborator_id else owner_id end, proposer_id, a.created_at
+    from amendments a join collaborations c on c.id = collaboration_id where a.status = 'pending'`,
+  unansweredConfirmations: sql`
+    select id, collaborator_id, owner_id, collaborator_confirmed_at from collaborations
+    where collaborator_confirmed_at is not null and escalation_id is null
+      and (status = 'active' or cancelled_by_id = owner_id) and collaborator_id in ${ACTIVE_USER_IDS}`,
+  escalatedOwners: sql`
+    select target_id, target_user_id, reporter_id, created_at from reports
+    where target_type = 'collaboration' and status = 'open' and statement_at is null`,
+  openEscalations: sql`
+    select id, reporter_id, target_user_id, created_at from reports
+    where target_type = 'collaboration' and status = 'open'`,
   reviewingMembers: sql`
     select id, author_id, subject_id, completed_at from collaborations c,
       lateral (values (owner_id, collaborator_id), (collaborator_id, owner_id)) member (author_id, subject_id)

@@ -6,6 +6,9 @@ import type { Model } from './model.ts';
 const STATE_QUERIES = {
   completedCollaboration: sql`collaborations where status = 'completed'`,
   cancelledCollaboration: sql`collaborations where status = 'cancelled'`,
+  acceptedAmendment: sql`amendments where status = 'accepted'`,
+  lapsedAmendment: sql`amendments where status = 'lapsed'`,
+  deliveredCollaboration: sql`collaborations where delivered_at is not null`,
   releasedReview: sql`reviews where released_at is not null`,
   similarIdeaMatch: sql`conversations where kind = 'similar_idea'`,
   message: sql`messages`,

@@ -8,7 +8,8 @@ import { clearDatabase } from '../databases.ts';
 import { createUser } from '../factories.ts';
 import { createModerator } from '../moderationFactories.ts';
 import type { TestServer } from '../testServer.ts';
-import { COMMANDS, type Command } from './commands.ts';
+import type { Command } from './command.ts';
+import { COMMANDS } from './commands.ts';
 import {
   assertAcknowledgedWritesAreStored,
   assertDatabaseInvariants,
@@ -17,6 +18,7 @@ import {
 } from './invariants.ts';
 import { getUser, readTargets, type Model, type Targets } from './model.ts';
 import { countReachedStates } from './reachedStates.ts';
+import { assertAgreedValuesWereSeen } from './seenValues.ts';
 
 /** Few users, so that simultaneous commands often touch the same rows. */
 const ACTIVE_USER_COUNT = 4;
@@ -104,6 +106,7 @@ export async function runScenario(server: TestServer, steps: Choice[][]): Promis
     usersById: new Map(),
     reviews: [],
     messageIds: new Set(),
+    seenValueKeys: new Set(),
   };
   const stepResults: CommandResult[][] = [];
   let blindReviewCheckCount = 0;
@@ -121,6 +124,7 @@ export async function runScenario(server: TestServer, steps: Choice[][]): Promis
       expect(results.filter(({ status }) => status >= 500)).toEqual([]);
       expect(logError).not.toHaveBeenCalled();
       await assertDatabaseInvariants(model);
+      await assertAgreedValuesWereSeen(model);
       blindReviewCheckCount += await assertReviewsAreBlind(model);
     }
     // The second pass ends every review window.
