@@ -16,11 +16,15 @@ export function useAmendments(collaborationId: string): PagedList<Amendment> {
 }
 
 function setCachedPendingAmendment(amendment: Amendment): void {
-  updateQueryData('/collaborations/{id}', { path: { id: amendment.collaborationId } }, (cached) => ({
-    ...cached,
-    ...(amendment.status === 'accepted' && applyAmendment(amendment)),
-    pendingAmendment: amendment.status === 'pending' ? amendment : null,
-  }));
+  updateQueryData(
+    '/collaborations/{id}',
+    { path: { id: amendment.collaborationId } },
+    (cached) => ({
+      ...cached,
+      ...(amendment.status === 'accepted' && applyAmendment(amendment)),
+      pendingAmendment: amendment.status === 'pending' ? amendment : null,
+    }),
+  );
 }
 
 /** Returns the agreement that `amendment` proposes. */

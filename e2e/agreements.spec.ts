@@ -18,7 +18,9 @@ test('Collaboration applies a change that the partner agrees to', async ({ serve
 
   await expect(ownerApp.getByText(/^Agreed on .*, changed on/)).toBeVisible();
   await expect(ownerApp.getByText('Second author')).toBeVisible();
-  const sharing = ownerApp.page.waitForEvent('console', (message) => message.text().startsWith('Shared text'));
+  const sharing = ownerApp.page.waitForEvent('console', (message) =>
+    message.text().startsWith('Shared text'),
+  );
   await ownerApp.getByRole('button', { name: 'Agreement history' }).click();
   await ownerApp.getByRole('button', { name: 'Share agreement' }).click();
   expect((await sharing).text()).toContain('Terms, proposed: Second author');

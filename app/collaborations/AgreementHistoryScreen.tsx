@@ -29,7 +29,9 @@ function OriginalAgreement({
   return (
     <Section label={t('history.original')}>
       <AgreementCard agreement={agreement}>
-        <IconLine icon="handshake">{t('agreement.agreed', { date: formatLongDate(agreedAt) })}</IconLine>
+        <IconLine icon="handshake">
+          {t('agreement.agreed', { date: formatLongDate(agreedAt) })}
+        </IconLine>
       </AgreementCard>
     </Section>
   );
@@ -46,7 +48,11 @@ function AgreementHistory({ collaboration }: { collaboration: Collaboration }): 
       title={t('history.title')}
       subtitle={title}
       actions={
-        <IconButton icon="ios_share" accessibilityLabel={t('agreement.share')} onPress={() => sharing.run()} />
+        <IconButton
+          icon="ios_share"
+          accessibilityLabel={t('agreement.share')}
+          onPress={() => sharing.run()}
+        />
       }
     >
       <PagedListView
@@ -55,7 +61,9 @@ function AgreementHistory({ collaboration }: { collaboration: Collaboration }): 
         renderItem={({ item }) => (
           <Column>
             <AmendmentHistoryCard amendment={item} partnerName={partner.displayName} />
-            {item.id === oldestId && <OriginalAgreement agreement={item.previous} agreedAt={createdAt} />}
+            {item.id === oldestId && (
+              <OriginalAgreement agreement={item.previous} agreedAt={createdAt} />
+            )}
           </Column>
         )}
         ItemSeparatorComponent={CardSeparator}

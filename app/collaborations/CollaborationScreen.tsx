@@ -7,7 +7,10 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { ContributionStatement } from '@/components/agreement/ContributionStatement';
 import { AgreementSection, ApproachSection } from '@/components/collaborations/AgreementSections';
 import { PendingAmendmentCard } from '@/components/collaborations/amendments/PendingAmendmentCard';
-import { CollaborationFooter, hasFooterAction } from '@/components/collaborations/CollaborationFooter';
+import {
+  CollaborationFooter,
+  hasFooterAction,
+} from '@/components/collaborations/CollaborationFooter';
 import { CollaborationHeader } from '@/components/collaborations/CollaborationHeader';
 import { CollaborationMenu } from '@/components/collaborations/CollaborationMenu';
 import { EscalationNotice } from '@/components/collaborations/EscalationNotice';
@@ -44,7 +47,11 @@ function CollaborationDetail({ collaboration, query }: CollaborationDetailProps)
       <EscalationNotice collaboration={collaboration} />
       {pendingAmendment && (
         <>
-          <PendingAmendmentCard key={pendingAmendment.id} collaboration={collaboration} amendment={pendingAmendment} />
+          <PendingAmendmentCard
+            key={pendingAmendment.id}
+            collaboration={collaboration}
+            amendment={pendingAmendment}
+          />
           <AgreementSection collaboration={collaboration} />
         </>
       )}

@@ -80,7 +80,11 @@ function CaseDetails({ moderationCase }: { moderationCase: ModerationCase }): Re
     <>
       <CaseChips summary={moderationCase} />
       {escalation && latestReport ? (
-        <EscalationSections moderationCase={moderationCase} escalation={escalation} report={latestReport} />
+        <EscalationSections
+          moderationCase={moderationCase}
+          escalation={escalation}
+          report={latestReport}
+        />
       ) : (
         <ContentSections moderationCase={moderationCase} />
       )}

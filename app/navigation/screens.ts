@@ -117,7 +117,9 @@ const SCREENS: ScreenTable = {
   },
   AmendmentForm: { component: AmendmentFormScreen, access: ['active'], presentation: 'modal' },
   AgreementHistory: {
- component: AgreementHistoryScreen, access: ['active'] },
+    component: AgreementHistoryScreen,
+    access: ['active'],
+  },
   ReviewForm: {
     component: ReviewFormScreen,
     access: ['active'],

@@ -26,7 +26,9 @@ export function ProfileReviewsScreen({ route }: ScreenProps<'ProfileReviews'>): 
     <StackScreen title={t('sections.reviews')} subtitle={subtitle}>
       <PagedListView
         list={list}
-        renderItem={({ item }) => <ReviewCard review={item} subjectName={profile?.displayName ?? ''} />}
+        renderItem={({ item }) => (
+          <ReviewCard review={item} subjectName={profile?.displayName ?? ''} />
+        )}
         ItemSeparatorComponent={CardSeparator}
         skeleton={<CardsSkeleton count={3} />}
         empty={

@@ -33,7 +33,12 @@ export function AgreementRow({
 }
 
 /** The previous value, struck through, above the new one. `hue` is that of its card. */
-export function AgreementChangeRow({ label, previousValue, value, hue = 'amber' }: AgreementChange & { hue?: Hue }): ReactElement {
+export function AgreementChangeRow({
+  label,
+  previousValue,
+  value,
+  hue = 'amber',
+}: AgreementChange & { hue?: Hue }): ReactElement {
   const { t } = useTranslation('agreement');
   const previousText = previousValue || t('none');
   const text = value || t('none');
@@ -50,12 +55,7 @@ export function AgreementChangeRow({ label, previousValue, value, hue = 'amber' 
       >
         {previousText}
       </Text>
-      <Text
-        selectable
-        hue={hue}
-        weight="semibold"
-        aria-label={t('change.after', { value: text })}
-      >
+      <Text selectable hue={hue} weight="semibold" aria-label={t('change.after', { value: text })}>
         {text}
       </Text>
     </Column>

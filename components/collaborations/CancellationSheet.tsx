@@ -38,7 +38,8 @@ export function CancellationSheet({
     <Sheet isOpen onClose={onClose} title={t('cancellation.title')}>
       <Text>{t('cancellation.message', { name })}</Text>
       {viewerRole === 'owner' && collaboratorConfirmedAt !== null && (
-<Text>{t('cancellation.afterDelivery', { name })}</Text>)}
+        <Text>{t('cancellation.afterDelivery', { name })}</Text>
+      )}
       <DraftNotices form={form} />
       <FormTextField
         control={form.control}

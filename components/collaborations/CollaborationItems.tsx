@@ -51,11 +51,21 @@ export function ActionableCollaborationCard({ collaboration }: ItemProps): React
     }
     if (nextAction === 'answer_amendment') {
       const subtitle = t('amendments.partnerProposes', { name });
-      return { subtitle, label: t('list.seeChange'), icon: 'edit_note', onPress: openCollaboration };
+      return {
+        subtitle,
+        label: t('list.seeChange'),
+        icon: 'edit_note',
+        onPress: openCollaboration,
+      };
     }
     if (nextAction === 'give_statement') {
       const subtitle = t('escalation.statementDue.title', { name });
-      return { subtitle, label: t('statement.owner.action'), icon: 'gavel', onPress: openCollaboration };
+      return {
+        subtitle,
+        label: t('statement.owner.action'),
+        icon: 'gavel',
+        onPress: openCollaboration,
+      };
     }
     const subtitle = t('list.partnerConfirmed', { name });
     return { subtitle, label: t('completion.confirm'), icon: 'check', onPress: confirmCompletion };

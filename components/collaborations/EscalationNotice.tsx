@@ -41,10 +41,15 @@ function getNoticeKey({
 }
 
 /** Offers to ask staff about an unanswered confirmation, and follows that request to its outcome. */
-export function EscalationNotice({ collaboration }: { collaboration: Collaboration }): ReactElement {
+export function EscalationNotice({
+  collaboration,
+}: {
+  collaboration: Collaboration;
+}): ReactElement {
   const { t } = useTranslation('collaborations');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { escalation, allowedActions, partner, viewerRole, collaboratorConfirmedAt } = collaboration;
+  const { escalation, allowedActions, partner, viewerRole, collaboratorConfirmedAt } =
+    collaboration;
   const key = getNoticeKey(collaboration);
   const canWrite = allowedActions.includes('escalate') || allowedActions.includes('give_statement');
   const values = {
@@ -52,7 +57,10 @@ export function EscalationNotice({ collaboration }: { collaboration: Collaborati
     confirmedDate: collaboratorConfirmedAt && formatLongDate(collaboratorConfirmedAt),
     deadline: escalation && formatLongDate(escalation.statementDeadline),
   };
-  const action = { label: t(`statement.${viewerRole}.action`), onPress: () => setIsSheetOpen(true) };
+  const action = {
+    label: t(`statement.${viewerRole}.action`),
+    onPress: () => setIsSheetOpen(true),
+  };
   const ownStatement = escalation?.status === 'open' && escalation.viewerStatement;
   return (
     <>
@@ -66,7 +74,9 @@ export function EscalationNotice({ collaboration }: { collaboration: Collaborati
           {ownStatement && `\n\n${t('escalation.ownStatement', { text: ownStatement })}`}
         </Notice>
       )}
-      {isSheetOpen && <StatementSheet collaboration={collaboration} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <StatementSheet collaboration={collaboration} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
   );
 }

@@ -22,7 +22,11 @@ interface ReviewCardProps {
   hidesTaskTitle?: boolean;
 }
 
-export function ReviewCard({ review, subjectName, hidesTaskTitle = false }: ReviewCardProps): ReactElement {
+export function ReviewCard({
+  review,
+  subjectName,
+  hidesTaskTitle = false,
+}: ReviewCardProps): ReactElement {
   const { t } = useTranslation('collaborations');
   const navigation = useNavigation();
   const isOwn = useMe().id === review.author.id;

@@ -32,7 +32,9 @@ export function ReviewReply({ review, subjectName }: ReviewReplyProps): ReactEle
         <Card variant="filled">
           <Row>
             <Column grow gap="none">
-              <Text weight="semibold">{isOwn ? t('reply.yours') : t('reply.by', { name: subjectName })}</Text>
+              <Text weight="semibold">
+                {isOwn ? t('reply.yours') : t('reply.by', { name: subjectName })}
+              </Text>
               <Text variant="secondary">{formatDate(reply.createdAt)}</Text>
             </Column>
             {!isOwn && (
@@ -40,7 +42,9 @@ export function ReviewReply({ review, subjectName }: ReviewReplyProps): ReactEle
                 icon="flag"
                 variant="text"
                 accessibilityLabel={t('reply.report', { name: subjectName })}
-                onPress={() => navigation.navigate('Report', { targetType: 'review_reply', targetId: id })}
+                onPress={() =>
+                  navigation.navigate('Report', { targetType: 'review_reply', targetId: id })
+                }
               />
             )}
           </Row>
@@ -53,7 +57,13 @@ export function ReviewReply({ review, subjectName }: ReviewReplyProps): ReactEle
           <Text variant="secondary" grow>
             {t('reply.deadline', { date: formatDate(replyDeadline) })}
           </Text>
-          <Button size="small" variant="secondary" icon="reply" label={t('reply.action')} onPress={() => setIsReplying(true)} />
+          <Button
+            size="small"
+            variant="secondary"
+            icon="reply"
+            label={t('reply.action')}
+            onPress={() => setIsReplying(true)}
+          />
         </Row>
       )}
       {isReplying && <ReviewReplySheet review={review} onClose={() => setIsReplying(false)} />}

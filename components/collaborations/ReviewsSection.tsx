@@ -50,11 +50,13 @@ export function ReviewsSection({
           {t(`reviews.partner.${noticeKey}`, {
             name: partner.displayName,
             date: formatLongDate(reviewDeadline),
- releaseDate: formatLongDate(reviewReleaseAt),
+            releaseDate: formatLongDate(reviewReleaseAt),
           })}
         </Notice>
       )}
-      {viewerReview && <ReviewCard review={viewerReview} subjectName={partner.displayName} hidesTaskTitle />}
+      {viewerReview && (
+        <ReviewCard review={viewerReview} subjectName={partner.displayName} hidesTaskTitle />
+      )}
     </Section>
   );
 }

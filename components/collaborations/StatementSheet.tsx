@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEscalateCollaboration, useGiveStatement, type Collaboration } from '@/api/collaborations';
+import {
+  useEscalateCollaboration,
+  useGiveStatement,
+  type Collaboration,
+} from '@/api/collaborations';
 import { limits } from '@/api/generated/limits';
 import { DraftNotices } from '@/components/forms/DraftNotices';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -30,7 +34,9 @@ export function StatementSheet({
   const form = useDraftForm(`statement:${id}`, { details: '' });
   const submission = useSubmit(form, isOwner ? statement : escalation, {
     buildInput: (values) => values,
-    create: isOwner ? undefined : { sentMessage: t('statement.wentThrough'), onRecognized: onClose },
+    create: isOwner
+      ? undefined
+      : { sentMessage: t('statement.wentThrough'), onRecognized: onClose },
     onSuccess: () => {
       showToast(t('statement.sent'));
       onClose();

@@ -15,10 +15,14 @@ export function StatusNotices({ collaboration }: { collaboration: Collaboration 
   const confirmedAt = collaboration.ownerConfirmedAt ?? collaboration.collaboratorConfirmedAt;
   const { confirmationRemindedAt, escalation, escalationOpensAt } = collaboration;
   const waitingSentences = [
- confirmedAt && t('completion.viewerConfirmed', { name, date: formatDate(confirmedAt) }),
- confirmationRemindedAt && t('completion.reminded', { date: formatDate(confirmationRemindedAt) }),
- escalationOpensAt && !escalation && !collaboration.allowedActions.includes('escalate') && t('escalation.opensLater', { date: formatDate(escalationOpensAt) }),
- ];
+    confirmedAt && t('completion.viewerConfirmed', { name, date: formatDate(confirmedAt) }),
+    confirmationRemindedAt &&
+      t('completion.reminded', { date: formatDate(confirmationRemindedAt) }),
+    escalationOpensAt &&
+      !escalation &&
+      !collaboration.allowedActions.includes('escalate') &&
+      t('escalation.opensLater', { date: formatDate(escalationOpensAt) }),
+  ];
   return (
     <>
       {cancellation && (

@@ -6,7 +6,12 @@ import { formatDate, getDaysUntil } from '@/utils/dates';
 type AnyCollaboration = Collaboration | CollaborationSummary;
 
 /** "Due 12 Feb", "Was due 2 Jan", "Completed 2 Dec", "Cancelled 14 Nov" and so on. */
-export function formatStatusDate({ dueDate, completedAt, cancelledAt, deliveredAt }: AnyCollaboration): string {
+export function formatStatusDate({
+  dueDate,
+  completedAt,
+  cancelledAt,
+  deliveredAt,
+}: AnyCollaboration): string {
   if (deliveredAt) return t('collaborations:dates.delivered', { date: formatDate(deliveredAt) });
   if (completedAt) return t('collaborations:dates.completed', { date: formatDate(completedAt) });
   if (cancelledAt) return t('collaborations:dates.cancelled', { date: formatDate(cancelledAt) });

@@ -56,17 +56,30 @@ export function EscalationSections({
     <>
       <Text variant="title">{t('escalation.title')}</Text>
       <Column gap="xs">
-        {confirmedAt && <IconLine icon="task_alt">{describeEvent('confirmed', collaborator, confirmedAt)}</IconLine>}
-        {remindedAt && <IconLine icon="notifications">{describeEvent('reminded', owner, remindedAt)}</IconLine>}
+        {confirmedAt && (
+          <IconLine icon="task_alt">
+            {describeEvent('confirmed', collaborator, confirmedAt)}
+          </IconLine>
+        )}
+        {remindedAt && (
+          <IconLine icon="notifications">{describeEvent('reminded', owner, remindedAt)}</IconLine>
+        )}
         {cancellation && (
           <IconLine icon="cancel">
-            {describeEvent('cancelled', cancellation.isByOwner ? owner : collaborator, cancellation.createdAt)}
+            {describeEvent(
+              'cancelled',
+              cancellation.isByOwner ? owner : collaborator,
+              cancellation.createdAt,
+            )}
           </IconLine>
         )}
       </Column>
       {status === 'open' && allowedActions.length === 0 && (
         <Notice icon="hourglass_top" hue="amber">
-          {t('escalation.waiting', { name: owner.displayName, date: formatLongDate(statementDeadline) })}
+          {t('escalation.waiting', {
+            name: owner.displayName,
+            date: formatLongDate(statementDeadline),
+          })}
         </Notice>
       )}
       <Section label={t('escalation.statements')}>
@@ -78,7 +91,11 @@ export function EscalationSections({
         />
         <StatementCard
           person={owner}
-          subtitle={statementAt ? t('escalation.ownerWithDate', { date: formatDate(statementAt) }) : t('escalation.owner')}
+          subtitle={
+            statementAt
+              ? t('escalation.ownerWithDate', { date: formatDate(statementAt) })
+              : t('escalation.owner')
+          }
           text={statement}
           placeholder={t(statementAt ? 'escalation.erasedStatement' : 'escalation.noStatement')}
         />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api';
 import { TaskTypeChip } from '@/components/tasks/TaskTypeChip';
 import { Card } from '@/ui/Card';
+import { IconLine } from '@/ui/IconLine';
 import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { formatDate } from '@/utils/dates';
@@ -14,14 +15,15 @@ export function CompletedCollaborationCard({
 }: {
   collaboration: Schemas['PublicCollaboration'];
 }): ReactElement {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation(['profile', 'collaborations']);
   const navigation = useNavigation();
-  const { taskId, taskType, role, completedAt } = collaboration;
+  const { taskId, taskType, role, completedAt, deliveredAt } = collaboration;
   const title = collaboration.title ?? t('collaborations.privateTitle');
   const details = t('collaborations.details', {
     role: t(`collaborations.${role}`),
     date: formatDate(completedAt),
   });
+  const deliveryStatus = deliveredAt && t('collaborations:status.delivered');
   const content = (
     <>
       <Text variant="rowTitle">{title}</Text>
@@ -29,12 +31,13 @@ export function CompletedCollaborationCard({
         <TaskTypeChip type={taskType} />
         <Text variant="secondary">{details}</Text>
       </Row>
+      {deliveryStatus && <IconLine icon="fact_check">{deliveryStatus}</IconLine>}
     </>
   );
   if (taskId === null) return <Card>{content}</Card>;
   return (
     <Card
-      accessibilityLabel={`${title}, ${details}`}
+      accessibilityLabel={[title, details, deliveryStatus].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Task', { taskId })}
     >
       {content}

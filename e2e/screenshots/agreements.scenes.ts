@@ -5,7 +5,10 @@ import { confirmCompletion } from '../../server/src/modules/collaborations/confi
 import { sendConfirmationReminders } from '../../server/src/modules/collaborations/reminders';
 import { replyToReview } from '../../server/src/modules/collaborations/reviews/replyToReview';
 import { submitReview } from '../../server/src/modules/collaborations/reviews/writeReview';
-import { escalateCollaboration, giveStatement } from '../../server/src/modules/moderation/escalations';
+import {
+  escalateCollaboration,
+  giveStatement,
+} from '../../server/src/modules/moderation/escalations';
 import { moderateCase } from '../../server/src/modules/moderation/moderateCase';
 import { addMilliseconds, DAY_MS } from '../../server/src/utils/time';
 import {
@@ -47,7 +50,9 @@ function createSetup(steps: Step[], options: SetupOptions = {}): SceneSetup {
   return async ({ server: { context } }) => {
     const owner = await createUser(context, { displayName: ownerName });
     const collaborator = await createUser(context, { displayName: 'Maya Okafor' });
-    const task = await createTask(context, owner, { title: 'Powder XRD on 12 perovskite thin films' });
+    const task = await createTask(context, owner, {
+      title: 'Powder XRD on 12 perovskite thin films',
+    });
     const { id } = await createCollaboration(rewindClock(context, 40), task, collaborator, {
       terms: 'Third author',
       deliverables: 'Raw patterns and a methods paragraph.',
@@ -69,15 +74,23 @@ const proposeChange = ({ context, id, owner }: Project): Promise<string> =>
 const proposeLongChange: Step = ({ context, id, owner }) =>
   proposeAmendment(context, owner.id, id, {
     terms: '',
-    deliverables: '湿度劣化した48試料のX線回折パターン, with a Rietveld refinement of each and its input files.',
+    deliverables:
+      '湿度劣化した48試料のX線回折パターン, with a Rietveld refinement of each and its input files.',
     contributionRoles: ['data_curation', 'formal_analysis', 'writing_review_editing'],
   });
 
 const agreeChange: Step = async (project) =>
-  resolveAmendment(project.context, project.collaborator.id, await proposeChange(project), 'accept');
+  resolveAmendment(
+    project.context,
+    project.collaborator.id,
+    await proposeChange(project),
+    'accept',
+  );
 
 const declineChange: Step = async ({ context, id, owner, collaborator }) => {
-  const amendmentId = await proposeAmendment(context, collaborator.id, id, { terms: 'First author' });
+  const amendmentId = await proposeAmendment(context, collaborator.id, id, {
+    terms: 'First author',
+  });
   await resolveAmendment(context, owner.id, amendmentId, 'decline');
 };
 
@@ -91,7 +104,8 @@ function confirmDaysAgo(dayCount: number): Step {
 async function escalate(project: Project): Promise<string> {
   const { context, id, collaborator } = project;
   await confirmDaysAgo(15)(project);
-  const details = 'I sent all twelve patterns and the methods paragraph in our chat. No answer since.';
+  const details =
+    'I sent all twelve patterns and the methods paragraph in our chat. No answer since.';
   return escalateCollaboration(context, collaborator.id, id, details);
 }
 
@@ -108,12 +122,23 @@ const closeAsDelivered: Step = async (project) => {
 async function exchangeReviews({ context, id, owner, collaborator }: Project): Promise<string> {
   await confirmCompletion(context, owner.id, id);
   await confirmCompletion(context, collaborator.id, id);
-  await submitReview(context, collaborator.id, id, { rating: 4, comment: 'A clear brief and well-packed samples.' });
-  return submitReview(context, owner.id, id, { rating: 3, comment: 'Good patterns, but they came three weeks late.' });
+  await submitReview(context, collaborator.id, id, {
+    rating: 4,
+    comment: 'A clear brief and well-packed samples.',
+  });
+  return submitReview(context, owner.id, id, {
+    rating: 3,
+    comment: 'Good patterns, but they came three weeks late.',
+  });
 }
 
 const reply: Step = async (project) =>
-  replyToReview(project.context, project.collaborator.id, await exchangeReviews(project), 'The films were held in customs. I measured them the day they arrived.');
+  replyToReview(
+    project.context,
+    project.collaborator.id,
+    await exchangeReviews(project),
+    'The films were held in customs. I measured them the day they arrived.',
+  );
 
 function pressButton(name: string | RegExp): (app: Device) => Promise<void> {
   return (app) => app.getByRole('button', { name }).click();
@@ -125,7 +150,10 @@ function createStaticScene(name: string, setup: SceneSetup, steps?: Scene['steps
 
 const AS_OWNER: SetupOptions = { viewer: 'owner' };
 const AS_MODERATOR: SetupOptions = { viewer: 'moderator', getLink: () => 'staff' };
-const ON_PROFILE: SetupOptions = { viewer: 'owner', getLink: ({ collaborator }) => `users/${collaborator.id}` };
+const ON_PROFILE: SetupOptions = {
+  viewer: 'owner',
+  getLink: ({ collaborator }) => `users/${collaborator.id}`,
+};
 const openCase = pressButton(/^Collaboration, Powder/);
 
 defineScenes('agreements', [
@@ -159,7 +187,11 @@ defineScenes('agreements', [
   },
   createStaticScene('ask-staff', createSetup([confirmDaysAgo(15)]), pressButton('Ask Etal staff')),
   {
-    ...createStaticScene('escalation-case', createSetup([escalate, answerEscalation], AS_MODERATOR), openCase),
+    ...createStaticScene(
+      'escalation-case',
+      createSetup([escalate, answerEscalation], AS_MODERATOR),
+      openCase,
+    ),
     variants: { waiting: createSetup([escalate], AS_MODERATOR) },
   },
   {

@@ -1,7 +1,15 @@
 import type { Theme } from '@/ui/theme';
 
 export type ButtonVariant =
-  'primary' | 'secondary' | 'tonal' | 'outlined' | 'amber' | 'amberPrimary' | 'amberOutlined' | 'destructive' | 'text';
+  | 'primary'
+  | 'secondary'
+  | 'tonal'
+  | 'outlined'
+  | 'amber'
+  | 'amberPrimary'
+  | 'amberOutlined'
+  | 'destructive'
+  | 'text';
 
 interface ButtonColors {
   background: string;

@@ -29,12 +29,17 @@ interface AmendmentCardProps {
 }
 
 /** Who proposed which change and why, with each old value above the new one. */
-export function AmendmentCard({ amendment, partnerName, children }: AmendmentCardProps): ReactElement {
+export function AmendmentCard({
+  amendment,
+  partnerName,
+  children,
+}: AmendmentCardProps): ReactElement {
   const { t } = useTranslation('collaborations');
   const { hues } = useTheme();
   const { status, isByViewer, note, createdAt, hiddenReason } = amendment;
   const hue = HUE_BY_STATUS[status];
-  const partnerTitle = status === 'pending' ? 'amendments.partnerProposes' : 'amendments.partnerProposed';
+  const partnerTitle =
+    status === 'pending' ? 'amendments.partnerProposes' : 'amendments.partnerProposed';
   return (
     <Card hue={hue}>
       <Row gap="sm">

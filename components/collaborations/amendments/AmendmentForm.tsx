@@ -41,13 +41,17 @@ export function AmendmentForm({ collaboration }: { collaboration: Collaboration 
   });
   const submission = useSubmit(form, useProposeAmendment(id), {
     buildInput: (values, savedValues) => pickChanges(savedValues, values),
-    create: { sentMessage: t('amendmentForm.wentThrough'), onRecognized: () => navigation.goBack() },
+    create: {
+      sentMessage: t('amendmentForm.wentThrough'),
+      onRecognized: () => navigation.goBack(),
+    },
     onSuccess: () => {
       showToast(t('amendmentForm.sent', { name }));
       navigation.goBack();
     },
   });
-  const isUnavailable = !allowedActions.includes('amend') && !collaboration.pendingAmendment?.isByViewer;
+  const isUnavailable =
+    !allowedActions.includes('amend') && !collaboration.pendingAmendment?.isByViewer;
 
   return (
     <DraftFormScreen
@@ -55,7 +59,9 @@ export function AmendmentForm({ collaboration }: { collaboration: Collaboration 
       modal
       title={t('amendments.propose')}
       subtitle={t('amendmentForm.subtitle', { name })}
-      footer={<SubmitButton submission={submission} icon="send" label={t('amendmentForm.submit')} />}
+      footer={
+        <SubmitButton submission={submission} icon="send" label={t('amendmentForm.submit')} />
+      }
     >
       {isUnavailable && (
         <Notice icon="lock" hue="amber">

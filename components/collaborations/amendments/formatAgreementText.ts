@@ -19,13 +19,20 @@ function formatAgreement(agreement: Agreement): string[] {
 function formatAmendment(amendment: Amendment, proposerName: string): string[] {
   const { status, note, createdAt, resolvedAt } = amendment;
   return [
-    t('collaborations:sharedText.proposed', { name: proposerName, date: formatFullDate(createdAt) }),
+    t('collaborations:sharedText.proposed', {
+      name: proposerName,
+      date: formatFullDate(createdAt),
+    }),
     ...(note === null ? [] : [formatLine(t('collaborations:amendmentForm.note'), note)]),
-    ...listAmendmentChanges(amendment, formatFullDate).flatMap(({ label, previousValue, value }) => [
-      formatLine(t('collaborations:sharedText.before', { label }), previousValue),
-      formatLine(t('collaborations:sharedText.after', { label }), value),
-    ]),
-    t(`collaborations:amendments.outcome.${status}`, { date: resolvedAt && formatFullDate(resolvedAt) }),
+    ...listAmendmentChanges(amendment, formatFullDate).flatMap(
+      ({ label, previousValue, value }) => [
+        formatLine(t('collaborations:sharedText.before', { label }), previousValue),
+        formatLine(t('collaborations:sharedText.after', { label }), value),
+      ],
+    ),
+    t(`collaborations:amendments.outcome.${status}`, {
+      date: resolvedAt && formatFullDate(resolvedAt),
+    }),
   ];
 }
 

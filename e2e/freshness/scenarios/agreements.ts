@@ -46,8 +46,18 @@ export const agreements: Scenario = {
     { by: 'ben', write: 'POST /amendments/:amendment/decline', ...onBothProjects },
     proposeAmendment,
     { by: 'ben', write: 'POST /amendments/:amendment/accept', ...onBothProjects },
-    { by: 'ben', write: 'POST /collaborations/:dispute/escalate', body: STATEMENT_INPUT, ...onBothDisputes },
-    { by: 'ada', write: 'POST /collaborations/:dispute/statement', body: STATEMENT_INPUT, ...onBothDisputes },
+    {
+      by: 'ben',
+      write: 'POST /collaborations/:dispute/escalate',
+      body: STATEMENT_INPUT,
+      ...onBothDisputes,
+    },
+    {
+      by: 'ada',
+      write: 'POST /collaborations/:dispute/statement',
+      body: STATEMENT_INPUT,
+      ...onBothDisputes,
+    },
     {
       by: 'ben',
       write: 'POST /reviews/:review/reply',

@@ -1,13 +1,25 @@
 import { STATEMENT_INPUT } from '../collaborationFixtures.ts';
 import { getFutureDate } from '../factories.ts';
-import { defineCommand, pickItem, type Command, type CommandInput, type Outcome } from './command.ts';
+import {
+  defineCommand,
+  pickItem,
+  type Command,
+  type CommandInput,
+  type Outcome,
+} from './command.ts';
 import { recordSeenValues } from './seenValues.ts';
 
 // A command records what its user wrote or read before it sends the request that commits them.
 
 const ROLE_LISTS = [[], ['investigation'], ['formal_analysis', 'software']];
 
-async function sendProposal({ model, otherUser, otherUserId, id, variant }: CommandInput): Promise<Outcome> {
+async function sendProposal({
+  model,
+  otherUser,
+  otherUserId,
+  id,
+  variant,
+}: CommandInput): Promise<Outcome> {
   const task = await otherUser.get(`/tasks/${id}`);
   if (task.status !== 200) {
     return task;
@@ -31,13 +43,24 @@ async function editProposal({ model, user, userId, id, variant }: CommandInput):
   return user.patch(`/proposals/${id}`, changes);
 }
 
-async function acceptProposal({ model, otherUser, otherUserId, id }: CommandInput): Promise<Outcome> {
+async function acceptProposal({
+  model,
+  otherUser,
+  otherUserId,
+  id,
+}: CommandInput): Promise<Outcome> {
   const { body } = await otherUser.get(`/proposals/${id}`);
   recordSeenValues(model, otherUserId, body.taskId, { ...body, dueDate: body.estimatedDate });
   return otherUser.post(`/proposals/${id}/accept`, { version: body.version ?? 1 });
 }
 
-async function proposeAmendment({ model, user, userId, id, variant }: CommandInput): Promise<Outcome> {
+async function proposeAmendment({
+  model,
+  user,
+  userId,
+  id,
+  variant,
+}: CommandInput): Promise<Outcome> {
   const { body } = await user.get(`/collaborations/${id}`);
   const changes = pickItem<object>(
     [
@@ -53,7 +76,13 @@ async function proposeAmendment({ model, user, userId, id, variant }: CommandInp
 }
 
 /** Reads the collaboration's pending amendment, which can be a later one than the target. */
-async function answerAmendment({ model, user, userId, id, variant }: CommandInput): Promise<Outcome> {
+async function answerAmendment({
+  model,
+  user,
+  userId,
+  id,
+  variant,
+}: CommandInput): Promise<Outcome> {
   const { body } = await user.get(`/collaborations/${id}`);
   if (!body.pendingAmendment) {
     return { status: 409 };

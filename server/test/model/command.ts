@@ -26,7 +26,10 @@ export function pickItem<Item>(items: Item[], index: number): Item {
   return items[index % items.length]!;
 }
 
-export function defineCommand(weight: number, targetKind: TargetKind, run: Command['run']): Command {
+export function defineCommand(
+  weight: number,
+  targetKind: TargetKind,
+  run: Command['run'],
+): Command {
   return { weight, targetKind, run };
 }
-

@@ -5,7 +5,13 @@ import { REVIEW_INPUT } from '../collaborationFixtures.ts';
 import { getFutureDate } from '../factories.ts';
 import { connectSocket, type SocketClient } from '../socketClient.ts';
 import { AGREEMENT_COMMANDS } from './agreementCommands.ts';
-import { defineCommand, pickItem, type Command, type CommandInput, type Outcome } from './command.ts';
+import {
+  defineCommand,
+  pickItem,
+  type Command,
+  type CommandInput,
+  type Outcome,
+} from './command.ts';
 import { getUser, type TargetKind } from './model.ts';
 
 const SUCCESS: Outcome = { status: 200 };
@@ -186,7 +192,8 @@ export const COMMANDS = {
     user.patch(`/reviews/${id}`, { rating: 1 + (variant % 5) }),
   ),
   replyToReview: defineCommand(2, 'reviews', ({ otherUser, id }) =>
- otherUser.post(`/reviews/${id}/reply`, { body: 'Thank you.' })),
+    otherUser.post(`/reviews/${id}/reply`, { body: 'Thank you.' }),
+  ),
 
   editProfile: defineCommand(2, 'userPairs', ({ user, variant }) =>
     user.patch('/me', { fields: pickItem(TAG_LISTS, variant) }),

@@ -11,7 +11,12 @@ function listKeys(userId: string, taskId: string, values: AgreedValues): string[
   return AGREED_PROPERTIES.map((name) => JSON.stringify([userId, taskId, name, values[name]]));
 }
 
-export function recordSeenValues(model: Model, userId: string, taskId: string, values: AgreedValues): void {
+export function recordSeenValues(
+  model: Model,
+  userId: string,
+  taskId: string,
+  values: AgreedValues,
+): void {
   for (const key of listKeys(userId, taskId, values)) {
     model.seenValueKeys.add(key);
   }
@@ -19,9 +24,14 @@ export function recordSeenValues(model: Model, userId: string, taskId: string, v
 
 export async function assertAgreedValuesWereSeen(model: Model): Promise<void> {
   // An agreement is emptied when both members have deleted their accounts.
-  const rows = await model.server.context.db.select().from(collaborations).where(ne(collaborations.title, ''));
+  const rows = await model.server.context.db
+    .select()
+    .from(collaborations)
+    .where(ne(collaborations.title, ''));
   const unseenKeys = rows
-    .flatMap((row) => [row.ownerId, row.collaboratorId].flatMap((id) => listKeys(id, row.taskId, row)))
+    .flatMap((row) =>
+      [row.ownerId, row.collaboratorId].flatMap((id) => listKeys(id, row.taskId, row)),
+    )
     .filter((key) => !model.seenValueKeys.has(key));
   expect(unseenKeys, 'a member never saw an agreed value').toEqual([]);
 }
