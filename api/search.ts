@@ -1,4 +1,5 @@
 import { useIsOnline } from '@/stores/connectivity';
+import type { SearchFilters } from '@/stores/searchFilters';
 
 import type { ListItem, QueryData, Schemas } from './types';
 import { type PagedList, usePagedList } from './usePagedList';
@@ -6,18 +7,6 @@ import { type PagedList, usePagedList } from './usePagedList';
 export type SearchScope = Schemas['SearchScope'];
 export type SearchResult = ListItem<'/search'>;
 type SearchResults = PagedList<SearchResult, QueryData<'/search'>>;
-
-type Task = Schemas['TaskSummary'];
-
-export interface SearchFilters {
-  field?: string;
-  following?: 'true';
-  type?: Task['type'];
-  dueBefore?: string;
-  openTo?: Task['openTo'][number];
-  workMode?: NonNullable<Task['workMode']>;
-  country?: string;
-}
 
 /** Keeps the previous results while a search loads, but not when it cannot load. */
 export function useSearch(scope: SearchScope, text: string, filters: SearchFilters): SearchResults {

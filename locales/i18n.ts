@@ -12,6 +12,7 @@ import messages from './en/messages.json';
 import moderation from './en/moderation.json';
 import network from './en/network.json';
 import notifications from './en/notifications.json';
+import offerings from './en/offerings.json';
 import profile from './en/profile.json';
 import proposals from './en/proposals.json';
 import publications from './en/publications.json';
@@ -35,6 +36,7 @@ const en = {
   moderation,
   network,
   notifications,
+  offerings,
   profile,
   proposals,
   publications,

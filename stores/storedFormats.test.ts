@@ -8,6 +8,7 @@ import { deleteDraft, getDraft, useDraftStore } from './drafts';
 import { useNotificationPromptsStore } from './notificationPrompts';
 import { usePatientDataNoticeStore } from './patientDataNotice';
 import { useRecentSearchesStore } from './recentSearches';
+import { useSearchFiltersStore } from './searchFilters';
 import { useSimilarIdeaStore } from './similarIdea';
 import { eraseUserStores, loadUserStores } from './userStores';
 
@@ -111,6 +112,7 @@ const CASES = [
   }),
   createCase('patientDataNotice', usePatientDataNoticeStore, { hasSeenPatientDataNotice: true }),
   createCase('recentSearches', useRecentSearchesStore, { texts: ['raman'] }),
+  createCase('searchFilters', useSearchFiltersStore, { filters: {} }),
   createCase('notificationPrompts', useNotificationPromptsStore, {
     pushPrompt: 'answered',
     isWeeklyEmailOfferOpen: true,

@@ -7,9 +7,9 @@ import { useFeed, type TaskSummary } from '@/api/tasks';
 import type { ScreenProps } from '@/app/navigation/types';
 import { PagedListView } from '@/components/common/PagedListView';
 import { TabScreen } from '@/components/common/TabScreen';
+import { EmptyFeed } from '@/components/feed/EmptyFeed';
 import { getRowType, insertSectionRows } from '@/components/tasks/sectionRows';
 import { TaskCard } from '@/components/tasks/TaskCard';
-import { EmptyState } from '@/ui/EmptyState';
 import { CardSeparator } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { SectionLabel } from '@/ui/Section';
@@ -72,7 +72,7 @@ export function ForYouScreen({ navigation }: ScreenProps<'ForYou'>): ReactElemen
           </>
         }
         skeleton={<CardsSkeleton count={3} />}
-        empty={<EmptyState {...prompt} message={t('prompt.noTasks')} />}
+        empty={<EmptyFeed prompt={prompt} />}
       />
     </TabScreen>
   );

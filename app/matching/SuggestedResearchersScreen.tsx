@@ -6,6 +6,7 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { PagedListView } from '@/components/common/PagedListView';
 import { StackScreen } from '@/components/common/StackScreen';
 import { SuggestedResearcherCard } from '@/components/matching/SuggestedResearcherCard';
+import { useInviteColleague } from '@/components/network/useInviteColleague';
 import { EmptyState } from '@/ui/EmptyState';
 import { CardSeparator } from '@/ui/Layout';
 import { CardsSkeleton } from '@/ui/Skeleton';
@@ -17,6 +18,7 @@ export function SuggestedResearchersScreen({
   const { t } = useTranslation(['matching', 'common']);
   const { taskId } = route.params;
   const list = useSuggestedResearchers(taskId);
+  const inviteColleague = useInviteColleague();
 
   if (list.error?.code === 'task_not_open') {
     return (
@@ -47,6 +49,7 @@ export function SuggestedResearchersScreen({
               icon: 'edit',
               onPress: () => navigation.navigate('EditTask', { taskId }),
             }}
+            secondaryAction={inviteColleague}
           />
         }
       />

@@ -21,6 +21,8 @@ import { SuspendedScreen } from '@/app/moderation/SuspendedScreen';
 import { NetworkScreen } from '@/app/network/NetworkScreen';
 import { NotificationSettingsScreen } from '@/app/notifications/NotificationSettingsScreen';
 import { NotificationsScreen } from '@/app/notifications/NotificationsScreen';
+import { OfferingFormScreen } from '@/app/offerings/OfferingFormScreen';
+import { OfferingScreen } from '@/app/offerings/OfferingScreen';
 import { EditProfileScreen } from '@/app/profile/EditProfileScreen';
 import { ProfileCollaborationsScreen } from '@/app/profile/ProfileCollaborationsScreen';
 import { ProfileReviewsScreen } from '@/app/profile/ProfileReviewsScreen';
@@ -145,6 +147,8 @@ const SCREENS: ScreenTable = {
     component: ImportPublicationsScreen,
     access: ['profileIncomplete', 'active'],
   },
+  Offering: { component: OfferingScreen, access: ['active'] },
+  OfferingForm: { component: OfferingFormScreen, access: ['active'] },
   Network: { component: NetworkScreen, access: ['active'], link: 'network' },
 
   Report: { component: ReportScreen, access: ['active'], presentation: 'modal' },

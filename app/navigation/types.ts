@@ -12,7 +12,7 @@ import type { AccountState } from './accountState';
 
 export type TabParamList = {
   ForYou: undefined;
-  Search: { scope?: 'tasks' | 'researchers' } | undefined;
+  Search: { scope?: 'tasks' | 'researchers' | 'offerings' } | undefined;
   Messages: undefined;
   Collaborations: { segment?: 'projects' | 'tasks' | 'proposals' } | undefined;
 };
@@ -60,6 +60,8 @@ export type RootStackParamList = {
   Publications: { userId: string };
   PublicationForm: { publicationId?: string } | undefined;
   ImportPublications: undefined;
+  Offering: { offeringId: string };
+  OfferingForm: { offeringId?: string } | undefined;
   Network: { segment?: 'connections' | 'requests' | 'followers' | 'following' } | undefined;
 
   Report: ReportTarget;

@@ -7,6 +7,8 @@ import { StackScreen } from '@/components/common/StackScreen';
 import { ConnectionList } from '@/components/network/ConnectionList';
 import { FollowList } from '@/components/network/FollowList';
 import { RequestList } from '@/components/network/RequestList';
+import { useInviteColleague } from '@/components/network/useInviteColleague';
+import { IconButton } from '@/ui/IconButton';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 
 const SEGMENTS = ['connections', 'requests', 'followers', 'following'] as const;
@@ -14,6 +16,7 @@ const SEGMENTS = ['connections', 'requests', 'followers', 'following'] as const;
 export function NetworkScreen({ route, navigation }: ScreenProps<'Network'>): ReactElement {
   const { t } = useTranslation('network');
   const requestCount = useIncomingRequestCount();
+  const inviteColleague = useInviteColleague();
   // A deep link can carry any value.
   const segment = SEGMENTS.find((value) => value === route.params?.segment) ?? 'connections';
   const options = SEGMENTS.map((value) => ({
@@ -25,6 +28,13 @@ export function NetworkScreen({ route, navigation }: ScreenProps<'Network'>): Re
   return (
     <StackScreen
       title={t('title')}
+      actions={
+        <IconButton
+          icon={inviteColleague.icon}
+          accessibilityLabel={inviteColleague.label}
+          onPress={inviteColleague.onPress}
+        />
+      }
       toolbar={
         <SegmentedControl
           accessibilityLabel={t('title')}

@@ -23,6 +23,7 @@ import {
 import { buildFormValues, buildProfileUpdate } from '@/components/profile/profileForm';
 import { TextListField } from '@/components/profile/TextListField';
 import { PublicationLinks } from '@/components/publications/PublicationLinks';
+import { CountryField } from '@/components/tasks/form/LocationFields';
 import { SettingsGroup, SettingsRow } from '@/ui/Settings';
 import { showToast } from '@/ui/Toast';
 
@@ -56,6 +57,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       <TextListField control={control} name="capabilities" />
       <CareerStageField control={control} />
       <AffiliationField control={control} />
+      <CountryField control={control} name="country" textName="pendingText.country" />
       <EmailBadgeField control={control} />
       <BioField control={control} />
       <OrcidField control={control} />

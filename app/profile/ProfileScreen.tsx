@@ -1,9 +1,10 @@
 import dayjs from 'dayjs';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Query } from '@/api';
 import { useUserCollaborations } from '@/api/collaborations';
+import { useUserOfferings } from '@/api/offerings';
 import { usePublications } from '@/api/publications';
 import { useUserReviews } from '@/api/reviews';
 import { useUser, useUserTasks, type Profile } from '@/api/users';
@@ -11,15 +12,17 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { ReviewCard } from '@/components/collaborations/ReviewCard';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { StackScrollScreen } from '@/components/common/StackScreen';
+import { InviteToTaskSheet } from '@/components/matching/InviteToTaskSheet';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { useShareLink } from '@/components/notifications/useShareLink';
+import { OfferingsSection } from '@/components/offerings/OfferingsSection';
 import { CompletedCollaborationCard } from '@/components/profile/CompletedCollaborationCard';
 import { BioSection, EducationSection, TagSection } from '@/components/profile/detailSections';
 import { OwnProfileActions } from '@/components/profile/OwnProfileActions';
 import { PreviewSection } from '@/components/profile/PreviewSection';
 import { ProfileHeader, ProfileSkeleton } from '@/components/profile/ProfileHeader';
 import { ProfileMenuButton } from '@/components/profile/ProfileMenuButton';
-import { ProfileStats } from '@/components/profile/ProfileStats';
+import { useContactActions } from '@/components/profile/useContactActions';
 import { VisitorActions } from '@/components/profile/VisitorActions';
 import { PublicationCard } from '@/components/publications/PublicationCard';
 import { TaskCard } from '@/components/tasks/TaskCard';
@@ -38,6 +41,9 @@ function ProfileView({ profile, query, navigation }: ProfileViewProps): ReactEle
   const shareLink = useShareLink();
   const userId = profile.id;
   const isOwn = profile.allowedActions.includes('edit');
+  const [isInviting, setIsInviting] = useState(false);
+  const { primaryAction, menuAction } = useContactActions(profile, () => setIsInviting(true));
+  const offerings = useUserOfferings(userId);
   const publications = usePublications(userId);
   const reviews = useUserReviews(userId);
   const tasks = useUserTasks(userId);
@@ -45,7 +51,9 @@ function ProfileView({ profile, query, navigation }: ProfileViewProps): ReactEle
 
   async function refreshAll(): Promise<void> {
     await Promise.all(
-      [query, publications, reviews, tasks, collaborations].map((part) => part.refresh()),
+      [query, offerings, publications, reviews, tasks, collaborations].map((part) =>
+        part.refresh(),
+      ),
     );
   }
 
@@ -56,7 +64,7 @@ function ProfileView({ profile, query, navigation }: ProfileViewProps): ReactEle
         accessibilityLabel={t('actions.share')}
         onPress={() => shareLink(`users/${userId}`, profile.displayName)}
       />
-      {!isOwn && <ProfileMenuButton profile={profile} />}
+      {!isOwn && <ProfileMenuButton profile={profile} contactAction={menuAction} />}
     </>
   );
   const importButton = (
@@ -73,8 +81,12 @@ function ProfileView({ profile, query, navigation }: ProfileViewProps): ReactEle
     <StackScrollScreen query={{ ...query, refresh: refreshAll }} actions={headerActions}>
       {profile.hiddenReason !== null && <HiddenNotice reason={profile.hiddenReason} />}
       <ProfileHeader profile={profile} />
-      <ProfileStats profile={profile} isOwn={isOwn} />
-      {isOwn ? <OwnProfileActions /> : <VisitorActions profile={profile} />}
+      {isOwn ? (
+        <OwnProfileActions />
+      ) : (
+        <VisitorActions profile={profile} primaryAction={primaryAction} />
+      )}
+      <OfferingsSection list={offerings} isOwn={isOwn} />
       <TagSection
         label={t('sections.expertise')}
         tags={[...profile.fields, ...profile.methods, ...profile.instruments]}
@@ -120,6 +132,7 @@ function ProfileView({ profile, query, navigation }: ProfileViewProps): ReactEle
       <Text variant="secondary" align="center">
         {t('memberSince', { date: dayjs(profile.createdAt).format('MMMM YYYY') })}
       </Text>
+      {isInviting && <InviteToTaskSheet user={profile} onClose={() => setIsInviting(false)} />}
     </StackScrollScreen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 
 import { enumValues } from '@/api/generated/limits';
-import type { SearchFilters, SearchScope } from '@/api/search';
+import type { SearchScope } from '@/api/search';
 import type { ScreenProps } from '@/app/navigation/types';
 import { TabScreen } from '@/components/common/TabScreen';
 import { SearchEmptyState } from '@/components/search/SearchEmptyState';
@@ -11,6 +11,7 @@ import { getScopeFilters, listActiveFilters } from '@/components/search/searchFi
 import { SearchFilterSheet } from '@/components/search/SearchFilterSheet';
 import { SearchResultList } from '@/components/search/SearchResultList';
 import { addRecentSearch } from '@/stores/recentSearches';
+import { setSearchFilters, useSearchFiltersStore } from '@/stores/searchFilters';
 import { Chip } from '@/ui/Chip';
 import { ChipScroller } from '@/ui/FilterChips';
 import { IconButton } from '@/ui/IconButton';
@@ -26,9 +27,9 @@ const MAX_TEXT_LENGTH = 200;
 export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): ReactElement {
   const { t } = useTranslation('search');
   // A deep link can carry any value.
-  const scope = route.params?.scope === 'researchers' ? 'researchers' : 'tasks';
+  const scope = enumValues.SearchScope.find((value) => value === route.params?.scope) ?? 'tasks';
   const [input, setInput] = useState('');
-  const [filters, setFilters] = useState<SearchFilters>({});
+  const filters = useSearchFiltersStore((state) => state.filters);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
 
   const typedText = [...input.trim()].slice(0, MAX_TEXT_LENGTH).join('');
@@ -83,7 +84,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
               key={name}
               label={label}
               size="large"
-              onRemove={() => setFilters({ ...filters, [name]: undefined })}
+              onRemove={() => setSearchFilters({ ...filters, [name]: undefined })}
             />
           ))}
         </ChipScroller>
@@ -105,7 +106,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
             scope={scope}
             hasText={text !== ''}
             hasFilters={hasFilters}
-            onClearFilters={() => setFilters({})}
+            onClearFilters={() => setSearchFilters({})}
             onChangeScope={setScope}
           />
         }
@@ -114,7 +115,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
         scope={scope}
         isOpen={isFilterSheetOpen}
         filters={filters}
-        onChange={setFilters}
+        onChange={setSearchFilters}
         onClose={() => setIsFilterSheetOpen(false)}
       />
     </TabScreen>

@@ -3,6 +3,7 @@ import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type AudienceTags, useAudience } from '@/api/matching';
+import { useInviteColleague } from '@/components/network/useInviteColleague';
 import { Notice } from '@/ui/Notice';
 import { Strong } from '@/ui/Text';
 
@@ -11,11 +12,13 @@ export function AudienceCount(tags: AudienceTags): ReactElement | null {
   const { t } = useTranslation('matching');
   const hasTags = Object.values(tags).some((labels) => labels.length > 0);
   const { data, error } = useAudience(hasTags ? tags : null);
+  const inviteColleague = useInviteColleague();
+  const isUnmatched = hasTags && data?.researcherCount === 0;
 
   function renderMessage(): ReactElement | string {
     if (!hasTags) return t('audience.prompt');
     if (!data) return t('audience.counting');
-    if (data.researcherCount === 0) return t('audience.none');
+    if (isUnmatched) return t('audience.none');
     return (
       <Trans
         t={t}
@@ -29,7 +32,12 @@ export function AudienceCount(tags: AudienceTags): ReactElement | null {
   if (hasTags && error) return null;
   return (
     <View aria-live="polite">
-      <Notice icon="groups">{renderMessage()}</Notice>
+      <Notice
+        icon="groups"
+        action={isUnmatched ? { ...inviteColleague, variant: 'outlined' } : undefined}
+      >
+        {renderMessage()}
+      </Notice>
     </View>
   );
 }

@@ -10,6 +10,7 @@ export const TARGET_ICONS: Record<Schemas['ReportTargetType'], IconName> = {
   proposal: 'description',
   review: 'rate_review',
   question: 'help',
+  offering: 'biotech',
   amendment: 'edit_note',
   review_reply: 'reply',
   collaboration: 'handshake',

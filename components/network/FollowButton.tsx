@@ -11,9 +11,16 @@ interface FollowButtonProps {
   user: NetworkUser;
   isFollowing: boolean;
   grow?: boolean;
+  /** Applies while not following. */
+  variant?: 'secondary' | 'outlined';
 }
 
-export function FollowButton({ user, isFollowing, grow }: FollowButtonProps): ReactElement {
+export function FollowButton({
+  user,
+  isFollowing,
+  grow,
+  variant = 'secondary',
+}: FollowButtonProps): ReactElement {
   const { t } = useTranslation('network');
   const labelKey = isFollowing ? 'unfollow' : 'follow';
 
@@ -26,7 +33,7 @@ export function FollowButton({ user, isFollowing, grow }: FollowButtonProps): Re
     <Button
       grow={grow}
       size="small"
-      variant={isFollowing ? 'outlined' : 'secondary'}
+      variant={isFollowing ? 'outlined' : variant}
       label={t(`actions.${labelKey}`)}
       accessibilityLabel={t(`actions.${labelKey}Label`, { name: user.displayName })}
       onPress={toggleFollow}

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/ui/EmptyState';
 
+import { useInviteColleague } from './useInviteColleague';
+
 const ICONS = {
   connections: 'group',
   requests: 'person_add',
@@ -14,6 +16,7 @@ const ICONS = {
 export function NetworkEmptyState({ segment }: { segment: keyof typeof ICONS }): ReactElement {
   const { t } = useTranslation('network');
   const navigation = useNavigation();
+  const inviteColleague = useInviteColleague();
   return (
     <EmptyState
       icon={ICONS[segment]}
@@ -27,6 +30,7 @@ export function NetworkEmptyState({ segment }: { segment: keyof typeof ICONS }):
             StackActions.popTo('Tabs', { screen: 'Search', params: { scope: 'researchers' } }),
           ),
       }}
+      secondaryAction={inviteColleague}
     />
   );
 }

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/services';
 import { showToast } from '@/ui/Toast';
 
-type SharedPath = `tasks/${string}` | `users/${string}`;
+/** "/" is the landing page. */
+type SharedPath = '/' | `tasks/${string}` | `users/${string}`;
 
 /** Returns a function that shares the URL of the server's page that opens the app at `path`. */
 export function useShareLink(): (path: SharedPath, title: string) => void {
@@ -11,7 +12,7 @@ export function useShareLink(): (path: SharedPath, title: string) => void {
   const { apiUrl, sharing } = useServices();
   return (path, title) => {
     sharing
-      .shareLink({ url: `${apiUrl}/web/${path}`, title })
+      .shareLink({ url: path === '/' ? `${apiUrl}/` : `${apiUrl}/web/${path}`, title })
       .catch(() => showToast(t('shareFailed'), { tone: 'error' }));
   };
 }

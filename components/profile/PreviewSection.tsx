@@ -10,24 +10,28 @@ import { CardsSkeleton } from '@/ui/Skeleton';
 interface PreviewSectionProps<Item> {
   label: string;
   list: PagedList<Item>;
-  previewCount: number;
+  /** Without it, and `onSeeAll`, every item is shown. */
+  previewCount?: number;
   /** Whether to reserve the section while `list` loads. */
   expectsItems: boolean;
   renderItem(item: Item): ReactElement;
-  onSeeAll(): void;
+  onSeeAll?(): void;
   /** Replaces an empty list. Without it the whole section is left out. */
   empty?: ReactElement;
+  /** Follows the items. */
+  footer?: ReactElement;
 }
 
 /** The first items of a long section of a profile, with a link to the rest. */
 export function PreviewSection<Item extends { id: string }>({
   label,
   list,
-  previewCount,
+  previewCount = Infinity,
   expectsItems,
   renderItem,
   onSeeAll,
   empty,
+  footer,
 }: PreviewSectionProps<Item>): ReactElement | null {
   const { t } = useTranslation(['profile', 'common']);
   const isOnline = useIsOnline();
@@ -45,7 +49,7 @@ export function PreviewSection<Item extends { id: string }>({
     return content ? <Section label={label}>{content}</Section> : null;
   }
 
-  const seeAllAction = {
+  const seeAllAction = onSeeAll && {
     label: t('sections.seeAll'),
     accessibilityLabel: t('sections.seeAllLabel', { section: label }),
     onPress: onSeeAll,
@@ -55,6 +59,7 @@ export function PreviewSection<Item extends { id: string }>({
       {items.slice(0, previewCount).map((item) => (
         <Fragment key={item.id}>{renderItem(item)}</Fragment>
       ))}
+      {footer}
     </Section>
   );
 }

@@ -9,7 +9,11 @@ import { Skeleton, SkeletonBlock } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { sizes } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
+import { getCountryName } from '@/utils/countries';
 import { openExternalUrl } from '@/utils/openExternalUrl';
+
+import { ProfileStats } from './ProfileStats';
+import { useProfileFigures } from './useProfileFigures';
 
 const AVATAR_SIZE = 88;
 /** A longer name is set in a smaller face. */
@@ -17,8 +21,14 @@ const MAX_LARGE_NAME_LENGTH = 32;
 
 export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
-  const { id, displayName, careerStage, affiliation, emailDomain, orcid, followsViewer } = profile;
-  const details = [careerStage && t(`common:careerStages.${careerStage}`), affiliation]
+  const { id, displayName, careerStage, affiliation, emailDomain, orcid, country } = profile;
+  const figures = useProfileFigures(profile);
+  const isNewcomer = profile.reviewCount === 0 && profile.completedCount === 0;
+  const details = [
+    careerStage && t(`common:careerStages.${careerStage}`),
+    affiliation,
+    country && getCountryName(country),
+  ]
     .filter(Boolean)
     .join(' · ');
 
@@ -37,7 +47,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
           {details}
         </Text>
       )}
-      {Boolean(emailDomain ?? orcid ?? followsViewer) && (
+      {(isNewcomer || Boolean(emailDomain ?? orcid ?? profile.followsViewer)) && (
         <ChipRow centered>
           {emailDomain !== null && (
             <Chip
@@ -59,9 +69,15 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
               onPress={() => openExternalUrl(`https://orcid.org/${orcid}`)}
             />
           )}
-          {followsViewer && <Chip label={t('followsYou')} hue="gray" />}
+          {isNewcomer && <Chip label={t('newcomer')} />}
+          {isNewcomer &&
+            figures.map(({ name, summary, onPress }) => (
+              <Chip key={name} label={summary} onPress={onPress} />
+            ))}
+          {profile.followsViewer && <Chip label={t('followsYou')} hue="gray" />}
         </ChipRow>
       )}
+      {!isNewcomer && <ProfileStats figures={figures} />}
     </Column>
   );
 }

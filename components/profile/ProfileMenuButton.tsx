@@ -1,18 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '@/api/users';
-import { InviteToTaskSheet } from '@/components/matching/InviteToTaskSheet';
 import { useBlockUser } from '@/components/moderation/useBlockUser';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { IconButton } from '@/ui/IconButton';
 
-export function ProfileMenuButton({ profile }: { profile: Profile }): ReactElement {
+import type { ContactAction } from './useContactActions';
+
+interface ProfileMenuButtonProps {
+  profile: Profile;
+  contactAction: ContactAction;
+}
+
+export function ProfileMenuButton({
+  profile,
+  contactAction,
+}: ProfileMenuButtonProps): ReactElement {
   const { t } = useTranslation('profile');
   const navigation = useNavigation();
   const actionMenu = useActionMenu();
-  const [isInviting, setIsInviting] = useState(false);
   const blockUser = useBlockUser();
   const { allowedActions } = profile;
 
@@ -24,11 +32,7 @@ export function ProfileMenuButton({ profile }: { profile: Profile }): ReactEleme
     actionMenu.show({
       title: profile.displayName,
       actions: [
-        allowedActions.includes('invite') && {
-          label: t('actions.invite'),
-          icon: 'group_add',
-          onPress: () => setIsInviting(true),
-        },
+        contactAction,
         allowedActions.includes('report') && {
           label: t('actions.report'),
           icon: 'flag',
@@ -45,10 +49,5 @@ export function ProfileMenuButton({ profile }: { profile: Profile }): ReactEleme
     });
   }
 
-  return (
-    <>
-      <IconButton icon="more_horiz" accessibilityLabel={t('actions.more')} onPress={showMenu} />
-      {isInviting && <InviteToTaskSheet user={profile} onClose={() => setIsInviting(false)} />}
-    </>
-  );
+  return <IconButton icon="more_horiz" accessibilityLabel={t('actions.more')} onPress={showMenu} />;
 }

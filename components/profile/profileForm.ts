@@ -8,6 +8,7 @@ export interface ProfileFormValues {
   displayName: string;
   careerStage: Schemas['Me']['careerStage'];
   affiliation: string;
+  country: string | null;
   bio: string;
   orcid: string;
   showsEmailDomain: boolean;
@@ -18,7 +19,7 @@ export interface ProfileFormValues {
   capabilities: string[];
   education: Schemas['EducationInput'][];
   /** Text that is typed for a list and not yet in it. Saving adds a skill or a capability. */
-  pendingText: Record<keyof typeof TAG_KINDS | 'skills' | 'capabilities', string>;
+  pendingText: Record<keyof typeof TAG_KINDS | 'skills' | 'capabilities' | 'country', string>;
 }
 
 export interface ProfileFieldProps {
@@ -30,6 +31,7 @@ export function buildFormValues(me: Schemas['Me']): ProfileFormValues {
     displayName: me.displayName,
     careerStage: me.careerStage,
     affiliation: me.affiliation ?? '',
+    country: me.country,
     bio: me.bio,
     orcid: me.orcid ?? '',
     showsEmailDomain: me.emailDomain !== null,
@@ -44,7 +46,14 @@ export function buildFormValues(me: Schemas['Me']): ProfileFormValues {
       startYear,
       endYear,
     })),
-    pendingText: { skills: '', capabilities: '', fields: '', methods: '', instruments: '' },
+    pendingText: {
+      skills: '',
+      capabilities: '',
+      fields: '',
+      methods: '',
+      instruments: '',
+      country: '',
+    },
   };
 }
 

@@ -5,6 +5,7 @@ import type { Schemas } from '@/api';
 import { formatPersonDetails, PersonRow } from '@/components/common/PersonRow';
 import { TagChips } from '@/components/tags/TagChips';
 import { Card } from '@/ui/Card';
+import { getCountryName } from '@/utils/countries';
 
 const VISIBLE_TAG_COUNT = 3;
 
@@ -15,7 +16,13 @@ interface ResearcherCardProps {
 export function ResearcherCard({ researcher }: ResearcherCardProps): ReactElement {
   const navigation = useNavigation();
   const { id: userId, displayName, fields, methods, instruments, sharedTags } = researcher;
-  const labelParts = [displayName, formatPersonDetails(researcher), ...fields];
+  const details = [
+    formatPersonDetails(researcher),
+    researcher.country && getCountryName(researcher.country),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const labelParts = [displayName, details, ...fields];
   return (
     <Card
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
@@ -24,6 +31,7 @@ export function ResearcherCard({ researcher }: ResearcherCardProps): ReactElemen
       <PersonRow
         compact
         person={researcher}
+        subtitle={details}
         showsRating={researcher.reviewCount > 0}
         onPress={null}
       />

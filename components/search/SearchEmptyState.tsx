@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SearchScope } from '@/api/search';
+import { useInviteColleague } from '@/components/network/useInviteColleague';
+import type { ButtonProps } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 
 interface SearchEmptyStateProps {
@@ -20,8 +22,9 @@ export function SearchEmptyState({
   onClearFilters,
   onChangeScope,
 }: SearchEmptyStateProps): ReactElement {
-  const { t } = useTranslation('search');
+  const { t } = useTranslation(['search', 'offerings']);
   const navigation = useNavigation();
+  const inviteColleague = useInviteColleague();
 
   if (hasFilters) {
     return (
@@ -34,7 +37,7 @@ export function SearchEmptyState({
     );
   }
   if (hasText) {
-    const otherScope = scope === 'tasks' ? 'researchers' : 'tasks';
+    const otherScope = scope === 'researchers' ? 'tasks' : 'researchers';
     return (
       <EmptyState
         icon="search_off"
@@ -47,16 +50,25 @@ export function SearchEmptyState({
       />
     );
   }
+  const blankActions: Record<SearchScope, ButtonProps> = {
+    tasks: {
+      label: t('empty.postTask'),
+      icon: 'add',
+      onPress: () => navigation.navigate('TaskWizard', {}),
+    },
+    researchers: inviteColleague,
+    offerings: {
+      label: t('offerings:add'),
+      icon: 'add',
+      onPress: () => navigation.navigate('OfferingForm'),
+    },
+  };
   return (
     <EmptyState
       icon="explore"
       title={t(`empty.blankTitles.${scope}`)}
-      message={t('empty.blankMessage')}
-      action={{
-        label: t('empty.postTask'),
-        icon: 'add',
-        onPress: () => navigation.navigate('TaskWizard', {}),
-      }}
+      message={t(`empty.blankMessages.${scope}`)}
+      action={blankActions[scope]}
     />
   );
 }

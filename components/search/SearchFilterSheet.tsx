@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Schemas } from '@/api';
 import { limits } from '@/api/generated/limits';
-import type { SearchFilters, SearchScope } from '@/api/search';
+import type { SearchScope } from '@/api/search';
 import { useErrorScroll } from '@/components/forms/useErrorScroll';
 import { TagPicker } from '@/components/tags/TagPicker';
 import { CountryPicker } from '@/components/tasks/CountryPicker';
+import type { SearchFilters } from '@/stores/searchFilters';
 import { Button } from '@/ui/Button';
 import { DateField } from '@/ui/DateField';
 import { Column, Row } from '@/ui/Layout';
@@ -46,13 +48,6 @@ function TaskFilterControls({ filters, onChange }: FilterControlsProps): ReactEl
         value={filters.openTo}
         onChange={(openTo) => onChange({ ...filters, openTo })}
       />
-      <ChoiceFilter
-        label={t('tasks:labels.workMode')}
-        options={TASK_LIMITS.workMode.values}
-        getOptionLabel={(workMode) => t(`tasks:workModes.${workMode}`)}
-        value={filters.workMode}
-        onChange={(workMode) => onChange({ ...filters, workMode })}
-      />
     </>
   );
 }
@@ -63,7 +58,17 @@ interface SearchFilterSheetProps extends FilterControlsProps {
   onClose: () => void;
 }
 
-const EMPTY_PENDING_TEXT = { field: '', country: '' };
+const EMPTY_PENDING_TEXT = { field: '', method: '', instrument: '', country: '' };
+
+const TAG_KINDS_BY_SCOPE: Record<SearchScope, Schemas['TagKind'][]> = {
+  tasks: ['field'],
+  researchers: ['field', 'method', 'instrument'],
+  offerings: ['field', 'method', 'instrument'],
+};
+
+function hasText(text: string): boolean {
+  return text.trim() !== '';
+}
 
 function OpenFilterSheet({
   scope,
@@ -75,8 +80,6 @@ function OpenFilterSheet({
   const scrollToError = useErrorScroll();
   const [pendingText, setPendingText] = useState(EMPTY_PENDING_TEXT);
   const [showsErrors, setShowsErrors] = useState(false);
-  const hasFieldText = pendingText.field.trim() !== '';
-  const hasCountryText = pendingText.country.trim() !== '';
 
   function changePendingText(changes: Partial<typeof pendingText>): void {
     setPendingText({ ...pendingText, ...changes });
@@ -89,7 +92,7 @@ function OpenFilterSheet({
   }
 
   function showResults(): void {
-    if (!hasFieldText && !hasCountryText) return onClose();
+    if (!Object.values(pendingText).some(hasText)) return onClose();
     setShowsErrors(true);
     scrollToError();
   }
@@ -116,28 +119,40 @@ function OpenFilterSheet({
             onChange={(isOn) => onChange({ ...filters, following: isOn ? 'true' : undefined })}
           />
         </SettingsGroup>
-        <TagPicker
-          kind="field"
-          label={t('filters.field')}
-          maxCount={1}
-          value={filters.field ? [filters.field] : []}
-          onChange={([field]) => onChange({ ...filters, field })}
-          text={pendingText.field}
-          onTextChange={(field) => changePendingText({ field })}
-          error={showsErrors && hasFieldText ? t('tags:notChosen') : undefined}
-        />
         {/* The searchable filters stay near the top, where the keyboard leaves their results visible. */}
-        {scope === 'tasks' && (
-          <CountryPicker
-            label={t('tasks:labels.country')}
-            value={filters.country ?? null}
-            onChange={(country) => onChange({ ...filters, country: country ?? undefined })}
-            text={pendingText.country}
-            onTextChange={(country) => changePendingText({ country })}
-            error={showsErrors && hasCountryText ? t('tasks:country.notChosen') : undefined}
+        {TAG_KINDS_BY_SCOPE[scope].map((kind) => (
+          <TagPicker
+            key={kind}
+            kind={kind}
+            label={t(`filters.${kind}`)}
+            maxCount={1}
+            value={filters[kind] ? [filters[kind]] : []}
+            onChange={([label]) => onChange({ ...filters, [kind]: label })}
+            text={pendingText[kind]}
+            onTextChange={(text) => changePendingText({ [kind]: text })}
+            error={showsErrors && hasText(pendingText[kind]) ? t('tags:notChosen') : undefined}
+          />
+        ))}
+        <CountryPicker
+          label={t('tasks:labels.country')}
+          value={filters.country ?? null}
+          onChange={(country) => onChange({ ...filters, country: country ?? undefined })}
+          text={pendingText.country}
+          onTextChange={(country) => changePendingText({ country })}
+          error={
+            showsErrors && hasText(pendingText.country) ? t('tasks:country.notChosen') : undefined
+          }
+        />
+        {scope === 'tasks' && <TaskFilterControls filters={filters} onChange={onChange} />}
+        {scope !== 'researchers' && (
+          <ChoiceFilter
+            label={t('tasks:labels.workMode')}
+            options={TASK_LIMITS.workMode.values}
+            getOptionLabel={(workMode) => t(`tasks:workModes.${workMode}`)}
+            value={filters.workMode}
+            onChange={(workMode) => onChange({ ...filters, workMode })}
           />
         )}
-        {scope === 'tasks' && <TaskFilterControls filters={filters} onChange={onChange} />}
       </Column>
     </Sheet>
   );

@@ -3,11 +3,13 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type SearchFilters, type SearchResult, type SearchScope, useSearch } from '@/api/search';
+import { type SearchResult, type SearchScope, useSearch } from '@/api/search';
 import { PagedListView } from '@/components/common/PagedListView';
+import { OfferingCard } from '@/components/offerings/OfferingCard';
 import { getRowType, insertSectionRows, type SectionRow } from '@/components/tasks/sectionRows';
 import { TaskCard } from '@/components/tasks/TaskCard';
 import { addRecentSearch } from '@/stores/recentSearches';
+import type { SearchFilters } from '@/stores/searchFilters';
 import { IconLine } from '@/ui/IconLine';
 import { CardSeparator, Column } from '@/ui/Layout';
 import { SectionLabel } from '@/ui/Section';
@@ -41,6 +43,7 @@ function PartialMatchesLabel(): ReactElement {
 
 function renderResult({ item }: { item: ResultRow }): ReactElement {
   if ('section' in item) return <PartialMatchesLabel />;
+  if ('isAvailable' in item) return <OfferingCard offering={item} showsOwner />;
   return 'title' in item ? <TaskCard task={item} /> : <ResearcherCard researcher={item} />;
 }
 

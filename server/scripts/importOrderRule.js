@@ -5,7 +5,7 @@ const MODULE_LAYERS = [
   ['attachments', 'health', 'tags', 'users'],
   ['notifications', 'publications'],
   ['network'],
-  ['conversations', 'profiles', 'tasks'],
+  ['conversations', 'offerings', 'profiles', 'tasks'],
   ['auth', 'collaborations', 'feed', 'matching', 'questions', 'search', 'similarIdeas'],
   ['blocks', 'moderation', 'proposals'],
   ['account', 'web'],

@@ -14,6 +14,7 @@ import { matchingRouter } from './modules/matching/routes.ts';
 import { moderationRouter } from './modules/moderation/routes.ts';
 import { networkRouter } from './modules/network/routes.ts';
 import { notificationsRouter } from './modules/notifications/routes.ts';
+import { offeringsRouter } from './modules/offerings/routes.ts';
 import { profilesRouter } from './modules/profiles/routes.ts';
 import { proposalsRouter } from './modules/proposals/routes.ts';
 import { publicationsRouter } from './modules/publications/routes.ts';
@@ -38,6 +39,7 @@ const MODULE_ROUTERS = [
   moderationRouter,
   networkRouter,
   notificationsRouter,
+  offeringsRouter,
   profilesRouter,
   proposalsRouter,
   publicationsRouter,

@@ -25,6 +25,7 @@ export const MARKERS = {
   customTag: 'zqxtag',
   education: 'zqxeducation',
   publication: 'zqxpublication',
+  offering: 'zqxoffering',
   task: 'zqxtask',
   proposal: 'zqxproposal',
   question: 'zqxquestion',
@@ -128,12 +129,22 @@ async function fillProfile(server: Server, user: TestUser): Promise<void> {
   await api.patch('/me', {
     displayName: `Ada ${MARKERS.name}`,
     affiliation: MARKERS.affiliation,
+    country: 'SE',
     bio: MARKERS.bio,
     showsEmailDomain: true,
     methods: ['X-ray diffraction', MARKERS.customTag],
     skills: [MARKERS.skill],
     capabilities: [MARKERS.skill],
     education: [{ degree: 'PhD', institution: MARKERS.education, startYear: 2019 }],
+  });
+  await api.post('/me/offerings', {
+    title: `Time on ${MARKERS.offering}`,
+    description: `Fridays are free on ${MARKERS.offering}.`,
+    fields: ['Materials chemistry'],
+    methods: [`Method of ${MARKERS.offering}`],
+    instruments: ['NMR spectrometer'],
+    workMode: 'on_site',
+    country: 'SE',
   });
   await api.post('/me/publications', { title: `On ${MARKERS.publication}`, year: 2024 });
   await updatePreferences(server.context, user.id, {

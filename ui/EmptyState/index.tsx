@@ -13,10 +13,18 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: ButtonProps;
+  secondaryAction?: ButtonProps;
   hue?: Hue;
 }
 
-export function EmptyState({ icon, title, message, action, hue }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  secondaryAction,
+  hue,
+}: EmptyStateProps): ReactElement {
   return (
     <Column align="center" justify="center" gap="gutter" style={styles.container}>
       <IconAvatar icon={icon} hue={hue} size={88} />
@@ -30,7 +38,12 @@ export function EmptyState({ icon, title, message, action, hue }: EmptyStateProp
           </Text>
         ) : null}
       </Column>
-      {action && <Button size="small" style={styles.action} {...action} />}
+      {action && (
+        <Column gap="xs">
+          <Button size="small" style={styles.action} {...action} />
+          {secondaryAction && <Button size="small" variant="text" {...secondaryAction} />}
+        </Column>
+      )}
     </Column>
   );
 }

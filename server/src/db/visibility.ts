@@ -5,6 +5,7 @@ import {
   detailGrants,
   invitations,
   messages,
+  offerings,
   proposals,
   questions,
   reviewReplies,
@@ -88,6 +89,25 @@ export function canReadPrivateDetails(viewerId: UserIdExpression): SQL<boolean> 
 export function isTaskFileVisible(viewerId: UserIdExpression): SQL<boolean> {
   return wrapCondition(sql`
     case when ${taskAttachments.isPrivate} then ${canReadPrivateDetails(viewerId)} else ${isTaskVisible(viewerId)} end`);
+}
+
+/** The offering takes requests, whoever may see it. */
+export function isOfferingAvailable(): SQL<boolean> {
+  return wrapCondition(sql`${offerings.isAvailable} and ${offerings.hiddenAt} is null`);
+}
+
+/** The offering may appear in search and among suggestions. */
+export function isOfferingListed(viewerId: UserIdExpression): SQL<boolean> {
+  return wrapCondition(
+    sql`${isOfferingAvailable()} and ${isUserListed(viewerId, offerings.ownerId)}`,
+  );
+}
+
+/** A profile also shows its unavailable offerings, and to its owner the hidden ones. */
+export function isOfferingVisible(viewerId: UserIdExpression): SQL<boolean> {
+  return wrapCondition(sql`
+    ${offerings.ownerId} = ${viewerId}
+    or (${offerings.hiddenAt} is null and ${isUserListed(viewerId, offerings.ownerId)})`);
 }
 
 /** Only the proposer and the task's owner can read a proposal. The query must join `tasks`. */

@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { countries } from 'countries-list';
 import { ERROR_CODES } from '../errors.ts';
 import { countVisibleCharacters } from '../utils/text.ts';
 
@@ -8,6 +9,11 @@ export const MAX_INTEGER = 2 ** 31 - 1;
 export const idSchema = z.guid().toLowerCase();
 
 export const idParamsSchema = z.object({ id: idSchema });
+
+/** An ISO 3166-1 alpha-2 code. */
+export const countrySchema = z
+  .string()
+  .refine((code) => Object.hasOwn(countries, code), 'Choose a country from the list');
 
 export const instantSchema = z.iso.datetime();
 

@@ -14,6 +14,7 @@ import {
   type TestUser,
 } from '../factories.ts';
 import { createFileMessage, createModerator, createSpamReport } from '../moderationFactories.ts';
+import { OFFERING_INPUT } from '../offeringFactories.ts';
 
 /** Everything belongs to `owner`. `member` is their connection, proposer, asker and collaborator. */
 export interface Dataset {
@@ -35,6 +36,7 @@ export interface Dataset {
   /** The owner's review, which the member has not answered. */
   unreleasedReviewId: string;
   publicationId: string;
+  offeringId: string;
   notificationId: string;
   sessionId: string;
   /** The member's open report of the owner's message. */
@@ -87,6 +89,7 @@ export async function createDataset(context: Context, baseUrl: string): Promise<
   await createResource(memberClient, reviewsPath, REVIEW_INPUT);
   await memberClient.put(`/users/${owner.id}/follow`);
   await memberClient.put(`/me/saved-tasks/${task.id}`);
+  await createResource(memberClient, '/me/offerings', OFFERING_INPUT);
   await createBlock(context, member, thirdParty);
 
   const hiddenTask = await createTask(context, owner);
@@ -118,6 +121,7 @@ export async function createDataset(context: Context, baseUrl: string): Promise<
       `/collaborations/${await createCompletedCollaborationId()}/reviews`,
       REVIEW_INPUT,
     ),
+    offeringId: await createResource(ownerClient, '/me/offerings', OFFERING_INPUT),
     publicationId: await createResource(ownerClient, '/me/publications', {
       title: 'Phases of oxide powders',
       year: 2024,

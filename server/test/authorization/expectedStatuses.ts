@@ -55,6 +55,14 @@ export const EXPECTED_STATUSES = {
   parsePublications:           [401,      200,      200,      200,      200,      403,      200],
   importPublications:          [401,      201,      201,      201,      201,      403,      201],
 
+  // Offerings                  anonymous unrelated member    owner     blocked   suspended moderator
+  listUserOfferings:           [401,      200,      200,      200,      404,      403,      200],
+  getOffering:                 [401,      200,      200,      200,      404,      403,      200],
+  createOffering:              [401,      201,      201,      201,      201,      403,      201],
+  updateOffering:              [401,      403,      403,      200,      404,      403,      403],
+  deleteOffering:              [401,      403,      403,      204,      204,      403,      403],
+  listSuggestedOfferings:      [401,      403,      403,      200,      404,      403,      403],
+
   // Network                    anonymous unrelated member    owner     blocked   suspended moderator
   followUser:                  [401,      204,      204,      403,      404,      403,      204],
   unfollowUser:                [401,      204,      204,      204,      204,      403,      204],
@@ -179,6 +187,7 @@ export const PRIVATE_TASK_STATUSES: Partial<Record<OperationId, [number, number,
   revokeDetails:               [404,      403,      403],
   saveTask:                    [404,      204,      204],
   listSuggestedResearchers:    [404,      403,      403],
+  listSuggestedOfferings:      [404,      403,      403],
   inviteResearcher:            [404,      403,      403],
   setSimilarIdea:              [404,      200,      200],
   listQuestions:               [404,      200,      200],

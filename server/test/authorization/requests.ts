@@ -8,6 +8,7 @@ import { REVIEW_INPUT } from '../collaborationFixtures.ts';
 import { getFutureDate } from '../factories.ts';
 import type { FakeMailer } from '../fakes.ts';
 import { buildTaskRequest } from '../taskRequest.ts';
+import { OFFERING_INPUT } from '../offeringFactories.ts';
 import type { Dataset } from './dataset.ts';
 import type { OperationId } from './expectedStatuses.ts';
 
@@ -70,6 +71,13 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
   deletePublication: createRequestBuilder('publicationId'),
   parsePublications: () => ({ body: Buffer.from('@article{a,title={Tides},year=2021}') }),
   importPublications: () => ({ body: { items: [PUBLICATION] } }),
+
+  listUserOfferings: buildOwnerRequest,
+  getOffering: createRequestBuilder('offeringId'),
+  createOffering: () => ({ body: OFFERING_INPUT }),
+  updateOffering: createRequestBuilder('offeringId', { isAvailable: false }),
+  deleteOffering: createRequestBuilder('offeringId'),
+  listSuggestedOfferings: createRequestBuilder('newTaskId'),
 
   followUser: buildOwnerRequest,
   unfollowUser: buildOwnerRequest,

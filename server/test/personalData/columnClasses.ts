@@ -23,7 +23,7 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
   {
     table: 'users',
     userIds: 'id',
-    exportedAndErased: `email email_domain display_name career_stage affiliation bio orcid field_ids
+    exportedAndErased: `email email_domain display_name career_stage affiliation country bio orcid field_ids
       method_ids instrument_ids skills capabilities review_count completed_count publication_count
       follower_count is_moderator`,
     exportedOnly: 'id created_at',
@@ -42,6 +42,13 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
     userIds: 'user_id',
     exportedAndErased: 'title venue year doi url keywords',
     erasedOnly: 'id user_id created_at',
+  },
+  {
+    table: 'offerings',
+    userIds: 'owner_id',
+    exportedAndErased: `id owner_id title description field_ids method_ids instrument_ids work_mode
+      country is_available hidden_reason created_at`,
+    erasedOnly: 'tag_ids hidden_at',
   },
   {
     table: 'sessions',

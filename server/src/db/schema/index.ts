@@ -8,6 +8,7 @@ export * from './matchAlerts.ts';
 export * from './moderation.ts';
 export * from './network.ts';
 export * from './notifications.ts';
+export * from './offerings.ts';
 export * from './profiles.ts';
 export * from './proposals.ts';
 export * from './questions.ts';

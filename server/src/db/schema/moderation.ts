@@ -23,6 +23,7 @@ export const reportTargetType = pgEnum('report_target_type', [
   'amendment',
   'review_reply',
   'collaboration',
+  'offering',
 ]);
 
 export const reportReason = pgEnum('report_reason', [

@@ -6,17 +6,17 @@ import { createInstantColumn } from './columns.ts';
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
-export const searchScope = pgEnum('search_scope', ['tasks', 'researchers']);
+export const searchScope = pgEnum('search_scope', ['tasks', 'researchers', 'offerings']);
 
-/** One row for each open task that is not hidden and for each listed user. */
+/** One row for each row of the view search_sources. */
 export const searchDocuments = pgTable(
   'search_documents',
   {
-    /** The id of the task or user. */
+    /** The id of the task, user or offering. */
     id: uuid().primaryKey(),
     scope: searchScope().notNull(),
     createdAt: createInstantColumn().notNull(),
-    /** `search_title_key` of the task's title or the user's name. */
+    /** `search_title_key` of the title or the user's name. */
     titleKey: text().notNull(),
     lexemes: tsvector().notNull(),
   },

@@ -38,6 +38,8 @@ export const users = pgTable(
     displayName: text().notNull().default(''),
     careerStage: careerStage(),
     affiliation: text(),
+    /** An ISO 3166-1 alpha-2 code. */
+    country: text(),
     bio: text().notNull().default(''),
     orcid: text(),
     fieldIds: createTagIdsColumn(),
@@ -81,6 +83,9 @@ export const users = pgTable(
     index('users_unlisted_index')
       .on(table.id)
       .where(sql`not is_listed`),
+    index('users_country_index')
+      .on(table.country, table.id)
+      .where(sql`is_listed`),
     index('users_tag_ids_index')
       .using('gin', table.tagIds.op('gin__int_ops'))
       .where(sql`is_listed`),

@@ -4,12 +4,14 @@ import { createRouter, defineRoute, describeJson, describeJsonBody } from '../..
 import { createPageSchema, idParamsSchema, idSchema, pageQuerySchema } from '../../http/schemas.ts';
 import { countAudience } from './countAudience.ts';
 import { getInvitation, inviteResearcher, listInvitableTasks } from './invitations.ts';
+import { listSuggestedOfferings } from './listSuggestedOfferings.ts';
 import { listSuggestedResearchers } from './listSuggestedResearchers.ts';
 import {
   audienceQuerySchema,
   audienceSchema,
   invitableTaskSchema,
   invitationSchema,
+  suggestedOfferingSchema,
   suggestedResearcherSchema,
 } from './schemas.ts';
 
@@ -51,6 +53,25 @@ matchingRouter.openapi(
       await listSuggestedResearchers(context, viewer.id, id, c.req.valid('query')),
       200,
     );
+  },
+);
+
+matchingRouter.openapi(
+  defineRoute({
+    operationId: 'listSuggestedOfferings',
+    summary: 'List the available offerings that match an open task of the viewer',
+    method: 'get',
+    path: '/tasks/{id}/suggested-offerings',
+    access: 'member',
+    request: { params: idParamsSchema, query: pageQuerySchema },
+    responses: {
+      200: describeJson(createPageSchema(suggestedOfferingSchema), 'The best match first'),
+    },
+  }),
+  async (c) => {
+    const { context, viewer } = c.var;
+    const { id } = c.req.valid('param');
+    return c.json(await listSuggestedOfferings(context, viewer.id, id, c.req.valid('query')), 200);
   },
 );
 

@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { dateSchema, idSchema, instantSchema } from '../../http/schemas.ts';
+import { offeringSchema } from '../offerings/schemas.ts';
 import { createTagListSchema } from '../tags/schemas.ts';
 import { userSummaryShape } from '../users/userSummary.ts';
 
@@ -30,6 +31,10 @@ export const suggestedResearcherSchema = z
   })
   .openapi('SuggestedResearcher');
 
+export const suggestedOfferingSchema = z
+  .object({ ...offeringSchema.shape, invitationState: invitationStateSchema })
+  .openapi('SuggestedOffering');
+
 export const invitableTaskSchema = z
   .object({
     id: idSchema,
@@ -47,5 +52,6 @@ export const invitationSchema = z
 export type AudienceQuery = z.infer<typeof audienceQuerySchema>;
 export type InvitationState = z.infer<typeof invitationStateSchema>;
 export type SuggestedResearcher = z.infer<typeof suggestedResearcherSchema>;
+export type SuggestedOffering = z.infer<typeof suggestedOfferingSchema>;
 export type InvitableTask = z.infer<typeof invitableTaskSchema>;
 export type Invitation = z.infer<typeof invitationSchema>;

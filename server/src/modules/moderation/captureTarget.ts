@@ -7,6 +7,7 @@ import {
   conversationAttachments,
   conversationMembers,
   messages,
+  offerings,
   proposals,
   publications,
   questions,
@@ -17,6 +18,7 @@ import {
 } from '../../db/schema/index.ts';
 import {
   isMessageContentVisible,
+  isOfferingVisible,
   isProposalVisible,
   isQuestionVisible,
   isReviewPublic,
@@ -272,6 +274,21 @@ const captureAmendment: Capture = async ({ db }, viewerId, id) => {
   };
 };
 
+const captureOffering: Capture = async ({ db }, viewerId, id) => {
+  const [row] = await db
+    .select({ offering: offerings, tags: selectTagLabels(offerings.tagIds) })
+    .from(offerings)
+    .where(and(eq(offerings.id, id), isOfferingVisible(viewerId)));
+  if (!row) {
+    return undefined;
+  }
+  const { ownerId, title, description } = row.offering;
+  return {
+    authorId: ownerId,
+    snapshot: buildSnapshot(title, { description, tags: row.tags.join(', ') }),
+  };
+};
+
 const CAPTURE_BY_TYPE: Record<ContentType, Capture> = {
   task: captureTask,
   user: captureUser,
@@ -279,6 +296,7 @@ const CAPTURE_BY_TYPE: Record<ContentType, Capture> = {
   proposal: captureProposal,
   review: captureReview,
   question: captureQuestion,
+  offering: captureOffering,
   amendment: captureAmendment,
   review_reply: captureReviewReply,
 };

@@ -6,6 +6,7 @@ import {
   amendments,
   collaborations,
   messages,
+  offerings,
   proposals,
   questions,
   reviewReplies,
@@ -125,6 +126,13 @@ const updateQuestion: Update = async (context, id, columns) => {
   await publishChanges(context, [{ resource: 'task', id: taskId, userIds: [askerId, ownerId] }]);
 };
 
+const updateOffering: Update = async (context, id, columns) => {
+  const { ownerId } = getFirstRow(
+    await context.db.update(offerings).set(columns).where(eq(offerings.id, id)).returning(),
+  );
+  await publishChanges(context, [{ resource: 'user', id: ownerId, userIds: [ownerId] }]);
+};
+
 const UPDATE_BY_TYPE: Record<TargetType, Update> = {
   task: updateTask,
   user: updateListing,
@@ -132,6 +140,7 @@ const UPDATE_BY_TYPE: Record<TargetType, Update> = {
   proposal: updateProposal,
   review: updateReview,
   question: updateQuestion,
+  offering: updateOffering,
   amendment: updateAmendment,
   review_reply: updateReviewReply,
   collaboration: (_context, id) =>

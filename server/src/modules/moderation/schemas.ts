@@ -80,6 +80,7 @@ const snapshotPropertySchema = z.object({
     'comment',
     'question',
     'answer',
+    'description',
     'note',
     'reply',
     'milestones',

@@ -3,6 +3,7 @@ import type { Context } from '../../context.ts';
 import {
   amendments,
   messages,
+  offerings,
   proposals,
   questions,
   reviewReplies,
@@ -19,6 +20,7 @@ const SOURCE_BY_TYPE = {
   proposal: { table: proposals, authorId: proposals.proposerId },
   review: { table: reviews, authorId: reviews.authorId },
   question: { table: questions, authorId: questions.askerId },
+  offering: { table: offerings, authorId: offerings.ownerId },
   amendment: { table: amendments, authorId: amendments.proposerId },
   review_reply: { table: reviewReplies, authorId: reviewReplies.authorId },
 };

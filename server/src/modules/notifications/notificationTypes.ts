@@ -22,6 +22,7 @@ interface TypeDefinition {
 
 const NOUN_BY_TARGET_TYPE: Record<string, string> = {
   user: 'profile',
+  offering: 'offer',
   amendment: 'proposed change',
   review_reply: 'reply',
 };

@@ -27,6 +27,7 @@ export interface SubjectDetails {
   matchedTags?: string[];
   targetType?: string;
   targetId?: string;
+  targetUserId?: string;
   reason?: string;
 }
 
@@ -60,7 +61,8 @@ function getModeratedContentLink(subject: SubjectDetails | undefined): string | 
     case 'proposal':
       return `proposals/${subject.targetId}`;
     case 'user':
-      return `users/${subject.targetId}`;
+    case 'offering':
+      return `users/${subject.targetUserId}`;
     default:
       return null;
   }
@@ -123,6 +125,7 @@ const KINDS = {
       select id, json_build_object(
         'targetType', ${moderationActions.targetType},
         'targetId', ${moderationActions.targetId},
+        'targetUserId', ${moderationActions.targetUserId},
         'reason', ${moderationActions.reason})
       from ${moderationActions}`,
     getTarget: ({ subject }) => createTarget(getModeratedContentLink(subject)),

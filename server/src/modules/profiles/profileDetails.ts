@@ -26,6 +26,7 @@ export function buildProfileDetails(
   const { user, fields, methods, instruments } = row;
   return {
     ...buildUserSummary(user),
+    country: user.country,
     bio: user.bio,
     orcid: user.orcid,
     fields,

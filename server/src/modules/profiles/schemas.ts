@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { createTextSchema, idSchema, instantSchema } from '../../http/schemas.ts';
+import { countrySchema, createTextSchema, idSchema, instantSchema } from '../../http/schemas.ts';
 import { PROFILE_ACTIONS } from '../network/profilePolicy.ts';
 import { connectionStateSchema } from '../network/schemas.ts';
 import { createTagListSchema } from '../tags/schemas.ts';
@@ -46,6 +46,7 @@ export const profileUpdateSchema = z
       .overwrite(collapseWhitespace),
     careerStage: careerStageSchema.nullable(),
     affiliation: createTextSchema(0, 160).overwrite(collapseWhitespace).nullable(),
+    country: countrySchema.nullable(),
     bio: createTextSchema(0, 1000),
     orcid: orcidSchema.nullable(),
     showsEmailDomain: z.boolean(),
@@ -65,6 +66,7 @@ export const profileUpdateSchema = z
 /** What both the user and everyone else can read. It must never include the email address. */
 const profileDetailsSchema = z.object({
   ...userSummaryShape,
+  country: z.string().nullable(),
   bio: z.string(),
   orcid: z.string().nullable(),
   fields: z.array(z.string()),

@@ -52,6 +52,7 @@ export function updateProfile(
       displayName,
       careerStage: update.careerStage,
       affiliation: update.affiliation === '' ? null : update.affiliation,
+      country: update.country,
       bio: update.bio,
       orcid: update.orcid,
       emailDomain: resolveEmailDomain(user, update.showsEmailDomain),

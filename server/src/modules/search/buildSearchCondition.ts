@@ -1,21 +1,37 @@
 import { and, arrayContains, eq, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { follows, searchDocuments, tasks, users, type SearchScope } from '../../db/schema/index.ts';
-import { isTaskListed, isUserListed } from '../../db/visibility.ts';
+import {
+  follows,
+  offerings,
+  searchDocuments,
+  tagKind,
+  tasks,
+  users,
+  type SearchScope,
+} from '../../db/schema/index.ts';
+import { isOfferingListed, isTaskListed, isUserListed } from '../../db/visibility.ts';
 import { findTagIds } from '../tags/resolveTags.ts';
 import type { SearchQuery } from './schemas.ts';
 
-/** Builds the filters that both scopes have, for the columns of one scope. */
+type FilterColumns = Record<'userId' | 'tagIds' | 'country', SQLWrapper>;
+
+/** Builds the filters that every scope has, for the columns of one scope. */
 async function buildSharedFilters(
   context: Context,
   viewerId: string,
   query: SearchQuery,
-  columns: { userId: SQLWrapper; tagIds: SQLWrapper },
+  columns: FilterColumns,
 ): Promise<SQL[]> {
   const filters: SQL[] = [];
-  if (query.field !== undefined) {
-    const [fieldId] = await findTagIds(context, 'field', [query.field], 'field');
-    filters.push(fieldId ? sql`${columns.tagIds} @> array[${fieldId}::integer]` : sql`false`);
+  for (const kind of tagKind.enumValues) {
+    const label = query[kind];
+    if (label !== undefined) {
+      const [tagId] = await findTagIds(context, kind, [label], kind);
+      filters.push(tagId ? sql`${columns.tagIds} @> array[${tagId}::integer]` : sql`false`);
+    }
+  }
+  if (query.country !== undefined) {
+    filters.push(sql`${columns.country} = ${query.country}`);
   }
   if (query.following === 'true') {
     filters.push(sql`${columns.userId} = any(array(
@@ -40,6 +56,12 @@ function selectVisibleResearchers(viewerId: string, filters: SQL[]): SQL {
     and ${passesFilters}`;
 }
 
+function selectVisibleOfferings(viewerId: string, filters: (SQL | undefined)[]): SQL {
+  const isMatchingOffering = and(isOfferingListed(viewerId), ...filters);
+  return sql`${searchDocuments.scope} = 'offerings'
+    and ${searchDocuments.id} in (select ${offerings.id} from ${offerings} where ${isMatchingOffering})`;
+}
+
 /** Selects the documents of `scope` that the viewer may see. */
 export function buildVisibilityCondition(viewerId: string, scope: SearchScope): SQL {
   switch (scope) {
@@ -47,6 +69,8 @@ export function buildVisibilityCondition(viewerId: string, scope: SearchScope): 
       return selectVisibleTasks(viewerId, []);
     case 'researchers':
       return selectVisibleResearchers(viewerId, []);
+    case 'offerings':
+      return selectVisibleOfferings(viewerId, []);
   }
 }
 
@@ -56,19 +80,34 @@ export async function buildSearchCondition(
   viewerId: string,
   query: SearchQuery,
 ): Promise<SQL> {
-  if (query.scope === 'researchers') {
-    const columns = { userId: users.id, tagIds: users.tagIds };
-    const filters = await buildSharedFilters(context, viewerId, query, columns);
-    return selectVisibleResearchers(viewerId, filters);
+  const buildFilters = (columns: FilterColumns): Promise<SQL[]> =>
+    buildSharedFilters(context, viewerId, query, columns);
+  switch (query.scope) {
+    case 'tasks':
+      return selectVisibleTasks(viewerId, [
+        ...(await buildFilters({
+          userId: tasks.ownerId,
+          tagIds: tasks.tagIds,
+          country: tasks.country,
+        })),
+        query.type && eq(tasks.type, query.type),
+        query.dueBefore === undefined ? undefined : lte(tasks.dueDate, query.dueBefore),
+        query.openTo && arrayContains(tasks.openTo, [query.openTo]),
+        query.workMode && eq(tasks.workMode, query.workMode),
+      ]);
+    case 'researchers':
+      return selectVisibleResearchers(
+        viewerId,
+        await buildFilters({ userId: users.id, tagIds: users.tagIds, country: users.country }),
+      );
+    case 'offerings':
+      return selectVisibleOfferings(viewerId, [
+        ...(await buildFilters({
+          userId: offerings.ownerId,
+          tagIds: offerings.tagIds,
+          country: offerings.country,
+        })),
+        query.workMode && eq(offerings.workMode, query.workMode),
+      ]);
   }
-
-  const columns = { userId: tasks.ownerId, tagIds: tasks.tagIds };
-  return selectVisibleTasks(viewerId, [
-    ...(await buildSharedFilters(context, viewerId, query, columns)),
-    query.type && eq(tasks.type, query.type),
-    query.dueBefore === undefined ? undefined : lte(tasks.dueDate, query.dueBefore),
-    query.openTo && arrayContains(tasks.openTo, [query.openTo]),
-    query.workMode && eq(tasks.workMode, query.workMode),
-    query.country === undefined ? undefined : eq(tasks.country, query.country),
-  ]);
 }

@@ -15,6 +15,7 @@ export async function getResearcherSummaries(
   const rows = await context.db
     .select({
       ...userSummaryColumns,
+      country: users.country,
       fields: selectTagLabels(users.fieldIds),
       methods: selectTagLabels(users.methodIds),
       instruments: selectTagLabels(users.instrumentIds),
@@ -25,6 +26,7 @@ export async function getResearcherSummaries(
     .orderBy(sql`array_position(${sql.param(userIds)}::uuid[], ${users.id})`);
   return rows.map((row) => ({
     ...buildUserSummary(row),
+    country: row.country,
     fields: row.fields,
     methods: row.methods,
     instruments: row.instruments,

@@ -7,7 +7,7 @@ export const searchRouter = createRouter();
 searchRouter.openapi(
   defineRoute({
     operationId: 'search',
-    summary: 'Search open tasks or researchers',
+    summary: 'Search open tasks, researchers or available offerings',
     method: 'get',
     path: '/search',
     access: 'member',

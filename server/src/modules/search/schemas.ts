@@ -1,21 +1,24 @@
 import { z } from '@hono/zod-openapi';
 import { searchScope } from '../../db/schema/index.ts';
-import { createPageSchema, dateSchema, pageQuerySchema } from '../../http/schemas.ts';
-import { tagLabelSchema } from '../tags/schemas.ts';
 import {
   countrySchema,
-  taskOfferSchema,
-  taskTypeSchema,
-  workModeSchema,
-} from '../tasks/schemas.ts';
+  createPageSchema,
+  dateSchema,
+  pageQuerySchema,
+} from '../../http/schemas.ts';
+import { offeringSchema } from '../offerings/schemas.ts';
+import { tagLabelSchema } from '../tags/schemas.ts';
+import { taskOfferSchema, taskTypeSchema, workModeSchema } from '../tasks/schemas.ts';
 import { taskSummarySchema } from '../tasks/taskSummary.ts';
 import { userSummaryShape } from '../users/userSummary.ts';
 
-/** `field` and `following` apply to both scopes, the other filters to tasks only. */
+/** `type`, `dueBefore` and `openTo` apply to tasks only, and `workMode` to all but researchers. */
 export const searchQuerySchema = pageQuerySchema.extend({
   scope: z.enum(searchScope.enumValues).openapi('SearchScope').default('tasks'),
   q: z.string().default(''),
   field: tagLabelSchema.optional(),
+  method: tagLabelSchema.optional(),
+  instrument: tagLabelSchema.optional(),
   following: z.enum(['true', 'false']).optional(),
   type: taskTypeSchema.optional(),
   dueBefore: dateSchema.optional().openapi({ description: 'The latest due date, inclusive' }),
@@ -27,6 +30,7 @@ export const searchQuerySchema = pageQuerySchema.extend({
 const researcherSummarySchema = z
   .object({
     ...userSummaryShape,
+    country: z.string().nullable(),
     fields: z.array(z.string()),
     methods: z.array(z.string()),
     instruments: z.array(z.string()),
@@ -41,7 +45,11 @@ const matchShape = {
 };
 
 export const searchPageSchema = createPageSchema(
-  z.union([taskSummarySchema.extend(matchShape), researcherSummarySchema.extend(matchShape)]),
+  z.union([
+    taskSummarySchema.extend(matchShape),
+    researcherSummarySchema.extend(matchShape),
+    offeringSchema.extend(matchShape),
+  ]),
 ).extend({
   /** A word of `q` matched nothing as typed, so its close spellings were searched for. */
   isCorrected: z.boolean(),

@@ -1,12 +1,12 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { tags, tasks, users } from '../../db/schema/index.ts';
+import { offerings, tags, tasks, users } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { hasAnyTag } from './tagOverlap.ts';
 
 /**
- * Deletes the custom tags that no user or task has, since a label can hold the words of someone who
- * has deleted their account. It skips the tags that `resolveTags` has locked and never waits.
+ * Deletes the custom tags that no user, task or offering has, since a label can hold the words of
+ * a deleted account. It skips the tags that `resolveTags` has locked and never waits.
  */
 export function deleteUnusedCustomTags(context: Context): Promise<void> {
   return runTransaction(context, async ({ db }) => {
@@ -25,6 +25,8 @@ export function deleteUnusedCustomTags(context: Context): Promise<void> {
         sql`${tags.id} = any(${sql.param(tagIds)})`,
         sql`${tags.id} not in (
           select unnest(${users.tagIds}) from ${users} where ${hasAnyTag(users.tagIds, tagIds)}
+          union
+          select unnest(${offerings.tagIds}) from ${offerings} where ${hasAnyTag(offerings.tagIds, tagIds)}
           union
           select unnest(${tasks.tagIds}) from ${tasks} where ${hasAnyTag(tasks.tagIds, tagIds)})`,
       ),

@@ -1,6 +1,6 @@
 import { and, arrayContains, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
-import { tags, tasks, users } from '../../db/schema/index.ts';
+import { offerings, tags, tasks, users } from '../../db/schema/index.ts';
 
 export type TagMerge = { sourceId: number; targetId: number };
 
@@ -32,6 +32,14 @@ export async function mergeTag(db: Database, merge: TagMerge): Promise<void> {
         instrumentIds: replaceTagId(tasks.instrumentIds, merge),
       })
       .where(arrayContains(tasks.tagIds, [sourceId]));
+    await transaction
+      .update(offerings)
+      .set({
+        fieldIds: replaceTagId(offerings.fieldIds, merge),
+        methodIds: replaceTagId(offerings.methodIds, merge),
+        instrumentIds: replaceTagId(offerings.instrumentIds, merge),
+      })
+      .where(arrayContains(offerings.tagIds, [sourceId]));
     const userCount = await transaction.$count(
       users,
       and(eq(users.isListed, true), arrayContains(users.tagIds, [targetId])),

@@ -1,5 +1,4 @@
 import { z } from '@hono/zod-openapi';
-import { countries } from 'countries-list';
 import {
   taskOffer,
   taskStatus,
@@ -7,7 +6,7 @@ import {
   taskVisibility,
   workMode,
 } from '../../db/schema/index.ts';
-import { createTextSchema, dateSchema, idSchema } from '../../http/schemas.ts';
+import { countrySchema, createTextSchema, dateSchema, idSchema } from '../../http/schemas.ts';
 import { createTagListSchema } from '../tags/schemas.ts';
 import { taskFileLinksSchema } from './taskFiles.ts';
 
@@ -16,11 +15,6 @@ export const taskStatusSchema = z.enum(taskStatus.enumValues);
 export const taskOfferSchema = z.enum(taskOffer.enumValues);
 export const taskVisibilitySchema = z.enum(taskVisibility.enumValues);
 export const workModeSchema = z.enum(workMode.enumValues);
-
-/** An ISO 3166-1 alpha-2 code. */
-export const countrySchema = z
-  .string()
-  .refine((code) => Object.hasOwn(countries, code), 'Choose a country from the list');
 
 const taskInputSchema = z.object({
   title: createTextSchema(5, 120),

@@ -8,6 +8,7 @@ import {
   matchAlerts,
   notificationPreferences,
   notifications,
+  offerings,
   publications,
   reports,
   savedTasks,
@@ -27,6 +28,7 @@ export async function eraseProfile(context: Context, { user }: LockedAccount): P
     displayName: '',
     careerStage: null,
     affiliation: null,
+    country: null,
     bio: '',
     orcid: null,
     fieldIds: [],
@@ -44,6 +46,7 @@ export async function eraseProfile(context: Context, { user }: LockedAccount): P
     hiddenReason: null,
   });
   await context.db.delete(educationEntries).where(eq(educationEntries.userId, user.id));
+  await context.db.delete(offerings).where(eq(offerings.ownerId, user.id));
   await context.db.delete(publications).where(eq(publications.userId, user.id));
 }
 

@@ -8,6 +8,7 @@ import {
   sessions,
 } from '../../../db/schema/index.ts';
 import { getPreferences } from '../../notifications/preferences.ts';
+import { listUserOfferings } from '../../offerings/getOfferings.ts';
 import { getMe } from '../../profiles/getMe.ts';
 import { selectTask, type SectionLoader } from './section.ts';
 
@@ -27,6 +28,8 @@ export const ACCOUNT_SECTIONS: Record<string, SectionLoader> = {
       .from(publications)
       .where(eq(publications.userId, userId))
       .orderBy(publications.year, publications.id),
+
+  offerings: (context, userId) => listUserOfferings(context, userId, userId),
 
   previousEmails: ({ db }, userId) =>
     db
