@@ -55,7 +55,14 @@ export function seedTask(task: TaskSummary): void {
   seedQueryData(
     '/tasks/{id}',
     { path: { id: task.id } },
-    { collaborationId: null, hasPrivateDetails: false, privateDetails: null, files: [], ...task },
+    {
+      alertCount: null,
+      collaborationId: null,
+      hasPrivateDetails: false,
+      privateDetails: null,
+      files: [],
+      ...task,
+    },
   );
 }
 

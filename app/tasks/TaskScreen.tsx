@@ -10,6 +10,7 @@ import { QueryScreen } from '@/components/common/QueryScreen';
 import { StackScrollScreen } from '@/components/common/StackScreen';
 import { SuggestedResearchersSection } from '@/components/matching/SuggestedResearchersSection';
 import { TaskQuestions } from '@/components/questions/TaskQuestions';
+import { AlertCount } from '@/components/tasks/detail/AlertCount';
 import { OwnerActions } from '@/components/tasks/detail/OwnerActions';
 import { TaskDescription } from '@/components/tasks/detail/TaskDescription';
 import { TaskHeaderActions } from '@/components/tasks/detail/TaskHeaderActions';
@@ -70,6 +71,7 @@ function TaskDetail({ task, query }: { task: Task; query: Query<Task> }): ReactE
         </>
       )}
       <TaskFacts task={task} showsDeadline={task.status === 'open'} />
+      <AlertCount task={task} />
       {!hasProposals && suggestions}
       <TaskDescription task={task} />
       <TaskQuestions task={task} />

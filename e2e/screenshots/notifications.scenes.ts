@@ -1,4 +1,5 @@
 import type { Context } from '../../server/src/context';
+import { sendMatchAlerts } from '../../server/src/modules/matching/sendMatchAlerts';
 import { markNotificationsRead } from '../../server/src/modules/notifications/markNotificationsRead';
 import { notifyUsers } from '../../server/src/modules/notifications/notifyUsers';
 import { DAY_MS, HOUR_MS } from '../../server/src/utils/time';
@@ -21,7 +22,10 @@ async function createBusyUser(
   actorName: string,
   title: string,
 ): Promise<TestUser> {
-  const user = await createUser(context, { displayName: 'Maya Okafor' });
+  const user = await createUser(context, {
+    displayName: 'Maya Okafor',
+    methods: ['X-ray diffraction'],
+  });
   const task = await createTask(context, user, { title });
   const otherTask = await createTask(context, user, { title: 'Power analysis for a sleep trial' });
   const partner = await createUser(context, { displayName: 'Kwame Asante' });
@@ -30,9 +34,11 @@ async function createBusyUser(
   const proposal = await createProposal(context, task, proposer);
   const hiro = await createUser(context, { displayName: 'Hiro Tanaka' });
   const aditi = await createUser(context, { displayName: 'Aditi Nair' });
+  const match = await createTask(context, hiro, { techniques: ['X-ray diffraction'] });
   const { conversationId } = collaboration;
   const events = [
     [HOUR_MS / 6, 'proposal_received', proposal.id, proposer.id, task.id],
+    [HOUR_MS / 3, 'task_match', match.id, hiro.id, match.id],
     [HOUR_MS / 2, 'message', conversationId, partner.id, otherTask.id],
     [HOUR_MS, 'similar_idea_match', conversationId, aditi.id, task.id],
     [2 * DAY_MS, 'connection_request', hiro.id, hiro.id, undefined],
@@ -60,11 +66,24 @@ function setUpSettings(pushPermission: 'granted' | 'denied'): SceneSetup {
   return async ({ server, apiAs }) => {
     const user = await createUser(server.context);
     await apiAs(user).PATCH('/notification-preferences', {
-      body: { categories: [{ category: 'messages', email: false }] },
+      body: {
+        categories: [{ category: 'messages', email: false }],
+        offers: [{ offer: 'paid_work', isSelected: true }],
+      },
     });
     return { user, pushPermission, link: 'settings/notifications' };
   };
 }
+
+const setUpAlertedTask: SceneSetup = async ({ server: { context } }) => {
+  const user = await createUser(context);
+  for (const displayName of ['Hiro Tanaka', 'Maya Okafor', 'Kwame Asante']) {
+    await createUser(context, { displayName });
+  }
+  const task = await createTask(context, user);
+  await sendMatchAlerts(context);
+  return { user, link: `tasks/${task.id}` };
+};
 
 defineScenes('notifications', [
   {
@@ -99,6 +118,20 @@ defineScenes('notifications', [
     setup: setUpSettings('granted'),
     variants: { denied: setUpSettings('denied') },
   },
+  {
+    name: 'offer-filter',
+    isStatic: true,
+    setup: setUpSettings('granted'),
+    steps: (app) => app.getByText(/^Limits matching tasks/).scrollIntoViewIfNeeded(),
+  },
+  { name: 'alert-count', isStatic: true, setup: setUpAlertedTask },
+  {
+    name: 'share-task',
+    isStatic: true,
+    setup: setUpAlertedTask,
+    steps: (app) => app.getByRole('button', { name: 'Share' }).click(),
+  },
+  { name: 'pending-link', isStatic: true, setup: async () => ({ link: 'web/notifications' }) },
   {
     name: 'push-prompt',
     isStatic: true,

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { setTaskSaved, type Task } from '@/api/tasks';
 import { useBlockUser } from '@/components/moderation/useBlockUser';
-import { useShareLink } from '@/components/notifications/useShareLink';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { IconButton } from '@/ui/IconButton';
 import { playLightHaptic } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
+
+import { ShareTaskButton } from './ShareTaskButton';
 
 function SaveButton({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation('tasks');
@@ -39,7 +40,6 @@ export function TaskHeaderActions({ task }: { task: Task }): ReactElement {
   const navigation = useNavigation();
   const actionMenu = useActionMenu();
   const blockUser = useBlockUser();
-  const shareLink = useShareLink();
 
   function showMenu(): void {
     actionMenu.show({
@@ -62,13 +62,7 @@ export function TaskHeaderActions({ task }: { task: Task }): ReactElement {
   return (
     <>
       {task.allowedActions.includes('save') && <SaveButton task={task} />}
-      {task.hiddenReason === null && (
-        <IconButton
-          icon="ios_share"
-          accessibilityLabel={t('detail.share')}
-          onPress={() => shareLink(`tasks/${task.id}`, task.title)}
-        />
-      )}
+      {task.hiddenReason === null && <ShareTaskButton task={task} />}
       {task.allowedActions.includes('report') && (
         <IconButton icon="more_horiz" accessibilityLabel={t('detail.more')} onPress={showMenu} />
       )}

@@ -214,3 +214,12 @@ test('alertResearchers alerts only those who have not been told, whatever their 
 
   expect(alertedIds).toEqual([ecologist.id]);
 });
+
+test('GET /tasks/{id} gives the number of alerts to the owner only', async () => {
+  const path = `/tasks/${(await createMethodTask()).id}`;
+
+  await runJob();
+
+  expect((await server.as(owner).get(path)).body.alertCount).toBe(1);
+  expect((await server.as(expert).get(path)).body.alertCount).toBeNull();
+});

@@ -40,12 +40,12 @@ describe('GET /tasks/{id}', () => {
   test.each([
     [
       'open',
-      ['invite', 'edit', 'close', 'duplicate', 'delete', 'grant'],
+      ['invite', 'edit', 'close', 'duplicate', 'delete', 'grant', 'shareByLink'],
       ['propose', 'tap', 'ask', 'save', 'report'],
     ],
-    ['in_progress', ['duplicate', 'delete', 'grant'], ['save', 'report']],
-    ['completed', ['duplicate', 'delete', 'grant'], ['save', 'report']],
-    ['closed', ['repost', 'duplicate', 'delete', 'grant'], ['save', 'report']],
+    ['in_progress', ['duplicate', 'delete', 'grant', 'shareByLink'], ['save', 'report']],
+    ['completed', ['duplicate', 'delete', 'grant', 'shareByLink'], ['save', 'report']],
+    ['closed', ['repost', 'duplicate', 'delete', 'grant', 'shareByLink'], ['save', 'report']],
   ] as const)('returns each role’s actions when the status is %s', async (status, ...expected) => {
     const task = await createTask(server.context, owner, { status });
 

@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { cachePreparedQuery } from '../../db/database.ts';
-import { collaborations, tasks, users } from '../../db/schema/index.ts';
+import { collaborations, matchAlerts, tasks, users } from '../../db/schema/index.ts';
 import { isTaskVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { idSchema } from '../../http/schemas.ts';
@@ -15,6 +15,10 @@ export const taskSchema = z
     ...taskSummaryShape,
     /** The task's active or completed collaboration, if the viewer is a member of it. */
     collaborationId: idSchema.nullable(),
+    alertCount: z
+      .int()
+      .nullable()
+      .describe('How many researchers were alerted; only for the owner.'),
     hasPrivateDetails: z
       .boolean()
       .openapi({ description: 'There is private text or a private file.' }),
@@ -36,6 +40,8 @@ const getTaskQuery = cachePreparedQuery((db) => {
       files: selectTaskFiles(viewerId),
       hasPrivateDetails: hasPrivateContent(),
       privateDetails: selectPrivateDetails(viewerId),
+      alertCount: sql<number | null>`case when ${tasks.ownerId} = ${viewerId} then (
+        select count(*)::int from ${matchAlerts} where ${matchAlerts.taskId} = ${tasks.id}) end`,
       collaborationId: sql<string | null>`case when ${tasks.status} <> 'open' then (
         select ${collaborations.id} from ${collaborations}
         where ${collaborations.taskId} = ${tasks.id} and ${collaborations.status} <> 'cancelled'
@@ -52,9 +58,10 @@ export async function getTask(context: Context, viewerId: string, taskId: string
   if (!row) {
     throw createNotFoundError('task', taskId);
   }
-  const { collaborationId, hasPrivateDetails, privateDetails, files } = row;
+  const { alertCount, collaborationId, hasPrivateDetails, privateDetails, files } = row;
   return {
     ...buildTaskSummary(row, viewerId),
+    alertCount,
     collaborationId,
     hasPrivateDetails,
     privateDetails,

@@ -16,6 +16,7 @@ export const TASK_ACTIONS = [
   'duplicate',
   'delete',
   'grant',
+  'shareByLink',
 ] as const;
 
 type TaskAction = (typeof TASK_ACTIONS)[number];
@@ -38,6 +39,7 @@ const ACTION_RULES: Record<Exclude<TaskAction, 'report'>, ActionRule> = {
   repost: { role: 'owner', status: 'closed' },
   duplicate: { role: 'owner' },
   delete: { role: 'owner', allowsHidden: true },
+  shareByLink: { role: 'owner' },
   grant: { role: 'owner', allowsHidden: true },
 };
 

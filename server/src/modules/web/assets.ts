@@ -43,7 +43,7 @@ form + .button { margin-top: 10px; background: var(--fill); color: var(--text); 
 .stores .button { min-height: 46px; margin: 0; padding: 8px; border: 1px solid #7ecfbd80; background: none; color: var(--accent); font-size: 1rem; font-weight: 600; }
 .button:active { scale: 0.95; }
 .button:focus-visible { outline: 2px solid var(--accent); outline-offset: 3px; }
-.note { margin-top: 20px; font-size: 0.875rem; }
+.note { margin-top: 20px; font-size: 0.875rem; text-wrap: balance; }
 footer { margin-top: 40px; font-size: 0.875rem; font-weight: 500; }
 `;
 

@@ -25,9 +25,7 @@ export function renderLandingPage(c: RequestContext): Response | Promise<Respons
       <h1>Find your <span>et al.</span></h1>
       <p class="lead">${LEAD}</p>
       ${renderAppButtons(c.var.context.config, 'Open Etal', 'feed')}
-      <p class="note">
-        An app for iPhone and Android. It is free during its pilot, and takes no cut.
-      </p>
+      <p class="note">For iPhone and Android. Free during the pilot.</p>
     </section>
     <ol class="steps" aria-label="How it works">
       ${STEPS.map(
