@@ -34,7 +34,7 @@ test('a visitor follows a shared link, signs up and lands on the task', async ({
   const owner = await createUser(server.context, { displayName: 'Lena Brandt' });
   const task = await createTask(server.context, owner);
   const ownerApp = await openApp({ user: owner, link: `tasks/${task.id}` });
-  await ownerApp.getByRole('button', { name: 'Share' }).click();
+  await ownerApp.getByRole('button', { name: 'Share task' }).click();
   await ownerApp.getByRole('switch', { name: 'Anyone with the link' }).click();
   await expect(ownerApp.getByRole('switch', { name: 'Anyone with the link' })).toBeChecked();
   await ownerApp.getByRole('button', { name: 'Share link' }).click();

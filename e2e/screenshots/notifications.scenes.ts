@@ -129,7 +129,7 @@ defineScenes('notifications', [
     name: 'share-task',
     isStatic: true,
     setup: setUpAlertedTask,
-    steps: (app) => app.getByRole('button', { name: 'Share' }).click(),
+    steps: (app) => app.getByRole('button', { name: 'Share task' }).click(),
   },
   { name: 'pending-link', isStatic: true, setup: async () => ({ link: 'web/notifications' }) },
   {

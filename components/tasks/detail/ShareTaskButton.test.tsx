@@ -10,7 +10,7 @@ const PATH = '/tasks/{id}';
 
 async function pressShare(task = createOwnedTask(), api = new FakeApi()) {
   const result = await renderScreen(() => <ShareTaskButton task={task} />, { api });
-  await fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Share task' }));
   return result;
 }
 
