@@ -1,4 +1,5 @@
 import type { Device } from '../support/Device';
+import { pickFile, type TestFile } from './files';
 
 export async function sendMessage(app: Device, text: string): Promise<void> {
   await app.getByRole('textbox', { name: 'Message' }).fill(text);
@@ -6,14 +7,7 @@ export async function sendMessage(app: Device, text: string): Promise<void> {
 }
 
 /** Puts a user's first file in the composer, which includes the patient-data notice. */
-export async function attachFirstFile(
-  app: Device,
-  file: { name: string; mimeType: string; buffer: Buffer },
-): Promise<void> {
-  await app.getByRole('button', { name: 'Attach a file' }).click();
-  await app.getByRole('button', { name: 'Yes, choose a file' }).click();
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.getByRole('button', { name: /^Document/ }).click();
-  await (await fileChooser).setFiles(file);
+export async function attachFirstFile(app: Device, file: TestFile): Promise<void> {
+  await pickFile(app, file, { isFirst: true });
   await app.getByRole('button', { name: `Remove ${file.name}` }).waitFor();
 }

@@ -6,6 +6,7 @@ import type { SeedProposal, SeedTask } from './data/types.ts';
 import { scheduleCollaboration } from './scheduleCollaboration.ts';
 import { scheduleMessages } from './scheduleMessages.ts';
 import type { Timeline } from './Timeline.ts';
+import { uploadFiles } from './uploadFiles.ts';
 
 const UNEDITED_VERSION = 1;
 
@@ -36,9 +37,11 @@ function scheduleDecision(
 export function scheduleProposal(timeline: Timeline, task: SeedTask, proposal: SeedProposal): void {
   timeline.schedule(proposal.daysAgo, async (context) => {
     const proposerId = timeline.getUser(proposal.proposer).id;
+    const files = await uploadFiles(context, proposerId, proposal.attachments);
     const proposalId = await sendProposal(context, proposerId, timeline.getTaskId(task.key), {
       approach: proposal.approach,
       terms: proposal.terms,
+      fileIds: files.map((file) => file.id),
       contributionRoles: proposal.contributionRoles,
       estimatedDate: timeline.getDate(proposal.estimatedInDays),
     });

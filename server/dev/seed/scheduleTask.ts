@@ -11,6 +11,7 @@ import type { SeedTask } from './data/types.ts';
 import { scheduleMessages } from './scheduleMessages.ts';
 import { scheduleProposal } from './scheduleProposal.ts';
 import type { Timeline } from './Timeline.ts';
+import { uploadFiles } from './uploadFiles.ts';
 
 function scheduleQuestions(timeline: Timeline, task: SeedTask, taskId: string): void {
   for (const { asker, daysAgo, body, answer } of task.questions ?? []) {
@@ -48,7 +49,8 @@ export function scheduleTask(timeline: Timeline, task: SeedTask): void {
 
   timeline.schedule(task.daysAgo, async (context) => {
     const owner = timeline.getUser(task.owner);
-    const taskId = await publishTask(context, owner.id, request);
+    const files = await uploadFiles(context, owner.id, task.attachments);
+    const taskId = await publishTask(context, owner.id, { ...request, files });
     timeline.taskIds.set(task.key, taskId);
     await sendMatchAlerts(context);
     for (const researcher of task.savedBy ?? []) {

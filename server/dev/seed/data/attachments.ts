@@ -57,3 +57,22 @@ export const diffractionTable: SeedAttachment = {
   mediaType: 'text/csv',
   content: formatCsv(),
 };
+
+export const handlingNotes: SeedAttachment = {
+  fileName: 'handling-notes.txt',
+  mediaType: 'text/plain',
+  content: Buffer.from('Open the pouches under argon only. Do not heat the samples above 120 °C.\n'),
+};
+
+export const sampleSheet: SeedAttachment = {
+  fileName: 'sample-sheet.csv',
+  mediaType: 'text/csv',
+  content: Buffer.from('sample,dopant,mass_mg\nA1,none,12.1\nA2,2% Mg,11.8\nA3,5% Mg,12.4\n'),
+  isPrivate: true,
+};
+
+export const imagingSchedule: SeedAttachment = {
+  fileName: 'imaging-schedule.csv',
+  mediaType: 'text/csv',
+  content: Buffer.from('week,step\n1,Dose test\n2,Lamellae\n3,Imaging and EELS\n'),
+};

@@ -1,3 +1,4 @@
+import { handlingNotes, imagingSchedule, sampleSheet } from './attachments.ts';
 import type { SeedTask } from './types.ts';
 
 export const openChemistryTasks: SeedTask[] = [
@@ -24,6 +25,7 @@ export const openChemistryTasks: SeedTask[] = [
     openTo: ['coauthorship', 'instrument_time'],
     workMode: 'samples_by_post',
     country: 'GB',
+    attachments: [handlingNotes, sampleSheet],
     proposals: [
       {
         proposer: 'hiro',
@@ -32,6 +34,7 @@ export const openChemistryTasks: SeedTask[] = [
         approach:
           'We would cut two lamellae from each electrode at low temperature and move them to the microscope under argon. These oxides damage easily, so we would find a safe dose on the one-cycle sample first, then add EELS line scans across any cracks.',
         terms: 'Co-authorship for the student who does the imaging. No charge for microscope time.',
+        attachments: [imagingSchedule],
         outcome: 'pending',
         messages: [
           {
@@ -127,6 +130,7 @@ export const openChemistryTasks: SeedTask[] = [
     openTo: ['coauthorship', 'instrument_time'],
     workMode: 'samples_by_post',
     country: 'SE',
+    attachments: [handlingNotes, sampleSheet],
     proposals: [
       {
         proposer: 'aditi',

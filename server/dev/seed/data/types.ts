@@ -68,6 +68,8 @@ export interface SeedAttachment {
   fileName: string;
   mediaType: string;
   content: Buffer;
+  /** Only for a task's file. */
+  isPrivate?: boolean;
 }
 
 export interface SeedMessage {
@@ -85,6 +87,7 @@ export interface SeedProposal {
   estimatedInDays: number;
   approach: string;
   terms: string;
+  attachments?: SeedAttachment[];
   contributionRoles?: ProposalRow['contributionRoles'];
   /** A later change of the terms, for a pending proposal. */
   edit?: { daysAgo: number; terms: string };
@@ -136,6 +139,7 @@ export interface SeedTask {
   workMode?: 'remote' | 'samples_by_post' | 'on_site';
   /** ISO 3166-1 alpha-2 code. */
   country?: string;
+  attachments?: SeedAttachment[];
   proposals?: SeedProposal[];
   /** The proposals sent before it keep the earlier deliverables. */
   edit?: { daysAgo: number; deliverables: string };
