@@ -41,7 +41,7 @@ export type RootStackParamList = {
   CompareProposals: { taskId: string };
 
   Conversation: { conversationId: string };
-  ImagePreview: { attachmentId: string; conversationId: string };
+  ImagePreview: { attachmentId: string };
   ConversationFiles: { conversationId: string };
 
   Collaboration: { collaborationId: string };

@@ -26,7 +26,7 @@ export function useAttachmentActions(): AttachmentActions {
         return;
       }
       seedAttachment(attachment);
-      navigation.navigate('ImagePreview', { attachmentId: attachment.id, conversationId: '' });
+      navigation.navigate('ImagePreview', { attachmentId: attachment.id });
     },
   };
 }
