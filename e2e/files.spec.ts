@@ -8,7 +8,11 @@ import { fillProposal } from './steps/proposals';
 import { fillWizardUntilTimeline } from './steps/tasks';
 import { expect, test, type Device } from './support/fixtures';
 
-const PROTOCOL = { name: 'protocol [v2].txt', mimeType: 'text/plain', buffer: Buffer.from('Keep at 4 °C') };
+const PROTOCOL = {
+  name: 'protocol [v2].txt',
+  mimeType: 'text/plain',
+  buffer: Buffer.from('Keep at 4 °C'),
+};
 const SHEET = { name: 'sheet.csv', mimeType: 'text/csv', buffer: Buffer.from('A1,soil') };
 
 async function openReviewStep(app: Device): Promise<void> {
@@ -23,7 +27,11 @@ async function downloadText(app: Device, fileName: string): Promise<string> {
   return readFile(await (await download).path(), 'utf8');
 }
 
-test('a visitor can open a published task’s open file and does not see its private one', async ({ server, apiAs, openApp }) => {
+test('a visitor can open a published task’s open file and does not see its private one', async ({
+  server,
+  apiAs,
+  openApp,
+}) => {
   const owner = await createUser(server.context);
   const app = await openApp({ user: owner });
   await openReviewStep(app);
@@ -37,7 +45,10 @@ test('a visitor can open a published task’s open file and does not see its pri
 
   await expect(app.getByRole('button', { name: 'sheet.csv, 7 B · Private' })).toBeVisible();
   const { data } = await apiAs(owner).GET('/me/tasks');
-  const visitorApp = await openApp({ user: await createUser(server.context), link: `tasks/${data?.items[0]?.id}` });
+  const visitorApp = await openApp({
+    user: await createUser(server.context),
+    link: `tasks/${data?.items[0]?.id}`,
+  });
   expect(await downloadText(visitorApp, PROTOCOL.name)).toBe('Keep at 4 °C');
   await expect(visitorApp.getByText('sheet.csv')).toHaveCount(0);
 });
@@ -72,7 +83,11 @@ test('an owner makes a file private in Edit task', async ({ server: { context },
   await expect(app.getByRole('button', { name: 'sheet.csv, 7 B · Private' })).toBeVisible();
 });
 
-test('an owner can open the file of a proposal', async ({ server: { context }, apiAs, openApp }) => {
+test('an owner can open the file of a proposal', async ({
+  server: { context },
+  apiAs,
+  openApp,
+}) => {
   const owner = await createUser(context);
   const proposer = await createUser(context);
   const task = await createTask(context, owner);

@@ -27,14 +27,20 @@ async function createRequest(
     similarCount: 4,
   });
   await setTaskFiles(context, owner.id, taskId, [
-    { id: await createUpload(context, owner, 'protocol.pdf', ' '.repeat(245_000)), isPrivate: false },
+    {
+      id: await createUpload(context, owner, 'protocol.pdf', ' '.repeat(245_000)),
+      isPrivate: false,
+    },
     { id: await createUpload(context, owner, privateName, ' '.repeat(18_000)), isPrivate: true },
   ]);
   return { owner, taskId, visitor: await createUser(context, { displayName: 'Tomás Ferreira' }) };
 }
 
 function scrollToText(text: string): (app: Device) => Promise<void> {
-  return (app) => app.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  return (app) =>
+    app
+      .getByText(text, { exact: true })
+      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
 function setUpTask(role: 'owner' | 'visitor', privateName?: string): SceneSetup {
@@ -97,7 +103,12 @@ defineScenes('files', [
       }),
     },
   },
-  { name: 'task', isStatic: true, setup: setUpTask('visitor'), steps: scrollToText('protocol.pdf') },
+  {
+    name: 'task',
+    isStatic: true,
+    setup: setUpTask('visitor'),
+    steps: scrollToText('protocol.pdf'),
+  },
   {
     name: 'task-owner',
     isStatic: true,
@@ -127,8 +138,13 @@ defineScenes('files', [
     isStatic: true,
     setup: async ({ server: { context } }) => {
       const { visitor, taskId } = await createRequest(context);
-      await createReport(context, visitor.id, { targetType: 'task', targetId: taskId, reason: 'personal_data' });
-      return { user: await createUser(context, { isModerator: true }), link: `moderation/cases/task/${taskId}` };
+      await createReport(context, visitor.id, {
+        targetType: 'task',
+        targetId: taskId,
+        reason: 'personal_data',
+      });
+      return { user: await createUser(context, { isModerator: true }), link: 'staff' };
     },
+    steps: (app) => app.getByText('16S sequencing').click(),
   },
 ]);

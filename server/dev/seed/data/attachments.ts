@@ -61,7 +61,9 @@ export const diffractionTable: SeedAttachment = {
 export const handlingNotes: SeedAttachment = {
   fileName: 'handling-notes.txt',
   mediaType: 'text/plain',
-  content: Buffer.from('Open the pouches under argon only. Do not heat the samples above 120 °C.\n'),
+  content: Buffer.from(
+    'Open the pouches under argon only. Do not heat the samples above 120 °C.\n',
+  ),
 };
 
 export const sampleSheet: SeedAttachment = {

@@ -21,14 +21,14 @@ export const PRIVACY_PAGE: PageContent = {
         'Signed-in researchers can see your profile, publications, tasks, answered questions, completed collaborations and released reviews.',
         'Nothing is shown on the open web unless you set a task to “Anyone with the link”. Its link then shows your name and affiliation, and the task’s title, type, objective, tags, dates, status and what it is open to. It never shows private details or files, and it asks search engines not to list it. An app in which the link is posted may keep a preview of the title and objective, even after you change the setting.',
         'Other researchers never see your email address. They see its domain only if you turn on the badge.',
-        'A proposal, or a question that has no answer yet, is for you and the task’s owner. Messages, files, milestones and agreed terms are for you and the other person. They are not end-to-end encrypted, so the people who run the server could technically read them.',
+        'A proposal, or a question that has no answer yet, is for you and the task’s owner. A task’s files are for those who can see the task, or its private details if you mark them private. Messages and their files, milestones and agreed terms are for you and the other person. They are not end-to-end encrypted, so the people who run the server could technically read them.',
         'Nobody else can read a review you wrote until it is released.',
       ],
     },
     {
       heading: 'Reports',
       paragraphs: [
-        'A report saves a copy of the reported content for our moderators. For a message, that includes its file and the five messages before it. Moderators see no other private text, and the reported person isn’t told who reported them.',
+        'A report saves a copy of the reported content for our moderators. For a message, that includes its file and the five messages before it. For a task or proposal, it includes the files that the reporter could read. Moderators see no other private text, and the reported person isn’t told who reported them.',
         'The copy is erased 90 days after the report is resolved. A log of each decision and its reason is kept.',
       ],
     },
