@@ -43,6 +43,11 @@ const RESTRICTED_SYNTAX = [
     selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
     message: 'Only dev/ may branch on the browser. Pass a service to <App> instead.',
   },
+  {
+    selector:
+      'CallExpression[callee.name="useWrite"] CallExpression[callee.property.name="POST"] > ObjectExpression:not(:has(> Property[key.name="headers"]))',
+    message: 'Pass `headers` to client.POST, or a retry after a lost response creates a duplicate.',
+  },
 ];
 
 const API_INTERNALS = {

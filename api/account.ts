@@ -23,7 +23,7 @@ export interface EmailCode {
 }
 
 export function useRequestSignInCode(): Write<string> {
-  return useWrite((email: string) => client.POST('/auth/code', { body: { email } }), {
+  return useWrite((email: string, headers) => client.POST('/auth/code', { body: { email }, headers }), {
     action: 'sendCode',
     changes: [],
     updateCache: (_data, email) => startPendingSignIn(email),

@@ -44,7 +44,7 @@ export async function markResourceRead(refId: string): Promise<void> {
 }
 
 export function useMarkAllNotificationsRead(): Write {
-  return useWrite(() => client.POST('/notifications/read', { body: {} }), {
+  return useWrite((_: void, headers) => client.POST('/notifications/read', { body: {}, headers }), {
     action: 'markRead',
     changes: ['notification'],
     updateCache: () => {
