@@ -39,7 +39,7 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'purge-sessions', cron: DAILY_CRON, run: purgeSessions },
   { name: 'send-confirmation-reminders', cron: DAILY_CRON, run: sendConfirmationReminders },
   { name: 'send-review-reminders', cron: DAILY_CRON, run: sendReviewReminders },
-  { name: 'expire-review-reminders', cron: DAILY_CRON, run: expireReviewReminders },
+  { name: 'expire-review-reminders', cron: EVERY_FIVE_MINUTES_CRON, run: expireReviewReminders },
   { name: 'erase-expired-snapshots', cron: DAILY_CRON, run: eraseExpiredSnapshots },
   { name: 'release-reviews', cron: DAILY_CRON, run: releaseDueReviews },
   { name: 'delete-orphaned-search-words', cron: DAILY_CRON, run: deleteOrphanedSearchWords },

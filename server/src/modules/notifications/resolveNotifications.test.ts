@@ -21,6 +21,7 @@ import { connectSocket } from '../../../test/socketClient.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { runDailyJobs } from '../../jobs/scheduledJobs.ts';
 import { DAY_MS, HOUR_MS } from '../../utils/time.ts';
+import { expireReviewReminders } from '../collaborations/reminders.ts';
 import { setModeratorRole } from '../moderation/moderatorRole.ts';
 import { reinstateUser, suspendUser } from '../moderation/suspendUser.ts';
 import type { NotificationType } from './notificationTypes.ts';
@@ -264,7 +265,7 @@ test('review_due is resolved after the window, though nobody wrote a review', as
   const { owner } = await createReviewReminder();
   server.clock.advance(7 * DAY_MS);
 
-  await expectResolved(owner, 'review_due', () => runDailyJobs(server.context));
+  await expectResolved(owner, 'review_due', () => expireReviewReminders(server.context));
 });
 
 test('report_received is resolved when its moderator loses the role', async () => {
