@@ -159,6 +159,17 @@ test('listUserCollaborations omits a collaboration when its task is hidden', asy
   expect(response.body.items).toEqual([]);
 });
 
+test('a profile does not count a collaboration when its task is hidden', async () => {
+  const { owner, collaborator, path } = await createActiveCollaboration(server.context);
+  await server.as(owner).post(`${path}/confirm`);
+  await server.as(collaborator).post(`${path}/confirm`);
+  await server.context.db.update(tasks).set({ hiddenAt: server.clock.now() });
+
+  const response = await server.as(owner).get(`/users/${collaborator.id}`);
+
+  expect(response.body.completedCount).toBe(0);
+});
+
 test('listUserCollaborations returns 404 when the user has blocked the viewer', async () => {
   const { owner, collaborator } = await createCompletedCollaboration(server.context);
   await createBlock(server.context, owner, collaborator);

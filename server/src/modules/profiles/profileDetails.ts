@@ -1,5 +1,6 @@
 import { users, type UserRow } from '../../db/schema/index.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
+import { selectListedCompletedCount } from '../users/completedCount.ts';
 import { buildUserSummary } from '../users/userSummary.ts';
 import type { Education, ProfileDetails } from './schemas.ts';
 
@@ -9,6 +10,7 @@ export const profileDetailsColumns = {
   fields: selectTagLabels(users.fieldIds),
   methods: selectTagLabels(users.methodIds),
   instruments: selectTagLabels(users.instrumentIds),
+  completedCount: selectListedCompletedCount(),
 };
 
 interface ProfileDetailsRow {
@@ -16,6 +18,7 @@ interface ProfileDetailsRow {
   fields: string[];
   methods: string[];
   instruments: string[];
+  completedCount: number;
   followerCount: number;
 }
 
@@ -35,7 +38,7 @@ export function buildProfileDetails(
     skills: user.skills,
     capabilities: user.capabilities,
     education,
-    completedCount: user.completedCount,
+    completedCount: row.completedCount,
     publicationCount: user.publicationCount,
     followerCount: row.followerCount,
     createdAt: user.createdAt.toISOString(),

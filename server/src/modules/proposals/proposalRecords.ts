@@ -21,6 +21,7 @@ import { selectFromNextTask } from '../tasks/nextTask.ts';
 import type { ViewedTask } from '../tasks/taskPolicy.ts';
 import { selectViewerProposal } from '../tasks/viewerProposal.ts';
 import { selectHasCollaboration } from '../tasks/visibleTask.ts';
+import { selectListedCompletedCount } from '../users/completedCount.ts';
 import { userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
 import type { OpenNextTask } from './schemas.ts';
 
@@ -68,7 +69,7 @@ export async function listProposalRecords(
       openNextTask: selectOpenNextTask(viewerId),
       proposer: {
         ...userSummaryColumns,
-        completedCount: users.completedCount,
+        completedCount: selectListedCompletedCount(),
         publicationCount: users.publicationCount,
       },
       sharedTags: selectTagLabels(sql`${tasks.tagIds} & ${users.tagIds}`),
