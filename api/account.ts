@@ -23,11 +23,14 @@ export interface EmailCode {
 }
 
 export function useRequestSignInCode(): Write<string> {
-  return useWrite((email: string, headers) => client.POST('/auth/code', { body: { email }, headers }), {
-    action: 'sendCode',
-    changes: [],
-    updateCache: (_data, email) => startPendingSignIn(email),
-  });
+  return useWrite(
+    (email: string, headers) => client.POST('/auth/code', { body: { email }, headers }),
+    {
+      action: 'sendCode',
+      changes: [],
+      updateCache: (_data, email) => startPendingSignIn(email),
+    },
+  );
 }
 
 /** A code works once, so after a lost response the server refuses the right code as a wrong one. */

@@ -45,10 +45,12 @@ const STATUS_CHANGE: Omit<WriteOptions<unknown, Collaboration>, 'action'> = {
   updateCache: setCachedCollaboration,
 };
 
-export function useConfirmCollaboration(id: string): Write<void, Collaboration> {
+type Confirmation = Schemas['ConfirmationRequest'];
+
+export function useConfirmCollaboration(id: string): Write<Confirmation, Collaboration> {
   return useWrite(
-    (_: void, headers) =>
-      client.POST('/collaborations/{id}/confirm', { params: { path: { id } }, headers }),
+    (body: Confirmation, headers) =>
+      client.POST('/collaborations/{id}/confirm', { params: { path: { id } }, body, headers }),
     { ...STATUS_CHANGE, action: 'confirm' },
   );
 }

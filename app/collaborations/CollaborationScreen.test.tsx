@@ -184,9 +184,14 @@ test('CollaborationScreen says in the open dialog that completion is final once 
 
 test('CollaborationScreen asks again when the partner has confirmed without a frame arriving', async () => {
   const api = await openDialogBeforePartnerConfirms();
+  api.on('post', '/collaborations/{id}/confirm', () =>
+    createErrorResponse(409, { code: 'stale_version' }),
+  );
 
   await pressButton(/^Yes/);
 
   expect(await screen.findByText(/can’t be undone/)).toBeOnTheScreen();
-  expect(api.getRequests('post', '/collaborations/{id}/confirm')).toEqual([]);
+  expect(api.getRequests('post', '/collaborations/{id}/confirm')).toMatchObject([
+    { body: { isFinal: false } },
+  ]);
 });

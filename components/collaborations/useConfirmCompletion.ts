@@ -1,11 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  fetchCollaboration,
-  useConfirmCollaboration,
-  type Collaboration,
-} from '@/api/collaborations';
+import type { ApiError } from '@/api';
+import { useConfirmCollaboration, type Collaboration } from '@/api/collaborations';
 import { useDialog } from '@/ui/Dialog';
 import { playHeavyHaptic } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
@@ -29,15 +26,17 @@ export function useConfirmCompletion(
   const revocableDialogIdRef = useRef<string | null>(null);
 
   /** The partner can have confirmed without this device having been told yet. */
-  async function confirmUnlessFinal(): Promise<void> {
-    revocableDialogIdRef.current = null;
-    const current = await fetchCollaboration(id).catch(() => undefined);
-    if (current?.nextAction === 'confirm') void showDialog(true);
-    else await sendConfirmation();
+  function handleError(error: ApiError): void {
+    if (error.code === 'stale_version') void showDialog(true);
+    else showToast(error.userMessage, { tone: 'error' });
   }
 
-  async function sendConfirmation(): Promise<void> {
-    await confirmation.run(undefined, { onSuccess: announceConfirmation });
+  async function sendConfirmation(showsFinal: boolean): Promise<void> {
+    revocableDialogIdRef.current = null;
+    await confirmation.run(
+      { isFinal: showsFinal },
+      { onSuccess: announceConfirmation, onError: handleError },
+    );
   }
 
   async function showDialog(showsFinal: boolean): Promise<void> {
@@ -53,7 +52,7 @@ export function useConfirmCompletion(
       message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('completion.dialogConfirm'),
       cancelLabel: t('completion.dialogCancel'),
-      onConfirm: showsFinal ? sendConfirmation : confirmUnlessFinal,
+      onConfirm: () => sendConfirmation(showsFinal),
     });
     revocableDialogIdRef.current = null;
   }

@@ -37,6 +37,16 @@ test('confirmCompletion asks the partner once when the first confirmation is rep
   );
 });
 
+test('confirmCompletion returns 409 when isFinal is false and the partner has confirmed', async () => {
+  const { owner, collaborator, path } = await createActiveCollaboration(server.context);
+  await server.as(owner).post(`${path}/confirm`, { isFinal: false });
+
+  const response = await server.as(collaborator).post(`${path}/confirm`, { isFinal: false });
+
+  expect(response.status).toBe(409);
+  expect((await server.as(collaborator).get(path)).body.status).toBe('active');
+});
+
 test('confirmCompletion completes the collaboration and its task when both have confirmed', async () => {
   const { owner, collaborator, task, path } = await createActiveCollaboration(server.context);
   server.clock.freeze('2027-03-01T10:00:00Z');

@@ -2,6 +2,7 @@ import { inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { users, type CollaborationRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import { ApiError } from '../../errors.ts';
 import { assertAllowed } from '../../policy.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { resolveNotifications } from '../notifications/resolveNotifications.ts';
@@ -58,11 +59,15 @@ async function completeLockedCollaboration(
   await publishMemberChanges(context, collaboration);
 }
 
-/** Records the viewer's confirmation; the second one completes the work. A repeat changes nothing. */
+/**
+ * Records the viewer's confirmation; the second one completes the work. A repeat changes nothing.
+ * With `isFinal` false, it refuses to be the second one.
+ */
 export function confirmCompletion(
   context: Context,
   viewerId: string,
   collaborationId: string,
+  { isFinal }: { isFinal?: boolean } = {},
 ): Promise<void> {
   return runTransaction(context, async (context) => {
     const state = await lockCollaborationAsMember(context, viewerId, collaborationId);
@@ -71,10 +76,15 @@ export function confirmCompletion(
       return;
     }
     assertAllowed(collaborationPolicy, state, 'confirm');
-    await setConfirmation(context, collaboration, viewerId, now);
-
     const partnerId = getPartnerId(collaboration, viewerId);
     const isComplete = hasConfirmed(collaboration, partnerId);
+    if (isComplete && isFinal === false) {
+      throw new ApiError('stale_version', 'Your partner has just confirmed, so yours is final.', {
+        detail: `isFinal is false, but the partner has confirmed collaboration ${collaboration.id}`,
+      });
+    }
+
+    await setConfirmation(context, collaboration, viewerId, now);
     if (isComplete) {
       await completeLockedCollaboration(context, collaboration, now);
     }

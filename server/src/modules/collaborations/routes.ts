@@ -11,6 +11,7 @@ import {
   cancellationRequestSchema,
   collaborationSchema,
   collaborationSummarySchema,
+  confirmationRequestSchema,
   publicCollaborationSchema,
 } from './schemas.ts';
 
@@ -59,13 +60,16 @@ collaborationsRouter.openapi(
     method: 'post',
     path: '/collaborations/{id}/confirm',
     access: 'member',
-    request: { params: idParamsSchema },
+    request: {
+      params: idParamsSchema,
+      body: { ...describeJsonBody(confirmationRequestSchema), required: false },
+    },
     responses: collaborationResponses,
   }),
   async (c) => {
     const { context, viewer } = c.var;
     const { id } = c.req.valid('param');
-    await confirmCompletion(context, viewer.id, id);
+    await confirmCompletion(context, viewer.id, id, c.req.valid('json'));
     return c.json(await getCollaboration(context, viewer.id, id), 200);
   },
 );

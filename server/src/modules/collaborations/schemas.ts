@@ -43,6 +43,15 @@ export const milestoneChangesSchema = z
   .partial()
   .openapi('MilestoneChanges');
 
+export const confirmationRequestSchema = z
+  .object({
+    isFinal: z.boolean().optional().openapi({
+      description:
+        'If false, the request fails with `stale_version` once the partner has confirmed.',
+    }),
+  })
+  .openapi('ConfirmationRequest');
+
 export const cancellationRequestSchema = z
   .object({ reason: createTextSchema(0, 500).optional() })
   .openapi('CancellationRequest');
