@@ -108,8 +108,8 @@ export const AGREEMENT_COMMANDS = {
   editProposal: defineCommand(3, 'pendingProposals', editProposal),
   acceptProposal: defineCommand(18, 'pendingProposals', acceptProposal),
 
-  proposeAmendment: defineCommand(8, 'confirmingMembers', proposeAmendment),
-  answerAmendment: defineCommand(12, 'answeringMembers', answerAmendment),
+  proposeAmendment: defineCommand(18, 'confirmingMembers', proposeAmendment),
+  answerAmendment: defineCommand(30, 'answeringMembers', answerAmendment),
   withdrawAmendment: defineCommand(2, 'pendingAmendments', ({ user, id }) =>
     user.post(`/amendments/${id}/withdraw`),
   ),
@@ -117,10 +117,10 @@ export const AGREEMENT_COMMANDS = {
   cancelAfterDelivery: defineCommand(8, 'unansweredConfirmations', ({ otherUser, id }) =>
     otherUser.post(`/collaborations/${id}/cancel`, {}),
   ),
-  escalate: defineCommand(10, 'unansweredConfirmations', ({ user, id }) =>
+  escalate: defineCommand(16, 'unansweredConfirmations', ({ user, id }) =>
     user.post(`/collaborations/${id}/escalate`, STATEMENT_INPUT),
   ),
-  giveStatement: defineCommand(10, 'escalatedOwners', ({ user, id }) =>
+  giveStatement: defineCommand(20, 'escalatedOwners', ({ user, id }) =>
     user.post(`/collaborations/${id}/statement`, STATEMENT_INPUT),
   ),
   decideEscalation: defineCommand(10, 'openEscalations', decideEscalation),
