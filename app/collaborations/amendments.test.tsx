@@ -15,7 +15,10 @@ const AMENDMENTS_PATH = '/collaborations/{id}/amendments';
 async function renderWithCollaboration(Screen, overrides, api = new FakeApi()) {
   const collaboration = createCollaboration(overrides);
   api.on('get', '/collaborations/{id}', collaboration);
-  return { api, ...(await renderScreen(Screen, { params: { collaborationId: collaboration.id }, api })) };
+  return {
+    api,
+    ...(await renderScreen(Screen, { params: { collaborationId: collaboration.id }, api })),
+  };
 }
 
 test('CollaborationScreen shows only the changed values of a pending amendment', async () => {
@@ -27,7 +30,9 @@ test('CollaborationScreen shows only the changed values of a pending amendment',
 });
 
 test('CollaborationScreen says why an amendment could not be accepted', async () => {
-  const { api } = await renderWithCollaboration(CollaborationScreen, { pendingAmendment: createAmendment() });
+  const { api } = await renderWithCollaboration(CollaborationScreen, {
+    pendingAmendment: createAmendment(),
+  });
   api.on('post', '/amendments/{id}/accept', () =>
     createErrorResponse(409, { code: 'conflict', message: 'This change was withdrawn' }),
   );
@@ -71,7 +76,11 @@ test('AmendmentFormScreen sends only the edited values', async () => {
 test('AgreementHistoryScreen shares the agreement and its history with full dates', async () => {
   const amendment = createAmendment({ status: 'accepted', resolvedAt: '2027-01-07T12:00:00.000Z' });
   const api = new FakeApi().on('get', AMENDMENTS_PATH, { items: [amendment], nextCursor: null });
-  const { services } = await renderWithCollaboration(AgreementHistoryScreen, { terms: 'Second author.' }, api);
+  const { services } = await renderWithCollaboration(
+    AgreementHistoryScreen,
+    { terms: 'Second author.' },
+    api,
+  );
 
   await fireEvent.press(await screen.findByRole('button', { name: 'Share agreement' }));
 

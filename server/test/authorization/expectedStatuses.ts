@@ -127,6 +127,14 @@ export const EXPECTED_STATUSES = {
   deleteMilestone:             [401,      404,      204,      204,      204,      403,      404],
   submitReview:                [401,      404,      201,      201,      201,      403,      404],
   updateReview:                [401,      404,      404,      200,      404,      403,      404],
+  replyToReview:               [401,      403,      403,      201,      403,      403,      403],
+  listAmendments:              [401,      404,      200,      200,      200,      403,      404],
+  proposeAmendment:            [401,      404,      201,      201,      403,      403,      404],
+  acceptAmendment:             [401,      404,      200,      403,      200,      403,      404],
+  declineAmendment:            [401,      404,      200,      403,      200,      403,      404],
+  withdrawAmendment:           [401,      404,      403,      200,      403,      403,      404],
+  escalateCollaboration:       [401,      404,      201,      403,      201,      403,      404],
+  giveStatement:               [401,      404,      403,      200,      403,      403,      404],
 
   // Conversations and files    anonymous unrelated member    owner     blocked   suspended moderator
   listConversations:           [401,      200,      200,      200,      200,      403,      200],

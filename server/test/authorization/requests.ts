@@ -9,6 +9,7 @@ import { getFutureDate } from '../factories.ts';
 import type { FakeMailer } from '../fakes.ts';
 import { buildTaskRequest } from '../taskRequest.ts';
 import { OFFERING_INPUT } from '../offeringFactories.ts';
+import { AGREEMENT_REQUEST_BUILDERS } from './agreementRequests.ts';
 import type { Dataset } from './dataset.ts';
 import type { OperationId } from './expectedStatuses.ts';
 
@@ -25,7 +26,9 @@ interface RequestInputs extends Dataset {
 }
 
 /** A builder may change the database first. The change is rolled back with the request's. */
-type RequestBuilder = (inputs: RequestInputs) => OperationRequest | Promise<OperationRequest>;
+export type RequestBuilder = (
+  inputs: RequestInputs,
+) => OperationRequest | Promise<OperationRequest>;
 
 type ResourceName = Exclude<keyof Dataset, 'users'>;
 
@@ -149,6 +152,7 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
   deleteMilestone: createRequestBuilder('milestoneId'),
   submitReview: createRequestBuilder('completedCollaborationId', REVIEW_INPUT),
   updateReview: createRequestBuilder('unreleasedReviewId', { rating: 5 }),
+  ...AGREEMENT_REQUEST_BUILDERS,
 
   openConversation: async ({ context, users }) => {
     // Without its key, the existing conversation is not found, and a new one is created.

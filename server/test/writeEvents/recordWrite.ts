@@ -25,7 +25,12 @@ export interface WriteRecord {
 }
 
 /** What the owner and the member are party to, as opposed to what they can browse. */
-function getOwnPaths({ taskId, proposalId, completedCollaborationId }: Dataset): string[] {
+function getOwnPaths({
+  taskId,
+  proposalId,
+  activeCollaborationId,
+  completedCollaborationId,
+}: Dataset): string[] {
   return [
     '/me',
     '/me/tasks',
@@ -37,6 +42,7 @@ function getOwnPaths({ taskId, proposalId, completedCollaborationId }: Dataset):
     '/conversations',
     `/tasks/${taskId}/questions`,
     `/proposals/${proposalId}`,
+    `/collaborations/${activeCollaborationId}`,
     `/collaborations/${completedCollaborationId}`,
   ];
 }
