@@ -17,8 +17,12 @@ export interface Mailer {
 }
 
 export function createSmtpMailer(config: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
+  const { username, password } = new URL(config.SMTP_URL);
+  const hasCredentials = username !== '' || password !== '';
   const transport = createTransport({
     url: config.SMTP_URL,
+    // Without this, `smtp://` sends the password in clear to a server that offers no STARTTLS.
+    ...(hasCredentials && { requireTLS: true }),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

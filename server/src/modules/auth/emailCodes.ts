@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { consumeRateLimit, refundRateLimit, type RateLimitName } from '../../db/rateLimits.ts';
 import { emailCodes } from '../../db/schema/index.ts';
@@ -11,6 +11,7 @@ import { addMilliseconds, MINUTE_MS } from '../../utils/time.ts';
 import { assertNoEmailTypo } from './emailAddress.ts';
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+const MAX_LIVE_CODES_PER_EMAIL = 20;
 
 type Purpose = typeof emailCodes.$inferSelect.purpose;
 
@@ -34,12 +35,48 @@ function hashCode(context: Context, { email, purpose }: CodeTarget, code: string
   return computeKeyedHash(context.config, 'code', purpose, email, code);
 }
 
-async function consumeSendLimits(
-  context: Context,
-  { email, clientAddress }: CodeTarget,
-): Promise<void> {
-  await consumeRateLimit(context, 'codesPerEmailAndIp', `${email} ${clientAddress}`);
-  await consumeRateLimit(context, 'codesPerIp', clientAddress);
+function getSendLimits({ email, clientAddress }: CodeTarget): [RateLimitName, string][] {
+  return [
+    ['codesPerEmailAndIp', `${email} ${clientAddress}`],
+    ['codesPerIp', clientAddress],
+  ];
+}
+
+/** Each live code adds to the odds of a guess. Holds a lock on `emailHash` until the commit. */
+async function assertBelowLiveCodeLimit({ db, clock }: Context, emailHash: string): Promise<void> {
+  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${emailHash}, 0))`);
+  const now = clock.now();
+  const liveCodes = await db
+    .select({ expiresAt: emailCodes.expiresAt })
+    .from(emailCodes)
+    .where(and(eq(emailCodes.emailHash, emailHash), gt(emailCodes.expiresAt, now)))
+    .orderBy(desc(emailCodes.expiresAt));
+  const lastAllowedCode = liveCodes[MAX_LIVE_CODES_PER_EMAIL - 1];
+  if (lastAllowedCode) {
+    throw new ApiError('rate_limited', 'Too many codes requested. Those already sent still work', {
+      detail: `the address has ${liveCodes.length} live codes, the limit is ${MAX_LIVE_CODES_PER_EMAIL}`,
+      retryAfterSeconds: Math.ceil((lastAllowedCode.expiresAt.getTime() - now.getTime()) / 1000),
+    });
+  }
+}
+
+/** Counts the request against every limit, then stores and returns a new code. */
+function createCode(context: Context, target: CodeTarget): Promise<string> {
+  const emailHash = hashEmail(context, target.email);
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  return runTransaction(context, async (context) => {
+    await assertBelowLiveCodeLimit(context, emailHash);
+    for (const [name, subject] of getSendLimits(target)) {
+      await consumeRateLimit(context, name, subject);
+    }
+    await context.db.insert(emailCodes).values({
+      emailHash,
+      purpose: target.purpose,
+      codeHash: hashCode(context, target, code),
+      expiresAt: addMilliseconds(context.clock.now(), CODE_LIFETIME_MS),
+    });
+    return code;
+  });
 }
 
 async function sendEmail(context: Context, email: string, content: EmailContent): Promise<void> {
@@ -54,18 +91,7 @@ async function sendEmail(context: Context, email: string, content: EmailContent)
 export async function sendEmailCode(context: Context, target: CodeTarget): Promise<void> {
   const { email, purpose } = target;
   await assertNoEmailTypo(context, email);
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-
-  await runTransaction(context, async (context) => {
-    await consumeSendLimits(context, target);
-    await context.db.insert(emailCodes).values({
-      emailHash: hashEmail(context, email),
-      purpose,
-      codeHash: hashCode(context, target, code),
-      expiresAt: addMilliseconds(context.clock.now(), CODE_LIFETIME_MS),
-    });
-  });
-
+  const code = await createCode(context, target);
   await sendEmail(context, email, {
     subject: `${code} is your Etal code`,
     heading: HEADINGS[purpose],
@@ -82,7 +108,8 @@ export async function sendCodeRefusal(
   target: CodeTarget,
   content: EmailContent,
 ): Promise<void> {
-  await runTransaction(context, (context) => consumeSendLimits(context, target));
+  // The code is never sent. It makes the limits apply as they do to a real one.
+  await createCode(context, target);
   await sendEmail(context, target.email, content);
 }
 
@@ -128,7 +155,8 @@ export async function consumeEmailCode(
   }
 
   await context.db.delete(emailCodes).where(isForTarget);
-  for (const [name, subject] of attemptLimits) {
+  // A used code costs nothing, so any number of people can sign in from one campus address.
+  for (const [name, subject] of [...attemptLimits, ...getSendLimits(target)]) {
     await refundRateLimit(context, name, subject);
   }
 }

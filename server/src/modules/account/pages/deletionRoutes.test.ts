@@ -65,3 +65,16 @@ test('POST /web/delete-account returns 503 as a page when SMTP is down', async (
   expect(response.status).toBe(503);
   expect(response.body).toContain('We couldn’t send the email');
 });
+
+test('POST /web/delete-account ends on a page that shows the same message when it is reloaded', async () => {
+  await createUser(server.context, { email: EMAIL });
+  await submitForm({ email: EMAIL });
+  const response = await fetch(`${server.url}/web/delete-account`, {
+    method: 'POST',
+    body: new URLSearchParams({ email: EMAIL, code: server.mailer.getLatestCode(EMAIL) }),
+  });
+
+  const reloadedResponse = await fetch(response.url);
+
+  expect(await reloadedResponse.text()).toContain('Your account is deleted');
+});

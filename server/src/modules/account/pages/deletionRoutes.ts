@@ -11,6 +11,8 @@ import { deleteAccount } from '../deletion/deleteAccount.ts';
 import { findUserByEmail } from '../emailOwner.ts';
 
 const PATH = '/web/delete-account';
+const DELETED_PATH = `${PATH}/done`;
+const NO_ACCOUNT_PATH = `${PATH}/no-account`;
 
 const DELETED_PAGE: PageContent = {
   title: 'Your account is deleted',
@@ -67,35 +69,37 @@ function buildCodeTarget(c: RequestContext, email: string): CodeTarget {
 }
 
 /** The response is the same whether or not the address has an account. */
-async function submitEmail(c: RequestContext, email: string): Promise<PageContent> {
+async function submitEmail(c: RequestContext, email: string): Promise<Response> {
   const target = buildCodeTarget(c, email);
   await sendEmailCode(c.var.context, target);
-  return buildCodePage(target.email);
+  return renderPage(c, buildCodePage(target.email));
 }
 
-async function submitCode(c: RequestContext, email: string, code: string): Promise<PageContent> {
+/** Redirects, so that reloading the result does not submit the used code again. */
+async function submitCode(c: RequestContext, email: string, code: string): Promise<Response> {
   const { context } = c.var;
   const target = buildCodeTarget(c, email);
   await consumeEmailCode(context, target, parseField(codeSchema, code));
   const user = await findUserByEmail(context, target.email);
   if (!user) {
-    return NO_ACCOUNT_PAGE;
+    return c.redirect(NO_ACCOUNT_PATH, 303);
   }
   await deleteAccount(context, user.id);
-  return DELETED_PAGE;
+  return c.redirect(DELETED_PATH, 303);
 }
 
 export const deletionPageRouter = createRouter();
 
 deletionPageRouter.get(PATH, (c) => renderPage(c, buildEmailPage()));
+deletionPageRouter.get(DELETED_PATH, (c) => renderPage(c, DELETED_PAGE));
+deletionPageRouter.get(NO_ACCOUNT_PATH, (c) => renderPage(c, NO_ACCOUNT_PAGE));
 
 deletionPageRouter.post(PATH, limitBodySize(), async (c) => {
   const form = new URLSearchParams(await c.req.text());
   const email = form.get('email') ?? '';
   const code = form.get('code');
   try {
-    const page = await (code === null ? submitEmail(c, email) : submitCode(c, email, code));
-    return await renderPage(c, page);
+    return await (code === null ? submitEmail(c, email) : submitCode(c, email, code));
   } catch (error) {
     const { userMessage, status } = reportError(error, c);
     const page = code === null ? buildEmailPage(email) : buildCodePage(email);

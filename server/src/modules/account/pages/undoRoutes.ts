@@ -18,6 +18,8 @@ const ADDRESS_TAKEN_PAGE: PageContent = {
   link: { label: 'Contact us', url: '/web/contact' },
 };
 
+const RESTORED_PATH = '/web/undo-email-change/done';
+
 const RESTORED_PAGE: PageContent = {
   title: 'Your address is restored',
   paragraphs: ['Every device was signed out. Sign in again with this address.'],
@@ -42,10 +44,13 @@ undoPageRouter.get('/web/undo-email-change', async (c) => {
   });
 });
 
+undoPageRouter.get(RESTORED_PATH, (c) => renderPage(c, RESTORED_PAGE));
+
 undoPageRouter.post('/web/undo-email-change', async (c) => {
   switch (await undoEmailChange(c.var.context, c.req.query('token') ?? '')) {
     case 'restored':
-      return renderPage(c, RESTORED_PAGE);
+      // A reload must not submit the used token again.
+      return c.redirect(RESTORED_PATH, 303);
     case 'address_taken':
       return renderPage(c, ADDRESS_TAKEN_PAGE, 409);
     case 'invalid_token':
