@@ -40,6 +40,10 @@ interface ChipBodyProps {
   hue?: Hue;
   size?: keyof typeof CHIP_SIZES;
   selected?: boolean;
+  /** Takes the page's colour, to stand out on a filled card. */
+  raised?: boolean;
+  /** Shown after the label. */
+  count?: number;
 }
 
 interface ChipProps extends ChipBodyProps {
@@ -60,27 +64,34 @@ function ChipBody({
   hue,
   size = 'medium',
   selected = false,
+  raised = false,
+  count,
 }: ChipBodyProps): ReactElement {
-  const colors = useTheme().hues[hue ?? 'mint'];
+  const theme = useTheme();
+  const colors = theme.hues[hue ?? 'mint'];
   const { fontSize, iconSize, ...shape } = CHIP_SIZES[size];
   const restingBackground = hue ? colors.control : 'transparent';
   const surface = {
     backgroundColor: selected ? colors.selected : restingBackground,
     borderColor: selected || !hue ? colors.border : colors.control,
   };
+  const raisedSurface = { backgroundColor: theme.colors.page, borderColor: theme.colors.page };
   return (
-    <View style={[styles.chip, shape, surface]}>
+    <View style={[styles.chip, shape, raised ? raisedSurface : surface]}>
       {icon && <Icon name={icon} size={iconSize} color={colors.icon} />}
       <Text
         variant="chip"
         hue={hue}
-        tone={selected ? 'default' : 'secondary'}
+        tone={selected || raised ? 'default' : 'secondary'}
         weight={selected ? 'semibold' : 'medium'}
         numberOfLines={2}
         style={{ fontSize }}
       >
         {label}
       </Text>
+      {count !== undefined && (
+<Text variant="chip" hue={hue} tone="secondary" style={styles.count}>{count}</Text>
+)}
       {trailingIcon && <Icon name={trailingIcon} size={iconSize} color={colors.icon} />}
     </View>
   );
@@ -161,6 +172,7 @@ export function ChipRow({
 
 const styles = StyleSheet.create({
   container: { maxWidth: '100%', flexShrink: 1 },
+  count: { flexShrink: 0 },
   target: { minWidth: sizes.touchTarget },
   chip: {
     flexDirection: 'row',

@@ -12,6 +12,16 @@ interface SectionAction {
   accessibilityLabel?: string;
 }
 
+export function SectionActionButton({ label, onPress, accessibilityLabel = label }: SectionAction): ReactElement {
+  return (
+    <PressableScale accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.action}>
+      <Text variant="secondary" weight="semibold">
+        {label}
+      </Text>
+    </PressableScale>
+  );
+}
+
 interface SectionLabelProps {
   children: string;
   /** A text button at the end of the line, such as "See all". */
@@ -30,17 +40,7 @@ export function SectionLabel({
       <Text variant="label" role="heading">
         {children}
       </Text>
-      {action && (
-        <PressableScale
-          accessibilityLabel={action.accessibilityLabel ?? action.label}
-          onPress={action.onPress}
-          style={styles.action}
-        >
-          <Text variant="secondary" weight="semibold">
-            {action.label}
-          </Text>
-        </PressableScale>
-      )}
+      {action && <SectionActionButton {...action} />}
     </Row>
   );
 }

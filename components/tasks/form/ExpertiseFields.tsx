@@ -5,28 +5,34 @@ import { useTranslation } from 'react-i18next';
 import { limits } from '@/api/generated/limits';
 import { AudienceCount } from '@/components/matching/AudienceCount';
 import { FormTagField } from '@/components/tags/FormTagField';
+import { TextTagSuggestions } from '@/components/tags/TextTagSuggestions';
 
 import type { TaskFormValues } from './taskFormValues';
 
-const TAG_KINDS = { fields: 'field', techniques: 'method', instruments: 'instrument' } as const;
+const TAG_FIELDS = {
+  field: { name: 'fields', maxCount: limits.CreateTaskRequest.fields.maxItems },
+  method: { name: 'techniques', maxCount: limits.CreateTaskRequest.techniques.maxItems },
+  instrument: { name: 'instruments', maxCount: limits.CreateTaskRequest.instruments.maxItems },
+} as const;
 
 interface TagFieldProps {
   control: Control<TaskFormValues>;
-  name: keyof typeof TAG_KINDS;
+  kind: keyof typeof TAG_FIELDS;
   /** The error for an empty list. Without it the list is optional. */
   requiredMessage?: string;
 }
 
-function TagField({ control, name, requiredMessage }: TagFieldProps): ReactElement {
+function TagField({ control, kind, requiredMessage }: TagFieldProps): ReactElement {
   const { t } = useTranslation('tasks');
+  const { name, maxCount } = TAG_FIELDS[kind];
   return (
     <FormTagField
       control={control}
       name={name}
       textName={`pendingText.${name}`}
-      kind={TAG_KINDS[name]}
+      kind={kind}
       label={t(`labels.${name}`)}
-      maxCount={limits.CreateTaskRequest[name].maxItems}
+      maxCount={maxCount}
       validate={(labels) => (labels.length === 0 ? requiredMessage : undefined)}
     />
   );
@@ -34,15 +40,16 @@ function TagField({ control, name, requiredMessage }: TagFieldProps): ReactEleme
 
 export function ExpertiseFields({ control }: { control: Control<TaskFormValues> }): ReactElement {
   const { t } = useTranslation('tasks');
-  const [fields, techniques, instruments] = useWatch({
+  const [title, objective, fields, techniques, instruments] = useWatch({
     control,
-    name: ['fields', 'techniques', 'instruments'],
+    name: ['title', 'objective', 'fields', 'techniques', 'instruments'],
   });
   return (
     <>
-      <TagField control={control} name="fields" requiredMessage={t('errors.fieldRequired')} />
-      <TagField control={control} name="techniques" />
-      <TagField control={control} name="instruments" />
+      <TextTagSuggestions control={control} texts={[title, objective]} fields={TAG_FIELDS} />
+      <TagField control={control} kind="field" requiredMessage={t('errors.fieldRequired')} />
+      <TagField control={control} kind="method" />
+      <TagField control={control} kind="instrument" />
       <AudienceCount fields={fields} techniques={techniques} instruments={instruments} />
     </>
   );

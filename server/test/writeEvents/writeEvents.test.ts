@@ -10,6 +10,7 @@ const SILENT_OPERATIONS: Partial<Record<OperationId, string>> = {
   signIn: 'This request creates an account, which has no other device',
   requestEmailChange: 'A code is read from the mailbox only',
   parsePublications: 'It stores nothing',
+  suggestTags: 'It stores nothing',
   uploadAttachment: 'Nobody sees the file before the message that carries it',
   putAttachment: 'Nobody sees the file before the task or proposal that carries it',
 };

@@ -1,16 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import { and, eq, not, notInArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
-import { tagKind, tags, type TagKind } from '../../db/schema/index.ts';
+import { tagKind, tags } from '../../db/schema/index.ts';
+import { readVocabulary } from './dataFiles.ts';
 import { mergeAliasedTags } from './mergeAliasedTags.ts';
 import { refreshTagKeys } from './refreshTagKeys.ts';
 import { selectTagKeyColumns } from './tagKeys.ts';
-
-/** Returns the aliases of each label of a kind. */
-export async function readVocabulary(kind: TagKind): Promise<Record<string, string[]>> {
-  const fileUrl = new URL(`../../../data/tags/${kind}s.json`, import.meta.url);
-  return JSON.parse(await readFile(fileUrl, 'utf8')) as Record<string, string[]>;
-}
 
 /**
  * Inserts or updates the tags of the data files. A tag keeps its id, so reloading is idempotent.

@@ -1,7 +1,8 @@
-import { createRouter, defineRoute, describeJson } from '../../http/router.ts';
+import { createRouter, defineRoute, describeJson, describeJsonBody } from '../../http/router.ts';
 import { createPageSchema } from '../../http/schemas.ts';
 import { listTags } from './listTags.ts';
-import { tagQuerySchema, tagSchema } from './schemas.ts';
+import { tagQuerySchema, tagSchema, tagSuggestionRequestSchema, tagSuggestionsSchema } from './schemas.ts';
+import { suggestTags } from './suggestTags.ts';
 
 export const tagsRouter = createRouter();
 
@@ -16,4 +17,17 @@ tagsRouter.openapi(
     responses: { 200: describeJson(createPageSchema(tagSchema), 'The best matches first') },
   }),
   async (c) => c.json(await listTags(c.var.context, c.req.valid('query')), 200),
+);
+
+tagsRouter.openapi(
+  defineRoute({
+    operationId: 'suggestTags',
+    summary: 'Find the vocabulary’s tags in a text, without storing anything',
+    method: 'post',
+    path: '/tags/suggestions',
+    access: 'unsuspended',
+    request: { body: describeJsonBody(tagSuggestionRequestSchema) },
+    responses: { 200: describeJson(tagSuggestionsSchema, 'At most 12, the most telling first') },
+  }),
+  async (c) => c.json({ items: await suggestTags(c.var.context, c.req.valid('json').text) }, 200),
 );

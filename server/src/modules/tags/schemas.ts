@@ -8,8 +8,12 @@ export function createTagListSchema(maxItems: number): z.ZodArray<z.ZodString> {
   return z.array(tagLabelSchema).max(maxItems, `Choose at most ${maxItems}`);
 }
 
+const MAX_SUGGESTION_TEXT_LENGTH = 10_000;
+
+const tagKindSchema = z.enum(tagKind.enumValues).openapi('TagKind');
+
 export const tagQuerySchema = pageQuerySchema.extend({
-  kind: z.enum(tagKind.enumValues).openapi('TagKind'),
+  kind: tagKindSchema,
   q: z.string().default(''),
 });
 
@@ -23,5 +27,16 @@ export const tagSchema = z
   })
   .openapi('Tag');
 
+export const tagReferenceSchema = z
+  .object({ kind: tagKindSchema, label: z.string() })
+  .openapi('TagReference');
+
+export const tagSuggestionRequestSchema = z
+  .object({ text: createTextSchema(0, MAX_SUGGESTION_TEXT_LENGTH) })
+  .openapi('TagSuggestionRequest');
+
+export const tagSuggestionsSchema = z.object({ items: z.array(tagReferenceSchema) });
+
+export type TagReference = z.infer<typeof tagReferenceSchema>;
 export type TagQuery = z.infer<typeof tagQuerySchema>;
 export type Tag = z.infer<typeof tagSchema>;

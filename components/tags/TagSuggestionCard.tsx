@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { TagReference } from '@/api/tags';
+import { Card } from '@/ui/Card';
+import { Chip, ChipRow } from '@/ui/Chip';
+import { Icon, type IconName } from '@/ui/Icon';
+import { Row } from '@/ui/Layout';
+import { SectionActionButton } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
+
+import type { TagLists } from './useTagLists';
+
+interface TagSuggestionCardProps {
+  title: string;
+  icon: IconName;
+  suggestions: (TagReference & { publicationCount?: number })[];
+  lists: TagLists;
+  /** For suggestions that are about the user's own work, and so can all be right. */
+  canAddAll?: boolean;
+}
+
+/** Offers the suggestions that are not chosen and that their list has room for. */
+export function TagSuggestionCard({
+  title,
+  icon,
+  suggestions,
+  lists,
+  canAddAll = false,
+}: TagSuggestionCardProps): ReactElement | null {
+  const { t } = useTranslation('tags');
+  const offeredTags = suggestions.filter(({ kind, label }) => {
+    const { labels, maxCount } = lists[kind];
+    return labels.length < maxCount && !labels.includes(label);
+  });
+  if (offeredTags.length === 0) return null;
+
+  function addTags(tags: TagReference[]): void {
+    for (const [kind, { labels, maxCount, onChange }] of Object.entries(lists)) {
+      const addedLabels = tags.filter((tag) => tag.kind === kind).map((tag) => tag.label);
+      if (addedLabels.length > 0) onChange([...labels, ...addedLabels].slice(0, maxCount));
+    }
+  }
+
+  return (
+    <Card variant="filled" style={styles.card}>
+      <Row>
+        <Icon name={icon} size={20} />
+        <Text variant="rowTitle" role="heading" grow>
+          {title}
+        </Text>
+        {canAddAll && offeredTags.length > 1 && (
+          <SectionActionButton label={t('addAll')} onPress={() => addTags(offeredTags)} />
+        )}
+      </Row>
+      <ChipRow>
+        {offeredTags.map((tag) => (
+          <Chip
+            key={`${tag.kind}:${tag.label}`}
+            label={tag.label}
+            count={tag.publicationCount}
+            icon="add"
+            size="large"
+            raised
+            accessibilityLabel={
+              tag.publicationCount === undefined
+                ? t('addSuggestion', { label: tag.label })
+                : t('addCounted', { label: tag.label, count: tag.publicationCount })
+            }
+            onPress={() => addTags([tag])}
+          />
+        ))}
+      </ChipRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: spacing.lg } });

@@ -1,0 +1,45 @@
+import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+
+import type { Schemas } from '@/api';
+
+type TagKind = Schemas['TagKind'];
+
+interface TagList {
+  labels: string[];
+  maxCount: number;
+  onChange(labels: string[]): void;
+}
+
+export type TagLists = Record<TagKind, TagList>;
+
+interface TagListField<Values extends FieldValues> {
+  name: FieldPathByValue<Values, string[]>;
+  maxCount: number;
+}
+
+/** Where a form keeps its tags of each kind. */
+export type TagListFields<Values extends FieldValues> = Record<TagKind, TagListField<Values>>;
+
+function useTagList<Values extends FieldValues>(
+  control: Control<Values>,
+  { name, maxCount }: TagListField<Values>,
+): TagList {
+  const { field } = useController({ control, name });
+  function changeLabels(labels: string[]): void {
+    field.onChange(labels);
+    // The "onTouched" mode clears an error only after a blur.
+    field.onBlur();
+  }
+  return { labels: field.value, maxCount, onChange: changeLabels };
+}
+
+export function useTagLists<Values extends FieldValues>(
+  control: Control<Values>,
+  fields: TagListFields<Values>,
+): TagLists {
+  return {
+    field: useTagList(control, fields.field),
+    method: useTagList(control, fields.method),
+    instrument: useTagList(control, fields.instrument),
+  };
+}
