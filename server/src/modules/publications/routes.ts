@@ -8,8 +8,10 @@ import {
   publicationInputSchema,
   publicationPageSchema,
   publicationSchema,
+  publicationTagsSchema,
   publicationUpdateSchema,
 } from './schemas.ts';
+import { suggestProfileTags } from './suggestProfileTags.ts';
 
 // These routes are open to an incomplete profile, since Profile setup uses them.
 export const publicationsRouter = createRouter();
@@ -98,4 +100,16 @@ publicationsRouter.openapi(
     await deletePublication(c.var.context, c.var.viewer.id, c.req.valid('param').id);
     return c.body(null, 204);
   },
+);
+
+publicationsRouter.openapi(
+  defineRoute({
+    operationId: 'suggestProfileTags',
+    summary: 'Suggest tags from the viewer’s publications',
+    method: 'get',
+    path: '/me/tag-suggestions',
+    access: 'unsuspended',
+    responses: { 200: describeJson(publicationTagsSchema, 'By kind, the most frequent first') },
+  }),
+  async (c) => c.json({ items: await suggestProfileTags(c.var.context, c.var.viewer.id) }, 200),
 );

@@ -9,7 +9,7 @@ import { publishChanges } from '../../realtime/events.ts';
 import { DuplicateIndex, type Work } from './DuplicateIndex.ts';
 import { MAX_PUBLICATION_COUNT, PUBLICATION_LIMIT_MESSAGE } from './limits.ts';
 import { getOwnPublication, listAllPublications } from './publicationQueries.ts';
-import type { ImportResult, PublicationInput, PublicationUpdate } from './schemas.ts';
+import type { ImportedPublication, ImportResult, PublicationInput, PublicationUpdate } from './schemas.ts';
 
 // The user's lock guards their publications: the limit, the count and the duplicate checks.
 
@@ -30,7 +30,7 @@ async function insertPublications(
   context: Context,
   userId: string,
   existingCount: number,
-  inputs: PublicationInput[],
+  inputs: ImportedPublication[],
 ): Promise<{ id: string }[]> {
   if (inputs.length === 0) {
     return [];
@@ -42,10 +42,11 @@ async function insertPublications(
   }
   // One JSON parameter: building 2,000 rows of parameters would block the event loop.
   const { rows } = await context.db.execute<{ id: string }>(sql`
-    insert into ${publications} (user_id, created_at, title, venue, year, doi, url)
-    select ${userId}, ${context.clock.now()}, title, coalesce(venue, ''), year, doi, url
+    insert into ${publications} (user_id, created_at, title, venue, year, doi, url, keywords)
+    select ${userId}, ${context.clock.now()}, title, coalesce(venue, ''), year, doi, url,
+      coalesce(keywords, '{}')
     from json_to_recordset(${JSON.stringify(inputs)})
-      as input (title text, venue text, year integer, doi text, url text)
+      as input (title text, venue text, year integer, doi text, url text, keywords text[])
     returning id`);
   await updatePublicationCount(context, userId);
   await publishChanges(context, [{ resource: 'user', id: userId, userIds: [userId] }]);
@@ -89,13 +90,13 @@ export function createPublication(
 export function importPublications(
   context: Context,
   viewerId: string,
-  inputs: PublicationInput[],
+  inputs: ImportedPublication[],
 ): Promise<ImportResult> {
   return runTransaction(context, async (context) => {
     await lockActor(context, viewerId);
     const existingRows = await listAllPublications(context, viewerId);
     const index = new DuplicateIndex<Work>(existingRows);
-    const newInputs: PublicationInput[] = [];
+    const newInputs: ImportedPublication[] = [];
     const changedWorks = new Set<Work>();
     for (const input of inputs) {
       const work = index.find(input);

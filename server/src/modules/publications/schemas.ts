@@ -1,6 +1,9 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema, createTextSchema, idSchema } from '../../http/schemas.ts';
+import { tagReferenceSchema } from '../tags/schemas.ts';
 import {
+  MAX_KEYWORD_COUNT,
+  MAX_KEYWORD_LENGTH,
   MAX_PUBLICATION_COUNT,
   MAX_TITLE_LENGTH,
   MAX_URL_LENGTH,
@@ -40,6 +43,13 @@ export const publicationUpdateSchema = z
   .partial()
   .openapi('PublicationUpdate');
 
+const importedPublicationSchema = z
+  .object({
+    ...publicationInputShape,
+    keywords: z.array(createTextSchema(0, MAX_KEYWORD_LENGTH)).max(MAX_KEYWORD_COUNT).optional(),
+  })
+  .openapi('ImportedPublication');
+
 /** Zod validates every element before the length, which would be slow for a huge array. */
 function truncateItems(items: unknown): unknown {
   return Array.isArray(items) ? items.slice(0, MAX_PUBLICATION_COUNT + 1) : items;
@@ -49,7 +59,7 @@ export const publicationImportSchema = z
   .object({
     items: z.preprocess(
       truncateItems,
-      z.array(publicationInputSchema).max(MAX_PUBLICATION_COUNT, PUBLICATION_LIMIT_MESSAGE),
+      z.array(importedPublicationSchema).max(MAX_PUBLICATION_COUNT, PUBLICATION_LIMIT_MESSAGE),
     ),
   })
   .openapi('PublicationImport');
@@ -78,7 +88,7 @@ export const publicationSchema = z
 export const publicationPageSchema = createPageSchema(publicationSchema);
 
 const parsedCitationSchema = citationSchema.extend({
-  keywords: z.array(z.string()).describe('The keywords that the file gives. They are not stored.'),
+  keywords: z.array(z.string()).describe('The keywords that the file gives, used only to suggest tags'),
 });
 
 const parsedPublicationSchema = z
@@ -100,6 +110,14 @@ export const importPreviewSchema = z
   .object({ items: z.array(parsedPublicationSchema), skipped: z.array(skippedEntrySchema) })
   .openapi('ImportPreview');
 
+const publicationTagSchema = z
+  .object({ ...tagReferenceSchema.shape, publicationCount: z.int() })
+  .openapi('PublicationTag');
+
+export const publicationTagsSchema = z.object({ items: z.array(publicationTagSchema) });
+
+export type PublicationTag = z.infer<typeof publicationTagSchema>;
+export type ImportedPublication = z.infer<typeof importedPublicationSchema>;
 export type Citation = z.infer<typeof citationSchema>;
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
 export type ImportResult = z.infer<typeof importResultSchema>;

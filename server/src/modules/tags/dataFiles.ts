@@ -8,6 +8,14 @@ interface EverydayWords {
   properNames: string[];
 }
 
+/** A broad field, with the labels of its narrower fields and of what it typically uses. */
+interface Discipline {
+  label: string;
+  subfields: string[];
+  methods: string[];
+  instruments: string[];
+}
+
 async function readDataFile<Content>(name: string): Promise<Content> {
   const fileUrl = new URL(`../../../data/tags/${name}.json`, import.meta.url);
   return JSON.parse(await readFile(fileUrl, 'utf8')) as Content;
@@ -25,4 +33,9 @@ export function readCues(kind: TagKind): Promise<Record<string, string[]>> {
 
 export function readEverydayWords(): Promise<EverydayWords> {
   return readDataFile('everydayWords');
+}
+
+/** The order is that in which the app offers them. */
+export function readDisciplines(): Promise<Discipline[]> {
+  return readDataFile('disciplines');
 }

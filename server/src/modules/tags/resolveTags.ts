@@ -6,6 +6,10 @@ import { computeTagKeys, selectTagKeyColumns, type KeyedLabel } from './tagKeys.
 
 type TagRow = typeof tags.$inferSelect;
 
+export function cleanLabel(label: string): string {
+  return label.replace(/\s+/g, ' ');
+}
+
 async function findTagsByKey(context: Context, kind: TagKind, keys: string[]): Promise<TagRow[]> {
   if (keys.length === 0) {
     return [];
@@ -86,7 +90,7 @@ export async function resolveTags(
     .filter((_, index) => tagIds[index] === undefined)
     // Concurrent transactions insert in the same order, so that they cannot deadlock.
     .sort((first, second) => Buffer.compare(Buffer.from(first.key), Buffer.from(second.key)))
-    .map(({ label }) => label.replace(/\s+/g, ' '))
+    .map(({ label }) => cleanLabel(label))
     .map((label) => ({ kind, label, ...selectTagKeyColumns(label), isCustom: true }));
   if (customTags.length > 0) {
     await context.db.insert(tags).values(customTags).onConflictDoNothing();

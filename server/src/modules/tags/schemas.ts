@@ -8,6 +8,13 @@ export function createTagListSchema(maxItems: number): z.ZodArray<z.ZodString> {
   return z.array(tagLabelSchema).max(maxItems, `Choose at most ${maxItems}`);
 }
 
+/** A repeated query parameter, which arrives as a string when it occurs once. */
+export const tagListParameterSchema = z
+  .preprocess((value) => (typeof value === 'string' ? [value] : value), createTagListSchema(10))
+  .optional();
+
+export const commonTagQuerySchema = z.object({ fields: tagListParameterSchema });
+
 const MAX_SUGGESTION_TEXT_LENGTH = 10_000;
 
 const tagKindSchema = z.enum(tagKind.enumValues).openapi('TagKind');

@@ -1,0 +1,46 @@
+import { desc, eq } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { publications, tagKind, type TagKind } from '../../db/schema/index.ts';
+import { findDocumentTags } from '../tags/suggestTags.ts';
+import type { PublicationTag } from './schemas.ts';
+
+/** The latest publications, which bounds the work and describes what the user does now. */
+const MAX_SAMPLE_SIZE = 300;
+
+const MAX_COUNTS: Record<TagKind, number> = { field: 5, method: 10, instrument: 5 };
+
+/** In a longer list, what one paper shows is more likely a co-author's expertise. */
+const MAX_SHORT_LIST_LENGTH = 20;
+
+/** Returns the tags that the viewer's titles, keywords and venues show, by how many papers do. */
+export async function suggestProfileTags(
+  context: Context,
+  viewerId: string,
+): Promise<PublicationTag[]> {
+  const { title, venue, keywords } = publications;
+  const rows = await context.db
+    .select({ title, venue, keywords })
+    .from(publications)
+    .where(eq(publications.userId, viewerId))
+    .orderBy(desc(publications.year), desc(publications.id))
+    .limit(MAX_SAMPLE_SIZE);
+  const tagsByPublication = await findDocumentTags(
+    context,
+    rows.map((row) => [
+      { text: row.title, isHeading: false },
+      ...[row.venue, ...row.keywords].map((text) => ({ text, isHeading: true })),
+    ]),
+  );
+
+  const minCount = rows.length > MAX_SHORT_LIST_LENGTH ? 2 : 1;
+  const countedTags = [...Map.groupBy(tagsByPublication.flat(), (tag) => tag)]
+    .map(([tag, occurrences]) => ({ ...tag, publicationCount: occurrences.length }))
+    .filter((tag) => tag.publicationCount >= minCount)
+    .sort(
+      (first, second) =>
+        second.publicationCount - first.publicationCount || first.label.localeCompare(second.label),
+    );
+  return tagKind.enumValues.flatMap((kind) =>
+    countedTags.filter((tag) => tag.kind === kind).slice(0, MAX_COUNTS[kind]),
+  );
+}
