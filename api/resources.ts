@@ -48,6 +48,8 @@ const RESOURCES_BY_PATH: Record<QueryPath, Resource[] | 'not cached'> = {
   '/tasks/{id}/questions': ['task', 'user'],
   '/audience': ['user'],
   '/tags': ['task', 'user'],
+  '/tags/common': ['user'],
+  '/me/tag-suggestions': ['user'],
 
   '/proposals/{id}': PROPOSAL,
   '/me/proposals': PROPOSAL,

@@ -4,6 +4,7 @@ import { client, readData } from './client';
 import type { QueryData, Schemas } from './types';
 import { useQuery, type Query } from './useQuery';
 
+export type PublicationTag = Schemas['PublicationTag'];
 export type TagReference = Schemas['TagReference'];
 
 const TAG_SUGGESTION_LIMIT = 12;
@@ -27,4 +28,19 @@ export function useTagsInText(text: string): TagReference[] {
     { keepPreviousData: true, shouldRetryOnError: false, revalidateOnReconnect: true },
   );
   return text.trim() === '' ? [] : (data?.items ?? []);
+}
+
+/** Returns the broad disciplines without `fields`, or else the methods and instruments common there. */
+export function useCommonTags(fields: string[]): Query<QueryData<'/tags/common'>> {
+  return useQuery('/tags/common', { query: { fields } });
+}
+
+/** Returns the tags that the user's publications show. False `isEnabled` disables the request. */
+export function usePublicationTags(isEnabled: boolean): Query<QueryData<'/me/tag-suggestions'>> {
+  return useQuery('/me/tag-suggestions', isEnabled ? {} : null);
+}
+
+/** Bypasses the cache, which can be from before an import. */
+export async function fetchPublicationTags(): Promise<PublicationTag[]> {
+  return (await readData(client.GET('/me/tag-suggestions'))).items;
 }

@@ -2,14 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMe } from '@/api';
-import { fetchMe } from '@/api/me';
-import { useUpdateProfile } from '@/api/users';
 import type { ScreenProps } from '@/app/navigation/types';
 import { DraftFormScreen } from '@/components/forms/DraftFormScreen';
-import { pickChanges } from '@/components/forms/formValues';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDraftForm } from '@/components/forms/useDraftForm';
-import { useSubmit } from '@/components/forms/useSubmit';
 import { EducationField } from '@/components/profile/EducationField';
 import {
   AffiliationField,
@@ -20,27 +16,21 @@ import {
   OrcidField,
   TagListField,
 } from '@/components/profile/profileFields';
-import { buildFormValues, buildProfileUpdate } from '@/components/profile/profileForm';
+import { buildFormValues } from '@/components/profile/profileForm';
 import { TextListField } from '@/components/profile/TextListField';
+import { useProfileSubmit } from '@/components/profile/useProfileSubmit';
 import { PublicationLinks } from '@/components/publications/PublicationLinks';
 import { CountryField } from '@/components/tasks/form/LocationFields';
 import { SettingsGroup, SettingsRow } from '@/ui/Settings';
-import { showToast } from '@/ui/Toast';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
   const { t } = useTranslation('profile');
   const form = useDraftForm('profile', buildFormValues(useMe()));
   const { control } = form;
 
-  const submission = useSubmit(form, useUpdateProfile(), {
-    buildInput: (values, saved) =>
-      pickChanges(buildProfileUpdate(saved), buildProfileUpdate(values)),
-    fetchSavedValues: async () => buildFormValues(await fetchMe()),
-    onSuccess: () => {
-      showToast(t('edit.saved'));
-      // `goBack` removes the top route, which can be another screen when the response arrives.
-      if (navigation.isFocused()) navigation.goBack();
-    },
+  const submission = useProfileSubmit(form, () => {
+    // `goBack` removes the top route, which can be another screen when the response arrives.
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   return (

@@ -26,7 +26,8 @@ function createItem(
 function createApi(preview: Partial<ImportPreview>): FakeApi {
   return new FakeApi()
     .on('post', '/me/publications/parse', { items: [], skipped: [], ...preview })
-    .on('post', '/me/publications/import', { importedCount: 1, duplicateCount: 0 });
+    .on('post', '/me/publications/import', { importedCount: 1, duplicateCount: 0 })
+    .on('get', '/me/tag-suggestions', { items: [] });
 }
 
 async function pressControl(name: string, role = 'button'): Promise<void> {
@@ -126,4 +127,17 @@ test('ImportPublicationsScreen keeps pasted text when the server refuses it', as
 
   expect(await screen.findByText('This is not BibTeX')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('title,year')).toBeOnTheScreen();
+});
+
+test('ImportPublicationsScreen offers the tags of the imported publications', async () => {
+  const api = createApi({ items: [createItem('Tides')] }).on('get', '/me/tag-suggestions', {
+    items: [{ kind: 'field', label: 'Oceanography', publicationCount: 1 }],
+  });
+  await pickFile(api);
+
+  await pressControl('Add 1 publication');
+
+  expect(
+    await screen.findByRole('button', { name: 'Add Oceanography, in 1 publication' }),
+  ).toBeOnTheScreen();
 });

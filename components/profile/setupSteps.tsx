@@ -10,10 +10,9 @@ import {
   EmailBadgeField,
   NameField,
   OrcidField,
-  TagListField,
 } from './profileFields';
 import type { ProfileFieldProps, ProfileFormValues } from './profileForm';
-import { TextListField } from './TextListField';
+import { ExpertiseStep, FieldsStep } from './setupTagSteps';
 
 interface StepProps extends ProfileFieldProps {
   onNext(): void;
@@ -39,19 +38,12 @@ export const SETUP_STEPS: [SetupStep, ...SetupStep[]] = [
   {
     key: 'fields',
     fieldNames: ['fields'],
-    Fields: ({ control }) => <TagListField control={control} name="fields" />,
+    Fields: FieldsStep,
   },
   {
     key: 'expertise',
     fieldNames: ['methods', 'instruments', 'skills', 'capabilities', 'pendingText'],
-    Fields: ({ control }) => (
-      <>
-        <TagListField control={control} name="methods" />
-        <TagListField control={control} name="instruments" />
-        <TextListField control={control} name="skills" />
-        <TextListField control={control} name="capabilities" />
-      </>
-    ),
+    Fields: ExpertiseStep,
   },
   {
     key: 'career',

@@ -14,6 +14,8 @@ import { Notice } from '@/ui/Notice';
 import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
 
+import { ExportGuide } from './ExportGuide';
+
 const MAX_FILE_BYTES = 5 * 1024 * 1024;
 
 type Source = Pick<PickedFile, 'name' | 'readBytes'> & { isPasted?: boolean };
@@ -103,6 +105,7 @@ export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps)
           </Text>
         </Card>
       )}
+      <ExportGuide />
       <FormTextField
         control={pasteForm.control}
         name="text"

@@ -100,3 +100,46 @@ test('TagPicker removes a tag when its chip is pressed', async () => {
 
   expect(onChange).toHaveBeenCalledWith(['C']);
 });
+
+async function pressReturn() {
+  await fireEvent(screen.getByLabelText('Search Methods'), 'submitEditing');
+}
+
+test.each([
+  ['Laser', 'Metal 3D printer'],
+  ['Urology', 'Neurology'],
+  ['Coding', 'Amplicon sequencing'],
+])('TagPicker adds the typed %j on return, not the suggested %j', async (text, label) => {
+  await openPicker(createTagApi({ [text]: [createTag({ label })] }), text);
+  await screen.findByText(label);
+
+  await pressReturn();
+
+  expect(screen.getByRole('button', { name: `Remove ${text}` })).toBeOnTheScreen();
+});
+
+test('TagPicker adds the exact match when return precedes the suggestions', async () => {
+  await openPicker(createTagApi({ pxrd: [createTag({ isExactMatch: true })] }), 'pxrd');
+
+  await pressReturn();
+
+  expect(await screen.findByRole('button', { name: 'Remove X-ray diffraction' })).toBeOnTheScreen();
+});
+
+test('TagPicker replaces a chosen tag that is typed again with other capitals', async () => {
+  await openPicker(createTagApi({}), 'nanosims 50l');
+  await fireEvent.press(await screen.findByRole('button', { name: 'Add “nanosims 50l”' }));
+  await fireEvent.changeText(screen.getByLabelText('Search Methods'), 'NanoSIMS 50L');
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Add “NanoSIMS 50L”' }));
+
+  expect(screen.getByRole('button', { name: /^Remove/ })).toHaveAccessibleName(
+    'Remove NanoSIMS 50L',
+  );
+});
+
+test('TagPicker does not call tags popular that nobody uses', async () => {
+  await openPicker(createTagApi({ '': [createTag({ userCount: 0 })] }));
+
+  expect(await screen.findByText('Widely used methods')).toBeOnTheScreen();
+});

@@ -52,9 +52,15 @@ export function TagPicker({
 
   function addTag(label: string): void {
     onTextChange('');
-    if (value.some((chosenLabel) => chosenLabel.toLowerCase() === label.toLowerCase())) return;
-    onChange([...value, label]);
-    if (value.length + 1 >= maxCount) closePicker(pickerId);
+    const sameLabel = value.find(
+      (chosenLabel) => chosenLabel.toLowerCase() === label.toLowerCase(),
+    );
+    // A chosen tag that is typed again takes the new spelling.
+    const labels = sameLabel
+      ? value.map((chosenLabel) => (chosenLabel === sameLabel ? label : chosenLabel))
+      : [...value, label];
+    onChange(labels);
+    if (labels.length >= maxCount) closePicker(pickerId);
   }
 
   const limitHint = isFull && maxCount > 1 ? t('limitReached', { limit: maxCount }) : undefined;

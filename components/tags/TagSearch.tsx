@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 
@@ -72,20 +72,39 @@ export function TagSearch({
     onSelect(tagLabel);
   }
 
-  /** The return key takes the first row, unless the text is an alias of several tags. */
-  function submitText(): void {
-    if (input === '') return onClose();
-    if (text === '') return onInputChange('');
-    if (!isSettled || exactMatches.length > 1) return;
-    if (suggestions[0]) selectTag(suggestions[0].label);
+  /** Takes the exact match, else the typed text. An alias of several tags needs a choice. */
+  function selectTypedTag(): void {
+    if (exactMatches.length > 1) return;
+    if (exactMatches[0]) selectTag(exactMatches[0].label);
     else if (canAddCustom) selectTag(text);
+  }
+
+  // A return key that precedes the suggestions for its text takes effect when they arrive.
+  const submittedTextRef = useRef<string>(undefined);
+  const resumeSubmit = useEffectEvent(() => {
+    if (submittedTextRef.current === text) selectTypedTag();
+    submittedTextRef.current = undefined;
+  });
+  useEffect(() => {
+    if (isSettled) resumeSubmit();
+  }, [isSettled]);
+
+  function submitText(): void {
+    if (input === '') onClose();
+    else if (text === '') onInputChange('');
+    else if (isSettled) selectTypedTag();
+    else submittedTextRef.current = text;
   }
 
   function getCaption(): string | undefined {
     if (isUnavailable) return t('suggestionsUnavailable');
     if (exactMatches.length > 1) return t('ambiguous', { text: queryText });
-    if (suggestions.length > 0) return queryText === '' ? t('popular') : undefined;
-    return isSettled && !canAddCustom ? t('noSuggestions') : undefined;
+    if (suggestions.length === 0)
+      return isSettled && !canAddCustom ? t('noSuggestions') : undefined;
+    if (queryText !== '') return undefined;
+    if (suggestions.every((tag) => tag.userCount > 0)) return t('popular');
+    const isUnused = suggestions.every((tag) => tag.userCount === 0);
+    return t(isUnused ? `starters.${kind}` : 'suggested');
   }
 
   const caption = getCaption();

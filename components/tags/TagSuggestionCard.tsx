@@ -11,7 +11,7 @@ import { SectionActionButton } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 
-import type { TagLists } from './useTagLists';
+import { isTagOffered, type TagLists } from './useTagLists';
 
 interface TagSuggestionCardProps {
   title: string;
@@ -22,7 +22,7 @@ interface TagSuggestionCardProps {
   canAddAll?: boolean;
 }
 
-/** Offers the suggestions that are not chosen and that their list has room for. */
+/** A chip leaves the card when it is added, and the card goes with the last one. */
 export function TagSuggestionCard({
   title,
   icon,
@@ -31,10 +31,7 @@ export function TagSuggestionCard({
   canAddAll = false,
 }: TagSuggestionCardProps): ReactElement | null {
   const { t } = useTranslation('tags');
-  const offeredTags = suggestions.filter(({ kind, label }) => {
-    const { labels, maxCount } = lists[kind];
-    return labels.length < maxCount && !labels.includes(label);
-  });
+  const offeredTags = suggestions.filter((tag) => isTagOffered(tag, lists));
   if (offeredTags.length === 0) return null;
 
   function addTags(tags: TagReference[]): void {

@@ -1,8 +1,13 @@
-import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 
-import type { Schemas } from '@/api';
+import type { TagReference } from '@/api/tags';
 
-type TagKind = Schemas['TagKind'];
+type TagKind = TagReference['kind'];
 
 interface TagList {
   labels: string[];
@@ -19,6 +24,12 @@ interface TagListField<Values extends FieldValues> {
 
 /** Where a form keeps its tags of each kind. */
 export type TagListFields<Values extends FieldValues> = Record<TagKind, TagListField<Values>>;
+
+/** Whether the tag is not chosen and its list has room for it. */
+export function isTagOffered({ kind, label }: TagReference, lists: TagLists): boolean {
+  const { labels, maxCount } = lists[kind];
+  return labels.length < maxCount && !labels.includes(label);
+}
 
 function useTagList<Values extends FieldValues>(
   control: Control<Values>,

@@ -90,8 +90,10 @@ function ChipBody({
         {label}
       </Text>
       {count !== undefined && (
-<Text variant="chip" hue={hue} tone="secondary" style={styles.count}>{count}</Text>
-)}
+        <Text variant="chip" hue={hue} tone="secondary" style={styles.count}>
+          {count}
+        </Text>
+      )}
       {trailingIcon && <Icon name={trailingIcon} size={iconSize} color={colors.icon} />}
     </View>
   );

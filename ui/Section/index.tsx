@@ -12,7 +12,11 @@ interface SectionAction {
   accessibilityLabel?: string;
 }
 
-export function SectionActionButton({ label, onPress, accessibilityLabel = label }: SectionAction): ReactElement {
+export function SectionActionButton({
+  label,
+  onPress,
+  accessibilityLabel = label,
+}: SectionAction): ReactElement {
   return (
     <PressableScale accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.action}>
       <Text variant="secondary" weight="semibold">

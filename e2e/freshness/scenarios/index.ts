@@ -23,6 +23,7 @@ export const EXEMPT_WRITES: Record<string, string> = {
   'POST /me/email/code': 'It only sends an email.',
   'POST /auth/signout': 'It closes the screens of its own session. settings.spec.ts covers it.',
   'POST /me/publications/parse': 'It stores nothing.',
+  'POST /tags/suggestions': 'It stores nothing.',
   'PUT /attachments/{id}': 'No screen shows the file until a task or proposal carries it.',
   'POST /conversations/{id}/attachments': 'No screen shows the file until a message carries it.',
 };

@@ -96,6 +96,8 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
   search: () => ({ query: { scope: 'researchers' } }),
   getIdempotencyKeyStatus: () => ({ query: { key: 'key-1' } }),
   listTags: () => ({ query: { kind: 'field' } }),
+  listCommonTags: () => ({ query: { fields: 'History' } }),
+  suggestTags: () => ({ body: { text: 'Powder XRD on thin films' } }),
   listSuggestedResearchers: createRequestBuilder('newTaskId'),
   inviteResearcher: ({ newTaskId, users }) => ({
     path: { id: newTaskId },

@@ -9,6 +9,7 @@ import { ApiError, createNotFoundError } from '../../errors.ts';
 import { assertAllowed } from '../../policy.ts';
 import { publishChanges } from '../../realtime/events.ts';
 import { resolveTags } from '../tags/resolveTags.ts';
+import { respellOwnTags } from '../tags/respellOwnTags.ts';
 import { offeringPolicy } from './offeringPolicy.ts';
 import type { OfferingInput, OfferingUpdate } from './schemas.ts';
 
@@ -30,6 +31,18 @@ async function resolveColumns<Request extends OfferingUpdate>(
     instrumentIds:
       instruments && (await resolveTags(context, 'instrument', instruments, 'instruments')),
   };
+}
+
+function respellTags(
+  context: Context,
+  viewerId: string,
+  { fields, methods, instruments }: OfferingUpdate,
+): Promise<void> {
+  return respellOwnTags(context, viewerId, {
+    field: fields,
+    method: methods,
+    instrument: instruments,
+  });
 }
 
 async function findVisibleOffering(
@@ -71,6 +84,7 @@ export function createOffering(
         .values({ ...columns, ownerId: viewerId, createdAt: context.clock.now() })
         .returning({ id: offerings.id }),
     );
+    await respellTags(context, viewerId, input);
     await publishProfileChange(context, viewerId);
     return id;
   });
@@ -94,6 +108,7 @@ export function updateOffering(
     }
     const columns = await resolveColumns(context, update);
     await context.db.update(offerings).set(columns).where(eq(offerings.id, offeringId));
+    await respellTags(context, viewerId, update);
     await publishProfileChange(context, viewerId);
   });
 }

@@ -4,6 +4,7 @@ import type { UserRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { createFieldError } from '../../errors.ts';
 import { resolveTags } from '../tags/resolveTags.ts';
+import { respellOwnTags } from '../tags/respellOwnTags.ts';
 import { getBadgeDomain } from '../users/emailDomain.ts';
 import { updateUser } from '../users/updateUser.ts';
 import { replaceEducation } from './education.ts';
@@ -63,6 +64,11 @@ export function updateProfile(
       skills: skills && removeDuplicates(skills),
       capabilities: capabilities && removeDuplicates(capabilities),
       profileCompletedAt: user.profileCompletedAt ?? (isComplete ? context.clock.now() : null),
+    });
+    await respellOwnTags(context, viewerId, {
+      field: fields,
+      method: methods,
+      instrument: instruments,
     });
   });
 }

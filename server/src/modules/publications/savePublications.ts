@@ -9,7 +9,12 @@ import { publishChanges } from '../../realtime/events.ts';
 import { DuplicateIndex, type Work } from './DuplicateIndex.ts';
 import { MAX_PUBLICATION_COUNT, PUBLICATION_LIMIT_MESSAGE } from './limits.ts';
 import { getOwnPublication, listAllPublications } from './publicationQueries.ts';
-import type { ImportedPublication, ImportResult, PublicationInput, PublicationUpdate } from './schemas.ts';
+import type {
+  ImportedPublication,
+  ImportResult,
+  PublicationInput,
+  PublicationUpdate,
+} from './schemas.ts';
 
 // The user's lock guards their publications: the limit, the count and the duplicate checks.
 

@@ -88,7 +88,9 @@ export const publicationSchema = z
 export const publicationPageSchema = createPageSchema(publicationSchema);
 
 const parsedCitationSchema = citationSchema.extend({
-  keywords: z.array(z.string()).describe('The keywords that the file gives, used only to suggest tags'),
+  keywords: z
+    .array(z.string())
+    .describe('The keywords that the file gives, used only to suggest tags'),
 });
 
 const parsedPublicationSchema = z

@@ -6,7 +6,11 @@ const server = setUpTestServer();
 
 async function importAndSuggest(publications: object[]) {
   const client = server.as(await createUser(server.context, { profileCompletedAt: null }));
-  const items = publications.map((fields, index) => ({ title: 'Notes', year: 1900 + index, ...fields }));
+  const items = publications.map((fields, index) => ({
+    title: 'Notes',
+    year: 1900 + index,
+    ...fields,
+  }));
   await client.post('/me/publications/import', { items });
   return (await client.get('/me/tag-suggestions')).body.items;
 }

@@ -6,9 +6,12 @@ async function findUnknownLabels(kind, labels: string[]) {
   return labels.filter((label) => !(label in vocabulary));
 }
 
-test.each(['field', 'method', 'instrument'] as const)('the cues of each %s belong to a label', async (kind) => {
-  expect(await findUnknownLabels(kind, Object.keys(await readCues(kind)))).toEqual([]);
-});
+test.each(['field', 'method', 'instrument'] as const)(
+  'the cues of each %s belong to a label',
+  async (kind) => {
+    expect(await findUnknownLabels(kind, Object.keys(await readCues(kind)))).toEqual([]);
+  },
+);
 
 test.each([
   ['field', (discipline) => [discipline.label, ...discipline.subfields]],

@@ -16,8 +16,17 @@ type WordSequence = { clause: string; first: number; last: number; key: string }
 /** No term spans these marks: "statistical power. Analysis…" does not name power analysis. */
 const CLAUSE_BOUNDARY = /[.,:](?!\S)|[;!?()[\]\n•—]/;
 
+/** The vocabulary is written in Latin and Greek letters. */
+const OTHER_LETTERS = /[^\P{L}\p{Script=Latin}\p{Script=Greek}µ]+/gu;
+
+/** The work grows with the square of a clause's length, so a long one is cut at a space. */
+const BOUNDED_CLAUSE = /\S.{0,300}(?!\S)|\S{300}/g;
+
 function splitClauses(text: string): string[] {
-  return text.split(CLAUSE_BOUNDARY).map((clause) => clause.trim());
+  return text
+    .replace(OTHER_LETTERS, '\n')
+    .split(CLAUSE_BOUNDARY)
+    .flatMap((clause) => clause.trim().match(BOUNDED_CLAUSE) ?? []);
 }
 
 /** Returns the word sequences of each clause that have one of `keys`, in reading order. */

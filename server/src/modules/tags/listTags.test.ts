@@ -19,7 +19,7 @@ describe('GET /tags', () => {
     ['method', 'Coding', 'Amplicon sequencing'],
     ['method', 'Coding', 'Text encoding'],
     ['field', 'Art', 'Earth science'],
-    ['field', 'Chemistry', 'Biochemistry'],
+    ['field', 'Physics', 'Geophysics'],
   ])('does not match the %s %j inside a word of %j', async (kind, q, label) => {
     expect(await listLabels(kind, q)).not.toContain(label);
   });
@@ -64,7 +64,11 @@ describe('GET /tags', () => {
   });
 
   test('starts with broad disciplines while no field is used', async () => {
-    expect((await listLabels('field', '')).slice(0, 3)).toEqual(['Biology', 'Chemistry', 'Medicine']);
+    expect((await listLabels('field', '')).slice(0, 3)).toEqual([
+      'Biology',
+      'Chemistry',
+      'Medicine',
+    ]);
   });
 
   test('shows the stored label of a custom tag that another profile has', async () => {

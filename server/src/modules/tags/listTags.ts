@@ -28,7 +28,8 @@ async function foldTypedText(context: Context, typedText: string): Promise<Typed
 
 /** Matches `letters` from the start of a word of a folded name, across its spaces and hyphens. */
 function buildWordStartPattern(letters: string): string {
-  return `(^|[ -])${[...letters].map((letter) => RegExp.escape(letter)).join('[ -]?')}`;
+  // Folding leaves no special character but the decimal point.
+  return `(^|[ -])${[...letters].join('[ -]?').replaceAll('.', '\\.')}`;
 }
 
 /** The index, from 0, of the name that matches: the label, else an alias. Null if none does. */

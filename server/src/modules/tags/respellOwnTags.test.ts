@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createTask, createUser } from '../../../test/factories.ts';
+import { createTestOffering } from '../../../test/offeringFactories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 
 const server = setUpTestServer();
@@ -47,7 +48,9 @@ test('PATCH /tasks/:id respells a custom tag that only the owner uses', async ()
   const owner = await createUser(server.context);
   const task = await createTask(server.context, owner, { techniques: ['moth tickling'] });
 
-  const { body } = await server.as(owner).patch(`/tasks/${task.id}`, { techniques: ['Moth Tickling'] });
+  const { body } = await server
+    .as(owner)
+    .patch(`/tasks/${task.id}`, { techniques: ['Moth Tickling'] });
 
   expect(body.techniques).toEqual(['Moth Tickling']);
 });
@@ -60,4 +63,13 @@ test('search finds a task by a word of its respelled tag', async () => {
   const { body } = await server.as(owner).get('/search?scope=tasks&q=tickler');
 
   expect(body.items).toMatchObject([{ id: task.id }]);
+});
+
+test('PATCH /me keeps the spelling of a tag on another user’s offering', async () => {
+  const owner = await createUser(server.context);
+  await createTestOffering(server.context, owner, { instruments: ['nanosims 50l'] });
+
+  expect(await saveInstruments(await createUser(server.context), ['NanoSIMS 50L'])).toEqual([
+    'nanosims 50l',
+  ]);
 });

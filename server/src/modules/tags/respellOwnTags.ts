@@ -1,6 +1,6 @@
 import { and, eq, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { tagKind, tags, tasks, type TagKind } from '../../db/schema/index.ts';
+import { offerings, tagKind, tags, tasks, type TagKind } from '../../db/schema/index.ts';
 import { publishChanges } from '../../realtime/events.ts';
 import { cleanLabel } from './resolveTags.ts';
 import { selectTagKey } from './tagKeys.ts';
@@ -29,7 +29,7 @@ async function lockRespelledTags(
 
 /**
  * Gives each custom tag that nobody else uses the spelling that the viewer has just saved. Call it
- * after every other lock of the transaction.
+ * after the transaction has locked its users and its other tags.
  */
 export async function respellOwnTags(
   context: Context,
@@ -54,6 +54,8 @@ export async function respellOwnTags(
   await context.db.execute(sql`
     select search_refresh_documents(array(
       select ${viewerId}::uuid
+      union all
+      select ${offerings.id} from ${offerings} where ${offerings.ownerId} = ${viewerId}
       union all
       select ${tasks.id} from ${tasks}
       where ${tasks.ownerId} = ${viewerId} and ${hasAnyTag(tasks.tagIds, tagIds)}))`);

@@ -2,7 +2,13 @@ import { createRouter, defineRoute, describeJson, describeJsonBody } from '../..
 import { createPageSchema } from '../../http/schemas.ts';
 import { listCommonTags } from './listCommonTags.ts';
 import { listTags } from './listTags.ts';
-import { commonTagQuerySchema, tagQuerySchema, tagSchema, tagSuggestionRequestSchema, tagSuggestionsSchema } from './schemas.ts';
+import {
+  commonTagQuerySchema,
+  tagQuerySchema,
+  tagSchema,
+  tagSuggestionRequestSchema,
+  tagSuggestionsSchema,
+} from './schemas.ts';
 import { suggestTags } from './suggestTags.ts';
 
 export const tagsRouter = createRouter();

@@ -39,6 +39,9 @@ test.each([
   ['an acronym that is also a word', 'FISH on 20 embryos', 'In situ hybridisation'],
   ['a name with symbols', 'Port it to C++.', 'C++'],
   ['a name of one letter', 'The scripts are in R.', 'R'],
+  ['a term between Han characters', '需要XRD分析', 'X-ray diffraction'],
+  ['a term after 400 words without punctuation', `${'so '.repeat(400)}XRD`, 'X-ray diffraction'],
+  ['a cue', 'Twelve peat soils', 'Soil science'],
   ['each name around a slash', 'SEM/EDX maps', 'Energy-dispersive X-ray spectroscopy'],
 ])('suggestTags finds %s', async (_, text, expectedLabel) => {
   expect(await suggestLabels(text)).toContain(expectedLabel);

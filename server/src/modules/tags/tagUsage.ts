@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { tags, tasks, users } from '../../db/schema/index.ts';
+import { offerings, tags, tasks, users } from '../../db/schema/index.ts';
 
 const MIN_CUSTOM_TAG_USER_COUNT = 3;
 
@@ -10,6 +10,8 @@ export const isTagPublic = sql`(not ${tags.isCustom} or ${tags.userCount} >= ${M
 export function isTagUsedByOthers(userId: string): SQL {
   return sql`exists (
     select from ${users} holder where holder.id <> ${userId} and ${tags}.id = any(holder.tag_ids)
+    union all
+    select from ${offerings} offering where offering.owner_id <> ${userId} and ${tags}.id = any(offering.tag_ids)
     union all
     select from ${tasks} task where task.owner_id <> ${userId} and ${tags}.id = any(task.tag_ids))`;
 }

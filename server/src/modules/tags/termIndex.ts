@@ -51,7 +51,9 @@ async function buildTermIndex(context: Context): Promise<TermIndex> {
     const cuesByLabel = await readCues(kind);
     const keyedCues = await computeTagKeys(context, Object.values(cuesByLabel).flat());
     const keysByCue = new Map(keyedCues.map(({ label, key }) => [label, key]));
-    for (const { label, key, aliases, aliasKeys } of vocabulary.filter((row) => row.kind === kind)) {
+    for (const { label, key, aliases, aliasKeys } of vocabulary.filter(
+      (row) => row.kind === kind,
+    )) {
       const tag = { kind, label };
       addTerm(key, label, tag, false);
       aliases.forEach((alias, index) => addTerm(aliasKeys[index] ?? '', alias, tag, false));

@@ -12,7 +12,7 @@ import { addInvitees } from './addInvitees.ts';
 import { setNextTask } from './nextTask.ts';
 import type { CreateTaskRequest } from './schemas.ts';
 import { setTaskFiles } from './taskFiles.ts';
-import { assertValidTimeline, resolveTaskColumns } from './taskInput.ts';
+import { assertValidTimeline, resolveTaskColumns, respellTaskTags } from './taskInput.ts';
 
 /** Returns `inviteeIds` without repetitions. Throws if one of them cannot be invited. */
 async function resolveInviteeIds(
@@ -86,6 +86,7 @@ export function publishTask(
       await setNextTask(context, previousTask.id, id);
     }
     await publishChanges(context, [{ resource: 'task', id, userIds: [viewerId] }]);
+    await respellTaskTags(context, viewerId, request);
     return id;
   });
 }

@@ -3,6 +3,7 @@ import { taskOffer, type TaskRow } from '../../db/schema/index.ts';
 import { createFieldError } from '../../errors.ts';
 import { getEarliestCurrentDate } from '../../utils/time.ts';
 import { resolveTags } from '../tags/resolveTags.ts';
+import { respellOwnTags } from '../tags/respellOwnTags.ts';
 import type { UpdateTaskRequest } from './schemas.ts';
 
 export type Timeline = Pick<TaskRow, 'startDate' | 'dueDate'>;
@@ -39,4 +40,16 @@ export async function resolveTaskColumns<Request extends UpdateTaskRequest>(
       instruments && (await resolveTags(context, 'instrument', instruments, 'instruments')),
     openTo: openTo && taskOffer.enumValues.filter((offer) => openTo.includes(offer)),
   };
+}
+
+export function respellTaskTags(
+  context: Context,
+  viewerId: string,
+  { fields, techniques, instruments }: UpdateTaskRequest,
+): Promise<void> {
+  return respellOwnTags(context, viewerId, {
+    field: fields,
+    method: techniques,
+    instrument: instruments,
+  });
 }

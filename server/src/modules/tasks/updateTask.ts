@@ -9,7 +9,7 @@ import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 import { publishTaskChanges } from './publishTaskChanges.ts';
 import type { UpdateTaskRequest } from './schemas.ts';
 import { setTaskFiles } from './taskFiles.ts';
-import { assertValidTimeline, resolveTaskColumns } from './taskInput.ts';
+import { assertValidTimeline, resolveTaskColumns, respellTaskTags } from './taskInput.ts';
 import { taskPolicy } from './taskPolicy.ts';
 import { lockVisibleTask } from './visibleTask.ts';
 
@@ -49,6 +49,7 @@ export function updateTask(
 
     const columns = await resolveTaskColumns(context, request);
     const hasFileChanges = await setTaskFiles(context, viewerId, taskId, files);
+    await respellTaskTags(context, viewerId, request);
     if (!hasFileChanges && !hasChanges(task, columns)) {
       return;
     }

@@ -1,0 +1,14 @@
+import type { Control } from 'react-hook-form';
+
+import { limits } from '@/api/generated/limits';
+import { useTagLists, type TagLists } from '@/components/tags/useTagLists';
+
+import type { ProfileFormValues } from './profileForm';
+
+export function useProfileTagLists(control: Control<ProfileFormValues>): TagLists {
+  return useTagLists(control, {
+    field: { name: 'fields', maxCount: limits.ProfileUpdate.fields.maxItems },
+    method: { name: 'methods', maxCount: limits.ProfileUpdate.methods.maxItems },
+    instrument: { name: 'instruments', maxCount: limits.ProfileUpdate.instruments.maxItems },
+  });
+}
