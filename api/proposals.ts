@@ -1,6 +1,6 @@
 import { removeListItem, seedQueryData, setQueryData, updateListItem } from './cache/updates';
 import { client, readData } from './client';
-import { setCachedCollaboration, type Collaboration } from './collaborations';
+import { setCachedCollaboration } from './collaborations';
 import { updateCachedTask } from './tasks';
 import type { RequestBody, Schemas } from './types';
 import { usePagedList, type PagedList } from './usePagedList';
@@ -9,7 +9,7 @@ import { useWrite, type Write } from './useWrite';
 
 export type Proposal = Schemas['Proposal'];
 type ProposalInput = RequestBody<'post', '/tasks/{id}/proposals'>;
-type ProposalVersion = Pick<Proposal, 'id' | 'version'>;
+type AcceptInput = Pick<Proposal, 'id'> & Schemas['AcceptRequest'];
 
 const PROPOSAL_LIST_PATHS = ['/me/proposals', '/tasks/{id}/proposals'] as const;
 
@@ -78,12 +78,12 @@ export function useEditProposal(id: string): Write<Partial<ProposalInput>, Propo
   );
 }
 
-export function useAcceptProposal(): Write<ProposalVersion, Collaboration> {
+export function useAcceptProposal(): Write<AcceptInput, Schemas['Acceptance']> {
   return useWrite(
-    ({ id, version }: ProposalVersion, headers) =>
+    ({ id, ...body }: AcceptInput, headers) =>
       client.POST('/proposals/{id}/accept', {
         params: { path: { id } },
-        body: { version },
+        body,
         headers,
       }),
     {

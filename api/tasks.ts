@@ -7,6 +7,7 @@ import {
   updateQueryData,
 } from './cache/updates';
 import { client, readData } from './client';
+import { fetchInvitees } from './taskAccess';
 import { setToggle } from './toggle';
 import type { RequestBody, Schemas } from './types';
 import { usePagedList, type PagedList } from './usePagedList';
@@ -15,6 +16,11 @@ import { useWrite, type Write } from './useWrite';
 
 export type Task = Schemas['Task'];
 export type TaskSummary = Schemas['TaskSummary'];
+
+interface CopySource {
+  task: Task;
+  invitees: Schemas['UserSummary'][];
+}
 
 type TaskInput = RequestBody<'post', '/tasks'>;
 
@@ -95,6 +101,25 @@ export function useCloseTask(id: string): Write {
       changes: ['task', 'proposal'],
       updateCache: (task) => updateCachedTask(id, task),
     },
+  );
+}
+
+export function useDeleteTask(id: string): Write {
+  return useWrite(() => client.DELETE('/tasks/{id}', { params: { path: { id } } }), {
+    action: 'delete',
+    changes: ['task', 'proposal'],
+    updateCache: () => removeListItem(TASK_LIST_PATHS, id),
+  });
+}
+
+/** Fetches what a copy starts from. A cached task can lack its private details. */
+export function useFetchCopySource(id: string): Write<void, CopySource> {
+  return useWrite(
+    async () => {
+      const [task, invitees] = await Promise.all([fetchTask(id), fetchInvitees(id)]);
+      return { data: { task, invitees } };
+    },
+    { action: 'copyTask', changes: [] },
   );
 }
 

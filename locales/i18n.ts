@@ -21,6 +21,7 @@ import search from './en/search.json';
 import settings from './en/settings.json';
 import similarIdea from './en/similarIdea.json';
 import tags from './en/tags.json';
+import taskAccess from './en/taskAccess.json';
 import tasks from './en/tasks.json';
 import ui from './en/ui.json';
 
@@ -45,6 +46,7 @@ const en = {
   settings,
   similarIdea,
   tags,
+  taskAccess,
   tasks,
   ui,
 };

@@ -26,8 +26,8 @@ export type RootStackParamList = {
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
-  /** Either parameter replaces an existing draft only if the user agrees. */
-  TaskWizard: { repostTaskId?: string; prefill?: Partial<TaskFormValues> } | undefined;
+  /** `prefill` replaces an existing draft only if the user agrees. */
+  TaskWizard: { prefill?: Partial<TaskFormValues> } | undefined;
   Task: { taskId: string };
   EditTask: { taskId: string };
   SavedTasks: undefined;

@@ -17,13 +17,17 @@ import { DeliverablesFields } from '@/components/tasks/form/DeliverablesFields';
 import { DescriptionField } from '@/components/tasks/form/DescriptionField';
 import { ExpertiseFields } from '@/components/tasks/form/ExpertiseFields';
 import { LocationFields } from '@/components/tasks/form/LocationFields';
+import { PrivateDetailsField } from '@/components/tasks/form/PrivateDetailsField';
+import { TaskFilesField } from '@/components/tasks/form/TaskFilesField';
 import { buildTaskRequest, getTaskValues } from '@/components/tasks/form/taskFormValues';
+import { VisibilityField } from '@/components/tasks/form/VisibilityField';
+import { Field } from '@/ui/Field';
 import { Notice } from '@/ui/Notice';
 import { showToast } from '@/ui/Toast';
 import { getToday } from '@/utils/dates';
 
 function EditTaskForm({ task }: { task: Task }): ReactElement {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation(['tasks', 'taskAccess']);
   const navigation = useNavigation();
   // A task that closes during editing keeps its form, so that the typed text is not lost.
   const [wasEditable] = useState(task.allowedActions.includes('edit'));
@@ -60,6 +64,16 @@ function EditTaskForm({ task }: { task: Task }): ReactElement {
       <DeliverablesFields control={control} />
       {!wasOverdue && dateFields}
       <LocationFields control={control} />
+      <Field label={t('taskAccess:visibility.label')}>
+        <VisibilityField control={control} />
+      </Field>
+      {/* Null until the task has been fetched, and an edit would replace what was never shown. */}
+      {task.privateDetails !== null && (
+        <>
+          <TaskFilesField control={control} />
+          <PrivateDetailsField control={control} />
+        </>
+      )}
     </DraftFormScreen>
   );
 }

@@ -8,16 +8,19 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { PersonRow } from '@/components/common/PersonRow';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { StackScrollScreen } from '@/components/common/StackScreen';
+import { FilesSection } from '@/components/files/FilesSection';
 import { SuggestedResearchersSection } from '@/components/matching/SuggestedResearchersSection';
 import { TaskQuestions } from '@/components/questions/TaskQuestions';
+import { PrivateDetailsSection } from '@/components/tasks/access/PrivateDetailsSection';
 import { AlertCount } from '@/components/tasks/detail/AlertCount';
-import { OwnerActions } from '@/components/tasks/detail/OwnerActions';
+import { hasOwnerActions, OwnerActions } from '@/components/tasks/detail/OwnerActions';
 import { TaskDescription } from '@/components/tasks/detail/TaskDescription';
 import { TaskHeaderActions } from '@/components/tasks/detail/TaskHeaderActions';
 import { OwnerNotices, VisitorNotices } from '@/components/tasks/detail/TaskNotices';
 import { VisitorActions } from '@/components/tasks/detail/VisitorActions';
 import { TaskFacts } from '@/components/tasks/TaskFacts';
 import { TaskTypeChip } from '@/components/tasks/TaskTypeChip';
+import { VisibilityChip } from '@/components/tasks/VisibilityChip';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Chip, ChipRow } from '@/ui/Chip';
@@ -36,7 +39,7 @@ function useFooter(task: Task, isOwner: boolean): ReactElement | undefined {
       />
     );
   }
-  if (isOwner) return task.allowedActions.length > 0 ? <OwnerActions task={task} /> : undefined;
+  if (isOwner) return hasOwnerActions(task) ? <OwnerActions task={task} /> : undefined;
   // A tap can be undone after the task has closed.
   const hasActions = task.status === 'open' || task.similarIdea.active;
   return hasActions ? <VisitorActions task={task} /> : undefined;
@@ -56,6 +59,7 @@ function TaskDetail({ task, query }: { task: Task; query: Query<Task> }): ReactE
       <ChipRow>
         <TaskTypeChip type={task.type} />
         <Chip label={t(`statuses.${task.status}`)} />
+        <VisibilityChip visibility={task.visibility} />
       </ChipRow>
       <Text variant="title" selectable>
         {task.title}
@@ -74,6 +78,8 @@ function TaskDetail({ task, query }: { task: Task; query: Query<Task> }): ReactE
       <AlertCount task={task} />
       {!hasProposals && suggestions}
       <TaskDescription task={task} />
+      <FilesSection files={task.files} />
+      <PrivateDetailsSection task={task} />
       <TaskQuestions task={task} />
       {hasProposals && suggestions}
     </StackScrollScreen>

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTask, type Task } from '@/api/tasks';
+import type { Task } from '@/api/tasks';
 import type { ScreenProps } from '@/app/navigation/types';
-import { QueryScreen } from '@/components/common/QueryScreen';
 import { usePushPermissionPrompt } from '@/components/notifications/usePushPermissionPrompt';
-import { EMPTY_TASK_VALUES, getTaskValues } from '@/components/tasks/form/taskFormValues';
+import { EMPTY_TASK_VALUES } from '@/components/tasks/form/taskFormValues';
 import { TaskWizard } from '@/components/tasks/wizard/TaskWizard';
 import { showToast } from '@/ui/Toast';
 
 export function TaskWizardScreen({ route, navigation }: ScreenProps<'TaskWizard'>): ReactElement {
   const { t } = useTranslation('tasks');
-  const repostTaskId = route.params?.repostTaskId ?? null;
-  const repostQuery = useTask(repostTaskId);
+  const prefill = route.params?.prefill;
   const promptForPushPermission = usePushPermissionPrompt();
 
   function handlePublished(task: Task): void {
@@ -22,23 +20,10 @@ export function TaskWizardScreen({ route, navigation }: ScreenProps<'TaskWizard'
     promptForPushPermission();
   }
 
-  if (repostTaskId === null) {
-    const prefill = route.params?.prefill;
-    return (
-      <TaskWizard
-        prefill={prefill && { ...EMPTY_TASK_VALUES, ...prefill }}
-        onPublished={handlePublished}
-      />
-    );
-  }
   return (
-    <QueryScreen modal query={repostQuery}>
-      {(task) => (
-        <TaskWizard
-          prefill={{ ...getTaskValues(task), startDate: '', dueDate: '' }}
-          onPublished={handlePublished}
-        />
-      )}
-    </QueryScreen>
+    <TaskWizard
+      prefill={prefill && { ...EMPTY_TASK_VALUES, ...prefill }}
+      onPublished={handlePublished}
+    />
   );
 }

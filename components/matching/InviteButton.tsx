@@ -5,6 +5,7 @@ import type { Schemas } from '@/api';
 import { useInviteResearcher } from '@/api/matching';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
+import { useDialog } from '@/ui/Dialog';
 import { showToast } from '@/ui/Toast';
 
 export type Invitee = Pick<Schemas['UserSummary'], 'id' | 'displayName'>;
@@ -13,6 +14,8 @@ interface InviteButtonProps {
   taskId: string;
   user: Invitee;
   state: Schemas['InvitationState'];
+  /** The invitation then grants them, so the button asks first. */
+  hasPrivateDetails: boolean;
   accessibilityLabel: string;
 }
 
@@ -20,15 +23,26 @@ export function InviteButton({
   taskId,
   user,
   state,
+  hasPrivateDetails,
   accessibilityLabel,
 }: InviteButtonProps): ReactElement {
-  const { t } = useTranslation('matching');
+  const { t } = useTranslation(['matching', 'taskAccess']);
+  const dialog = useDialog();
   const invitation = useInviteResearcher();
 
   async function sendInvitation(): Promise<void> {
     if (await invitation.run({ taskId, userId: user.id })) {
       showToast(t('invitation.sent', { name: user.displayName }));
     }
+  }
+
+  function confirmInvitation(): void {
+    void dialog.confirm({
+      title: t('taskAccess:invite.title', { name: user.displayName }),
+      message: t('taskAccess:invite.message'),
+      confirmLabel: t('taskAccess:invite.confirm'),
+      onConfirm: sendInvitation,
+    });
   }
 
   if (state !== 'invitable') {
@@ -42,7 +56,7 @@ export function InviteButton({
       variant="secondary"
       size="small"
       busy={invitation.isPending}
-      onPress={sendInvitation}
+      onPress={hasPrivateDetails ? confirmInvitation : sendInvitation}
     />
   );
 }

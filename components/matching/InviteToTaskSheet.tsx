@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useInvitableTasks } from '@/api/matching';
 import { QueryView } from '@/components/common/QueryView';
-import { Button } from '@/ui/Button';
+import { ShowMoreButton } from '@/components/common/ShowMoreButton';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
@@ -56,6 +56,7 @@ export function InviteToTaskSheet({ user, onClose }: InviteToTaskSheetProps): Re
                         taskId={task.id}
                         user={user}
                         state={task.invitationState}
+                        hasPrivateDetails={task.hasPrivateDetails}
                         accessibilityLabel={t('invitation.inviteToLabel', { title: task.title })}
                       />
                     }
@@ -66,15 +67,7 @@ export function InviteToTaskSheet({ user, onClose }: InviteToTaskSheetProps): Re
           )
         }
       </QueryView>
-      {list.hasMore && (
-        <Button
-          label={t('invitation.showMore')}
-          variant="text"
-          size="small"
-          busy={list.isLoadingMore}
-          onPress={list.loadMore}
-        />
-      )}
+      <ShowMoreButton list={list} />
     </Sheet>
   );
 }

@@ -29,6 +29,7 @@ export function SuggestedResearcherCard({
             taskId={taskId}
             user={researcher}
             state={researcher.invitationState}
+            hasPrivateDetails={researcher.hasPrivateDetails}
             accessibilityLabel={t('invitation.inviteLabel', { name: researcher.displayName })}
           />
         }

@@ -36,6 +36,7 @@ export function SuggestedOfferingsSection({ taskId }: { taskId: string }): React
               taskId={taskId}
               user={offering.owner}
               state={offering.invitationState}
+              hasPrivateDetails={offering.hasPrivateDetails}
               accessibilityLabel={t('suggestions.inviteLabel', { title: offering.title })}
             />
           }

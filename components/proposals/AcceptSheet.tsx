@@ -1,11 +1,13 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Collaboration } from '@/api/collaborations';
+import type { Schemas } from '@/api';
 import { useAcceptProposal, type Proposal } from '@/api/proposals';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
+import { Checkbox } from '@/ui/Checkbox';
+import { IconLine } from '@/ui/IconLine';
 import { Column, Row } from '@/ui/Layout';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
@@ -24,16 +26,19 @@ interface AcceptSheetProps {
 }
 
 export function AcceptSheet({ proposal, unreadEdits, onClose }: AcceptSheetProps): ReactElement {
-  const { t } = useTranslation('proposals');
+  const { t } = useTranslation(['proposals', 'taskAccess']);
   const navigation = useNavigation();
   const acceptance = useAcceptProposal();
-  const { id, version, proposer } = proposal;
-  const title = t('accept.title', { name: proposer.displayName });
+  const [shouldRepublishTask, setShouldRepublishTask] = useState(false);
+  const { id, version, proposer, task } = proposal;
+  const name = proposer.displayName;
+  const otherProposerCount = Math.max((task?.proposalCount ?? 0) - 1, 0);
+  const title = t('accept.title', { name });
   const hasUnreadEdits = unreadEdits.changes.length > 0;
 
-  function openCollaboration({ id: collaborationId }: Collaboration): void {
+  function openCollaboration({ id: collaborationId, nextTaskId }: Schemas['Acceptance']): void {
     playHeavyHaptic();
-    showToast(t('accept.done', { name: proposer.displayName }));
+    showToast(t(nextTaskId ? 'taskAccess:accept.republished' : 'accept.done', { name }));
     onClose();
     // No proposal is pending any more, so Back must skip the comparison.
     navigation.dispatch((state) => {
@@ -46,7 +51,7 @@ export function AcceptSheet({ proposal, unreadEdits, onClose }: AcceptSheetProps
   return (
     <Sheet isOpen hidesTitle title={title} onClose={onClose}>
       <Row>
-        <Avatar id={proposer.id} name={proposer.displayName} size={52} />
+        <Avatar id={proposer.id} name={name} size={52} />
         <Text variant="heading" grow>
           {title}
         </Text>
@@ -57,7 +62,16 @@ export function AcceptSheet({ proposal, unreadEdits, onClose }: AcceptSheetProps
         <>
           <ProposedAgreement proposal={proposal} />
           <OutdatedDeliverablesNotice proposal={proposal} />
+          {task?.hasPrivateDetails && !proposal.hasDetailGrant && (
+            <IconLine icon="lock">{t('taskAccess:accept.detailsNote', { name })}</IconLine>
+          )}
           <Text variant="secondary">{t('accept.message')}</Text>
+          <Checkbox
+            label={t('taskAccess:accept.republish')}
+            description={t('taskAccess:accept.republishDescription', { count: otherProposerCount })}
+            checked={shouldRepublishTask}
+            onChange={setShouldRepublishTask}
+          />
         </>
       )}
       <Column>
@@ -65,7 +79,12 @@ export function AcceptSheet({ proposal, unreadEdits, onClose }: AcceptSheetProps
           label={t('accept.confirm')}
           busy={acceptance.isPending}
           disabled={hasUnreadEdits}
-          onPress={() => void acceptance.run({ id, version }, { onSuccess: openCollaboration })}
+          onPress={() =>
+            void acceptance.run(
+              { id, version, shouldRepublishTask },
+              { onSuccess: openCollaboration },
+            )
+          }
         />
         <Button variant="outlined" label={t('accept.cancel')} onPress={onClose} />
       </Column>

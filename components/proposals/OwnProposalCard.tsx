@@ -8,7 +8,7 @@ import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { formatDate } from '@/utils/dates';
 
-import { getDisplayStatus, hasOutdatedDeliverables } from './proposalState';
+import { getDisplayStatus, getResendTarget, hasOutdatedDeliverables } from './proposalState';
 import { ProposalStatusChip } from './ProposalStatusChip';
 import { useOpenProposal } from './useOpenProposal';
 
@@ -18,7 +18,9 @@ export function OwnProposalCard({ proposal }: { proposal: Proposal }): ReactElem
   const openProposal = useOpenProposal();
   const status = getDisplayStatus(proposal);
   const title = proposal.task?.title ?? t('unavailableTask');
-  const isReopened = status === 'declined' && proposal.allowedActions.includes('resend');
+  const isReopened =
+    getResendTarget(proposal) !== null ||
+    (status === 'declined' && proposal.allowedActions.includes('resend'));
   return (
     <Card
       testID="own-proposal-card"

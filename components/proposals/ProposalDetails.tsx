@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api';
 import type { Proposal } from '@/api/proposals';
 import { PersonRow } from '@/components/common/PersonRow';
+import { FilesSection } from '@/components/files/FilesSection';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { TagChips } from '@/components/tags/TagChips';
 import { Card } from '@/ui/Card';
@@ -17,6 +18,7 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { formatDate } from '@/utils/dates';
 
+import { DetailGrantCard, NextTaskNotice } from './ProposalAccess';
 import { OutdatedDeliverablesNotice, UnreadEditsNotice } from './ProposalNotices';
 import { ProposalStatusChip } from './ProposalStatusChip';
 import { ProposedAgreement } from './ProposedAgreement';
@@ -62,6 +64,7 @@ export function ProposalDetails({
         <TaskLink proposal={proposal} />
       </Column>
       {hiddenReason !== null && <HiddenNotice reason={hiddenReason} />}
+      <NextTaskNotice proposal={proposal} />
       {isProposer && declineCause && (
         <Notice icon="info" hue="gray">
           {t(`detail.declineCauses.${declineCause}`)}
@@ -87,9 +90,11 @@ export function ProposalDetails({
       <Section label={t('detail.approach')}>
         <LinkedText selectable>{proposal.approach}</LinkedText>
       </Section>
+      <FilesSection files={proposal.files} />
       <Section label={t('detail.agreement')}>
         <ProposedAgreement proposal={proposal} isProposer={isProposer} />
       </Section>
+      {!isProposer && <DetailGrantCard proposal={proposal} />}
       {!isProposer && sharedTags.length > 0 && (
         <Section label={t('detail.sharedExpertise')}>
           <TagChips tags={sharedTags} sharedTags={sharedTags} />

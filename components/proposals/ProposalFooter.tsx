@@ -6,10 +6,14 @@ import type { Proposal } from '@/api/proposals';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Layout';
 
+import { getResendTarget } from './proposalState';
+import { ResendButton } from './ResendButton';
 import { useConfirmEnding } from './useConfirmEnding';
 
-export function hasProposalFooter({ status, collaborationId, allowedActions }: Proposal): boolean {
-  return status === 'pending' || collaborationId !== null || allowedActions.includes('resend');
+export function hasProposalFooter(proposal: Proposal): boolean {
+  const { status, collaborationId, allowedActions } = proposal;
+  const canResend = allowedActions.includes('resend') || getResendTarget(proposal) !== null;
+  return status === 'pending' || collaborationId !== null || canResend;
 }
 
 interface ProposalFooterProps {
@@ -23,6 +27,7 @@ export function ProposalFooter({ proposal, onAccept }: ProposalFooterProps): Rea
   const declineProposal = useConfirmEnding(proposal, 'decline');
   const withdrawProposal = useConfirmEnding(proposal, 'withdraw');
   const { id, taskId, collaborationId, allowedActions } = proposal;
+  const nextTask = getResendTarget(proposal);
   return (
     <Row>
       {allowedActions.includes('decline') && (
@@ -42,7 +47,8 @@ export function ProposalFooter({ proposal, onAccept }: ProposalFooterProps): Rea
           onPress={() => navigation.navigate('ProposalForm', { taskId, proposalId: id })}
         />
       )}
-      {allowedActions.includes('resend') && (
+      {nextTask && <ResendButton proposal={proposal} nextTask={nextTask} />}
+      {!nextTask && allowedActions.includes('resend') && (
         <Button
           grow
           icon="replay"

@@ -10,6 +10,14 @@ export function getDisplayStatus({
   return collaborationStatus === 'cancelled' ? 'cancelled' : status;
 }
 
+/** Returns the open successor of the task, unless the proposal itself was turned down or accepted. */
+export function getResendTarget({
+  declineCause,
+  openNextTask,
+}: Proposal): Proposal['openNextTask'] {
+  return declineCause === null || declineCause === 'owner' ? null : openNextTask;
+}
+
 /** True if the owner has edited the task's deliverables since this pending proposal took them. */
 export function hasOutdatedDeliverables({ status, task, deliverables }: Proposal): boolean {
   return status === 'pending' && task !== null && task.deliverables !== deliverables;

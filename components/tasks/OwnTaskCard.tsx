@@ -12,6 +12,7 @@ import { Row } from '@/ui/Layout';
 import { formatProposalCount } from './formatTask';
 import { TaskCardHeading } from './TaskCardHeading';
 import { useOpenTask } from './useOpenTask';
+import { VisibilityChip } from './VisibilityChip';
 
 type OwnTask = Schemas['OwnTask'];
 
@@ -68,6 +69,7 @@ export function OwnTaskCard({ task }: { task: OwnTask }): ReactElement {
         ) : (
           <Chip size="small" hue={task.status === 'closed' ? 'gray' : 'mint'} label={status} />
         )}
+        <VisibilityChip size="small" visibility={task.visibility} />
         {task.similarCount > 0 && (
           <IconLine icon="lightbulb" hue={hue}>
             {t('mine.similarIdeas', { count: task.similarCount })}

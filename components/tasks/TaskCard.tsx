@@ -15,6 +15,7 @@ import { formatDateRange } from '@/utils/dates';
 import { formatProposalCount } from './formatTask';
 import { TaskCardHeading } from './TaskCardHeading';
 import { useOpenTask } from './useOpenTask';
+import { VisibilityChip } from './VisibilityChip';
 
 const MIN_VISIBLE_TAG_COUNT = 3;
 
@@ -25,10 +26,15 @@ interface TaskCardProps {
 function TaskMarks({ task }: TaskCardProps): ReactElement | null {
   const { t } = useTranslation('tasks');
   const isOpen = task.status === 'open';
-  if (isOpen && !task.hasApplied && !task.isSaved) return null;
+  const isInvitedOnly = task.visibility === 'invited';
+  if (isOpen && !isInvitedOnly && !task.hasApplied && !task.isSaved) return null;
   return (
     <ChipRow>
       {!isOpen && <Chip size="small" hue="gray" label={t(`statuses.${task.status}`)} />}
+      {!isOpen && task.nextTaskId !== null && (
+        <Chip size="small" hue="amber" icon="replay" label={t('marks.postedAgain')} />
+      )}
+      {isInvitedOnly && <VisibilityChip size="small" visibility="invited" />}
       {task.hasApplied && <Chip size="small" hue="mint" icon="send" label={t('marks.applied')} />}
       {task.isSaved && (
         <Chip size="small" hue="mint" icon="bookmark-fill" label={t('marks.saved')} />

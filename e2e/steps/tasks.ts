@@ -31,3 +31,12 @@ export async function fillWizardUntilTimeline(app: Device): Promise<void> {
   await app.getByRole('checkbox', { name: 'Co-authorship' }).click();
   await openNextStep(app);
 }
+
+/** On the wizard's review, makes the task invited-only and adds the researcher `name`. */
+export async function pickInvitee(app: Device, name: string): Promise<void> {
+  await app.getByRole('radio', { name: 'Invited people only' }).click();
+  await app.getByRole('button', { name: 'Add people' }).click();
+  await app.getByRole('searchbox', { name: 'Search by name or expertise' }).fill(name);
+  await app.getByRole('checkbox', { name }).click();
+  await app.getByRole('button', { name: /^Done/ }).click();
+}

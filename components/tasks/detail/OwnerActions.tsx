@@ -7,11 +7,23 @@ import { Button } from '@/ui/Button';
 import { useDialog } from '@/ui/Dialog';
 import { Row } from '@/ui/Layout';
 
+import { useCopyTask } from './useCopyTask';
+
+/** A task that has a successor is not offered for posting again. */
+function canRepost({ allowedActions, nextTaskId }: Task): boolean {
+  return allowedActions.includes('repost') && nextTaskId === null;
+}
+
+export function hasOwnerActions(task: Task): boolean {
+  return task.allowedActions.includes('close') || canRepost(task);
+}
+
 export function OwnerActions({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation(['tasks', 'common']);
   const navigation = useNavigation();
   const dialog = useDialog();
   const closeTask = useCloseTask(task.id);
+  const copier = useCopyTask(task.id);
 
   function confirmClose(): void {
     void dialog.confirm({
@@ -38,12 +50,13 @@ export function OwnerActions({ task }: { task: Task }): ReactElement {
           onPress={() => navigation.navigate('EditTask', { taskId: task.id })}
         />
       )}
-      {task.allowedActions.includes('repost') && (
+      {canRepost(task) && (
         <Button
           grow
           icon="replay"
           label={t('detail.repost')}
-          onPress={() => navigation.navigate('TaskWizard', { repostTaskId: task.id })}
+          busy={copier.isPending}
+          onPress={copier.copyTask}
         />
       )}
     </Row>

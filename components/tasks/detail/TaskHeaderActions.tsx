@@ -9,6 +9,7 @@ import { IconButton } from '@/ui/IconButton';
 import { playLightHaptic } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
 
+import { OwnerMenuButton } from './OwnerMenuButton';
 import { ShareTaskButton } from './ShareTaskButton';
 
 function SaveButton({ task }: { task: Task }): ReactElement {
@@ -66,6 +67,7 @@ export function TaskHeaderActions({ task }: { task: Task }): ReactElement {
       {task.allowedActions.includes('report') && (
         <IconButton icon="more_horiz" accessibilityLabel={t('detail.more')} onPress={showMenu} />
       )}
+      <OwnerMenuButton task={task} />
     </>
   );
 }

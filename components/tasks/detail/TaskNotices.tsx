@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,15 +6,12 @@ import type { Task } from '@/api/tasks';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { getDisplayStatus } from '@/components/proposals/proposalState';
 import { SimilarIdeaStatus } from '@/components/similarIdea/SimilarIdeaStatus';
-import { IconAvatar } from '@/ui/Avatar';
-import { Card } from '@/ui/Card';
-import { Icon, type IconName } from '@/ui/Icon';
-import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
-import { useTheme, type Hue } from '@/ui/theme';
 import { getToday } from '@/utils/dates';
 
+import { TaskAccessCard } from '../access/TaskAccessCard';
 import { formatProposalCount } from '../formatTask';
+import { LinkCard } from './LinkCard';
 
 const PROPOSAL_ICONS = {
   pending: 'send',
@@ -24,27 +21,17 @@ const PROPOSAL_ICONS = {
   cancelled: 'block',
 } as const;
 
-interface LinkCardProps {
-  icon: IconName;
-  title: string;
-  subtitle: string;
-  hue?: Hue;
-  onPress: () => void;
-}
-
-function LinkCard({ icon, title, subtitle, hue = 'mint', onPress }: LinkCardProps): ReactElement {
-  const { hues } = useTheme();
+function NextTaskCard({ task: { nextTaskId } }: { task: Task }): ReactElement | null {
+  const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
+  if (nextTaskId === null) return null;
   return (
-    <Card hue={hue} accessibilityLabel={`${title}, ${subtitle}`} onPress={onPress}>
-      <ListRow
-        compact
-        hue={hue}
-        title={title}
-        subtitle={subtitle}
-        leading={<IconAvatar icon={icon} hue={hue} />}
-        trailing={<Icon name="chevron_right" color={hues[hue].icon} />}
-      />
-    </Card>
+    <LinkCard
+      icon="replay"
+      title={t('marks.postedAgain')}
+      subtitle={t('detail.openNextTask')}
+      onPress={() => navigation.dispatch(StackActions.push('Task', { taskId: nextTaskId }))}
+    />
   );
 }
 
@@ -62,6 +49,7 @@ export function OwnerNotices({ task }: { task: Task }): ReactElement {
           {t('detail.overdue')}
         </Notice>
       )}
+      <NextTaskCard task={task} />
       <LinkCard
         icon="description"
         hue={hasProposals ? 'amber' : 'mint'}
@@ -71,6 +59,7 @@ export function OwnerNotices({ task }: { task: Task }): ReactElement {
         subtitle={takesProposals ? openSubtitle : t('detail.proposalsPast')}
         onPress={() => navigation.navigate('Proposals', { taskId: task.id })}
       />
+      <TaskAccessCard task={task} />
     </>
   );
 }
@@ -87,6 +76,7 @@ export function VisitorNotices({ task }: { task: Task }): ReactElement {
           {t(`detail.notOpen.${status}`)}
         </Notice>
       )}
+      <NextTaskCard task={task} />
       {proposal && proposalState && (
         <LinkCard
           icon={PROPOSAL_ICONS[proposalState]}

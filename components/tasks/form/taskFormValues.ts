@@ -1,9 +1,10 @@
+import dayjs from 'dayjs';
 import { t } from 'i18next';
 
 import type { Schemas } from '@/api';
 import type { Task } from '@/api/tasks';
 import { listUniqueFiles, toDraftFile, type DraftFile } from '@/components/files/draftFiles';
-import { getToday } from '@/utils/dates';
+import { addDays, getToday } from '@/utils/dates';
 
 type TaskRequest = Required<Schemas['CreateTaskRequest']>;
 
@@ -63,6 +64,19 @@ export function getTaskValues(task: Task): TaskFormValues {
     sourceTaskId: null,
     pendingText: EMPTY_TASK_VALUES.pendingText,
   };
+}
+
+/** A past start becomes today. A past due date moves so that the task takes as long as before. */
+function moveTimelineForward({ startDate, dueDate }: Timeline): Timeline {
+  const today = getToday();
+  return {
+    startDate: startDate < today ? today : startDate,
+    dueDate: dueDate < today ? addDays(today, dayjs(dueDate).diff(startDate, 'day')) : dueDate,
+  };
+}
+
+export function getCopyValues(task: Task, invitees: Invitee[]): TaskFormValues {
+  return { ...getTaskValues(task), ...moveTimelineForward(task), invitees, sourceTaskId: task.id };
 }
 
 export function buildTaskRequest({

@@ -1,16 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TagChips } from '@/components/tags/TagChips';
 import { Card } from '@/ui/Card';
 import { ChipRow } from '@/ui/Chip';
-import { FieldError } from '@/ui/Field';
 import { IconLine } from '@/ui/IconLine';
 import { Column } from '@/ui/Layout';
+import { Notice } from '@/ui/Notice';
 import { SectionLabel } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
+import { InviteesField } from '../form/InviteesField';
+import { PrivateDetailsField } from '../form/PrivateDetailsField';
+import { TaskFilesField } from '../form/TaskFilesField';
 import type { TaskFormValues } from '../form/taskFormValues';
+import { VisibilityField } from '../form/VisibilityField';
 import { formatOffers } from '../formatTask';
 import { TaskFacts } from '../TaskFacts';
 import { TaskTypeChip } from '../TaskTypeChip';
@@ -38,22 +43,27 @@ function ReviewSection({ label, onEdit, children }: ReviewSectionProps): ReactEl
 }
 
 interface ReviewStepProps {
+  control: Control<TaskFormValues>;
   values: TaskFormValues;
   timelineError: string | undefined;
   onEdit: (step: StepName) => void;
 }
 
-export function ReviewStep({ values, timelineError, onEdit }: ReviewStepProps): ReactElement {
+function TaskReview({
+  values,
+  timelineError,
+  onEdit,
+}: Omit<ReviewStepProps, 'control'>): ReactElement {
   const { t } = useTranslation('tasks');
   return (
     <Column>
+      <Text variant="heading">{t('wizard.reviewHeading')}</Text>
       <ReviewSection label={t('labels.title')} onEdit={() => onEdit('basics')}>
         <Text variant="cardTitle">{values.title}</Text>
         <ChipRow>{values.type && <TaskTypeChip type={values.type} />}</ChipRow>
       </ReviewSection>
       <ReviewSection label={t('labels.timeline')} onEdit={() => onEdit('timeline')}>
         <TaskFacts task={{ ...values, openTo: [] }} showsDeadline={!timelineError} />
-        <FieldError message={timelineError} />
       </ReviewSection>
       <ReviewSection label={t('labels.objective')} onEdit={() => onEdit('objective')}>
         <Text>{values.objective.trim()}</Text>
@@ -71,5 +81,28 @@ export function ReviewStep({ values, timelineError, onEdit }: ReviewStepProps): 
         {t('wizard.publishNote')}
       </Text>
     </Column>
+  );
+}
+
+export function ReviewStep({ control, ...reviewProps }: ReviewStepProps): ReactElement {
+  const { t } = useTranslation('tasks');
+  const { timelineError, onEdit } = reviewProps;
+  return (
+    <>
+      {timelineError && (
+        <Notice
+          icon="event"
+          hue="red"
+          action={{ label: t('wizard.changeDates'), onPress: () => onEdit('timeline') }}
+        >
+          {timelineError}
+        </Notice>
+      )}
+      <VisibilityField control={control} />
+      <InviteesField control={control} />
+      <TaskFilesField control={control} />
+      <PrivateDetailsField control={control} />
+      <TaskReview {...reviewProps} />
+    </>
   );
 }

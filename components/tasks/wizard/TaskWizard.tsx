@@ -130,7 +130,12 @@ export function TaskWizard({ prefill, onPublished }: TaskWizardProps): ReactElem
         })}
       />
       {step === 'review' ? (
-        <ReviewStep values={values} timelineError={timelineError} onEdit={wizard.editStep} />
+        <ReviewStep
+          control={form.control}
+          values={values}
+          timelineError={timelineError}
+          onEdit={wizard.editStep}
+        />
       ) : (
         <StepFields control={form.control} step={step} />
       )}

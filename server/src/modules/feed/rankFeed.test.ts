@@ -3,7 +3,14 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createBlock, createUser } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
-import { tags, tasks, users, type TagKind, type TaskRow } from '../../db/schema/index.ts';
+import {
+  invitations,
+  tags,
+  tasks,
+  users,
+  type TagKind,
+  type TaskRow,
+} from '../../db/schema/index.ts';
 import { addMilliseconds, HOUR_MS } from '../../utils/time.ts';
 import { getFeedPage } from './getFeedPage.ts';
 
@@ -17,7 +24,10 @@ const TAG_COUNT_PER_KIND = 4;
 
 type Expertise = Pick<TaskRow, 'fieldIds' | 'techniqueIds' | 'instrumentIds'>;
 type GeneratedTask = Expertise &
-  Pick<TaskRow, 'id' | 'ownerId' | 'status' | 'createdAt' | 'hiddenAt'>;
+  Pick<TaskRow, 'id' | 'ownerId' | 'status' | 'createdAt' | 'hiddenAt' | 'visibility'> & {
+    /** The viewer is invited. */
+    isInvited: boolean;
+  };
 
 interface FeedEntry {
   id: string;
@@ -78,13 +88,19 @@ function rankByFormula(listedTasks: GeneratedTask[], expertise: Expertise): Feed
     .map(({ id, score }) => ({ id, score }));
 }
 
-async function replaceTasks(generatedTasks: GeneratedTask[]): Promise<void> {
+async function replaceTasks(generatedTasks: GeneratedTask[], viewerId: string): Promise<void> {
   const text = { title: 'Title', objective: 'Objective', deliverables: 'Deliverables' };
   const dates = { startDate: '2030-07-01', dueDate: '2030-08-01' };
+  await server.context.db.delete(invitations);
   await server.context.db.delete(tasks);
   await server.context.db
     .insert(tasks)
     .values(generatedTasks.map((task) => ({ ...task, ...text, ...dates, type: 'other' as const })));
+  for (const { id } of generatedTasks.filter((task) => task.isInvited)) {
+    await server.context.db
+      .insert(invitations)
+      .values({ taskId: id, userId: viewerId, createdAt: NOW });
+  }
 }
 
 /** Advances the clock between pages, which must not affect the result. */
@@ -119,6 +135,8 @@ test('getFeedPage equals the formula over all pages for any tasks, expertise and
       'closed',
     ]),
     hiddenAt: createSkewedArbitrary(null, [NOW]),
+    visibility: fc.constantFrom<TaskRow['visibility']>('members', 'link', 'invited'),
+    isInvited: fc.constantFrom(false, false, true),
     createdAt: fc.constantFrom(...AGES_MS).map((ageMs) => addMilliseconds(NOW, -ageMs)),
   });
 
@@ -132,14 +150,18 @@ test('getFeedPage equals the formula over all pages for any tasks, expertise and
     fc.record(expertiseShape),
     fc.integer({ min: 1, max: 6 }),
     async (generatedTasks, expertise, limit) => {
-      await replaceTasks(generatedTasks);
+      await replaceTasks(generatedTasks, viewer.id);
       const { fieldIds, techniqueIds: methodIds, instrumentIds } = expertise;
       await server.context.db
         .update(users)
         .set({ fieldIds, methodIds, instrumentIds })
         .where(eq(users.id, viewer.id));
       const listedTasks = generatedTasks.filter(
-        (task) => task.status === 'open' && task.ownerId === owner.id && !task.hiddenAt,
+        (task) =>
+          task.status === 'open' &&
+          task.ownerId === owner.id &&
+          !task.hiddenAt &&
+          (task.visibility !== 'invited' || task.isInvited),
       );
 
       const entries = await readAllPages(viewer.id, limit);

@@ -45,6 +45,7 @@ test('sendWeeklyEmails sends nothing when no visible open task of another user m
   await createTask(server.context, subscriber);
   await createTask(server.context, owner, { fields: ['History'] });
   await createTask(server.context, owner, { status: 'closed' });
+  await createTask(server.context, owner, { visibility: 'invited' });
   await createTask(server.context, owner, { hiddenAt: server.clock.now() });
 
   await runJobAfter(6 * DAY_MS);

@@ -1,12 +1,13 @@
-import { and, desc, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, ne, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context.ts';
 import { buildPage, decodeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
-import { offerings, type TaskRow } from '../../db/schema/index.ts';
+import { offerings, tasks, type TaskRow } from '../../db/schema/index.ts';
 import { isOfferingListed } from '../../db/visibility.ts';
 import { assertAllowed } from '../../policy.ts';
 import { listOfferingsByIds } from '../offerings/getOfferings.ts';
 import { hasAnyTag, selectOverlapScore } from '../tags/tagOverlap.ts';
+import { hasPrivateContent } from '../tasks/detailGrants.ts';
 import { taskPolicy } from '../tasks/taskPolicy.ts';
 import { getVisibleTask } from '../tasks/visibleTask.ts';
 import { selectInvitationState } from './invitations.ts';
@@ -44,9 +45,11 @@ export async function listSuggestedOfferings(
     .select({
       id: offerings.id,
       score: score.as('score'),
+      hasPrivateDetails: hasPrivateContent(),
       invitationState: selectInvitationState(taskId, offerings.ownerId),
     })
     .from(offerings)
+    .innerJoin(tasks, eq(tasks.id, taskId))
     .where(
       and(
         isMatchingOffering(task),
@@ -67,7 +70,11 @@ export async function listSuggestedOfferings(
   const items = (await listOfferingsByIds(context, viewerId, page.items)).flatMap((offering) =>
     rows
       .filter((row) => row.id === offering.id)
-      .map(({ invitationState }) => ({ ...offering, invitationState })),
+      .map(({ invitationState, hasPrivateDetails }) => ({
+        ...offering,
+        invitationState,
+        hasPrivateDetails,
+      })),
   );
   return { ...page, items };
 }

@@ -1,9 +1,10 @@
-import { inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { buildPage, decodeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
-import { users } from '../../db/schema/index.ts';
+import { tasks, users } from '../../db/schema/index.ts';
 import { assertAllowed } from '../../policy.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
+import { hasPrivateContent } from '../tasks/detailGrants.ts';
 import { taskPolicy } from '../tasks/taskPolicy.ts';
 import { getVisibleTask } from '../tasks/visibleTask.ts';
 import { buildUserSummary, userSummaryColumns } from '../users/userSummary.ts';
@@ -32,9 +33,11 @@ export async function listSuggestedResearchers(
     .select({
       ...userSummaryColumns,
       sharedTags: selectTagLabels(sql`${users.tagIds} & ${sql.param(task.tagIds)}::int[]`),
+      hasPrivateDetails: hasPrivateContent(),
       invitationState: selectInvitationState(taskId, users.id),
     })
     .from(users)
+    .innerJoin(tasks, eq(tasks.id, taskId))
     .where(inArray(users.id, userIds));
   const items = page.items.flatMap(({ id, score }) =>
     rows
@@ -43,6 +46,7 @@ export async function listSuggestedResearchers(
         ...buildUserSummary(row),
         score,
         sharedTags: row.sharedTags,
+        hasPrivateDetails: row.hasPrivateDetails,
         invitationState: row.invitationState,
       })),
   );

@@ -22,17 +22,25 @@ const invitationStateSchema = z
   .enum(['invitable', 'invited', 'applied'])
   .openapi('InvitationState');
 
+/** What an Invite button needs to know. */
+const invitationShape = {
+  invitationState: invitationStateSchema,
+  hasPrivateDetails: z
+    .boolean()
+    .openapi({ description: 'Of the task. An invitation grants them.' }),
+};
+
 export const suggestedResearcherSchema = z
   .object({
     ...userSummaryShape,
     score: z.int(),
     sharedTags: z.array(z.string()),
-    invitationState: invitationStateSchema,
+    ...invitationShape,
   })
   .openapi('SuggestedResearcher');
 
 export const suggestedOfferingSchema = z
-  .object({ ...offeringSchema.shape, invitationState: invitationStateSchema })
+  .object({ ...offeringSchema.shape, ...invitationShape })
   .openapi('SuggestedOffering');
 
 export const invitableTaskSchema = z
@@ -40,8 +48,7 @@ export const invitableTaskSchema = z
     id: idSchema,
     title: z.string(),
     dueDate: dateSchema,
-    hasPrivateDetails: z.boolean().openapi({ description: 'An invitation grants them.' }),
-    invitationState: invitationStateSchema,
+    ...invitationShape,
   })
   .openapi('InvitableTask');
 

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipRow } from '@/ui/Chip';
+import { Field } from '@/ui/Field';
+
+import { InviteePickerSheet } from './InviteePickerSheet';
+import type { Invitee, TaskFormValues } from './taskFormValues';
+
+/** Shown for an invited-only task, and for any task that would invite someone. */
+export function InviteesField({
+  control,
+}: {
+  control: Control<TaskFormValues>;
+}): ReactElement | null {
+  const { t } = useTranslation('taskAccess');
+  const [isPicking, setIsPicking] = useState(false);
+  const { field } = useController({ control, name: 'invitees' });
+  const [visibility, fields] = useWatch({ control, name: ['visibility', 'fields'] });
+  const invitees = field.value;
+  if (visibility !== 'invited' && invitees.length === 0 && !isPicking) return null;
+
+  function toggleInvitee(invitee: Invitee): void {
+    const otherInvitees = invitees.filter(({ id }) => id !== invitee.id);
+    field.onChange(otherInvitees.length < invitees.length ? otherInvitees : [...invitees, invitee]);
+  }
+
+  return (
+    <Field
+      label={t('invitees.label')}
+      hint={t(invitees.length === 0 ? 'invitees.emptyHint' : 'invitees.hint')}
+    >
+      <ChipRow>
+        {invitees.map((invitee) => (
+          <Chip
+            key={invitee.id}
+            selected
+            label={invitee.displayName}
+            onRemove={() => toggleInvitee(invitee)}
+          />
+        ))}
+        <Chip icon="person_add" label={t('invitees.add')} onPress={() => setIsPicking(true)} />
+      </ChipRow>
+      {isPicking && (
+        <InviteePickerSheet
+          invitees={invitees}
+          suggestedField={fields[0]}
+          onToggle={toggleInvitee}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Field>
+  );
+}
