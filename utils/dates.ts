@@ -27,6 +27,11 @@ export function addDays(date: string, dayCount: number): string {
   return dayjs(date).add(dayCount, 'day').format(DATE_FORMAT);
 }
 
+/** A day that the resulting month lacks becomes its last day. */
+export function addMonths(date: string, monthCount: number): string {
+  return dayjs(date).add(monthCount, 'month').format(DATE_FORMAT);
+}
+
 /** Counts calendar days from today. The result is negative for the past. */
 export function getDaysUntil(dateOrTimestamp: string): number {
   return dayjs(dateOrTimestamp).startOf('day').diff(dayjs().startOf('day'), 'day');

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Chip, ChipRow } from '@/ui/Chip';
 import { DateField, type DateFieldProps } from '@/ui/DateField';
+import { Column } from '@/ui/Layout';
 
 interface FormDateFieldProps<Values extends FieldValues> extends Omit<
   DateFieldProps,
@@ -14,6 +16,8 @@ interface FormDateFieldProps<Values extends FieldValues> extends Omit<
   validate?(date: string, values: Values): string | undefined;
   /** Fields whose rules depend on this date and are checked again when it changes. */
   dependentFields?: FieldPath<Values>[];
+  /** Dates that one tap selects. */
+  presets?: { label: string; date: string }[];
 }
 
 /** The date is required unless `optional` is set. Clearing an optional date stores null. */
@@ -22,6 +26,7 @@ export function FormDateField<Values extends FieldValues>({
   name,
   validate,
   dependentFields,
+  presets,
   ...fieldProps
 }: FormDateFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +49,7 @@ export function FormDateField<Values extends FieldValues>({
   }
 
   return (
+<Column>
     <DateField
       {...fieldProps}
       value={field.value || null}
@@ -51,5 +57,13 @@ export function FormDateField<Values extends FieldValues>({
       onClear={fieldProps.optional ? () => setDate(null) : undefined}
       error={fieldState.error?.message}
     />
+      {presets && (
+        <ChipRow>
+          {presets.map(({ label, date }) => (
+            <Chip key={label} size="large" label={label} selected={date === field.value} onPress={() => setDate(date)} />
+          ))}
+        </ChipRow>
+      )}
+</Column>
   );
 }

@@ -3,7 +3,7 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormDateField } from '@/components/forms/FormDateField';
-import { getToday } from '@/utils/dates';
+import { addDays, addMonths, getToday } from '@/utils/dates';
 
 import { findTimelineErrors, type TaskFormValues, type Timeline } from './taskFormValues';
 
@@ -14,8 +14,14 @@ interface DateFieldsProps {
 }
 
 export function DateFields({ control, saved }: DateFieldsProps): ReactElement {
-  const { t } = useTranslation('tasks');
-  const dueDate = useWatch({ control, name: 'dueDate' });
+  const { t } = useTranslation(['tasks', 'ui']);
+  const [startDate, dueDate] = useWatch({ control, name: ['startDate', 'dueDate'] });
+  const baseDate = startDate > getToday() ? startDate : getToday();
+  const dueDatePresets = [
+    { label: t('ui:duration.weeks', { count: 2 }), date: addDays(baseDate, 14) },
+    { label: t('ui:duration.months', { count: 1 }), date: addMonths(baseDate, 1) },
+    { label: t('ui:duration.months', { count: 3 }), date: addMonths(baseDate, 3) },
+  ];
   return (
     <>
       <FormDateField
@@ -32,6 +38,7 @@ export function DateFields({ control, saved }: DateFieldsProps): ReactElement {
         label={t('labels.dueDate')}
         minimumDate={getToday()}
         validate={(_, values) => findTimelineErrors(values, saved).dueDate}
+        presets={dueDatePresets}
       />
     </>
   );

@@ -8,6 +8,7 @@ import { useErrorScroll } from '@/components/forms/useErrorScroll';
 import { useSubmit, type Submission } from '@/components/forms/useSubmit';
 import { getDraft } from '@/stores/drafts';
 import { useDialog } from '@/ui/Dialog';
+import { getToday } from '@/utils/dates';
 
 import { buildTaskRequest, EMPTY_TASK_VALUES, type TaskFormValues } from '../form/taskFormValues';
 import { findStepOfProperties, STEP_FIELDS, STEP_NAMES, type StepName } from './steps';
@@ -28,13 +29,17 @@ export interface TaskWizardState {
   editStep(step: StepName): void;
 }
 
+function addDefaultStartDate(values: TaskFormValues): TaskFormValues {
+  return { ...values, startDate: values.startDate || getToday() };
+}
+
 function getDraftStep(): StepName {
   return STEP_NAMES.find((name) => name === getDraft(NEW_TASK_DRAFT_ID)?.step) ?? 'basics';
 }
 
-/** Resumes the draft or starts from `prefill`. If there are both, it asks the user which to use. */
+/** Resumes the draft or starts from `givenValues`. If there are both, it asks the user which to use. */
 export function useTaskWizard(
-  prefill: TaskFormValues | undefined,
+  givenValues: TaskFormValues | undefined,
   onPublished: (task: Task) => void,
 ): TaskWizardState {
   const { t } = useTranslation('tasks');
@@ -42,7 +47,10 @@ export function useTaskWizard(
   const scrollToError = useErrorScroll();
   const [step, setStep] = useState(getDraftStep);
   const [returnsToReview, setReturnsToReview] = useState(false);
-  const form = useDraftForm(NEW_TASK_DRAFT_ID, EMPTY_TASK_VALUES, { prefill, step });
+  // A draft stores only edits, so an untouched start date is today whenever the draft is resumed.
+  const emptyValues = addDefaultStartDate(EMPTY_TASK_VALUES);
+  const prefill = givenValues && addDefaultStartDate(givenValues);
+  const form = useDraftForm(NEW_TASK_DRAFT_ID, emptyValues, { prefill, step });
 
   function goToStep(targetStep: StepName, isEditing = false): void {
     setStep(targetStep);
