@@ -35,6 +35,12 @@ test('TaskScreen shows the task’s context', async () => {
   expect(screen.getByText('Open to co-authorship, instrument time or paid work')).toBeOnTheScreen();
 });
 
+test('TaskScreen shows the owner the lightbulb count', async () => {
+  await renderTask(createOwnedTask({ similarCount: 4 }));
+
+  expect(screen.getByText('4 similar ideas')).toBeOnTheScreen();
+});
+
 test('TaskScreen disables proposing when the viewer’s proposal is pending', async () => {
   await renderTask(
     createTask({

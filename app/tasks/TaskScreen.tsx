@@ -1,3 +1,4 @@
+import { SimilarIdeaCount } from '@/components/tasks/detail/SimilarIdeaCount';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -75,6 +76,7 @@ function TaskDetail({ task, query }: { task: Task; query: Query<Task> }): ReactE
         </>
       )}
       <TaskFacts task={task} showsDeadline={task.status === 'open'} />
+      {isOwner && <SimilarIdeaCount task={task} />}
       <AlertCount task={task} />
       {!hasProposals && suggestions}
       <TaskDescription task={task} />

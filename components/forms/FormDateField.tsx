@@ -49,21 +49,27 @@ export function FormDateField<Values extends FieldValues>({
   }
 
   return (
-<Column>
-    <DateField
-      {...fieldProps}
-      value={field.value || null}
-      onChange={setDate}
-      onClear={fieldProps.optional ? () => setDate(null) : undefined}
-      error={fieldState.error?.message}
-    />
+    <Column>
+      <DateField
+        {...fieldProps}
+        value={field.value || null}
+        onChange={setDate}
+        onClear={fieldProps.optional ? () => setDate(null) : undefined}
+        error={fieldState.error?.message}
+      />
       {presets && (
         <ChipRow>
           {presets.map(({ label, date }) => (
-            <Chip key={label} size="large" label={label} selected={date === field.value} onPress={() => setDate(date)} />
+            <Chip
+              key={label}
+              size="large"
+              label={label}
+              selected={date === field.value}
+              onPress={() => setDate(date)}
+            />
           ))}
         </ChipRow>
       )}
-</Column>
+    </Column>
   );
 }

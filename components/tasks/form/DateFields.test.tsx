@@ -9,7 +9,8 @@ import { TaskWizard } from '../wizard/TaskWizard';
 
 function renderTimelineStep(values = {}) {
   return renderComponent(<TaskWizard onPublished={jest.fn()} />, {
-    beforeRender: () => saveDraft('newTask', { values: { title: 'Raman maps', ...values }, step: 'timeline' }),
+    beforeRender: () =>
+      saveDraft('newTask', { values: { title: 'Raman maps', ...values }, step: 'timeline' }),
   });
 }
 
@@ -24,7 +25,10 @@ test('a draft does not store the default start date, which would pass overnight'
 
   await pressButton('2 weeks');
 
-  expect(getDraft('newTask')?.values).toEqual({ title: 'Raman maps', dueDate: addDays(getToday(), 14) });
+  expect(getDraft('newTask')?.values).toEqual({
+    title: 'Raman maps',
+    dueDate: addDays(getToday(), 14),
+  });
 });
 
 test.each([
