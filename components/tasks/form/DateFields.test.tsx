@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getDraft, saveDraft } from '@/stores/drafts';
 import { pressButton } from '@/test/pressButton';
 import { renderComponent } from '@/test/renderScreen';
-import { addDays, formatLongDate, getToday } from '@/utils/dates';
+import { addDays, formatDate, getToday } from '@/utils/dates';
 
 import { TaskWizard } from '../wizard/TaskWizard';
 
@@ -17,7 +17,7 @@ function renderTimelineStep(values = {}) {
 test('the start date is today by default', async () => {
   await renderTimelineStep();
 
-  expect(screen.getByText(formatLongDate(getToday()))).toBeOnTheScreen();
+  expect(screen.getByText(formatDate(getToday()))).toBeOnTheScreen();
 });
 
 test('a draft does not store the default start date, which would pass overnight', async () => {
