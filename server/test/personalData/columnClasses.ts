@@ -78,12 +78,8 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
       work_mode country private_details hidden_reason`,
     exportedOnly: 'id owner_id type start_date due_date visibility status created_at',
     erasedOnly: 'tag_ids',
-<<<<<<< ours
     retained:
-      'version proposal_count similar_count is_alert_due overdue_reminded_at hidden_at deleted_at',
-=======
-    retained: 'next_task_id version proposal_count similar_count overdue_reminded_at hidden_at deleted_at',
->>>>>>> theirs
+      'next_task_id version proposal_count similar_count is_alert_due overdue_reminded_at hidden_at deleted_at',
   },
   {
     table: 'proposals',
@@ -106,11 +102,7 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
     exportedAndErased: 'task_id user_id created_at',
     erasedOnly: 'id',
   },
-<<<<<<< ours
   { table: 'match_alerts', userIds: 'user_id', exportedAndErased: 'task_id user_id created_at' },
-=======
-  { table: 'detail_grants', userIds: `user_id, (${TASK_OWNER})`, exportedAndErased: 'task_id user_id created_at' },
->>>>>>> theirs
   { table: 'saved_tasks', userIds: 'user_id', exportedAndErased: 'user_id task_id created_at' },
   {
     table: 'similar_idea_taps',
