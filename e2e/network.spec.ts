@@ -7,7 +7,7 @@ test('Follow counts the follower', async ({ server, openApp }) => {
 
   await app.getByRole('button', { name: 'Follow Ben Osei' }).click();
 
-  await expect(app.getByLabel('1, Follower')).toBeVisible();
+  await expect(app.getByText('1 follower')).toBeVisible();
 });
 
 test('Unfollow removes the user from Following', async ({ server, openApp, apiAs }) => {

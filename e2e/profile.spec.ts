@@ -93,14 +93,14 @@ test('Import adds the chosen entries of a file and lists the broken one', async 
   await expect(
     app.getByRole('link', { name: 'Open Über Straßen, Road Notes · 2020' }),
   ).toBeVisible();
-  await expect(app.getByRole('button', { name: '1, Publication' })).toBeVisible();
+  await expect(app.getByRole('button', { name: '1 publication' })).toBeVisible();
 });
 
 async function openPublicationForm({ server, openApp, apiAs }) {
   const user = await createUser(server.context);
   await apiAs(user).POST('/me/publications', { body: { title: 'Tithes', year: 2022 } });
   const app = await openApp({ user, link: `users/${user.id}` });
-  await app.getByRole('button', { name: '1, Publication' }).click();
+  await app.getByRole('button', { name: '1 publication' }).click();
   await app.getByRole('button', { name: 'Edit Tithes' }).click();
   return app;
 }

@@ -32,7 +32,7 @@ export function OfferingScreen({ route }: ScreenProps<'Offering'>): ReactElement
             footer={hasButton ? <OfferingButton offering={offering} /> : undefined}
           >
             {offering.hiddenReason !== null && <HiddenNotice reason={offering.hiddenReason} />}
-            <Text variant="heading" role="heading">
+            <Text variant="title" selectable>
               {offering.title}
             </Text>
             <OfferingFacts offering={offering} />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { seedOffering, type Offering } from '@/api/offerings';
 import { PersonRow } from '@/components/common/PersonRow';
+import { LocationLine } from '@/components/tasks/LocationLine';
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
@@ -12,6 +13,7 @@ import { OfferingFacts } from './OfferingFacts';
 
 interface OfferingCardProps {
   offering: Offering;
+  /** For a list away from the profile. Such a list has only available offerings. */
   showsOwner?: boolean;
   /** Replaces the Request or Edit button. */
   action?: ReactElement;
@@ -37,7 +39,11 @@ export function OfferingCard({
       footer={
         <Row>
           <Column grow>
-            <OfferingFacts offering={offering} />
+            {showsOwner ? (
+              <LocationLine workMode={offering.workMode} country={offering.country} />
+            ) : (
+              <OfferingFacts offering={offering} compact />
+            )}
           </Column>
           {action ?? <OfferingButton offering={offering} size="small" variant="secondary" />}
         </Row>

@@ -18,11 +18,21 @@ function AvailabilityChip({ offering }: { offering: Offering }): ReactElement {
   );
 }
 
-export function OfferingFacts({ offering }: { offering: Offering }): ReactElement {
+interface OfferingFactsProps {
+  offering: Offering;
+  /** Shortens the work mode and omits the country, to fit beside a button. */
+  compact?: boolean;
+}
+
+export function OfferingFacts({ offering, compact = false }: OfferingFactsProps): ReactElement {
   return (
     <Row wrap gap="sm">
       <AvailabilityChip offering={offering} />
-      <LocationLine workMode={offering.workMode} country={offering.country} />
+      <LocationLine
+        workMode={offering.workMode}
+        country={compact ? null : offering.country}
+        compact={compact}
+      />
     </Row>
   );
 }

@@ -12,13 +12,20 @@ export const WORK_MODE_ICONS: Record<NonNullable<Task['workMode']>, IconName> = 
   on_site: 'apartment',
 };
 
+interface LocationLineProps extends Pick<Task, 'workMode' | 'country'> {
+  /** Uses the short name of the work mode. */
+  compact?: boolean;
+}
+
 /** "On site · Sweden", or nothing if neither is known. */
 export function LocationLine({
   workMode,
   country,
-}: Pick<Task, 'workMode' | 'country'>): ReactElement | null {
+  compact = false,
+}: LocationLineProps): ReactElement | null {
   const { t } = useTranslation('tasks');
-  const location = [workMode && t(`workModes.${workMode}`), country && getCountryName(country)]
+  const labelGroup = compact ? 'shortWorkModes' : 'workModes';
+  const location = [workMode && t(`${labelGroup}.${workMode}`), country && getCountryName(country)]
     .filter(Boolean)
     .join(' · ');
   if (location === '') return null;

@@ -142,6 +142,8 @@ export async function createScreenVisits({
       buttons: [/, Publication$/, /^Import/],
       content: 'Or paste entries',
     },
+    Offering: { link: profile, buttons: [/^600 MHz/], content: 'Fridays are free' },
+    OfferingForm: { link: profile, buttons: [/^Edit 600 MHz/], content: 'Edit offer' },
     Network: { link: 'network', content: 'Max Member' },
 
     Report: {

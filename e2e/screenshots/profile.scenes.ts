@@ -156,7 +156,7 @@ defineScenes('profile', [
   {
     name: 'connect-to-message',
     setup: visitProfile(),
-    steps: pressButtons('Message'),
+    steps: pressButtons('More actions', 'Message'),
     isStatic: true,
   },
   { name: 'edit', setup: openOwnProfile, steps: pressButtons('Edit profile'), isStatic: true },
@@ -182,7 +182,6 @@ defineScenes('profile', [
     name: 'publications',
     setup: openOwnProfile,
     steps: pressButtons(/, Publications$/),
-    variants: { empty: openEmptyProfile },
     isStatic: true,
   },
   {

@@ -156,10 +156,7 @@ defineScenes('search', [
     name: 'invite-sheet',
     setup: setUpCommunity(({ userId }) => `users/${userId}`),
     isStatic: true,
-    steps: async (app) => {
-      await pressButton(app, 'More actions');
-      await pressButton(app, 'Invite to a task');
-    },
+    steps: (app) => pressButton(app, 'Invite to a task'),
   },
   {
     name: 'suggested-researchers',

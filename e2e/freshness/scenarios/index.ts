@@ -3,6 +3,7 @@ import { account, profiles } from './accounts';
 import { collaborations } from './collaborations';
 import { moderation } from './moderation';
 import { conversations, network } from './network';
+import { offerings } from './offerings';
 import { privateTasks, proposals, tasks } from './tasks';
 
 export const SCENARIOS: Record<string, Scenario> = {
@@ -13,6 +14,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   network,
   conversations,
   profiles,
+  offerings,
   account,
   moderation,
 };

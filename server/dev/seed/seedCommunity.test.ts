@@ -57,6 +57,7 @@ describe('on an empty database', () => {
     ['conversation kind', schema.conversations.kind, schema.conversations.kind.enumValues],
     ['connection status', schema.connections.status, ['pending', 'accepted']],
     ['report target type', schema.reports.targetType, ['task', 'user', 'message']],
+    ['offering availability', schema.offerings.isAvailable, [true, false]],
     ['attachment media type', schema.attachments.mediaType, ['image/png', 'text/csv']],
   ])('seedCommunity covers every %s', async (_name, column, expectedValues) => {
     const rows = await db.selectDistinct({ value: column }).from(column.table);

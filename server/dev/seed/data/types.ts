@@ -48,6 +48,7 @@ export interface SeedResearcher {
   displayName: string;
   careerStage: 'phd' | 'postdoc' | 'early_career' | 'lab_head' | 'independent' | 'other';
   affiliation?: string;
+  country?: string;
   joinedDaysAgo: number;
   bio: string;
   /** `fields`, `methods` and `instruments` hold exact vocabulary labels. */

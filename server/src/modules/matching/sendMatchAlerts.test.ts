@@ -7,6 +7,7 @@ import {
   createUser,
   type TestUser,
 } from '../../../test/factories.ts';
+import { createTestOffering } from '../../../test/offeringFactories.ts';
 import { waitForBlockedQueries } from '../../../test/overlap.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { matchAlerts, notifications, tasks } from '../../db/schema/index.ts';
@@ -42,6 +43,23 @@ async function runJob(): Promise<string[]> {
 }
 
 describe('sendMatchAlerts', () => {
+  test.each([
+    [true, [{ title: 'Lena Brandt posted a task that matches Glovebox' }]],
+    [false, []],
+  ])(
+    'counts the tags of an offering if it is available: %s',
+    async (isAvailable, expectedItems) => {
+      await createTestOffering(server.context, expert, { instruments: ['Glovebox'], isAvailable });
+      await createTask(server.context, owner, { fields: ['History'], instruments: ['Glovebox'] });
+
+      await runJob();
+
+      expect((await server.as(expert).get('/notifications')).body.items).toMatchObject(
+        expectedItems,
+      );
+    },
+  );
+
   test('tells a researcher which tags matched, methods first', async () => {
     const task = await createMethodTask({ instruments: ['Glovebox'] });
 

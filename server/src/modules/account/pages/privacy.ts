@@ -10,15 +10,15 @@ export const PRIVACY_PAGE: PageContent = {
     {
       heading: 'What we store',
       paragraphs: [
-        'Your email address and what you add: your profile, publications, tasks, proposals, questions, messages, files, milestones, reviews and reports. Also whom you follow, connect with, invite or block, the tasks you save or tap “Similar idea” on, the tasks we told you about, and your notifications and their settings.',
+        'Your email address and what you add: your profile, publications, offers, tasks, proposals, questions, messages, files, milestones, reviews and reports. Also whom you follow, connect with, invite or block, the tasks you save or tap “Similar idea” on, the tasks we told you about, and your notifications and their settings.',
         'For each signed-in device, its model name and when it was last used. To limit abuse, we count sign-in attempts under a keyed hash of your email and IP address, for up to two days.',
-        'Drafts, unsent messages and recent searches stay on your phone, with a copy of what you last viewed. Signing out erases them.',
+        'Drafts, unsent messages, recent searches and search filters stay on your phone, with a copy of what you last viewed. Signing out erases them.',
       ],
     },
     {
       heading: 'Who can see it',
       paragraphs: [
-        'Signed-in researchers can see your profile, publications, tasks, answered questions, completed collaborations and released reviews.',
+        'Signed-in researchers can see your profile, publications, offers, tasks, answered questions, completed collaborations and released reviews.',
         'Nothing is shown on the open web unless you set a task to “Anyone with the link”. Its link then shows your name and affiliation, and the task’s title, type, objective, tags, dates, status and what it is open to. It never shows private details or files, and it asks search engines not to list it. An app in which the link is posted may keep a preview of the title and objective, even after you change the setting.',
         'Other researchers never see your email address. They see its domain only if you turn on the badge.',
         'A proposal, or a question that has no answer yet, is for you and the task’s owner. A task’s files are for those who can see the task, or its private details if you mark them private. Messages and their files, milestones and agreed terms are for you and the other person. They are not end-to-end encrypted, so the people who run the server could technically read them.',
@@ -54,7 +54,7 @@ export const PRIVACY_PAGE: PageContent = {
     {
       heading: 'Deleting your account: what goes',
       paragraphs: [
-        'Your email address, profile, publications, tasks, proposals, questions, messages, files, follows, connections, blocks and “Similar idea” taps are erased at once, and so are the reviews about you. Proposals on your open tasks are declined. Active collaborations are cancelled, and your partners are told.',
+        'Your email address, profile, publications, offers, tasks, proposals, questions, messages, files, follows, connections, blocks and “Similar idea” taps are erased at once, and so are the reviews about you. Proposals on your open tasks are declined. Active collaborations are cancelled, and your partners are told.',
       ],
     },
     {
