@@ -57,7 +57,7 @@ test('useMessages requests only the newest page when a long thread is reopened',
   const { result } = await openThread();
 
   expect(result.current.data?.items).toHaveLength(MESSAGE_PAGE_SIZE);
-  expect(getQueries()).toHaveLength(requestCount + 1);
+  await waitFor(() => expect(getQueries()).toHaveLength(requestCount + 1));
 });
 
 test('useMessages requests only the missed messages when an event skips a sequence', async () => {
@@ -81,4 +81,13 @@ test('useMessages leaves no gap when an event skips more than a page', async () 
 
   const newestPage = storedMessages.slice(-MESSAGE_PAGE_SIZE).reverse();
   await waitFor(() => expect(result.current.data?.items).toEqual(newestPage));
+});
+
+test('useMessages keeps the loaded messages when a refetch finds more than a page of new ones', async () => {
+  const { result } = await loadWholeThread();
+  storeMessages(2 * MESSAGE_PAGE_SIZE);
+
+  await act(() => result.current.refresh());
+
+  await waitFor(() => expect(result.current.data?.items).toEqual([...storedMessages].reverse()));
 });

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { createInfiniteHook } from 'swr-openapi';
 
 import {
@@ -58,12 +58,28 @@ function mergePages(pages: Page[] | undefined, previous?: Page): Page | undefine
   };
 }
 
-function useMergedPages(pages: Page[] | undefined): Page | undefined {
+/** A refetch keeps the page count, so items added at the start push as many off the end. */
+function hasLostHalfPage(pages: Page[], previous: Page): boolean {
+  const lastPage = pages.at(-1);
+  if (pages.length < 2 || !lastPage?.nextCursor) return false;
+  const lastId = getItemId(lastPage.items.at(-1));
+  const lastIndex = previous.items.findIndex((item) => getItemId(item) === lastId);
+  return lastIndex >= 0 && previous.items.length - 1 - lastIndex >= lastPage.items.length / 2;
+}
+
+/** While `needsNextPage`, `list` is the previous one, because `pages` can lack what is being read. */
+function useMergedPages(
+  pages: Page[] | undefined,
+  canLoad: boolean,
+): { list: Page | undefined; needsNextPage: boolean } {
   const [merged, setMerged] = useState(() => ({ pages, list: mergePages(pages) }));
-  if (merged.pages === pages) return merged.list;
+  if (merged.pages === pages) return { list: merged.list, needsNextPage: false };
+  if (canLoad && pages && merged.list && hasLostHalfPage(pages, merged.list)) {
+    return { list: merged.list, needsNextPage: true };
+  }
   const list = mergePages(pages, merged.list);
   setMerged({ pages, list });
-  return list;
+  return { list, needsNextPage: false };
 }
 
 /** Reads a cursor-paged list through the persisted cache. Null `params` disable the request. */
@@ -88,12 +104,16 @@ export function usePagedList(
   );
   const { data: pages, error, size, setSize } = swr;
   const refresh = useRevalidation(path, key);
-  const data = useMergedPages(pages);
+  const { list: data, needsNextPage } = useMergedPages(pages, !error);
+  const pageCount = pages?.length ?? 0;
+  useEffect(() => {
+    if (needsNextPage) void setSize(pageCount + 1);
+  }, [needsNextPage, pageCount, setSize]);
   // State would not yet be updated for a second call in the same frame.
   const loadingPagesRef = useRef<Page[]>(undefined);
   const isPrevious = key !== null && pages !== undefined && !cache.get(key)?.data;
   const hasMore = !isPrevious && Boolean(data?.nextCursor);
-  const isPageMissing = hasMore && size > (pages?.length ?? 0);
+  const isPageMissing = hasMore && size > pageCount;
 
   async function loadMore(): Promise<void> {
     if (!pages || !hasMore || loadingPagesRef.current === pages) return;
