@@ -97,8 +97,11 @@ function limitTotalLength(drafts: DraftsState['drafts']): DraftsState['drafts'] 
   );
 }
 
-/** Stores a user's edit. A draft without values is deleted. */
-export function saveDraft(id: DraftId, content: DraftContent): void {
+/** `tooLong`: the draft itself was not stored. `evicted`: older drafts were deleted for it. */
+export type DraftLoss = 'tooLong' | 'evicted';
+
+/** Stores a user's edit, and returns what a length limit cost. A draft without values is deleted. */
+export function saveDraft(id: DraftId, content: DraftContent): DraftLoss | undefined {
   const { [id]: previousDraft, ...otherDrafts } = useDraftStore.getState().drafts;
   const draft: Draft = {
     idempotencyKey: randomUUID(),
@@ -107,8 +110,13 @@ export function saveDraft(id: DraftId, content: DraftContent): void {
     revision: randomUUID(),
   };
   const isEmpty = Object.keys(draft.values).length === 0;
-  if (isEmpty || JSON.stringify(draft).length > MAX_DRAFT_LENGTH) deleteDraft(id);
-  else useDraftStore.setState({ drafts: limitTotalLength({ [id]: draft, ...otherDrafts }) });
+  if (isEmpty || JSON.stringify(draft).length > MAX_DRAFT_LENGTH) {
+    deleteDraft(id);
+    return isEmpty ? undefined : 'tooLong';
+  }
+  const drafts = limitTotalLength({ [id]: draft, ...otherDrafts });
+  useDraftStore.setState({ drafts });
+  return Object.keys(otherDrafts).every((otherId) => otherId in drafts) ? undefined : 'evicted';
 }
 
 /** Keeps the text of a draft whose key has created `createdId`, and gives it an unused key. */

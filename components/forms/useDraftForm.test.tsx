@@ -1,9 +1,12 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { getDraft, saveDraft } from '@/stores/drafts';
+import { getDraft, MAX_DRAFT_LENGTH, saveDraft } from '@/stores/drafts';
 import { setUpSession } from '@/test/session';
+import { showToast } from '@/ui/Toast';
 
 import { useDraftForm } from './useDraftForm';
+
+jest.mock('@/ui/Toast');
 
 const SAVED = { title: 'Raman maps', venue: 'Nature', skills: ['R', 'SQL'] };
 
@@ -90,4 +93,19 @@ test('discardDraft deletes the draft and shows the saved values', async () => {
   await act(async () => result.current.discardDraft());
 
   expect([getDraft('example'), result.current.getValues()]).toEqual([undefined, SAVED]);
+});
+
+test('useDraftForm tells the user when the text is too long to store', async () => {
+  await renderEditedForm('title', 'x'.repeat(MAX_DRAFT_LENGTH));
+
+  expect(showToast).toHaveBeenLastCalledWith(expect.stringMatching(/too long/), expect.anything());
+});
+
+test('useDraftForm tells the user when an edit evicts an older draft', async () => {
+  const text = 'x'.repeat(MAX_DRAFT_LENGTH * 0.8);
+  for (const id of ['first', 'second']) saveDraft(id, { values: { text } });
+
+  await renderEditedForm('title', text);
+
+  expect(showToast).toHaveBeenLastCalledWith(expect.stringMatching(/oldest/), expect.anything());
 });

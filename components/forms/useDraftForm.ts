@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
@@ -9,7 +10,9 @@ import {
   useDraftStore,
   type DraftContent,
   type DraftId,
+  type DraftLoss,
 } from '@/stores/drafts';
+import { showToast } from '@/ui/Toast';
 
 import { applyChanges, isSameValue, pickChanges } from './formValues';
 
@@ -70,6 +73,7 @@ export function useDraftForm<Values extends FieldValues>(
   const baseValuesRef = useRef(savedValues);
   // The form also reports blurs and resets, which are not edits.
   const knownJsonRef = useRef(JSON.stringify(initial.values));
+  const lastLossRef = useRef<DraftLoss>(undefined);
 
   function showValues(values: Values, keptState?: typeof KEPT_FORM_STATE): void {
     knownJsonRef.current = JSON.stringify(values);
@@ -78,7 +82,12 @@ export function useDraftForm<Values extends FieldValues>(
 
   function storeValues(values: Values): void {
     if (draftId === null) return;
-    saveDraft(draftId, { ...buildDraftContent(baseValuesRef.current, values), ...metadata });
+    const content = buildDraftContent(baseValuesRef.current, values);
+    const loss = saveDraft(draftId, { ...content, ...metadata });
+    if (loss && loss !== lastLossRef.current) {
+      showToast(t(`common:drafts.${loss}`), { tone: 'info', icon: 'draft' });
+    }
+    lastLossRef.current = loss;
   }
 
   const storeEdit = useEffectEvent(() => {
