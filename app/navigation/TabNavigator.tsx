@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUnreadMessageCount } from '@/api/conversations';
+import { useObsoleteDraftCleanup } from '@/components/forms/useObsoleteDraftCleanup';
+import { SETUP_DRAFT_ID } from '@/components/profile/setupSteps';
 import { TabBar } from '@/ui/TabBar';
 
 import { getScreens } from './screens';
@@ -40,6 +42,8 @@ function AppTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 }
 
 export function TabNavigator(): ReactElement {
+  // The tabs need a complete profile. Its draft remains if the response to the setup was lost.
+  useObsoleteDraftCleanup(SETUP_DRAFT_ID, true);
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

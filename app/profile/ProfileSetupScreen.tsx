@@ -13,7 +13,12 @@ import { useErrorScroll } from '@/components/forms/useErrorScroll';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { useWeeklyEmailOffer } from '@/components/notifications/useWeeklyEmailOffer';
 import { buildFormValues, buildProfileUpdate } from '@/components/profile/profileForm';
-import { findStepIndex, REQUIRED_STEP_COUNT, SETUP_STEPS } from '@/components/profile/setupSteps';
+import {
+  findStepIndex,
+  REQUIRED_STEP_COUNT,
+  SETUP_DRAFT_ID,
+  SETUP_STEPS,
+} from '@/components/profile/setupSteps';
 import { getDraft } from '@/stores/drafts';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { Button } from '@/ui/Button';
@@ -23,11 +28,9 @@ import { ProgressPills } from '@/ui/Progress';
 import { Text } from '@/ui/Text';
 import { useAndroidBack } from '@/ui/useAndroidBack';
 
-const DRAFT_ID = 'profileSetup';
-
 function getDraftStepIndex(): number {
   return Math.max(
-    SETUP_STEPS.findIndex(({ key }) => key === getDraft(DRAFT_ID)?.step),
+    SETUP_STEPS.findIndex(({ key }) => key === getDraft(SETUP_DRAFT_ID)?.step),
     0,
   );
 }
@@ -41,7 +44,7 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
   const scrollToError = useErrorScroll();
   const [stepIndex, setStepIndex] = useState(getDraftStepIndex);
   const step = SETUP_STEPS[stepIndex] ?? SETUP_STEPS[0];
-  const form = useDraftForm(DRAFT_ID, buildFormValues(me), { step: step.key });
+  const form = useDraftForm(SETUP_DRAFT_ID, buildFormValues(me), { step: step.key });
   const isLastStep = stepIndex === SETUP_STEPS.length - 1;
   const showPreviousStep = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
   const isFocused = useIsFocused();

@@ -21,6 +21,7 @@ import { PrivateDetailsField } from '@/components/tasks/form/PrivateDetailsField
 import { TaskFilesField } from '@/components/tasks/form/TaskFilesField';
 import { buildTaskRequest, getTaskValues } from '@/components/tasks/form/taskFormValues';
 import { VisibilityField } from '@/components/tasks/form/VisibilityField';
+import { getTaskEditDraftId } from '@/components/tasks/useTaskDraftCleanup';
 import { Field } from '@/ui/Field';
 import { Notice } from '@/ui/Notice';
 import { showToast } from '@/ui/Toast';
@@ -33,7 +34,7 @@ function EditTaskForm({ task }: { task: Task }): ReactElement {
   const [wasEditable] = useState(task.allowedActions.includes('edit'));
   // The dates come first when they are the likely reason for the edit.
   const [wasOverdue] = useState(task.dueDate < getToday());
-  const form = useDraftForm(`task:${task.id}`, getTaskValues(task));
+  const form = useDraftForm(getTaskEditDraftId(task.id), getTaskValues(task));
   const { control } = form;
   const submission = useSubmit(form, useUpdateTask(task.id), {
     buildInput: (values, saved) => pickChanges(buildTaskRequest(saved), buildTaskRequest(values)),

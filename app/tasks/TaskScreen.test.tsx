@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { seedTask, type Task } from '@/api/tasks';
+import { getDraft, saveDraft } from '@/stores/drafts';
 import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import { createOwnedTask, createTask } from '@/test/fixtures/tasks';
 import { pressButton } from '@/test/pressButton';
@@ -150,4 +151,16 @@ test('TaskScreen explains that a task is gone when the server returns 404', asyn
   await renderScreen(TaskScreen, { params: { taskId: 'unknown' } });
 
   expect(await screen.findByText('This task is no longer available')).toBeOnTheScreen();
+});
+
+test.each([
+  ['closed', false],
+  ['in_progress', true],
+])('TaskScreen keeps the edit of a task that is %s: %s', async (status, isKept) => {
+  const task = createOwnedTask({ status, allowedActions: [] });
+  await renderTask(task);
+
+  await act(async () => saveDraft(`task:${task.id}`, { values: { title: 'A new title' } }));
+
+  expect(getDraft(`task:${task.id}`) !== undefined).toBe(isKept);
 });

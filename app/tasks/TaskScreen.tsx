@@ -21,6 +21,7 @@ import { OwnerNotices, VisitorNotices } from '@/components/tasks/detail/TaskNoti
 import { VisitorActions } from '@/components/tasks/detail/VisitorActions';
 import { TaskFacts } from '@/components/tasks/TaskFacts';
 import { TaskTypeChip } from '@/components/tasks/TaskTypeChip';
+import { useTaskDraftCleanup } from '@/components/tasks/useTaskDraftCleanup';
 import { VisibilityChip } from '@/components/tasks/VisibilityChip';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -50,6 +51,7 @@ function TaskDetail({ task, query }: { task: Task; query: Query<Task> }): ReactE
   const { t } = useTranslation('tasks');
   const isOwner = useMe().id === task.ownerId;
   const footer = useFooter(task, isOwner);
+  useTaskDraftCleanup(task);
   // Inviting is the owner's next step until a proposal arrives, so the suggestions start higher up.
   const hasProposals = task.proposalCount > 0;
   const suggestions = task.allowedActions.includes('invite') && (

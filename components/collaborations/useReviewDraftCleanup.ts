@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Collaboration } from '@/api/collaborations';
 import { useLostCreateLookup } from '@/components/forms/useLostCreateLookup';
-import { deleteDraft, useDraftStore, type DraftId } from '@/stores/drafts';
+import { useObsoleteDraftCleanup } from '@/components/forms/useObsoleteDraftCleanup';
+import type { DraftId } from '@/stores/drafts';
 
 export function getReviewDraftId(collaborationId: string): DraftId {
   return `review:${collaborationId}`;
@@ -17,10 +17,5 @@ export function useReviewDraftCleanup({ id, viewerReview, partner }: Collaborati
   const { t } = useTranslation('collaborations');
   const draftId = getReviewDraftId(id);
   useLostCreateLookup(draftId, { sentMessage: t('reviewForm.wentThrough') });
-
-  const hasDraft = useDraftStore(({ drafts }) => draftId in drafts);
-  const isObsolete = hasDraft && (Boolean(viewerReview?.releasedAt) || partner.id === null);
-  useEffect(() => {
-    if (isObsolete) deleteDraft(draftId);
-  }, [draftId, isObsolete]);
+  useObsoleteDraftCleanup(draftId, Boolean(viewerReview?.releasedAt) || partner.id === null);
 }

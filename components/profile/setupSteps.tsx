@@ -76,3 +76,5 @@ export function findStepIndex(propertyPaths: string[]): number {
     fieldNames.some((name) => propertyPaths.some((path) => path.split('.')[0] === name)),
   );
 }
+
+export const SETUP_DRAFT_ID = 'profileSetup';

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useMe } from '@/api';
 import { useDeleteQuestion, type Question } from '@/api/questions';
+import { useObsoleteDraftCleanup } from '@/components/forms/useObsoleteDraftCleanup';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { Avatar } from '@/ui/Avatar';
@@ -17,6 +18,8 @@ import { Divider, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 import { formatDate } from '@/utils/dates';
+
+import { getAnswerDraftId } from './questionDrafts';
 
 interface QuestionCardProps {
   question: Question;
@@ -80,6 +83,7 @@ export function QuestionCard({ question, isTaskOpen, onAnswer }: QuestionCardPro
   const { t } = useTranslation('questions');
   const { asker, answer, hiddenReason } = question;
   const isAsker = useMe().id === asker.id;
+  useObsoleteDraftCleanup(getAnswerDraftId(question.id), answer !== null);
   return (
     <Card testID="question-card">
       <Row align="flex-start">

@@ -15,6 +15,8 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 
+import { getAnswerDraftId, getQuestionDraftId } from './questionDrafts';
+
 interface SheetProps {
   onClose(): void;
 }
@@ -72,7 +74,7 @@ export function AskSheet({ taskId, ...sheetProps }: SheetProps & { taskId: strin
     <TextSheet
       {...sheetProps}
       mode="ask"
-      draftId={`question:${taskId}`}
+      draftId={getQuestionDraftId(taskId)}
       write={useAskQuestion(taskId)}
     />
   );
@@ -86,7 +88,7 @@ export function AnswerSheet({
     <TextSheet
       {...sheetProps}
       mode="answer"
-      draftId={`answer:${question.id}`}
+      draftId={getAnswerDraftId(question.id)}
       question={question}
       write={useAnswerQuestion(question.id)}
     />

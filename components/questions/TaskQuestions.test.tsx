@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { getDraft, saveDraft } from '@/stores/drafts';
 import { FakeApi } from '@/test/FakeApi';
 import { createOwnedTask } from '@/test/fixtures/tasks';
 import { createUserSummary } from '@/test/fixtures/users';
@@ -52,4 +53,13 @@ test('TaskQuestions shows an unanswered question that is beyond the first page',
   );
 
   expect(await screen.findByText('Still open?')).toBeOnTheScreen();
+});
+
+test('TaskQuestions deletes the draft of an answer once the question has one', async () => {
+  await renderQuestions({ items: answeredQuestions, nextCursor: null, canAsk: false });
+  await screen.findByText('First?');
+
+  await act(async () => saveDraft('answer:First?', { values: { text: 'Yes.' } }));
+
+  expect(getDraft('answer:First?')).toBeUndefined();
 });
