@@ -21,6 +21,7 @@ export const PRIVACY_PAGE: PageContent = {
         'Signed-in researchers can see your profile, publications, offers, tasks, answered questions, completed collaborations and released reviews.',
         'Nothing is shown on the open web unless you set a task to “Anyone with the link”. Its link then shows your name and affiliation, and the task’s title, type, objective, tags, dates, status and what it is open to. It never shows private details or files, and it asks search engines not to list it. An app in which the link is posted may keep a preview of the title and objective, even after you change the setting.',
         'Other researchers never see your email address. They see its domain only if you turn on the badge.',
+        'An invited-only task is for you, the people you invite and those who sent a proposal. Its title stays off profiles and reviews. A task’s private details are for you and the people you invite, share them with or accept, until you revoke that. Moderators see them only if one of those people reports the task.',
         'A proposal, or a question that has no answer yet, is for you and the task’s owner. A task’s files are for those who can see the task, or its private details if you mark them private. Messages and their files, milestones and agreed terms are for you and the other person. They are not end-to-end encrypted, so the people who run the server could technically read them.',
         'Nobody else can read a review you wrote until it is released.',
       ],
