@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { lockTask, lockUsers } from '../../db/locks.ts';
 import { tasks, users, type TaskRow } from '../../db/schema/index.ts';
@@ -20,19 +20,21 @@ async function findBestMatchIds(context: Context, task: TaskRow): Promise<string
       method: sql`${sql.param(task.techniqueIds)}::int[]`,
       instrument: sql`${sql.param(task.instrumentIds)}::int[]`,
     },
-    selectMatchedTagIds(),
+    sql`matched.tag_ids`,
   );
-  const rows = await context.db
-    .select({ id: users.id })
-    .from(users)
-    .where(
-      and(
-        hasMatchedTag(specificTagIds.length > 0 ? specificTagIds : task.fieldIds),
-        canReceiveAlert(task, context.clock.now()),
-      ),
-    )
-    .orderBy(desc(score), desc(users.completedCount), desc(users.id))
-    .limit(MAX_RECIPIENTS_PER_TASK);
+  const qualifyingTagIds = specificTagIds.length > 0 ? specificTagIds : task.fieldIds;
+  // `offset 0` computes a user's tags once. Sorting first lets the eligibility checks stop at the limit.
+  const { rows } = await context.db.execute<{ id: string }>(sql`
+    select ranked.id from (
+      select ${users.id}, ${score} as score, ${users.completedCount}
+      from ${users}, lateral (select ${selectMatchedTagIds()} as tag_ids offset 0) matched
+      where ${users.isListed} and ${hasMatchedTag(qualifyingTagIds)}
+      order by score desc, completed_count desc, id desc
+    ) ranked
+    join ${users} on ${users.id} = ranked.id
+    where ${canReceiveAlert(task, context.clock.now())}
+    order by ranked.score desc, ranked.completed_count desc, ranked.id desc
+    limit ${MAX_RECIPIENTS_PER_TASK}`);
   return rows.map((row) => row.id);
 }
 
