@@ -145,3 +145,45 @@ describe('POST /tasks/{id}/close', () => {
     },
   );
 });
+
+describe('PATCH /tasks/{id} with only the visibility', () => {
+  test('turns the link on without notifying proposers or changing the version', async () => {
+    const task = await createTask(server.context, owner);
+    await createProposal(server.context, task, proposer);
+
+    const { body } = await server.as(owner).patch(`/tasks/${task.id}`, { visibility: 'link' });
+
+    expect(body).toMatchObject({ visibility: 'link', version: task.version });
+    expect(await server.context.db.$count(notifications)).toBe(0);
+  });
+
+  test('turns the link off when the task is no longer open', async () => {
+    const task = await createTask(server.context, owner, {
+      visibility: 'link',
+      status: 'completed',
+    });
+
+    const { body } = await server.as(owner).patch(`/tasks/${task.id}`, { visibility: 'members' });
+
+    expect(body.visibility).toBe('members');
+  });
+
+  test('returns 403 to anyone but the owner', async () => {
+    const task = await createTask(server.context, owner);
+
+    const response = await server.as(proposer).patch(`/tasks/${task.id}`, { visibility: 'link' });
+
+    expect(response.status).toBe(403);
+  });
+
+  test('returns 409 when an invited-only task is no longer open', async () => {
+    const task = await createTask(server.context, owner, {
+      visibility: 'invited',
+      status: 'closed',
+    });
+
+    const response = await server.as(owner).patch(`/tasks/${task.id}`, { visibility: 'link' });
+
+    expect(response.status).toBe(409);
+  });
+});

@@ -34,6 +34,13 @@ async function notifyPendingProposers(context: Context, task: TaskRow): Promise<
   });
 }
 
+/** The request only turns the public page on or off, which changes nothing for members. */
+function isLinkSwitch(task: TaskRow, { visibility, ...others }: UpdateTaskRequest): boolean {
+  const isListed = (value?: TaskRow['visibility']): boolean =>
+    value === 'members' || value === 'link';
+  return Object.keys(others).length === 0 && isListed(task.visibility) && isListed(visibility);
+}
+
 /** A request that changes nothing, such as a retry, notifies nobody. */
 export function updateTask(
   context: Context,
@@ -43,6 +50,15 @@ export function updateTask(
 ): Promise<void> {
   return runTransaction(context, async (context) => {
     const task = await lockVisibleTask(context, viewerId, taskId);
+    if (files === undefined && isLinkSwitch(task, request)) {
+      assertAllowed(taskPolicy, task, 'shareByLink');
+      await context.db
+        .update(tasks)
+        .set({ visibility: request.visibility })
+        .where(eq(tasks.id, taskId));
+      await publishTaskChanges(context, [taskId]);
+      return;
+    }
     assertAllowed(taskPolicy, task, 'edit');
     const { startDate = task.startDate, dueDate = task.dueDate } = request;
     assertValidTimeline(context.clock.now(), { startDate, dueDate }, task);
