@@ -33,7 +33,7 @@ test('a visitor can open a published task’s open file and does not see its pri
   openApp,
 }) => {
   const owner = await createUser(server.context);
-  const app = await openApp({ user: owner });
+  const app = await openApp({ user: owner, pushPermission: 'denied' });
   await openReviewStep(app);
   await pickFile(app, PROTOCOL, { isFirst: true });
   await app.getByText('B · Everyone on Etal').waitFor();
@@ -54,7 +54,7 @@ test('a visitor can open a published task’s open file and does not see its pri
 });
 
 test('a file whose upload failed is uploaded after a restart', async ({ server, openApp }) => {
-  const app = await openApp({ user: await createUser(server.context) });
+  const app = await openApp({ user: await createUser(server.context), pushPermission: 'denied' });
   await openReviewStep(app);
   await app.page.route('**/attachments/**', (route) => route.abort());
   await pickFile(app, SHEET, { isFirst: true });

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
 
 import { getDraft, saveDraft } from '@/stores/drafts';
 import { pressButton } from '@/test/pressButton';
 import { renderComponent } from '@/test/renderScreen';
-import { addDays, formatDate, getToday } from '@/utils/dates';
+import { addDays, getToday } from '@/utils/dates';
 
 import { TaskWizard } from '../wizard/TaskWizard';
 
@@ -17,7 +18,9 @@ function renderTimelineStep(values = {}) {
 test('the start date is today by default', async () => {
   await renderTimelineStep();
 
-  expect(screen.getByText(formatDate(getToday()))).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText(`Start date, ${dayjs().format('ddd D MMM YYYY')}`),
+  ).toBeOnTheScreen();
 });
 
 test('a draft does not store the default start date, which would pass overnight', async () => {
