@@ -77,7 +77,7 @@ test('researcher filters survive a restart', async ({ server, openApp }) => {
   await app.getByRole('button', { name: 'Filters' }).click();
   await addTag(app, 'Method', 'X-ray diffraction');
   await app.getByRole('searchbox', { name: /countr/i }).fill('Jap');
-  await app.getByRole('button', { name: 'Japan' }).click();
+  await app.getByRole('button', { name: 'Japan', exact: true }).click();
   await app.getByRole('button', { name: 'Show results' }).click();
 
   await app.launch(link);

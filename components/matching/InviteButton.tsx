@@ -8,11 +8,9 @@ import { Chip } from '@/ui/Chip';
 import { useDialog } from '@/ui/Dialog';
 import { showToast } from '@/ui/Toast';
 
-export type Invitee = Pick<Schemas['UserSummary'], 'id' | 'displayName'>;
-
 interface InviteButtonProps {
   taskId: string;
-  user: Invitee;
+  user: Pick<Schemas['UserSummary'], 'id' | 'displayName'>;
   state: Schemas['InvitationState'];
   /** The invitation then grants them, so the button asks first. */
   hasPrivateDetails: boolean;

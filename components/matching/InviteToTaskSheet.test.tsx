@@ -24,11 +24,14 @@ test('InviteToTaskSheet offers only the tasks that the user can still be invited
   expect(screen.queryByRole('button', { name: 'Invite to Inks' })).toBeNull();
 });
 
-test('InviteToTaskSheet leads to the wizard when the viewer has no open task', async () => {
+test('InviteToTaskSheet opens the wizard with the user invited when the viewer has no open task', async () => {
   const api = new FakeApi().on('get', LIST_PATH, { items: [], nextCursor: null });
   const { getCurrentRoute } = await renderComponent(sheet, { api });
 
   await fireEvent.press(await screen.findByRole('button', { name: 'Post a task' }));
 
-  expect(getCurrentRoute()).toMatchObject({ name: 'TaskWizard' });
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'TaskWizard',
+    params: { prefill: { invitees: [createUserSummary()] } },
+  });
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Schemas } from '@/api';
 import { useInvitableTasks } from '@/api/matching';
 import { QueryView } from '@/components/common/QueryView';
 import { ShowMoreButton } from '@/components/common/ShowMoreButton';
@@ -13,10 +14,10 @@ import { RowsSkeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { formatDate } from '@/utils/dates';
 
-import { InviteButton, type Invitee } from './InviteButton';
+import { InviteButton } from './InviteButton';
 
 interface InviteToTaskSheetProps {
-  user: Invitee;
+  user: Schemas['UserSummary'];
   onClose: () => void;
 }
 
@@ -28,7 +29,7 @@ export function InviteToTaskSheet({ user, onClose }: InviteToTaskSheetProps): Re
 
   function openWizard(): void {
     onClose();
-    navigation.navigate('TaskWizard', {});
+    navigation.navigate('TaskWizard', { prefill: { invitees: [user] } });
   }
 
   return (

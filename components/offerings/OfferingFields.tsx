@@ -1,17 +1,21 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { limits } from '@/api/generated/limits';
+import { enumValues, limits } from '@/api/generated/limits';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { TAG_KINDS } from '@/components/profile/profileForm';
 import { FormTagField } from '@/components/tags/FormTagField';
+import { TextTagSuggestions } from '@/components/tags/TextTagSuggestions';
 import { CountryField, WorkModeField } from '@/components/tasks/form/LocationFields';
 import { SettingsGroup, SettingsSwitchRow } from '@/ui/Settings';
 
 import type { OfferingFormValues } from './offeringForm';
 
-const TAG_LIST_NAMES = ['fields', 'methods', 'instruments'] as const;
+const TAG_FIELDS = {
+  field: { name: 'fields', maxCount: limits.OfferingInput.fields.maxItems },
+  method: { name: 'methods', maxCount: limits.OfferingInput.methods.maxItems },
+  instrument: { name: 'instruments', maxCount: limits.OfferingInput.instruments.maxItems },
+} as const;
 
 export function OfferingFields({
   control,
@@ -20,6 +24,7 @@ export function OfferingFields({
 }): ReactElement {
   const { t } = useTranslation(['offerings', 'profile', 'tasks']);
   const { field: isAvailable } = useController({ control, name: 'isAvailable' });
+  const texts = useWatch({ control, name: ['title', 'description'] });
   return (
     <>
       <FormTextField
@@ -46,20 +51,24 @@ export function OfferingFields({
           onChange={isAvailable.onChange}
         />
       </SettingsGroup>
-      {TAG_LIST_NAMES.map((name) => (
-        <FormTagField
-          key={name}
-          control={control}
-          name={name}
-          textName={`pendingText.${name}`}
-          kind={TAG_KINDS[name]}
-          label={t(`profile:form.${name}`)}
-          maxCount={limits.OfferingInput[name].maxItems}
-          validate={(labels) =>
-            name === 'fields' && labels.length === 0 ? t('tasks:errors.fieldRequired') : undefined
-          }
-        />
-      ))}
+      <TextTagSuggestions control={control} texts={texts} fields={TAG_FIELDS} />
+      {enumValues.TagKind.map((kind) => {
+        const { name, maxCount } = TAG_FIELDS[kind];
+        return (
+          <FormTagField
+            key={kind}
+            control={control}
+            name={name}
+            textName={`pendingText.${name}`}
+            kind={kind}
+            label={t(`profile:form.${name}`)}
+            maxCount={maxCount}
+            validate={(labels) =>
+              kind === 'field' && labels.length === 0 ? t('tasks:errors.fieldRequired') : undefined
+            }
+          />
+        );
+      })}
       <WorkModeField control={control} name="workMode" />
       <CountryField control={control} name="country" textName="pendingText.country" />
     </>

@@ -2,6 +2,8 @@ import { moderateCase } from '../../server/src/modules/moderation/moderateCase';
 import { createTask, createUser } from '../../server/test/factories';
 import { createModerator, createSpamReport } from '../../server/test/moderationFactories';
 import { createTestOffering, OFFERING_INPUT } from '../../server/test/offeringFactories';
+import { addTag } from '../steps/tags';
+import { openNextStep, startTask } from '../steps/tasks';
 import type { Device } from '../support/Device';
 import { defineScenes, type SceneSetup } from './harness/defineScenes';
 
@@ -131,6 +133,26 @@ defineScenes('first-member', [
     name: 'feed',
     setup: openAsOnlyMember('', ['X-ray diffraction']),
     variants: { 'no-methods': openAsOnlyMember('') },
+    isStatic: true,
+  },
+  {
+    name: 'audience',
+    setup: openAsOnlyMember(''),
+    steps: async (app) => {
+      await startTask(app);
+      await app.getByRole('textbox', { name: 'Objective' }).fill('Identify the blue pigment.');
+      await openNextStep(app);
+      await addTag(app, 'Fields', 'Archaeology');
+      await app.getByText(/^Nobody matches yet/).scrollIntoViewIfNeeded();
+    },
+    isStatic: true,
+  },
+  {
+    name: 'task',
+    setup: async ({ server }) => {
+      const user = await createUser(server.context);
+      return { user, link: `tasks/${(await createTask(server.context, user)).id}` };
+    },
     isStatic: true,
   },
   { name: 'researchers', setup: openAsOnlyMember('search?scope=researchers'), isStatic: true },
