@@ -131,7 +131,12 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['stores/userStores.ts', 'stores/preferences.ts', 'stores/pendingSignIn.ts'],
+    files: [
+      'stores/userStores.ts',
+      'stores/preferences.ts',
+      'stores/pendingSignIn.ts',
+      'stores/deepLinks.ts',
+    ],
     rules: { 'no-restricted-imports': 'off' },
   },
   {
