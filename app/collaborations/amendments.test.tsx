@@ -108,3 +108,17 @@ Terms, proposed: Second author.
 Agreed on 7 January 2027`),
   );
 });
+
+test('CollaborationScreen asks before a withdrawal that would end the request to staff', async () => {
+  const createdAt = '2027-01-05T12:00:00.000Z';
+  const { api } = await renderWithCollaboration(CollaborationScreen, {
+    collaboratorConfirmedAt: createdAt,
+    escalation: { status: 'open', createdAt, statementDeadline: createdAt, statementAt: null, viewerStatement: 'All sent.' },
+    allowedActions: ['withdraw_confirmation'],
+  });
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Withdraw confirmation' }));
+
+  expect(await screen.findByText('Withdraw your request too?')).toBeOnTheScreen();
+  expect(api.getRequests('delete', '/collaborations/{id}/confirm')).toEqual([]);
+});

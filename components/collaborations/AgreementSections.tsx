@@ -19,11 +19,11 @@ interface SectionProps {
 export function AgreementSection({ collaboration }: SectionProps): ReactElement {
   const { t } = useTranslation('collaborations');
   const navigation = useNavigation();
-  const { id: collaborationId, createdAt, amendedAt, allowedActions } = collaboration;
+  const { id: collaborationId, createdAt, amendedAt, allowedActions, escalation } = collaboration;
   const date = formatDate(createdAt);
   return (
     <Section
-      label={t('agreement.label')}
+      label={t(escalation ? 'agreement.escalatedLabel' : 'agreement.label')}
       action={{
         label: t('history.action'),
         accessibilityLabel: t('history.title'),

@@ -20,7 +20,7 @@ interface CancellationSheetProps {
 }
 
 export function CancellationSheet({
-  collaboration: { id, partner, viewerRole, collaboratorConfirmedAt },
+  collaboration: { id, partner, viewerRole, collaboratorConfirmedAt, escalation },
   onClose,
 }: CancellationSheetProps): ReactElement {
   const { t } = useTranslation('collaborations');
@@ -37,8 +37,8 @@ export function CancellationSheet({
   return (
     <Sheet isOpen onClose={onClose} title={t('cancellation.title')}>
       <Text>{t('cancellation.message', { name })}</Text>
-      {viewerRole === 'owner' && collaboratorConfirmedAt !== null && (
-        <Text>{t('cancellation.afterDelivery', { name })}</Text>
+      {collaboratorConfirmedAt !== null && escalation === null && (
+        <Text>{t(`cancellation.afterDelivery.${viewerRole}`, { name })}</Text>
       )}
       <DraftNotices form={form} />
       <FormTextField

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useWithdrawConfirmation, type Collaboration } from '@/api/collaborations';
 import { Button } from '@/ui/Button';
+import { useDialog } from '@/ui/Dialog';
 import { IconLine } from '@/ui/IconLine';
 import { Row } from '@/ui/Layout';
 import { showToast } from '@/ui/Toast';
@@ -27,9 +28,26 @@ export function CollaborationFooter({
 }: CollaborationFooterProps): ReactElement {
   const { t } = useTranslation('collaborations');
   const navigation = useNavigation();
-  const { id, allowedActions, nextAction } = collaboration;
+  const dialog = useDialog();
+  const { id, allowedActions, nextAction, escalation } = collaboration;
   const confirmCompletion = useConfirmCompletion(collaboration, openMilestoneCount);
   const withdrawal = useWithdrawConfirmation(id);
+
+  async function withdrawConfirmation(): Promise<void> {
+    await withdrawal.run(undefined, {
+      onSuccess: () => showToast(t('completion.withdrawn'), { tone: 'info' }),
+    });
+  }
+
+  function askToWithdrawEscalation(): void {
+    void dialog.confirm({
+      title: t('escalation.withdrawal.title'),
+      message: t('escalation.withdrawal.message'),
+      confirmLabel: t('escalation.withdrawal.confirm'),
+      cancelLabel: t('escalation.withdrawal.keep'),
+      onConfirm: withdrawConfirmation,
+    });
+  }
 
   if (allowedActions.includes('confirm')) {
     return (
@@ -50,10 +68,7 @@ export function CollaborationFooter({
         icon="undo"
         variant="outlined"
         busy={withdrawal.isPending}
-        onPress={() =>
-          withdrawal.run(undefined, {
-            onSuccess: () => showToast(t('completion.withdrawn'), { tone: 'info' }),
-          })
+        onPress={escalation?.status === 'open' ? askToWithdrawEscalation : withdrawConfirmation
         }
       />
     );
