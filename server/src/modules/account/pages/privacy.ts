@@ -10,7 +10,7 @@ export const PRIVACY_PAGE: PageContent = {
     {
       heading: 'What we store',
       paragraphs: [
-        'Your email address and what you add: your profile, publications, offers, tasks, proposals, questions, messages, files, milestones, reviews and reports. Also whom you follow, connect with, invite or block, the tasks you save or tap “Similar idea” on, the tasks we told you about, and your notifications and their settings.',
+        'Your email address and what you add: your profile, publications, offers, tasks, proposals, questions, messages, files, milestones, changes to agreements, reviews, replies, reports and statements to staff. Also whom you follow, connect with, invite or block, the tasks you save or tap “Similar idea” on, the tasks we told you about, and your notifications and their settings.',
         'For each signed-in device, its model name and when it was last used. To limit abuse, we count sign-in attempts under a keyed hash of your email and IP address, for up to two days.',
         'Drafts, unsent messages, recent searches and search filters stay on your phone, with a copy of what you last viewed. Signing out erases them.',
       ],
@@ -18,7 +18,7 @@ export const PRIVACY_PAGE: PageContent = {
     {
       heading: 'Who can see it',
       paragraphs: [
-        'Signed-in researchers can see your profile, publications, offers, tasks, answered questions, completed collaborations and released reviews.',
+        'Signed-in researchers can see your profile, publications, offers, tasks, answered questions, completed or delivered collaborations, and released reviews with their replies.',
         'Nothing is shown on the open web unless you set a task to “Anyone with the link”. Its link then shows your name and affiliation, and the task’s title, type, objective, tags, dates, status and what it is open to. It never shows private details or files, and it asks search engines not to list it. An app in which the link is posted may keep a preview of the title and objective, even after you change the setting.',
         'Other researchers never see your email address. They see its domain only if you turn on the badge.',
         'An invited-only task is for you, the people you invite and those who sent a proposal. Its title stays off profiles and reviews. A task’s private details are for you and the people you invite, share them with or accept, until you revoke that. Moderators see them only if one of those people reports the task.',
@@ -30,6 +30,7 @@ export const PRIVACY_PAGE: PageContent = {
       heading: 'Reports',
       paragraphs: [
         'A report saves a copy of the reported content for our moderators. For a message, that includes its file and the five messages before it. For a task or proposal, it includes the files that the reporter could read. Moderators see no other private text, and the reported person isn’t told who reported them.',
+        'If a collaborator asks staff about unconfirmed work, moderators also see the agreement, the milestones and what each of you tells them. The task’s owner is told who asked, but neither of you sees the other’s statement.',
         'The copy is erased 90 days after the report is resolved. A log of each decision and its reason is kept.',
       ],
     },
@@ -61,7 +62,7 @@ export const PRIVACY_PAGE: PageContent = {
     {
       heading: 'Deleting your account: what stays',
       paragraphs: [
-        'Reviews you wrote stay, signed “Former researcher”. Each partner keeps your collaboration’s title, milestones and agreement (the deliverables and the accepted proposal’s approach and terms), and the messages and files that they sent. A field, method or instrument that you added stays only while someone else uses it, with no link to you.',
+        'Reviews you wrote stay, signed “Former researcher”. Each partner keeps your collaboration’s title, milestones and agreement (the deliverables and the accepted proposal’s approach and terms, with the changes you both agreed), and the messages and files that they sent. A field, method or instrument that you added stays only while someone else uses it, with no link to you.',
         'Reports and their copies stay as described above. While you are suspended or have an open report, we keep a keyed hash of your address, so that a suspension also applies to a new account. It is dropped within a day of no longer being needed.',
       ],
     },

@@ -42,7 +42,7 @@ export const TERMS_PAGE: PageContent = {
     {
       heading: 'Reviews',
       paragraphs: [
-        'After a completed collaboration, each of you has 14 days to write an honest review. It stays hidden until you have both submitted or the 14 days have passed. Then it appears with your name and can’t be edited.',
+        'After a completed collaboration, each of you has 14 days to write an honest review. It stays hidden until you have both submitted or the 14 days have passed. Then it appears with your name and can’t be edited. The person you reviewed may reply once, within 28 days.',
       ],
     },
     {
