@@ -54,6 +54,8 @@ describe('on an empty database', () => {
     ['task type', schema.tasks.type, schema.tasks.type.enumValues],
     ['proposal status', schema.proposals.status, schema.proposals.status.enumValues],
     ['collaboration status', schema.collaborations.status, schema.collaborations.status.enumValues],
+    ['amendment status', schema.amendments.status, schema.amendments.status.enumValues],
+    ['escalation outcome', schema.moderationActions.action, ['close_as_delivered']],
     ['conversation kind', schema.conversations.kind, schema.conversations.kind.enumValues],
     ['connection status', schema.connections.status, ['pending', 'accepted']],
     ['report target type', schema.reports.targetType, ['task', 'user', 'message']],

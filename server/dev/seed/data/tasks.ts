@@ -2,6 +2,7 @@ import { closedTasks } from './closedTasks.ts';
 import { completedChemistryTasks } from './completedChemistryTasks.ts';
 import { completedFieldworkTasks } from './completedFieldworkTasks.ts';
 import { completedHeritageTasks } from './completedHeritageTasks.ts';
+import { disputedTasks } from './disputedTasks.ts';
 import { inProgressTasks } from './inProgressTasks.ts';
 import { openChemistryTasks } from './openChemistryTasks.ts';
 import { openEarthAndComputingTasks } from './openEarthAndComputingTasks.ts';
@@ -20,6 +21,7 @@ export const tasks: SeedTask[] = [
   ...inProgressTasks,
   ...completedChemistryTasks,
   ...closedTasks,
+  ...disputedTasks,
   ...openHeritageTasks,
   ...completedHeritageTasks,
   ...completedFieldworkTasks,

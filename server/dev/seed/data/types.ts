@@ -100,14 +100,35 @@ export interface SeedProposal {
   messages?: SeedMessage[];
 }
 
+export interface SeedAmendment {
+  proposer: ResearcherKey;
+  daysAgo: number;
+  terms?: string;
+  deliverables?: string;
+  dueInDays?: number;
+  note: string;
+  /** Without it, the amendment is pending, or lapses when the collaboration ends. */
+  resolution?: { researcher: ResearcherKey; daysAgo: number; action: 'accept' | 'decline' | 'withdraw' };
+}
+
+export interface SeedEscalation {
+  collaborator: ResearcherKey;
+  daysAgo: number;
+  details: string;
+  ownerStatement?: { daysAgo: number; details: string };
+  decision?: { moderator: ResearcherKey; daysAgo: number; action: 'dismiss' | 'close_as_delivered'; reason: string };
+}
+
 /** Starts when the task's accepted proposal is decided; completes at the second confirmation. */
 export interface SeedCollaboration {
   milestones: { title: string; dueInDays?: number; isDone: boolean }[];
   messages: SeedMessage[];
+  amendments?: SeedAmendment[];
+  escalation?: SeedEscalation;
   confirmations?: { researcher: ResearcherKey; daysAgo: number }[];
   cancellation?: { researcher: ResearcherKey; daysAgo: number; reason: string };
   /** A single review stays hidden unless completion was at least 14 days ago. */
-  reviews?: { author: ResearcherKey; daysAgo: number; rating: number; comment: string }[];
+  reviews?: { author: ResearcherKey; daysAgo: number; rating: number; comment: string; reply?: { researcher: ResearcherKey; daysAgo: number; body: string } }[];
 }
 
 export interface SeedQuestion {
