@@ -113,7 +113,13 @@ test('CollaborationScreen asks before a withdrawal that would end the request to
   const createdAt = '2027-01-05T12:00:00.000Z';
   const { api } = await renderWithCollaboration(CollaborationScreen, {
     collaboratorConfirmedAt: createdAt,
-    escalation: { status: 'open', createdAt, statementDeadline: createdAt, statementAt: null, viewerStatement: 'All sent.' },
+    escalation: {
+      status: 'open',
+      createdAt,
+      statementDeadline: createdAt,
+      statementAt: null,
+      viewerStatement: 'All sent.',
+    },
     allowedActions: ['withdraw_confirmation'],
   });
 

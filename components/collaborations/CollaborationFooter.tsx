@@ -68,8 +68,7 @@ export function CollaborationFooter({
         icon="undo"
         variant="outlined"
         busy={withdrawal.isPending}
-        onPress={escalation?.status === 'open' ? askToWithdrawEscalation : withdrawConfirmation
-        }
+        onPress={escalation?.status === 'open' ? askToWithdrawEscalation : withdrawConfirmation}
       />
     );
   }

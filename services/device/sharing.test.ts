@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import { sharing } from './sharing';
 
@@ -54,4 +55,12 @@ test('openFile shares a file that the system cannot show', async () => {
     mimeType: 'application/pdf',
     dialogTitle: 'report.pdf',
   });
+});
+
+test('shareText passes the text as the message, which both platforms share', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+  await sharing.shareText('Terms: Second author');
+
+  expect(share).toHaveBeenCalledWith({ message: 'Terms: Second author' });
 });

@@ -1,5 +1,6 @@
 import type { Scenario } from '../types';
 import { account, profiles } from './accounts';
+import { agreements } from './agreements';
 import { collaborations } from './collaborations';
 import { moderation } from './moderation';
 import { conversations, network } from './network';
@@ -11,6 +12,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   privateTasks,
   proposals,
   collaborations,
+  agreements,
   network,
   conversations,
   profiles,

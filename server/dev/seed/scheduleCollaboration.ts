@@ -37,7 +37,12 @@ function scheduleAmendment(
     const id = await proposeAmendment(context, proposerId, collaborationId, { ...input, dueDate });
     if (resolution) {
       timeline.schedule(resolution.daysAgo, (context) =>
-        resolveAmendment(context, timeline.getUser(resolution.researcher).id, id, resolution.action),
+        resolveAmendment(
+          context,
+          timeline.getUser(resolution.researcher).id,
+          id,
+          resolution.action,
+        ),
       );
     }
   });
@@ -67,7 +72,15 @@ function scheduleEscalation(
 
 export function scheduleCollaboration(
   timeline: Timeline,
-  { milestones, messages, confirmations = [], cancellation, reviews = [], amendments = [], escalation }: SeedCollaboration,
+  {
+    milestones,
+    messages,
+    confirmations = [],
+    cancellation,
+    reviews = [],
+    amendments = [],
+    escalation,
+  }: SeedCollaboration,
   { collaborationId, owner, daysAgo: startDaysAgo }: CollaborationStart,
 ): void {
   for (const { title, dueInDays, isDone } of milestones) {
@@ -78,11 +91,11 @@ export function scheduleCollaboration(
   }
   scheduleMessages(timeline, messages, (context) => getConversationId(context, collaborationId));
   for (const amendment of amendments) {
- scheduleAmendment(timeline, amendment, collaborationId);
- }
+    scheduleAmendment(timeline, amendment, collaborationId);
+  }
   if (escalation) {
- scheduleEscalation(timeline, escalation, collaborationId, owner.id);
- }
+    scheduleEscalation(timeline, escalation, collaborationId, owner.id);
+  }
   for (const { researcher, daysAgo } of confirmations) {
     timeline.schedule(daysAgo, (context) =>
       confirmCompletion(context, timeline.getUser(researcher).id, collaborationId),

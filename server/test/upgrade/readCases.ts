@@ -62,6 +62,8 @@ export const READ_CASES: ReadCase[] = [
     {
       status: 'active',
       terms: 'An acknowledgement',
+      pendingAmendment: null,
+      escalationOpensAt: '2026-06-24T00:00:00.000Z',
       milestones: [
         { title: 'First reading', done: true },
         { title: 'Second reading', done: false },

@@ -45,11 +45,16 @@ export const inProgressTasks: SeedTask[] = [
     collaboration: {
       amendments: [
         {
-          proposer: 'maya', daysAgo: 9, dueInDays: 16, note: 'The detector is being serviced next week.',
+          proposer: 'maya',
+          daysAgo: 9,
+          dueInDays: 16,
+          note: 'The detector is being serviced next week.',
           resolution: { researcher: 'lena', daysAgo: 8.8, action: 'accept' },
         },
         {
-          proposer: 'lena', daysAgo: 0.3, dueInDays: 40,
+          proposer: 'lena',
+          daysAgo: 0.3,
+          dueInDays: 40,
           terms: 'Second author. Lena pays for shipping both ways.',
           note: 'My supervisor asked for eight more films.',
         },

@@ -108,7 +108,11 @@ export interface SeedAmendment {
   dueInDays?: number;
   note: string;
   /** Without it, the amendment is pending, or lapses when the collaboration ends. */
-  resolution?: { researcher: ResearcherKey; daysAgo: number; action: 'accept' | 'decline' | 'withdraw' };
+  resolution?: {
+    researcher: ResearcherKey;
+    daysAgo: number;
+    action: 'accept' | 'decline' | 'withdraw';
+  };
 }
 
 export interface SeedEscalation {
@@ -116,7 +120,12 @@ export interface SeedEscalation {
   daysAgo: number;
   details: string;
   ownerStatement?: { daysAgo: number; details: string };
-  decision?: { moderator: ResearcherKey; daysAgo: number; action: 'dismiss' | 'close_as_delivered'; reason: string };
+  decision?: {
+    moderator: ResearcherKey;
+    daysAgo: number;
+    action: 'dismiss' | 'close_as_delivered';
+    reason: string;
+  };
 }
 
 /** Starts when the task's accepted proposal is decided; completes at the second confirmation. */
@@ -128,7 +137,13 @@ export interface SeedCollaboration {
   confirmations?: { researcher: ResearcherKey; daysAgo: number }[];
   cancellation?: { researcher: ResearcherKey; daysAgo: number; reason: string };
   /** A single review stays hidden unless completion was at least 14 days ago. */
-  reviews?: { author: ResearcherKey; daysAgo: number; rating: number; comment: string; reply?: { researcher: ResearcherKey; daysAgo: number; body: string } }[];
+  reviews?: {
+    author: ResearcherKey;
+    daysAgo: number;
+    rating: number;
+    comment: string;
+    reply?: { researcher: ResearcherKey; daysAgo: number; body: string };
+  }[];
 }
 
 export interface SeedQuestion {

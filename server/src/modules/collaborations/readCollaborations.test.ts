@@ -146,6 +146,7 @@ test('listUserCollaborations returns neither the agreement nor the partner', asy
       taskType: task.type,
       role: 'collaborator',
       completedAt: expect.any(String),
+      deliveredAt: null,
     },
   ]);
 });

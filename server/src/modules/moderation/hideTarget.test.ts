@@ -5,8 +5,9 @@ import { getFutureDate } from '../../../test/factories.ts';
 import { createOpenCase, type CaseFixture } from '../../../test/moderationFactories.ts';
 import { connectSocket } from '../../../test/socketClient.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
-import { reportTargetType, tags } from '../../db/schema/index.ts';
+import { tags } from '../../db/schema/index.ts';
 import type { TargetType } from './schemas.ts';
+import { reportInputSchema } from './schemas.ts';
 
 const server = setUpTestServer();
 
@@ -140,7 +141,7 @@ test('hideTarget takes a user out of the tag counts until they are restored', as
   expect(counts).toEqual([3, 2, 3]);
 });
 
-test.each(reportTargetType.enumValues)(
+test.each(reportInputSchema.shape.targetType.options)(
   'hideTarget and restoreTarget notify the author of a %s',
   async (targetType) => {
     const fixture = await createOpenCase(server.context, targetType);
@@ -155,7 +156,7 @@ test.each(reportTargetType.enumValues)(
   },
 );
 
-test.each(reportTargetType.enumValues)(
+test.each(reportInputSchema.shape.targetType.options)(
   'hideTarget tells the author of a %s the reason',
   async (targetType) => {
     const fixture = await createOpenCase(server.context, targetType);

@@ -53,10 +53,13 @@ test('deleteAccount leaves the user’s text only in frozen agreements and repor
   expect(nameColumns.filter((name) => name !== 'reports.snapshot')).toEqual([]);
   expect(columns).toEqual({
     [MARKERS.agreement]: [
+      'amendments.previous_deliverables',
+      'amendments.terms',
       'collaborations.approach',
       'collaborations.deliverables',
       'collaborations.terms',
       'collaborations.title',
+      'reports.snapshot',
     ],
     [MARKERS.reportedMessage]: ['reports.snapshot'],
     // A job's name shows that the scan covers the pg-boss schema.
@@ -70,6 +73,7 @@ test('deleteAccount leaves the user’s id only in the rows that other users or 
   await server.as(user).delete('/me');
 
   expect((await findColumnsContaining([user.id]))[user.id]).toEqual([
+    'amendments.proposer_id',
     'collaborations.cancelled_by_id',
     'collaborations.collaborator_id',
     'collaborations.owner_id',
