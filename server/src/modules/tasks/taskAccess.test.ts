@@ -39,6 +39,18 @@ test('PATCH /tasks/{id} returns 422 for private details of 4,001 characters', as
   expect(Object.keys(body.fieldErrors)).toEqual(['privateDetails']);
 });
 
+test('PATCH /tasks/{id} of the private details alone notifies only the proposers with a grant', async () => {
+  await createProposal(server.context, task, outsider);
+  await server.as(owner).put(grantPath);
+
+  await server.as(owner).patch(`/tasks/${task.id}`, { privateDetails: 'The controls too.' });
+
+  expect(await listNotifications(proposer)).toContainEqual(
+    expect.objectContaining({ type: 'task_edited' }),
+  );
+  expect(await listNotifications(outsider)).toEqual([]);
+});
+
 describe('PUT /tasks/{id}/detail-grants/{userId}', () => {
   test('opens the details to that user alone', async () => {
     await server.as(owner).put(grantPath);

@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { proposals, tasks, type TaskRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import { canReadPrivateDetails } from '../../db/visibility.ts';
 import { assertAllowed } from '../../policy.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { resolveNotifications } from '../notifications/resolveNotifications.ts';
@@ -20,11 +21,23 @@ function hasChanges(task: TaskRow, columns: Partial<TaskRow>): boolean {
   );
 }
 
-async function notifyPendingProposers(context: Context, task: TaskRow): Promise<void> {
+/** An edit of the private details alone concerns only those who can read them. */
+async function notifyPendingProposers(
+  context: Context,
+  task: TaskRow,
+  isPrivateEdit: boolean,
+): Promise<void> {
   const rows = await context.db
     .select({ proposerId: proposals.proposerId })
     .from(proposals)
-    .where(and(eq(proposals.taskId, task.id), eq(proposals.status, 'pending')));
+    .innerJoin(tasks, eq(tasks.id, proposals.taskId))
+    .where(
+      and(
+        eq(proposals.taskId, task.id),
+        eq(proposals.status, 'pending'),
+        isPrivateEdit ? canReadPrivateDetails(proposals.proposerId) : undefined,
+      ),
+    );
   const proposerIds = rows.map((row) => row.proposerId);
   await notifyUsers(context, proposerIds, {
     type: 'task_edited',
@@ -77,7 +90,9 @@ export function updateTask(
     if (dueDate !== task.dueDate) {
       await resolveNotifications(context, { types: ['task_overdue'], refIds: [taskId] });
     }
-    await notifyPendingProposers(context, task);
+    const isPrivateEdit =
+      !hasFileChanges && !hasChanges(task, { ...columns, privateDetails: undefined });
+    await notifyPendingProposers(context, task, isPrivateEdit);
     await publishTaskChanges(context, [taskId]);
   });
 }
