@@ -74,6 +74,9 @@ const RESOURCES_BY_PATH: Record<QueryPath, Resource[] | 'not cached'> = {
   '/moderation/reports': ['moderation'],
   '/moderation/cases/{targetType}/{targetId}': ['moderation'],
   '/moderation/audit-log': ['moderation'],
+  '/moderation/overview': ['moderation', ...TASK_LIST],
+  '/moderation/tasks/{id}/researchers': ['moderation', ...TASK_LIST],
+  '/moderation/tags': ['moderation', 'task', 'user'],
 
   '/attachments/{id}/content': 'not cached',
   '/moderation/reports/{id}/attachment': 'not cached',

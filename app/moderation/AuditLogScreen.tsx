@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAuditLog } from '@/api/moderation';
+import { useAuditLog, type AuditEntry } from '@/api/moderation';
 import type { ScreenProps } from '@/app/navigation/types';
 import { PagedListView } from '@/components/common/PagedListView';
 import { StackScreen } from '@/components/common/StackScreen';
@@ -12,21 +12,18 @@ import { RowsSkeleton } from '@/ui/Skeleton';
 export function AuditLogScreen({ navigation }: ScreenProps<'AuditLog'>): ReactElement {
   const { t } = useTranslation('moderation');
   const list = useAuditLog();
+
+  /** An action on a tag has no case. */
+  function getCaseOpener({ targetType, targetId }: AuditEntry): (() => void) | undefined {
+    if (targetType === null || targetId === null) return undefined;
+    return () => navigation.navigate('StaffCase', { targetType, targetId });
+  }
+
   return (
     <StackScreen title={t('audit.title')}>
       <PagedListView
         list={list}
-        renderItem={({ item }) => (
-          <AuditEntryRow
-            entry={item}
-            onPress={() =>
-              navigation.navigate('StaffCase', {
-                targetType: item.targetType,
-                targetId: item.targetId,
-              })
-            }
-          />
-        )}
+        renderItem={({ item }) => <AuditEntryRow entry={item} onPress={getCaseOpener(item)} />}
         skeleton={<RowsSkeleton count={6} />}
         empty={
           <EmptyState

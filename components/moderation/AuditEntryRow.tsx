@@ -22,7 +22,9 @@ export function AuditEntryRow({ entry, onPress }: AuditEntryRowProps): ReactElem
     <ListRow
       title={t(`actions.${action}.entry`, {
         name: author.displayName,
-        target: t(`targetNouns.${targetType}`),
+        target: targetType && t(`targetNouns.${targetType}`),
+        tag: entry.tagLabel,
+        newTag: entry.newTagLabel,
       })}
       subtitle={`${signature}\n${t('audit.reason', { reason })}`}
       titleLines={4}

@@ -5,6 +5,7 @@ import { uploadAttachment } from '../src/modules/conversations/attachments/uploa
 import { createReport } from '../src/modules/moderation/createReport.ts';
 import { proposeAmendment } from '../src/modules/collaborations/amendments/proposeAmendment.ts';
 import { replyToReview } from '../src/modules/collaborations/reviews/replyToReview.ts';
+import { answerQuestion, askQuestion } from '../src/modules/questions/writeQuestion.ts';
 import type { ContentType } from '../src/modules/moderation/schemas.ts';
 import { recomputeUserRating } from '../src/modules/collaborations/reviews/recomputeUserRating.ts';
 import {
@@ -99,7 +100,10 @@ export async function createTarget(
   if (targetType === 'message') {
     return { ...target, targetId: (await createMessage(context, conversationId, author)).id };
   }
-  const { id: taskId } = await createTask(context, targetType === 'task' ? author : reader);
+  const { id: taskId } = await createTask(
+    context,
+    targetType === 'task' || targetType === 'answer' ? author : reader,
+  );
   if (targetType === 'proposal') {
     return {
       ...target,
@@ -118,6 +122,11 @@ export async function createTarget(
       })
       .returning();
     return { ...target, taskId, targetId: getFirstRow(rows).id };
+  }
+  if (targetType === 'answer') {
+    const targetId = await askQuestion(context, reader.id, taskId, 'Are the powders toxic?');
+    await answerQuestion(context, author.id, targetId, 'Only a fool would ask.');
+    return { ...target, taskId, targetId };
   }
   return { ...target, taskId, targetId: taskId };
 }

@@ -8,6 +8,7 @@ import {
   offerings,
   proposals,
   questions,
+  reports,
   reviewReplies,
   reviews,
   taskAttachments,
@@ -43,6 +44,21 @@ export function isUserListed(viewerId: UserIdExpression, userId: UserIdExpressio
 
 export function isUserVisible(viewerId: UserIdExpression, userId: UserIdExpression): SQL<boolean> {
   return wrapCondition(sql`${userId}::uuid = ${viewerId} or ${isUserListed(viewerId, userId)}`);
+}
+
+/**
+ * The viewer may read the profile, though not act on it. A moderator can also read that of a hidden
+ * or suspended user with a case, and a block does not keep a reported profile from them.
+ */
+export function isProfileVisible(viewerId: UserIdExpression): SQL<boolean> {
+  return wrapCondition(sql`
+    ${isUserVisible(viewerId, users.id)} or (
+      ${users.deletedAt} is null and ${users.profileCompletedAt} is not null
+      and exists (select from ${users} moderator where moderator.id = ${viewerId} and moderator.is_moderator)
+      and exists (
+        select from ${reports}
+        where ${reports.targetUserId} = ${users.id}
+          and (${reports.targetType} = 'user' or ${isUnblocked(viewerId, users.id)})))`);
 }
 
 /** An invited-only task exists only for its owner, its invitees and its proposers. */
@@ -127,6 +143,11 @@ export function isQuestionVisible(viewerId: UserIdExpression): SQL<boolean> {
         and (${questions.answeredAt} is not null or ${tasks.ownerId} = ${viewerId})
       )
     )`);
+}
+
+/** Only the task's owner can read a hidden answer. The query must select a visible question. */
+export function isAnswerVisible(viewerId: UserIdExpression): SQL<boolean> {
+  return wrapCondition(sql`${questions.answerHiddenAt} is null or ${tasks.ownerId} = ${viewerId}`);
 }
 
 /** The review appears on its subject's profile and counts in the average. A block changes neither. */

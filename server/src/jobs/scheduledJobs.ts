@@ -12,6 +12,7 @@ import { releaseDueReviews } from '../modules/collaborations/reviews/releaseRevi
 import { sendWeeklyEmails } from '../modules/feed/sendWeeklyEmails.ts';
 import { sendMatchAlerts } from '../modules/matching/sendMatchAlerts.ts';
 import { eraseExpiredSnapshots } from '../modules/moderation/eraseExpiredSnapshots.ts';
+import { sendSuspensionNotices } from '../modules/moderation/suspensionNotices.ts';
 import { sendActivityEmails } from '../modules/notifications/sendActivityEmails.ts';
 import { sendMatchEmails } from '../modules/notifications/sendMatchEmails.ts';
 import { deleteOrphanedSearchWords } from '../modules/search/deleteOrphanedSearchWords.ts';
@@ -28,6 +29,7 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'send-match-alerts', cron: EVERY_15_SECONDS_CRON, run: sendMatchAlerts },
   { name: 'send-match-emails', cron: EVERY_MINUTE_CRON, run: sendMatchEmails },
   { name: 'send-activity-emails', cron: EVERY_MINUTE_CRON, run: sendActivityEmails },
+  { name: 'send-suspension-notices', cron: EVERY_MINUTE_CRON, run: sendSuspensionNotices },
   { name: 'send-weekly-emails', cron: EVERY_MINUTE_CRON, run: sendWeeklyEmails },
   { name: 'send-email-change-notices', cron: EVERY_FIVE_MINUTES_CRON, run: sendDueChangeNotices },
   { name: 'purge-email-changes', cron: DAILY_CRON, run: purgeEmailChanges },

@@ -171,6 +171,14 @@ export const EXPECTED_STATUSES = {
   reverseResolution:           [401,      403,      403,      403,      403,      403,      200],
   downloadReportedAttachment:  [401,      403,      403,      403,      403,      403,      200],
   listAuditLog:                [401,      403,      403,      403,      403,      403,      200],
+  actDirectly:                 [401,      403,      403,      403,      403,      403,      201],
+  getModerationOverview:       [401,      403,      403,      403,      403,      403,      200],
+  listAlertCandidates:         [401,      403,      403,      403,      403,      403,      200],
+  sendStaffAlerts:             [401,      403,      403,      403,      403,      403,      200],
+  listCustomTags:              [401,      403,      403,      403,      403,      403,      200],
+  mergeCustomTag:              [401,      403,      403,      403,      403,      403,      204],
+  renameCustomTag:             [401,      403,      403,      403,      403,      403,      204],
+  removeCustomTag:             [401,      403,      403,      403,      403,      403,      204],
 } satisfies Record<string, Statuses>;
 
 export type OperationId = keyof typeof EXPECTED_STATUSES;

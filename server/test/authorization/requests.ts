@@ -6,6 +6,7 @@ import { confirmCompletion } from '../../src/modules/collaborations/confirmCompl
 import { grantDetails } from '../../src/modules/tasks/taskAccess.ts';
 import { REVIEW_INPUT } from '../collaborationFixtures.ts';
 import { getFutureDate } from '../factories.ts';
+import { resolveTags } from '../../src/modules/tags/resolveTags.ts';
 import type { FakeMailer } from '../fakes.ts';
 import { buildTaskRequest } from '../taskRequest.ts';
 import { OFFERING_INPUT } from '../offeringFactories.ts';
@@ -37,6 +38,13 @@ const PUBLICATION = { title: 'Tides of the northern shelf', year: 2021 };
 
 function createRequestBuilder(name: ResourceName, body?: object): RequestBuilder {
   return (inputs) => ({ path: { id: inputs[name] }, body });
+}
+
+function changeCustomTag(body: object): RequestBuilder {
+  return async ({ context }) => {
+    const [tagId] = await resolveTags(context, 'field', ['Eccology'], 'fields');
+    return { path: { id: String(tagId) }, body };
+  };
 }
 
 function enterEmailCode(purpose: CodeTarget['purpose']): RequestBuilder {
@@ -199,5 +207,16 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
     action: 'restore',
     reason: 'A mistake.',
   }),
+  actDirectly: ({ taskId }) => ({
+    body: { targetType: 'task', targetId: taskId, action: 'hide', reason: 'Spam.' },
+  }),
+  listAlertCandidates: createRequestBuilder('newTaskId'),
+  sendStaffAlerts: ({ newTaskId, users }) => ({
+    path: { id: newTaskId },
+    body: { userIds: [users.thirdParty.id] },
+  }),
+  mergeCustomTag: changeCustomTag({ label: 'Ecology', reason: 'A typo.' }),
+  renameCustomTag: changeCustomTag({ label: 'Echology', reason: 'A typo.' }),
+  removeCustomTag: changeCustomTag({ reason: 'Spam.' }),
   downloadReportedAttachment: createRequestBuilder('reportId'),
 };

@@ -95,7 +95,12 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
     exportedAndErased: 'task_id body hidden_reason created_at',
     erasedOnly: 'id asker_id hidden_at',
   },
-  { table: 'questions', userIds: TASK_OWNER, exportedAndErased: 'answer answered_at' },
+  {
+    table: 'questions',
+    userIds: TASK_OWNER,
+    exportedAndErased: 'answer answered_at answer_hidden_reason',
+    erasedOnly: 'answer_hidden_at',
+  },
   {
     table: 'invitations',
     userIds: `user_id, (${TASK_OWNER})`,
@@ -242,13 +247,14 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
   {
     table: 'moderation_actions',
     retained:
-      'id sequence moderator_id action target_type target_id target_user_id reason created_at',
+      'id sequence moderator_id action target_type target_id target_user_id tag_label new_tag_label reason created_at notice_due_at',
   },
 
   // Tags are shared. The export has their labels, and a custom tag goes with its last use.
   {
     table: 'tags',
-    retained: 'id kind label aliases key alias_keys folded_names is_custom user_count',
+    retained:
+      'id kind label aliases staff_aliases key alias_keys folded_names is_custom user_count',
   },
   { table: 'word_forms', retained: 'fragment replacement' },
   {

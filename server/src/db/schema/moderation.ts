@@ -24,6 +24,7 @@ export const reportTargetType = pgEnum('report_target_type', [
   'review_reply',
   'collaboration',
   'offering',
+  'answer',
 ]);
 
 export const reportReason = pgEnum('report_reason', [
@@ -35,6 +36,7 @@ export const reportReason = pgEnum('report_reason', [
   'false_or_retaliatory',
   'other',
   'unconfirmed_delivery',
+  'found_by_staff',
 ]);
 
 export const reportStatus = pgEnum('report_status', ['open', 'resolved']);
@@ -99,6 +101,9 @@ export const moderationActionType = pgEnum('moderation_action_type', [
   'suspend',
   'reinstate',
   'close_as_delivered',
+  'merge_tag',
+  'rename_tag',
+  'remove_tag',
 ]);
 
 /** The audit log. */
@@ -109,14 +114,22 @@ export const moderationActions = pgTable(
     sequence: integer().generatedAlwaysAsIdentity(),
     moderatorId: createUserIdColumn(),
     action: moderationActionType().notNull(),
-    targetType: reportTargetType().notNull(),
-    targetId: uuid().notNull(),
+    /** An action on a tag has `tagLabel` instead of a target. */
+    targetType: reportTargetType(),
+    targetId: uuid(),
     targetUserId: uuid().references(() => users.id),
+    tagLabel: text(),
+    newTagLabel: text(),
     reason: text().notNull(),
     createdAt: createInstantColumn().notNull(),
+    /** Set until the user has been emailed about a suspension or reinstatement. */
+    noticeDueAt: createInstantColumn(),
   },
   (table) => [
     uniqueIndex('moderation_actions_sequence_key').on(table.sequence),
+    index('moderation_actions_notice_index')
+      .on(table.noticeDueAt)
+      .where(sql`notice_due_at is not null`),
     index('moderation_actions_target_index').on(table.targetType, table.targetId),
   ],
 );

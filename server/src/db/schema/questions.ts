@@ -15,6 +15,9 @@ export const questions = pgTable(
     createdAt: createInstantColumn().notNull(),
     answeredAt: createInstantColumn(),
     ...createModerationColumns(),
+    /** Read `answer` only under `isAnswerVisible`. */
+    answerHiddenAt: createInstantColumn(),
+    answerHiddenReason: text(),
   },
   (table) => [
     uniqueIndex('questions_one_unanswered_key')

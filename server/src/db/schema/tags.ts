@@ -11,6 +11,8 @@ export const tags = pgTable(
     kind: tagKind().notNull(),
     label: text().notNull(),
     aliases: createTextListColumn(),
+    /** The labels that staff merged into the tag. `applyStaffAliases` copies them to `aliases`. */
+    staffAliases: createTextListColumn(),
     /** `key` and `aliasKeys` are `label` and `aliases` after the SQL function `tag_key`. */
     key: text().notNull(),
     aliasKeys: createTextListColumn(),

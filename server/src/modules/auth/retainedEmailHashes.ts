@@ -2,7 +2,13 @@ import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { lockUsers } from '../../db/locks.ts';
-import { reports, retainedEmailHashes, users, type UserRow } from '../../db/schema/index.ts';
+import {
+  moderationActions,
+  reports,
+  retainedEmailHashes,
+  users,
+  type UserRow,
+} from '../../db/schema/index.ts';
 import type { UserIdExpression } from '../../db/visibility.ts';
 import { updateUser } from '../users/updateUser.ts';
 import { hashEmail } from './emailCodes.ts';
@@ -44,7 +50,7 @@ export async function findRetainedUserId(
   return row?.userId;
 }
 
-/** Moves the suspension and reports of a deleted user to the new `user` who has the same `email`. */
+/** Moves the suspension, reports and audit entries of a deleted user to the new `user` who has the same `email`. */
 export async function inheritModerationRecord(
   context: Context,
   user: UserRow,
@@ -61,6 +67,10 @@ export async function inheritModerationRecord(
       .update(reports)
       .set({ targetUserId: user.id })
       .where(eq(reports.targetUserId, deletedUserId));
+    await context.db
+      .update(moderationActions)
+      .set({ targetUserId: user.id })
+      .where(eq(moderationActions.targetUserId, deletedUserId));
   }
   await context.db
     .delete(retainedEmailHashes)

@@ -4,8 +4,9 @@ import { z } from 'zod';
 import type { Context } from '../../context.ts';
 import { buildPage, decodeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
 import { moderationActions, users } from '../../db/schema/index.ts';
-import { buildParticipant, userSummaryColumns } from '../users/userSummary.ts';
+import { userSummaryColumns } from '../users/userSummary.ts';
 import { isOwnCase } from './caseConditions.ts';
+import { buildCaseParticipant } from './caseParticipant.ts';
 import type { AuditEntry } from './schemas.ts';
 
 const authors = alias(users, 'authors');
@@ -39,10 +40,12 @@ export async function getAuditPage(
       id: entry.id,
       targetType: entry.targetType,
       targetId: entry.targetId,
+      tagLabel: entry.tagLabel,
+      newTagLabel: entry.newTagLabel,
       action: entry.action,
       reason: entry.reason,
-      moderator: buildParticipant(moderator),
-      author: buildParticipant(author),
+      moderator: buildCaseParticipant(context, moderator),
+      author: buildCaseParticipant(context, author),
       createdAt: entry.createdAt.toISOString(),
     }),
   );

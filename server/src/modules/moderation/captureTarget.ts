@@ -17,6 +17,7 @@ import {
   users,
 } from '../../db/schema/index.ts';
 import {
+  isAnswerVisible,
   isMessageContentVisible,
   isOfferingVisible,
   isProposalVisible,
@@ -36,7 +37,7 @@ import { listEducation } from '../profiles/education.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
 import { selectPrivateDetails } from '../tasks/detailGrants.ts';
 import { selectTaskFiles } from '../tasks/taskFiles.ts';
-import type { ContentType, ReportInput, Snapshot } from './schemas.ts';
+import type { ContentTarget, ContentType, Snapshot } from './schemas.ts';
 
 const PRECEDING_MESSAGE_COUNT = 5;
 const PUBLICATION_COUNT = 20;
@@ -221,11 +222,28 @@ const captureQuestion: Capture = async ({ db }, viewerId, id) => {
   if (!row) {
     return undefined;
   }
-  const { askerId, body, answer } = row.question;
+  const { askerId, body } = row.question;
   return {
     authorId: askerId,
     affectedUserId: row.ownerId,
-    snapshot: buildSnapshot(body, { question: body, answer, task: row.task }),
+    snapshot: buildSnapshot(body, { question: body, task: row.task }),
+  };
+};
+
+const captureAnswer: Capture = async ({ db }, viewerId, id) => {
+  const [row] = await db
+    .select({ question: questions, task: tasks.title, ownerId: tasks.ownerId })
+    .from(questions)
+    .innerJoin(tasks, eq(tasks.id, questions.taskId))
+    .where(and(eq(questions.id, id), isQuestionVisible(viewerId), isAnswerVisible(viewerId)));
+  if (!row?.question.answer) {
+    return undefined;
+  }
+  const { askerId, body, answer } = row.question;
+  return {
+    authorId: row.ownerId,
+    affectedUserId: askerId,
+    snapshot: buildSnapshot(answer, { question: body, answer, task: row.task }),
   };
 };
 
@@ -296,6 +314,7 @@ const CAPTURE_BY_TYPE: Record<ContentType, Capture> = {
   proposal: captureProposal,
   review: captureReview,
   question: captureQuestion,
+  answer: captureAnswer,
   offering: captureOffering,
   amendment: captureAmendment,
   review_reply: captureReviewReply,
@@ -305,7 +324,7 @@ const CAPTURE_BY_TYPE: Record<ContentType, Capture> = {
 export async function captureTarget(
   context: Context,
   viewerId: string,
-  { targetType, targetId }: ReportInput,
+  { targetType, targetId }: ContentTarget,
 ): Promise<CapturedTarget> {
   const captured = await CAPTURE_BY_TYPE[targetType](context, viewerId, targetId);
   if (!captured) {

@@ -12,10 +12,16 @@ export function isSameTarget(left: TargetExpression, right: TargetExpression): S
   return sql`(${left.targetType} = ${right.targetType} and ${left.targetId} = ${right.targetId})`;
 }
 
-/** The user reported the target, wrote it or is affected by it, and so may not moderate it. */
+/**
+ * The user is a party to the target, and so may not moderate it. Reporting does not make a party,
+ * except that only the other party can read, and so report, a message or a proposal.
+ */
 export function isOwnCase(userId: UserIdExpression, target: TargetExpression): SQL {
   return sql`exists (
     select from ${reports} own
     where own.target_type = ${target.targetType} and own.target_id = ${target.targetId}
-      and ${userId}::uuid in (own.reporter_id, own.target_user_id, own.affected_user_id))`;
+      and ${userId}::uuid in (
+        own.target_user_id,
+        own.affected_user_id,
+        case when own.target_type in ('message', 'proposal') then own.reporter_id end))`;
 }

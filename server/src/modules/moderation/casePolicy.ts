@@ -1,7 +1,6 @@
-import { moderationActionType } from '../../db/schema/index.ts';
 import type { Policy, Refusal } from '../../policy.ts';
 import type { CaseState } from './caseState.ts';
-import type { ModerationAction } from './schemas.ts';
+import { CASE_ACTIONS, type ModerationAction } from './schemas.ts';
 
 export const CASE_CHANGED_MESSAGE = 'This case has changed. Check it again before deciding.';
 
@@ -36,7 +35,7 @@ function findCaseRefusal(state: CaseState, action: ModerationAction): Refusal | 
 }
 
 export const casePolicy: Policy<CaseState, ModerationAction> = {
-  actions: moderationActionType.enumValues,
+  actions: CASE_ACTIONS,
   findRefusal: findCaseRefusal,
   describeState: ({ targetType, targetId }) => `case of ${targetType} ${targetId}`,
 };

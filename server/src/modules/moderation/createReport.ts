@@ -13,15 +13,61 @@ import { reportPolicy } from '../users/reportPolicy.ts';
 import { captureTarget } from './captureTarget.ts';
 import { findModeratorIds } from './findModeratorIds.ts';
 import { copyReportedFiles } from './reportedFiles.ts';
-import type { Report, ReportInput } from './schemas.ts';
+import type { ContentTarget, Report, ReportInput } from './schemas.ts';
 
-/** Tells the moderators who may decide `report`, and the reporter's devices. */
+/** Notifies the moderators who may decide `report`. The others' count of withheld cases changes. */
 export async function announceReport(context: Context, report: ReportRow): Promise<void> {
   const moderatorIds = await findModeratorIds(context, report);
-  await notifyUsers(context, moderatorIds, { type: 'report_received', refId: report.id });
+  await notifyUsers(
+    context,
+    moderatorIds.filter((id) => id !== report.reporterId),
+    { type: 'report_received', refId: report.id },
+  );
   await publishChanges(context, [
-    { resource: 'moderation', id: report.id, userIds: [report.reporterId, ...moderatorIds] },
+    {
+      resource: 'moderation',
+      id: report.id,
+      userIds: [report.reporterId, ...(await findModeratorIds(context))],
+    },
   ]);
+}
+
+/** Stores a report with the target's snapshot. Returns undefined if the viewer has an open one. */
+export async function insertReport(
+  context: Context,
+  viewerId: string,
+  input: ContentTarget & Pick<ReportRow, 'reason'> & { details?: string },
+): Promise<ReportRow | undefined> {
+  const { targetType, targetId, reason, details } = input;
+  const { authorId, affectedUserId } = await captureTarget(context, viewerId, input);
+  assertAllowed(reportPolicy, { viewerId, authorId }, 'report');
+  // The author's lock orders this report against the deletion of their account. A decision in the
+  // same transaction needs the affected user's too.
+  await lockActor(
+    context,
+    viewerId,
+    [authorId, affectedUserId].flatMap((id) => id ?? []),
+  );
+  const { snapshot } = await captureTarget(context, viewerId, input);
+  const [report] = await context.db
+    .insert(reports)
+    .values({
+      reporterId: viewerId,
+      targetType,
+      targetId,
+      targetUserId: authorId,
+      affectedUserId,
+      reason,
+      details: details || null,
+      snapshot,
+      createdAt: context.clock.now(),
+    })
+    .onConflictDoNothing()
+    .returning();
+  if (report) {
+    await copyReportedFiles(context, report.id, snapshot);
+  }
+  return report;
 }
 
 /** Returns the report's id. */
@@ -30,35 +76,14 @@ export function createReport(
   viewerId: string,
   input: ReportInput,
 ): Promise<string> {
-  const { targetType, targetId, reason, details } = input;
   return runTransaction(context, async (context) => {
-    const { authorId } = await captureTarget(context, viewerId, input);
-    assertAllowed(reportPolicy, { viewerId, authorId }, 'report');
-    // The author's lock orders this report against the deletion of their account.
-    await lockActor(context, viewerId, authorId ? [authorId] : []);
-    const { snapshot, affectedUserId } = await captureTarget(context, viewerId, input);
-    const [report] = await context.db
-      .insert(reports)
-      .values({
-        reporterId: viewerId,
-        targetType,
-        targetId,
-        targetUserId: authorId,
-        affectedUserId,
-        reason,
-        details: details || null,
-        snapshot,
-        createdAt: context.clock.now(),
-      })
-      .onConflictDoNothing()
-      .returning();
+    const report = await insertReport(context, viewerId, input);
     if (!report) {
       throw new ApiError('conflict', 'You’ve already reported this. We’ll tell you the outcome.', {
-        detail: `user ${viewerId} has an open report of ${targetType} ${targetId}`,
+        detail: `user ${viewerId} has an open report of ${input.targetType} ${input.targetId}`,
       });
     }
     await consumeRateLimit(context, 'reports', viewerId);
-    await copyReportedFiles(context, report.id, snapshot);
     await announceReport(context, report);
     return report.id;
   });

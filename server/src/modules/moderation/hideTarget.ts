@@ -133,6 +133,21 @@ const updateOffering: Update = async (context, id, columns) => {
   await publishChanges(context, [{ resource: 'user', id: ownerId, userIds: [ownerId] }]);
 };
 
+const updateAnswer: Update = async (context, id, { hiddenAt, hiddenReason }) => {
+  const { taskId } = getFirstRow(
+    await context.db.select().from(questions).where(eq(questions.id, id)),
+  );
+  await lockTask(context, taskId);
+  await context.db
+    .update(questions)
+    .set({ answerHiddenAt: hiddenAt, answerHiddenReason: hiddenReason })
+    .where(eq(questions.id, id));
+  if (hiddenAt) {
+    await resolveNotifications(context, { types: ['question_answered'], refIds: [id] });
+  }
+  await publishTaskChanges(context, [taskId]);
+};
+
 const UPDATE_BY_TYPE: Record<TargetType, Update> = {
   task: updateTask,
   user: updateListing,
@@ -140,6 +155,7 @@ const UPDATE_BY_TYPE: Record<TargetType, Update> = {
   proposal: updateProposal,
   review: updateReview,
   question: updateQuestion,
+  answer: updateAnswer,
   offering: updateOffering,
   amendment: updateAmendment,
   review_reply: updateReviewReply,

@@ -7,23 +7,12 @@ import { runTransaction } from '../../db/transaction.ts';
 import { ApiError, createNotFoundError } from '../../errors.ts';
 import { assertAllowed, isAllowed } from '../../policy.ts';
 import { publishChanges } from '../../realtime/events.ts';
-import { notifyUsers, sendNotifications } from '../notifications/notifyUsers.ts';
-import { resolveNotifications } from '../notifications/resolveNotifications.ts';
+import { applyAction, type Decision } from './applyAction.ts';
 import { isOwnCase, isSameTarget } from './caseConditions.ts';
 import { CASE_CHANGED_MESSAGE, casePolicy } from './casePolicy.ts';
-import { getCaseState, type CaseState } from './caseState.ts';
-import { decideEscalation } from './escalations.ts';
+import { getCaseState } from './caseState.ts';
 import { findModeratorIds } from './findModeratorIds.ts';
-import { hideTarget, restoreTarget } from './hideTarget.ts';
 import type { ModerationAction, Target } from './schemas.ts';
-import { reinstateUser, suspendUser } from './suspendUser.ts';
-
-interface Decision {
-  action: ModerationAction;
-  reason: string;
-}
-
-type LoggedAction = typeof moderationActions.$inferSelect;
 
 /** Locks the users of the case, which serializes moderators, and returns the report. */
 async function lockCase(context: Context, viewerId: string, reportId: string): Promise<ReportRow> {
@@ -68,85 +57,6 @@ async function isRepeatedAction(
   return latest?.moderatorId === viewerId && latest.action === action;
 }
 
-/** Without `outcome`, the caller tells the reporters. */
-async function resolveReports(
-  context: Context,
-  target: Target,
-  outcome?: 'report_actioned' | 'report_dismissed',
-): Promise<void> {
-  const resolvedReports = await context.db
-    .update(reports)
-    .set({ status: 'resolved', resolvedAt: context.clock.now() })
-    .where(and(isSameTarget(reports, target), eq(reports.status, 'open')))
-    .returning({ id: reports.id, reporterId: reports.reporterId });
-  const refIds = resolvedReports.map((report) => report.id);
-  await resolveNotifications(context, { types: ['report_received'], refIds });
-  if (outcome) {
-    await sendNotifications(
-      context,
-      resolvedReports.map(({ id, reporterId }) => ({
-        userId: reporterId,
-        type: outcome,
-        refId: id,
-      })),
-    );
-  }
-}
-
-/** The notice replaces the unread ones about earlier actions on the same target. */
-async function notifyAuthor(
-  context: Context,
-  authorIds: string[],
-  loggedAction: LoggedAction,
-  type: 'content_hidden' | 'content_restored',
-): Promise<void> {
-  const actions = await context.db
-    .select({ id: moderationActions.id })
-    .from(moderationActions)
-    .where(isSameTarget(moderationActions, loggedAction));
-  await resolveNotifications(context, {
-    types: ['content_hidden', 'content_restored'],
-    refIds: actions.map((action) => action.id),
-  });
-  await notifyUsers(context, authorIds, { type, refId: loggedAction.id });
-}
-
-async function applyAction(
-  context: Context,
-  loggedAction: LoggedAction,
-  { target, author }: CaseState,
-): Promise<void> {
-  if (loggedAction.targetType === 'collaboration') {
-    await resolveReports(context, loggedAction);
-    return decideEscalation(
-      context,
-      loggedAction.targetId,
-      loggedAction.action === 'close_as_delivered',
-    );
-  }
-  const authorIds = target?.authorId ? [target.authorId] : [];
-  switch (loggedAction.action) {
-    case 'dismiss':
-      return resolveReports(context, loggedAction, 'report_dismissed');
-    case 'hide':
-      if (!target?.hiddenAt) {
-        await hideTarget(context, loggedAction, loggedAction.reason);
-        await notifyAuthor(context, authorIds, loggedAction, 'content_hidden');
-      }
-      return resolveReports(context, loggedAction, 'report_actioned');
-    case 'suspend':
-      if (author && !author.suspendedAt) {
-        await suspendUser(context, author.id, loggedAction.reason);
-      }
-      return resolveReports(context, loggedAction, 'report_actioned');
-    case 'restore':
-      await restoreTarget(context, loggedAction);
-      return notifyAuthor(context, authorIds, loggedAction, 'content_restored');
-    case 'reinstate':
-      return author && reinstateUser(context, author.id);
-  }
-}
-
 /**
  * Logs and applies a decision on the case that `reportId` belongs to, and returns the case's target.
  * A moderator who repeats the case's latest action changes nothing.
@@ -155,7 +65,7 @@ export function moderateCase(
   context: Context,
   viewerId: string,
   reportId: string,
-  { action, reason }: Decision,
+  { action, reason, hideContent }: Decision & { hideContent?: boolean },
 ): Promise<Target> {
   return runTransaction(context, async (context) => {
     const report = await lockCase(context, viewerId, reportId);
@@ -179,21 +89,12 @@ export function moderateCase(
       return target;
     }
     assertAllowed(casePolicy, state, action);
-    const loggedAction = getFirstRow(
-      await context.db
-        .insert(moderationActions)
-        .values({
-          ...target,
-          targetUserId: report.targetUserId,
-          moderatorId: viewerId,
-          action,
-          reason,
-          createdAt: context.clock.now(),
-        })
-        .returning(),
-    );
-    await applyAction(context, loggedAction, state);
-    const userIds = await findModeratorIds(context, target);
+    if (action === 'suspend' && hideContent && state.target && !state.target.hiddenAt) {
+      await applyAction(context, viewerId, state, { action: 'hide', reason });
+    }
+    await applyAction(context, viewerId, state, { action, reason });
+    // A moderator who is a party is told too, because their count of withheld cases changes.
+    const userIds = await findModeratorIds(context);
     await publishChanges(context, [{ resource: 'moderation', id: reportId, userIds }]);
     return target;
   });

@@ -4,9 +4,10 @@ import { buildPage, isAfterTimeCursor, type Page } from '../../db/pagination.ts'
 import { moderationActions, reports, users, type ReportRow } from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { listAllowedActions } from '../../policy.ts';
-import { buildParticipant, userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
+import { userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
 import { getAuditPage } from './auditLog.ts';
 import { isOwnCase, isSameTarget } from './caseConditions.ts';
+import { buildCaseParticipant } from './caseParticipant.ts';
 import { casePolicy } from './casePolicy.ts';
 import { getCaseState } from './caseState.ts';
 import { findCaseEscalation } from './escalations.ts';
@@ -71,20 +72,17 @@ function parseSnapshot(report: ReportRow): Snapshot | null {
   return report.snapshot === null ? null : snapshotSchema.parse(report.snapshot);
 }
 
-function buildCaseSummary({
-  report,
-  author,
-  reasons,
-  reportCount,
-  latestAction,
-}: CaseRow): CaseSummary {
+function buildCaseSummary(
+  context: Context,
+  { report, author, reasons, reportCount, latestAction }: CaseRow,
+): CaseSummary {
   return {
     id: report.id,
     targetType: report.targetType,
     targetId: report.targetId,
     status: report.status,
     headline: parseSnapshot(report)?.headline ?? null,
-    author: buildParticipant(author),
+    author: buildCaseParticipant(context, author),
     reasons,
     reportCount,
     latestAction,
@@ -97,18 +95,23 @@ export async function listCases(
   context: Context,
   viewerId: string,
   { status, cursor, limit }: CaseQuery,
-): Promise<Page<CaseSummary>> {
+): Promise<Page<CaseSummary> & { withheldCount: number }> {
   const condition = and(
     eq(reports.status, status),
     isAfterTimeCursor(cursor, changedAt, reports.id),
   );
   const rows = await listCaseRows(context, viewerId, condition, limit + 1);
-  return buildPage(
+  const page = buildPage(
     rows,
     limit,
     ({ report }) => [report.resolvedAt ?? report.createdAt, report.id],
-    buildCaseSummary,
+    (row) => buildCaseSummary(context, row),
   );
+  const withheldCount = await context.db.$count(
+    reports,
+    and(eq(reports.status, 'open'), isLatestReport, isOwnCase(viewerId, reports)),
+  );
+  return { ...page, withheldCount };
 }
 
 async function listCaseReports(context: Context, target: Target): Promise<CaseReport[]> {
@@ -121,7 +124,7 @@ async function listCaseReports(context: Context, target: Target): Promise<CaseRe
     .limit(CASE_DETAIL_LIMIT);
   return rows.map(({ report, reporter }) => ({
     id: report.id,
-    reporter: buildParticipant(reporter),
+    reporter: buildCaseParticipant(context, reporter),
     reason: report.reason,
     details: report.details,
     snapshot: parseSnapshot(report),
@@ -144,7 +147,7 @@ export async function getCase(
     limit: CASE_DETAIL_LIMIT,
   });
   return {
-    ...buildCaseSummary(row),
+    ...buildCaseSummary(context, row),
     isTargetDeleted: state.target === undefined,
     hiddenReason: state.target?.hiddenReason ?? null,
     suspensionReason: state.author?.suspensionReason ?? null,

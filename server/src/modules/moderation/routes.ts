@@ -3,10 +3,12 @@ import { createOnce, idempotencyHeadersSchema } from '../../http/idempotency.ts'
 import { createRouter, defineRoute, describeJson, describeJsonBody } from '../../http/router.ts';
 import { idParamsSchema, pageQuerySchema } from '../../http/schemas.ts';
 import { binaryContent } from '../attachments/schemas.ts';
+import { actDirectly } from './actDirectly.ts';
 import { listAuditLog } from './auditLog.ts';
 import { createReport, getOwnReport } from './createReport.ts';
 import { escalationsRouter } from './escalationRoutes.ts';
 import { moderateCase } from './moderateCase.ts';
+import { overviewRouter } from './overview/routes.ts';
 import { getCase, listCases } from './readCases.ts';
 import { getReportedFile } from './reportedFiles.ts';
 import {
@@ -14,6 +16,7 @@ import {
   casePageSchema,
   caseQuerySchema,
   caseSchema,
+  directActionSchema,
   reportedFileQuerySchema,
   reportInputSchema,
   reportSchema,
@@ -21,15 +24,19 @@ import {
   reversalSchema,
   targetSchema,
 } from './schemas.ts';
+import { customTagsRouter } from './customTags/routes.ts';
 
 export const moderationRouter = createRouter();
 
 moderationRouter.route('/', escalationsRouter);
+moderationRouter.route('/', overviewRouter);
+moderationRouter.route('/', customTagsRouter);
 
 moderationRouter.openapi(
   defineRoute({
     operationId: 'createReport',
-    summary: 'Report a task, user, message, proposal, review, reply, question or amendment',
+    summary:
+      'Report a task, user, message, proposal, review, reply, question, answer, offering or amendment',
     method: 'post',
     path: '/reports',
     access: 'member',
@@ -91,6 +98,24 @@ moderationRouter.openapi(
       c.req.valid('json'),
     );
     return c.json(await getCase(context, viewer.id, target), 200);
+  },
+);
+
+moderationRouter.openapi(
+  defineRoute({
+    operationId: 'actDirectly',
+    summary: 'Hide something that you can see, or suspend its author, without a report',
+    method: 'post',
+    path: '/moderation/actions',
+    access: 'moderator',
+    request: { headers: idempotencyHeadersSchema, body: describeJsonBody(directActionSchema) },
+    responses: { 201: describeJson(caseSchema, 'The resolved case') },
+  }),
+  async (c) => {
+    const { context, viewer } = c.var;
+    const input = c.req.valid('json');
+    await createOnce(c, (context) => actDirectly(context, viewer.id, input));
+    return c.json(await getCase(context, viewer.id, input), 201);
   },
 );
 

@@ -20,11 +20,15 @@ import { participantSchema } from '../users/userSummary.ts';
 const targetTypeSchema = z.enum(reportTargetType.enumValues).openapi('ReportTargetType');
 const reportReasonSchema = z.enum(reportReason.enumValues).openapi('ReportReason');
 const reportStatusSchema = z.enum(reportStatus.enumValues).openapi('ReportStatus');
-const actionSchema = z.enum(moderationActionType.enumValues).openapi('ModerationAction');
+const auditActionSchema = z.enum(moderationActionType.enumValues);
+const actionSchema = auditActionSchema
+  .exclude(['merge_tag', 'rename_tag', 'remove_tag'])
+  .openapi('ModerationAction');
+
+export const CASE_ACTIONS = actionSchema.options;
 
 export const targetSchema = z.object({ targetType: targetTypeSchema, targetId: idSchema });
 
-/** A collaboration is reported by escalating it, which has its own route and reason. */
 export const reportedFileQuerySchema = z.object({
   fileIndex: z.coerce
     .number()
@@ -35,11 +39,14 @@ export const reportedFileQuerySchema = z.object({
     .describe('The index in the snapshot’s `files`'),
 });
 
+/** A collaboration is reported by escalating it, which has its own route and reason. */
 export const reportInputSchema = z
   .object({
     targetType: z.enum(reportTargetType.enumValues).exclude(['collaboration']),
     targetId: idSchema,
-    reason: z.enum(reportReason.enumValues).exclude(['unconfirmed_delivery'], 'Choose a reason'),
+    reason: z
+      .enum(reportReason.enumValues)
+      .exclude(['unconfirmed_delivery', 'found_by_staff'], 'Choose a reason'),
     details: createTextSchema(0, 1000).optional(),
   })
   .openapi('ReportInput');
@@ -114,10 +121,15 @@ export const snapshotSchema = z
   })
   .openapi('ReportSnapshot');
 
-export const auditEntrySchema = targetSchema
-  .extend({
+export const auditEntrySchema = z
+  .object({
     id: idSchema,
-    action: actionSchema,
+    /** An action on a tag has no target. It has `tagLabel`, and `newTagLabel` unless it is a removal. */
+    targetType: z.union([targetTypeSchema, z.null()]),
+    targetId: idSchema.nullable(),
+    tagLabel: z.string().nullable(),
+    newTagLabel: z.string().nullable(),
+    action: auditActionSchema,
     reason: z.string(),
     moderator: participantSchema,
     author: participantSchema,
@@ -182,17 +194,31 @@ export const caseSchema = caseSummarySchema
 export const caseQuerySchema = pageQuerySchema.extend({
   status: z.enum(reportStatus.enumValues).default('open'),
 });
-export const casePageSchema = createPageSchema(caseSummarySchema);
+export const casePageSchema = createPageSchema(caseSummarySchema).extend({
+  withheldCount: z.int().describe('The open cases that need another moderator'),
+});
 export const auditPageSchema = createPageSchema(auditEntrySchema);
 
-const actionReasonSchema = createTextSchema(1, 500);
+export const actionReasonSchema = createTextSchema(1, 500);
+
+const hideContentSchema = z.boolean().optional().describe('With `suspend`: hide the target too');
 
 export const resolutionSchema = z
   .object({
     action: z.enum(['dismiss', 'hide', 'suspend', 'close_as_delivered']),
     reason: actionReasonSchema,
+    hideContent: hideContentSchema,
   })
   .openapi('ResolutionInput');
+
+export const directActionSchema = reportInputSchema
+  .pick({ targetType: true, targetId: true })
+  .extend({
+    action: z.enum(['hide', 'suspend']),
+    reason: actionReasonSchema,
+    hideContent: hideContentSchema,
+  })
+  .openapi('DirectActionInput');
 
 export const reversalSchema = z
   .object({ action: z.enum(['restore', 'reinstate']), reason: actionReasonSchema })
@@ -204,6 +230,8 @@ export type TargetType = Target['targetType'];
 export type ContentType = Exclude<TargetType, 'collaboration'>;
 export type ModerationAction = z.infer<typeof actionSchema>;
 export type ReportInput = z.infer<typeof reportInputSchema>;
+export type ContentTarget = Pick<ReportInput, 'targetType' | 'targetId'>;
+export type DirectAction = z.infer<typeof directActionSchema>;
 export type Report = z.infer<typeof reportSchema>;
 export type Snapshot = z.infer<typeof snapshotSchema>;
 export type AuditEntry = z.infer<typeof auditEntrySchema>;

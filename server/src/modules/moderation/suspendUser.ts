@@ -43,6 +43,26 @@ async function publishConversationChanges(context: Context, userId: string): Pro
   );
 }
 
+/** The notice replaces an unread one about the opposite decision. */
+async function notifyPartners(
+  context: Context,
+  userId: string,
+  type: 'partner_suspended' | 'partner_reinstated',
+): Promise<void> {
+  await publishConversationChanges(context, userId);
+  for (const collaboration of await listActiveCollaborations(context, userId)) {
+    const { id, taskId } = collaboration;
+    const userIds = [getPartnerId(collaboration, userId)];
+    await resolveNotifications(context, {
+      types: ['partner_suspended', 'partner_reinstated'],
+      refIds: [id],
+      userIds,
+    });
+    await notifyUsers(context, userIds, { type, refId: id, taskId });
+    await publishCollaborationChange(context, collaboration);
+  }
+}
+
 /** Keeps the user's sessions, so that they can read the reason, export and delete the account. */
 export async function suspendUser(context: Context, userId: string, reason: string): Promise<void> {
   await updateListing(context, userId, {
@@ -50,26 +70,10 @@ export async function suspendUser(context: Context, userId: string, reason: stri
     suspensionReason: reason,
   });
   await publishEvents(context, [{ type: 'sockets.close', userIds: [userId] }]);
-  await publishConversationChanges(context, userId);
-  for (const collaboration of await listActiveCollaborations(context, userId)) {
-    await notifyUsers(context, [getPartnerId(collaboration, userId)], {
-      type: 'partner_suspended',
-      refId: collaboration.id,
-      taskId: collaboration.taskId,
-    });
-    await publishCollaborationChange(context, collaboration);
-  }
+  await notifyPartners(context, userId, 'partner_suspended');
 }
 
 export async function reinstateUser(context: Context, userId: string): Promise<void> {
   await updateListing(context, userId, { suspendedAt: null, suspensionReason: null });
-  await publishConversationChanges(context, userId);
-  for (const collaboration of await listActiveCollaborations(context, userId)) {
-    await resolveNotifications(context, {
-      types: ['partner_suspended'],
-      refIds: [collaboration.id],
-      userIds: [getPartnerId(collaboration, userId)],
-    });
-    await publishCollaborationChange(context, collaboration);
-  }
+  await notifyPartners(context, userId, 'partner_reinstated');
 }

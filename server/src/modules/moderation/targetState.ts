@@ -31,6 +31,19 @@ export interface TargetState {
   hiddenReason: string | null;
 }
 
+async function findAnswerState({ db }: Context, id: string): Promise<TargetState | undefined> {
+  const [state] = await db
+    .select({
+      authorId: tasks.ownerId,
+      hiddenAt: questions.answerHiddenAt,
+      hiddenReason: questions.answerHiddenReason,
+    })
+    .from(questions)
+    .innerJoin(tasks, eq(tasks.id, questions.taskId))
+    .where(eq(questions.id, id));
+  return state;
+}
+
 /** Returns undefined if the target has been deleted since it was reported. */
 export async function findTargetState(
   context: Context,
@@ -39,6 +52,9 @@ export async function findTargetState(
   if (targetType === 'collaboration') {
     // It is never hidden or deleted.
     return { authorId: null, hiddenAt: null, hiddenReason: null };
+  }
+  if (targetType === 'answer') {
+    return findAnswerState(context, targetId);
   }
   const { table, authorId } = SOURCE_BY_TYPE[targetType];
   const [state] = await context.db

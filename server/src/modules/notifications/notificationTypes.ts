@@ -192,6 +192,11 @@ const DEFINITIONS = {
     subjectKind: 'collaboration',
     formatTitle: () => 'Your partner was suspended: you can cancel the collaboration',
   },
+  partner_reinstated: {
+    category: 'collaborations',
+    subjectKind: 'collaboration',
+    formatTitle: () => 'Your partner’s account is active again',
+  },
   review_due: {
     category: 'reviews',
     subjectKind: 'collaboration',
@@ -223,7 +228,10 @@ const DEFINITIONS = {
   report_received: {
     category: 'moderation',
     subjectKind: 'report',
-    formatTitle: (_name, notification) => `A ${getContentNoun(notification)} was reported`,
+    formatTitle: (_name, notification) => {
+      const noun = getContentNoun(notification);
+      return `${/^[aeiou]/.test(noun) ? 'An' : 'A'} ${noun} was reported`;
+    },
     getTarget: () => createTarget('staff'),
   },
   report_actioned: {

@@ -2,7 +2,7 @@ import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { buildPage, isAfterTimeCursor } from '../../db/pagination.ts';
 import { questions, tasks, users } from '../../db/schema/index.ts';
-import { isQuestionVisible } from '../../db/visibility.ts';
+import { isAnswerVisible, isQuestionVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { isAllowed, listAllowedActions } from '../../policy.ts';
 import { taskPolicy } from '../tasks/taskPolicy.ts';
@@ -11,7 +11,7 @@ import { buildUserSummary, userSummaryColumns, type UserSummaryRow } from '../us
 import { questionPolicy, type QuestionState } from './questionPolicy.ts';
 import type { Question, QuestionListQuery, QuestionPage } from './schemas.ts';
 
-export type QuestionRecord = QuestionState & { asker: UserSummaryRow };
+export type QuestionRecord = QuestionState & { asker: UserSummaryRow; isAnswerVisible: boolean };
 
 async function listQuestionRecords(
   context: Context,
@@ -24,6 +24,7 @@ async function listQuestionRecords(
       question: questions,
       task: { ownerId: tasks.ownerId, status: tasks.status },
       asker: userSummaryColumns,
+      isAnswerVisible: isAnswerVisible(viewerId),
     })
     .from(questions)
     .innerJoin(tasks, eq(tasks.id, questions.taskId))
@@ -39,9 +40,11 @@ function buildQuestion(record: QuestionRecord): Question {
   return {
     id: question.id,
     taskId: question.taskId,
+    taskOwnerId: record.task.ownerId,
     asker: buildUserSummary(record.asker),
     body: question.body,
-    answer: question.answer,
+    answer: record.isAnswerVisible ? question.answer : null,
+    answerHiddenReason: record.isAnswerVisible ? question.answerHiddenReason : null,
     createdAt: question.createdAt.toISOString(),
     answeredAt: question.answeredAt?.toISOString() ?? null,
     hiddenReason: question.hiddenAt ? (question.hiddenReason ?? '') : null,

@@ -3,7 +3,7 @@ import type { Policy, Refusal } from '../../policy.ts';
 import { TASK_NOT_OPEN } from '../tasks/taskPolicy.ts';
 import { reportPolicy } from '../users/reportPolicy.ts';
 
-export const QUESTION_ACTIONS = ['answer', 'delete', 'report'] as const;
+export const QUESTION_ACTIONS = ['answer', 'delete', 'report', 'report_answer'] as const;
 
 type QuestionAction = (typeof QUESTION_ACTIONS)[number];
 
@@ -20,6 +20,11 @@ function findQuestionRefusal(
 ): Refusal | undefined {
   if (action === 'report') {
     return reportPolicy.findRefusal({ viewerId, authorId: question.askerId }, action);
+  }
+  if (action === 'report_answer') {
+    return question.answeredAt && !question.answerHiddenAt
+      ? reportPolicy.findRefusal({ viewerId, authorId: task.ownerId }, 'report')
+      : { code: 'conflict', userMessage: 'This question has no answer' };
   }
   const hasRole =
     task.ownerId === viewerId || (action === 'delete' && question.askerId === viewerId);

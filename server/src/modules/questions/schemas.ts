@@ -23,9 +23,12 @@ export const questionSchema = z
   .object({
     id: idSchema,
     taskId: idSchema,
+    taskOwnerId: idSchema,
     asker: userSummarySchema,
     body: z.string(),
+    /** Null in spite of `answeredAt` if staff hid it. Only the owner reads it then, with the reason. */
     answer: z.string().nullable(),
+    answerHiddenReason: z.string().nullable(),
     createdAt: instantSchema,
     answeredAt: instantSchema.nullable(),
     /** Only the asker can read a hidden question. */

@@ -2,6 +2,7 @@ import { and, eq, not, notInArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { tagKind, tags } from '../../db/schema/index.ts';
 import { readVocabulary } from './dataFiles.ts';
+import { applyStaffAliases } from './applyStaffAliases.ts';
 import { mergeAliasedTags } from './mergeAliasedTags.ts';
 import { refreshTagKeys } from './refreshTagKeys.ts';
 import { selectTagKeyColumns } from './tagKeys.ts';
@@ -40,5 +41,6 @@ export async function loadVocabulary(db: Database): Promise<void> {
       .set({ isCustom: true, aliases: [], ...selectTagKeyColumns(tags.label) })
       .where(and(eq(tags.kind, kind), not(tags.isCustom), notInArray(tags.id, loadedIds)));
   }
+  await applyStaffAliases(db);
   await mergeAliasedTags(db);
 }

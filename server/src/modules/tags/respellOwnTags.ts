@@ -9,7 +9,7 @@ import { isTagUsedByOthers } from './tagUsage.ts';
 
 type LabelsByKind = Record<TagKind, string[] | undefined>;
 
-/** Locks the custom tags that `labelsByKind` spells differently, and returns them with that spelling. */
+/** Locks and returns the custom tags that `labelsByKind` spells differently, unless staff edited them. */
 async function lockRespelledTags(
   context: Context,
   labelsByKind: LabelsByKind,
@@ -22,7 +22,7 @@ async function lockRespelledTags(
     select ${tags.id}, input.label
     from json_to_recordset(${JSON.stringify(inputs)}) as input (kind tag_kind, label text)
     join ${tags} on ${tags.kind} = input.kind and ${tags.key} = ${selectTagKey(sql`input.label`)}
-    where ${tags.isCustom} and ${tags.label} <> input.label
+    where ${tags.isCustom} and ${tags.staffAliases} = '{}' and ${tags.label} <> input.label
     for update of ${tags} skip locked`);
   return rows;
 }

@@ -74,6 +74,7 @@ export const TASK_SECTIONS: Record<string, SectionLoader> = {
         taskId: questions.taskId,
         question: sql`case when ${isQuestionVisible(userId)} then ${questions.body} end`,
         answer: questions.answer,
+        answerHiddenReason: questions.answerHiddenReason,
         answeredAt: questions.answeredAt,
       })
       .from(questions)

@@ -1,0 +1,80 @@
+import { createRouter, defineRoute, describeJson, describeJsonBody } from '../../../http/router.ts';
+import { createPageSchema } from '../../../http/schemas.ts';
+import { mergeCustomTag, removeCustomTag, renameCustomTag } from './changeCustomTag.ts';
+import { listCustomTags } from './listCustomTags.ts';
+import {
+  customTagQuerySchema,
+  customTagSchema,
+  tagChangeSchema,
+  tagParamsSchema,
+  tagRemovalSchema,
+} from './schemas.ts';
+
+export const customTagsRouter = createRouter();
+
+customTagsRouter.openapi(
+  defineRoute({
+    operationId: 'listCustomTags',
+    summary: 'List the tags that users added',
+    method: 'get',
+    path: '/moderation/tags',
+    access: 'moderator',
+    request: { query: customTagQuerySchema },
+    responses: { 200: describeJson(createPageSchema(customTagSchema), 'The most used first') },
+  }),
+  async (c) => {
+    const { context } = c.var;
+    return c.json(await listCustomTags(context, c.req.valid('query')), 200);
+  },
+);
+
+customTagsRouter.openapi(
+  defineRoute({
+    operationId: 'mergeCustomTag',
+    summary: 'Replace a custom tag everywhere with the tag named `label`, and make it an alias',
+    method: 'post',
+    path: '/moderation/tags/{id}/merge',
+    access: 'moderator',
+    request: { params: tagParamsSchema, body: describeJsonBody(tagChangeSchema) },
+    responses: { 204: { description: 'The tag is merged' } },
+  }),
+  async (c) => {
+    const { context, viewer } = c.var;
+    await mergeCustomTag(context, viewer.id, c.req.valid('param').id, c.req.valid('json'));
+    return c.body(null, 204);
+  },
+);
+
+customTagsRouter.openapi(
+  defineRoute({
+    operationId: 'renameCustomTag',
+    summary: 'Correct the spelling of a custom tag',
+    method: 'post',
+    path: '/moderation/tags/{id}/rename',
+    access: 'moderator',
+    request: { params: tagParamsSchema, body: describeJsonBody(tagChangeSchema) },
+    responses: { 204: { description: 'The tag is renamed' } },
+  }),
+  async (c) => {
+    const { context, viewer } = c.var;
+    await renameCustomTag(context, viewer.id, c.req.valid('param').id, c.req.valid('json'));
+    return c.body(null, 204);
+  },
+);
+
+customTagsRouter.openapi(
+  defineRoute({
+    operationId: 'removeCustomTag',
+    summary: 'Remove a custom tag from every profile, task and offering',
+    method: 'post',
+    path: '/moderation/tags/{id}/remove',
+    access: 'moderator',
+    request: { params: tagParamsSchema, body: describeJsonBody(tagRemovalSchema) },
+    responses: { 204: { description: 'The tag is removed' } },
+  }),
+  async (c) => {
+    const { context, viewer } = c.var;
+    await removeCustomTag(context, viewer.id, c.req.valid('param').id, c.req.valid('json'));
+    return c.body(null, 204);
+  },
+);
