@@ -87,7 +87,7 @@ function scrollToText(text: string | RegExp): (app: Device) => Promise<void> {
 const setUpOwnTask = setUpTask({ user: 'owner', screen: 'task', visibility: 'invited' });
 const setUpReceivedProposal = setUpTask({ user: 'owner', screen: 'proposal' });
 
-defineScenes('task-access', [
+defineScenes('taskAccess', [
   { name: 'review', isStatic: true, setup: setUpReview() },
   {
     name: 'invitee-picker',
