@@ -13,7 +13,7 @@ const UNEDITED_VERSION = 1;
 function scheduleDecision(
   timeline: Timeline,
   task: SeedTask,
-  { proposer, outcome, decidedDaysAgo: daysAgo }: SeedProposal,
+  { proposer, outcome, decidedDaysAgo: daysAgo, shouldRepublishTask }: SeedProposal,
   proposalId: string,
 ): void {
   if (daysAgo === undefined) {
@@ -26,7 +26,13 @@ function scheduleDecision(
     } else if (outcome === 'declined') {
       await declineProposal(context, owner.id, proposalId);
     } else if (outcome === 'accepted') {
-      const collaborationId = await acceptProposal(context, owner.id, proposalId, UNEDITED_VERSION);
+      const collaborationId = await acceptProposal(
+        context,
+        owner.id,
+        proposalId,
+        UNEDITED_VERSION,
+        { shouldRepublishTask },
+      );
       if (task.collaboration) {
         scheduleCollaboration(timeline, task.collaboration, { collaborationId, owner, daysAgo });
       }

@@ -10,6 +10,7 @@ import { openHeritageTasks } from './openHeritageTasks.ts';
 import { openLifeScienceTasks } from './openLifeScienceTasks.ts';
 import { openMaterialsTasks } from './openMaterialsTasks.ts';
 import { openSocietyAndHumanitiesTasks } from './openSocietyAndHumanitiesTasks.ts';
+import { privateTasks } from './privateTasks.ts';
 import type { SeedTask } from './types.ts';
 
 export const tasks: SeedTask[] = [
@@ -20,6 +21,7 @@ export const tasks: SeedTask[] = [
   ...openSocietyAndHumanitiesTasks,
   ...inProgressTasks,
   ...completedChemistryTasks,
+  ...privateTasks,
   ...closedTasks,
   ...disputedTasks,
   ...openHeritageTasks,

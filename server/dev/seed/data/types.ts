@@ -96,6 +96,8 @@ export interface SeedProposal {
   outcome: 'pending' | 'accepted' | 'declined' | 'auto_declined' | 'withdrawn';
   /** Present when `outcome` is `accepted`, `declined` or `withdrawn`. */
   decidedDaysAgo?: number;
+  /** Accepting it also posts the task again. */
+  shouldRepublishTask?: boolean;
   /** The direct conversation between owner and proposer about this proposal. */
   messages?: SeedMessage[];
 }
@@ -163,6 +165,7 @@ export interface SeedTask {
   title: string;
   objective: string;
   deliverables: string;
+  privateDetails?: string;
   /** `fields`, `techniques` and `instruments` hold exact vocabulary labels. */
   fields: string[];
   techniques: string[];
