@@ -108,7 +108,11 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
     erasedOnly: 'id',
   },
   { table: 'match_alerts', userIds: 'user_id', exportedAndErased: 'task_id user_id created_at' },
-  { table: 'detail_grants', userIds: `user_id, (${TASK_OWNER})`, exportedAndErased: 'task_id user_id created_at' },
+  {
+    table: 'detail_grants',
+    userIds: `user_id, (${TASK_OWNER})`,
+    exportedAndErased: 'task_id user_id created_at',
+  },
   { table: 'saved_tasks', userIds: 'user_id', exportedAndErased: 'user_id task_id created_at' },
   {
     table: 'similar_idea_taps',
