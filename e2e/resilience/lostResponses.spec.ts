@@ -2,6 +2,8 @@ import { collaborations, proposals, tasks } from '../../server/src/db/schema';
 import { createProposal, createTask, createUser } from '../../server/test/factories';
 import { loseProposalResponse, losePublishResponse } from '../steps/lostResponses';
 import { APPROACH } from '../steps/proposals';
+import { openSettings } from '../steps/settings';
+import { addTag } from '../steps/tags';
 import { WIZARD_TITLE } from '../steps/tasks';
 import { expect, test, type Fixtures } from '../support/fixtures';
 
@@ -125,4 +127,21 @@ test('a proposal shows its one collaboration when the response to accepting it i
 
   await expect(app.getByRole('button', { name: 'Open collaboration' })).toBeVisible();
   expect(await server.context.db.$count(collaborations)).toBe(1);
+});
+
+test('signing out warns of no draft after the response to the profile setup is lost', async ({
+  server,
+  openApp,
+}) => {
+  const user = await createUser(server.context, { fields: [], profileCompletedAt: null });
+  const app = await openApp({ user });
+  await app.getByRole('button', { name: 'Next' }).click();
+  await addTag(app, 'Fields', 'History');
+  await app.dropNextResponse('/me');
+  await app.getByRole('button', { name: /^Finish/ }).click();
+
+  await openSettings(app);
+  await app.getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(app.getByRole('heading', { name: 'Sign out?' })).toBeVisible();
 });
