@@ -124,7 +124,9 @@ export const proposals: Scenario = {
     {
       by: 'ben',
       write: 'PATCH /proposals/:proposal',
-      body: { approach: 'I can run all eight samples on Monday, and refine the patterns that week.' },
+      body: {
+        approach: 'I can run all eight samples on Monday, and refine the patterns that week.',
+      },
       // An open proposal shows its owner what changed, which a later load would not.
       ada: [PROPOSALS],
       ben: [PROPOSAL],
