@@ -18,6 +18,9 @@ export const useDraftUploadStore = create<Record<string, UnfinishedUpload | unde
 
 const controllersByFileId = new Map<string, AbortController>();
 
+/** The files that the server has confirmed since the app started. */
+const confirmedFileIds = new Set<string>();
+
 /** Uploads run one at a time, so that each has the whole bandwidth within its timeout. */
 let queueTail: Promise<unknown> = Promise.resolve();
 
@@ -41,6 +44,7 @@ async function trackTransfer(
   controllersByFileId.set(fileId, controller);
   try {
     await transfer(controller.signal);
+    confirmedFileIds.add(fileId);
     setUpload(fileId, undefined);
   } catch (error) {
     const canRetry = !(error instanceof LostFileError);
@@ -71,14 +75,16 @@ export function startDraftUpload(fileStore: FileStore, file: StoredFile): Promis
 
 /** Uploads `file` unless the server has it. One that neither has is marked as lost. */
 export async function resumeDraftUpload(fileStore: FileStore, file: StoredFile): Promise<void> {
-  if (await hasLocalCopy(fileStore, file.id)) {
+  if (!confirmedFileIds.has(file.id) && (await hasLocalCopy(fileStore, file.id))) {
     await trackTransfer(file.id, async (signal) => {
       if (!(await fetchIsAttachmentStored(file.id))) await enqueueUpload(fileStore, file, signal);
     });
-  } else if (!(await fetchIsAttachmentStored(file.id).catch(() => true))) {
-    const message = describeUploadError(new LostFileError(file.id));
-    setUpload(file.id, { status: 'failed', message, canRetry: false });
+    return;
   }
+  // The server is expected to have this file, so it counts as uploaded unless the answer is a 404.
+  if (await fetchIsAttachmentStored(file.id).catch(() => true)) return;
+  confirmedFileIds.delete(file.id);
+  await startDraftUpload(fileStore, file);
 }
 
 /** Cancels and deletes a picked file. The server keeps one that a task or proposal carries. */

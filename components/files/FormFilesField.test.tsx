@@ -79,7 +79,7 @@ function restoreDraft(id: string, { isStored = false, hasLocalCopy = true }) {
   const localIds = hasLocalCopy ? [id] : [];
   const fileStore = {
     listFileIds: async () => localIds,
-    readFile: async () => new Uint8Array(1),
+    readFile: async () => (hasLocalCopy ? new Uint8Array(1) : null),
     writeFile: jest.fn(),
     deleteFile: jest.fn(),
   };
@@ -151,6 +151,19 @@ describe('a picked file', () => {
     await setOnline(true);
 
     expect((await waitForUpload(0)).url).toContain('sheet.csv');
+  });
+
+  test('stays uploaded when the device goes offline', async () => {
+    const { api } = await pickFile();
+    api.on('get', '/attachments/{id}', () =>
+      Promise.reject(new TypeError('Network request failed')),
+    );
+    await (await waitForUpload(0)).respond(200, createAttachment());
+    await screen.findByText('2 kB · Everyone on Etal');
+
+    await setOnline(false);
+
+    expect(screen.getByText('2 kB · Everyone on Etal')).toBeOnTheScreen();
   });
 
   test('is cancelled and deleted on both sides when removed', async () => {

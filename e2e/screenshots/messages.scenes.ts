@@ -174,8 +174,9 @@ defineScenes('messages', [
     isStatic: true,
     setup: setUpThread,
     steps: async (app) => {
+      await app.page.route('**/attachments?*', (route) => route.abort());
       await attachFirstFile(app, {
-        name: 'viewer.exe',
+        name: 'patterns.zip',
         mimeType: 'application/octet-stream',
         buffer: Buffer.alloc(2_400_000),
       });

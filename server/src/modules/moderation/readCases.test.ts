@@ -15,7 +15,8 @@ import { createReport } from './createReport.ts';
 import { eraseExpiredSnapshots } from './eraseExpiredSnapshots.ts';
 import { moderateCase } from './moderateCase.ts';
 import { setModeratorRole } from './moderatorRole.ts';
-import { getCase, getReportedAttachment } from './readCases.ts';
+import { getCase } from './readCases.ts';
+import { getReportedFile } from './reportedFiles.ts';
 
 const server = setUpTestServer();
 
@@ -185,9 +186,9 @@ test('eraseExpiredSnapshots keeps the file of an open report, however old', asyn
 
   await eraseExpiredSnapshots(server.context);
 
-  expect(
-    String((await getReportedAttachment(server.context, moderator.id, reportId)).content),
-  ).toBe('reported.txt');
+  expect(String((await getReportedFile(server.context, moderator.id, reportId, 0)).content)).toBe(
+    'reported.txt',
+  );
 });
 
 test('eraseExpiredSnapshots deletes the copy of a reported file', async () => {
