@@ -120,7 +120,7 @@ test('The wizard’s third step offers the tags in the title and the objective',
   await app.getByRole('textbox', { name: 'Objective' }).fill('Blues from a medieval psalter.');
   await openNextStep(app);
   await openNextStep(app);
-  const fieldError = app.getByRole('alert');
+  const fieldError = app.getByText('Choose at least one field');
   await expect(fieldError).toBeVisible();
 
   await app.getByRole('button', { name: 'Add all' }).click();

@@ -26,6 +26,7 @@ export function PublicationTagCard({ suggestions, lists }: PublicationTagCardPro
     <TagSuggestionCard
       title={t('fromPublications')}
       icon="menu_book"
+      note={t('countNote')}
       suggestions={suggestions}
       lists={lists}
       canAddAll

@@ -16,6 +16,7 @@ import { isTagOffered, type TagLists } from './useTagLists';
 interface TagSuggestionCardProps {
   title: string;
   icon: IconName;
+  note?: string;
   suggestions: (TagReference & { publicationCount?: number })[];
   lists: TagLists;
   /** For suggestions that are about the user's own work, and so can all be right. */
@@ -26,6 +27,7 @@ interface TagSuggestionCardProps {
 export function TagSuggestionCard({
   title,
   icon,
+  note,
   suggestions,
   lists,
   canAddAll = false,
@@ -59,7 +61,6 @@ export function TagSuggestionCard({
             label={tag.label}
             count={tag.publicationCount}
             icon="add"
-            size="large"
             raised
             accessibilityLabel={
               tag.publicationCount === undefined
@@ -70,6 +71,7 @@ export function TagSuggestionCard({
           />
         ))}
       </ChipRow>
+      {note && <Text variant="secondary">{note}</Text>}
     </Card>
   );
 }
