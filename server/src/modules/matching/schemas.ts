@@ -1,13 +1,8 @@
 import { z } from '@hono/zod-openapi';
 import { dateSchema, idSchema, instantSchema } from '../../http/schemas.ts';
 import { offeringSchema } from '../offerings/schemas.ts';
-import { createTagListSchema } from '../tags/schemas.ts';
+import { tagListParameterSchema } from '../tags/schemas.ts';
 import { userSummaryShape } from '../users/userSummary.ts';
-
-/** A repeated query parameter, which arrives as a string when it occurs once. */
-const tagListParameterSchema = z
-  .preprocess((value) => (typeof value === 'string' ? [value] : value), createTagListSchema(10))
-  .optional();
 
 export const audienceQuerySchema = z.object({
   fields: tagListParameterSchema,
