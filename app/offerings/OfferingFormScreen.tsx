@@ -49,7 +49,7 @@ function OfferingForm({ offering }: { offering?: Offering }): ReactElement {
       title={t(offering ? 'form.editTitle' : 'add')}
       footer={<SubmitButton submission={submission} label={t('common:actions.save')} />}
     >
-      <OfferingFields control={form.control} />
+      <OfferingFields form={form} />
     </DraftFormScreen>
   );
 }

@@ -78,3 +78,13 @@ test('ProfileSetupScreen does not finish while a later step holds a tag that is 
   expect(await screen.findByText(/^Choose a suggestion/)).toBeOnTheScreen();
   expect(api.getRequests('patch', '/me')).toEqual([]);
 });
+
+test('ProfileSetupScreen still requires a field after the suggestions have loaded', async () => {
+  const api = new FakeApi().on('get', '/tags/common', { items: [{ kind: 'field', label: 'Law' }] });
+  await renderFieldsStep(api, []);
+  await screen.findByText('Broad disciplines');
+
+  await pressButton('Next');
+
+  expect(await screen.findByText('Choose at least 1')).toBeOnTheScreen();
+});

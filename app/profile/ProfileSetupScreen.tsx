@@ -139,7 +139,7 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
       subtitle={t(`setup.${step.key}.subtitle`)}
       footer={footer}
     >
-      <step.Fields control={form.control} onNext={showNextStep} />
+      <step.Fields form={form} onNext={showNextStep} />
       {stepIndex === 0 && (
         <Row justify="space-between">
           <Text variant="secondary" grow>

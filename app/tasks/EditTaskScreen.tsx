@@ -61,7 +61,7 @@ function EditTaskForm({ task }: { task: Task }): ReactElement {
       {wasOverdue && dateFields}
       <BasicsFields control={control} />
       <DescriptionField control={control} name="objective" />
-      <ExpertiseFields control={control} />
+      <ExpertiseFields form={form} />
       <DeliverablesFields control={control} />
       {!wasOverdue && dateFields}
       <LocationFields control={control} />

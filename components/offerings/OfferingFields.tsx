@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { enumValues, limits } from '@/api/generated/limits';
@@ -17,11 +17,8 @@ const TAG_FIELDS = {
   instrument: { name: 'instruments', maxCount: limits.OfferingInput.instruments.maxItems },
 } as const;
 
-export function OfferingFields({
-  control,
-}: {
-  control: Control<OfferingFormValues>;
-}): ReactElement {
+export function OfferingFields({ form }: { form: UseFormReturn<OfferingFormValues> }): ReactElement {
+  const { control } = form;
   const { t } = useTranslation(['offerings', 'profile', 'tasks']);
   const { field: isAvailable } = useController({ control, name: 'isAvailable' });
   const texts = useWatch({ control, name: ['title', 'description'] });
@@ -51,7 +48,7 @@ export function OfferingFields({
           onChange={isAvailable.onChange}
         />
       </SettingsGroup>
-      <TextTagSuggestions control={control} texts={texts} fields={TAG_FIELDS} />
+      <TextTagSuggestions form={form} texts={texts} fields={TAG_FIELDS} />
       {enumValues.TagKind.map((kind) => {
         const { name, maxCount } = TAG_FIELDS[kind];
         return (

@@ -20,7 +20,7 @@ export function ImportedTagsForm({ onDone }: { onDone(): void }): ReactElement {
   const { t } = useTranslation(['publications', 'profile']);
   const form = useDraftForm('importedTags', buildFormValues(useMe()));
   const { control } = form;
-  const lists = useProfileTagLists(control);
+  const lists = useProfileTagLists(form);
   const submission = useProfileSubmit(form, onDone);
   const [suggestions, setSuggestions] = useState<PublicationTag[]>();
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 
 import { PublicationLinks } from '@/components/publications/PublicationLinks';
 
@@ -11,10 +12,11 @@ import {
   NameField,
   OrcidField,
 } from './profileFields';
-import type { ProfileFieldProps, ProfileFormValues } from './profileForm';
+import type { ProfileFormValues } from './profileForm';
 import { ExpertiseStep, FieldsStep } from './setupTagSteps';
 
-interface StepProps extends ProfileFieldProps {
+interface StepProps {
+  form: UseFormReturn<ProfileFormValues>;
   onNext(): void;
 }
 
@@ -31,7 +33,7 @@ export const SETUP_STEPS: [SetupStep, ...SetupStep[]] = [
   {
     key: 'name',
     fieldNames: ['displayName'],
-    Fields: ({ control, onNext }) => (
+    Fields: ({ form: { control }, onNext }) => (
       <NameField control={control} autoFocus onSubmitEditing={onNext} />
     ),
   },
@@ -48,7 +50,7 @@ export const SETUP_STEPS: [SetupStep, ...SetupStep[]] = [
   {
     key: 'career',
     fieldNames: ['careerStage', 'affiliation', 'showsEmailDomain', 'education'],
-    Fields: ({ control }) => (
+    Fields: ({ form: { control } }) => (
       <>
         <CareerStageField control={control} />
         <AffiliationField control={control} />
@@ -60,7 +62,7 @@ export const SETUP_STEPS: [SetupStep, ...SetupStep[]] = [
   {
     key: 'work',
     fieldNames: ['bio', 'orcid'],
-    Fields: ({ control }) => (
+    Fields: ({ form: { control } }) => (
       <>
         <BioField control={control} />
         <OrcidField control={control} />

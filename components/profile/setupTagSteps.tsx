@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useMe } from '@/api';
@@ -10,9 +11,13 @@ import { useIsOnline } from '@/stores/connectivity';
 import { SettingsGroup, SettingsRow } from '@/ui/Settings';
 
 import { TagListField } from './profileFields';
-import type { ProfileFieldProps } from './profileForm';
+import type { ProfileFormValues } from './profileForm';
 import { TextListField } from './TextListField';
 import { useProfileTagLists } from './useProfileTagLists';
+
+interface TagStepProps {
+  form: UseFormReturn<ProfileFormValues>;
+}
 
 /** Undefined while they load, and empty if they cannot. */
 function useOwnPublicationTags(): PublicationTag[] | undefined {
@@ -42,9 +47,10 @@ function ImportOffer(): ReactElement {
   );
 }
 
-export function FieldsStep({ control }: ProfileFieldProps): ReactElement {
+export function FieldsStep({ form }: TagStepProps): ReactElement {
+  const { control } = form;
   const { t } = useTranslation('tags');
-  const lists = useProfileTagLists(control);
+  const lists = useProfileTagLists(form);
   const ownFields = useOwnPublicationTags()?.filter((tag) => tag.kind === 'field');
   const disciplines = useCommonTags([]).data?.items ?? [];
   return (
@@ -64,9 +70,10 @@ export function FieldsStep({ control }: ProfileFieldProps): ReactElement {
   );
 }
 
-export function ExpertiseStep({ control }: ProfileFieldProps): ReactElement {
+export function ExpertiseStep({ form }: TagStepProps): ReactElement {
+  const { control } = form;
   const { t } = useTranslation('tags');
-  const lists = useProfileTagLists(control);
+  const lists = useProfileTagLists(form);
   const ownTags = useOwnPublicationTags()?.filter((tag) => tag.kind !== 'field');
   const commonTags = useCommonTags(lists.field.labels).data?.items ?? [];
   return (

@@ -20,11 +20,11 @@ function TagForm() {
     methods: [],
     instruments: [],
   };
-  const { control } = useForm({ defaultValues });
-  const [fields, methods] = useWatch({ control, name: ['fields', 'methods'] });
+  const form = useForm({ defaultValues });
+  const [fields, methods] = useWatch({ control: form.control, name: ['fields', 'methods'] });
   return (
     <>
-      <TextTagSuggestions control={control} texts={['Title', 'Objective']} fields={FIELDS} />
+      <TextTagSuggestions form={form} texts={['Title', 'Objective']} fields={FIELDS} />
       <Text>{`${fields.join()} | ${methods.join()}`}</Text>
     </>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Control, FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 
@@ -7,12 +7,12 @@ import { limits } from '@/api/generated/limits';
 import { useTagsInText } from '@/api/tags';
 
 import { TagSuggestionCard } from './TagSuggestionCard';
-import { useTagLists, type TagListFields } from './useTagLists';
+import { useTagLists, type TagForm, type TagListFields } from './useTagLists';
 
 const DEBOUNCE_MS = 600;
 
 interface TextTagSuggestionsProps<Values extends FieldValues> {
-  control: Control<Values>;
+  form: TagForm<Values>;
   /** What the user has written in the form, such as its title and its description. */
   texts: string[];
   fields: TagListFields<Values>;
@@ -20,7 +20,7 @@ interface TextTagSuggestionsProps<Values extends FieldValues> {
 
 /** "From what you wrote". It shows nothing while there is nothing to offer, as when offline. */
 export function TextTagSuggestions<Values extends FieldValues>({
-  control,
+  form,
   texts,
   fields,
 }: TextTagSuggestionsProps<Values>): ReactElement {
@@ -28,7 +28,7 @@ export function TextTagSuggestions<Values extends FieldValues>({
   const text = [...texts.join('\n')].slice(0, limits.TagSuggestionRequest.text.maxLength).join('');
   const [debouncedText] = useDebounce(text, DEBOUNCE_MS);
   const suggestions = useTagsInText(debouncedText);
-  const lists = useTagLists(control, fields);
+  const lists = useTagLists(form, fields);
   return (
     <TagSuggestionCard
       title={t('fromText')}

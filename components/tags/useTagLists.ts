@@ -1,9 +1,4 @@
-import {
-  useController,
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-} from 'react-hook-form';
+import { useWatch, type Control, type FieldPathByValue, type FieldValues, type SetValueConfig } from 'react-hook-form';
 
 import type { TagReference } from '@/api/tags';
 
@@ -22,6 +17,12 @@ interface TagListField<Values extends FieldValues> {
   maxCount: number;
 }
 
+/** The part of a form that suggestions use. */
+export interface TagForm<Values extends FieldValues> {
+  control: Control<Values>;
+  setValue(name: TagListField<NoInfer<Values>>['name'], labels: string[], config: SetValueConfig): void;
+}
+
 /** Where a form keeps its tags of each kind. */
 export type TagListFields<Values extends FieldValues> = Record<TagKind, TagListField<Values>>;
 
@@ -31,26 +32,25 @@ export function isTagOffered({ kind, label }: TagReference, lists: TagLists): bo
   return labels.length < maxCount && !labels.includes(label);
 }
 
+// A second `useController` for the field would remove the validation rules of its picker.
 function useTagList<Values extends FieldValues>(
-  control: Control<Values>,
+  { control, setValue }: TagForm<Values>,
   { name, maxCount }: TagListField<Values>,
 ): TagList {
-  const { field } = useController({ control, name });
-  function changeLabels(labels: string[]): void {
-    field.onChange(labels);
-    // The "onTouched" mode clears an error only after a blur.
-    field.onBlur();
-  }
-  return { labels: field.value, maxCount, onChange: changeLabels };
+  return {
+    labels: useWatch({ control, name }),
+    maxCount,
+    onChange: (labels) => setValue(name, labels, { shouldValidate: true }),
+  };
 }
 
 export function useTagLists<Values extends FieldValues>(
-  control: Control<Values>,
+  form: TagForm<Values>,
   fields: TagListFields<Values>,
 ): TagLists {
   return {
-    field: useTagList(control, fields.field),
-    method: useTagList(control, fields.method),
-    instrument: useTagList(control, fields.instrument),
+    field: useTagList(form, fields.field),
+    method: useTagList(form, fields.method),
+    instrument: useTagList(form, fields.instrument),
   };
 }

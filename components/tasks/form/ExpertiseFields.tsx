@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits';
@@ -38,7 +38,8 @@ function TagField({ control, kind, requiredMessage }: TagFieldProps): ReactEleme
   );
 }
 
-export function ExpertiseFields({ control }: { control: Control<TaskFormValues> }): ReactElement {
+export function ExpertiseFields({ form }: { form: UseFormReturn<TaskFormValues> }): ReactElement {
+  const { control } = form;
   const { t } = useTranslation('tasks');
   const [title, objective, fields, techniques, instruments] = useWatch({
     control,
@@ -46,7 +47,7 @@ export function ExpertiseFields({ control }: { control: Control<TaskFormValues> 
   });
   return (
     <>
-      <TextTagSuggestions control={control} texts={[title, objective]} fields={TAG_FIELDS} />
+      <TextTagSuggestions form={form} texts={[title, objective]} fields={TAG_FIELDS} />
       <TagField control={control} kind="field" requiredMessage={t('errors.fieldRequired')} />
       <TagField control={control} kind="method" />
       <TagField control={control} kind="instrument" />

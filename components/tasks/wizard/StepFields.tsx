@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 
 import { BasicsFields } from '../form/BasicsFields';
 import { DateFields } from '../form/DateFields';
@@ -11,18 +11,19 @@ import type { StepName } from './steps';
 import type { TaskFormValues } from '../form/taskFormValues';
 
 interface StepFieldsProps {
-  control: Control<TaskFormValues>;
+  form: UseFormReturn<TaskFormValues>;
   step: Exclude<StepName, 'review'>;
 }
 
-export function StepFields({ control, step }: StepFieldsProps): ReactElement {
+export function StepFields({ form, step }: StepFieldsProps): ReactElement {
+  const { control } = form;
   switch (step) {
     case 'basics':
       return <BasicsFields control={control} />;
     case 'objective':
       return <DescriptionField control={control} name="objective" />;
     case 'expertise':
-      return <ExpertiseFields control={control} />;
+      return <ExpertiseFields form={form} />;
     case 'deliverables':
       return <DeliverablesFields control={control} />;
     case 'timeline':

@@ -137,7 +137,7 @@ export function TaskWizard({ prefill, onPublished }: TaskWizardProps): ReactElem
           onEdit={wizard.editStep}
         />
       ) : (
-        <StepFields control={form.control} step={step} />
+        <StepFields form={form} step={step} />
       )}
     </StackFormScreen>
   );
