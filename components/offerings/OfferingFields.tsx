@@ -17,7 +17,11 @@ const TAG_FIELDS = {
   instrument: { name: 'instruments', maxCount: limits.OfferingInput.instruments.maxItems },
 } as const;
 
-export function OfferingFields({ form }: { form: UseFormReturn<OfferingFormValues> }): ReactElement {
+export function OfferingFields({
+  form,
+}: {
+  form: UseFormReturn<OfferingFormValues>;
+}): ReactElement {
   const { control } = form;
   const { t } = useTranslation(['offerings', 'profile', 'tasks']);
   const { field: isAvailable } = useController({ control, name: 'isAvailable' });

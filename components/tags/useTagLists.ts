@@ -1,4 +1,10 @@
-import { useWatch, type Control, type FieldPathByValue, type FieldValues, type SetValueConfig } from 'react-hook-form';
+import {
+  useWatch,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  type SetValueConfig,
+} from 'react-hook-form';
 
 import type { TagReference } from '@/api/tags';
 
@@ -20,7 +26,11 @@ interface TagListField<Values extends FieldValues> {
 /** The part of a form that suggestions use. */
 export interface TagForm<Values extends FieldValues> {
   control: Control<Values>;
-  setValue(name: TagListField<NoInfer<Values>>['name'], labels: string[], config: SetValueConfig): void;
+  setValue(
+    name: TagListField<NoInfer<Values>>['name'],
+    labels: string[],
+    config: SetValueConfig,
+  ): void;
 }
 
 /** Where a form keeps its tags of each kind. */
