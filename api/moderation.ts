@@ -11,9 +11,13 @@ export type CaseTarget = Pick<Schemas['Report'], 'targetType' | 'targetId'>;
 export type ModerationAction = Schemas['ModerationAction'];
 export type ModerationCase = Schemas['ModerationCase'];
 export type CaseSummary = Schemas['ModerationCaseSummary'];
+export type DirectAction = Schemas['DirectActionInput'];
+export type Decision = Pick<DirectAction, 'reason' | 'hideContent'>;
 export type AuditEntry = Schemas['AuditEntry'];
 
-export function useModerationCases(status: Schemas['ReportStatus']): PagedList<CaseSummary> {
+type CaseList = ReturnType<typeof usePagedList<'/moderation/reports'>>;
+
+export function useModerationCases(status: Schemas['ReportStatus']): CaseList {
   return usePagedList('/moderation/reports', { query: { status } });
 }
 
@@ -51,10 +55,10 @@ export function useCreateReport(): Write<Schemas['ReportInput'], Schemas['Report
 export function useActOnCase(
   id: string,
   action: ModerationAction,
-): Write<{ reason: string }, ModerationCase> {
+): Write<Decision, ModerationCase> {
   const params = { path: { id } };
   return useWrite(
-    ({ reason }: { reason: string }, headers) =>
+    ({ reason, hideContent }: Decision, headers) =>
       action === 'restore' || action === 'reinstate'
         ? client.POST('/moderation/reports/{id}/reverse', {
             params,
@@ -63,7 +67,7 @@ export function useActOnCase(
           })
         : client.POST('/moderation/reports/{id}/resolve', {
             params,
-            body: { action, reason },
+            body: { action, reason, hideContent },
             headers,
           }),
     {
@@ -82,6 +86,13 @@ export function useOpenReportedFile(id: string, fileIndex = 0): Write<Schemas['A
         parseAs: 'arrayBuffer',
       }),
     ),
+  );
+}
+
+export function useActDirectly(): Write<DirectAction, ModerationCase> {
+  return useWrite(
+    (body: DirectAction, headers) => client.POST('/moderation/actions', { body, headers }),
+    { action: 'decide', changes: ['moderation', 'user'], updateCache: setCachedCase },
   );
 }
 

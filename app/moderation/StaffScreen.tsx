@@ -1,24 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Schemas } from '@/api';
-import { enumValues } from '@/api/generated/limits';
-import { useModerationCases } from '@/api/moderation';
 import type { ScreenProps } from '@/app/navigation/types';
-import { PagedListView } from '@/components/common/PagedListView';
 import { StackScreen } from '@/components/common/StackScreen';
-import { CaseCard } from '@/components/moderation/CaseCard';
+import { CaseList } from '@/components/moderation/CaseList';
+import { CustomTagList } from '@/components/moderation/customTags/CustomTagList';
+import { OverviewList } from '@/components/moderation/overview/OverviewList';
 import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
-import { CardSeparator } from '@/ui/Layout';
+import { Column } from '@/ui/Layout';
+import { SearchField } from '@/ui/SearchField';
 import { SegmentedControl } from '@/ui/SegmentedControl';
-import { CardsSkeleton } from '@/ui/Skeleton';
 
-export function StaffScreen({ navigation }: ScreenProps<'Staff'>): ReactElement {
+const SECTIONS = ['overview', 'cases', 'tags'] as const;
+
+/** Opens on the cases unless told otherwise, because the notification of a report links here. */
+export function StaffScreen({ route, navigation }: ScreenProps<'Staff'>): ReactElement {
   const { t } = useTranslation('moderation');
-  const [status, setStatus] = useState<Schemas['ReportStatus']>('open');
-  const list = useModerationCases(status);
-  const otherStatus = status === 'open' ? 'resolved' : 'open';
+  const section = SECTIONS.find((name) => name === route.params?.section) ?? 'cases';
+  const [tagText, setTagText] = useState('');
 
   return (
     <StackScreen
@@ -33,33 +32,27 @@ export function StaffScreen({ navigation }: ScreenProps<'Staff'>): ReactElement 
         />
       }
       toolbar={
-        <SegmentedControl
-          accessibilityLabel={t('staff.statusLabel')}
-          options={enumValues.ReportStatus.map((value) => ({ value, label: t(`staff.${value}`) }))}
-          value={status}
-          onChange={setStatus}
-        />
+        <Column>
+          <SegmentedControl
+            accessibilityLabel={t('staff.sectionLabel')}
+            options={SECTIONS.map((value) => ({ value, label: t(`staff.sections.${value}`) }))}
+            value={section}
+            onChange={(value) => navigation.setParams({ section: value })}
+          />
+          {section === 'tags' && (
+            <SearchField
+              label={t('customTags.search')}
+              placeholder={t('customTags.search')}
+              value={tagText}
+              onChangeText={setTagText}
+            />
+          )}
+        </Column>
       }
     >
-      <PagedListView
-        key={status}
-        list={list}
-        renderItem={({ item }) => <CaseCard summary={item} />}
-        ItemSeparatorComponent={CardSeparator}
-        skeleton={<CardsSkeleton count={3} />}
-        empty={
-          <EmptyState
-            icon="shield"
-            title={t(`staff.empty.${status}.title`)}
-            message={t(`staff.empty.${status}.message`)}
-            action={{
-              label: t(`staff.empty.${status}.action`),
-              variant: 'secondary',
-              onPress: () => setStatus(otherStatus),
-            }}
-          />
-        }
-      />
+      {section === 'overview' && <OverviewList />}
+      {section === 'cases' && <CaseList />}
+      {section === 'tags' && <CustomTagList text={tagText} />}
     </StackScreen>
   );
 }

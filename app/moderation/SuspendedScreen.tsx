@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useMe } from '@/api';
 import { useCheckAccount } from '@/api/account';
+import { useMeQuery } from '@/api/me';
 import type { ScreenProps } from '@/app/navigation/types';
 import { useSignOut } from '@/components/auth/useSignOut';
 import { StackScrollScreen } from '@/components/common/StackScreen';
@@ -17,12 +18,28 @@ import { SettingsGroup, SettingsRow } from '@/ui/Settings';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
+import { useIsInBackground } from '@/utils/useIsInBackground';
+
+const POLL_INTERVAL_MS = 10_000;
+
+/** A suspended user has no socket that could announce their reinstatement. */
+function useAccountPolling(): void {
+  const { refresh } = useMeQuery(true);
+  const isInBackground = useIsInBackground();
+  const refreshAccount = useEffectEvent(() => void refresh());
+  useEffect(() => {
+    if (isInBackground) return;
+    const timer = setInterval(() => refreshAccount(), POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isInBackground]);
+}
 
 export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>): ReactElement {
   const { t } = useTranslation('moderation');
   const { suspension } = useMe();
   const signOut = useSignOut();
   const statusCheck = useCheckAccount();
+  useAccountPolling();
 
   function checkStatus(): void {
     void statusCheck.run(undefined, {

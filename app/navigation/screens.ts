@@ -15,6 +15,8 @@ import { MessagesScreen } from '@/app/messages/MessagesScreen';
 import { AuditLogScreen } from '@/app/moderation/AuditLogScreen';
 import { BlockedUsersScreen } from '@/app/moderation/BlockedUsersScreen';
 import { ReportScreen } from '@/app/moderation/ReportScreen';
+import { StaffActionScreen } from '@/app/moderation/StaffActionScreen';
+import { StaffAlertsScreen } from '@/app/moderation/StaffAlertsScreen';
 import { StaffCaseScreen } from '@/app/moderation/StaffCaseScreen';
 import { StaffScreen } from '@/app/moderation/StaffScreen';
 import { SuspendedScreen } from '@/app/moderation/SuspendedScreen';
@@ -153,6 +155,12 @@ const SCREENS: ScreenTable = {
 
   Report: { component: ReportScreen, access: ['active'], presentation: 'modal' },
   Staff: { component: requireModerator(StaffScreen), access: ['active'], link: 'staff' },
+  StaffAction: {
+    component: requireModerator(StaffActionScreen),
+    access: ['active'],
+    presentation: 'modal',
+  },
+  StaffAlerts: { component: requireModerator(StaffAlertsScreen), access: ['active'] },
   StaffCase: { component: requireModerator(StaffCaseScreen), access: ['active'] },
   AuditLog: { component: requireModerator(AuditLogScreen), access: ['active'] },
   BlockedUsers: { component: BlockedUsersScreen, access: ['active'] },

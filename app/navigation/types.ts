@@ -65,7 +65,9 @@ export type RootStackParamList = {
   Network: { segment?: 'connections' | 'requests' | 'followers' | 'following' } | undefined;
 
   Report: ReportTarget;
-  Staff: undefined;
+  Staff: { section: 'overview' | 'cases' | 'tags' } | undefined;
+  StaffAction: ReportTarget & { action: 'hide' | 'suspend'; authorName: string };
+  StaffAlerts: { taskId: string; title: string };
   StaffCase: CaseTarget;
   AuditLog: undefined;
   BlockedUsers: undefined;

@@ -51,7 +51,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             icon="shield"
             label={t('staff')}
             description={t('staffDescription')}
-            onPress={() => navigation.navigate('Staff')}
+            onPress={() => navigation.navigate('Staff', { section: 'overview' })}
           />
         </SettingsGroup>
       )}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,8 +5,8 @@ import { useMe } from '@/api';
 import type { Review } from '@/api/reviews';
 import { PersonRow } from '@/components/common/PersonRow';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
+import { ReportButton } from '@/components/moderation/ReportButton';
 import { Card } from '@/ui/Card';
-import { IconButton } from '@/ui/IconButton';
 import { IconLine } from '@/ui/IconLine';
 import { StarRating } from '@/ui/StarRating';
 import { Text } from '@/ui/Text';
@@ -28,15 +27,19 @@ export function ReviewCard({
   hidesTaskTitle = false,
 }: ReviewCardProps): ReactElement {
   const { t } = useTranslation('collaborations');
-  const navigation = useNavigation();
   const isOwn = useMe().id === review.author.id;
   const date = formatDate(review.releasedAt ?? review.submittedAt);
   const reportButton = (
-    <IconButton
-      icon="flag"
+    <ReportButton
       variant="text"
-      accessibilityLabel={t('reviews.report', { name: review.author.displayName })}
-      onPress={() => navigation.navigate('Report', { targetType: 'review', targetId: review.id })}
+      label={t('reviews.report', { name: review.author.displayName })}
+      target={{
+        targetType: 'review',
+        targetId: review.id,
+        authorId: review.author.id,
+        authorName: review.author.displayName,
+        otherPartyId: review.subjectId,
+      }}
     />
   );
   return (

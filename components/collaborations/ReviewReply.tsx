@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMe } from '@/api';
 import type { Review } from '@/api/reviews';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
+import { ReportButton } from '@/components/moderation/ReportButton';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { IconButton } from '@/ui/IconButton';
 import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { formatDate } from '@/utils/dates';
@@ -22,7 +21,6 @@ interface ReviewReplyProps {
 /** The reply under a review, or the offer to write it. */
 export function ReviewReply({ review, subjectName }: ReviewReplyProps): ReactElement {
   const { t } = useTranslation('collaborations');
-  const navigation = useNavigation();
   const [isReplying, setIsReplying] = useState(false);
   const { id, subjectId, reply, replyHiddenReason, replyDeadline, allowedActions } = review;
   const isOwn = useMe().id === subjectId;
@@ -38,13 +36,16 @@ export function ReviewReply({ review, subjectName }: ReviewReplyProps): ReactEle
               <Text variant="secondary">{formatDate(reply.createdAt)}</Text>
             </Column>
             {!isOwn && (
-              <IconButton
-                icon="flag"
+              <ReportButton
                 variant="text"
-                accessibilityLabel={t('reply.report', { name: subjectName })}
-                onPress={() =>
-                  navigation.navigate('Report', { targetType: 'review_reply', targetId: id })
-                }
+                label={t('reply.report', { name: subjectName })}
+                target={{
+                  targetType: 'review_reply',
+                  targetId: id,
+                  authorId: subjectId,
+                  authorName: subjectName,
+                  otherPartyId: review.author.id,
+                }}
               />
             )}
           </Row>

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { limits } from '@/api/generated/limits';
 import { useActOnCase, type ModerationAction, type ModerationCase } from '@/api/moderation';
 import { DraftNotices } from '@/components/forms/DraftNotices';
-import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
@@ -15,6 +13,7 @@ import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 
 import { ACTION_APPEARANCE } from './appearance';
+import { buildDecision, DecisionFields, EMPTY_DECISION } from './DecisionFields';
 
 interface CaseActionSheetProps {
   moderationCase: ModerationCase;
@@ -29,12 +28,13 @@ export function CaseActionSheet({
   onClose,
 }: CaseActionSheetProps): ReactElement {
   const { t } = useTranslation(['moderation', 'common']);
-  const { id, author, targetType } = moderationCase;
+  const { id, author, targetType, hiddenReason, isTargetDeleted } = moderationCase;
   const names = { name: author.displayName, target: t(`targetNouns.${targetType}`) };
-  const isReasonShownToAuthor = action === 'hide' || action === 'suspend';
-  const form = useDraftForm(`caseAction:${id}:${action}`, { reason: '' });
+  const offersHiding =
+    action === 'suspend' && targetType !== 'user' && hiddenReason === null && !isTargetDeleted;
+  const form = useDraftForm(`caseAction:${id}:${action}`, EMPTY_DECISION);
   const submission = useSubmit(form, useActOnCase(id, action), {
-    buildInput: (values) => values,
+    buildInput: (values) => buildDecision(values, offersHiding),
     onSuccess: () => {
       showToast(t(`actions.${action}.entry`, names));
       onClose();
@@ -45,14 +45,11 @@ export function CaseActionSheet({
     <Sheet isOpen onClose={onClose} title={t(`actions.${action}.title`, names)}>
       <Text>{t(`actions.${action}.message`, names)}</Text>
       <DraftNotices form={form} />
-      <FormTextField
+      <DecisionFields
         control={form.control}
-        name="reason"
-        label={t('case.reasonLabel')}
-        hint={t(isReasonShownToAuthor ? 'case.sharedReasonHint' : 'case.privateReasonHint', names)}
-        limits={limits.ResolutionInput.reason}
-        multiline
-        minLines={3}
+        action={action}
+        names={names}
+        offersHiding={offersHiding}
       />
       <Column>
         <SubmitButton

@@ -34,8 +34,9 @@ function listReasons({ targetType }: ReportTarget): Reason[] {
   );
 }
 
-/** A reply has the id of its review, so its draft needs a prefix of its own. */
+/** A reply has the id of its review and an answer that of its question, so each has its own prefix. */
 function getDraftId({ targetType, targetId }: ReportTarget): string {
+  if (targetType === 'answer') return `answerReport:${targetId}`;
   return `${targetType === 'review_reply' ? 'replyReport' : 'report'}:${targetId}`;
 }
 

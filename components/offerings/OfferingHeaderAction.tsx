@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteOffering, type Offering } from '@/api/offerings';
+import { ReportButton } from '@/components/moderation/ReportButton';
 import { deleteDraft } from '@/stores/drafts';
 import { useDialog } from '@/ui/Dialog';
 import { IconButton } from '@/ui/IconButton';
@@ -36,12 +37,14 @@ export function OfferingHeaderAction({ offering }: { offering: Offering }): Reac
   return offering.allowedActions.includes('delete') ? (
     <IconButton icon="delete" accessibilityLabel={t('delete.action')} onPress={confirmDeletion} />
   ) : (
-    <IconButton
-      icon="flag"
-      accessibilityLabel={t('report')}
-      onPress={() =>
-        navigation.navigate('Report', { targetType: 'offering', targetId: offering.id })
-      }
+    <ReportButton
+      label={t('report')}
+      target={{
+        targetType: 'offering',
+        targetId: offering.id,
+        authorId: offering.owner.id,
+        authorName: offering.owner.displayName,
+      }}
     />
   );
 }

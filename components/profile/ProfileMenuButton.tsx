@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '@/api/users';
 import { useBlockUser } from '@/components/moderation/useBlockUser';
+import { useStaffActions } from '@/components/moderation/useStaffActions';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { IconButton } from '@/ui/IconButton';
 
@@ -17,11 +18,12 @@ interface ProfileMenuButtonProps {
 export function ProfileMenuButton({
   profile,
   contactAction,
-}: ProfileMenuButtonProps): ReactElement {
+}: ProfileMenuButtonProps): ReactElement | null {
   const { t } = useTranslation('profile');
   const navigation = useNavigation();
   const actionMenu = useActionMenu();
   const blockUser = useBlockUser();
+  const listStaffActions = useStaffActions();
   const { allowedActions } = profile;
 
   function closeScreen(): void {
@@ -45,9 +47,17 @@ export function ProfileMenuButton({
           destructive: true,
           onPress: () => blockUser(profile, closeScreen),
         },
+        ...listStaffActions({
+          targetType: 'user',
+          targetId: profile.id,
+          authorId: profile.id,
+          authorName: profile.displayName,
+        }),
       ],
     });
   }
 
+  // A moderator reads a hidden profile from its case, and acts on it there.
+  if (allowedActions.length === 0) return null;
   return <IconButton icon="more_horiz" accessibilityLabel={t('actions.more')} onPress={showMenu} />;
 }

@@ -7,6 +7,8 @@ import { useMe } from '@/api';
 import { useDeleteQuestion, type Question } from '@/api/questions';
 import { useObsoleteDraftCleanup } from '@/components/forms/useObsoleteDraftCleanup';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
+import { ReportButton } from '@/components/moderation/ReportButton';
+import { useStaffActions } from '@/components/moderation/useStaffActions';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
@@ -14,7 +16,7 @@ import { Card } from '@/ui/Card';
 import { useDialog } from '@/ui/Dialog';
 import { IconButton } from '@/ui/IconButton';
 import { IconLine } from '@/ui/IconLine';
-import { Divider, Row } from '@/ui/Layout';
+import { Column, Divider, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 import { formatDate } from '@/utils/dates';
@@ -29,7 +31,7 @@ interface QuestionCardProps {
 }
 
 function QuestionMenuButton({
-  question: { id, asker, allowedActions },
+  question: { id, asker, taskOwnerId, allowedActions },
 }: {
   question: Question;
 }): ReactElement | null {
@@ -38,6 +40,7 @@ function QuestionMenuButton({
   const actionMenu = useActionMenu();
   const dialog = useDialog();
   const deletion = useDeleteQuestion(id);
+  const listStaffActions = useStaffActions();
 
   function confirmDeletion(): void {
     void dialog.confirm({
@@ -64,11 +67,18 @@ function QuestionMenuButton({
           destructive: true,
           onPress: confirmDeletion,
         },
+        ...listStaffActions({
+          targetType: 'question',
+          targetId: id,
+          authorId: asker.id,
+          authorName: asker.displayName,
+          otherPartyId: taskOwnerId,
+        }),
       ],
     });
   }
 
-  if (allowedActions.length === 0) return null;
+  if (!allowedActions.includes('report') && !allowedActions.includes('delete')) return null;
   return (
     <IconButton
       icon="more_horiz"
@@ -79,11 +89,41 @@ function QuestionMenuButton({
   );
 }
 
+function Answer({ question }: { question: Question }): ReactElement {
+  const { t } = useTranslation(['questions', 'moderation']);
+  const { id, asker, taskOwnerId, answer, answerHiddenReason, allowedActions } = question;
+  if (answer === null) return <IconLine icon="visibility_off">{t('hiddenAnswer')}</IconLine>;
+  return (
+    <>
+      <Row justify="space-between">
+        <Column grow>
+          <IconLine icon="reply">{t('ownerAnswer')}</IconLine>
+        </Column>
+        {allowedActions.includes('report_answer') && (
+          <ReportButton
+            variant="text"
+            label={t('reportAnswer')}
+            target={{
+              targetType: 'answer',
+              targetId: id,
+              authorId: taskOwnerId,
+              authorName: t('moderation:staff.authorFallback'),
+              otherPartyId: asker.id,
+            }}
+          />
+        )}
+      </Row>
+      <LinkedText selectable>{answer}</LinkedText>
+      {answerHiddenReason !== null && <HiddenNotice reason={answerHiddenReason} />}
+    </>
+  );
+}
+
 export function QuestionCard({ question, isTaskOpen, onAnswer }: QuestionCardProps): ReactElement {
   const { t } = useTranslation('questions');
-  const { asker, answer, hiddenReason } = question;
+  const { asker, answeredAt, hiddenReason } = question;
   const isAsker = useMe().id === asker.id;
-  useObsoleteDraftCleanup(getAnswerDraftId(question.id), answer !== null);
+  useObsoleteDraftCleanup(getAnswerDraftId(question.id), answeredAt !== null);
   return (
     <Card testID="question-card">
       <Row align="flex-start">
@@ -100,14 +140,13 @@ export function QuestionCard({ question, isTaskOpen, onAnswer }: QuestionCardPro
         <Text variant="secondary">{formatDate(question.createdAt)}</Text>
       </Row>
       {hiddenReason !== null && <HiddenNotice reason={hiddenReason} />}
-      {answer !== null && (
+      {answeredAt !== null && (
         <>
           <Divider />
-          <IconLine icon="reply">{t('ownerAnswer')}</IconLine>
-          <LinkedText selectable>{answer}</LinkedText>
+          <Answer question={question} />
         </>
       )}
-      {answer === null && isAsker && hiddenReason === null && (
+      {answeredAt === null && isAsker && hiddenReason === null && (
         <IconLine icon={isTaskOpen ? 'hourglass_top' : 'info'}>
           {t(isTaskOpen ? 'waitingForAnswer' : 'neverAnswered')}
         </IconLine>

@@ -161,6 +161,16 @@ export async function createScreenVisits({
     Devices: { link: 'settings', buttons: [/devices/i], content: 'Signed in' },
     BlockedUsers: { link: 'settings', buttons: [/^Blocked/], content: 'Victor Spam' },
     Staff: { link: 'staff', content: OTHER_TASK_TITLE },
+    StaffAction: {
+      link: `users/${member.id}`,
+      buttons: ['More actions', 'Hide profile'],
+      content: 'Hide this profile?',
+    },
+    StaffAlerts: {
+      link: 'staff?section=overview',
+      buttons: [new RegExp(`^${OTHER_TASK_TITLE}`)],
+      content: member.displayName,
+    },
     StaffCase: { link: 'staff', buttons: [/^Task,/], content: OTHER_TASK_TITLE },
     AuditLog: { link: 'staff', buttons: ['Audit log'], content: 'Nothing wrong here.' },
   };

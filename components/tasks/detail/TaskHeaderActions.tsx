@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { setTaskSaved, type Task } from '@/api/tasks';
 import { useBlockUser } from '@/components/moderation/useBlockUser';
+import { useStaffActions } from '@/components/moderation/useStaffActions';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { IconButton } from '@/ui/IconButton';
 import { playLightHaptic } from '@/ui/theme';
@@ -41,6 +42,7 @@ export function TaskHeaderActions({ task }: { task: Task }): ReactElement {
   const navigation = useNavigation();
   const actionMenu = useActionMenu();
   const blockUser = useBlockUser();
+  const listStaffActions = useStaffActions();
 
   function showMenu(): void {
     actionMenu.show({
@@ -56,6 +58,12 @@ export function TaskHeaderActions({ task }: { task: Task }): ReactElement {
           destructive: true,
           onPress: () => blockUser(task.owner, navigation.goBack),
         },
+        ...listStaffActions({
+          targetType: 'task',
+          targetId: task.id,
+          authorId: task.owner.id,
+          authorName: task.owner.displayName,
+        }),
       ],
     });
   }

@@ -1,0 +1,74 @@
+import { t } from 'i18next';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Overview } from '@/api/staff';
+import { Card } from '@/ui/Card';
+import { Column, Row } from '@/ui/Layout';
+import { SectionLabel } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { useIsNarrowScreen } from '@/ui/theme';
+
+import { SignUpChart } from './SignUpChart';
+
+const STAGES = ['postedCount', 'proposedToCount', 'acceptedCount', 'completedCount'] as const;
+
+function formatDuration(seconds: number): string {
+  const hours = seconds / 3600;
+  if (hours < 1) return t('moderation:overview.minutes', { value: Math.ceil(seconds / 60) });
+  if (hours < 48) return t('moderation:overview.hours', { value: Math.round(hours) });
+  return t('moderation:overview.days', { value: Math.round(hours / 24) });
+}
+
+function FigureCard({ value, caption }: { value: string | null; caption: string }): ReactElement {
+  return (
+    <Card variant="filled" style={styles.figure}>
+      <Column gap="none" accessible>
+        <Text variant="title" role="none">
+          {value ?? t('moderation:overview.noValue')}
+        </Text>
+        <Text variant="secondary">{caption}</Text>
+      </Column>
+    </Card>
+  );
+}
+
+export function OverviewFigures({ overview }: { overview: Overview }): ReactElement {
+  const isNarrow = useIsNarrowScreen();
+  const { tasks, signUps } = overview;
+  const { shareProposedWithinWeek: share, medianSecondsToFirstProposal: median } = tasks;
+  return (
+    <Column gap="lg">
+      <SectionLabel>{t('moderation:overview.period')}</SectionLabel>
+      <Row align="stretch">
+        <FigureCard
+          value={
+            share === null
+              ? null
+              : t('moderation:overview.percent', { value: Math.round(share * 100) })
+          }
+          caption={t(share === null ? 'moderation:overview.noShare' : 'moderation:overview.share')}
+        />
+        <FigureCard
+          value={median === null ? null : formatDuration(median)}
+          caption={t(
+            median === null ? 'moderation:overview.noMedian' : 'moderation:overview.median',
+          )}
+        />
+      </Row>
+      <Row gap="none" align="flex-start">
+        {STAGES.map((stage) => (
+          <Column key={stage} grow gap="none" align="center" accessible>
+            <Text variant="cardTitle">{tasks[stage]}</Text>
+            <Text variant={isNarrow ? 'caption' : 'secondary'} align="center">
+              {t(`moderation:overview.stages.${stage}`)}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+      <SignUpChart weeks={signUps} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ figure: { flex: 1 } });
