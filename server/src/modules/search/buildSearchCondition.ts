@@ -9,7 +9,7 @@ import {
   users,
   type SearchScope,
 } from '../../db/schema/index.ts';
-import { isOfferingListed, isTaskListed, isUserListed } from '../../db/visibility.ts';
+import { isOfferingListed, isTaskListed, isUnblocked, isUserListed } from '../../db/visibility.ts';
 import { findTagIds } from '../tags/resolveTags.ts';
 import type { SearchQuery } from './schemas.ts';
 
@@ -47,13 +47,13 @@ function selectVisibleTasks(viewerId: string, filters: (SQL | undefined)[]): SQL
 }
 
 function selectVisibleResearchers(viewerId: string, filters: SQL[]): SQL {
-  const passesFilters =
-    filters.length === 0
-      ? sql`true`
-      : sql`${searchDocuments.id} in (select ${users.id} from ${users} where ${and(users.isListed, ...filters)})`;
+  if (filters.length === 0) {
+    return sql`${searchDocuments.scope} = 'researchers' and ${isUserListed(viewerId, searchDocuments.id)}`;
+  }
+  // Outside the subquery, the planner can check the visibility of every document before filtering.
+  const isMatchingUser = and(users.isListed, isUnblocked(viewerId, users.id), ...filters);
   return sql`${searchDocuments.scope} = 'researchers'
-    and ${isUserListed(viewerId, searchDocuments.id)}
-    and ${passesFilters}`;
+    and ${searchDocuments.id} in (select ${users.id} from ${users} where ${isMatchingUser})`;
 }
 
 function selectVisibleOfferings(viewerId: string, filters: (SQL | undefined)[]): SQL {
