@@ -40,12 +40,7 @@ export function StaffScreen({ route, navigation }: ScreenProps<'Staff'>): ReactE
             onChange={(value) => navigation.setParams({ section: value })}
           />
           {section === 'tags' && (
-            <SearchField
-              label={t('customTags.search')}
-              placeholder={t('customTags.search')}
-              value={tagText}
-              onChangeText={setTagText}
-            />
+            <SearchField label={t('customTags.search')} value={tagText} onChangeText={setTagText} />
           )}
         </Column>
       }

@@ -44,6 +44,7 @@ test('Staff opens the case of a pressed card', async () => {
   const api = new FakeApi().on('get', '/moderation/reports', {
     items: [createCase()],
     nextCursor: null,
+    withheldCount: 0,
   });
   const { getCurrentRoute } = await renderScreen(Staff, { api, me });
 
@@ -95,4 +96,40 @@ test('StaffCase explains an erased snapshot', async () => {
   await renderScreen(StaffCase, { params, api: createCaseApi(createCase({ reports })), me });
 
   expect(await screen.findByText(/was erased 90 days after/)).toBeOnTheScreen();
+});
+
+test('Staff says that a case needs another moderator instead of "All clear"', async () => {
+  const api = new FakeApi().on('get', '/moderation/reports', {
+    items: [],
+    nextCursor: null,
+    withheldCount: 1,
+  });
+
+  await renderScreen(Staff, { api, me });
+
+  expect(await screen.findByText('1 case needs another moderator')).toBeOnTheScreen();
+  expect(screen.queryByText('All clear')).toBeNull();
+});
+
+test.each([
+  ['review', { hideContent: true }],
+  ['message', { hideContent: true }],
+  ['user', {}],
+])('StaffCase suspends over a %s with %j by default', async (targetType, expected) => {
+  const moderationCase = createCase({ targetType });
+  const api = createCaseApi(moderationCase).on(
+    'post',
+    '/moderation/reports/{id}/resolve',
+    moderationCase,
+  );
+  await renderScreen(StaffCase, { params, api, me });
+
+  await submitAction('Decide', 'Suspend account', 'Abusive.');
+
+  await screen.findByText('Suspended Victor Hale');
+  expect(api.getRequests('post', '/moderation/reports/{id}/resolve')[0].body).toEqual({
+    action: 'suspend',
+    reason: 'Abusive.',
+    ...expected,
+  });
 });

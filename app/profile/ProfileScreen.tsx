@@ -84,7 +84,9 @@ function ProfileView({ profile, query, navigation }: ProfileViewProps): ReactEle
       {isOwn ? (
         <OwnProfileActions />
       ) : (
-        <VisitorActions profile={profile} primaryAction={primaryAction} />
+        profile.allowedActions.length > 0 && (
+          <VisitorActions profile={profile} primaryAction={primaryAction} />
+        )
       )}
       <OfferingsSection list={offerings} isOwn={isOwn} />
       <TagSection

@@ -118,7 +118,7 @@ async function chooseReason(app: Device): Promise<void> {
 }
 
 const showResolved = (app: Device): Promise<void> =>
-  app.getByRole('tab', { name: 'Resolved' }).click();
+  app.getByRole('radio', { name: 'Resolved' }).click();
 
 defineScenes('moderation', [
   { name: 'report', setup: setUpPartnerProfile, steps: chooseReason, isStatic: true },

@@ -12,7 +12,7 @@ import {
 import { collaborations, tasks } from '../../db/schema/index.ts';
 import { isTaskTitlePublic, isTaskVisible } from '../../db/visibility.ts';
 import { addMilliseconds } from '../../utils/time.ts';
-import { assertUserVisible } from '../users/assertUserVisible.ts';
+import { assertProfileVisible } from '../users/assertProfileVisible.ts';
 import { getNextAction, REVIEW_WINDOW_MS } from './collaborationPolicy.ts';
 import {
   buildCommonProperties,
@@ -108,7 +108,7 @@ export async function listUserCollaborations(
   userId: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<PublicCollaboration>> {
-  await assertUserVisible(context, viewerId, userId);
+  await assertProfileVisible(context, viewerId, userId);
   const rows = await context.db
     .select({
       collaboration: collaborations,

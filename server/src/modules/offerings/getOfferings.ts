@@ -5,7 +5,7 @@ import { isOfferingVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { listAllowedActions } from '../../policy.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
-import { assertUserVisible } from '../users/assertUserVisible.ts';
+import { assertProfileVisible } from '../users/assertProfileVisible.ts';
 import { buildUserSummary, userSummaryColumns } from '../users/userSummary.ts';
 import { offeringPolicy } from './offeringPolicy.ts';
 import type { Offering } from './schemas.ts';
@@ -70,6 +70,6 @@ export async function listUserOfferings(
   viewerId: string,
   userId: string,
 ): Promise<Offering[]> {
-  await assertUserVisible(context, viewerId, userId);
+  await assertProfileVisible(context, viewerId, userId);
   return listVisibleOfferings(context, viewerId, eq(offerings.ownerId, userId));
 }

@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { connections, users } from '../../db/schema/index.ts';
-import { isUserVisible } from '../../db/visibility.ts';
+import { isProfileVisible, isUserVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { listAllowedActions } from '../../policy.ts';
 import { getConnectionState, isConnectionBetween } from '../network/connectionState.ts';
@@ -24,6 +24,7 @@ export async function getProfile(
       ...profileDetailsColumns,
       followerCount: selectListedFollowerCount(userId),
       viewerTagIds: selectUserTagIds(viewerId),
+      isUserVisible: isUserVisible(viewerId, userId),
       connection: connections,
       isFollowing: selectIsFollowing(viewerId, userId),
       hasSharedWork: selectHasSharedWork(viewerId, userId),
@@ -31,7 +32,7 @@ export async function getProfile(
     })
     .from(users)
     .leftJoin(connections, isConnectionBetween(viewerId, userId))
-    .where(and(eq(users.id, userId), isUserVisible(viewerId, users.id)));
+    .where(and(eq(users.id, userId), isProfileVisible(viewerId)));
   if (!row) {
     throw createNotFoundError('profile', userId);
   }
@@ -49,12 +50,14 @@ export async function getProfile(
     followsViewer,
     connection,
     hiddenReason: user.hiddenAt ? (user.hiddenReason ?? '') : null,
-    allowedActions: listAllowedActions(profilePolicy, {
-      viewerId,
-      userId,
-      isFollowing,
-      connection,
-      hasSharedWork: row.hasSharedWork,
-    }),
+    allowedActions: !row.isUserVisible
+      ? []
+      : listAllowedActions(profilePolicy, {
+          viewerId,
+          userId,
+          isFollowing,
+          connection,
+          hasSharedWork: row.hasSharedWork,
+        }),
   };
 }

@@ -4,7 +4,7 @@ import type { Context } from '../../context.ts';
 import { buildPage, decodeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
 import { publications } from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../errors.ts';
-import { assertUserVisible } from '../users/assertUserVisible.ts';
+import { assertProfileVisible } from '../users/assertProfileVisible.ts';
 import { buildDoiUrl } from './links.ts';
 import type { Citation, Publication } from './schemas.ts';
 
@@ -48,7 +48,7 @@ export async function listPublications(
   userId: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<Publication>> {
-  await assertUserVisible(context, viewerId, userId);
+  await assertProfileVisible(context, viewerId, userId);
   const position = cursor === undefined ? undefined : decodeCursor(cursor, cursorSchema);
   const rows = await context.db
     .select(publicationColumns)

@@ -1,9 +1,9 @@
 import { and, desc, eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
-import { tasks, users } from '../../db/schema/index.ts';
-import { isTaskListed, isUserVisible } from '../../db/visibility.ts';
-import { createNotFoundError } from '../../errors.ts';
+import { tasks } from '../../db/schema/index.ts';
+import { isTaskListed } from '../../db/visibility.ts';
+import { assertProfileVisible } from '../users/assertProfileVisible.ts';
 import { addTaskSummaries, type TaskSummary } from './taskSummary.ts';
 
 /** Lists the open tasks on a user's profile, newest first. */
@@ -13,10 +13,7 @@ export async function listUserTasks(
   userId: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<TaskSummary>> {
-  const isRequestedUser = and(eq(users.id, userId), isUserVisible(viewerId, users.id));
-  if ((await context.db.$count(users, isRequestedUser)) === 0) {
-    throw createNotFoundError('profile', userId);
-  }
+  await assertProfileVisible(context, viewerId, userId);
   const rows = await context.db
     .select({ id: tasks.id, createdAt: tasks.createdAt })
     .from(tasks)

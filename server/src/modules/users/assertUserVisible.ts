@@ -4,7 +4,7 @@ import { users } from '../../db/schema/index.ts';
 import { isUserVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 
-/** Throws a 404 unless `viewerId` may read the profile of `userId`. */
+/** Throws a 404 unless `viewerId` may follow or contact `userId`. */
 export async function assertUserVisible(
   context: Context,
   viewerId: string,

@@ -15,7 +15,7 @@ import {
 } from '../../../db/visibility.ts';
 import { createNotFoundError } from '../../../errors.ts';
 import { listAllowedActions } from '../../../policy.ts';
-import { assertUserVisible } from '../../users/assertUserVisible.ts';
+import { assertProfileVisible } from '../../users/assertProfileVisible.ts';
 import {
   buildParticipant,
   userSummaryColumns,
@@ -136,7 +136,7 @@ export async function listUserReviews(
   userId: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<Review>> {
-  await assertUserVisible(context, viewerId, userId);
+  await assertProfileVisible(context, viewerId, userId);
   const condition = and(
     eq(reviews.subjectId, userId),
     isReviewPublic(),
