@@ -26,6 +26,7 @@ export const REASON_ICONS: Record<Schemas['ReportReason'], IconName> = {
   false_or_retaliatory: 'fact_check',
   other: 'more_horiz',
   found_by_staff: 'shield',
+  profile_corrected: 'edit',
   unconfirmed_delivery: 'hourglass_top',
 };
 

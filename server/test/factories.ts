@@ -197,5 +197,10 @@ export async function createBlock(
 ): Promise<void> {
   await context.db
     .insert(blocks)
-    .values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: context.clock.now() });
+    .values({
+      blockerId: blocker.id,
+      blockedId: blocked.id,
+      blockedName: sql`(select display_name from ${users} where id = ${blocked.id})`,
+      createdAt: context.clock.now(),
+    });
 }

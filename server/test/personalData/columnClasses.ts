@@ -177,7 +177,11 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
     exportedAndErased: 'requester_id addressee_id status created_at',
     erasedOnly: 'id responded_at withdrawn_at',
   },
-  { table: 'blocks', userIds: 'blocker_id', exportedAndErased: 'blocker_id blocked_id created_at' },
+  {
+    table: 'blocks',
+    userIds: 'blocker_id',
+    exportedAndErased: 'blocker_id blocked_id blocked_name created_at',
+  },
   {
     table: 'conversations',
     userIds: 'select user_id from conversation_members where conversation_id = conversations.id',

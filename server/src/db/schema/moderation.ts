@@ -37,6 +37,7 @@ export const reportReason = pgEnum('report_reason', [
   'other',
   'unconfirmed_delivery',
   'found_by_staff',
+  'profile_corrected',
 ]);
 
 export const reportStatus = pgEnum('report_status', ['open', 'resolved']);

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, pgEnum, pgTable, primaryKey, uniqueIndex } from 'drizzle-orm/pg-core';
+import { index, pgEnum, pgTable, primaryKey, uniqueIndex, text } from 'drizzle-orm/pg-core';
 import { createIdColumn, createInstantColumn } from './columns.ts';
 import { createUserIdColumn } from './users.ts';
 
@@ -48,6 +48,8 @@ export const blocks = pgTable(
   {
     blockerId: createUserIdColumn(),
     blockedId: createUserIdColumn(),
+    /** The name at the time of the block. Null if the blocker could not see the profile then. */
+    blockedName: text(),
     createdAt: createInstantColumn().notNull(),
   },
   (table) => [

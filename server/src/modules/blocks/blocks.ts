@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, isNull, or } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { lockActor } from '../../db/locks.ts';
 import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
@@ -11,6 +11,7 @@ import {
   users,
 } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import { isUserListed } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { assertAllowed } from '../../policy.ts';
 import { publishChanges } from '../../realtime/events.ts';
@@ -87,7 +88,12 @@ export function blockUser(
     await assertBlockable(context, viewerId, userId);
     await context.db
       .insert(blocks)
-      .values({ blockerId: viewerId, blockedId: userId, createdAt: context.clock.now() })
+      .values({
+        blockerId: viewerId,
+        blockedId: userId,
+        blockedName: sql`(select display_name from ${users} where id = ${userId} and ${isUserListed(viewerId, userId)})`,
+        createdAt: context.clock.now(),
+      })
       .onConflictDoNothing();
     const proposalIds = await withdrawProposalsBetween(context, viewerId, userId);
     await removeRelations(context, viewerId, userId);

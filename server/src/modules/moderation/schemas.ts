@@ -46,7 +46,7 @@ export const reportInputSchema = z
     targetId: idSchema,
     reason: z
       .enum(reportReason.enumValues)
-      .exclude(['unconfirmed_delivery', 'found_by_staff'], 'Choose a reason'),
+      .exclude(['unconfirmed_delivery', 'found_by_staff', 'profile_corrected'], 'Choose a reason'),
     details: createTextSchema(0, 1000).optional(),
   })
   .openapi('ReportInput');
