@@ -1,4 +1,5 @@
 import { proposeAmendment } from '../../src/modules/collaborations/amendments/proposeAmendment.ts';
+import { resolveAmendment } from '../../src/modules/collaborations/amendments/resolveAmendment.ts';
 import { submitReview } from '../../src/modules/collaborations/reviews/writeReview.ts';
 import { escalateCollaboration } from '../../src/modules/moderation/escalations.ts';
 import {
@@ -36,9 +37,11 @@ const buildEscalationRequest: RequestBuilder = async ({
 
 /** The requests of amendments, escalations and replies to reviews. */
 export const AGREEMENT_REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
-  listAmendments: async (inputs) => {
-    await buildAmendmentRequest(inputs);
-    return { path: { id: inputs.activeCollaborationId } };
+  listAmendments: async ({ context, users, activeCollaborationId: id }) => {
+    // Withdrawn, so that the builder can run again on the same rows.
+    const amendmentId = await proposeAmendment(context, users.owner.id, id, AMENDMENT_INPUT);
+    await resolveAmendment(context, users.owner.id, amendmentId, 'withdraw');
+    return { path: { id } };
   },
   proposeAmendment: ({ activeCollaborationId: id }) => ({ path: { id }, body: AMENDMENT_INPUT }),
   acceptAmendment: buildAmendmentRequest,
