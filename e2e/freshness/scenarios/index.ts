@@ -5,6 +5,7 @@ import { collaborations } from './collaborations';
 import { moderation } from './moderation';
 import { conversations, network } from './network';
 import { offerings } from './offerings';
+import { staff } from './staff';
 import { privateTasks, proposals, tasks } from './tasks';
 
 export const SCENARIOS: Record<string, Scenario> = {
@@ -19,6 +20,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   offerings,
   account,
   moderation,
+  staff,
 };
 
 /** The writes that no case checks, each with the reason. */

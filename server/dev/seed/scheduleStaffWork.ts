@@ -1,12 +1,13 @@
 import { actDirectly } from '../../src/modules/moderation/actDirectly.ts';
 import { createReport } from '../../src/modules/moderation/createReport.ts';
 import { renameCustomTag } from '../../src/modules/moderation/customTags/changeCustomTag.ts';
+import { updateProfile } from '../../src/modules/profiles/updateProfile.ts';
 import { answerQuestion, askQuestion } from '../../src/modules/questions/writeQuestion.ts';
 import { resolveTags } from '../../src/modules/tags/resolveTags.ts';
 import type { ResearcherKey } from './data/types.ts';
 import type { Timeline } from './Timeline.ts';
 
-/** A reported answer, a direct action, a case that needs another moderator and a corrected tag. */
+/** A reported answer, a direct action, a case that needs another moderator and custom tags. */
 export function scheduleStaffWork(timeline: Timeline): void {
   timeline.schedule(1.2, async (context) => {
     const getId = (key: ResearcherKey): string => timeline.getUser(key).id;
@@ -49,7 +50,7 @@ export function scheduleStaffWork(timeline: Timeline): void {
       'methods',
     )) {
       await renameCustomTag(context, getId('robin'), tagId, {
-        label: 'Otolith microchemistry',
+        label: 'Grant ghostwriting',
         reason: 'A typo.',
       });
     }

@@ -58,7 +58,9 @@ describe('on an empty database', () => {
     ['escalation outcome', schema.moderationActions.action, ['close_as_delivered']],
     ['conversation kind', schema.conversations.kind, schema.conversations.kind.enumValues],
     ['connection status', schema.connections.status, ['pending', 'accepted']],
-    ['report target type', schema.reports.targetType, ['task', 'user', 'message']],
+    ['report target type', schema.reports.targetType, ['task', 'user', 'message', 'answer']],
+    ['kind of staff work', schema.moderationActions.action, ['hide', 'rename_tag']],
+    ['origin of a tag', schema.tags.isCustom, [true, false]],
     ['offering availability', schema.offerings.isAvailable, [true, false]],
     ['attachment media type', schema.attachments.mediaType, ['image/png', 'text/csv']],
   ])('seedCommunity covers every %s', async (_name, column, expectedValues) => {

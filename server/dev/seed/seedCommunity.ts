@@ -12,6 +12,7 @@ import { scheduleBlock, scheduleConnection, scheduleFollow } from './scheduleNet
 import { scheduleOffering } from './scheduleOffering.ts';
 import { scheduleReport } from './scheduleReport.ts';
 import { scheduleResearcher } from './scheduleResearcher.ts';
+import { scheduleStaffWork } from './scheduleStaffWork.ts';
 import { scheduleTask } from './scheduleTask.ts';
 import { Timeline } from './Timeline.ts';
 
@@ -34,6 +35,7 @@ export async function seedCommunity(context: Context): Promise<SeededCommunity> 
   connections.forEach((connection) => scheduleConnection(timeline, connection));
   blocks.forEach((block) => scheduleBlock(timeline, block));
   reports.forEach((report) => scheduleReport(timeline, report));
+  scheduleStaffWork(timeline);
   timeline.schedule(NOTIFICATIONS_READ_DAYS_AGO, async (context) => {
     for (const userId of timeline.userIds.values()) {
       await markNotificationsRead(context, userId);

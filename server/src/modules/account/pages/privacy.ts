@@ -30,6 +30,7 @@ export const PRIVACY_PAGE: PageContent = {
       heading: 'Reports',
       paragraphs: [
         'A report saves a copy of the reported content for our moderators. For a message, that includes its file and the five messages before it. For a task or proposal, it includes the files that the reporter could read. Moderators see no other private text, and the reported person isn’t told who reported them.',
+        'Moderators can act on what any member can see, and can read a reported profile after hiding it. They see totals of sign-ups and tasks, and the names of tags that researchers added. Their decisions stay in a log, where a deleted account appears only as a code.',
         'If a collaborator asks staff about unconfirmed work, moderators also see the agreement, the milestones and what each of you tells them. The task’s owner is told who asked, but neither of you sees the other’s statement.',
         'The copy is erased 90 days after the report is resolved. A log of each decision and its reason is kept.',
       ],
