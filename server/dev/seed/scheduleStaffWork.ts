@@ -43,12 +43,10 @@ export function scheduleStaffWork(timeline: Timeline): void {
       reason: 'other',
       details: 'This moderator keeps hiding my posts.',
     });
-    for (const tagId of await resolveTags(
-      context,
-      'method',
-      ['Otolith microchemestry'],
-      'methods',
-    )) {
+    await updateProfile(context, getId('victor'), {
+      methods: ['Sientific writing', 'Guaranteed publication', 'Grant gostwriting'],
+    });
+    for (const tagId of await resolveTags(context, 'method', ['Grant gostwriting'], 'methods')) {
       await renameCustomTag(context, getId('robin'), tagId, {
         label: 'Grant ghostwriting',
         reason: 'A typo.',
