@@ -164,3 +164,26 @@ test.each([
 
   expect(getDraft(`task:${task.id}`) !== undefined).toBe(isKept);
 });
+
+test('TaskScreen offers an invitee no way to share an invited-only task', async () => {
+  await renderTask(createTask({ visibility: 'invited' }));
+
+  expect(screen.getByText('Invited only')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Share task' })).toBeNull();
+});
+
+test('TaskScreen opens the wizard with the task’s values on Duplicate', async () => {
+  const task = createOwnedTask({ hasPrivateDetails: true, privateDetails: 'A second phase.' });
+  const api = new FakeApi().on('get', '/tasks/{id}/access', { items: [], nextCursor: null });
+  const { getCurrentRoute } = await renderTask(task, api);
+
+  await pressButton('More');
+  await pressButton('Duplicate');
+
+  await waitFor(() =>
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'TaskWizard',
+      params: { prefill: { title: task.title, privateDetails: 'A second phase.' } },
+    }),
+  );
+});

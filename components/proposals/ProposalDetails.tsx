@@ -18,8 +18,8 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { formatDate } from '@/utils/dates';
 
-import { DetailGrantCard, NextTaskNotice } from './ProposalAccess';
-import { OutdatedDeliverablesNotice, UnreadEditsNotice } from './ProposalNotices';
+import { DetailGrantCard } from './DetailGrantCard';
+import { NextTaskNotice, OutdatedDeliverablesNotice, UnreadEditsNotice } from './ProposalNotices';
 import { ProposalStatusChip } from './ProposalStatusChip';
 import { ProposedAgreement } from './ProposedAgreement';
 import { TrackRecord } from './TrackRecord';
@@ -64,12 +64,12 @@ export function ProposalDetails({
         <TaskLink proposal={proposal} />
       </Column>
       {hiddenReason !== null && <HiddenNotice reason={hiddenReason} />}
-      <NextTaskNotice proposal={proposal} />
       {isProposer && declineCause && (
         <Notice icon="info" hue="gray">
           {t(`detail.declineCauses.${declineCause}`)}
         </Notice>
       )}
+      <NextTaskNotice proposal={proposal} />
       {proposal.collaborationStatus === 'cancelled' && (
         <Notice icon="info" hue="gray">
           {t('detail.cancelled')}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +8,7 @@ import { Notice } from '@/ui/Notice';
 import { showToast } from '@/ui/Toast';
 
 import { ChangesCard } from './ChangesCard';
-import { hasOutdatedDeliverables } from './proposalState';
+import { getResendTarget, hasOutdatedDeliverables } from './proposalState';
 import type { UnreadChanges } from './useUnreadChanges';
 
 interface UnreadEditsNoticeProps {
@@ -69,5 +70,22 @@ export function OutdatedDeliverablesNotice({
       ]}
       action={allowedActions.includes('edit') ? adoptAction : undefined}
     />
+  );
+}
+
+/** Tells a declined proposer that the task was posted again. */
+export function NextTaskNotice({ proposal }: { proposal: Proposal }): ReactElement | null {
+  const { t } = useTranslation('taskAccess');
+  const navigation = useNavigation();
+  const nextTask = getResendTarget(proposal);
+  if (!nextTask) return null;
+  const action = {
+    label: t('resend.view'),
+    onPress: () => navigation.navigate('Task', { taskId: nextTask.id }),
+  };
+  return (
+    <Notice icon="group_add" hue="amber" title={t('resend.title')} action={action}>
+      {t('resend.message')}
+    </Notice>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMe } from '@/api';
 import { setTaskSaved, type Task } from '@/api/tasks';
 import { useBlockUser } from '@/components/moderation/useBlockUser';
 import { useStaffActions } from '@/components/moderation/useStaffActions';
@@ -43,6 +44,9 @@ export function TaskHeaderActions({ task }: { task: Task }): ReactElement {
   const actionMenu = useActionMenu();
   const blockUser = useBlockUser();
   const listStaffActions = useStaffActions();
+  const isOwner = useMe().id === task.ownerId;
+  // Sharing passes on the title, which only the owner of an invited-only task may disclose.
+  const isShareable = task.hiddenReason === null && (isOwner || task.visibility !== 'invited');
 
   function showMenu(): void {
     actionMenu.show({
@@ -71,7 +75,7 @@ export function TaskHeaderActions({ task }: { task: Task }): ReactElement {
   return (
     <>
       {task.allowedActions.includes('save') && <SaveButton task={task} />}
-      {task.hiddenReason === null && <ShareTaskButton task={task} />}
+      {isShareable && <ShareTaskButton task={task} />}
       {task.allowedActions.includes('report') && (
         <IconButton icon="more_horiz" accessibilityLabel={t('detail.more')} onPress={showMenu} />
       )}

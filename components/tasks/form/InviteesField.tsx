@@ -17,9 +17,11 @@ export function InviteesField({
   const { t } = useTranslation('taskAccess');
   const [isPicking, setIsPicking] = useState(false);
   const { field } = useController({ control, name: 'invitees' });
-  const [visibility, fields] = useWatch({ control, name: ['visibility', 'fields'] });
+  const [visibility, fields, sourceTaskId] = useWatch({ control, name: ['visibility', 'fields', 'sourceTaskId'] });
   const invitees = field.value;
   if (visibility !== 'invited' && invitees.length === 0 && !isPicking) return null;
+
+  const accessHint = t(sourceTaskId ? 'invitees.copyHint' : 'invitees.hint');
 
   function toggleInvitee(invitee: Invitee): void {
     const otherInvitees = invitees.filter(({ id }) => id !== invitee.id);
@@ -29,7 +31,7 @@ export function InviteesField({
   return (
     <Field
       label={t('invitees.label')}
-      hint={t(invitees.length === 0 ? 'invitees.emptyHint' : 'invitees.hint')}
+      hint={invitees.length === 0 ? t('invitees.emptyHint') : accessHint}
     >
       <ChipRow>
         {invitees.map((invitee) => (

@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { detailGrants, tasks } from '../../db/schema/index.ts';
+import { detailGrants, invitations, tasks } from '../../db/schema/index.ts';
 import { canReadPrivateDetails, type UserIdExpression } from '../../db/visibility.ts';
 import { hasPrivateFiles } from './taskFiles.ts';
 
@@ -36,6 +36,16 @@ export function selectPrivateDetails(viewerId: UserIdExpression): SQL<string | n
 export function hasDetailGrant(userId: UserIdExpression): SQL<boolean> {
   const grant = sql`select from ${detailGrants} where ${detailGrants.taskId} = ${tasks.id} and ${detailGrants.userId} = ${userId}`;
   return sql<boolean>`exists (${grant})`;
+}
+
+/** An invitee who has no access to the source's private content gets none to that of the copy. */
+export async function deleteWithheldGrants(context: Context, ownerId: string, sourceTaskId: string, copyId: string): Promise<void> {
+  await context.db.execute(sql`
+    delete from ${detailGrants} copied
+    where copied.task_id = ${copyId} and copied.user_id in (
+      select ${invitations.userId} from ${invitations} join ${tasks} on ${tasks.id} = ${invitations.taskId}
+      where ${tasks.id} = ${sourceTaskId} and ${tasks.ownerId} = ${ownerId}
+        and ${hasPrivateContent()} and not ${hasDetailGrant(invitations.userId)})`);
 }
 
 /** Deletes the grants that either user has given the other. The caller holds both users' locks. */

@@ -9,6 +9,7 @@ import { isTaskVisible, isUserListed } from '../../db/visibility.ts';
 import { createFieldError } from '../../errors.ts';
 import { publishChanges } from '../../realtime/events.ts';
 import { addInvitees } from './addInvitees.ts';
+import { deleteWithheldGrants } from './detailGrants.ts';
 import { setNextTask } from './nextTask.ts';
 import type { CreateTaskRequest } from './schemas.ts';
 import { setTaskFiles } from './taskFiles.ts';
@@ -82,6 +83,9 @@ export function publishTask(
       { id, ownerId: viewerId },
       await resolveInviteeIds(context, viewerId, inviteeIds),
     );
+    if (sourceTaskId) {
+      await deleteWithheldGrants(context, viewerId, sourceTaskId, id);
+    }
     if (previousTask) {
       await setNextTask(context, previousTask.id, id);
     }

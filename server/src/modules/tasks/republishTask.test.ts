@@ -183,6 +183,17 @@ describe('POST /tasks with sourceTaskId', () => {
     expect((await readTask(owner, source.id)).nextTaskId).toBeNull();
   });
 
+  test('grants the details to its invitees, except one whose grant on the source was revoked', async () => {
+    const { task } = await setUpTask();
+    await server.as(owner).delete(`/tasks/${task.id}/detail-grants/${invitee.id}`);
+    const request = buildTaskRequest(server.context, { sourceTaskId: task.id, privateDetails: DETAILS, inviteeIds: [invitee.id, collaborator.id] });
+
+    const { body } = await server.as(owner).post('/tasks', request);
+
+    expect((await readTask(invitee, body.id)).privateDetails).toBeNull();
+    expect((await readTask(collaborator, body.id)).privateDetails).toBe(DETAILS);
+  });
+
   test('stops pointing to a copy that was deleted', async () => {
     const source = await createTask(server.context, owner, { status: 'closed' });
 
