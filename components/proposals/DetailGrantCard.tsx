@@ -26,4 +26,3 @@ export function DetailGrantCard({ proposal }: { proposal: Proposal }): ReactElem
     </Card>
   );
 }
-

@@ -17,7 +17,10 @@ export function InviteesField({
   const { t } = useTranslation('taskAccess');
   const [isPicking, setIsPicking] = useState(false);
   const { field } = useController({ control, name: 'invitees' });
-  const [visibility, fields, sourceTaskId] = useWatch({ control, name: ['visibility', 'fields', 'sourceTaskId'] });
+  const [visibility, fields, sourceTaskId] = useWatch({
+    control,
+    name: ['visibility', 'fields', 'sourceTaskId'],
+  });
   const invitees = field.value;
   if (visibility !== 'invited' && invitees.length === 0 && !isPicking) return null;
 

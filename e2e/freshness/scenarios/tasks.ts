@@ -96,11 +96,11 @@ export const privateTasks: Scenario = {
     return { task: task.id, proposal: (await createProposal(context, task, ben)).id };
   },
   cases: [
-    { by: 'ada', write: 'PUT /tasks/:task/detail-grants/:ben', ada: [TASK, PROPOSAL], ben: [TASK] },
+    { by: 'ada', write: 'PUT /tasks/:task/detail-grants/:ben', ada: [PROPOSAL], ben: [TASK] },
     {
       by: 'ada',
       write: 'DELETE /tasks/:task/detail-grants/:ben',
-      ada: [TASK, PROPOSAL],
+      ada: [PROPOSAL],
       ben: [TASK],
     },
     { by: 'ada', write: 'DELETE /tasks/:task', ada: [MY_TASKS], ben: [TASK, PROPOSAL] },

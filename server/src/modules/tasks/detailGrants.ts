@@ -39,7 +39,12 @@ export function hasDetailGrant(userId: UserIdExpression): SQL<boolean> {
 }
 
 /** An invitee who has no access to the source's private content gets none to that of the copy. */
-export async function deleteWithheldGrants(context: Context, ownerId: string, sourceTaskId: string, copyId: string): Promise<void> {
+export async function deleteWithheldGrants(
+  context: Context,
+  ownerId: string,
+  sourceTaskId: string,
+  copyId: string,
+): Promise<void> {
   await context.db.execute(sql`
     delete from ${detailGrants} copied
     where copied.task_id = ${copyId} and copied.user_id in (

@@ -186,7 +186,11 @@ describe('POST /tasks with sourceTaskId', () => {
   test('grants the details to its invitees, except one whose grant on the source was revoked', async () => {
     const { task } = await setUpTask();
     await server.as(owner).delete(`/tasks/${task.id}/detail-grants/${invitee.id}`);
-    const request = buildTaskRequest(server.context, { sourceTaskId: task.id, privateDetails: DETAILS, inviteeIds: [invitee.id, collaborator.id] });
+    const request = buildTaskRequest(server.context, {
+      sourceTaskId: task.id,
+      privateDetails: DETAILS,
+      inviteeIds: [invitee.id, collaborator.id],
+    });
 
     const { body } = await server.as(owner).post('/tasks', request);
 
