@@ -34,5 +34,6 @@ test('the only member posts the first task and invites colleagues', async ({ ser
   await expect(app.getByText('You’re the first here')).toBeVisible();
 
   await app.launch('network');
+  await expect(app.getByText('No connections yet')).toBeVisible();
   await expectInvitationToShareLandingPage();
 });
