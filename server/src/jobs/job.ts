@@ -19,6 +19,8 @@ export interface ScheduledJob {
   name: string;
   /** A cron expression in UTC. */
   cron: string;
+  /** For a scan of whole tables, which can wait for its next scheduled run. */
+  isSkippedAtStartup?: boolean;
   run(context: Context): Promise<void>;
 }
 

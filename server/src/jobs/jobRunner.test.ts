@@ -12,6 +12,7 @@ import { startJobRunner, type JobResult } from './jobRunner.ts';
 import { SCHEDULED_JOBS } from './scheduledJobs.ts';
 
 const TIMEOUT_MS = 60_000;
+const STARTUP_JOBS = SCHEDULED_JOBS.filter((job) => job.name !== 'delete-unused-custom-tags');
 
 const server = setUpTestServer();
 
@@ -28,7 +29,7 @@ async function runStartupJobs(runnerCount: number): Promise<Record<string, JobRe
   onTestFinished(async () => {
     await Promise.all(runners.map((runner) => runner.stop()));
   });
-  await vi.waitUntil(() => Object.keys(resultsByJobName).length === SCHEDULED_JOBS.length, {
+  await vi.waitUntil(() => Object.keys(resultsByJobName).length === STARTUP_JOBS.length, {
     timeout: TIMEOUT_MS,
   });
   return resultsByJobName;
@@ -56,13 +57,17 @@ test('startJobRunner schedules the release, reminder, overdue and purge jobs dai
   );
 });
 
-test('startJobRunner runs every job when it starts', { timeout: TIMEOUT_MS }, async () => {
-  const resultsByJobName = await runStartupJobs(1);
+test(
+  'startJobRunner runs every job but the tag clean-up when it starts',
+  { timeout: TIMEOUT_MS },
+  async () => {
+    const resultsByJobName = await runStartupJobs(1);
 
-  expect(resultsByJobName).toEqual(
-    Object.fromEntries(SCHEDULED_JOBS.map((job) => [job.name, 'success'])),
-  );
-});
+    expect(resultsByJobName).toEqual(
+      Object.fromEntries(STARTUP_JOBS.map((job) => [job.name, 'success'])),
+    );
+  },
+);
 
 test(
   'startJobRunner releases a review once when two runners start after downtime',

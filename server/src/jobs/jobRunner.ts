@@ -30,7 +30,9 @@ export async function startJobRunner(
     await boss.schedule(job.name, job.cron, null, { precision: 'second' });
     // Catches up on whatever fell due while no process was running. Queued before the worker starts,
     // the job is found by its first poll.
-    await boss.send(job.name);
+    if (!job.isSkippedAtStartup) {
+      await boss.send(job.name);
+    }
     await boss.work(job.name, { pollingIntervalSeconds: POLLING_INTERVAL_SECONDS }, () =>
       runJob(context, job).then(
         () => onJobResult?.(job.name, 'success'),

@@ -16,7 +16,7 @@ import { sendSuspensionNotices } from '../modules/moderation/suspensionNotices.t
 import { sendActivityEmails } from '../modules/notifications/sendActivityEmails.ts';
 import { sendMatchEmails } from '../modules/notifications/sendMatchEmails.ts';
 import { deleteOrphanedSearchWords } from '../modules/search/deleteOrphanedSearchWords.ts';
-import { deleteUnusedCustomTags } from '../modules/tags/deleteUnusedCustomTags.ts';
+import { purgeUnusedCustomTags } from '../modules/tags/deleteUnusedCustomTags.ts';
 import { closeExpiredTasks, remindOverdueTaskOwners } from '../modules/tasks/overdueTasks.ts';
 import { DAILY_CRON, processEach, type ScheduledJob } from './job.ts';
 import { requestJobs } from './requestJobs.ts';
@@ -34,8 +34,13 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'send-email-change-notices', cron: EVERY_FIVE_MINUTES_CRON, run: sendDueChangeNotices },
   { name: 'purge-email-changes', cron: DAILY_CRON, run: purgeEmailChanges },
   { name: 'purge-retained-email-hashes', cron: DAILY_CRON, run: purgeRetainedEmailHashes },
-  // Covers the tags that were locked during an account's deletion.
-  { name: 'delete-unused-custom-tags', cron: DAILY_CRON, run: deleteUnusedCustomTags },
+  // Covers the tags that an edit dropped, or that were locked during a deletion.
+  {
+    name: 'delete-unused-custom-tags',
+    cron: DAILY_CRON,
+    run: purgeUnusedCustomTags,
+    isSkippedAtStartup: true,
+  },
   { name: 'purge-unsent-uploads', cron: DAILY_CRON, run: purgeUnclaimedAttachments },
   { name: 'purge-email-codes', cron: DAILY_CRON, run: purgeEmailCodes },
   { name: 'purge-sessions', cron: DAILY_CRON, run: purgeSessions },

@@ -4,7 +4,7 @@ import { createModerator, createSpamReport } from '../../../test/moderationFacto
 import { createTestOffering, OFFERING_INPUT } from '../../../test/offeringFactories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { moderateCase } from '../moderation/moderateCase.ts';
-import { deleteUnusedCustomTags } from '../tags/deleteUnusedCustomTags.ts';
+import { purgeUnusedCustomTags } from '../tags/deleteUnusedCustomTags.ts';
 import { mergeTag } from '../tags/mergeTag.ts';
 import { findTagIds } from '../tags/resolveTags.ts';
 
@@ -147,10 +147,10 @@ test('restoring an offering shows it again', async () => {
   expect((await listOfferings(visitor)).items).toMatchObject([{ id, hiddenReason: null }]);
 });
 
-test('deleteUnusedCustomTags keeps a tag that only an offering has', async () => {
+test('purgeUnusedCustomTags keeps a tag that only an offering has', async () => {
   await createTestOffering(server.context, owner, { methods: ['Moth counting'] });
 
-  await deleteUnusedCustomTags(server.context);
+  await purgeUnusedCustomTags(server.context);
 
   expect((await listOfferings(visitor)).items).toMatchObject([{ methods: ['Moth counting'] }]);
 });

@@ -5,7 +5,7 @@ import { setUpTestServer } from '../../../test/testServer.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { tags, tasks, users } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { deleteUnusedCustomTags } from './deleteUnusedCustomTags.ts';
+import { purgeUnusedCustomTags } from './deleteUnusedCustomTags.ts';
 import { loadVocabulary } from './loadVocabulary.ts';
 import { resolveTags } from './resolveTags.ts';
 import type { Tag } from './schemas.ts';
@@ -135,14 +135,14 @@ describe('resolveTags', () => {
   });
 });
 
-describe('deleteUnusedCustomTags', () => {
+describe('purgeUnusedCustomTags', () => {
   test('deletes only the custom tags that no user and no task has', async () => {
     const suspendedAt = server.clock.now();
     const owner = await createUser(server.context, { methods: ['Kept 1'], suspendedAt });
     await createTask(server.context, owner, { techniques: ['Kept 2'], status: 'closed' });
     await resolveMethods(['Unused']);
 
-    await deleteUnusedCustomTags(server.context);
+    await purgeUnusedCustomTags(server.context);
 
     expect(
       await server.context.db.select().from(tags).where(eq(tags.isCustom, true)).orderBy(tags.key),
@@ -154,7 +154,7 @@ describe('deleteUnusedCustomTags', () => {
 
     await runTransaction(server.context, async (context) => {
       await resolveTags(context, 'method', ['Moth tickling'], 'methods');
-      await deleteUnusedCustomTags(server.context);
+      await purgeUnusedCustomTags(server.context);
     });
 
     expect(await resolveMethods(['Moth tickling'])).toEqual([tagId]);

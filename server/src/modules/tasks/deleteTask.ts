@@ -38,6 +38,6 @@ export function deleteTask(context: Context, viewerId: string, taskId: string): 
     });
     await context.db.delete(savedTasks).where(eq(savedTasks.taskId, taskId));
     await eraseTasks(context, [taskId]);
-    await deleteUnusedCustomTags(context);
+    await deleteUnusedCustomTags(context, task.tagIds);
   });
 }
