@@ -1,4 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
+import { isAcceptedAndNotCancelled } from '../../db/acceptedProposal.ts';
 import {
   blocks,
   connections,
@@ -33,7 +34,7 @@ const isConnected = sql`exists (
 const hasLiveProposal = sql`exists (
   select from ${proposals}
   where ${proposals.taskId} = ${conversations.taskId} and ${proposals.proposerId} in (${userId}, ${otherUserId})
-    and ${proposals.status} in ('pending', 'accepted') and ${proposals.hiddenAt} is null)`;
+    and (${proposals.status} = 'pending' or ${isAcceptedAndNotCancelled}) and ${proposals.hiddenAt} is null)`;
 
 /**
  * Null if the member may send. The query must join the member's `conversation_members` row,

@@ -153,3 +153,14 @@ test('getTask shows the cancellation to the former collaborator when the task is
     viewerProposal: { status: 'accepted', collaborationStatus: 'cancelled' },
   });
 });
+
+test('declining a proposal sent after a cancellation makes its conversation read-only', async () => {
+  await createCancelledCollaboration();
+  const { body: proposal } = await sendProposal();
+  const { body } = await server.as(owner).post('/conversations', { proposalId: proposal.id });
+
+  await server.as(owner).post(`/proposals/${proposal.id}/decline`);
+
+  const { body: conversation } = await server.as(proposer).get(`/conversations/${body.id}`);
+  expect(conversation.readOnlyReason).toBe('proposal_ended');
+});

@@ -1,12 +1,8 @@
 import { inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { collaborations, proposals, tasks, users } from '../../db/schema/index.ts';
+import { isAcceptedAndNotCancelled } from '../../db/acceptedProposal.ts';
+import { proposals, tasks, users } from '../../db/schema/index.ts';
 import { isProposalVisible, type UserIdExpression } from '../../db/visibility.ts';
-
-/** An accepted proposal keeps its status when its collaboration is cancelled, but stops counting. */
-const isAcceptedAndNotCancelled = sql`(${proposals.status} = 'accepted' and not exists (
-  select from ${collaborations}
-  where ${collaborations.proposalId} = ${proposals.id} and ${collaborations.status} = 'cancelled'))`;
 
 /**
  * Sets each task's `proposalCount` to the number of accepted proposals plus the pending ones that
