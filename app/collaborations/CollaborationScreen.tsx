@@ -15,6 +15,7 @@ import { CollaborationHeader } from '@/components/collaborations/CollaborationHe
 import { CollaborationMenu } from '@/components/collaborations/CollaborationMenu';
 import { EscalationNotice } from '@/components/collaborations/EscalationNotice';
 import { MilestonesSection } from '@/components/collaborations/MilestonesSection';
+import { ObsoleteDrafts } from '@/components/collaborations/ObsoleteDrafts';
 import { ReviewsSection } from '@/components/collaborations/ReviewsSection';
 import { StatusNotices } from '@/components/collaborations/StatusNotices';
 import { useMilestones } from '@/components/collaborations/useMilestones';
@@ -45,6 +46,7 @@ function CollaborationDetail({ collaboration, query }: CollaborationDetailProps)
       <CollaborationHeader collaboration={collaboration} />
       <StatusNotices collaboration={collaboration} />
       <EscalationNotice collaboration={collaboration} />
+      <ObsoleteDrafts collaboration={collaboration} />
       {pendingAmendment && (
         <>
           <PendingAmendmentCard

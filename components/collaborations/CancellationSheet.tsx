@@ -14,6 +14,8 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 
+import { getCancellationDraftId } from './collaborationDrafts';
+
 interface CancellationSheetProps {
   collaboration: Collaboration;
   onClose(): void;
@@ -25,7 +27,7 @@ export function CancellationSheet({
 }: CancellationSheetProps): ReactElement {
   const { t } = useTranslation('collaborations');
   const name = partner.displayName;
-  const form = useDraftForm(`cancellation:${id}`, { reason: '' });
+  const form = useDraftForm(getCancellationDraftId(id), { reason: '' });
   const submission = useSubmit(form, useCancelCollaboration(), {
     buildInput: ({ reason }) => ({ id, reason }),
     onSuccess: () => {

@@ -12,6 +12,8 @@ import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
 import { Sheet } from '@/ui/Sheet';
 
+import { getMilestoneDraftId } from './collaborationDrafts';
+
 type MilestoneValues = Pick<Milestone, 'title' | 'dueDate'>;
 
 interface MilestoneSheetProps {
@@ -27,7 +29,7 @@ export function MilestoneSheet({
   onClose,
 }: MilestoneSheetProps): ReactElement {
   const { t } = useTranslation(['collaborations', 'common']);
-  const form = useDraftForm<MilestoneValues>(`milestone:${milestone?.id ?? collaborationId}`, {
+  const form = useDraftForm<MilestoneValues>(getMilestoneDraftId(collaborationId, milestone?.id), {
     title: milestone?.title ?? '',
     dueDate: milestone?.dueDate ?? null,
   });

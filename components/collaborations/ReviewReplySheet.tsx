@@ -21,7 +21,11 @@ interface ReviewReplySheetProps {
 
 export function ReviewReplySheet({ review, onClose }: ReviewReplySheetProps): ReactElement {
   const { t } = useTranslation('collaborations');
-  const form = useDraftForm(`reviewReply:${review.id}`, { body: '' });
+  const form = useDraftForm(
+    `reviewReply:${review.id}`,
+    { body: '' },
+    { expiresAt: review.replyDeadline },
+  );
   const submission = useSubmit(form, useReplyToReview(review.id), {
     buildInput: (values) => values,
     create: { sentMessage: t('reply.wentThrough'), onRecognized: onClose },

@@ -16,6 +16,8 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 
+import { getStatementDraftId } from './collaborationDrafts';
+
 interface StatementSheetProps {
   collaboration: Collaboration;
   onClose(): void;
@@ -31,7 +33,7 @@ export function StatementSheet({
   const isOwner = viewerRole === 'owner';
   const escalation = useEscalateCollaboration(id);
   const statement = useGiveStatement(id);
-  const form = useDraftForm(`statement:${id}`, { details: '' });
+  const form = useDraftForm(getStatementDraftId(id), { details: '' });
   const submission = useSubmit(form, isOwner ? statement : escalation, {
     buildInput: (values) => values,
     create: isOwner

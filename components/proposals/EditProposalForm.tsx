@@ -8,6 +8,7 @@ import { pickChanges } from '@/components/forms/formValues';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
+import { Notice } from '@/ui/Notice';
 import { showToast } from '@/ui/Toast';
 
 import {
@@ -30,6 +31,7 @@ export function EditProposalForm({ proposal }: { proposal: Proposal }): ReactEle
       if (navigation.isFocused()) navigation.goBack();
     },
   });
+  const hasEnded = proposal.status !== 'pending';
 
   return (
     <DraftFormScreen
@@ -37,8 +39,13 @@ export function EditProposalForm({ proposal }: { proposal: Proposal }): ReactEle
       modal
       title={t('form.editTitle')}
       subtitle={proposal.task?.title}
-      footer={<SubmitButton submission={submission} label={t('form.save')} />}
+      footer={<SubmitButton submission={submission} label={t('form.save')} disabled={hasEnded} />}
     >
+      {hasEnded && (
+        <Notice icon="lock" hue="gray">
+          {t('form.ended')}
+        </Notice>
+      )}
       <ProposalFields
         control={form.control}
         taskDueDate={proposal.task?.dueDate}

@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useOwnProposals } from '@/api/proposals';
+import { useTask } from '@/api/tasks';
 import { PagedListView } from '@/components/common/PagedListView';
+import { useDraftExpiry } from '@/components/forms/useDraftExpiry';
 import { useLostCreateLookup } from '@/components/forms/useLostCreateLookup';
+import { hasTaskEnded } from '@/components/tasks/useTaskDraftCleanup';
 import { useDraftStore } from '@/stores/drafts';
 import { IconAvatar } from '@/ui/Avatar';
 import { Card } from '@/ui/Card';
@@ -23,12 +26,15 @@ function DraftRow({ draftId, title = '' }: { draftId: string; title?: string }):
   const { t } = useTranslation('proposals');
   const navigation = useNavigation();
   const taskId = draftId.slice(NEW_PROPOSAL_DRAFT_PREFIX.length);
+  const task = useTask(taskId).data;
+  const hasEnded = task !== undefined && hasTaskEnded(task);
+  useDraftExpiry(draftId, hasEnded);
   useLostCreateLookup(draftId, getProposalCreateOptions());
   return (
     <ListRow
       compact
       title={title}
-      subtitle={t('mine.continueDraft')}
+      subtitle={t(hasEnded ? 'mine.endedDraft' : 'mine.continueDraft')}
       leading={<IconAvatar icon="edit_note" />}
       trailing={<Icon name="chevron_right" />}
       onPress={() => navigation.navigate('ProposalForm', { taskId })}

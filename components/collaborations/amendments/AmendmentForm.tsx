@@ -6,6 +6,7 @@ import { useProposeAmendment, type Agreement } from '@/api/amendments';
 import type { Collaboration } from '@/api/collaborations';
 import { limits } from '@/api/generated/limits';
 import { FormRolesField } from '@/components/agreement/FormRolesField';
+import { getAmendmentDraftId } from '@/components/collaborations/collaborationDrafts';
 import { DraftFormScreen } from '@/components/forms/DraftFormScreen';
 import { FormDateField } from '@/components/forms/FormDateField';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -32,7 +33,7 @@ export function AmendmentForm({ collaboration }: { collaboration: Collaboration 
   const navigation = useNavigation();
   const { id, terms, deliverables, dueDate, contributionRoles, allowedActions } = collaboration;
   const name = collaboration.partner.displayName;
-  const form = useDraftForm<AmendmentValues>(`amendment:${id}`, {
+  const form = useDraftForm<AmendmentValues>(getAmendmentDraftId(id), {
     terms,
     deliverables,
     dueDate,
