@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { invalidateResources } from '@/api/resources';
+import { saveDraft } from '@/stores/drafts';
+import { hasUnsentUserWork } from '@/stores/userStores';
 import { FakeApi } from '@/test/FakeApi';
 import { createProposal } from '@/test/fixtures/proposals';
 import { pressButton } from '@/test/pressButton';
@@ -90,4 +92,14 @@ test('ProposalScreen tells the proposer why a proposal was declined and offers t
 
   expect(await screen.findByText('Another proposal was accepted.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send again' })).toBeOnTheScreen();
+});
+
+test('ProposalScreen shows the unsent edit of a declined proposal, which is not unsent work', async () => {
+  const proposal = createProposal({ status: 'declined', allowedActions: [] });
+  await renderProposal(proposal);
+
+  await act(() => saveDraft(`proposal:${proposal.id}`, { values: { terms: 'Last author' } }));
+
+  expect(await screen.findByText('Last author')).toBeOnTheScreen();
+  expect(hasUnsentUserWork()).toBe(false);
 });

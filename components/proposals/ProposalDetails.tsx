@@ -7,6 +7,7 @@ import { useMe } from '@/api';
 import type { Proposal } from '@/api/proposals';
 import { PersonRow } from '@/components/common/PersonRow';
 import { FilesSection } from '@/components/files/FilesSection';
+import { ObsoleteDraftNotice } from '@/components/forms/ObsoleteDraftNotice';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { TagChips } from '@/components/tags/TagChips';
 import { Card } from '@/ui/Card';
@@ -19,6 +20,7 @@ import { Text } from '@/ui/Text';
 import { formatDate } from '@/utils/dates';
 
 import { DetailGrantCard } from './DetailGrantCard';
+import { EDIT_PROPOSAL_DRAFT_PREFIX } from './proposalDraft';
 import { NextTaskNotice, OutdatedDeliverablesNotice, UnreadEditsNotice } from './ProposalNotices';
 import { ProposalStatusChip } from './ProposalStatusChip';
 import { ProposedAgreement } from './ProposedAgreement';
@@ -74,6 +76,13 @@ export function ProposalDetails({
         <Notice icon="info" hue="gray">
           {t('detail.cancelled')}
         </Notice>
+      )}
+      {proposal.status !== 'pending' && (
+        <ObsoleteDraftNotice
+          draftId={EDIT_PROPOSAL_DRAFT_PREFIX + proposal.id}
+          kind="proposalEdit"
+          fieldNames={['approach', 'terms']}
+        />
       )}
       <UnreadEditsNotice proposal={proposal} unreadEdits={unreadEdits} />
       <OutdatedDeliverablesNotice proposal={proposal} />
