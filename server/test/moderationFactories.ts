@@ -16,6 +16,7 @@ import {
 } from './collaborationFixtures.ts';
 import { createConversationPair, createMessage } from './conversationFactories.ts';
 import { createProposal, createTask, createUser, type TestUser } from './factories.ts';
+import { createTestOffering } from './offeringFactories.ts';
 
 export interface ReportableTarget {
   targetType: ContentType;
@@ -96,6 +97,9 @@ export async function createTarget(
   const target = { targetType, author, reader, conversationId };
   if (targetType === 'user') {
     return { ...target, targetId: author.id };
+  }
+  if (targetType === 'offering') {
+    return { ...target, targetId: await createTestOffering(context, author) };
   }
   if (targetType === 'message') {
     return { ...target, targetId: (await createMessage(context, conversationId, author)).id };
