@@ -1,6 +1,7 @@
 import createClient, { type Middleware } from 'openapi-fetch';
 
 import type { Services } from '@/services';
+import { useHiddenProfileStore } from '@/stores/hiddenProfile';
 import { useSessionStore } from '@/stores/session';
 
 import { createConnectionError, createResponseError } from './errors';
@@ -105,6 +106,7 @@ const sessionMiddleware: Middleware = {
     if (isCurrentSession()) {
       if (error.status === 401) config.onUnauthorized();
       if (error.code === 'account_suspended') config.onSuspended();
+      if (error.code === 'profile_hidden') useHiddenProfileStore.setState({ hasRefusal: true });
     }
     throw error;
   },

@@ -52,6 +52,13 @@ export function useCreateReport(): Write<Schemas['ReportInput'], Schemas['Report
   );
 }
 
+export function useRequestProfileReview(): Write {
+  return useWrite(() => client.PUT('/me/profile-review'), {
+    action: 'requestProfileReview',
+    changes: ['user'],
+  });
+}
+
 export function useActOnCase(
   id: string,
   action: ModerationAction,

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { RealtimeConnection } from '@/components/messages/RealtimeConnection';
+import { useHiddenProfileRedirect } from '@/components/moderation/useHiddenProfileRedirect';
 import { NotificationListener } from '@/components/notifications/NotificationListener';
 
 import type { AccountState } from './accountState';
@@ -37,6 +38,7 @@ function getScreenId({ params }: { params?: object }): string | undefined {
 
 function BackgroundTasks(): ReactElement {
   usePendingDeepLink();
+  useHiddenProfileRedirect();
   return (
     <>
       <RealtimeConnection />

@@ -14,6 +14,7 @@ import { ImagePreviewScreen } from '@/app/messages/ImagePreviewScreen';
 import { MessagesScreen } from '@/app/messages/MessagesScreen';
 import { AuditLogScreen } from '@/app/moderation/AuditLogScreen';
 import { BlockedUsersScreen } from '@/app/moderation/BlockedUsersScreen';
+import { HiddenProfileScreen } from '@/app/moderation/HiddenProfileScreen';
 import { ReportScreen } from '@/app/moderation/ReportScreen';
 import { StaffActionScreen } from '@/app/moderation/StaffActionScreen';
 import { StaffAlertsScreen } from '@/app/moderation/StaffAlertsScreen';
@@ -163,6 +164,7 @@ const SCREENS: ScreenTable = {
   StaffAlerts: { component: requireModerator(StaffAlertsScreen), access: ['active'] },
   StaffCase: { component: requireModerator(StaffCaseScreen), access: ['active'] },
   AuditLog: { component: requireModerator(AuditLogScreen), access: ['active'] },
+  HiddenProfile: { component: HiddenProfileScreen, access: ['active'] },
   BlockedUsers: { component: BlockedUsersScreen, access: ['active'] },
 
   Settings: { component: SettingsScreen, access: ['active'], link: 'settings' },

@@ -71,6 +71,7 @@ export type RootStackParamList = {
   StaffCase: CaseTarget;
   AuditLog: undefined;
   BlockedUsers: undefined;
+  HiddenProfile: undefined;
 
   Settings: undefined;
   ChangeEmail: undefined;

@@ -37,7 +37,7 @@ interface ProfileViewProps {
 }
 
 function ProfileView({ profile, query, navigation }: ProfileViewProps): ReactElement {
-  const { t } = useTranslation(['profile', 'publications']);
+  const { t } = useTranslation(['profile', 'publications', 'moderation']);
   const shareLink = useShareLink();
   const userId = profile.id;
   const isOwn = profile.allowedActions.includes('edit');
@@ -79,7 +79,7 @@ function ProfileView({ profile, query, navigation }: ProfileViewProps): ReactEle
 
   return (
     <StackScrollScreen query={{ ...query, refresh: refreshAll }} actions={headerActions}>
-      {profile.hiddenReason !== null && <HiddenNotice reason={profile.hiddenReason} />}
+      {profile.hiddenReason !== null && <HiddenNotice reason={profile.hiddenReason} action={isOwn ? { label: t('moderation:hiddenProfile.open'), onPress: () => navigation.navigate('HiddenProfile') } : undefined} />}
       <ProfileHeader profile={profile} />
       {isOwn ? (
         <OwnProfileActions />

@@ -22,7 +22,7 @@ interface CancellationSheetProps {
 }
 
 export function CancellationSheet({
-  collaboration: { id, partner, viewerRole, collaboratorConfirmedAt, escalation },
+  collaboration: { id, partner, isPartnerVisible, viewerRole, collaboratorConfirmedAt, escalation },
   onClose,
 }: CancellationSheetProps): ReactElement {
   const { t } = useTranslation('collaborations');
@@ -43,7 +43,7 @@ export function CancellationSheet({
         <Text>{t(`cancellation.afterDelivery.${viewerRole}`, { name })}</Text>
       )}
       <DraftNotices form={form} />
-      <FormTextField
+      {isPartnerVisible && <FormTextField
         control={form.control}
         name="reason"
         label={t('cancellation.reasonLabel')}
@@ -53,7 +53,7 @@ export function CancellationSheet({
         optional
         multiline
         minLines={3}
-      />
+      />}
       <Column>
         <SubmitButton
           submission={submission}

@@ -13,7 +13,7 @@ interface MilestoneRowProps {
   /** `editing` replaces the date with the edit and delete buttons. */
   mode: 'readOnly' | 'default' | 'editing';
   onChange(done: boolean): void;
-  onEdit(): void;
+  onEdit?(): void;
   onDelete(): void;
 }
 
@@ -38,7 +38,7 @@ export function MilestoneRow({
           onLongPress={onEdit}
         />
       </Column>
-      {mode === 'editing' ? (
+      {mode === 'editing' && onEdit ? (
         <>
           <IconButton
             icon="edit"

@@ -29,11 +29,12 @@ export function MilestonesSection({
   const [sheet, setSheet] = useState<{ milestone?: Milestone }>();
 
   const canEdit = collaboration.allowedActions.includes('edit_milestones');
+  const canTick = canEdit || collaboration.allowedActions.includes('tick_milestones');
   const total = milestones.length;
   if (!canEdit && total === 0) return null;
 
   const done = milestones.filter((milestone) => milestone.done).length;
-  const editableMode = isEditing ? 'editing' : 'default';
+  const editableMode = canEdit && isEditing ? 'editing' : 'default';
   const editAction = {
     label: isEditing ? t('common:actions.done') : t('common:actions.edit'),
     accessibilityLabel: isEditing ? undefined : t('milestones.editAll'),
@@ -55,10 +56,10 @@ export function MilestonesSection({
           <MilestoneRow
             key={milestone.id}
             milestone={milestone}
-            mode={canEdit ? editableMode : 'readOnly'}
+            mode={canTick ? editableMode : 'readOnly'}
             onChange={(isDone) => setDone(milestone, isDone)}
             onDelete={() => deleteMilestone(milestone)}
-            onEdit={() => setSheet({ milestone })}
+            onEdit={canEdit ? () => setSheet({ milestone }) : undefined}
           />
         ))}
         {canEdit && total < limits.Collaboration.milestones.maxItems && (

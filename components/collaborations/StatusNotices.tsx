@@ -7,10 +7,10 @@ import { formatDate } from '@/utils/dates';
 
 import { isAwaitingPartner } from './describeCollaboration';
 
-/** Says who has confirmed, who cancelled and why, or that the partner is suspended. */
+/** Says who has confirmed, who cancelled and why, or that the partner is unavailable. */
 export function StatusNotices({ collaboration }: { collaboration: Collaboration }): ReactElement {
   const { t } = useTranslation('collaborations');
-  const { cancellation, status, nextAction, isPartnerSuspended } = collaboration;
+  const { cancellation, status, nextAction, isPartnerVisible, isPartnerSuspended } = collaboration;
   const name = collaboration.partner.displayName;
   const confirmedAt = collaboration.ownerConfirmedAt ?? collaboration.collaboratorConfirmedAt;
   const { confirmationRemindedAt, escalation, escalationOpensAt } = collaboration;
@@ -33,9 +33,9 @@ export function StatusNotices({ collaboration }: { collaboration: Collaboration 
           {cancellation.reason && `\n${t('cancellation.reason', { reason: cancellation.reason })}`}
         </Notice>
       )}
-      {status === 'active' && isPartnerSuspended && (
+      {status === 'active' && !isPartnerVisible && (
         <Notice icon="person_off" hue="amber">
-          {t('detail.partnerSuspended', { name })}
+          {t(isPartnerSuspended ? 'detail.partnerSuspended' : 'detail.partnerUnavailable')}
         </Notice>
       )}
       {nextAction === 'confirm' && escalation?.status !== 'open' && (

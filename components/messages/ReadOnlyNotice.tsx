@@ -12,7 +12,7 @@ interface ReadOnlyNoticeProps {
 }
 
 export function ReadOnlyNotice({ reason, otherMember }: ReadOnlyNoticeProps): ReactElement {
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation(['messages', 'moderation']);
   const navigation = useNavigation();
   const { id: userId, displayName: name } = otherMember;
 
@@ -21,6 +21,12 @@ export function ReadOnlyNotice({ reason, otherMember }: ReadOnlyNoticeProps): Re
       return {
         label: t('actions.manageBlocks'),
         onPress: () => navigation.navigate('BlockedUsers'),
+      };
+    }
+    if (reason === 'profile_hidden') {
+      return {
+        label: t('moderation:hiddenProfile.open'),
+        onPress: () => navigation.navigate('HiddenProfile'),
       };
     }
     if (userId && (reason === 'not_connected' || reason === 'proposal_ended')) {

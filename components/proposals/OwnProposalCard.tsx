@@ -17,7 +17,7 @@ export function OwnProposalCard({ proposal }: { proposal: Proposal }): ReactElem
   const { t } = useTranslation('proposals');
   const openProposal = useOpenProposal();
   const status = getDisplayStatus(proposal);
-  const title = proposal.task?.title ?? t('unavailableTask');
+  const title = proposal.task?.title ?? t(proposal.isOnHold ? 'onHold.task' : 'unavailableTask');
   const isReopened =
     getResendTarget(proposal) !== null ||
     (status === 'declined' && proposal.allowedActions.includes('resend'));

@@ -31,13 +31,13 @@ interface ProposalProps {
   proposal: Proposal;
 }
 
-function TaskLink({ proposal: { task, taskId } }: ProposalProps): ReactElement {
+function TaskLink({ proposal: { task, taskId, isOnHold } }: ProposalProps): ReactElement {
   const { t } = useTranslation('proposals');
   const navigation = useNavigation();
   return (
     <ListRow
       compact
-      title={task?.title ?? t('unavailableTask')}
+      title={task?.title ?? t(isOnHold ? 'onHold.task' : 'unavailableTask')}
       trailing={task ? <Icon name="chevron_right" /> : undefined}
       onPress={task ? () => navigation.navigate('Task', { taskId }) : undefined}
     />
@@ -66,6 +66,11 @@ export function ProposalDetails({
         <TaskLink proposal={proposal} />
       </Column>
       {hiddenReason !== null && <HiddenNotice reason={hiddenReason} />}
+      {proposal.isOnHold && (
+        <Notice icon="info" hue="gray">
+          {t(isProposer ? 'onHold.proposer' : 'onHold.owner')}
+        </Notice>
+      )}
       {isProposer && declineCause && (
         <Notice icon="info" hue="gray">
           {t(`detail.declineCauses.${declineCause}`)}

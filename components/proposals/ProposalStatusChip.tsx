@@ -8,6 +8,7 @@ import { getDisplayStatus } from './proposalState';
 
 const APPEARANCES = {
   pending: { hue: 'amber', icon: 'hourglass_top' },
+  onHold: { hue: 'gray', icon: 'hourglass_top' },
   accepted: { hue: 'mint', icon: 'handshake' },
   declined: { hue: 'gray', icon: 'cancel' },
   withdrawn: { hue: 'gray', icon: 'undo' },

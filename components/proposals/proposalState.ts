@@ -1,12 +1,14 @@
 import type { Proposal } from '@/api/proposals';
 
-type DisplayStatus = Proposal['status'] | 'cancelled';
+type DisplayStatus = Proposal['status'] | 'cancelled' | 'onHold';
 
 /** An accepted proposal keeps its stored status when its collaboration is cancelled. */
 export function getDisplayStatus({
   status,
   collaborationStatus,
-}: Pick<Proposal, 'status' | 'collaborationStatus'>): DisplayStatus {
+  isOnHold,
+}: Pick<Proposal, 'status' | 'collaborationStatus' | 'isOnHold'>): DisplayStatus {
+  if (isOnHold) return 'onHold';
   return collaborationStatus === 'cancelled' ? 'cancelled' : status;
 }
 

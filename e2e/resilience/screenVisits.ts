@@ -26,9 +26,9 @@ export interface ScreenVisit {
   content: string;
 }
 
-/** These need a request to be reached, or belong to an account that is not active. */
+/** These need a request to be reached, or belong to an account that is hidden or not active. */
 type ExcludedScreenName =
-  'Welcome' | 'SignInEmail' | 'SignInCode' | 'ChangeEmailCode' | 'ProfileSetup' | 'Suspended';
+  'Welcome' | 'SignInEmail' | 'SignInCode' | 'ChangeEmailCode' | 'ProfileSetup' | 'Suspended' | 'HiddenProfile';
 
 type ScreenVisits = Record<Exclude<ScreenName, ExcludedScreenName>, ScreenVisit>;
 

@@ -4,6 +4,7 @@ const STATUS_BY_CODE = {
   forbidden: 403,
   account_suspended: 403,
   profile_incomplete: 403,
+  profile_hidden: 403,
   not_found: 404,
   conflict: 409,
   task_not_open: 409,
@@ -20,6 +21,9 @@ const STATUS_BY_CODE = {
 export type ErrorCode = keyof typeof STATUS_BY_CODE;
 
 export const ERROR_CODES = Object.keys(STATUS_BY_CODE) as [ErrorCode, ...ErrorCode[]];
+
+export const PROFILE_HIDDEN_MESSAGE =
+  'You can’t do this while your profile is hidden. Correct it and ask staff for another look.';
 
 interface ApiErrorOptions {
   /** The technical description, for logs and stack traces. */

@@ -2,6 +2,7 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import {
   amendments,
   blocks,
+  collaborations,
   detailGrants,
   invitations,
   messages,
@@ -47,6 +48,17 @@ export function isUserVisible(viewerId: UserIdExpression, userId: UserIdExpressi
 }
 
 /**
+ * The name that the viewer may read of a user who is not visible to them, or null. A blocker keeps the
+ * name that they blocked, unless staff have hidden the profile.
+ */
+export function selectBlockedName(viewerId: UserIdExpression): SQL<string | null> {
+  const query = sql`
+    select own_block.blocked_name from ${blocks} own_block
+    where own_block.blocker_id = ${viewerId} and own_block.blocked_id = ${users.id} and ${users.hiddenAt} is null`;
+  return sql`(${query})`;
+}
+
+/**
  * The viewer may read the profile, though not act on it. A moderator can also read that of a hidden
  * or suspended user with a case, and a block does not keep a reported profile from them.
  */
@@ -89,7 +101,8 @@ export function isTaskVisible(viewerId: UserIdExpression): SQL<boolean> {
 
 /** The task's title may appear on profiles and reviews, whoever reads them. */
 export function isTaskTitlePublic(): SQL<boolean> {
-  return wrapCondition(sql`${tasks.hiddenAt} is null and ${tasks.visibility} <> 'invited'`);
+  return wrapCondition(sql`
+    ${tasks.hiddenAt} is null and ${tasks.deletedAt} is null and ${tasks.visibility} <> 'invited'`);
 }
 
 /** The viewer may read the task's private details and private files. */
@@ -166,6 +179,46 @@ export function isReviewReplyVisible(viewerId: UserIdExpression): SQL<boolean> {
   return wrapCondition(
     sql`${reviewReplies.hiddenAt} is null or ${reviewReplies.authorId} = ${viewerId}`,
   );
+}
+
+/** Staff have hidden the task from which the collaboration took its title and deliverables. */
+export function isAgreedTaskHidden(): SQL<boolean> {
+  return wrapCondition(sql`
+    exists (select from ${tasks} agreed where agreed.id = ${collaborations.taskId} and agreed.hidden_at is not null)`);
+}
+
+/** Staff have hidden the proposal from which the collaboration took its approach and terms. */
+export function isAgreedProposalHidden(): SQL<boolean> {
+  return wrapCondition(sql`
+    exists (select from ${proposals} agreed where agreed.id = ${collaborations.proposalId} and agreed.hidden_at is not null)`);
+}
+
+/** Stands in for each text of an agreement whose task or proposal is hidden, for both members. */
+export const HIDDEN_TEXT_NOTICE = 'Hidden by Etal staff';
+
+function selectTextOrNotice(text: SQLWrapper, isHidden: SQL<boolean>): SQL<string> {
+  const expression = sql`case when ${isHidden} then ${HIDDEN_TEXT_NOTICE} else ${text} end`;
+  return sql`(${expression})`;
+}
+
+/** The texts of a collaboration as its members read them. */
+export const agreementTextColumns = {
+  title: selectTextOrNotice(collaborations.title, isAgreedTaskHidden()),
+  deliverables: selectTextOrNotice(collaborations.deliverables, isAgreedTaskHidden()),
+  approach: selectTextOrNotice(collaborations.approach, isAgreedProposalHidden()),
+  terms: selectTextOrNotice(collaborations.terms, isAgreedProposalHidden()),
+};
+
+/** The reason for a cancellation. Only its author reads one that was given during a block. */
+export function selectCancellationReason(viewerId: UserIdExpression): SQL<string | null> {
+  const expression = sql`case when ${collaborations.cancelledById} = ${viewerId} or not exists (
+    select from ${blocks} earlier
+    where (earlier.blocker_id, earlier.blocked_id) in (
+        (${collaborations.ownerId}, ${collaborations.collaboratorId}),
+        (${collaborations.collaboratorId}, ${collaborations.ownerId}))
+      and earlier.created_at <= ${collaborations.cancelledAt}
+  ) then ${collaborations.cancellationReason} end`;
+  return sql`(${expression})`;
 }
 
 /** For a member of its collaboration. Hiding an accepted amendment hides only its note. */

@@ -1,5 +1,5 @@
 import type { MiddlewareHandler } from 'hono';
-import { ApiError } from '../errors.ts';
+import { ApiError, PROFILE_HIDDEN_MESSAGE } from '../errors.ts';
 import type { Environment } from './environment.ts';
 import type { Viewer } from './viewer.ts';
 
@@ -9,9 +9,10 @@ import type { Viewer } from './viewer.ts';
  * - session: a valid session, even of a suspended user;
  * - unsuspended: not suspended, though the profile may be incomplete;
  * - member: a complete profile;
- * - moderator: the moderator role.
+ * - listed: a profile that staff have not hidden, for a write that addresses other users;
+ * - moderator: the moderator role, even with a hidden profile.
  */
-export type AccessLevel = 'public' | 'session' | 'unsuspended' | 'member' | 'moderator';
+export type AccessLevel = 'public' | 'session' | 'unsuspended' | 'member' | 'listed' | 'moderator';
 
 function assertAccess(viewer: Viewer, level: AccessLevel): void {
   if (level === 'session') {
@@ -22,6 +23,9 @@ function assertAccess(viewer: Viewer, level: AccessLevel): void {
   }
   if (level !== 'unsuspended' && !viewer.isProfileComplete) {
     throw new ApiError('profile_incomplete', 'Add your name and a field to continue');
+  }
+  if (level === 'listed' && viewer.isHidden) {
+    throw new ApiError('profile_hidden', PROFILE_HIDDEN_MESSAGE);
   }
   if (level === 'moderator' && !viewer.isModerator) {
     throw new ApiError('forbidden', 'Only Etal staff can do this');

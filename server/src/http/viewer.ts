@@ -4,5 +4,6 @@ export interface Viewer {
   sessionId: string;
   isProfileComplete: boolean;
   isSuspended: boolean;
+  isHidden: boolean;
   isModerator: boolean;
 }

@@ -164,6 +164,7 @@ export const EXPECTED_STATUSES = {
   blockUser:                   [401,      200,      200,      403,      200,      403,      200],
   unblockUser:                 [401,      204,      204,      204,      204,      403,      204],
   listBlockedUsers:            [401,      200,      200,      200,      200,      403,      200],
+  requestProfileReview:        [401,      409,      409,      204,      409,      403,      409],
   createReport:                [401,      201,      201,      403,      404,      403,      201],
   listModerationCases:         [401,      403,      403,      403,      403,      403,      200],
   getModerationCase:           [401,      403,      403,      403,      403,      403,      200],

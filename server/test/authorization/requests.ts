@@ -3,6 +3,7 @@ import type { Context } from '../../src/context.ts';
 import { connections, conversations, notifications } from '../../src/db/schema/index.ts';
 import { sendEmailCode, type CodeTarget } from '../../src/modules/auth/emailCodes.ts';
 import { confirmCompletion } from '../../src/modules/collaborations/confirmCompletion.ts';
+import { hideTarget } from '../../src/modules/moderation/hideTarget.ts';
 import { grantDetails } from '../../src/modules/tasks/taskAccess.ts';
 import { REVIEW_INPUT } from '../collaborationFixtures.ts';
 import { getFutureDate } from '../factories.ts';
@@ -198,6 +199,10 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
 
   blockUser: buildOwnerRequest,
   unblockUser: buildOwnerRequest,
+  async requestProfileReview({ context, users }) {
+    await hideTarget(context, { targetType: 'user', targetId: users.owner.id }, 'Impersonation.');
+    return {};
+  },
   createReport: ({ taskId }) => ({
     body: { targetType: 'task', targetId: taskId, reason: 'spam' },
   }),

@@ -43,6 +43,7 @@ const getSessionQuery = cachePreparedQuery((db) =>
       sessionId: sessions.id,
       isProfileComplete: sql<boolean>`${users.profileCompletedAt} is not null`,
       isSuspended: sql<boolean>`${users.suspendedAt} is not null`,
+      isHidden: sql<boolean>`${users.hiddenAt} is not null`,
       isModerator: users.isModerator,
     })
     .from(sessions)

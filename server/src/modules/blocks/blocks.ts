@@ -11,7 +11,7 @@ import {
   users,
 } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { isUserListed } from '../../db/visibility.ts';
+import { agreementTextColumns, isUserListed } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { assertAllowed } from '../../policy.ts';
 import { publishChanges } from '../../realtime/events.ts';
@@ -22,6 +22,7 @@ import { removeRelations } from '../network/removeRelations.ts';
 import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 import { deleteGrantsBetween } from '../tasks/detailGrants.ts';
 import { endPendingProposals } from '../tasks/endPendingProposals.ts';
+import { selectParticipantName } from '../users/userSummary.ts';
 import type { BlockedUser, BlockResult } from './schemas.ts';
 
 async function assertBlockable(context: Context, viewerId: string, userId: string): Promise<void> {
@@ -110,7 +111,7 @@ export function blockUser(
     ]);
 
     const activeCollaborations = await context.db
-      .select({ id: collaborations.id, title: collaborations.title })
+      .select({ id: collaborations.id, title: agreementTextColumns.title })
       .from(collaborations)
       .where(
         and(
@@ -152,7 +153,7 @@ export async function listBlockedUsers(
   { cursor, limit }: PageRequest,
 ): Promise<Page<BlockedUser>> {
   const rows = await context.db
-    .select({ id: users.id, displayName: users.displayName, blockedAt: blocks.createdAt })
+    .select({ id: users.id, displayName: selectParticipantName(viewerId), blockedAt: blocks.createdAt })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId))
     .where(

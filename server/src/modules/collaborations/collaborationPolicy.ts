@@ -1,6 +1,7 @@
 import type { AmendmentRow, CollaborationRow, ReviewRow } from '../../db/schema/index.ts';
 import { isAllowed, type Policy, type Refusal } from '../../policy.ts';
 import { addMilliseconds, DAY_MS } from '../../utils/time.ts';
+import { HIDDEN_AGREEMENT_MESSAGE } from './amendments/amendmentPolicy.ts';
 import { getEscalationOpensAt, type EscalationRow } from './escalation.ts';
 import { getMemberRole, getPartnerId, hasConfirmed } from './members.ts';
 
@@ -16,6 +17,7 @@ export const REVIEW_WINDOW_MS = 14 * DAY_MS;
 
 export const COLLABORATION_ACTIONS = [
   'edit_milestones',
+  'tick_milestones',
   'confirm',
   'withdraw_confirmation',
   'cancel',
@@ -34,9 +36,9 @@ type CollaborationAction = (typeof COLLABORATION_ACTIONS)[number];
 export interface CollaborationState {
   collaboration: CollaborationRow;
   viewerId: string;
-  partner: { deletedAt: Date | null };
-  /** Neither member has blocked the other. */
-  isUnblocked: boolean;
+  partner: { deletedAt: Date | null; isVisible: boolean };
+  isTaskHidden: boolean;
+  isProposalHidden: boolean;
   pendingAmendment: AmendmentRow | null;
   escalation: EscalationRow | null;
   viewerReview: ReviewRow | null;
@@ -96,6 +98,9 @@ const requireOpenReviewWindow: Precondition = (state) => {
 const requireNoPendingAmendment: Precondition = ({ pendingAmendment }) =>
   pendingAmendment ? 'Another change is waiting for an answer' : null;
 
+const requireReadableAgreement: Precondition = ({ isTaskHidden, isProposalHidden }) =>
+  isTaskHidden || isProposalHidden ? HIDDEN_AGREEMENT_MESSAGE : null;
+
 const requireNoEscalation: Precondition = ({ escalation }) =>
   escalation ? 'You have already asked Etal staff about this' : null;
 
@@ -116,18 +121,19 @@ const requireUnansweredEscalation: Precondition = ({ escalation }) => {
 
 const PRECONDITIONS_BY_ACTION: Record<CollaborationAction, Precondition[]> = {
   edit_milestones: [requireActive],
+  tick_milestones: [requireActive],
   confirm: [requireActive, requireNoConfirmation],
   withdraw_confirmation: [requireActive, requireConfirmation],
   cancel: [requireActive],
   review: [requireNoReview, requireOpenReviewWindow, requireExistingPartner],
   edit_review: [requireUnreleasedReview, requireOpenReviewWindow, requireExistingPartner],
-  amend: [requireActive, requireNoPendingAmendment],
+  amend: [requireActive, requireReadableAgreement, requireNoPendingAmendment],
   escalate: [requireNoEscalation, requireUnansweredConfirmation],
   give_statement: [requireUnansweredEscalation],
 };
 
 function findPermissionRefusal(
-  { collaboration, viewerId, isUnblocked }: CollaborationState,
+  { collaboration, viewerId, partner }: CollaborationState,
   action: CollaborationAction,
 ): Refusal | undefined {
   const role = getMemberRole(collaboration, viewerId);
@@ -137,8 +143,10 @@ function findPermissionRefusal(
   if (action === 'give_statement' && role === 'collaborator') {
     return { code: 'forbidden', userMessage: 'Only the task’s owner gives a statement' };
   }
-  if (action === 'amend' && !isUnblocked) {
-    return { code: 'forbidden', userMessage: 'You can’t propose a change to this researcher' };
+  // These actions send text to the partner. A block, hiding and suspension get the same refusal.
+  const sendsText = action === 'amend' || action === 'edit_milestones';
+  if (sendsText && collaboration.status === 'active' && !partner.isVisible) {
+    return { code: 'forbidden', userMessage: 'You can’t change this while your partner is unavailable' };
   }
   return undefined;
 }

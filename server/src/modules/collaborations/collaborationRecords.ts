@@ -11,10 +11,10 @@ import {
   users,
   type TaskRow,
 } from '../../db/schema/index.ts';
-import { isReviewPublic, isTaskVisible, isUnblocked, isUserListed } from '../../db/visibility.ts';
+import { agreementTextColumns, isAgreedProposalHidden, isAgreedTaskHidden, isReviewPublic, isTaskVisible, selectCancellationReason } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { listAllowedActions } from '../../policy.ts';
-import { buildParticipant, userSummaryColumns, type UserSummaryRow } from '../users/userSummary.ts';
+import { buildParticipant, selectParticipantColumns, type ParticipantRow } from '../users/userSummary.ts';
 import {
   collaborationPolicy,
   getNextAction,
@@ -27,10 +27,12 @@ import type { Collaboration, CollaborationSummary } from './schemas.ts';
 
 /** Everything that the guards and the responses read about a collaboration. */
 export interface CollaborationRecord extends CollaborationState {
-  partner: UserSummaryRow & { suspendedAt: Date | null };
+  partner: ParticipantRow & { suspendedAt: Date | null };
+  /** What a response may carry of the texts in `collaboration`. */
+  agreementTexts: Record<keyof typeof agreementTextColumns, string>;
+  cancellationReason: string | null;
   taskType: TaskRow['type'];
   isTaskVisible: boolean;
-  isPartnerVisible: boolean;
   isPartnerReviewPublic: boolean;
   milestoneCount: number;
   doneMilestoneCount: number;
@@ -49,15 +51,17 @@ export async function findCollaborationRecords(
   const rows = await db
     .select({
       collaboration: collaborations,
-      partner: { ...userSummaryColumns, suspendedAt: users.suspendedAt },
-      isUnblocked: isUnblocked(viewerId, users.id),
+      partner: { ...selectParticipantColumns(viewerId), suspendedAt: users.suspendedAt },
+      agreementTexts: agreementTextColumns,
+      isTaskHidden: isAgreedTaskHidden(),
+      isProposalHidden: isAgreedProposalHidden(),
+      cancellationReason: selectCancellationReason(viewerId),
       pendingAmendment: amendments,
       escalation: escalationColumns,
       viewerReview: viewerReviews,
       partnerReview: reviews,
       taskType: tasks.type,
       isTaskVisible: isTaskVisible(viewerId),
-      isPartnerVisible: isUserListed(viewerId, users.id),
       isPartnerReviewPublic: isReviewPublic(),
       milestoneCount: db.$count(milestones, isOwnMilestone),
       doneMilestoneCount: db.$count(milestones, and(isOwnMilestone, eq(milestones.done, true))),
@@ -108,7 +112,7 @@ export function buildCommonProperties(
   return {
     id: collaboration.id,
     taskId: collaboration.taskId,
-    title: collaboration.title,
+    title: record.agreementTexts.title,
     taskType: record.taskType,
     status: collaboration.status,
     viewerRole: getMemberRole(collaboration, record.viewerId),

@@ -21,11 +21,12 @@ function runMilestoneEdit<Result>(
   context: Context,
   viewerId: string,
   collaborationId: string,
+  action: 'edit_milestones' | 'tick_milestones',
   edit: (context: Context, record: CollaborationRecord) => Promise<Result>,
 ): Promise<Result> {
   return runTransaction(context, async (context) => {
     const record = await lockCollaborationAsMember(context, viewerId, collaborationId);
-    assertAllowed(collaborationPolicy, record, 'edit_milestones');
+    assertAllowed(collaborationPolicy, record, action);
     await publishCollaborationChange(context, record.collaboration);
     return edit(context, record);
   });
@@ -38,7 +39,7 @@ export function createMilestone(
   collaborationId: string,
   { id, title, dueDate, done, position }: NewMilestone,
 ): Promise<string> {
-  return runMilestoneEdit(context, viewerId, collaborationId, async (context, record) => {
+  return runMilestoneEdit(context, viewerId, collaborationId, 'edit_milestones', async (context, record) => {
     if (record.milestoneCount >= MAX_MILESTONE_COUNT) {
       throw new ApiError(
         'invalid_input',
@@ -78,7 +79,9 @@ export async function updateMilestone(
   changes: MilestoneChanges,
 ): Promise<Milestone> {
   const { collaborationId } = await getMilestone(context, viewerId, milestoneId);
-  return runMilestoneEdit(context, viewerId, collaborationId, async (context) => {
+  const isTick = Object.keys(changes).every((name) => name === 'done');
+  const action = isTick ? 'tick_milestones' : 'edit_milestones';
+  return runMilestoneEdit(context, viewerId, collaborationId, action, async (context) => {
     if (Object.keys(changes).length > 0) {
       await context.db.update(milestones).set(changes).where(eq(milestones.id, milestoneId));
     }
@@ -92,7 +95,7 @@ export async function deleteMilestone(
   milestoneId: string,
 ): Promise<void> {
   const { collaborationId } = await getMilestone(context, viewerId, milestoneId);
-  await runMilestoneEdit(context, viewerId, collaborationId, (context) =>
+  await runMilestoneEdit(context, viewerId, collaborationId, 'edit_milestones', (context) =>
     context.db.delete(milestones).where(eq(milestones.id, milestoneId)),
   );
 }

@@ -47,7 +47,7 @@ export async function getCollaboration(
   collaborationId: string,
 ): Promise<Collaboration> {
   const record = await getCollaborationRecord(context, viewerId, collaborationId);
-  const { collaboration, pendingAmendment } = record;
+  const { collaboration, agreementTexts, pendingAmendment, isTaskHidden, isProposalHidden } = record;
   const common = buildCommonProperties(record);
   const isOwner = common.viewerRole === 'owner';
   const milestones = await listMilestones(context, collaborationId);
@@ -59,11 +59,11 @@ export async function getCollaboration(
     proposalId: collaboration.proposalId,
     ownerId: isOwner ? viewerId : common.partner.id,
     collaboratorId: isOwner ? common.partner.id : viewerId,
-    deliverables: collaboration.deliverables,
-    approach: collaboration.approach,
-    terms: collaboration.terms,
+    deliverables: agreementTexts.deliverables,
+    approach: agreementTexts.approach,
+    terms: agreementTexts.terms,
     contributionRoles: collaboration.contributionRoles,
-    pendingAmendment: pendingAmendment && buildAmendment(pendingAmendment, viewerId),
+    pendingAmendment: pendingAmendment && buildAmendment({ ...pendingAmendment, isTaskHidden, isProposalHidden }, viewerId),
     amendedAt: amendedAt?.toISOString() ?? null,
     milestones,
     cancellation:
@@ -71,14 +71,14 @@ export async function getCollaboration(
         ? null
         : {
             isByViewer: collaboration.cancelledById === viewerId,
-            reason: collaboration.cancellationReason,
+            reason: record.cancellationReason,
           },
     confirmationRemindedAt: collaboration.confirmationRemindedAt?.toISOString() ?? null,
     escalationOpensAt: getEscalationOpensAt(collaboration)?.toISOString() ?? null,
     escalation: buildEscalation(record),
     reviewReleaseAt: reviewDeadline && getNextDailyRun(reviewDeadline).toISOString(),
     isTaskVisible: record.isTaskVisible,
-    isPartnerVisible: record.isPartnerVisible,
+    isPartnerVisible: record.partner.isVisible,
     isPartnerSuspended: record.partner.suspendedAt !== null && record.partner.deletedAt === null,
     viewerReview: visibleReviews.find((review) => review.subjectId !== viewerId) ?? null,
     partnerReview: visibleReviews.find((review) => review.subjectId === viewerId) ?? null,

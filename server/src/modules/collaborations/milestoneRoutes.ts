@@ -13,7 +13,7 @@ milestonesRouter.openapi(
     summary: 'Add a milestone to an active collaboration',
     method: 'post',
     path: '/collaborations/{id}/milestones',
-    access: 'member',
+    access: 'listed',
     request: {
       params: idParamsSchema,
       headers: idempotencyHeadersSchema,
@@ -36,7 +36,7 @@ milestonesRouter.openapi(
     summary: 'Tick, untick, rename or reschedule a milestone',
     method: 'patch',
     path: '/milestones/{id}',
-    access: 'member',
+    access: 'listed',
     request: { params: idParamsSchema, body: describeJsonBody(milestoneChangesSchema) },
     responses: { 200: describeJson(milestoneSchema, 'The milestone') },
   }),

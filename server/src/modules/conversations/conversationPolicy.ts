@@ -1,3 +1,4 @@
+import { PROFILE_HIDDEN_MESSAGE } from '../../errors.ts';
 import type { Policy } from '../../policy.ts';
 import type { ReadOnlyReason } from './readOnlyReason.ts';
 
@@ -9,6 +10,7 @@ interface ConversationState {
 const USER_MESSAGES: Record<ReadOnlyReason, string> = {
   account_deleted: 'This researcher has left Etal',
   blocked: 'Unblock this researcher to message them',
+  profile_hidden: PROFILE_HIDDEN_MESSAGE,
   unavailable: 'This researcher can’t receive your messages',
   not_connected: 'Connect to message',
   proposal_ended: 'This proposal has ended. Connect to keep talking.',
@@ -20,7 +22,7 @@ export const conversationPolicy: Policy<ConversationState, 'send'> = {
   findRefusal: ({ readOnlyReason }) =>
     readOnlyReason === null
       ? undefined
-      : { code: 'forbidden', userMessage: USER_MESSAGES[readOnlyReason] },
+      : { code: readOnlyReason === 'profile_hidden' ? 'profile_hidden' : 'forbidden', userMessage: USER_MESSAGES[readOnlyReason] },
   describeState: ({ id, readOnlyReason }) =>
     `conversation ${id} with readOnlyReason "${readOnlyReason}"`,
 };

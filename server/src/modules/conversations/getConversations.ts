@@ -13,10 +13,10 @@ import {
   tasks,
   users,
 } from '../../db/schema/index.ts';
-import { isProposalVisible, isTaskVisible } from '../../db/visibility.ts';
+import { agreementTextColumns, isProposalVisible, isTaskVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { attachmentColumns } from '../attachments/schemas.ts';
-import { buildParticipant, userSummaryColumns } from '../users/userSummary.ts';
+import { buildParticipant, selectParticipantColumns } from '../users/userSummary.ts';
 import { buildMessage } from './getMessages.ts';
 import { readOnlyReason } from './readOnlyReason.ts';
 import type { Conversation, ConversationQuery } from './schemas.ts';
@@ -49,14 +49,14 @@ async function listConversations(
     .select({
       member: conversationMembers,
       kind: conversations.kind,
-      otherUser: userSummaryColumns,
+      otherUser: selectParticipantColumns(viewerId),
       otherLastReadSequence,
       task: { id: tasks.id, title: tasks.title },
       collaboration: {
         id: collaborations.id,
-        title: collaborations.title,
         status: collaborations.status,
       },
+      collaborationTitle: agreementTextColumns.title,
       proposalId: selectProposalId(viewerId),
       message: messages,
       attachment: attachmentColumns,
@@ -88,7 +88,7 @@ async function listConversations(
       memberIds: otherMember.id === null ? [viewerId] : [viewerId, otherMember.id],
       otherMember,
       taskId: row.task?.id ?? null,
-      taskTitle: row.collaboration?.title ?? row.task?.title ?? null,
+      taskTitle: row.collaboration ? row.collaborationTitle : (row.task?.title ?? null),
       collaborationId: row.collaboration?.id ?? null,
       collaborationStatus: row.collaboration?.status ?? null,
       proposalId: row.proposalId,

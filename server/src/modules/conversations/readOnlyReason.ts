@@ -12,10 +12,11 @@ import { isUnblocked } from '../../db/visibility.ts';
 
 // Whether a conversation takes messages derives from live rows, so no other module updates it.
 
-/** "unavailable" covers both a suspension and being blocked, so that it discloses neither. */
+/** "unavailable" covers a suspension, a hidden profile and being blocked, so that it discloses none. */
 export const READ_ONLY_REASONS = [
   'account_deleted',
   'blocked',
+  'profile_hidden',
   'unavailable',
   'not_connected',
   'proposal_ended',
@@ -43,7 +44,8 @@ const hasLiveProposal = sql`exists (
 export const readOnlyReason: SQL<ReadOnlyReason | null> = sql`case
   when ${users.deletedAt} is not null then 'account_deleted'
   when exists (select from ${blocks} where ${blocks.blockerId} = ${userId} and ${blocks.blockedId} = ${otherUserId}) then 'blocked'
-  when ${users.suspendedAt} is not null or not ${isUnblocked(userId, otherUserId)} then 'unavailable'
+  when exists (select from ${users} sender where sender.id = ${userId} and sender.hidden_at is not null) then 'profile_hidden'
+  when not ${users.isListed} or not ${isUnblocked(userId, otherUserId)} then 'unavailable'
   when ${conversations.kind} <> 'direct' or ${isConnected} then null
   when ${conversations.taskId} is null then 'not_connected'
   when not ${hasLiveProposal} then 'proposal_ended'

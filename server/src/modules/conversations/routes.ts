@@ -40,7 +40,7 @@ conversationsRouter.openapi(
     summary: 'Get or create the conversation with a person, or about a proposal',
     method: 'post',
     path: '/conversations',
-    access: 'member',
+    access: 'listed',
     request: {
       headers: idempotencyHeadersSchema,
       body: describeJsonBody(openConversationRequestSchema),

@@ -81,7 +81,7 @@ matchingRouter.openapi(
     summary: 'Invite a researcher to an open task of the viewer',
     method: 'post',
     path: '/tasks/{id}/invitations',
-    access: 'member',
+    access: 'listed',
     request: {
       params: idParamsSchema,
       headers: idempotencyHeadersSchema,

@@ -8,6 +8,7 @@ import { isSameTarget } from './caseConditions.ts';
 import type { CaseState } from './caseState.ts';
 import { decideEscalation } from './escalations.ts';
 import { hideTarget, restoreTarget } from './hideTarget.ts';
+import { resolveProfileReview } from './profileReview.ts';
 import type { ModerationAction, Target } from './schemas.ts';
 import { scheduleSuspensionNotice } from './suspensionNotices.ts';
 import { reinstateUser, suspendUser } from './suspendUser.ts';
@@ -68,7 +69,7 @@ async function notifyAuthor(
 export async function applyAction(
   context: Context,
   moderatorId: string,
-  { targetType, targetId, target, author }: CaseState,
+  { targetType, targetId, target, author, isReviewRequested }: CaseState,
   { action, reason }: Decision,
 ): Promise<void> {
   const { id } = getFirstRow(
@@ -90,12 +91,15 @@ export async function applyAction(
     await resolveReports(context, loggedAction);
     return decideEscalation(context, targetId, action === 'close_as_delivered');
   }
+  if (targetType === 'user' && action !== 'reinstate') {
+    await resolveProfileReview(context, targetId);
+  }
   const authorIds = target?.authorId ? [target.authorId] : [];
   switch (action) {
     case 'dismiss':
       return resolveReports(context, loggedAction, 'report_dismissed');
     case 'hide':
-      if (!target?.hiddenAt) {
+      if (!target?.hiddenAt || isReviewRequested) {
         await hideTarget(context, loggedAction, reason);
         await notifyAuthor(context, authorIds, loggedAction, 'content_hidden');
       }

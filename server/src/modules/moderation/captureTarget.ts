@@ -112,7 +112,7 @@ const captureUser: Capture = async (context, viewerId, id) => {
       and(
         eq(users.id, id),
         isNull(users.deletedAt),
-        or(eq(users.isListed, true), exists(sharedConversations)),
+        or(eq(users.isListed, true), eq(users.id, viewerId), exists(sharedConversations)),
       ),
     );
   if (!row) {

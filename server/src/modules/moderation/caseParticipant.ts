@@ -1,8 +1,8 @@
 import type { Context } from '../../context.ts';
 import { computeKeyedHash } from '../../utils/hash.ts';
 import {
-  buildParticipant,
   buildUserSummary,
+  DELETED_PARTICIPANT,
   type Participant,
   type UserSummaryRow,
 } from '../users/userSummary.ts';
@@ -15,7 +15,7 @@ const PSEUDONYM_LENGTH = 6;
  */
 export function buildCaseParticipant({ config }: Context, row: UserSummaryRow | null): Participant {
   if (row === null) {
-    return buildParticipant(row);
+    return DELETED_PARTICIPANT;
   }
   if (row.displayName !== '') {
     return buildUserSummary(row);
@@ -25,7 +25,7 @@ export function buildCaseParticipant({ config }: Context, row: UserSummaryRow | 
     .slice(0, PSEUDONYM_LENGTH)
     .toUpperCase();
   return {
-    ...buildParticipant(null),
+    ...DELETED_PARTICIPANT,
     displayName: `${row.deletedAt ? 'Former researcher' : 'New account'} ${pseudonym}`,
   };
 }

@@ -8,6 +8,7 @@ export const CASE_CHANGED_MESSAGE = 'This case has changed. Check it again befor
 function getApplicableActions({
   targetType,
   isOpen,
+  isReviewRequested,
   target,
   author,
 }: CaseState): Partial<Record<ModerationAction, boolean>> {
@@ -17,7 +18,8 @@ function getApplicableActions({
   const isHidden = Boolean(target?.hiddenAt);
   const isSuspended = Boolean(author?.suspendedAt);
   return {
-    dismiss: isOpen,
+    // A user who asked for another look is owed a restored profile or a reason.
+    dismiss: isOpen && !isReviewRequested,
     hide: target !== undefined && (isOpen || !isHidden),
     restore: isHidden,
     suspend: author !== undefined && (isOpen || !isSuspended),

@@ -7,6 +7,8 @@ import { findTargetState, type TargetState } from './targetState.ts';
 
 export interface CaseState extends Target {
   isOpen: boolean;
+  /** The user of a hidden profile has corrected it and is waiting for a decision. */
+  isReviewRequested: boolean;
   /** The owner of an escalated collaboration has given no statement, and still has time to. */
   isAwaitingStatement: boolean;
   /** Undefined once the target is deleted. */
@@ -38,6 +40,7 @@ export async function getCaseState(context: Context, report: ReportRow): Promise
     targetType,
     targetId,
     isOpen,
+    isReviewRequested: isOpen && report.reason === 'profile_corrected',
     isAwaitingStatement,
     target: await findTargetState(context, report),
     author,

@@ -10,10 +10,13 @@ import { assertAllowed } from '../../policy.ts';
 import { publishChanges } from '../../realtime/events.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { reportPolicy } from '../users/reportPolicy.ts';
+import { selectParticipantName } from '../users/userSummary.ts';
 import { captureTarget } from './captureTarget.ts';
 import { findModeratorIds } from './findModeratorIds.ts';
 import { copyReportedFiles } from './reportedFiles.ts';
 import type { ContentTarget, Report, ReportInput } from './schemas.ts';
+
+type NewReport = ContentTarget & Pick<ReportRow, 'reason'> & { details?: string };
 
 /** Notifies the moderators who may decide `report`. The others' count of withheld cases changes. */
 export async function announceReport(context: Context, report: ReportRow): Promise<void> {
@@ -32,13 +35,12 @@ export async function announceReport(context: Context, report: ReportRow): Promi
   ]);
 }
 
-/** Stores a report with the target's snapshot. Returns undefined if the viewer has an open one. */
+/** Reports another user's content. Returns undefined if the viewer has an open report of it. */
 export async function insertReport(
   context: Context,
   viewerId: string,
-  input: ContentTarget & Pick<ReportRow, 'reason'> & { details?: string },
+  input: NewReport,
 ): Promise<ReportRow | undefined> {
-  const { targetType, targetId, reason, details } = input;
   const { authorId, affectedUserId } = await captureTarget(context, viewerId, input);
   assertAllowed(reportPolicy, { viewerId, authorId }, 'report');
   // The author's lock orders this report against the deletion of their account. A decision in the
@@ -48,7 +50,13 @@ export async function insertReport(
     viewerId,
     [authorId, affectedUserId].flatMap((id) => id ?? []),
   );
-  const { snapshot } = await captureTarget(context, viewerId, input);
+  return storeReport(context, viewerId, input);
+}
+
+/** Stores a report with the target's snapshot. The caller holds the locks of the target's users. */
+export async function storeReport(context: Context, viewerId: string, input: NewReport): Promise<ReportRow | undefined> {
+  const { targetType, targetId, reason, details } = input;
+  const { authorId, affectedUserId, snapshot } = await captureTarget(context, viewerId, input);
   const [report] = await context.db
     .insert(reports)
     .values({
@@ -107,7 +115,7 @@ export async function getOwnReport(
         reason: reports.reason,
         status: reports.status,
         createdAt: reports.createdAt,
-        blockableUser: { id: users.id, displayName: users.displayName },
+        blockableUser: { id: users.id, displayName: selectParticipantName(viewerId) },
       })
       .from(reports)
       .leftJoin(

@@ -23,6 +23,7 @@ import { resolveNotifications } from '../notifications/resolveNotifications.ts';
 import { resolveOpenTaskNotifications } from '../tasks/changeTaskStatus.ts';
 import { updateProposalCounts } from '../tasks/proposalCount.ts';
 import { publishTaskChanges } from '../tasks/publishTaskChanges.ts';
+import { announceHold, publishAgreementChanges, publishNameChange } from './hidingEffects.ts';
 import type { Target, TargetType } from './schemas.ts';
 import { updateListing } from './updateListing.ts';
 
@@ -39,7 +40,14 @@ const updateTask: Update = async (context, id, columns) => {
   if (columns.hiddenAt) {
     await resolveOpenTaskNotifications(context, [id]);
   }
+  await announceHold(context, id, columns.hiddenAt !== null);
   await publishTaskChanges(context, [id]);
+  await publishAgreementChanges(context, eq(collaborations.taskId, id));
+};
+
+const updateProfile: Update = async (context, id, columns) => {
+  await updateListing(context, id, columns);
+  await publishNameChange(context, id);
 };
 
 const updateMessage: Update = async (context, id, columns) => {
@@ -66,6 +74,7 @@ const updateProposal: Update = async (context, id, columns) => {
   await publishChanges(context, [
     { resource: 'proposal', id, userIds: [proposerId, task.ownerId] },
   ]);
+  await publishAgreementChanges(context, eq(collaborations.proposalId, id));
 };
 
 const updateReview: Update = async (context, id, columns) => {
@@ -150,7 +159,7 @@ const updateAnswer: Update = async (context, id, { hiddenAt, hiddenReason }) => 
 
 const UPDATE_BY_TYPE: Record<TargetType, Update> = {
   task: updateTask,
-  user: updateListing,
+  user: updateProfile,
   message: updateMessage,
   proposal: updateProposal,
   review: updateReview,

@@ -8,6 +8,7 @@ import { listAuditLog } from './auditLog.ts';
 import { createReport, getOwnReport } from './createReport.ts';
 import { escalationsRouter } from './escalationRoutes.ts';
 import { moderateCase } from './moderateCase.ts';
+import { requestProfileReview } from './profileReview.ts';
 import { overviewRouter } from './overview/routes.ts';
 import { getCase, listCases } from './readCases.ts';
 import { getReportedFile } from './reportedFiles.ts';
@@ -31,6 +32,21 @@ export const moderationRouter = createRouter();
 moderationRouter.route('/', escalationsRouter);
 moderationRouter.route('/', overviewRouter);
 moderationRouter.route('/', customTagsRouter);
+
+moderationRouter.openapi(
+  defineRoute({
+    operationId: 'requestProfileReview',
+    summary: 'Ask staff for another look at your hidden profile',
+    method: 'put',
+    path: '/me/profile-review',
+    access: 'member',
+    responses: { 204: { description: 'Staff have an open case' } },
+  }),
+  async (c) => {
+    await requestProfileReview(c.var.context, c.var.viewer.id);
+    return c.body(null, 204);
+  },
+);
 
 moderationRouter.openapi(
   defineRoute({

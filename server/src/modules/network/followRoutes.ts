@@ -11,7 +11,7 @@ followRouter.openapi(
     summary: 'Follow a user',
     method: 'put',
     path: '/users/{id}/follow',
-    access: 'member',
+    access: 'listed',
     request: { params: idParamsSchema },
     responses: { 204: { description: 'The viewer follows the user' } },
   }),

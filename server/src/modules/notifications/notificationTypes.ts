@@ -84,6 +84,11 @@ const DEFINITIONS = {
     subjectKind: 'task',
     formatTitle: () => 'A task is open again: you can resend your proposal',
   },
+  proposal_on_hold: {
+    category: 'proposals',
+    subjectKind: 'proposal',
+    formatTitle: () => 'Your proposal is on hold while its task is unavailable',
+  },
   task_deleted: {
     category: 'proposals',
     subjectKind: 'proposal',

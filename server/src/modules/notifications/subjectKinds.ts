@@ -8,7 +8,7 @@ import {
   tasks,
   users,
 } from '../../db/schema/index.ts';
-import { isProposalVisible, isQuestionVisible, isTaskVisible } from '../../db/visibility.ts';
+import { agreementTextColumns, isProposalVisible, isQuestionVisible, isTaskVisible } from '../../db/visibility.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
 import { selectMatchedTagIds } from '../users/matchedTags.ts';
 import type { NotificationRow } from './notificationRows.ts';
@@ -101,11 +101,10 @@ const KINDS = {
       createTargetIfVisible(subject !== undefined, `tasks/${taskId}/questions`, 'question'),
   },
   collaboration: {
-    // The members keep the title when they can no longer see the task, unless it was hidden.
+    // The members keep the title when they can no longer see the task.
     buildQuery: () => sql`
-      select ${collaborations.id}, json_build_object(
-        'taskTitle', case when ${tasks.hiddenAt} is null then ${collaborations.title} end)
-      from ${collaborations} join ${tasks} on ${tasks.id} = ${collaborations.taskId}`,
+      select ${collaborations.id}, json_build_object('taskTitle', ${agreementTextColumns.title})
+      from ${collaborations}`,
     getTarget: ({ refId }) => createTarget(`collaborations/${refId}`),
   },
   conversation: {

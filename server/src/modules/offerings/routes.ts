@@ -56,7 +56,7 @@ offeringsRouter.openapi(
     summary: `Add an offering. A user can have ${MAX_OFFERING_COUNT}`,
     method: 'post',
     path: '/me/offerings',
-    access: 'member',
+    access: 'listed',
     request: { headers: idempotencyHeadersSchema, body: describeJsonBody(offeringInputSchema) },
     responses: { 201: describeJson(offeringSchema, 'The offering') },
   }),

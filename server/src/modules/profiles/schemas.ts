@@ -89,6 +89,8 @@ export const meSchema = z
     availableEmailDomain: z.string().nullable(),
     isProfileComplete: z.boolean(),
     isModerator: z.boolean(),
+    /** Set while staff have hidden the profile. */
+    hiding: z.object({ reason: z.string(), isReviewRequested: z.boolean() }).nullable(),
     suspension: z.object({ reason: z.string() }).nullable(),
   })
   .openapi('Me');

@@ -41,6 +41,7 @@ function buildProposal(record: ProposalRecord): Proposal {
     contributionRoles: proposal.contributionRoles,
     files: record.files,
     status: proposal.status,
+    isOnHold: proposal.status === 'pending' && (!isTaskVisible || task.hiddenAt !== null),
     declineCause: proposal.declineCause,
     version: proposal.version,
     createdAt: proposal.createdAt.toISOString(),

@@ -43,7 +43,7 @@ questionsRouter.openapi(
     summary: 'Ask a question on an open task',
     method: 'post',
     path: '/tasks/{id}/questions',
-    access: 'member',
+    access: 'listed',
     request: {
       params: idParamsSchema,
       headers: idempotencyHeadersSchema,
@@ -66,7 +66,7 @@ questionsRouter.openapi(
     summary: 'Answer a question, which shows it to everyone',
     method: 'post',
     path: '/questions/{id}/answer',
-    access: 'member',
+    access: 'listed',
     request: { params: idParamsSchema, body: describeJsonBody(newAnswerSchema) },
     responses: { 200: describeJson(questionSchema, 'The answered question') },
   }),

@@ -15,7 +15,7 @@ similarIdeasRouter.openapi(
     summary: 'Tap or untap "Similar idea" on a task',
     method: 'post',
     path: '/tasks/{id}/similar',
-    access: 'member',
+    access: 'listed',
     request: { params: idParamsSchema, body: describeJsonBody(z.object({ active: z.boolean() })) },
     responses: { 200: describeJson(similarIdeaStateSchema, 'The state after the request') },
   }),

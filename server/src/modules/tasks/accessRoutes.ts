@@ -29,7 +29,7 @@ taskAccessRouter.openapi(
     summary: 'Let an invitee or a proposer read the private details and files',
     method: 'put',
     path: '/tasks/{id}/detail-grants/{userId}',
-    access: 'member',
+    access: 'listed',
     request: { params: grantParamsSchema },
     responses: { 204: { description: 'The user has a grant' } },
   }),

@@ -18,7 +18,7 @@ tasksRouter.openapi(
     summary: 'Publish a task',
     method: 'post',
     path: '/tasks',
-    access: 'member',
+    access: 'listed',
     request: { headers: idempotencyHeadersSchema, body: describeJsonBody(createTaskRequestSchema) },
     responses: { 201: describeJson(taskSchema, 'The open task') },
   }),

@@ -1,5 +1,7 @@
 import { z } from '@hono/zod-openapi';
+import { sql, type SQL } from 'drizzle-orm';
 import { careerStage, users, type UserRow } from '../../db/schema/index.ts';
+import { isUserVisible, selectBlockedName } from '../../db/visibility.ts';
 import { idSchema } from '../../http/schemas.ts';
 
 export const careerStageSchema = z.enum(careerStage.enumValues);
@@ -25,7 +27,7 @@ export const participantSchema = z
 export type UserSummary = z.infer<typeof userSummarySchema>;
 export type Participant = z.infer<typeof participantSchema>;
 
-/** The columns to select for `buildUserSummary` and `buildParticipant`. */
+/** The columns to select for `buildUserSummary`. */
 export const userSummaryColumns = {
   id: users.id,
   displayName: users.displayName,
@@ -39,7 +41,31 @@ export const userSummaryColumns = {
 
 export type UserSummaryRow = Pick<UserRow, keyof typeof userSummaryColumns>;
 
-const DELETED_PARTICIPANT: Participant = {
+/** One name for a hidden user, a suspended user and a blocker, so that it discloses no cause. */
+const NEUTRAL_NAME = 'Unavailable researcher';
+
+/** The name of the user, as the viewer may read it. */
+export function selectParticipantName(viewerId: string): SQL<string> {
+  const expression = sql`case
+    when ${isUserVisible(viewerId, users.id)} then ${users.displayName}
+    else coalesce(${selectBlockedName(viewerId)}, ${NEUTRAL_NAME}) end`;
+  return sql`(${expression})`;
+}
+
+export type ParticipantRow = UserSummaryRow & { isVisible: boolean; participantName: string };
+
+/** The columns to select for `buildParticipant`. */
+export function selectParticipantColumns(
+  viewerId: string,
+): typeof userSummaryColumns & { isVisible: SQL<boolean>; participantName: SQL<string> } {
+  return {
+    ...userSummaryColumns,
+    isVisible: isUserVisible(viewerId, users.id),
+    participantName: selectParticipantName(viewerId),
+  };
+}
+
+export const DELETED_PARTICIPANT: Participant = {
   id: null,
   displayName: 'Former researcher',
   careerStage: null,
@@ -61,6 +87,12 @@ export function buildUserSummary(row: UserSummaryRow): UserSummary {
   };
 }
 
-export function buildParticipant(row: UserSummaryRow | null): Participant {
-  return row === null || row.deletedAt ? DELETED_PARTICIPANT : buildUserSummary(row);
+/** A user whom the viewer may not see keeps only their id, for a report or a block. */
+export function buildParticipant(row: ParticipantRow | null): Participant {
+  if (row === null || row.deletedAt) {
+    return DELETED_PARTICIPANT;
+  }
+  return row.isVisible
+    ? buildUserSummary(row)
+    : { ...DELETED_PARTICIPANT, id: row.id, displayName: row.participantName };
 }

@@ -6,7 +6,7 @@ import {
   reviewReplies,
   reviews,
 } from '../../../db/schema/index.ts';
-import { isReviewPublic } from '../../../db/visibility.ts';
+import { agreementTextColumns, isReviewPublic, selectCancellationReason } from '../../../db/visibility.ts';
 import {
   buildAmendment,
   findAmendmentRows,
@@ -31,17 +31,14 @@ export const COLLABORATION_SECTIONS: Record<string, SectionLoader> = {
         collaborator: selectPerson(userId, collaborations.collaboratorId),
         conversationId: collaborations.conversationId,
         status: collaborations.status,
-        title: collaborations.title,
-        deliverables: collaborations.deliverables,
-        approach: collaborations.approach,
-        terms: collaborations.terms,
+        ...agreementTextColumns,
         contributionRoles: collaborations.contributionRoles,
         dueDate: collaborations.dueDate,
         createdAt: collaborations.createdAt,
         completedAt: collaborations.completedAt,
         cancelledAt: collaborations.cancelledAt,
         deliveredAt: collaborations.deliveredAt,
-        cancellationReason: collaborations.cancellationReason,
+        cancellationReason: selectCancellationReason(userId),
       })
       .from(collaborations)
       .where(isCollaborationMember(userId))

@@ -8,6 +8,7 @@ import {
   messages,
   users,
 } from '../../../db/schema/index.ts';
+import { selectParticipantName } from '../../users/userSummary.ts';
 import { selectPerson, type SectionLoader } from './section.ts';
 
 export const CONTACT_SECTIONS: Record<string, SectionLoader> = {
@@ -51,7 +52,7 @@ export const CONTACT_SECTIONS: Record<string, SectionLoader> = {
   blocks: ({ db }, userId) =>
     db
       .select({
-        person: { id: users.id, displayName: users.displayName },
+        person: { id: users.id, displayName: selectParticipantName(userId) },
         createdAt: blocks.createdAt,
       })
       .from(blocks)

@@ -10,8 +10,16 @@ export const AMENDMENT_ACTIONS = ['accept', 'decline', 'withdraw', 'report'] as 
 
 type AmendmentAction = (typeof AMENDMENT_ACTIONS)[number];
 
+/** An amendment, and whether staff have hidden a source of the agreement that it quotes. */
+export interface AmendmentRecord extends AmendmentRow {
+  isTaskHidden: boolean;
+  isProposalHidden: boolean;
+}
+
+export const HIDDEN_AGREEMENT_MESSAGE = 'The agreement can’t change while Etal staff have hidden part of it';
+
 interface AmendmentState {
-  amendment: AmendmentRow;
+  amendment: AmendmentRecord;
   viewerId: string;
 }
 
@@ -23,7 +31,7 @@ const MESSAGE_BY_STATUS = {
 };
 
 function findAmendmentRefusal(
-  { amendment: { proposerId, status, hiddenAt }, viewerId }: AmendmentState,
+  { amendment: { proposerId, status, hiddenAt, isTaskHidden, isProposalHidden }, viewerId }: AmendmentState,
   action: AmendmentAction,
 ): Refusal | undefined {
   if (action === 'report') {
@@ -41,9 +49,12 @@ function findAmendmentRefusal(
   if (action !== 'withdraw' && isProposer) {
     return { code: 'forbidden', userMessage: 'You can’t answer a change that you proposed' };
   }
-  return status === 'pending'
-    ? undefined
-    : { code: 'conflict', userMessage: MESSAGE_BY_STATUS[status] };
+  if (status !== 'pending') {
+    return { code: 'conflict', userMessage: MESSAGE_BY_STATUS[status] };
+  }
+  return action === 'accept' && (isTaskHidden || isProposalHidden)
+    ? { code: 'conflict', userMessage: HIDDEN_AGREEMENT_MESSAGE }
+    : undefined;
 }
 
 export const amendmentPolicy: Policy<AmendmentState, AmendmentAction> = {

@@ -3,29 +3,35 @@ import { z } from 'zod';
 import type { Context } from '../../../context.ts';
 import { getFirstRow } from '../../../db/database.ts';
 import { buildPage, decodeCursor, type Page, type PageRequest } from '../../../db/pagination.ts';
-import { amendments, collaborations, type AmendmentRow } from '../../../db/schema/index.ts';
-import { isAmendmentVisible } from '../../../db/visibility.ts';
+import { amendments, collaborations } from '../../../db/schema/index.ts';
+import { HIDDEN_TEXT_NOTICE, isAgreedProposalHidden, isAgreedTaskHidden, isAmendmentVisible } from '../../../db/visibility.ts';
 import { createNotFoundError } from '../../../errors.ts';
 import { listAllowedActions } from '../../../policy.ts';
 import { getCollaborationRecord } from '../collaborationRecords.ts';
 import { isCollaborationMember } from '../members.ts';
-import { amendmentPolicy } from './amendmentPolicy.ts';
+import { amendmentPolicy, type AmendmentRecord } from './amendmentPolicy.ts';
 import type { Amendment } from './schemas.ts';
 
-export function buildAmendment(amendment: AmendmentRow, viewerId: string): Amendment {
+/** An amended text is usually an edit of the agreed one, so it is hidden with it. */
+function maskText(text: string, isHidden: boolean): string {
+  return isHidden ? HIDDEN_TEXT_NOTICE : text;
+}
+
+export function buildAmendment(amendment: AmendmentRecord, viewerId: string): Amendment {
+  const { terms, deliverables, isTaskHidden, isProposalHidden } = amendment;
   const isByViewer = amendment.proposerId === viewerId;
   return {
     id: amendment.id,
     collaborationId: amendment.collaborationId,
     status: amendment.status,
     isByViewer,
-    terms: amendment.terms,
-    deliverables: amendment.deliverables,
+    terms: terms && maskText(terms, isProposalHidden),
+    deliverables: deliverables && maskText(deliverables, isTaskHidden),
     dueDate: amendment.dueDate,
     contributionRoles: amendment.contributionRoles,
     previous: {
-      terms: amendment.previousTerms,
-      deliverables: amendment.previousDeliverables,
+      terms: maskText(amendment.previousTerms, isProposalHidden),
+      deliverables: maskText(amendment.previousDeliverables, isTaskHidden),
       dueDate: amendment.previousDueDate,
       contributionRoles: amendment.previousContributionRoles,
     },
@@ -43,22 +49,22 @@ export async function findAmendmentRows(
   viewerId: string,
   condition?: SQL,
   limit?: number,
-): Promise<AmendmentRow[]> {
+): Promise<AmendmentRecord[]> {
   const query = context.db
-    .select({ amendment: amendments })
+    .select({ amendment: amendments, isTaskHidden: isAgreedTaskHidden(), isProposalHidden: isAgreedProposalHidden() })
     .from(amendments)
     .innerJoin(collaborations, eq(collaborations.id, amendments.collaborationId))
     .where(and(isCollaborationMember(viewerId), isAmendmentVisible(viewerId), condition))
     .orderBy(desc(amendments.sequence));
   const rows = await (limit === undefined ? query : query.limit(limit));
-  return rows.map((row) => row.amendment);
+  return rows.map(({ amendment, ...flags }) => ({ ...amendment, ...flags }));
 }
 
 export async function getAmendmentRow(
   context: Context,
   viewerId: string,
   amendmentId: string,
-): Promise<AmendmentRow> {
+): Promise<AmendmentRecord> {
   const [amendment] = await findAmendmentRows(context, viewerId, eq(amendments.id, amendmentId));
   if (!amendment) {
     throw createNotFoundError('amendment', amendmentId);

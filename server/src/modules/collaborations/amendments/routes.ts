@@ -14,7 +14,7 @@ amendmentsRouter.openapi(
     summary: 'Propose a change to the agreement of an active collaboration',
     method: 'post',
     path: '/collaborations/{id}/amendments',
-    access: 'member',
+    access: 'listed',
     request: {
       params: idParamsSchema,
       headers: idempotencyHeadersSchema,

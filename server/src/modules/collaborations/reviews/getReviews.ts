@@ -18,8 +18,8 @@ import { listAllowedActions } from '../../../policy.ts';
 import { assertProfileVisible } from '../../users/assertProfileVisible.ts';
 import {
   buildParticipant,
-  userSummaryColumns,
-  type UserSummaryRow,
+  selectParticipantColumns,
+  type ParticipantRow,
 } from '../../users/userSummary.ts';
 import { getReplyDeadline, reviewPolicy, type ReviewState } from './reviewPolicy.ts';
 import type { Review } from './schemas.ts';
@@ -29,7 +29,7 @@ const MAX_REVIEWS_PER_COLLABORATION = 2;
 interface ReviewRecord extends ReviewState {
   /** Null unless the viewer may read it. */
   reply: typeof reviewReplies.$inferSelect | null;
-  author: UserSummaryRow | null;
+  author: ParticipantRow | null;
   taskTitle: string | null;
 }
 
@@ -45,7 +45,7 @@ async function findReviewRecords(
       review: reviews,
       reply: reviewReplies,
       isReplyVisible: isReviewReplyVisible(viewerId),
-      author: userSummaryColumns,
+      author: selectParticipantColumns(viewerId),
       taskTitle: collaborations.title,
       isTitlePublic: isTaskTitlePublic(),
     })
@@ -62,7 +62,7 @@ async function findReviewRecords(
     review: row.review,
     hasReply: row.reply !== null,
     reply: row.isReplyVisible ? row.reply : null,
-    author: row.author,
+    author: row.review.authorId === null ? null : row.author,
     taskTitle: row.isTitlePublic ? row.taskTitle : null,
     viewerId,
     now,

@@ -55,7 +55,7 @@ reviewsRouter.openapi(
     summary: 'Reply once to a review about you, within 28 days of its release',
     method: 'post',
     path: '/reviews/{id}/reply',
-    access: 'member',
+    access: 'listed',
     request: {
       params: idParamsSchema,
       headers: idempotencyHeadersSchema,

@@ -21,7 +21,7 @@ attachmentsRouter.openapi(
     summary: 'Upload a file for a later message.send frame to carry',
     method: 'post',
     path: '/conversations/{id}/attachments',
-    access: 'member',
+    access: 'listed',
     bodySizeLimit: UPLOAD_SIZE_LIMIT,
     request: {
       params: idParamsSchema,
