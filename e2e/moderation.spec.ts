@@ -1,3 +1,4 @@
+import { moderateCase } from '../server/src/modules/moderation/moderateCase';
 import { createActiveCollaboration } from '../server/test/collaborationFixtures';
 import { createBlock, createTask, createUser } from '../server/test/factories';
 import {
@@ -48,6 +49,30 @@ test('a hidden task leaves the feed, search and its link', async ({ server, open
   await app.getByRole('tab', { name: 'Search' }).click();
   await app.getByRole('searchbox').fill('Author positions');
   await expect(app.getByText('No tasks found')).toBeVisible();
+});
+
+test('a hidden user’s refused question leads to another look by staff', async ({
+  server,
+  openApp,
+}) => {
+  const { author, reader, moderator, reportId } = await createOpenCase(server.context, 'user');
+  const task = await createTask(server.context, reader);
+  await moderateCase(server.context, moderator.id, reportId, {
+    action: 'hide',
+    reason: 'Not you.',
+  });
+  const app = await openApp({ user: author, link: `tasks/${task.id}/questions` });
+  await app.getByRole('button', { name: 'Ask a question' }).first().click();
+  await app.getByRole('textbox').fill('Are the powders air-sensitive?');
+  await app.getByRole('button', { name: 'Send question' }).click();
+  await expect(app.getByText('Not you.')).toBeVisible();
+
+  await app.getByRole('button', { name: 'Ask for another look' }).click();
+  const staffApp = await openApp({ user: moderator, link: 'staff' });
+  await openStaffCase(staffApp);
+  await decideCase(staffApp, 'Restore profile', 'The name is corrected.');
+
+  await expect(app.getByText('Your profile is visible')).toBeVisible();
 });
 
 test('a restored task returns to the feed', async ({ server, openApp }) => {

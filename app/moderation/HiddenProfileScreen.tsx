@@ -25,7 +25,11 @@ export function HiddenProfileScreen({ navigation }: ScreenProps<'HiddenProfile'>
   return (
     <StackScrollScreen>
       <Column align="center" gap="lg" style={styles.introduction}>
-        <IconAvatar icon={hiding ? 'visibility_off' : 'task_alt'} hue={hiding ? 'red' : 'mint'} size={88} />
+        <IconAvatar
+          icon={hiding ? 'visibility_off' : 'task_alt'}
+          hue={hiding ? 'red' : 'mint'}
+          size={88}
+        />
         <Text variant="title" align="center">
           {t(`hiddenProfile.${state}.title`)}
         </Text>

@@ -79,7 +79,19 @@ function ProfileView({ profile, query, navigation }: ProfileViewProps): ReactEle
 
   return (
     <StackScrollScreen query={{ ...query, refresh: refreshAll }} actions={headerActions}>
-      {profile.hiddenReason !== null && <HiddenNotice reason={profile.hiddenReason} action={isOwn ? { label: t('moderation:hiddenProfile.open'), onPress: () => navigation.navigate('HiddenProfile') } : undefined} />}
+      {profile.hiddenReason !== null && (
+        <HiddenNotice
+          reason={profile.hiddenReason}
+          action={
+            isOwn
+              ? {
+                  label: t('moderation:hiddenProfile.open'),
+                  onPress: () => navigation.navigate('HiddenProfile'),
+                }
+              : undefined
+          }
+        />
+      )}
       <ProfileHeader profile={profile} />
       {isOwn ? (
         <OwnProfileActions />

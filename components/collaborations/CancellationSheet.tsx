@@ -43,17 +43,19 @@ export function CancellationSheet({
         <Text>{t(`cancellation.afterDelivery.${viewerRole}`, { name })}</Text>
       )}
       <DraftNotices form={form} />
-      {isPartnerVisible && <FormTextField
-        control={form.control}
-        name="reason"
-        label={t('cancellation.reasonLabel')}
-        placeholder={t('cancellation.reasonPlaceholder')}
-        hint={t('cancellation.reasonHint', { name })}
-        limits={limits.CancellationRequest.reason}
-        optional
-        multiline
-        minLines={3}
-      />}
+      {isPartnerVisible && (
+        <FormTextField
+          control={form.control}
+          name="reason"
+          label={t('cancellation.reasonLabel')}
+          placeholder={t('cancellation.reasonPlaceholder')}
+          hint={t('cancellation.reasonHint', { name })}
+          limits={limits.CancellationRequest.reason}
+          optional
+          multiline
+          minLines={3}
+        />
+      )}
       <Column>
         <SubmitButton
           submission={submission}

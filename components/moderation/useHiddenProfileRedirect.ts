@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
@@ -6,10 +7,12 @@ import { useHiddenProfileStore } from '@/stores/hiddenProfile';
 /** Opens the explanation above whichever screen sent the refused write, so that its draft stays. */
 export function useHiddenProfileRedirect(): void {
   const navigation = useNavigation();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
   const hasRefusal = useHiddenProfileStore((state) => state.hasRefusal);
   useEffect(() => {
     if (!hasRefusal) return;
     useHiddenProfileStore.setState({ hasRefusal: false });
+    dismissSheets();
     navigation.navigate('HiddenProfile');
-  }, [hasRefusal, navigation]);
+  }, [hasRefusal, dismissSheets, navigation]);
 }

@@ -28,7 +28,13 @@ export interface ScreenVisit {
 
 /** These need a request to be reached, or belong to an account that is hidden or not active. */
 type ExcludedScreenName =
-  'Welcome' | 'SignInEmail' | 'SignInCode' | 'ChangeEmailCode' | 'ProfileSetup' | 'Suspended' | 'HiddenProfile';
+  | 'Welcome'
+  | 'SignInEmail'
+  | 'SignInCode'
+  | 'ChangeEmailCode'
+  | 'ProfileSetup'
+  | 'Suspended'
+  | 'HiddenProfile';
 
 type ScreenVisits = Record<Exclude<ScreenName, ExcludedScreenName>, ScreenVisit>;
 

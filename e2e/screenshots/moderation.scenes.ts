@@ -183,6 +183,21 @@ defineScenes('moderation', [
     variants: { empty: setUpNoCases, long: setUpResolvedCases(LONG_NAME) },
   },
   {
+    name: 'hidden-profile',
+    async setup({ server: { context } }) {
+      const user = await createUser(context, {
+        hiddenAt: context.clock.now(),
+        hiddenReason: 'The name and affiliation belong to another researcher.',
+      });
+      return { user, link: `users/${user.id}` };
+    },
+    async steps({ page }) {
+      await page.getByRole('button', { name: 'What you can do' }).click();
+      await page.getByRole('button', { name: 'Ask for another look' }).waitFor();
+    },
+    isStatic: true,
+  },
+  {
     name: 'suspended',
     setup: async ({ server: { context } }) => ({
       user: await createUser(context, {

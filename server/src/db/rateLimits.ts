@@ -28,7 +28,11 @@ const RATE_LIMITS = {
   },
   questions: { points: 20, windowMs: DAY_MS, message: 'You can ask up to 20 questions a day' },
   amendments: { points: 30, windowMs: DAY_MS, message: 'You can propose up to 30 changes a day' },
-  profileReviews: { points: 3, windowMs: DAY_MS, message: 'You can ask for another look up to 3 times a day' },
+  profileReviews: {
+    points: 3,
+    windowMs: DAY_MS,
+    message: 'You can ask for another look up to 3 times a day',
+  },
   reports: { points: 50, windowMs: DAY_MS, message: 'You can send up to 50 reports a day' },
 };
 

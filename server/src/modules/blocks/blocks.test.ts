@@ -45,7 +45,7 @@ test('blockUser ends the follows and the connection, which unblockUser does not 
   expect((await server.as(ben).get(`/users/${ada.id}`)).body).toMatchObject(unrelatedProfile);
 });
 
-test('blockUser withdraws the pair’s pending proposals and no others', async () => {
+test('blockUser declines the blocked user’s pending proposals and no others', async () => {
   const { ada, ben } = await createConversationPair(server.context);
   const task = await createTask(server.context, ada);
   const proposal = await createProposal(server.context, task, ben);
@@ -53,8 +53,17 @@ test('blockUser withdraws the pair’s pending proposals and no others', async (
 
   await server.as(ada).put(`/users/${ben.id}/block`);
 
-  expect((await server.as(ben).get(`/proposals/${proposal.id}`)).body.status).toBe('withdrawn');
+  expect((await server.as(ben).get(`/proposals/${proposal.id}`)).body.status).toBe('declined');
   expect((await server.as(ada).get(`/tasks/${task.id}`)).body.proposalCount).toBe(1);
+});
+
+test('blockUser withdraws the blocker’s own pending proposal', async () => {
+  const { ada, ben } = await createConversationPair(server.context);
+  const proposal = await createProposal(server.context, await createTask(server.context, ben), ada);
+
+  await server.as(ada).put(`/users/${ben.id}/block`);
+
+  expect((await server.as(ada).get(`/proposals/${proposal.id}`)).body.status).toBe('withdrawn');
 });
 
 test('blockUser returns the active collaboration without cancelling it', async () => {

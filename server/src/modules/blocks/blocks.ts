@@ -39,29 +39,31 @@ async function assertBlockable(context: Context, viewerId: string, userId: strin
 }
 
 /**
- * Withdraws the pending proposals that the owner could no longer answer, and returns their ids. The
- * caller holds both users' locks.
+ * Withdraws the blocker's pending proposals and declines the other user's, who would otherwise find a
+ * withdrawal that only a block explains. Returns their ids. The caller holds both users' locks.
  */
-async function withdrawProposalsBetween(
+async function endProposalsBetween(
   context: Context,
   userId: string,
   otherUserId: string,
 ): Promise<string[]> {
-  const isBetweenUsers = or(
-    and(eq(proposals.proposerId, userId), eq(tasks.ownerId, otherUserId)),
-    and(eq(proposals.proposerId, otherUserId), eq(tasks.ownerId, userId)),
-  );
+  const isSent = and(eq(proposals.proposerId, userId), eq(tasks.ownerId, otherUserId));
+  const isReceived = and(eq(proposals.proposerId, otherUserId), eq(tasks.ownerId, userId));
   await context.db
     .select({ id: tasks.id })
     .from(tasks)
     .innerJoin(proposals, eq(proposals.taskId, tasks.id))
-    .where(and(eq(proposals.status, 'pending'), isBetweenUsers))
+    .where(and(eq(proposals.status, 'pending'), or(isSent, isReceived)))
     .orderBy(tasks.id)
     .for('no key update', { of: tasks });
-  const withdrawnProposals = await endPendingProposals(context, isBetweenUsers, {
-    status: 'withdrawn',
-  });
-  return withdrawnProposals.map((proposal) => proposal.id);
+  const endedProposals = [
+    ...(await endPendingProposals(context, isSent, { status: 'withdrawn' })),
+    ...(await endPendingProposals(context, isReceived, {
+      status: 'declined',
+      declineCause: 'owner',
+    })),
+  ];
+  return endedProposals.map((proposal) => proposal.id);
 }
 
 async function findSharedConversationIds(
@@ -96,7 +98,7 @@ export function blockUser(
         createdAt: context.clock.now(),
       })
       .onConflictDoNothing();
-    const proposalIds = await withdrawProposalsBetween(context, viewerId, userId);
+    const proposalIds = await endProposalsBetween(context, viewerId, userId);
     await removeRelations(context, viewerId, userId);
     await deleteGrantsBetween(context, viewerId, userId);
     const userIds = [viewerId];
@@ -153,7 +155,11 @@ export async function listBlockedUsers(
   { cursor, limit }: PageRequest,
 ): Promise<Page<BlockedUser>> {
   const rows = await context.db
-    .select({ id: users.id, displayName: selectParticipantName(viewerId), blockedAt: blocks.createdAt })
+    .select({
+      id: users.id,
+      displayName: selectParticipantName(viewerId),
+      blockedAt: blocks.createdAt,
+    })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId))
     .where(

@@ -146,7 +146,10 @@ function findPermissionRefusal(
   // These actions send text to the partner. A block, hiding and suspension get the same refusal.
   const sendsText = action === 'amend' || action === 'edit_milestones';
   if (sendsText && collaboration.status === 'active' && !partner.isVisible) {
-    return { code: 'forbidden', userMessage: 'You can’t change this while your partner is unavailable' };
+    return {
+      code: 'forbidden',
+      userMessage: 'You can’t change this while your partner is unavailable',
+    };
   }
   return undefined;
 }

@@ -11,10 +11,21 @@ import {
   users,
   type TaskRow,
 } from '../../db/schema/index.ts';
-import { agreementTextColumns, isAgreedProposalHidden, isAgreedTaskHidden, isReviewPublic, isTaskVisible, selectCancellationReason } from '../../db/visibility.ts';
+import {
+  agreementTextColumns,
+  isAgreedProposalHidden,
+  isAgreedTaskHidden,
+  isReviewPublic,
+  isTaskVisible,
+  selectCancellationReason,
+} from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { listAllowedActions } from '../../policy.ts';
-import { buildParticipant, selectParticipantColumns, type ParticipantRow } from '../users/userSummary.ts';
+import {
+  buildParticipant,
+  selectParticipantColumns,
+  type ParticipantRow,
+} from '../users/userSummary.ts';
 import {
   collaborationPolicy,
   getNextAction,

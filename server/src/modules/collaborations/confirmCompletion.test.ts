@@ -20,7 +20,13 @@ test('confirmCompletion keeps the status active when only the owner has confirme
     status: 'active',
     ownerConfirmedAt: expect.any(String),
     collaboratorConfirmedAt: null,
-    allowedActions: ['edit_milestones', 'withdraw_confirmation', 'cancel', 'amend'],
+    allowedActions: [
+      'edit_milestones',
+      'tick_milestones',
+      'withdraw_confirmation',
+      'cancel',
+      'amend',
+    ],
   });
 });
 

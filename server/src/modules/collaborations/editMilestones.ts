@@ -39,37 +39,43 @@ export function createMilestone(
   collaborationId: string,
   { id, title, dueDate, done, position }: NewMilestone,
 ): Promise<string> {
-  return runMilestoneEdit(context, viewerId, collaborationId, 'edit_milestones', async (context, record) => {
-    if (record.milestoneCount >= MAX_MILESTONE_COUNT) {
-      throw new ApiError(
-        'invalid_input',
-        `A collaboration can have at most ${MAX_MILESTONE_COUNT} milestones`,
-        { detail: `collaboration ${collaborationId} has ${record.milestoneCount} milestones` },
-      );
-    }
-    const endPosition = sql`(
+  return runMilestoneEdit(
+    context,
+    viewerId,
+    collaborationId,
+    'edit_milestones',
+    async (context, record) => {
+      if (record.milestoneCount >= MAX_MILESTONE_COUNT) {
+        throw new ApiError(
+          'invalid_input',
+          `A collaboration can have at most ${MAX_MILESTONE_COUNT} milestones`,
+          { detail: `collaboration ${collaborationId} has ${record.milestoneCount} milestones` },
+        );
+      }
+      const endPosition = sql`(
       select coalesce(max(${milestones.position}) + 1, 0) from ${milestones}
       where ${milestones.collaborationId} = ${collaborationId})`;
-    const [milestone] = await context.db
-      .insert(milestones)
-      .values({
-        id,
-        collaborationId,
-        title,
-        dueDate,
-        done,
-        position: position ?? endPosition,
-        createdAt: record.now,
-      })
-      .onConflictDoNothing()
-      .returning({ id: milestones.id });
-    if (!milestone) {
-      throw new ApiError('conflict', 'This milestone already exists', {
-        detail: `milestone id ${id} is in use`,
-      });
-    }
-    return milestone.id;
-  });
+      const [milestone] = await context.db
+        .insert(milestones)
+        .values({
+          id,
+          collaborationId,
+          title,
+          dueDate,
+          done,
+          position: position ?? endPosition,
+          createdAt: record.now,
+        })
+        .onConflictDoNothing()
+        .returning({ id: milestones.id });
+      if (!milestone) {
+        throw new ApiError('conflict', 'This milestone already exists', {
+          detail: `milestone id ${id} is in use`,
+        });
+      }
+      return milestone.id;
+    },
+  );
 }
 
 export async function updateMilestone(

@@ -47,7 +47,8 @@ export async function getCollaboration(
   collaborationId: string,
 ): Promise<Collaboration> {
   const record = await getCollaborationRecord(context, viewerId, collaborationId);
-  const { collaboration, agreementTexts, pendingAmendment, isTaskHidden, isProposalHidden } = record;
+  const { collaboration, agreementTexts, pendingAmendment, isTaskHidden, isProposalHidden } =
+    record;
   const common = buildCommonProperties(record);
   const isOwner = common.viewerRole === 'owner';
   const milestones = await listMilestones(context, collaborationId);
@@ -63,7 +64,9 @@ export async function getCollaboration(
     approach: agreementTexts.approach,
     terms: agreementTexts.terms,
     contributionRoles: collaboration.contributionRoles,
-    pendingAmendment: pendingAmendment && buildAmendment({ ...pendingAmendment, isTaskHidden, isProposalHidden }, viewerId),
+    pendingAmendment:
+      pendingAmendment &&
+      buildAmendment({ ...pendingAmendment, isTaskHidden, isProposalHidden }, viewerId),
     amendedAt: amendedAt?.toISOString() ?? null,
     milestones,
     cancellation:

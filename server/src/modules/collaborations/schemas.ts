@@ -138,7 +138,10 @@ export const publicCollaborationSchema = z
   .object({
     id: idSchema,
     taskId: idSchema.nullable().openapi({ description: 'Null if the viewer cannot open it.' }),
-    title: z.string().nullable().openapi({ description: 'Null if the task was invited-only or is deleted.' }),
+    title: z
+      .string()
+      .nullable()
+      .openapi({ description: 'Null if the task was invited-only or is deleted.' }),
     taskType: z.enum(taskType.enumValues),
     role: memberRoleSchema,
     completedAt: instantSchema.openapi({ description: 'Equals `deliveredAt` if that is set.' }),

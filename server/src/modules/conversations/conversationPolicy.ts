@@ -22,7 +22,10 @@ export const conversationPolicy: Policy<ConversationState, 'send'> = {
   findRefusal: ({ readOnlyReason }) =>
     readOnlyReason === null
       ? undefined
-      : { code: readOnlyReason === 'profile_hidden' ? 'profile_hidden' : 'forbidden', userMessage: USER_MESSAGES[readOnlyReason] },
+      : {
+          code: readOnlyReason === 'profile_hidden' ? 'profile_hidden' : 'forbidden',
+          userMessage: USER_MESSAGES[readOnlyReason],
+        },
   describeState: ({ id, readOnlyReason }) =>
     `conversation ${id} with readOnlyReason "${readOnlyReason}"`,
 };

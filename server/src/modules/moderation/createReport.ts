@@ -54,7 +54,11 @@ export async function insertReport(
 }
 
 /** Stores a report with the target's snapshot. The caller holds the locks of the target's users. */
-export async function storeReport(context: Context, viewerId: string, input: NewReport): Promise<ReportRow | undefined> {
+export async function storeReport(
+  context: Context,
+  viewerId: string,
+  input: NewReport,
+): Promise<ReportRow | undefined> {
   const { targetType, targetId, reason, details } = input;
   const { authorId, affectedUserId, snapshot } = await captureTarget(context, viewerId, input);
   const [report] = await context.db

@@ -8,7 +8,12 @@ import {
   tasks,
   users,
 } from '../../db/schema/index.ts';
-import { agreementTextColumns, isProposalVisible, isQuestionVisible, isTaskVisible } from '../../db/visibility.ts';
+import {
+  agreementTextColumns,
+  isProposalVisible,
+  isQuestionVisible,
+  isTaskVisible,
+} from '../../db/visibility.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
 import { selectMatchedTagIds } from '../users/matchedTags.ts';
 import type { NotificationRow } from './notificationRows.ts';

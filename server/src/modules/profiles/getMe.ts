@@ -33,7 +33,10 @@ export async function getMe(context: Context, viewerId: string): Promise<Me> {
     availableEmailDomain: getBadgeDomain(email),
     isProfileComplete: user.profileCompletedAt !== null,
     isModerator: user.isModerator,
-    hiding: user.hiddenAt && { reason: user.hiddenReason ?? '', isReviewRequested: (await context.db.$count(reports, isOpenProfileReview(viewerId))) > 0 },
+    hiding: user.hiddenAt && {
+      reason: user.hiddenReason ?? '',
+      isReviewRequested: (await context.db.$count(reports, isOpenProfileReview(viewerId))) > 0,
+    },
     suspension: user.suspendedAt ? { reason: user.suspensionReason ?? '' } : null,
   };
 }

@@ -6,7 +6,11 @@ import {
   reviewReplies,
   reviews,
 } from '../../../db/schema/index.ts';
-import { agreementTextColumns, isReviewPublic, selectCancellationReason } from '../../../db/visibility.ts';
+import {
+  agreementTextColumns,
+  isReviewPublic,
+  selectCancellationReason,
+} from '../../../db/visibility.ts';
 import {
   buildAmendment,
   findAmendmentRows,

@@ -36,6 +36,13 @@ export const PRIVACY_PAGE: PageContent = {
       ],
     },
     {
+      heading: 'Hiding and blocking',
+      paragraphs: [
+        'If staff hide your profile or suspend you, other researchers see “Unavailable researcher” in place of your name and affiliation. Your earlier messages, agreements and reviews stay. If staff hide a task or an accepted proposal, a notice replaces its text in the collaboration, for both of you and in your exports. Hidden content is kept, so that it can be restored.',
+        'Someone you block isn’t told, and sees you as “Unavailable researcher”. We store the name they had, so that you can recognise them. No new text passes between you, except reviews of work you finished together and replies to them.',
+      ],
+    },
+    {
       heading: 'Emails',
       paragraphs: [
         'We email you codes, and a notice if your address is changed. Your previous address is kept for about 7 days, so that you can undo the change.',
@@ -63,7 +70,7 @@ export const PRIVACY_PAGE: PageContent = {
     {
       heading: 'Deleting your account: what stays',
       paragraphs: [
-        'Reviews you wrote stay, signed “Former researcher”. Each partner keeps your collaboration’s title, milestones and agreement (the deliverables and the accepted proposal’s approach and terms, with the changes you both agreed), and the messages and files that they sent. A field, method or instrument that you added stays only while someone else uses it, with no link to you.',
+        'Reviews you wrote stay, signed “Former researcher”. Each partner keeps your collaboration’s title, milestones and agreement (the deliverables and the accepted proposal’s approach and terms, with the changes you both agreed), and the messages and files that they sent. The title of a task of yours no longer appears on their profile or reviews. A field, method or instrument that you added stays only while someone else uses it, with no link to you.',
         'Reports and their copies stay as described above. While you are suspended or have an open report, we keep a keyed hash of your address, so that a suspension also applies to a new account. It is dropped within a day of no longer being needed.',
       ],
     },

@@ -16,7 +16,8 @@ export interface AmendmentRecord extends AmendmentRow {
   isProposalHidden: boolean;
 }
 
-export const HIDDEN_AGREEMENT_MESSAGE = 'The agreement can’t change while Etal staff have hidden part of it';
+export const HIDDEN_AGREEMENT_MESSAGE =
+  'The agreement can’t change while Etal staff have hidden part of it';
 
 interface AmendmentState {
   amendment: AmendmentRecord;
@@ -31,7 +32,10 @@ const MESSAGE_BY_STATUS = {
 };
 
 function findAmendmentRefusal(
-  { amendment: { proposerId, status, hiddenAt, isTaskHidden, isProposalHidden }, viewerId }: AmendmentState,
+  {
+    amendment: { proposerId, status, hiddenAt, isTaskHidden, isProposalHidden },
+    viewerId,
+  }: AmendmentState,
   action: AmendmentAction,
 ): Refusal | undefined {
   if (action === 'report') {

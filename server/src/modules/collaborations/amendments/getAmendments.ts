@@ -4,7 +4,12 @@ import type { Context } from '../../../context.ts';
 import { getFirstRow } from '../../../db/database.ts';
 import { buildPage, decodeCursor, type Page, type PageRequest } from '../../../db/pagination.ts';
 import { amendments, collaborations } from '../../../db/schema/index.ts';
-import { HIDDEN_TEXT_NOTICE, isAgreedProposalHidden, isAgreedTaskHidden, isAmendmentVisible } from '../../../db/visibility.ts';
+import {
+  HIDDEN_TEXT_NOTICE,
+  isAgreedProposalHidden,
+  isAgreedTaskHidden,
+  isAmendmentVisible,
+} from '../../../db/visibility.ts';
 import { createNotFoundError } from '../../../errors.ts';
 import { listAllowedActions } from '../../../policy.ts';
 import { getCollaborationRecord } from '../collaborationRecords.ts';
@@ -51,7 +56,11 @@ export async function findAmendmentRows(
   limit?: number,
 ): Promise<AmendmentRecord[]> {
   const query = context.db
-    .select({ amendment: amendments, isTaskHidden: isAgreedTaskHidden(), isProposalHidden: isAgreedProposalHidden() })
+    .select({
+      amendment: amendments,
+      isTaskHidden: isAgreedTaskHidden(),
+      isProposalHidden: isAgreedProposalHidden(),
+    })
     .from(amendments)
     .innerJoin(collaborations, eq(collaborations.id, amendments.collaborationId))
     .where(and(isCollaborationMember(viewerId), isAmendmentVisible(viewerId), condition))
