@@ -8,7 +8,7 @@ import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { formatDate } from '@/utils/dates';
 
-import { getDisplayStatus, getResendTarget, hasOutdatedDeliverables } from './proposalState';
+import { getChipStatus, getResendTarget, hasOutdatedDeliverables } from './proposalState';
 import { ProposalStatusChip } from './ProposalStatusChip';
 import { useOpenProposal } from './useOpenProposal';
 
@@ -16,7 +16,7 @@ import { useOpenProposal } from './useOpenProposal';
 export function OwnProposalCard({ proposal }: { proposal: Proposal }): ReactElement {
   const { t } = useTranslation('proposals');
   const openProposal = useOpenProposal();
-  const status = getDisplayStatus(proposal);
+  const status = getChipStatus(proposal);
   const title = proposal.task?.title ?? t(proposal.isOnHold ? 'onHold.task' : 'unavailableTask');
   const isReopened =
     getResendTarget(proposal) !== null ||

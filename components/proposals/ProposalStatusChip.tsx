@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Proposal } from '@/api/proposals';
 import { Chip } from '@/ui/Chip';
 
-import { getDisplayStatus } from './proposalState';
+import { getChipStatus } from './proposalState';
 
 const APPEARANCES = {
   pending: { hue: 'amber', icon: 'hourglass_top' },
@@ -17,6 +17,6 @@ const APPEARANCES = {
 
 export function ProposalStatusChip({ proposal }: { proposal: Proposal }): ReactElement {
   const { t } = useTranslation('proposals');
-  const status = getDisplayStatus(proposal);
+  const status = getChipStatus(proposal);
   return <Chip label={t(`statuses.${status}`)} {...APPEARANCES[status]} />;
 }

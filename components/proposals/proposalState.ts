@@ -1,15 +1,18 @@
 import type { Proposal } from '@/api/proposals';
 
-type DisplayStatus = Proposal['status'] | 'cancelled' | 'onHold';
+type DisplayStatus = Proposal['status'] | 'cancelled';
 
 /** An accepted proposal keeps its stored status when its collaboration is cancelled. */
 export function getDisplayStatus({
   status,
   collaborationStatus,
-  isOnHold,
-}: Pick<Proposal, 'status' | 'collaborationStatus' | 'isOnHold'>): DisplayStatus {
-  if (isOnHold) return 'onHold';
+}: Pick<Proposal, 'status' | 'collaborationStatus'>): DisplayStatus {
   return collaborationStatus === 'cancelled' ? 'cancelled' : status;
+}
+
+/** A proposal that is shown apart from its task can also be on hold. */
+export function getChipStatus(proposal: Proposal): DisplayStatus | 'onHold' {
+  return proposal.isOnHold ? 'onHold' : getDisplayStatus(proposal);
 }
 
 /** Returns the open successor of the task, unless the proposal itself was turned down or accepted. */

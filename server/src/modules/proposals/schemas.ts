@@ -98,11 +98,9 @@ export const proposalSchema = z
     contributionRoles: contributionRolesSchema,
     files: z.array(attachmentSchema),
     status: proposalStatusSchema,
-    isOnHold: z
-      .boolean()
-      .openapi({
-        description: 'It is pending, but cannot be accepted while its task is unavailable.',
-      }),
+    isOnHold: z.boolean().openapi({
+      description: 'It is pending, but cannot be accepted while its task is unavailable.',
+    }),
     declineCause: z.enum(declineCause.enumValues).nullable(),
     version: z.int(),
     createdAt: instantSchema,
