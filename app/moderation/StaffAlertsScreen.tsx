@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useAlertCandidates, useSendStaffAlerts, type AlertCandidate } from '@/api/staff';
 import type { ScreenProps } from '@/app/navigation/types';
@@ -12,6 +13,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/Layout';
 import { RowsSkeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
 
 const MAX_ALERTS_PER_REQUEST = 50;
@@ -108,7 +110,7 @@ export function StaffAlertsScreen({ route, navigation }: ScreenProps<'StaffAlert
       <PagedListView
         list={list}
         header={
-          <Column gap="xs">
+          <Column gap="xs" style={styles.header}>
             <Text variant="rowTitle">{title}</Text>
             {candidates.length > 0 && <Text variant="secondary">{t('alerts.hint')}</Text>}
           </Column>
@@ -126,3 +128,5 @@ export function StaffAlertsScreen({ route, navigation }: ScreenProps<'StaffAlert
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });

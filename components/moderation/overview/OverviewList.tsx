@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { useOverview, type Overview } from '@/api/staff';
@@ -11,6 +12,7 @@ import { Column } from '@/ui/Layout';
 import { ListRow } from '@/ui/ListRow';
 import { SectionLabel } from '@/ui/Section';
 import { CardsSkeleton } from '@/ui/Skeleton';
+import { spacing } from '@/ui/theme';
 import { getDaysUntil } from '@/utils/dates';
 
 import { OverviewFigures } from './OverviewFigures';
@@ -41,9 +43,9 @@ function OverviewHeader({ overview }: { overview: Overview }): ReactElement {
   const { t } = useTranslation('moderation');
   const count = overview.invitedOnlyWaitingCount;
   return (
-    <Column gap="sm">
+    <Column gap="lg" style={styles.header}>
       <OverviewFigures overview={overview} />
-      <SectionLabel padded>{t('overview.waiting')}</SectionLabel>
+      <SectionLabel>{t('overview.waiting')}</SectionLabel>
       {count > 0 && <IconLine icon="lock">{t('overview.invitedOnly', { count })}</IconLine>}
     </Column>
   );
@@ -62,3 +64,5 @@ export function OverviewList(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.sm } });

@@ -27,6 +27,7 @@ test.each([
   ['an IPv4 address with ports', (index) => `192.0.2.1:${5000 + index}`],
   ['one IPv6 /64 with ports', (index) => `[2001:db8::${index}]:${5000 + index}`],
   ['a plain and a mapped IPv4 address', (index) => `${index % 2 ? '::ffff:' : ''}192.0.2.1`],
+  ['an IPv6 /64 with a zone', (index) => `fe80::${index}%eth0`],
   ['entries that are not addresses', (index) => `unknown-${index}`],
 ])('requestSignInCode applies one limit to %s', async (_name, getAddress) => {
   expect(await countAccepted(6, (index) => requestCode(getAddress(index)))).toBe(5);
