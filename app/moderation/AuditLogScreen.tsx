@@ -13,17 +13,16 @@ export function AuditLogScreen({ navigation }: ScreenProps<'AuditLog'>): ReactEl
   const { t } = useTranslation('moderation');
   const list = useAuditLog();
 
-  /** An action on a tag has no case. */
-  function getCaseOpener({ targetType, targetId }: AuditEntry): (() => void) | undefined {
-    if (targetType === null || targetId === null) return undefined;
-    return () => navigation.navigate('StaffCase', { targetType, targetId });
+  function openSubject({ targetType, targetId }: AuditEntry): void {
+    if (targetType && targetId) navigation.navigate('StaffCase', { targetType, targetId });
+    else navigation.popTo('Staff', { section: 'tags' });
   }
 
   return (
     <StackScreen title={t('audit.title')}>
       <PagedListView
         list={list}
-        renderItem={({ item }) => <AuditEntryRow entry={item} onPress={getCaseOpener(item)} />}
+        renderItem={({ item }) => <AuditEntryRow entry={item} onPress={() => openSubject(item)} />}
         skeleton={<RowsSkeleton count={6} />}
         empty={
           <EmptyState

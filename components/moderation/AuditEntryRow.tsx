@@ -10,7 +10,7 @@ import { ACTION_APPEARANCE } from './appearance';
 
 interface AuditEntryRowProps {
   entry: AuditEntry;
-  /** Without it the row is inert and shows the whole reason. */
+  /** The reason is shortened only if this opens a case, which shows all of it. */
   onPress?(): void;
 }
 
@@ -28,7 +28,7 @@ export function AuditEntryRow({ entry, onPress }: AuditEntryRowProps): ReactElem
       })}
       subtitle={`${signature}\n${t('audit.reason', { reason })}`}
       titleLines={4}
-      subtitleLines={onPress ? 4 : 0}
+      subtitleLines={onPress && targetType ? 4 : 0}
       leading={<IconAvatar {...ACTION_APPEARANCE[action]} />}
       onPress={onPress}
     />

@@ -81,6 +81,8 @@ async function readOwnData(server: DatasetServer, name: UserName): Promise<unkno
       JSON.stringify(body, (key, value) => (key.startsWith('proposer') ? undefined : value)),
     );
   }
+  // Of a task that anyone can browse, only its owner reads this.
+  bodies.push((await client.get(`/tasks/${server.dataset.newTaskId}`)).body.alertCount ?? 0);
   return bodies;
 }
 
