@@ -3,7 +3,13 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { parseConfig } from '../src/config.ts';
 import { systemClock, type Clock, type Context } from '../src/context.ts';
-import { createDatabase, createPool } from '../src/db/database.ts';
+import {
+  createDatabase,
+  createPool,
+  JOB_TIMEOUTS,
+  REQUEST_TIMEOUTS,
+  type DatabaseTimeouts,
+} from '../src/db/database.ts';
 import { createLogger } from '../src/logger.ts';
 import type { Mailer } from '../src/mail/mailer.ts';
 import { startServer } from '../src/startServer.ts';
@@ -28,7 +34,10 @@ export interface DevServer {
 }
 
 /** The caller ends `pool`. */
-export function createDevContext(options: DevServerOptions): { context: Context; pool: Pool } {
+export function createDevContext(
+  options: DevServerOptions,
+  timeouts: DatabaseTimeouts = JOB_TIMEOUTS,
+): { context: Context; pool: Pool } {
   const {
     databaseUrl,
     port = 0,
@@ -47,13 +56,13 @@ export function createDevContext(options: DevServerOptions): { context: Context;
     PORT: String(port),
     ...options.environment,
   });
-  const pool = createPool(config, logger);
+  const pool = createPool(config, logger, timeouts);
   return { context: { config, db: createDatabase(pool), clock, mailer, logger }, pool };
 }
 
 /** Serves the API on a migrated database. It runs no scheduled jobs. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const { context, pool } = createDevContext(options);
+  const { context, pool } = createDevContext(options, REQUEST_TIMEOUTS);
   const server = await startServer(context, [...browserMiddleware, ...(options.middleware ?? [])]);
   const url = `http://127.0.0.1:${server.port}`;
   context.config.PUBLIC_URL = options.environment?.PUBLIC_URL ?? url;

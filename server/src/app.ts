@@ -5,6 +5,7 @@ import { ApiError } from './errors.ts';
 import type { Environment } from './http/environment.ts';
 import { sendErrorResponse } from './http/errorResponses.ts';
 import { logRequest } from './http/requestLog.ts';
+import { shedLoad } from './http/shedLoad.ts';
 import { authenticateToken } from './modules/auth/sessions.ts';
 import { buildOpenApiDocument } from './openapi.ts';
 import { createSocketRouter } from './realtime/routes.ts';
@@ -27,7 +28,7 @@ export function createApp(
     c.header('X-Content-Type-Options', 'nosniff');
     await next();
   });
-  app.use(requestId(), logRequest, ...entryMiddleware);
+  app.use(requestId(), logRequest, ...entryMiddleware, shedLoad);
   app.get('/openapi.json', (c) => c.json((openApiDocument ??= buildOpenApiDocument())));
   app.route('/', createApiRouter());
   app.route('/', createSocketRouter(socketHub));

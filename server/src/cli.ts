@@ -1,17 +1,17 @@
 import { Command } from 'commander';
 import { databaseUrlSchema } from './config.ts';
 import type { Context } from './context.ts';
-import { createPool } from './db/database.ts';
+import { createPool, JOB_TIMEOUTS } from './db/database.ts';
 import { migrateDatabase } from './migrate.ts';
 import { runDailyJobs } from './jobs/scheduledJobs.ts';
 import { createLogger } from './logger.ts';
 import { setModeratorRole } from './modules/moderation/moderatorRole.ts';
-import { createProductionContext } from './productionContext.ts';
+import { createProductionContexts } from './productionContext.ts';
 import { describeError } from './utils/describeError.ts';
 
 async function runWithContext(command: (context: Context) => Promise<void>): Promise<void> {
-  const { context, pool } = createProductionContext();
-  await command(context).finally(() => pool.end());
+  const { jobContext, closeConnections } = createProductionContexts();
+  await command(jobContext).finally(closeConnections);
 }
 
 async function runMigrations(): Promise<void> {
@@ -22,6 +22,7 @@ async function runMigrations(): Promise<void> {
   const pool = createPool(
     { DATABASE_URL: databaseUrl.data, DATABASE_POOL_SIZE: 1 },
     createLogger('warn'),
+    JOB_TIMEOUTS,
   );
   await migrateDatabase(pool).finally(() => pool.end());
 }

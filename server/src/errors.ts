@@ -18,6 +18,8 @@ const STATUS_BY_CODE = {
   unavailable: 503,
 } as const;
 
+const UNAVAILABLE_RETRY_AFTER_SECONDS = 5;
+
 export type ErrorCode = keyof typeof STATUS_BY_CODE;
 
 export const ERROR_CODES = Object.keys(STATUS_BY_CODE) as [ErrorCode, ...ErrorCode[]];
@@ -60,6 +62,16 @@ export class ApiError extends Error {
 export function createNotFoundError(resourceName: string, id: string): ApiError {
   return new ApiError('not_found', `This ${resourceName} is no longer available`, {
     detail: `${resourceName} ${id} does not exist or is not visible to the viewer`,
+  });
+}
+
+/** For an outage and for an overload alike. */
+export function createUnavailableError(
+  options: Pick<ApiErrorOptions, 'detail' | 'cause'>,
+): ApiError {
+  return new ApiError('unavailable', 'Etal is unavailable right now. Try again in a moment.', {
+    ...options,
+    retryAfterSeconds: UNAVAILABLE_RETRY_AFTER_SECONDS,
   });
 }
 

@@ -4,7 +4,7 @@ import type { Config } from './config.ts';
 import { migrateDatabase } from './migrate.ts';
 import { startJobRunner } from './jobs/jobRunner.ts';
 import type { MetricsServer } from './metrics/startMetricsServer.ts';
-import { createProductionContext } from './productionContext.ts';
+import { createProductionContexts } from './productionContext.ts';
 import { startServer } from './startServer.ts';
 import { describeError } from './utils/describeError.ts';
 
@@ -21,10 +21,10 @@ async function startOptionalMetricsServer(
 }
 
 async function runUntilShutdownSignal(): Promise<void> {
-  const { context, pool } = createProductionContext();
-  await migrateDatabase(pool);
+  const { context, pool, jobContext, jobPool, closeConnections } = createProductionContexts();
+  await migrateDatabase(jobPool);
   const metrics = await startOptionalMetricsServer(context.config, pool);
-  const jobRunner = await startJobRunner(context, metrics?.recordJobResult);
+  const jobRunner = await startJobRunner(jobContext, metrics?.recordJobResult);
   const server = await startServer(context, metrics ? [metrics.measureRequest] : []);
   metrics?.trackSocketCount(server.getSocketCount);
   const shutdownSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
@@ -33,7 +33,7 @@ async function runUntilShutdownSignal(): Promise<void> {
   await shutdownSignal;
   context.logger.info('server stopping');
   await Promise.all([server.stop(), jobRunner.stop(), metrics?.stop()]);
-  await pool.end();
+  await closeConnections();
 }
 
 await runUntilShutdownSignal().catch((error: unknown) => {

@@ -11,6 +11,8 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.
 export async function migrateDatabase(pool: Pool): Promise<void> {
   const client = await pool.connect();
   try {
+    // A migration can rewrite a large table, and another process waits here until it has ended.
+    await client.query('set lock_timeout = 0; set statement_timeout = 0');
     await client.query(`select pg_advisory_lock(hashtext('etal migrations'))`);
     const db = createDatabase(client);
     await migrate(db, { migrationsFolder: MIGRATIONS_DIRECTORY });

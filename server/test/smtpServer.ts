@@ -7,25 +7,46 @@ export interface TestSmtpServer {
   url: string;
   port: number;
   receivedEmails: ParsedMail[];
+  /** Of the connections that carried a message. */
+  connectionIds: Set<string>;
   stop(): Promise<void>;
 }
 
-/** `refusalCodes` maps a recipient's address to the SMTP reply code that refuses it. */
+export interface SmtpBehavior {
+  /** Maps a recipient's address to the reply that refuses it, such as `550 5.1.1 No such user`. */
+  recipientRefusals?: Record<string, string>;
+  /** The reply that refuses every message after its content was sent. */
+  dataRefusal?: string;
+  /** Awaited between storing a message and acknowledging it. */
+  beforeAcknowledgement?: () => Promise<unknown>;
+}
+
+function createRefusal(reply: string): Error {
+  return Object.assign(new Error(reply.slice(4)), { responseCode: Number(reply.slice(0, 3)) });
+}
+
 export async function startSmtpServer(
   requestedPort = 0,
-  refusalCodes: Record<string, number> = {},
+  { recipientRefusals = {}, dataRefusal, beforeAcknowledgement }: SmtpBehavior = {},
 ): Promise<TestSmtpServer> {
   const receivedEmails: ParsedMail[] = [];
+  const connectionIds = new Set<string>();
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onRcptTo({ address }, _session, callback) {
-      const responseCode = refusalCodes[address];
-      callback(responseCode ? Object.assign(new Error('Refused'), { responseCode }) : undefined);
+      const reply = recipientRefusals[address];
+      callback(reply ? createRefusal(reply) : undefined);
     },
-    onData(stream, _session, callback) {
-      simpleParser(stream).then((email) => {
+    onData(stream, session, callback) {
+      connectionIds.add(session.id);
+      simpleParser(stream).then(async (email) => {
+        if (dataRefusal) {
+          callback(createRefusal(dataRefusal));
+          return;
+        }
         receivedEmails.push(email);
+        await beforeAcknowledgement?.();
         callback();
       }, callback);
     },
@@ -37,6 +58,7 @@ export async function startSmtpServer(
     url: `smtp://127.0.0.1:${port}`,
     port,
     receivedEmails,
+    connectionIds,
     stop: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }

@@ -3,8 +3,29 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { DatabaseError, Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config.ts';
+import { MINUTE_MS } from '../utils/time.ts';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+
+export interface DatabaseTimeouts {
+  /** The wait for a connection of the pool. */
+  connectionMs: number;
+  lockMs: number;
+  statementMs: number;
+}
+
+/** Shorter than the app's 15-second request timeout, so that it receives the 503. */
+export const REQUEST_TIMEOUTS: DatabaseTimeouts = {
+  connectionMs: 5_000,
+  lockMs: 5_000,
+  statementMs: 10_000,
+};
+
+export const JOB_TIMEOUTS: DatabaseTimeouts = {
+  connectionMs: MINUTE_MS,
+  lockMs: MINUTE_MS,
+  statementMs: 10 * MINUTE_MS,
+};
 
 // PostgreSQL's defaults suit long queries on spinning disks. Ours read a few cached rows, so
 // compiling them, starting parallel workers, or trying every order of more than four joins, takes
@@ -17,16 +38,19 @@ export type Database = NodePgDatabase & { $client: Pool | PoolClient };
 export function createPool(
   config: Pick<Config, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>,
   logger: Logger,
+  { connectionMs, lockMs, statementMs }: DatabaseTimeouts,
 ): Pool {
+  const settings = `${PLANNER_SETTINGS};
+    set lock_timeout = ${lockMs}; set statement_timeout = ${statementMs}`;
   const pool = new Pool({
     connectionString: config.DATABASE_URL,
     max: config.DATABASE_POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: connectionMs,
     // Without probes, a query waits forever for a database host that vanished.
     keepAlive: true,
-    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, though its type says void.
-    onConnect: (client) => client.query(PLANNER_SETTINGS),
+    onConnect: (client) => client.query(settings),
   });
   // An "error" event without a listener ends the process. The pool repeats the event of an idle
   // client, so only the client's listener logs it.

@@ -1,8 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 
-/** Connection failure, shutdown, crash, start-up and "too many connections". */
-const UNAVAILABLE_SQLSTATE_PATTERN = /^(0800.|57P0[123]|53300)$/;
+/** Connection failure, shutdown, crash, start-up, "too many connections", lock and statement timeouts. */
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(0800.|57P0[123]|53300|55P03|57014)$/;
 
 const NETWORK_SYSCALLS = new Set<unknown>(['getaddrinfo', 'connect', 'read', 'write']);
 
@@ -10,7 +10,7 @@ const NETWORK_SYSCALLS = new Set<unknown>(['getaddrinfo', 'connect', 'read', 'wr
 const DRIVER_MESSAGE_PATTERN =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
-/** True if `error` says that the connection failed, and not that PostgreSQL refused a statement. */
+/** True if `error` says that the connection failed or timed out, and not that PostgreSQL refused a statement. */
 export function isDatabaseUnavailable(error: unknown): boolean {
   if (error instanceof DrizzleQueryError) {
     return isDatabaseUnavailable(error.cause);

@@ -38,7 +38,12 @@ const RATE_LIMITS = {
 
 export type RateLimitName = keyof typeof RATE_LIMITS;
 
-function createLimiter(context: Context, name: RateLimitName): RateLimiterPostgres {
+/** Its counters are rows that expire `windowMs` after their first use. */
+export function createLimiter(
+  context: Context,
+  name: string,
+  { points, windowMs }: { points: number; windowMs: number },
+): RateLimiterPostgres {
   return new RateLimiterPostgres({
     storeClient: context.db.$client,
     storeType: 'client',
@@ -46,8 +51,8 @@ function createLimiter(context: Context, name: RateLimitName): RateLimiterPostgr
     tableCreated: true,
     clearExpiredByTimeout: false,
     keyPrefix: name,
-    points: RATE_LIMITS[name].points,
-    duration: RATE_LIMITS[name].windowMs / 1000,
+    points,
+    duration: windowMs / 1000,
   });
 }
 
@@ -62,7 +67,7 @@ export async function consumeRateLimit(
   useCount = 1,
 ): Promise<void> {
   try {
-    await createLimiter(context, name).consume(
+    await createLimiter(context, name, RATE_LIMITS[name]).consume(
       computeKeyedHash(context.config, name, subject),
       useCount,
     );
@@ -82,5 +87,7 @@ export async function refundRateLimit(
   name: RateLimitName,
   subject: string,
 ): Promise<void> {
-  await createLimiter(context, name).reward(computeKeyedHash(context.config, name, subject));
+  await createLimiter(context, name, RATE_LIMITS[name]).reward(
+    computeKeyedHash(context.config, name, subject),
+  );
 }

@@ -1,7 +1,7 @@
 import { HTTPException } from 'hono/http-exception';
 import type { ZodError } from 'zod';
 import { isDatabaseUnavailable } from '../db/isDatabaseUnavailable.ts';
-import { ApiError } from '../errors.ts';
+import { ApiError, createUnavailableError } from '../errors.ts';
 import type { RequestContext } from './environment.ts';
 
 const MAX_FIELD_ERROR_COUNT = 50;
@@ -29,9 +29,7 @@ export function convertToApiError(error: unknown): ApiError {
     return new ApiError('malformed_request', 'The request body could not be read');
   }
   if (isDatabaseUnavailable(error)) {
-    return new ApiError('unavailable', 'Etal is unavailable right now. Try again in a moment.', {
-      cause: error,
-    });
+    return createUnavailableError({ cause: error });
   }
   return new ApiError('internal_error', 'Something went wrong on our side. Try again.', {
     cause: error,

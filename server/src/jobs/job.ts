@@ -1,3 +1,4 @@
+import PQueue from 'p-queue';
 import type { Context } from '../context.ts';
 import { DAY_MS, HOUR_MS } from '../utils/time.ts';
 
@@ -28,11 +29,12 @@ export interface ScheduledJob {
 export async function processEach<Item>(
   items: Item[],
   processItem: (item: Item) => Promise<void>,
+  concurrency = 1,
 ): Promise<void> {
   const errors: unknown[] = [];
-  for (const item of items) {
-    await processItem(item).catch((error: unknown) => errors.push(error));
-  }
+  await new PQueue({ concurrency }).addAll(
+    items.map((item) => () => processItem(item).catch((error: unknown) => errors.push(error))),
+  );
   if (errors.length > 0) {
     throw new AggregateError(errors, `${errors.length} of ${items.length} items failed`);
   }

@@ -34,7 +34,7 @@ export function waitForEmailFailure({ processes }: Deployment): Promise<void> {
   });
 }
 
-/** Does now what takes up to three minutes: the claims expire and the schedule queues the job. */
+/** Does now what takes minutes: the retry delays end and the schedule queues the job. */
 export async function skipEmailRetryDelay(
   { db, clock, config }: Context,
   recipients: TestUser[],

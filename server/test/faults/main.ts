@@ -31,9 +31,7 @@ await checkDeliveryUnderFaults(deployment, faults, messageCount);
 await checkProcessRecovery(deployment);
 
 deployment.isSmtpUp = true;
-if (options.short) {
-  await skipEmailRetryDelay(deployment.context, emailRecipients);
-}
+await skipEmailRetryDelay(deployment.context, emailRecipients);
 await checkStalledReaders(deployment);
 await checkEmailDelivery(deployment, emailRecipients);
 await checkAlertDelivery(deployment.context, alertCases);

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-// Exceeds the longest recovery: an email claim expires after two minutes, then its job must run.
+// Exceeds the longest recovery: a killed job's heartbeat expires, then the job must run again.
 const TIMEOUT_MS = 300_000;
 
 export async function waitUntil(

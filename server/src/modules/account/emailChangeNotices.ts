@@ -6,10 +6,10 @@ import { processEach } from '../../jobs/job.ts';
 import { buildWebUrl } from '../../mail/appLinks.ts';
 import { renderEmail } from '../../mail/renderEmail.ts';
 import { computeKeyedHash } from '../../utils/hash.ts';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../utils/time.ts';
+import { addMilliseconds, DAY_MS } from '../../utils/time.ts';
+import { CLAIM_DURATION_MS, deliverEmail } from '../notifications/deliverEmail.ts';
 
 const UNDO_WINDOW_MS = 7 * DAY_MS;
-const NOTICE_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 /** The token is derived and not stored, so that a retry can send the same link. */
 function createUndoToken(context: Context, changeId: string): string {
@@ -43,30 +43,33 @@ export async function recordEmailChange(
 /** Emails the undo link if the notice is due. The undo window restarts when the email is sent. */
 export async function sendChangeNotice(context: Context, changeId: string): Promise<void> {
   const now = context.clock.now();
-  // Postponing the notice first keeps other processes from sending it, and schedules the retry.
   const [change] = await context.db
     .update(emailChanges)
-    .set({ noticeDueAt: addMilliseconds(now, NOTICE_RETRY_DELAY_MS) })
+    .set({ noticeDueAt: addMilliseconds(now, CLAIM_DURATION_MS) })
     .where(and(eq(emailChanges.id, changeId), lte(emailChanges.noticeDueAt, now)))
     .returning();
   if (!change) {
     return;
   }
   const token = createUndoToken(context, changeId);
-  await context.mailer.send(
-    renderEmail(change.previousEmail, {
-      subject: 'Your Etal email address was changed',
-      heading: 'Your email address was changed',
-      paragraphs: [
-        'Your Etal account now signs in with a different address. If you changed it, there is nothing to do.',
-        'If you didn’t, undo the change within 7 days. That restores this address and signs out every device.',
-      ],
-      action: {
-        label: 'Undo the change',
-        url: buildWebUrl(context.config, `undo-email-change?token=${token}`),
-      },
-    }),
-  );
+  const email = renderEmail(change.previousEmail, {
+    subject: 'Your Etal email address was changed',
+    heading: 'Your email address was changed',
+    paragraphs: [
+      'Your Etal account now signs in with a different address. If you changed it, there is nothing to do.',
+      'If you didn’t, undo the change within 7 days. That restores this address and signs out every device.',
+    ],
+    action: {
+      label: 'Undo the change',
+      url: buildWebUrl(context.config, `undo-email-change?token=${token}`),
+    },
+  });
+  await deliverEmail(context, {
+    key: `email-change:${changeId}`,
+    email,
+    scheduleRetry: (noticeDueAt) =>
+      context.db.update(emailChanges).set({ noticeDueAt }).where(eq(emailChanges.id, changeId)),
+  });
   await context.db
     .update(emailChanges)
     .set({ noticeDueAt: null, expiresAt: addMilliseconds(now, UNDO_WINDOW_MS) })

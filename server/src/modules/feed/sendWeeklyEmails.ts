@@ -6,6 +6,7 @@ import { notificationPreferences, tasks, users, type UserRow } from '../../db/sc
 import { isTaskListed } from '../../db/visibility.ts';
 import { processEach } from '../../jobs/job.ts';
 import { buildWebUrl } from '../../mail/appLinks.ts';
+import { SMTP_POOL_SIZE } from '../../mail/mailer.ts';
 import type { EmailContent } from '../../mail/renderEmail.ts';
 import { addMilliseconds } from '../../utils/time.ts';
 import {
@@ -62,14 +63,21 @@ function buildContent(config: Config, matches: TaskSummary[]): EmailContent {
   };
 }
 
+/** Has no effect if the user has unsubscribed, which they can do during a send. */
+async function scheduleWeeklyEmail({ db }: Context, userId: string, dueAt: Date): Promise<void> {
+  await db
+    .update(notificationPreferences)
+    .set({ nextWeeklyEmailAt: dueAt })
+    .where(and(eq(notificationPreferences.userId, userId), isNotNull(nextWeeklyEmailAt)));
+}
+
 async function sendWeeklyEmail(context: Context, userId: string): Promise<void> {
   const { config, db } = context;
   const now = context.clock.now();
-  const isUserRow = eq(notificationPreferences.userId, userId);
   const claimedRows = await db
     .update(notificationPreferences)
     .set({ nextWeeklyEmailAt: addMilliseconds(now, CLAIM_DURATION_MS) })
-    .where(and(isUserRow, lte(nextWeeklyEmailAt, now)))
+    .where(and(eq(notificationPreferences.userId, userId), lte(nextWeeklyEmailAt, now)))
     .returning({ userId: notificationPreferences.userId });
   if (claimedRows.length === 0) {
     return;
@@ -80,14 +88,14 @@ async function sendWeeklyEmail(context: Context, userId: string): Promise<void> 
     if (matches.length > 0) {
       const content = buildContent(config, matches);
       const email = renderListEmail(config, user.email, { userId, list: 'weekly' }, content);
-      await deliverEmail(context, userId, email);
+      await deliverEmail(context, {
+        key: `weekly:${userId}`,
+        email,
+        scheduleRetry: (retryAt) => scheduleWeeklyEmail(context, userId, retryAt),
+      });
     }
   }
-  // The user may have unsubscribed during the send.
-  await db
-    .update(notificationPreferences)
-    .set({ nextWeeklyEmailAt: addMilliseconds(now, WEEKLY_EMAIL_INTERVAL_MS) })
-    .where(and(isUserRow, isNotNull(nextWeeklyEmailAt)));
+  await scheduleWeeklyEmail(context, userId, addMilliseconds(now, WEEKLY_EMAIL_INTERVAL_MS));
 }
 
 /** Each subscriber has their own weekly schedule, which starts when they turn the email on. */
@@ -98,5 +106,5 @@ export async function sendWeeklyEmails(context: Context): Promise<void> {
     .where(lte(nextWeeklyEmailAt, context.clock.now()))
     .orderBy(nextWeeklyEmailAt)
     .limit(MAX_RECIPIENTS_PER_RUN);
-  await processEach(rows, ({ userId }) => sendWeeklyEmail(context, userId));
+  await processEach(rows, ({ userId }) => sendWeeklyEmail(context, userId), SMTP_POOL_SIZE);
 }

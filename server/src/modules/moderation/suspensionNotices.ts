@@ -67,12 +67,16 @@ async function sendNotice(context: Context, actionId: string, email: string | nu
       ),
     )
     .returning();
-  if (!action?.targetUserId) {
+  if (!action) {
     return;
   }
   if (email !== null) {
     const content = buildContent(context.config, action);
-    await deliverEmail(context, action.targetUserId, renderEmail(email, content));
+    await deliverEmail(context, {
+      key: `suspension:${actionId}`,
+      email: renderEmail(email, content),
+      scheduleRetry: (retryAt) => setNoticeDueAt(context, actionId, retryAt),
+    });
   }
   await setNoticeDueAt(context, actionId, null);
 }

@@ -10,6 +10,7 @@ import {
 } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { processEach } from '../../jobs/job.ts';
+import { SMTP_POOL_SIZE } from '../../mail/mailer.ts';
 import type { EmailContent } from '../../mail/renderEmail.ts';
 import { addMilliseconds } from '../../utils/time.ts';
 import { buildNotifications } from './buildNotifications.ts';
@@ -94,6 +95,18 @@ function hasTarget({ link, category }: Notification): boolean {
   return link !== null || category === 'moderation';
 }
 
+async function setNextEmailAt(
+  { db }: Context,
+  digest: Digest,
+  userId: string,
+  nextEmailAt: Date,
+): Promise<void> {
+  await db
+    .update(notificationPreferences)
+    .set({ [digest.nextEmailKey]: nextEmailAt })
+    .where(eq(notificationPreferences.userId, userId));
+}
+
 async function sendDigestEmail(context: Context, digest: Digest, userId: string): Promise<void> {
   const { config, db } = context;
   const now = context.clock.now();
@@ -118,19 +131,22 @@ async function sendDigestEmail(context: Context, digest: Digest, userId: string)
   if (newest && recipient?.email) {
     const content = digest.buildContent(config, newest, batch);
     const email = renderListEmail(config, recipient.email, { userId, list: digest.list }, content);
-    await deliverEmail(context, userId, email);
+    await deliverEmail(context, {
+      key: `${digest.list}:${userId}`,
+      email,
+      scheduleRetry: (retryAt) => setNextEmailAt(context, digest, userId, retryAt),
+    });
     nextEmailAt = addMilliseconds(context.clock.now(), digest.minIntervalMs);
   }
   await db.update(notifications).set({ emailDueAt: null }).where(isInBatch);
-  await db
-    .update(notificationPreferences)
-    .set({ [digest.nextEmailKey]: nextEmailAt })
-    .where(eq(notificationPreferences.userId, userId));
+  await setNextEmailAt(context, digest, userId, nextEmailAt);
 }
 
 /** Sends each user one email of the digest's notifications that stayed unread past `emailDueAt`. */
 export async function sendDigestEmails(context: Context, digest: Digest): Promise<void> {
-  await processEach(await findRecipientIds(context, digest), (userId) =>
-    sendDigestEmail(context, digest, userId),
+  await processEach(
+    await findRecipientIds(context, digest),
+    (userId) => sendDigestEmail(context, digest, userId),
+    SMTP_POOL_SIZE,
   );
 }
