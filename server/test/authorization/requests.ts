@@ -43,7 +43,7 @@ function createRequestBuilder(name: ResourceName, body?: object): RequestBuilder
 
 function changeCustomTag(body: object): RequestBuilder {
   return async ({ context }) => {
-    const [tagId] = await resolveTags(context, 'field', ['Eccology'], 'fields');
+    const [tagId] = await resolveTags(context, 'field', ['Eccology', 'Ecology'], 'fields');
     return { path: { id: String(tagId) }, body };
   };
 }

@@ -10,21 +10,14 @@ import {
   offerings,
   proposals,
   publications,
-  questions,
-  reviewReplies,
-  reviews,
   tasks,
   users,
 } from '../../db/schema/index.ts';
 import {
-  isAnswerVisible,
   isMessageContentVisible,
   isOfferingVisible,
   isProposalVisible,
-  isQuestionVisible,
-  isReviewPublic,
   isTaskVisible,
-  isUserVisible,
 } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { attachmentColumns } from '../attachments/schemas.ts';
@@ -37,36 +30,17 @@ import { listEducation } from '../profiles/education.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
 import { selectPrivateDetails } from '../tasks/detailGrants.ts';
 import { selectTaskFiles } from '../tasks/taskFiles.ts';
-import type { ContentTarget, ContentType, Snapshot } from './schemas.ts';
+import type { ContentTarget, ContentType } from './schemas.ts';
+import {
+  captureAnswer,
+  captureQuestion,
+  captureReview,
+  captureReviewReply,
+} from './captureFeedback.ts';
+import { buildSnapshot, type Capture, type CapturedTarget } from './snapshot.ts';
 
 const PRECEDING_MESSAGE_COUNT = 5;
 const PUBLICATION_COUNT = 20;
-
-export interface CapturedTarget {
-  authorId: string | null;
-  affectedUserId?: string;
-  snapshot: Snapshot;
-}
-
-/** Resolves to undefined unless the reporter can see the target. */
-type Capture = (
-  context: Context,
-  viewerId: string,
-  id: string,
-) => Promise<CapturedTarget | undefined>;
-
-type PropertyName = Snapshot['properties'][number]['name'];
-
-/** Omits the properties that have no text. */
-export function buildSnapshot(
-  headline: string,
-  texts: Partial<Record<PropertyName, string | null>>,
-): Snapshot {
-  const properties = Object.entries(texts).flatMap(([name, text]) =>
-    text ? [{ name: name as PropertyName, text }] : [],
-  );
-  return { headline, properties, messages: [] };
-}
 
 const captureTask: Capture = async ({ db }, viewerId, id) => {
   const [row] = await db
@@ -193,83 +167,6 @@ const captureProposal: Capture = async ({ db }, viewerId, id) => {
   return {
     authorId: proposerId,
     snapshot: { ...buildSnapshot(approach, { approach, terms, task: row.task }), files: row.files },
-  };
-};
-
-const captureReview: Capture = async ({ db }, viewerId, id) => {
-  const [row] = await db
-    .select({ review: reviews, subject: users.displayName })
-    .from(reviews)
-    .innerJoin(users, eq(users.id, reviews.subjectId))
-    .where(and(eq(reviews.id, id), isReviewPublic(), isUserVisible(viewerId, reviews.subjectId)));
-  if (!row) {
-    return undefined;
-  }
-  const { authorId, subjectId, rating, comment } = row.review;
-  return {
-    authorId,
-    affectedUserId: subjectId,
-    snapshot: buildSnapshot(comment, { comment, rating: `${rating} / 5`, subject: row.subject }),
-  };
-};
-
-const captureQuestion: Capture = async ({ db }, viewerId, id) => {
-  const [row] = await db
-    .select({ question: questions, task: tasks.title, ownerId: tasks.ownerId })
-    .from(questions)
-    .innerJoin(tasks, eq(tasks.id, questions.taskId))
-    .where(and(eq(questions.id, id), isQuestionVisible(viewerId)));
-  if (!row) {
-    return undefined;
-  }
-  const { askerId, body } = row.question;
-  return {
-    authorId: askerId,
-    affectedUserId: row.ownerId,
-    snapshot: buildSnapshot(body, { question: body, task: row.task }),
-  };
-};
-
-const captureAnswer: Capture = async ({ db }, viewerId, id) => {
-  const [row] = await db
-    .select({ question: questions, task: tasks.title, ownerId: tasks.ownerId })
-    .from(questions)
-    .innerJoin(tasks, eq(tasks.id, questions.taskId))
-    .where(and(eq(questions.id, id), isQuestionVisible(viewerId), isAnswerVisible(viewerId)));
-  if (!row?.question.answer) {
-    return undefined;
-  }
-  const { askerId, body, answer } = row.question;
-  return {
-    authorId: row.ownerId,
-    affectedUserId: askerId,
-    snapshot: buildSnapshot(answer, { question: body, answer, task: row.task }),
-  };
-};
-
-const captureReviewReply: Capture = async ({ db }, viewerId, id) => {
-  const [row] = await db
-    .select({ reply: reviewReplies, review: reviews })
-    .from(reviewReplies)
-    .innerJoin(reviews, eq(reviews.id, reviewReplies.id))
-    .where(
-      and(
-        eq(reviewReplies.id, id),
-        isNull(reviewReplies.hiddenAt),
-        isReviewPublic(),
-        // The review's author reads the reply in the collaboration, even after a block.
-        or(eq(reviews.authorId, viewerId), isUserVisible(viewerId, reviews.subjectId)),
-      ),
-    );
-  if (!row) {
-    return undefined;
-  }
-  const { authorId, body } = row.reply;
-  const { rating, comment } = row.review;
-  return {
-    authorId,
-    affectedUserId: row.review.authorId ?? undefined,
-    snapshot: buildSnapshot(body, { reply: body, comment, rating: `${rating} / 5` }),
   };
 };
 

@@ -22,10 +22,10 @@ import {
 import { getMemberIds, publishCollaborationChange } from '../collaborations/members.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { resolveNotifications } from '../notifications/resolveNotifications.ts';
-import { buildSnapshot } from './captureTarget.ts';
 import { isSameTarget } from './caseConditions.ts';
 import { announceReport } from './createReport.ts';
 import type { ModerationCase, Snapshot } from './schemas.ts';
+import { buildSnapshot } from './snapshot.ts';
 
 // The notifications here have no actorId, because a block must not keep a member from being heard.
 
