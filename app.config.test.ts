@@ -40,17 +40,23 @@ test('getAppConfig associates the app with the host of an HTTPS API URL', () => 
   });
 });
 
-function isOpenedOnAndroid(urlPath: string) {
+function getAndroidLinkFilters() {
   setEnvironment('production', 'https://api.example.com');
-  return [getAppConfig(context).android?.intentFilters?.[0]?.data ?? []]
-    .flat()
-    .some(({ path, pathPrefix }) =>
-      pathPrefix ? urlPath.startsWith(pathPrefix) : urlPath === path,
-    );
+  return [getAppConfig(context).android?.intentFilters?.[0]?.data ?? []].flat();
 }
 
-test.each(APP_LINK_PATHS)('getAppConfig lets Android open %s in the app', (path) => {
-  expect(isOpenedOnAndroid(path)).toBe(true);
+function isOpenedOnAndroid(urlPath: string) {
+  return getAndroidLinkFilters().some(({ path, pathPrefix }) =>
+    pathPrefix ? urlPath.startsWith(pathPrefix) : urlPath === path,
+  );
+}
+
+test('getAppConfig lists the same paths for Android as the server lists for iOS', () => {
+  const androidPaths = getAndroidLinkFilters().map(({ path, pathPrefix }) => path ?? `${pathPrefix}*`);
+  // An Android prefix also covers the paths below an id.
+  const expectedPaths = APP_LINK_PATHS.map((path) => path.replace(/\*.*/, '*'));
+
+  expect(new Set(androidPaths)).toEqual(new Set(expectedPaths));
 });
 
 test.each(['/', '/web/unsubscribe', '/web/undo-email-change', '/web/delete-account', '/web/terms'])(
