@@ -52,7 +52,9 @@ function isOpenedOnAndroid(urlPath: string) {
 }
 
 test('getAppConfig lists the same paths for Android as the server lists for iOS', () => {
-  const androidPaths = getAndroidLinkFilters().map(({ path, pathPrefix }) => path ?? `${pathPrefix}*`);
+  const androidPaths = getAndroidLinkFilters().map(
+    ({ path, pathPrefix }) => path ?? `${pathPrefix}*`,
+  );
   // An Android prefix also covers the paths below an id.
   const expectedPaths = APP_LINK_PATHS.map((path) => path.replace(/\*.*/, '*'));
 

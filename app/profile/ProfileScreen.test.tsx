@@ -5,6 +5,7 @@ import type { Schemas } from '@/api';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createConnection, createProfile } from '@/test/fixtures/users';
 import { renderScreen } from '@/test/renderScreen';
+import { addDays, getToday } from '@/utils/dates';
 
 import { ProfileScreen } from './ProfileScreen';
 
@@ -31,15 +32,24 @@ async function pressControl(name: string | RegExp, role = 'button'): Promise<voi
 }
 
 test('ProfileScreen shows "New on Etal" and the figures above zero for a newcomer', async () => {
-  await renderProfile(createApi({ publicationCount: 61 }));
+  await renderProfile(createApi({ publicationCount: 61, createdAt: addDays(getToday(), -90) }));
 
   expect(await screen.findByText('New on Etal')).toBeOnTheScreen();
   expect(screen.getByText('61 publications')).toBeOnTheScreen();
   expect(screen.queryByText(/follower|completed/i)).toBeNull();
 });
 
+test('ProfileScreen omits "New on Etal" for an account older than 90 days', async () => {
+  await renderProfile(createApi({ publicationCount: 61, createdAt: addDays(getToday(), -91) }));
+
+  expect(await screen.findByText('61 publications')).toBeOnTheScreen();
+  expect(screen.queryByText('New on Etal')).toBeNull();
+});
+
 test('ProfileScreen shows the track record instead of "New on Etal"', async () => {
-  await renderProfile(createApi({ completedCount: 4, reviewCount: 3, ratingAvg: 4.62 }));
+  await renderProfile(
+    createApi({ completedCount: 4, reviewCount: 3, ratingAvg: 4.62, createdAt: getToday() }),
+  );
 
   expect(await screen.findByLabelText('4.6, 3 reviews')).toBeOnTheScreen();
   expect(screen.queryByText('New on Etal')).toBeNull();

@@ -10,6 +10,7 @@ import { Text } from '@/ui/Text';
 import { sizes } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
 import { getCountryName } from '@/utils/countries';
+import { getDaysUntil } from '@/utils/dates';
 import { openExternalUrl } from '@/utils/openExternalUrl';
 
 import { ProfileStats } from './ProfileStats';
@@ -18,12 +19,15 @@ import { useProfileFigures } from './useProfileFigures';
 const AVATAR_SIZE = 88;
 /** A longer name is set in a smaller face. */
 const MAX_LARGE_NAME_LENGTH = 32;
+const MAX_NEWCOMER_AGE_DAYS = 90;
 
 export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const { id, displayName, careerStage, affiliation, emailDomain, orcid, country } = profile;
   const figures = useProfileFigures(profile);
-  const isNewcomer = profile.reviewCount === 0 && profile.completedCount === 0;
+  const hasTrackRecord = profile.reviewCount > 0 || profile.completedCount > 0;
+  const isNewcomer = !hasTrackRecord && -getDaysUntil(profile.createdAt) <= MAX_NEWCOMER_AGE_DAYS;
+  const chipFigures = hasTrackRecord ? [] : figures;
   const details = [
     careerStage && t(`common:careerStages.${careerStage}`),
     affiliation,
@@ -47,7 +51,9 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
           {details}
         </Text>
       )}
-      {(isNewcomer || Boolean(emailDomain ?? orcid ?? profile.followsViewer)) && (
+      {(isNewcomer ||
+        chipFigures.length > 0 ||
+        Boolean(emailDomain ?? orcid ?? profile.followsViewer)) && (
         <ChipRow centered>
           {emailDomain !== null && (
             <Chip
@@ -70,14 +76,13 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
             />
           )}
           {isNewcomer && <Chip label={t('newcomer')} />}
-          {isNewcomer &&
-            figures.map(({ name, summary, onPress }) => (
-              <Chip key={name} label={summary} onPress={onPress} />
-            ))}
+          {chipFigures.map(({ name, summary, onPress }) => (
+            <Chip key={name} label={summary} onPress={onPress} />
+          ))}
           {profile.followsViewer && <Chip label={t('followsYou')} hue="gray" />}
         </ChipRow>
       )}
-      {!isNewcomer && <ProfileStats figures={figures} />}
+      {hasTrackRecord && <ProfileStats figures={figures} />}
     </Column>
   );
 }
