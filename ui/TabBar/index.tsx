@@ -11,10 +11,13 @@ import {
   createStyles,
   playLightHaptic,
   radii,
-  sizes,
   spacing,
+  useIsNarrowScreen,
   useTheme,
 } from '@/ui/theme';
+
+/** On a narrow phone, the longest label is wider than its column. */
+const LABEL_OVERHANG = 8;
 
 export interface TabBarItem {
   key: string;
@@ -33,6 +36,7 @@ interface TabProps {
 function Tab({ item, isSelected, onPress }: TabProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const { label, icon, selectedIcon = icon, badgeCount = 0 } = item;
   const accessibilityLabel = useBadgeLabel(label, badgeCount);
   return (
@@ -41,7 +45,7 @@ function Tab({ item, isSelected, onPress }: TabProps): ReactElement {
       accessibilityLabel={accessibilityLabel}
       aria-selected={isSelected}
       onPress={onPress}
-      style={styles.tab}
+      style={styles.column}
     >
       <View style={styles.iconArea}>
         {isSelected && <View style={styles.selectedPill} />}
@@ -53,17 +57,19 @@ function Tab({ item, isSelected, onPress }: TabProps): ReactElement {
         </View>
         <Badge count={badgeCount} style={styles.badge} />
       </View>
-      <Text
-        variant="caption"
-        tone={isSelected ? 'default' : 'secondary'}
-        weight={isSelected ? 'bold' : 'medium'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      <View style={styles.labelArea}>
+        <Text
+          variant="caption"
+          tone={isSelected ? 'default' : 'secondary'}
+          weight={isSelected ? 'bold' : 'medium'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={isNarrow ? styles.narrowLabel : styles.label}
+        >
+          {label}
+        </Text>
+      </View>
     </PressableScale>
   );
 }
@@ -97,15 +103,17 @@ export function TabBar({ items, selectedKey, onSelect, action }: TabBarProps): R
       role="tablist"
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
-      <View style={styles.half}>{tabs.slice(0, middleIndex)}</View>
-      <PressableScale
-        accessibilityLabel={action.label}
-        onPress={action.onPress}
-        style={styles.action}
-      >
-        <Icon name="add" color={colors.onPrimary} />
-      </PressableScale>
-      <View style={styles.half}>{tabs.slice(middleIndex)}</View>
+      {tabs.slice(0, middleIndex)}
+      <View style={styles.column}>
+        <PressableScale
+          accessibilityLabel={action.label}
+          onPress={action.onPress}
+          style={styles.action}
+        >
+          <Icon name="add" color={colors.onPrimary} />
+        </PressableScale>
+      </View>
+      {tabs.slice(middleIndex)}
     </View>
   );
 }
@@ -115,19 +123,12 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'flex-start',
     paddingTop: 8,
-    paddingHorizontal: spacing.xxs,
+    paddingHorizontal: LABEL_OVERHANG,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  half: { flex: 1, flexDirection: 'row' },
-  tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: sizes.touchTarget,
-    alignItems: 'center',
-    gap: spacing.xxs,
-  },
+  column: { flex: 1, alignItems: 'center', gap: spacing.xxs },
   iconArea: { width: 52, height: 32, alignItems: 'center', justifyContent: 'center' },
   selectedPill: {
     position: 'absolute',
@@ -136,7 +137,9 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.selected,
   },
   badge: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
+  labelArea: { alignSelf: 'stretch', alignItems: 'center', marginHorizontal: -LABEL_OVERHANG },
   label: { fontSize: 11 },
+  narrowLabel: { fontSize: 10 },
   action: {
     width: 48,
     height: 48,
