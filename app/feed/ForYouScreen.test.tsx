@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Schemas } from '@/api';
 import { getQueryData } from '@/api/cache/updates';
 import { updateCachedTask } from '@/api/tasks';
-import * as tagChipsModule from '@/components/tags/TagChips';
+import * as tagLineModule from '@/components/tasks/TaskTagLine';
 import { acceptSimilarIdeaExplanation } from '@/stores/similarIdea';
 import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import { createTask } from '@/test/fixtures/tasks';
@@ -27,11 +27,11 @@ function createFeedApi(items: Schemas['FeedTask'][]): FakeApi {
 
 /** Renders two cards and returns a getter for the first tag of each card that renders afterwards. */
 async function trackCardRenders(api: FakeApi): Promise<() => Set<string | undefined>> {
-  const spy = jest.spyOn(tagChipsModule, 'TagChips');
+  const spy = jest.spyOn(tagLineModule, 'TaskTagLine');
   await renderScreen(ForYouScreen, { api, beforeRender: acceptSimilarIdeaExplanation });
   await screen.findByText('Other task');
   spy.mockClear();
-  return () => new Set(spy.mock.calls.map(([props]) => props.tags[0]));
+  return () => new Set(spy.mock.calls.map(([props]) => props.task.fields[0]));
 }
 
 afterEach(() => jest.restoreAllMocks());

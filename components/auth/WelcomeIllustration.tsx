@@ -3,11 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutRectangle } from 'react-native';
 
+import { TaskTagLine } from '@/components/tasks/TaskTagLine';
 import { Avatar } from '@/ui/Avatar';
-import { Chip, ChipRow } from '@/ui/Chip';
+import { Chip } from '@/ui/Chip';
 import { Icon } from '@/ui/Icon';
 import { IconLine } from '@/ui/IconLine';
-import { Column, Row } from '@/ui/Layout';
+import { Column, Divider, Row } from '@/ui/Layout';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 import { createStyles, radii, spacing, useTheme } from '@/ui/theme';
@@ -25,11 +26,11 @@ function TaskSample(): ReactElement {
         <IconLine icon="event">{t('dates')}</IconLine>
       </Row>
       <Text variant="cardTitle">{t('title')}</Text>
-      <ChipRow>
-        <Chip label={t('field')} ticked />
-        <Chip label={t('method')} ticked />
-        <Chip label={t('otherMethod')} />
-      </ChipRow>
+      <Text variant="secondary" tone="default">
+        {t('objective')}
+      </Text>
+      <TaskTagLine task={{ fields: [t('field')], sharedTags: [t('field'), t('method')] }} />
+      <Divider />
       <Row gap="sm">
         <Avatar id="lena" name={t('owner')} size={26} />
         <Text variant="secondary" grow>

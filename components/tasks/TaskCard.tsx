@@ -1,23 +1,24 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { TaskSummary } from '@/api/tasks';
 import { SimilarIdeaButton } from '@/components/similarIdea/SimilarIdeaButton';
-import { TagChips } from '@/components/tags/TagChips';
 import { Avatar } from '@/ui/Avatar';
 import { Card } from '@/ui/Card';
 import { Chip, ChipRow } from '@/ui/Chip';
 import { IconLine } from '@/ui/IconLine';
-import { Row } from '@/ui/Layout';
+import { Column, Divider, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
 import { formatDateRange } from '@/utils/dates';
 
 import { formatProposalCount } from './formatTask';
+import { LocationLine } from './LocationLine';
 import { TaskCardHeading } from './TaskCardHeading';
+import { TaskTagLine } from './TaskTagLine';
 import { useOpenTask } from './useOpenTask';
 import { VisibilityChip } from './VisibilityChip';
-
-const MIN_VISIBLE_TAG_COUNT = 3;
 
 interface TaskCardProps {
   task: TaskSummary;
@@ -43,6 +44,22 @@ function TaskMarks({ task }: TaskCardProps): ReactElement | null {
   );
 }
 
+/** What is offered and how the work happens. */
+function TaskTerms({ task: { openTo, workMode, country } }: TaskCardProps): ReactElement | null {
+  const { t } = useTranslation('tasks');
+  if (openTo.length === 0 && !workMode && !country) return null;
+  return (
+    <Row wrap gap="xs" style={styles.terms}>
+      {openTo.length > 0 && (
+        <IconLine icon="handshake" numberOfLines={1}>
+          {openTo.map((offer) => t(`offers.${offer}`)).join(' · ')}
+        </IconLine>
+      )}
+      <LocationLine compact workMode={workMode} country={country} />
+    </Row>
+  );
+}
+
 function TaskCardFooter({ task }: TaskCardProps): ReactElement {
   return (
     <Row gap="sm">
@@ -50,7 +67,9 @@ function TaskCardFooter({ task }: TaskCardProps): ReactElement {
       <Text variant="secondary" numberOfLines={1} grow>
         {task.owner.displayName}
       </Text>
-      <IconLine icon="description">{formatProposalCount(task.proposalCount)}</IconLine>
+      <Row accessible role="img" aria-label={formatProposalCount(task.proposalCount)}>
+        <IconLine icon="description">{task.proposalCount}</IconLine>
+      </Row>
       <SimilarIdeaButton task={task} variant="card" />
     </Row>
   );
@@ -59,13 +78,11 @@ function TaskCardFooter({ task }: TaskCardProps): ReactElement {
 export const TaskCard = memo(function TaskCard({ task }: TaskCardProps): ReactElement {
   const { t } = useTranslation('tasks');
   const openTask = useOpenTask();
-  // Shared tags and fields are always shown; other tags fill a short row.
-  const visibleTagCount = new Set([...task.sharedTags, ...task.fields]).size;
   const labelParts = [
     task.title,
     t(`types.${task.type}`),
     formatDateRange(task.startDate, task.dueDate),
-    ...task.fields,
+    ...new Set([...task.fields, ...task.sharedTags]),
     task.status !== 'open' && t(`statuses.${task.status}`),
     task.hasApplied && t('marks.applied'),
     task.isSaved && t('marks.saved'),
@@ -78,12 +95,17 @@ export const TaskCard = memo(function TaskCard({ task }: TaskCardProps): ReactEl
       footer={<TaskCardFooter task={task} />}
     >
       <TaskCardHeading task={task} />
+      <Column gap="sm">
+        <Text variant="secondary" tone="default" numberOfLines={2}>
+          {task.objective.replace(/\s+/g, ' ')}
+        </Text>
+        <TaskTagLine task={task} />
+        <TaskTerms task={task} />
+      </Column>
       <TaskMarks task={task} />
-      <TagChips
-        tags={[...task.fields, ...task.techniques, ...task.instruments]}
-        sharedTags={task.sharedTags}
-        maxCount={Math.max(visibleTagCount, MIN_VISIBLE_TAG_COUNT)}
-      />
+      <Divider />
     </Card>
   );
 });
+
+const styles = StyleSheet.create({ terms: { columnGap: spacing.lg } });

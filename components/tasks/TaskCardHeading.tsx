@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import type { TaskSummary } from '@/api/tasks';
-import { IconLine } from '@/ui/IconLine';
 import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import type { Hue } from '@/ui/theme';
@@ -14,9 +13,9 @@ export function TaskCardHeading({ task, hue }: { task: TaskSummary; hue?: Hue })
     <>
       <Row wrap justify="space-between" gap="sm">
         <TaskTypeChip type={task.type} />
-        <IconLine icon="event" hue={hue}>
+        <Text variant="secondary" hue={hue}>
           {formatDateRange(task.startDate, task.dueDate)}
-        </IconLine>
+        </Text>
       </Row>
       <Text variant="cardTitle" hue={hue} numberOfLines={3}>
         {task.title}
