@@ -20,6 +20,8 @@ export function FileRow({ file, detail, isBusy, onPress, actions }: FileRowProps
   return (
     <ListRow
       title={file.fileName}
+      // No limit: an ellipsis would hide the version and the extension.
+      titleLines={0}
       subtitle={detail ? `${size} · ${detail}` : size}
       leading={<IconAvatar icon={file.mediaType.startsWith('image/') ? 'image' : 'description'} />}
       trailing={isBusy && <Spinner />}

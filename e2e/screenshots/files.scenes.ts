@@ -55,6 +55,15 @@ async function chooseDueDate(app: Device): Promise<void> {
   await app.getByRole('button', { name: '1 month' }).click();
 }
 
+/** Makes later uploads report 60% and stay there. */
+function stallUploads(app: Device): Promise<void> {
+  return app.page.evaluate(() => {
+    XMLHttpRequest.prototype.send = function reportProgress(): void {
+      this.upload.dispatchEvent(new ProgressEvent('progress', { loaded: 60, total: 100 }));
+    };
+  });
+}
+
 /** Attaches one file in the wizard's review step, and then runs `attachSecondFile`. */
 function setUpReview(attachSecondFile: (app: Device) => Promise<void>): SceneSetup {
   return async ({ server }) => ({
@@ -86,6 +95,11 @@ defineScenes('files', [
       await app.getByText('18 kB · Private').waitFor();
     }),
     variants: {
+      uploading: setUpReview(async (app) => {
+        await stallUploads(app);
+        await pickFile(app, buildFile('sample-sheet.xlsx', 4200));
+        await app.getByRole('progressbar', { name: 'Uploading sample-sheet.xlsx' }).waitFor();
+      }),
       'not-uploaded': setUpReview(async (app) => {
         await app.page.route(UPLOAD_URL, (route) => route.abort());
         await pickFile(app, buildFile(LONG_NAME, 18));
