@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { createUpload } from '../../../test/attachmentFactories.ts';
 import { createConversationPair } from '../../../test/conversationFactories.ts';
 import { createBlock, createProposal, createUser, getFutureDate } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
-import { attachments, detailGrants, tasks } from '../../db/schema/index.ts';
+import { attachments, detailGrants, notifications, tasks } from '../../db/schema/index.ts';
 import { DAY_MS } from '../../utils/time.ts';
 import { purgeUnclaimedAttachments } from '../attachments/deleteAttachments.ts';
 import { uploadAttachment } from '../conversations/attachments/uploadAttachment.ts';
@@ -161,13 +162,41 @@ describe('PATCH /tasks/:id', () => {
   });
 
   test('deletes a file that it removes and increments the version', async () => {
-    const { owner, path, openFile } = await createTaskWithFiles();
+    const { owner, path, privateFile } = await createTaskWithFiles();
 
-    const { body } = await server.as(owner).patch(path, { files: [openFile] });
+    const { body } = await server.as(owner).patch(path, { files: [privateFile] });
 
-    expect(body).toMatchObject({ files: [openFile], version: 2 });
+    expect(body).toMatchObject({ files: [privateFile], version: 2 });
     expect(await countAttachments()).toBe(1);
   });
+
+  test('keeps the version if only private content changes', async () => {
+    const { owner, path, openFile } = await createTaskWithFiles();
+
+    const { body } = await server
+      .as(owner)
+      .patch(path, { files: [openFile], privateDetails: 'Ship on dry ice.' });
+
+    expect(body.version).toBe(1);
+  });
+
+  test.each([
+    { keptFile: 'openFile', hasGrant: false, expectedCount: 0 },
+    { keptFile: 'openFile', hasGrant: true, expectedCount: 1 },
+    { keptFile: 'privateFile', hasGrant: false, expectedCount: 1 },
+  ] as const)(
+    'that keeps only $keptFile notifies a proposer $expectedCount times if hasGrant is $hasGrant',
+    async ({ keptFile, hasGrant, expectedCount }) => {
+      const { owner, visitor, task, path, ...files } = await createTaskWithFiles();
+      await createProposal(server.context, task, visitor);
+      if (hasGrant) await server.as(owner).put(`${path}/detail-grants/${visitor.id}`);
+
+      await server.as(owner).patch(path, { files: [files[keptFile]] });
+
+      const isTaskEdit = eq(notifications.type, 'task_edited');
+      expect(await server.context.db.$count(notifications, isTaskEdit)).toBe(expectedCount);
+    },
+  );
 
   test('keeps the version for unchanged files', async () => {
     const { owner, path, openFile, privateFile } = await createTaskWithFiles();

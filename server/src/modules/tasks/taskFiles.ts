@@ -86,15 +86,23 @@ async function deleteFileLinks({ db }: Context, taskIds: string[]): Promise<stri
   return links.map((link) => link.attachmentId);
 }
 
-/** Returns whether the task's files changed. They stay as they are if `files` is undefined. */
+function listOpenFiles(files: TaskFileLinks): TaskFileLinks {
+  return files.filter((file) => !file.isPrivate);
+}
+
+/** Returns which files changed. They stay as they are if `files` is undefined. */
 export async function setTaskFiles(
   context: Context,
   viewerId: string,
   taskId: string,
   files: TaskFileLinks | undefined,
-): Promise<boolean> {
-  if (!files || isDeepStrictEqual(files, await listFileLinks(context, taskId))) {
-    return false;
+): Promise<'none' | 'privateOnly' | 'open'> {
+  if (!files) {
+    return 'none';
+  }
+  const previousFiles = await listFileLinks(context, taskId);
+  if (isDeepStrictEqual(files, previousFiles)) {
+    return 'none';
   }
   await claimSharedAttachments(
     context,
@@ -105,7 +113,9 @@ export async function setTaskFiles(
   const previousIds = await deleteFileLinks(context, [taskId]);
   await insertFileLinks(context, taskId, files);
   await deleteUnlinkedAttachments(context, previousIds);
-  return true;
+  return isDeepStrictEqual(listOpenFiles(files), listOpenFiles(previousFiles))
+    ? 'privateOnly'
+    : 'open';
 }
 
 /** Gives a new task the files of another task of the same owner. It uses no quota. */

@@ -21,7 +21,7 @@ function hasChanges(task: TaskRow, columns: Partial<TaskRow>): boolean {
   );
 }
 
-/** An edit of the private details alone concerns only those who can read them. */
+/** An edit of the private details and private files alone concerns only those who can read them. */
 async function notifyPendingProposers(
   context: Context,
   task: TaskRow,
@@ -77,21 +77,23 @@ export function updateTask(
     assertValidTimeline(context.clock.now(), { startDate, dueDate }, task);
 
     const columns = await resolveTaskColumns(context, request);
-    const hasFileChanges = await setTaskFiles(context, viewerId, taskId, files);
+    const fileChanges = await setTaskFiles(context, viewerId, taskId, files);
     await respellTaskTags(context, viewerId, request);
-    if (!hasFileChanges && !hasChanges(task, columns)) {
+    if (fileChanges === 'none' && !hasChanges(task, columns)) {
       return;
     }
+    const isPrivateEdit =
+      fileChanges !== 'open' && !hasChanges(task, { ...columns, privateDetails: undefined });
+    // A new version refuses the proposals being written, also of users who could see no difference.
+    const version = isPrivateEdit ? task.version : task.version + 1;
     const overdueRemindedAt = dueDate === task.dueDate ? task.overdueRemindedAt : null;
     await context.db
       .update(tasks)
-      .set({ ...columns, overdueRemindedAt, version: task.version + 1 })
+      .set({ ...columns, overdueRemindedAt, version })
       .where(eq(tasks.id, taskId));
     if (dueDate !== task.dueDate) {
       await resolveNotifications(context, { types: ['task_overdue'], refIds: [taskId] });
     }
-    const isPrivateEdit =
-      !hasFileChanges && !hasChanges(task, { ...columns, privateDetails: undefined });
     await notifyPendingProposers(context, task, isPrivateEdit);
     await publishTaskChanges(context, [taskId]);
   });
