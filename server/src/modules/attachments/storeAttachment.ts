@@ -3,6 +3,7 @@ import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { attachments } from '../../db/schema/index.ts';
 import { ApiError, createFieldError, createNotFoundError } from '../../errors.ts';
+import { evictDraftUploads } from './deleteAttachments.ts';
 import {
   attachmentColumns,
   BYTES_PER_MB,
@@ -42,12 +43,18 @@ async function sumStoredBytes(context: Context, condition?: SQL): Promise<number
   return getFirstRow(rows).byteCount;
 }
 
-async function assertWithinUserQuota(
+/** Evicts the viewer's draft uploads if `byteCount` does not fit, and throws if it still does not. */
+async function reserveUserQuota(
   context: Context,
   viewerId: string,
   byteCount: number,
 ): Promise<void> {
-  const userBytes = await sumStoredBytes(context, eq(attachments.uploaderId, viewerId));
+  const isOwnFile = eq(attachments.uploaderId, viewerId);
+  if ((await sumStoredBytes(context, isOwnFile)) + byteCount <= MAX_USER_BYTES) {
+    return;
+  }
+  await evictDraftUploads(context, viewerId);
+  const userBytes = await sumStoredBytes(context, isOwnFile);
   if (userBytes + byteCount > MAX_USER_BYTES) {
     throw new ApiError(
       'payload_too_large',
@@ -84,7 +91,7 @@ export async function storeAttachment(
       detail: `content has ${byteCount} bytes, expected at most ${UPLOAD_SIZE_LIMIT.maxBytes}`,
     });
   }
-  await assertWithinUserQuota(context, viewerId, byteCount);
+  await reserveUserQuota(context, viewerId, byteCount);
   await assertWithinTotalQuota(context, byteCount);
   const [row] = await context.db
     .insert(attachments)
