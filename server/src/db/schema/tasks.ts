@@ -75,7 +75,7 @@ export const tasks = pgTable(
     /** The latest task that posted this one again. */
     nextTaskId: uuid().references((): AnyPgColumn => tasks.id),
     status: taskStatus().notNull().default('open'),
-    /** Incremented by each edit. */
+    /** Incremented by each edit, except one of the private content alone. */
     version: integer().notNull().default(1),
     /** The number of pending proposals, plus an accepted one unless its collaboration was cancelled. */
     proposalCount: createCounterColumn(),
