@@ -59,10 +59,10 @@ export function useSendProposal(taskId: string): Write<ProposalInput, Proposal> 
       action: 'sendProposal',
       changes: ['proposal'],
       updateCache: (proposal) => {
-        const { id, status, declineCause, collaborationStatus } = proposal;
+        const { id, status, declineCause, collaborationStatus, isDelivered } = proposal;
         setCachedProposal(proposal);
         updateCachedTask(taskId, {
-          viewerProposal: { id, status, declineCause, collaborationStatus },
+          viewerProposal: { id, status, declineCause, collaborationStatus, isDelivered },
           hasApplied: true,
         });
       },

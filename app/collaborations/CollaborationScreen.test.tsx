@@ -195,3 +195,17 @@ test('CollaborationScreen asks again when the partner has confirmed without a fr
     { body: { isFinal: false } },
   ]);
 });
+
+test('CollaborationScreen opens the accepted proposal from its menu', async () => {
+  const { getCurrentRoute } = await renderCollaboration({ proposalId: 'proposal-7' });
+
+  await pressButton('More');
+  await pressButton('View proposal');
+
+  await waitFor(() =>
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'Proposal',
+      params: { proposalId: 'proposal-7' },
+    }),
+  );
+});

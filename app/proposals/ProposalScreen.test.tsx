@@ -103,3 +103,12 @@ test('ProposalScreen shows the unsent edit of a declined proposal, which is not 
   expect(await screen.findByText('Last author')).toBeOnTheScreen();
   expect(hasUnsentUserWork()).toBe(false);
 });
+
+test('ProposalScreen shows work that staff closed as delivered, not as cancelled', async () => {
+  await renderProposal(
+    createProposal({ status: 'accepted', collaborationStatus: 'cancelled', isDelivered: true }),
+  );
+
+  expect(await screen.findByText('Delivered, not confirmed')).toBeOnTheScreen();
+  expect(screen.queryByText(/cancelled/i)).toBeNull();
+});

@@ -21,7 +21,7 @@ export function CollaborationMenu({
   const blockUser = useBlockUser();
   const [isCancelling, setIsCancelling] = useState(false);
   const sharing = useAgreementSharing(collaboration.id);
-  const { id: collaborationId, taskId, allowedActions } = collaboration;
+  const { id: collaborationId, taskId, proposalId, allowedActions } = collaboration;
   const { id: partnerId, displayName: name } = collaboration.partner;
 
   const actions: Parameters<typeof menu.show>[0]['actions'] = [
@@ -35,6 +35,11 @@ export function CollaborationMenu({
       label: t('detail.viewTask'),
       icon: 'description',
       onPress: () => navigation.navigate('Task', { taskId }),
+    },
+    (collaboration.viewerRole === 'collaborator' || collaboration.isPartnerVisible) && {
+      label: t('detail.viewProposal'),
+      icon: 'send',
+      onPress: () => navigation.navigate('Proposal', { proposalId }),
     },
     partnerId !== null && {
       label: t('detail.report', { name }),

@@ -26,6 +26,7 @@ const HUE_BY_KIND: Record<DisplayKind, Hue> = {
   collaboration: 'mint',
   similar_idea: 'amber',
   cancelled: 'gray',
+  delivered: 'sky',
 };
 
 function getPreview(

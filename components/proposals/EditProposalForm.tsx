@@ -8,7 +8,7 @@ import { pickChanges } from '@/components/forms/formValues';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
-import { Notice } from '@/ui/Notice';
+import { IconLine } from '@/ui/IconLine';
 import { showToast } from '@/ui/Toast';
 
 import {
@@ -39,13 +39,13 @@ export function EditProposalForm({ proposal }: { proposal: Proposal }): ReactEle
       modal
       title={t('form.editTitle')}
       subtitle={proposal.task?.title}
-      footer={<SubmitButton submission={submission} label={t('form.save')} disabled={hasEnded} />}
+      footer={
+        <>
+          {hasEnded && <IconLine icon="lock">{t('form.ended')}</IconLine>}
+          <SubmitButton submission={submission} label={t('form.save')} disabled={hasEnded} />
+        </>
+      }
     >
-      {hasEnded && (
-        <Notice icon="lock" hue="gray">
-          {t('form.ended')}
-        </Notice>
-      )}
       <ProposalFields
         control={form.control}
         taskDueDate={proposal.task?.dueDate}

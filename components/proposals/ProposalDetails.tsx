@@ -79,7 +79,7 @@ export function ProposalDetails({
       <NextTaskNotice proposal={proposal} />
       {proposal.collaborationStatus === 'cancelled' && (
         <Notice icon="info" hue="gray">
-          {t('detail.cancelled')}
+          {t(proposal.isDelivered ? 'detail.delivered' : 'detail.cancelled')}
         </Notice>
       )}
       {proposal.status !== 'pending' && (

@@ -13,6 +13,7 @@ const APPEARANCES = {
   declined: { hue: 'gray', icon: 'cancel' },
   withdrawn: { hue: 'gray', icon: 'undo' },
   cancelled: { hue: 'gray', icon: 'block' },
+  delivered: { hue: 'sky', icon: 'fact_check' },
 } as const;
 
 export function ProposalStatusChip({ proposal }: { proposal: Proposal }): ReactElement {

@@ -1,12 +1,14 @@
 import type { Proposal } from '@/api/proposals';
 
-type DisplayStatus = Proposal['status'] | 'cancelled';
+type DisplayStatus = Proposal['status'] | 'cancelled' | 'delivered';
 
 /** An accepted proposal keeps its stored status when its collaboration is cancelled. */
 export function getDisplayStatus({
   status,
   collaborationStatus,
-}: Pick<Proposal, 'status' | 'collaborationStatus'>): DisplayStatus {
+  isDelivered,
+}: Pick<Proposal, 'status' | 'collaborationStatus' | 'isDelivered'>): DisplayStatus {
+  if (isDelivered) return 'delivered';
   return collaborationStatus === 'cancelled' ? 'cancelled' : status;
 }
 

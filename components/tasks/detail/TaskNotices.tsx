@@ -19,6 +19,7 @@ const PROPOSAL_ICONS = {
   declined: 'cancel',
   withdrawn: 'undo',
   cancelled: 'block',
+  delivered: 'fact_check',
 } as const;
 
 function NextTaskCard({ task: { nextTaskId } }: { task: Task }): ReactElement | null {

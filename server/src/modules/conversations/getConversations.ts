@@ -55,6 +55,7 @@ async function listConversations(
       collaboration: {
         id: collaborations.id,
         status: collaborations.status,
+        deliveredAt: collaborations.deliveredAt,
       },
       collaborationTitle: agreementTextColumns.title,
       proposalId: selectProposalId(viewerId),
@@ -91,6 +92,7 @@ async function listConversations(
       taskTitle: row.collaboration ? row.collaborationTitle : (row.task?.title ?? null),
       collaborationId: row.collaboration?.id ?? null,
       collaborationStatus: row.collaboration?.status ?? null,
+      isDelivered: Boolean(row.collaboration?.deliveredAt),
       proposalId: row.proposalId,
       lastMessage: message && buildMessage({ message, attachment }, viewerId),
       lastMessageAt: member.lastMessageAt.toISOString(),

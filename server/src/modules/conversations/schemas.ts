@@ -41,6 +41,9 @@ export const conversationSchema = z
     taskTitle: z.string().nullable(),
     collaborationId: idSchema.nullable(),
     collaborationStatus: z.enum(collaborationStatus.enumValues).nullable(),
+    isDelivered: z
+      .boolean()
+      .openapi({ description: 'True if staff closed the collaboration as delivered.' }),
     /** Set for a direct conversation about a proposal that the viewer may read. */
     proposalId: idSchema.nullable(),
     lastMessage: z.union([messageSchema, z.null()]),

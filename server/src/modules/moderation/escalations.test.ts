@@ -247,3 +247,18 @@ test('eraseExpiredSnapshots erases the owner’s statement', async () => {
     { id: report.id, statement: null },
   ]);
 });
+
+test('close_as_delivered sets isDelivered on the proposal, the task and the conversation', async () => {
+  const { collaborator, collaboration, decide } = await createEscalation();
+  server.clock.advance(7 * DAY_MS);
+
+  await decide('close_as_delivered');
+
+  const client = server.as(collaborator);
+  const proposal = await client.get(`/proposals/${collaboration.proposalId}`);
+  const task = await client.get(`/tasks/${collaboration.taskId}`);
+  const conversation = await client.get(`/conversations/${collaboration.conversationId}`);
+  for (const resource of [proposal.body, task.body.viewerProposal, conversation.body]) {
+    expect(resource).toMatchObject({ collaborationStatus: 'cancelled', isDelivered: true });
+  }
+});

@@ -48,6 +48,7 @@ function buildProposal(record: ProposalRecord): Proposal {
     hiddenReason: proposal.hiddenAt ? (proposal.hiddenReason ?? '') : null,
     collaborationId: record.collaborationId,
     collaborationStatus: record.collaborationStatus,
+    isDelivered: record.deliveredAt !== null,
     allowedActions: listAllowedActions(proposalPolicy, record),
   };
 }

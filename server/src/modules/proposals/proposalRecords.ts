@@ -38,6 +38,7 @@ export interface ProposalRecord {
   files: Attachment[];
   collaborationId: string | null;
   collaborationStatus: CollaborationRow['status'] | null;
+  deliveredAt: Date | null;
 }
 
 function selectOpenNextTask(viewerId: string): SQL<OpenNextTask | null> {
@@ -76,6 +77,7 @@ export async function listProposalRecords(
       files: selectProposalFiles(),
       collaborationId: collaborations.id,
       collaborationStatus: collaborations.status,
+      deliveredAt: collaborations.deliveredAt,
     })
     .from(proposals)
     .innerJoin(tasks, eq(tasks.id, proposals.taskId))

@@ -108,6 +108,9 @@ export const proposalSchema = z
     hiddenReason: z.string().nullable(),
     collaborationId: idSchema.nullable(),
     collaborationStatus: z.enum(collaborationStatus.enumValues).nullable(),
+    isDelivered: z
+      .boolean()
+      .openapi({ description: 'True if staff closed the collaboration as delivered.' }),
     allowedActions: z.array(z.enum(PROPOSAL_ACTIONS)),
   })
   .openapi('Proposal');

@@ -16,6 +16,9 @@ export const viewerProposalSchema = z.object({
   status: z.enum(proposalStatus.enumValues),
   declineCause: z.enum(declineCause.enumValues).nullable(),
   collaborationStatus: z.enum(collaborationStatus.enumValues).nullable(),
+  isDelivered: z
+    .boolean()
+    .openapi({ description: 'True if staff closed the collaboration as delivered.' }),
 });
 
 export type ViewerProposal = z.infer<typeof viewerProposalSchema>;
@@ -27,8 +30,8 @@ export type ViewerProposal = z.infer<typeof viewerProposalSchema>;
 export function selectViewerProposal(viewerId: UserIdExpression): SQL<ViewerProposal | null> {
   const latestProposal = sql`
     select json_build_object('id', ${proposals.id}, 'status', ${proposals.status}, 'declineCause', ${proposals.declineCause},
-      'collaborationStatus', (select ${collaborations.status} from ${collaborations} where ${collaborations.proposalId} = ${proposals.id}))
-    from ${proposals}
+      'collaborationStatus', ${collaborations.status}, 'isDelivered', ${collaborations.deliveredAt} is not null)
+    from ${proposals} left join ${collaborations} on ${collaborations.proposalId} = ${proposals.id}
     where ${proposals.taskId} = ${tasks.id} and ${proposals.proposerId} = ${viewerId}
     order by (${proposals.status} = 'pending' or ${proposals.declineCause} = 'owner') is true desc, ${proposals.createdAt} desc
     limit 1`;
