@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { createUser } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
+import { consumeRateLimit } from '../../db/rateLimits.ts';
 import { MINUTE_MS } from '../../utils/time.ts';
 
 const EMAIL = 'ada@example.org';
@@ -75,7 +76,7 @@ test('requestEmailChange limits an address that has an account like any other', 
 
 test('requestSignInCode counts only the unused codes of an IP address towards its 300', async () => {
   const campusAddress = '192.0.2.1';
-  await countAccepted(299, (index) => requestCode(campusAddress, `absent${index}@example.org`));
+  await consumeRateLimit(server.context, 'codesPerIp', campusAddress, 299);
 
   for (const email of ['ada@example.org', 'ben@example.org', 'cleo@example.org']) {
     await requestCode(campusAddress, email);
