@@ -30,8 +30,9 @@ export class SocketClient {
     return this.socket?.readyState === ReconnectingWebSocket.OPEN;
   }
 
-  /** Tests an open connection, and otherwise connects without waiting for the backoff delay. */
+  /** Tests an open connection, lets a handshake finish, and otherwise skips the backoff delay. */
   connect(): void {
+    if (this.socket?.readyState === ReconnectingWebSocket.CONNECTING) return;
     if (this.isOpen) {
       this.sendPing();
       return;

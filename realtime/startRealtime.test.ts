@@ -234,6 +234,15 @@ describe('socket', () => {
     expect(socketServer.isConnected).toBe(true);
   });
 
+  test('keeps a handshake in progress when NetInfo repeats that the device is online', async () => {
+    socketServer.handshakeDurationMs = 1000;
+    await startApp();
+
+    await setOnline(true);
+
+    expect(socketServer.connectionAttempts).toHaveLength(1);
+  });
+
   test.each([
     [true, 1],
     [false, 2],

@@ -43,6 +43,7 @@ export class FakeSocketServer {
   readonly connectionAttempts: { url: string; token: string; time: number }[] = [];
   lastReadSequence = 0;
   isReachable = true;
+  handshakeDurationMs = 0;
   /** While false, the connection stays open and nothing is answered. */
   isResponsive = true;
   getSendOutcome: (frame: SendFrame) => SendOutcome = () => 'ack';
@@ -87,8 +88,9 @@ export class FakeSocketServer {
     });
     this.socket = socket;
     this.connectionAttempts.push({ url, token, time: Date.now() });
-    setTimeout(() =>
-      this.isReachable ? socket.emit('open') : socket.emit('close', { code: 1006 }),
+    setTimeout(
+      () => (this.isReachable ? socket.emit('open') : socket.emit('close', { code: 1006 })),
+      this.handshakeDurationMs,
     );
     return socket;
   }

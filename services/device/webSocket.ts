@@ -10,5 +10,13 @@ export function createWebSocketClass(token: string): new (url: string) => WebSoc
     constructor(url: string) {
       super(url, undefined, { headers: { Authorization: `Bearer ${token}` } });
     }
+
+    /** Android's WebSocketModule ignores `close` until the handshake ends, and then stays open. */
+    override close(code?: number, reason?: string): void {
+      if (this.readyState === this.CONNECTING) {
+        this.addEventListener('open', () => this.close(code, reason));
+      }
+      super.close(code, reason);
+    }
   };
 }
