@@ -32,7 +32,7 @@ async function loadStoredState(services: Services): Promise<void> {
 export function useStartup(services: Services): boolean {
   const [isLoaded, setIsLoaded] = useState(false);
 
-  useEffect(() => startConnectivityMonitor(), []);
+  useEffect(() => startConnectivityMonitor(services), [services]);
   useEffect(() => startCacheRevalidation(), []);
   useEffect(() => startTokenRevocation(services), [services]);
   useEffect(() => startDeepLinkListener(), []);
