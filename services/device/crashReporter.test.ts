@@ -28,7 +28,7 @@ test('redactEvent keeps the stack trace and removes every free-text property', (
   expect(event).toEqual({ exception: { values: [{ type: 'TypeError', stacktrace }] } });
 });
 
-test('createCrashReporter with a DSN redacts events and enables no replay or other recording', () => {
+test('createCrashReporter with a DSN redacts events and enables no native crash handler or recording', () => {
   const dsn = 'https://key@sentry.example.org/1';
 
   createCrashReporter(dsn);
@@ -36,6 +36,7 @@ test('createCrashReporter with a DSN redacts events and enables no replay or oth
   expect(Sentry.init).toHaveBeenCalledWith({
     dsn,
     sendDefaultPii: false,
+    enableNativeCrashHandling: false,
     maxBreadcrumbs: 0,
     attachScreenshot: false,
     attachViewHierarchy: false,

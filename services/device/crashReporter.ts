@@ -19,7 +19,9 @@ export function createCrashReporter(dsn: string | undefined): CrashReporter {
   Sentry.init({
     dsn,
     sendDefaultPii: false,
-    // Breadcrumbs hold request URLs and control labels. This option also covers native crashes.
+    // A native crash report bypasses `beforeSend` and quotes the exception's message.
+    enableNativeCrashHandling: false,
+    // Breadcrumbs hold request URLs and control labels. This option also covers the native SDKs.
     maxBreadcrumbs: 0,
     attachScreenshot: false,
     attachViewHierarchy: false,
