@@ -122,9 +122,10 @@ export function Screen({
         </View>
       ) : null}
       {avoidsKeyboard ? (
+        // The frame fills the window, so the layout position is already the window position.
+        // `automaticOffset` would measure during the opening transition and include its transform.
         <KeyboardAvoidingView
           behavior="padding"
-          automaticOffset
           keyboardVerticalOffset={footer ? -insets.bottom : 0}
           style={styles.fill}
         >
