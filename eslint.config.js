@@ -50,6 +50,12 @@ const RESTRICTED_SYNTAX = [
   },
 ];
 
+/** Node and Chromium have these, so a test would pass where a phone throws. */
+const PROPERTIES_MISSING_IN_HERMES = [
+  { property: 'toSorted', message: 'Hermes lacks it. Sort a copy: [...items].sort().' },
+  { object: 'Array', property: 'fromAsync', message: 'Hermes lacks it. Use Promise.all.' },
+];
+
 const API_INTERNALS = {
   regex:
     '(^|/)api/(cache/|(client|resources|toggle|upload|usePagedList|useQuery|useWrite)$)|^(swr|openapi-fetch)',
@@ -119,6 +125,7 @@ module.exports = defineConfig([
       ],
       'no-console': 'error',
       'no-restricted-imports': ['error', ...RESTRICTED_IMPORTS],
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
       'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
     },
   },
