@@ -111,7 +111,7 @@ test('CollaborationScreen offers to confirm again when the confirmation is withd
 test('CollaborationScreen explains a suspended partner when the work is active', async () => {
   await renderCollaboration({ isPartnerSuspended: true, isPartnerVisible: false });
 
-  expect(screen.getByText(/Lena Brandt’s account is suspended/)).toBeOnTheScreen();
+  expect(screen.getByText(/Your partner’s account is suspended/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Task owner/ })).toBeNull();
 });
 

@@ -105,7 +105,9 @@ export function ProposalDetails({
         <LinkedText selectable>{proposal.approach}</LinkedText>
       </Section>
       <FilesSection files={proposal.files} />
-      <Section label={t('detail.agreement')}>
+      <Section
+        label={t(proposal.status === 'accepted' ? 'detail.originalAgreement' : 'detail.agreement')}
+      >
         <ProposedAgreement proposal={proposal} isProposer={isProposer} />
       </Section>
       {!isProposer && <DetailGrantCard proposal={proposal} />}

@@ -185,6 +185,10 @@ defineScenes('agreements', [
       profile: createSetup([closeAsDelivered], ON_PROFILE),
     },
   },
+  createStaticScene('delivered-proposal', createSetup([closeAsDelivered]), async (app) => {
+    await pressButton('More')(app);
+    await pressButton('View proposal')(app);
+  }),
   createStaticScene('ask-staff', createSetup([confirmDaysAgo(15)]), pressButton('Ask Etal staff')),
   {
     ...createStaticScene(
