@@ -1,13 +1,18 @@
 import { domainToASCII } from 'node:url';
 import { z } from '@hono/zod-openapi';
-import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { users } from '../../db/schema/index.ts';
+import { createLimiter } from '../../db/rateLimits.ts';
 import { createFieldError } from '../../errors.ts';
+import { computeKeyedHash } from '../../utils/hash.ts';
 import { removeInvisibleCharacters } from '../../utils/text.ts';
+import { DAY_MS } from '../../utils/time.ts';
 
 const INVALID_MESSAGE = 'Enter a valid email address';
+const TYPO_MESSAGE = 'A dot in this address looks like a typo. If it’s right, send again';
 const CURLY_APOSTROPHES = /[‘’ʼ]/g;
+/** As a mail app copies it: "Ada Example <ada@example.org>". */
+const NAMED_ADDRESS = /^[^<>@]*<([^<>]*)>$/;
+const TRAILING_PUNCTUATION = /[.,;]$/;
 const INTERNATIONAL_DOMAIN = /(?<=@)[^@/?#\\]*\P{ASCII}[^@/?#\\]*$/u;
 const MISPLACED_DOT = /^\.|\.\.|\.@/;
 
@@ -16,6 +21,9 @@ function normalizeEmail(text: string): string {
   return removeInvisibleCharacters(text)
     .normalize('NFKC')
     .trim()
+    .replace(TRAILING_PUNCTUATION, '')
+    .replace(NAMED_ADDRESS, '$1')
+    .replace(/^mailto:/i, '')
     .replace(CURLY_APOSTROPHES, "'")
     .replace(INTERNATIONAL_DOMAIN, (domain) => domainToASCII(domain))
     .toLowerCase();
@@ -30,9 +38,21 @@ export const emailSchema = z
   .check(z.email({ pattern: z.regexes.html5Email, message: INVALID_MESSAGE }))
   .regex(/@.+\./, INVALID_MESSAGE);
 
-/** A few providers deliver to an address with a misplaced dot, so one that has an account passes. */
-export async function assertNoEmailTypo(context: Context, email: string): Promise<void> {
-  if (MISPLACED_DOT.test(email) && (await context.db.$count(users, eq(users.email, email))) === 0) {
-    throw createFieldError('email', 'Check the dots in this address: one looks like a typo');
+/**
+ * A few providers deliver to an address with a misplaced dot, so it passes when the client repeats
+ * it. Whether it has an account must not change the response.
+ */
+export async function assertNoEmailTypo(
+  context: Context,
+  email: string,
+  clientAddress: string,
+): Promise<void> {
+  if (!MISPLACED_DOT.test(email)) return;
+  const limiter = createLimiter(context, 'emailTypos', { points: 1, windowMs: DAY_MS });
+  const { consumedPoints: requestCount } = await limiter.penalty(
+    computeKeyedHash(context.config, 'emailTypos', email, clientAddress),
+  );
+  if (requestCount === 1) {
+    throw createFieldError('email', TYPO_MESSAGE);
   }
 }

@@ -61,7 +61,8 @@ async function assertBelowLiveCodeLimit({ db, clock }: Context, emailHash: strin
 }
 
 /** Counts the request against every limit, then stores and returns a new code. */
-function createCode(context: Context, target: CodeTarget): Promise<string> {
+async function createCode(context: Context, target: CodeTarget): Promise<string> {
+  await assertNoEmailTypo(context, target.email, target.clientAddress);
   const emailHash = hashEmail(context, target.email);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   return runTransaction(context, async (context) => {
@@ -90,7 +91,6 @@ async function sendEmail(context: Context, email: string, content: EmailContent)
 /** Earlier codes stay valid, so that a third party cannot cancel them by requesting another. */
 export async function sendEmailCode(context: Context, target: CodeTarget): Promise<void> {
   const { email, purpose } = target;
-  await assertNoEmailTypo(context, email);
   const code = await createCode(context, target);
   await sendEmail(context, email, {
     subject: `${code} is your Etal code`,

@@ -7,6 +7,11 @@ test.each([
   'https://doi.org/https://doi.org/10.5555/abc',
   'DOI: 10.5555/abc.',
   '\u202A10.5555/\u200Babc',
+  '(doi:10.5555/abc).',
+  '<https://doi.org/10.5555/abc>',
+  'https://doi.org/10.5555/abc)',
+  '“10.5555/abc”',
+  'https://example.org/10.5555/abc.full.pdf',
   '10.5555%2Fabc',
   'https://dl.example.org/doi/10.5555/abc',
   'journals.example.org/doi/full/10.5555/abc?af=R',
@@ -21,6 +26,8 @@ test.each([
 });
 
 test.each([
+  ['10.5555/abc(20)', '10.5555/abc(20)'],
+  ['(10.5555/abc(20))', '10.5555/abc(20)'],
   ['https://example.org/content/10.1101/2020.01.02.123456v2.full', '10.1101/2020.01.02.123456'],
   ['https://example.org/article/doi/10.1093/nar/gkx100/4567', '10.1093/nar/gkx100'],
   ['https://example.org/article/10.5555/1234-5678/9/10/meta', '10.5555/1234-5678/9/10'],

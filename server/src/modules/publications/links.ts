@@ -7,14 +7,16 @@ const DOI_LABEL = /^(info:doi\/|doi[:\s]+)/i;
 const DOI_RESOLVER = /^((https?:\/\/)?((dx|www)\.)?doi\.org\/)+/i;
 /** A final "#" is the check character of an old Wiley DOI. */
 const QUERY_AND_FRAGMENT = /\/?([?#].+)?$/;
-const SENTENCE_PUNCTUATION = /[.,;]{1,3}$/;
+const LEADING_PUNCTUATION = /^[(<["“]{1,3}/;
+const TRAILING_PUNCTUATION = /[.,;"”]{1,3}$/;
+const BRACKET_PAIRS = ['()', '<>', '[]'];
 const DOI_IN_PATH = /(?<=\/)10\.\d{4,9}\/.+/;
 /** A parameter holds the DOI itself, or the address that a proxy's sign-in page leads to. */
 const DOI_IN_QUERY = /(?<=[=/:])10\.\d{4,9}\/[^&?#]+/;
 /** What publishers append to a DOI in the address of its page. */
 const PAGE_SUFFIXES = [
   /;jsessionid=.*/i,
-  /(\/(full|fulltext|abstract|summary|meta|html|e?pdf|references)|\.pdf|\.html)?\/?$/,
+  /(\/(full|fulltext|abstract|summary|meta|html|e?pdf|references)|\.full(\.pdf)?|\.pdf|\.html)?\/?$/,
   // bioRxiv's version and view, and Oxford Academic's article number.
   /(?<=^10\.1101\/[\d.]+)v\d+.*/,
   /(?<=^10\.1093\/[a-z]+\/[a-z]+\d+)\/\d+.*/,
@@ -29,13 +31,23 @@ function decodePercentEscapes(text: string): string | null {
   }
 }
 
+/** A DOI can end with a bracket that it opens itself. Any other belongs to the text around it. */
+function trimTrailingPunctuation(text: string): string {
+  const doi = text.replace(TRAILING_PUNCTUATION, '');
+  const hasUnmatchedBracket = BRACKET_PAIRS.some(
+    ([opening = '', closing = '']) =>
+      doi.endsWith(closing) && doi.split(closing).length > doi.split(opening).length,
+  );
+  return hasUnmatchedBracket ? doi.slice(0, -1).replace(TRAILING_PUNCTUATION, '') : doi;
+}
+
 function validateDoi(text: string | null): string | null {
-  const doi = text?.replace(SENTENCE_PUNCTUATION, '') ?? '';
+  const doi = trimTrailingPunctuation(text ?? '');
   return doi.length <= MAX_DOI_LENGTH && DOI_PATTERN.test(doi) ? doi : null;
 }
 
 function cleanPastedText(text: string): string {
-  return decodeHTMLStrict(removeInvisibleCharacters(text)).trim().replace(DOI_LABEL, '');
+  return decodeHTMLStrict(removeInvisibleCharacters(text)).trim().replace(LEADING_PUNCTUATION, '').replace(DOI_LABEL, '');
 }
 
 /** Returns the bare DOI in `text`, which may have a "doi:" label or be a doi.org URL. */

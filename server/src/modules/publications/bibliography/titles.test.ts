@@ -64,6 +64,7 @@ test.each([
   [String.raw`\SIrange{1}{3}{\tesla} at \SI{4}{m/s}`, '1–3 T at 4 m/s'],
   [String.raw`$\SI{20}{\percent}$`, '20 %'],
   [String.raw`$\hat{H}$`, 'Ĥ'],
+  [String.raw`$a \not= b$, $x \not\in A$, $y \notin B$`, 'a≠b, x∉A, y∉B'],
   [String.raw`$\bar\nu$ and $\overline{\nu}$ and $\tilde x$`, 'ν̄ and ν̄ and x̃'],
   [String.raw`$\frac{a+b}{c}$ and $1\frac{1}{2}$`, '(a+b)/c and 1¹⁄₂'],
   [String.raw`$\sqrt{s}$ and $\sqrt{x+1}$`, '√s and √(x+1)'],

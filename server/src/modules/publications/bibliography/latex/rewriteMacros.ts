@@ -14,6 +14,7 @@ const MARKS_BY_ACCENT = {
   dot: '\u0307',
   grave: '\u0300',
   hat: '\u0302',
+  not: '\u0338',
   overline: '\u0304',
   tilde: '\u0303',
   vec: '\u20D7',
@@ -42,7 +43,7 @@ function formatQuantity(value: string, units: string): string {
 }
 
 const UNBRACED_ACCENT_ARGUMENT = new RegExp(
-  String.raw`(\\(?:${Object.keys(MARKS_BY_ACCENT).join('|')}))(?![a-zA-Z])\s*(\\[a-zA-Z]+|\w)`,
+  String.raw`(\\(?:${Object.keys(MARKS_BY_ACCENT).join('|')}))(?![a-zA-Z])\s*(\\[a-zA-Z]+|[\w=<>])`,
   'g',
 );
 
