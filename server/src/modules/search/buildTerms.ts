@@ -24,6 +24,8 @@ export interface Term {
   phrase: string | null;
   /** The term alone makes a partial match. The O of "O'Brien" and the 6 of "IL-6" do not. */
   isSufficient: boolean;
+  /** `loose` has a prefix of one letter, for which the index would read every word with that letter. */
+  isInitial: boolean;
 }
 
 function matchWord(word: Word): string {
@@ -98,6 +100,7 @@ function buildWordTerm(
   const { words } = analysis;
   const pair = index + 1 < words.length ? words.slice(index, index + 2) : [];
   const exact = matchWord(word);
+  const prefixMatches = listPrefixMatches(words, word, index, scope);
   const namesTag = analysis.synonyms.some(
     (span) => span.firstIndex === index && span.lastIndex === index,
   );
@@ -106,12 +109,13 @@ function buildWordTerm(
     exact,
     loose: matchAny([
       exact,
-      ...listPrefixMatches(words, word, index, scope),
+      ...prefixMatches,
       ...listJoinedMatches(analysis, index),
       ...listSynonymMatches(analysis, index),
     ]),
     phrase: pair.length === 0 ? null : matchPhrase(pair.map(matchWord)),
     isSufficient: word.text.length > 1 || namesTag,
+    isInitial: word.text.length === 1 && prefixMatches.length > 0,
   };
 }
 
@@ -127,7 +131,7 @@ function buildCharacterTerms(analysis: TextAnalysis, word: Word, index: number):
   }
   const characters = analysis.words.slice(index, index + (isPairAt(index) ? 2 : 1));
   const exact = matchPhrase(characters.map(matchWord));
-  return [{ word: word.text, exact, loose: exact, phrase: null, isSufficient: true }];
+  return [{ word: word.text, exact, loose: exact, phrase: null, isSufficient: true, isInitial: false }];
 }
 
 /** Returns the distinct terms of a text. Small words are left out unless they are all there is. */

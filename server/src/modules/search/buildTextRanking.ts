@@ -61,6 +61,16 @@ function hasAnyTerm(terms: Term[]): SQL {
   return terms.length === 0 ? sql`false` : hasMatch(matchAny(terms.map((term) => term.loose)));
 }
 
+/** The index finds the documents by the whole words. IS TRUE keeps the initials out of that scan. */
+function hasAllTerms(terms: Term[]): SQL {
+  const hasAll = (group: Term[]): SQL => hasMatch(matchAll(group.map((term) => term.loose)));
+  const initials = terms.filter((term) => term.isInitial);
+  const words = terms.filter((term) => !term.isInitial);
+  return initials.length === 0 || words.length === 0
+    ? hasAll(terms)
+    : sql`(${hasAll(words)} and (${hasAll(initials)}) is true)`;
+}
+
 /**
  * The tiers are: the exact title or name, every term, a rare term, any other term. In a small scope
  * each tier is one window, so all terms count as rare.
@@ -82,7 +92,7 @@ export function buildTextRanking(
 
   const hasTitle = sql`${searchDocuments.titleKey} = ${titleKey}`;
   const hasOtherTitle = sql`${searchDocuments.titleKey} is distinct from ${titleKey}`;
-  const hasEveryTerm = hasMatch(matchAll(terms.map((term) => term.loose)));
+  const hasEveryTerm = hasAllTerms(terms);
   const isFull = sql`${hasOtherTitle} and ${hasEveryTerm}`;
   const isPartial = sql`${hasOtherTitle} and not ${hasEveryTerm}`;
   const isRarePartial = sql`${isPartial} and ${hasAnyTerm(rareTerms)}`;

@@ -154,6 +154,15 @@ describe('GET /search', () => {
     expect((await searchTitles('soils'))[0]).toBe('Soil');
   });
 
+  test('lists an old task with the initial before one with only the word', async () => {
+    await createTasks(['Escherichia coli', 'Coli counts', ...Array(SAMPLE_SIZE).fill('Soil')]);
+
+    expect((await search({ q: 'E. coli' })).items).toMatchObject([
+      { title: 'Escherichia coli', isPartialMatch: false },
+      { title: 'Coli counts', isPartialMatch: true },
+    ]);
+  });
+
   test('reaches every match once while new matches change the weights', async () => {
     await createTasks(
       ['Soil cores', 'Deep soil', 'Ice cores'].flatMap((title) => Array(40).fill(title)),

@@ -66,7 +66,7 @@ async function findMatchedTerms(context: Context, visibility: SQL, terms: Term[]
   return terms.filter((term) => rows.some((row) => row.loose === term.loose));
 }
 
-/** A term that occurs only outside the sample counts as occurring in it once. */
+/** A term that occurs only outside the sample counts as occurring in it once. An initial is assumed to. */
 async function countMatches(
   context: Context,
   corpus: Corpus,
@@ -76,7 +76,11 @@ async function countMatches(
   const unsampledTerms = terms.filter(
     (_, index) => corpus.isLargeScope && matchCounts[index] === 0,
   );
-  const rareTerms = await findMatchedTerms(context, corpus.visibility, unsampledTerms);
+  const unsampledWords = unsampledTerms.filter((term) => !term.isInitial);
+  const rareTerms = [
+    ...unsampledTerms.filter((term) => term.isInitial),
+    ...(await findMatchedTerms(context, corpus.visibility, unsampledWords)),
+  ];
   return {
     sampleSize,
     matchCounts: terms.map((term, index) =>
