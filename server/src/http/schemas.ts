@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { countries } from 'countries-list';
 import { ERROR_CODES } from '../errors.ts';
-import { countVisibleCharacters } from '../utils/text.ts';
+import { countVisibleCharacters, removeInvisibleCharacters } from '../utils/text.ts';
 
 /** The largest value of a PostgreSQL integer column. */
 export const MAX_INTEGER = 2 ** 31 - 1;
@@ -35,14 +35,14 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
   return z
     .string()
     .trim()
-    .overwrite((text) => (countVisibleCharacters(text) === 0 ? '' : text))
+    .overwrite((text) => (removeInvisibleCharacters(text).trim() === '' ? '' : text))
     .refine(isStorableText, 'Remove the unsupported characters')
     .refine(
-      (text) => countVisibleCharacters(text) >= minLength,
+      (text) => minLength === 0 || countVisibleCharacters(text) >= minLength,
       minLength === 1 ? 'Fill this in' : `Use at least ${minLength} characters`,
     )
     .refine(
-      (text) => [...text].length <= maxLength,
+      (text) => text.length <= maxLength || [...text].length <= maxLength,
       `Use at most ${maxLength.toLocaleString('en')} characters`,
     )
     .openapi({ minLength, maxLength });

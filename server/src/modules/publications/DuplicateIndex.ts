@@ -105,6 +105,16 @@ export class DuplicateIndex<Item extends Work = Work> {
     return names.length > 0;
   }
 
+  /** Folds the titles of `year` now, which `find` would otherwise do all at once. */
+  indexTitles(year: number): void {
+    for (const item of this.unindexedItemsByYear.get(year) ?? []) {
+      const { title, copy } = this.getKeys(item);
+      appendValue(this.itemsByYearAndTitle, `${year} ${title}`, item);
+      this.itemsByCopyKey.set(copy, item);
+    }
+    this.unindexedItemsByYear.delete(year);
+  }
+
   private findByDoi(work: Work): Item | undefined {
     return this.itemsByDoi
       .get(work.doi?.toLowerCase() ?? '')
@@ -135,14 +145,5 @@ export class DuplicateIndex<Item extends Work = Work> {
 
   private indexDoi(item: Item): void {
     if (item.doi) appendValue(this.itemsByDoi, item.doi.toLowerCase(), item);
-  }
-
-  private indexTitles(year: number): void {
-    for (const item of this.unindexedItemsByYear.get(year) ?? []) {
-      const { title, copy } = this.getKeys(item);
-      appendValue(this.itemsByYearAndTitle, `${year} ${title}`, item);
-      this.itemsByCopyKey.set(copy, item);
-    }
-    this.unindexedItemsByYear.delete(year);
   }
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
@@ -15,6 +16,8 @@ import type {
   PublicationInput,
   PublicationUpdate,
 } from './schemas.ts';
+
+const BATCH_SIZE = 100;
 
 // The user's lock guards their publications: the limit, the count and the duplicate checks.
 
@@ -88,6 +91,14 @@ export function createPublication(
   });
 }
 
+/** Lets other requests run between batches, since folding thousands of long titles is slow. */
+async function* iterateInBatches<Item>(items: Item[]): AsyncGenerator<Item> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    await setImmediate();
+    yield* items.slice(start, start + BATCH_SIZE);
+  }
+}
+
 /**
  * Saves the inputs that are not duplicates, or none if they would exceed the limit. A duplicate
  * gives the work that it repeats the fields that it lacks.
@@ -100,10 +111,15 @@ export function importPublications(
   return runTransaction(context, async (context) => {
     await lockActor(context, viewerId);
     const existingRows = await listAllPublications(context, viewerId);
-    const index = new DuplicateIndex<Work>(existingRows);
+    const inputYears = new Set(inputs.map((input) => input.year));
+    const index = new DuplicateIndex<Work>();
+    for await (const row of iterateInBatches(existingRows)) {
+      index.add(row);
+      if (inputYears.has(row.year)) index.indexTitles(row.year);
+    }
     const newInputs: ImportedPublication[] = [];
     const changedWorks = new Set<Work>();
-    for (const input of inputs) {
+    for await (const input of iterateInBatches(inputs)) {
       const work = index.find(input);
       if (!work) {
         index.add(input);

@@ -24,7 +24,8 @@ async function listLatestPublications(
       select *, sum(length(title || venue || array_to_string(keywords, ' ')))
         over (order by year desc, id desc) as running_length
       from ${publications} where user_id = ${userId}) latest
-    where running_length <= ${MAX_SAMPLE_LENGTH}`);
+    where running_length <= ${MAX_SAMPLE_LENGTH}
+    order by running_length`);
   return rows;
 }
 

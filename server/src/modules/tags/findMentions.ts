@@ -22,11 +22,24 @@ const OTHER_LETTERS = /[^\P{L}\p{Script=Latin}\p{Script=Greek}µ]+/gu;
 /** The work grows with the square of a clause's length, so a long one is cut at a space. */
 const BOUNDED_CLAUSE = /\S.{0,300}(?!\S)|\S{300}/g;
 
+/** The query's time grows with both counts. 300 papers with keywords stay within them. */
+const MAX_CLAUSE_COUNT = 3_000;
+const MAX_WORD_COUNT = 12_000;
+
 function splitClauses(text: string): string[] {
   return text
     .replace(OTHER_LETTERS, '\n')
     .split(CLAUSE_BOUNDARY)
     .flatMap((clause) => clause.trim().match(BOUNDED_CLAUSE) ?? []);
+}
+
+/** Returns the first distinct clauses, up to `MAX_CLAUSE_COUNT` and `MAX_WORD_COUNT`. */
+function truncateClauses(clauses: string[]): string[] {
+  let wordCount = 0;
+  return [...new Set(clauses)].slice(0, MAX_CLAUSE_COUNT).filter((clause) => {
+    wordCount += clause.split(/[^\p{L}\p{N}]+/u).length;
+    return wordCount <= MAX_WORD_COUNT;
+  });
 }
 
 /** Returns the word sequences of each clause that have one of `keys`, in reading order. */
@@ -37,7 +50,7 @@ async function findSequences(
 ): Promise<Map<string, WordSequence[]>> {
   const { rows } = await context.db.execute<WordSequence>(sql`
     select clause, first_position as first, last_position as last, key
-    from unnest(${sql.param([...new Set(clauses)])}::text[]) clause,
+    from unnest(${sql.param(truncateClauses(clauses))}::text[]) clause,
       split_tag_words(clause) words, list_word_sequences(words), fold_plurals(joined) key
     where key = any(${sql.param(keys)}::text[])
     order by first_position`);
