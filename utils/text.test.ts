@@ -4,7 +4,7 @@ import { countVisibleCharacters } from './text';
 test('countVisibleCharacters agrees with the server on every code point', () => {
   const characters = Array.from({ length: 0x110000 }, (_, index) => String.fromCodePoint(index));
 
-  expect(
-    characters.filter((text) => countVisibleCharacters(text) !== countOnServer(text)),
-  ).toEqual([]);
+  expect(characters.filter((text) => countVisibleCharacters(text) !== countOnServer(text))).toEqual(
+    [],
+  );
 });

@@ -47,7 +47,10 @@ function validateDoi(text: string | null): string | null {
 }
 
 function cleanPastedText(text: string): string {
-  return decodeHTMLStrict(removeInvisibleCharacters(text)).trim().replace(LEADING_PUNCTUATION, '').replace(DOI_LABEL, '');
+  return decodeHTMLStrict(removeInvisibleCharacters(text))
+    .trim()
+    .replace(LEADING_PUNCTUATION, '')
+    .replace(DOI_LABEL, '');
 }
 
 /** Returns the bare DOI in `text`, which may have a "doi:" label or be a doi.org URL. */

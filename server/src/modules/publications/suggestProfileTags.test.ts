@@ -66,8 +66,14 @@ test('GET /me/tag-suggestions stops reading after 12,000 words of the latest pap
     { title: 'Epigraphy', year: 2022 },
     ...Array.from({ length: 15 }, (_, paperIndex) => ({
       year: 2021,
-      title: Array.from({ length: 5 }, (_, index) => `${paperIndex} ${index}${' q'.repeat(90)}`).join(';'),
-      keywords: Array.from({ length: 10 }, (_, index) => `${paperIndex} ${index}${' q'.repeat(45)}`),
+      title: Array.from(
+        { length: 5 },
+        (_, index) => `${paperIndex} ${index}${' q'.repeat(90)}`,
+      ).join(';'),
+      keywords: Array.from(
+        { length: 10 },
+        (_, index) => `${paperIndex} ${index}${' q'.repeat(45)}`,
+      ),
     })),
     { title: 'Papyrology', year: 2020 },
   ]);

@@ -131,7 +131,9 @@ function buildCharacterTerms(analysis: TextAnalysis, word: Word, index: number):
   }
   const characters = analysis.words.slice(index, index + (isPairAt(index) ? 2 : 1));
   const exact = matchPhrase(characters.map(matchWord));
-  return [{ word: word.text, exact, loose: exact, phrase: null, isSufficient: true, isInitial: false }];
+  return [
+    { word: word.text, exact, loose: exact, phrase: null, isSufficient: true, isInitial: false },
+  ];
 }
 
 /** Returns the distinct terms of a text. Small words are left out unless they are all there is. */
