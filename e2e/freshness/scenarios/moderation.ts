@@ -25,5 +25,17 @@ export const moderation: Scenario = {
       ada: ['staff > Audit log'],
       ben: ['tasks/:task'],
     },
+    {
+      by: 'ada',
+      write: 'POST /moderation/actions',
+      body: { targetType: 'user', targetId: ':ben', action: 'hide', reason: 'A false name.' },
+      ben: ['users/:ben'],
+    },
+    {
+      by: 'ben',
+      write: 'PUT /me/profile-review',
+      ada: ['staff'],
+      ben: ['users/:ben > What you can do'],
+    },
   ],
 };

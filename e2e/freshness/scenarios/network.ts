@@ -64,7 +64,7 @@ export const conversations: Scenario = {
       by: 'ada',
       write: 'DELETE /users/:ben/block',
       ada: [CHAT, BLOCKED_USERS],
-      ben: ['messages > Ada Example'],
+      ben: ['messages > This file was deleted'],
     },
     { by: 'ben', write: 'DELETE /me', ada: [CHAT, 'messages'] },
   ],
