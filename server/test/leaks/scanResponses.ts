@@ -1,10 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
+import * as tables from '../../src/db/schema/index.ts';
+import { SCHEDULED_JOBS } from '../../src/jobs/scheduledJobs.ts';
+import { loadEventFrame } from '../../src/realtime/loadEventFrame.ts';
 import { createApiRouter } from '../../src/routes.ts';
+import { DAY_MS } from '../../src/utils/time.ts';
 import { createApiClient, type ApiClient, type ApiResponse } from '../apiClient.ts';
 import type { DatasetServer } from '../authorization/datasetServer.ts';
 import { OPERATIONS as ROUTE_DEFINITIONS, sendOperation } from '../authorization/operations.ts';
 import { OPERATIONS, type Operation, type Parameter } from '../badInput/openApi.ts';
 import type { TestUser } from '../factories.ts';
+import { FakeMailer, TestClock } from '../fakes.ts';
 
 export interface Scan {
   /** A lower-case word that occurs only in the text that `viewer` must not get. */
@@ -17,6 +23,7 @@ export interface Scan {
 
 interface ScanInputs {
   client: ApiClient;
+  viewer: TestUser | undefined;
   marker: string;
   ids: string[];
 }
@@ -26,10 +33,13 @@ const WEB_PATHS = createApiRouter()
   .routes.filter(({ method, path }) => method === 'GET' && /^\/(web\/|$)/.test(path))
   .map(({ path }) => path);
 
-function containsMarker({ headers, body }: ApiResponse, marker: string): boolean {
-  return JSON.stringify([[...headers], body])
-    .toLowerCase()
-    .includes(marker);
+/** Lower-case text by source: an operation's id, a web page's path, "frames" or "emails". */
+type Outputs = Map<string, string>;
+
+type Reader = (server: DatasetServer, inputs: ScanInputs) => Promise<[string, unknown][]>;
+
+function describeResponse({ headers, body }: ApiResponse): unknown {
+  return [[...headers], body];
 }
 
 /** Undefined omits the parameter. A search text is the marker, its start, or a misspelling. */
@@ -68,62 +78,104 @@ function listOperationUrls({ path, parameters }: Operation, inputs: ScanInputs):
   return urls;
 }
 
-async function hasMarkerOnAnyPage(
-  url: string,
-  inputs: ScanInputs,
-  cursor?: string,
-): Promise<boolean> {
-  const response = await inputs.client.get(cursor ? `${url}&cursor=${cursor}` : url);
+async function readAllPages(client: ApiClient, url: string, cursor?: string): Promise<unknown[]> {
+  const response = await client.get(cursor ? `${url}&cursor=${cursor}` : url);
   if (response.status >= 500) {
     throw new Error(`GET ${url} returned ${response.status}, so its content was not scanned`);
   }
   const { nextCursor } = response.body as { nextCursor?: string };
-  return (
-    containsMarker(response, inputs.marker) ||
-    (Boolean(nextCursor) && hasMarkerOnAnyPage(url, inputs, nextCursor))
-  );
+  const laterPages = nextCursor ? await readAllPages(client, url, nextCursor) : [];
+  return [describeResponse(response), ...laterPages];
+}
+
+/** A path such as `/tasks/{id}` gets the ids of that table. Any other path gets every id. */
+async function listIdsToRequest(
+  { context }: DatasetServer,
+  operation: Operation,
+  inputs: ScanInputs,
+): Promise<string[]> {
+  // A refusal of an id that does not exist comes from the access level, so it holds for every id.
+  const unknownIds = [randomUUID()];
+  const [url = ''] = listOperationUrls(operation, { ...inputs, ids: unknownIds });
+  if (!operation.path.includes('{') || [401, 403].includes((await inputs.client.get(url)).status)) {
+    return unknownIds;
+  }
+  const tableName = operation.path.match(/(\w+)\/\{id\}/)?.[1] ?? '';
+  if (!(tableName in tables)) {
+    return inputs.ids;
+  }
+  const { rows } = await context.db.execute<{ id: string }>(sql`
+    select id from ${sql.identifier(tableName)} where id = any(${sql.param(inputs.ids)})`);
+  return rows.map((row) => row.id);
 }
 
 /** Requests each read with every id and search text, and each web page with every id. */
-async function scanReads(inputs: ScanInputs): Promise<string[]> {
-  const urlsByName = new Map([
-    ...OPERATIONS.filter(({ method }) => method === 'GET').map(
-      (operation) => [operation.operationId, listOperationUrls(operation, inputs)] as const,
-    ),
-    ...WEB_PATHS.map((path) => [path, inputs.ids.map((id) => path.replace(/:\w+/, id))] as const),
-  ]);
-  const names: string[] = [];
+const readResponses: Reader = async (server, inputs) => {
+  const urlsByName = new Map(
+    WEB_PATHS.map((path) => [path, inputs.ids.map((id) => path.replace(/:\w+/, id))]),
+  );
+  for (const operation of OPERATIONS.filter(({ method }) => method === 'GET')) {
+    const ids = await listIdsToRequest(server, operation, inputs);
+    urlsByName.set(operation.operationId, listOperationUrls(operation, { ...inputs, ids }));
+  }
+  const entries: [string, unknown][] = [];
   for (const [name, urls] of urlsByName) {
     for (const url of new Set(urls)) {
-      if (await hasMarkerOnAnyPage(url, inputs)) {
-        names.push(name);
-        break;
-      }
+      entries.push([name, await readAllPages(inputs.client, url)]);
     }
   }
-  return names;
-}
+  return entries;
+};
+
+/** Builds each frame with text that the viewer's socket could still get. The others carry ids only. */
+const readFrames: Reader = async ({ context }, { viewer }) => {
+  if (!viewer) {
+    return [];
+  }
+  const { rows } = await context.db.execute<{ event: Parameters<typeof loadEventFrame>[1] }>(sql`
+    select json_build_object('type', 'notification.new', 'notificationId', id) as event
+      from notifications where user_id = ${viewer.id}
+    union all select json_build_object('type', 'conversation.new', 'conversationId', conversation_id)
+      from conversation_members where user_id = ${viewer.id}
+    union all select json_build_object('type', 'message.new', 'messageId', id)
+      from messages join conversation_members using (conversation_id) where user_id = ${viewer.id}`);
+  const entries: [string, unknown][] = [];
+  for (const { event } of rows) {
+    entries.push(['frames', await loadEventFrame(context, event, viewer.id)]);
+  }
+  return entries;
+};
+
+/** Runs the jobs that send something, at a time when every email is due. */
+const readEmails: Reader = async ({ context }, { viewer }) => {
+  const mailer = new FakeMailer();
+  const clock = new TestClock();
+  clock.advance(8 * DAY_MS);
+  for (const job of SCHEDULED_JOBS.filter(({ name }) => name.startsWith('send-'))) {
+    await job.run({ ...context, mailer, clock });
+  }
+  return [['emails', mailer.sentEmails.filter((email) => email.to === viewer?.email)]];
+};
 
 /** Sends each operation, writes included, as the authorization suite does. */
-async function scanValidRequests(
-  server: DatasetServer,
-  { client, marker }: ScanInputs,
-): Promise<string[]> {
-  const names: string[] = [];
+const readValidRequests: Reader = async (server, { client }) => {
+  const entries: [string, unknown][] = [];
   for (const operation of ROUTE_DEFINITIONS) {
     const request = await server.resetAndBuildRequest(operation);
-    if (containsMarker(await sendOperation(client, operation, request), marker)) {
-      names.push(String(operation.operationId));
-    }
+    const response = await sendOperation(client, operation, request);
+    entries.push([String(operation.operationId), describeResponse(response)]);
   }
-  return names;
-}
+  return entries;
+};
 
-/** Returns the id of each operation, and the path of each web page, that gives `viewer` the marker. */
-export async function findMarkedResponses(
+const PASSIVE_READERS = [readResponses, readFrames, readEmails];
+
+/** Returns all that `viewer` gets without writing, unless `readers` adds to it. */
+export async function collectOutputs(
   server: DatasetServer,
   { marker, setUp, viewer }: Scan,
-): Promise<string[]> {
+  readers = PASSIVE_READERS,
+): Promise<Outputs> {
   const { db } = server.context;
   const { users, ...resourceIds } = server.dataset;
   await db.execute(sql`rollback to savepoint dataset`);
@@ -131,10 +183,21 @@ export async function findMarkedResponses(
   // Until it is released, this savepoint replaces the dataset's, so each reset keeps the set-up.
   await db.execute(sql`savepoint dataset`);
   try {
-    const inputs = { client: createApiClient(server.url, viewer?.token), marker, ids };
-    const names = [...(await scanReads(inputs)), ...(await scanValidRequests(server, inputs))];
-    return [...new Set(names)];
+    const inputs = { client: createApiClient(server.url, viewer?.token), viewer, marker, ids };
+    const outputs: Outputs = new Map();
+    for (const read of readers) {
+      for (const [source, value] of await read(server, inputs)) {
+        outputs.set(source, (outputs.get(source) ?? '') + JSON.stringify([value]).toLowerCase());
+      }
+    }
+    return outputs;
   } finally {
     await db.execute(sql`rollback to savepoint dataset; release savepoint dataset`);
   }
+}
+
+/** Returns each source that gives `viewer` the marker, the responses to their writes included. */
+export async function findMarkedResponses(server: DatasetServer, scan: Scan): Promise<string[]> {
+  const outputs = await collectOutputs(server, scan, [...PASSIVE_READERS, readValidRequests]);
+  return [...outputs].filter(([, text]) => text.includes(scan.marker)).map(([source]) => source);
 }
