@@ -24,6 +24,12 @@ async function sendSpamReport(): Promise<void> {
   await fireEvent.press(screen.getByRole('button', { name: 'Send report' }));
 }
 
+test('ReportScreen says that the report of a task includes its private details', async () => {
+  await renderScreen(ReportScreen, { params });
+
+  expect(screen.getByText(/any private details and files/)).toBeOnTheScreen();
+});
+
 test('ReportScreen asks for a reason when none is chosen', async () => {
   const api = new FakeApi();
   await renderScreen(ReportScreen, { params, api });

@@ -40,6 +40,11 @@ function getDraftId({ targetType, targetId }: ReportTarget): string {
   return `${targetType === 'review_reply' ? 'replyReport' : 'report'}:${targetId}`;
 }
 
+function getPrivacyKey({ targetType }: ReportTarget): 'messagePrivacy' | 'taskPrivacy' | 'privacy' {
+  if (targetType === 'message') return 'messagePrivacy';
+  return targetType === 'task' ? 'taskPrivacy' : 'privacy';
+}
+
 function buildReport(
   target: ReportTarget,
   { reason, details }: ReportValues,
@@ -72,7 +77,7 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
       modal
       overline={t('report.overline', { target: t(`targetNouns.${target.targetType}`) })}
       title={t('report.title')}
-      subtitle={t(target.targetType === 'message' ? 'report.messagePrivacy' : 'report.privacy')}
+      subtitle={t(`report.${getPrivacyKey(target)}`)}
       footer={<SubmitButton submission={submission} icon="flag" label={t('report.submit')} />}
     >
       <RadioGroup

@@ -19,6 +19,7 @@ interface ListRowProps {
   actions?: ReactNode;
   /** Shows the subtitle in the main text color, as for an unread item. */
   emphasized?: boolean;
+  /** 0 for no limit. */
   titleLines?: number;
   subtitleLines?: number;
   /** Removes the vertical padding, for use inside a `Card`. */
@@ -52,7 +53,7 @@ export function ListRow({
       {leading}
       <Column grow gap="none">
         <Row gap="sm">
-          <Text variant="rowTitle" hue={hue} numberOfLines={titleLines}>
+          <Text variant="rowTitle" hue={hue} numberOfLines={titleLines} style={styles.title}>
             {title}
           </Text>
           {titleAccessory ? <View>{titleAccessory}</View> : null}
@@ -98,5 +99,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
   },
+  title: { minWidth: 0 },
   padded: { paddingVertical: spacing.md },
 });
