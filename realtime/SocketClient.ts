@@ -8,6 +8,9 @@ export const REPLY_TIMEOUT_MS = 10_000;
 const MIN_RECONNECT_DELAY_MS = 1000;
 export const MAX_RECONNECT_DELAY_MS = 30_000;
 
+/** The server closed the user's oldest socket. Reconnecting would close the next, in a loop. */
+export const TOO_MANY_SOCKETS_CLOSE_CODE = 4429;
+
 interface SocketClientOptions {
   url: string;
   WebSocketClass: new (url: string) => WebSocket;
@@ -47,6 +50,7 @@ export class SocketClient {
       maxReconnectionDelay: MAX_RECONNECT_DELAY_MS * jitterFactor,
       reconnectionDelayGrowFactor: 2,
       connectionTimeout: REPLY_TIMEOUT_MS,
+      shouldReconnectOnClose: ({ code }) => code !== TOO_MANY_SOCKETS_CLOSE_CODE,
     });
     socket.onopen = () => {
       this.heartbeatTimer = setInterval(() => this.sendPing(), HEARTBEAT_INTERVAL_MS);

@@ -12,7 +12,7 @@ import { setUpSession, TEST_TOKEN } from '@/test/session';
 import { subscribeToFrames } from './frames';
 import { addOutboxEntry, queueReadSequence, retryOutboxEntry, useOutboxStore } from './outbox';
 import { ACK_TIMEOUT_MS, RESEND_DELAY_MS } from './OutboxSender';
-import { HEARTBEAT_INTERVAL_MS, MAX_RECONNECT_DELAY_MS, REPLY_TIMEOUT_MS } from './SocketClient';
+import { HEARTBEAT_INTERVAL_MS, MAX_RECONNECT_DELAY_MS, REPLY_TIMEOUT_MS, TOO_MANY_SOCKETS_CLOSE_CODE } from './SocketClient';
 import { startRealtime } from './startRealtime';
 
 let socketServer: FakeSocketServer;
@@ -241,6 +241,25 @@ describe('socket', () => {
     await setOnline(true);
 
     expect(socketServer.connectionAttempts).toHaveLength(1);
+  });
+
+  test('does not reconnect by itself when the user has too many sockets', async () => {
+    await startApp();
+
+    socketServer.closeSocket(TOO_MANY_SOCKETS_CLOSE_CODE);
+    await advanceTime(10 * MAX_RECONNECT_DELAY_MS);
+
+    expect(socketServer.connectionAttempts).toHaveLength(1);
+  });
+
+  test('reconnects after too many sockets when the user sends a message', async () => {
+    await startApp();
+    socketServer.closeSocket(TOO_MANY_SOCKETS_CLOSE_CODE);
+
+    writeMessages('Still here');
+    await advanceTime();
+
+    expect(socketServer.messages).toMatchObject([{ body: 'Still here' }]);
   });
 
   test.each([

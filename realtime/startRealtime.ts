@@ -10,7 +10,7 @@ import { publishFrame } from './frames';
 import { acknowledgeReadSequence, useOutboxStore } from './outbox';
 import { OutboxSender } from './OutboxSender';
 import { OutboxUploader } from './OutboxUploader';
-import { SocketClient } from './SocketClient';
+import { SocketClient, TOO_MANY_SOCKETS_CLOSE_CODE } from './SocketClient';
 
 export const SESSION_ENDED_CLOSE_CODE = 4401;
 
@@ -20,6 +20,7 @@ export function startRealtime(
   { token, userId }: { token: string; userId: string },
 ): Unsubscribe {
   let wasInterrupted = false;
+  let isEvicted = false;
 
   const socket = new SocketClient({
     url: `${apiUrl.replace(/^http/, 'ws')}/ws`,
@@ -41,6 +42,7 @@ export function startRealtime(
     },
     onClose(code) {
       wasInterrupted = true;
+      isEvicted = code === TOO_MANY_SOCKETS_CLOSE_CODE;
       sender.reset();
       // The response tells a revoked session from a suspension, and the app then leaves this state.
       if (code === SESSION_ENDED_CLOSE_CODE) void invalidate('/me');
@@ -58,7 +60,8 @@ export function startRealtime(
   sender.reset();
   updateConnection();
 
-  const unsubscribeOutbox = useOutboxStore.subscribe((_state, previous) => {
+  const unsubscribeOutbox = useOutboxStore.subscribe((state, previous) => {
+    if (isEvicted && state.entries.length > previous.entries.length) updateConnection();
     sender.flush();
     uploader.flush();
     uploader.deleteRemovedFiles(previous.entries);

@@ -11,6 +11,9 @@ import { SocketConnection } from './SocketConnection.ts';
 
 const HEARTBEAT_INTERVAL_MS = 30_000;
 
+/** Per process. */
+export const MAX_SOCKETS_PER_USER = 20;
+
 /** The sockets of this process. It holds sockets only while it receives events. */
 export class SocketHub implements EventSubscriber {
   private readonly context: Context;
@@ -41,11 +44,16 @@ export class SocketHub implements EventSubscriber {
       viewer,
       sessionCheck,
     );
-    const userConnections = this.connectionsByUserId.get(viewer.id) ?? new Set();
+    const userConnections = this.connectionsByUserId.get(viewer.id) ?? new Set<SocketConnection>();
     this.connectionsByUserId.set(viewer.id, userConnections.add(connection));
+    const [oldestConnection] = userConnections;
+    if (oldestConnection && userConnections.size > MAX_SOCKETS_PER_USER) {
+      // Removed at once, because its closing handshake can take seconds.
+      userConnections.delete(oldestConnection);
+      oldestConnection.close(CLOSE_CODES.tooManySockets);
+    }
     socket.once('close', () => {
-      userConnections.delete(connection);
-      if (userConnections.size === 0) {
+      if (userConnections.delete(connection) && userConnections.size === 0) {
         this.connectionsByUserId.delete(viewer.id);
       }
     });

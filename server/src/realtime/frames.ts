@@ -16,6 +16,8 @@ export const CLOSE_CODES = {
   interrupted: 1013,
   /** The session was revoked, or its user suspended or deleted. */
   sessionEnded: 4401,
+  /** The user opened a newer socket past the limit. Reconnecting at once would close another. */
+  tooManySockets: 4429,
 } as const;
 
 const sendMessageFrameSchema = z

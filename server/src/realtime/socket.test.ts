@@ -10,6 +10,7 @@ import { createSession } from '../modules/auth/sessions.ts';
 import { LISTENER_APPLICATION_NAME } from './eventListener.ts';
 import { publishEvents } from './events.ts';
 import { CLOSE_CODES, MAX_FRAME_BYTES } from './frames.ts';
+import { MAX_SOCKETS_PER_USER } from './SocketHub.ts';
 
 const server = setUpTestServer();
 
@@ -25,6 +26,20 @@ describe('GET /ws', () => {
     const user = await createUser(server.context, overrides);
 
     await expect(connectSocket(server.url, user)).rejects.toThrow('403');
+  });
+
+  test('closes only the oldest sockets of a user who exceeds the limit', async () => {
+    const { ada, ben, conversationId } = await createConversationPair(server.context);
+    const clients = [await connectSocket(server.url, ada)];
+    while (clients.length <= MAX_SOCKETS_PER_USER + 2) {
+      clients.push(await connectSocket(server.url, ben));
+    }
+    const evictedClients = clients.splice(1, 2);
+
+    await createMessage(server.context, conversationId, ada);
+
+    expect(await Promise.all(evictedClients.map(({ closed }) => closed))).toEqual([4429, 4429]);
+    await Promise.all(clients.map((client) => client.waitForFrames('message.new')));
   });
 
   test('returns 400 without an upgrade', async () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
+import { MAX_SOCKETS_PER_USER } from '../../src/realtime/SocketHub.ts';
 import { createConversationPair, createMessage } from '../conversationFactories.ts';
 import { scrapeMetrics } from '../scrapeMetrics.ts';
 import type { Deployment } from './Deployment.ts';
@@ -8,7 +9,8 @@ import { OutboxClient } from './OutboxClient.ts';
 import { waitUntil } from './waitUntil.ts';
 
 const MEGABYTE = 2 ** 20;
-const SOCKET_COUNT = 40;
+// Shared by two users, which leaves room under the limit for the socket that reads.
+const SOCKET_COUNT = 2 * (MAX_SOCKETS_PER_USER - 1);
 const MESSAGE_COUNT = 590;
 const LARGEST_BODY = '🔬'.repeat(4000);
 // Leaves room for uncollected garbage, and is under half of what the sockets are sent.
@@ -23,12 +25,12 @@ async function openStalledSocket(url: string, token: string): Promise<WebSocket>
   return socket;
 }
 
-/** Sends the largest legal messages to a user with one socket that reads and many that never do. */
+/** Sends the largest legal messages between two users with one socket that reads and many that never do. */
 export async function checkStalledReaders(deployment: Deployment): Promise<void> {
   const serverProcess = deployment.getProcess(0);
   const { ada, ben, conversationId } = await createConversationPair(deployment.context);
   const sockets = await Promise.all(
-    Array.from({ length: SOCKET_COUNT }, () => openStalledSocket(serverProcess.url, ben.token)),
+    Array.from({ length: SOCKET_COUNT }, (_, index) => openStalledSocket(serverProcess.url, [ada, ben][index % 2].token)),
   );
   const initialMetrics = await scrapeMetrics(serverProcess);
   assert.ok(initialMetrics.etal_open_sockets >= SOCKET_COUNT, 'the server closed a socket early');
