@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { checkAlertDelivery, killAlertJob } from './alertRecovery.ts';
+import { addAmendments, checkAmendments, createAmendmentCases } from './amendmentRecovery.ts';
 import { Deployment } from './Deployment.ts';
 import {
   checkEmailDelivery,
@@ -27,7 +28,9 @@ await Promise.all([deployment.startProcess(0), deployment.startProcess(1)]);
 await waitForEmailFailure(deployment);
 const alertCases = await killAlertJob(deployment);
 
-await checkDeliveryUnderFaults(deployment, faults, messageCount);
+const amendmentCases = await createAmendmentCases(deployment);
+await checkDeliveryUnderFaults(deployment, faults.map((fault) => addAmendments(fault, amendmentCases)), messageCount);
+await checkAmendments(deployment.context, amendmentCases);
 await checkProcessRecovery(deployment);
 
 deployment.isSmtpUp = true;
