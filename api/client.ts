@@ -4,7 +4,7 @@ import type { Services } from '@/services';
 import { useHiddenProfileStore } from '@/stores/hiddenProfile';
 import { useSessionStore } from '@/stores/session';
 
-import { createConnectionError, createResponseError } from './errors';
+import { ApiError, createConnectionError, createResponseError } from './errors';
 import type { paths } from './generated/schema';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -76,7 +76,7 @@ const timeoutMiddleware: Middleware = {
   },
   onError({ id, request, error }) {
     finishRequest(id);
-    return createFailure(request, error);
+    return error instanceof ApiError ? error : createFailure(request, error);
   },
 };
 
@@ -118,6 +118,29 @@ export const client = createClient<paths>({
   fetch: (request) => config.fetch(request),
 });
 client.use(sessionMiddleware, timeoutMiddleware);
+
+/** Spread into a call to `client`, to pass its body to `saveChunk` instead of holding it in memory. */
+export function createStreamOptions(saveChunk: (chunk: Uint8Array<ArrayBuffer>) => Promise<void>): {
+  parseAs: 'stream';
+  fetch(request: Request): Promise<Response>;
+} {
+  return {
+    parseAs: 'stream',
+    // The body is read inside `fetch`, so that the timeout and a sign-out can still abort it.
+    async fetch(request) {
+      const response = await config.fetch(request);
+      if (!response.ok || !response.body) return response;
+      const reader = response.body.getReader();
+      for (let result = await reader.read(); !result.done; result = await reader.read()) {
+        await saveChunk(result.value).catch((error: unknown) => {
+          reader.cancel().catch(() => undefined);
+          throw error;
+        });
+      }
+      return new Response(null, { status: 204 });
+    },
+  };
+}
 
 type Success<Result> = Extract<Result, { data: unknown }>;
 export type DataOf<Result> = Success<Result>['data'];

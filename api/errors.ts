@@ -5,7 +5,7 @@ import { formatDelay } from '@/utils/dates';
 interface ApiErrorDetails {
   /** The HTTP status, or 0 when no response arrived. */
   status: number;
-  /** The server's error code, or `timeout`, `network_error` or `unexpected_response`. */
+  /** The server's error code, or `timeout`, `network_error`, `write_failed` or `unexpected_response`. */
   code: string;
   userMessage: string;
   fieldErrors?: Record<string, string>;

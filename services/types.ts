@@ -70,6 +70,13 @@ export interface FileStore {
   listFileIds(): Promise<string[]>;
 }
 
+/** A file that is written in chunks, because it can be too large to hold in memory. */
+export interface SharedFile {
+  append(chunk: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Opens the system share sheet. */
+  share(): Promise<void>;
+}
+
 export interface Sharing {
   shareLink(link: { url: string; title: string }): Promise<void>;
   shareText(text: string): Promise<void>;
@@ -77,7 +84,9 @@ export interface Sharing {
   shareFile(file: FileContent): Promise<void>;
   /** Shows the file in the system's viewer, or shares it if there is none for its type. */
   openFile(file: FileContent): Promise<void>;
-  /** Deletes the copy that `shareFile` or `openFile` leaves on the device. */
+  /** Creates an empty file. */
+  createSharedFile(file: Omit<FileContent, 'bytes'>): Promise<SharedFile>;
+  /** Deletes the copy that `shareFile`, `openFile` or `createSharedFile` leaves on the device. */
   deleteSharedFile(): Promise<void>;
 }
 

@@ -55,6 +55,7 @@ export function createTestServices(api: FakeApi, overrides: Partial<Services> = 
       shareText: jest.fn(async () => undefined),
       shareFile: jest.fn(async () => undefined),
       openFile: jest.fn(async () => undefined),
+      createSharedFile: jest.fn(async () => ({ append: jest.fn(), share: jest.fn() })),
       deleteSharedFile: jest.fn(async () => undefined),
     },
     deleteCachedFiles: jest.fn(async () => undefined),

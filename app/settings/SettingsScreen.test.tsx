@@ -41,29 +41,46 @@ test('SettingsScreen stores and applies the appearance that the user chooses', a
   expect(services.setNativeColorScheme).toHaveBeenLastCalledWith('dark');
 });
 
-test('SettingsScreen shares the export as a JSON file', async () => {
-  const api = new FakeApi().on('get', '/me/export', new Response('{"files":[]}'));
+async function pressExport(response: Response, append = jest.fn().mockResolvedValue(undefined)) {
+  const file = { append, share: jest.fn().mockResolvedValue(undefined) };
+  const api = new FakeApi().on('get', '/me/export', response);
   const { services } = await renderScreen(SettingsScreen, { api });
-
+  jest.mocked(services.sharing.createSharedFile).mockResolvedValue(file);
   await pressButton('Export my data');
+  return { file, sharing: services.sharing };
+}
 
-  await waitFor(() =>
-    expect(services.sharing.shareFile).toHaveBeenCalledWith({
-      name: expect.stringMatching(/^etal-export-\d{4}-\d\d-\d\d\.json$/),
-      mimeType: 'application/json',
-      bytes: Uint8Array.from(new TextEncoder().encode('{"files":[]}')),
-    }),
-  );
+test('SettingsScreen writes the export to a JSON file chunk by chunk, and shares it', async () => {
+  const chunks = ['{"files":', '[]}'];
+  const body = new ReadableStream({
+    start(controller) {
+      chunks.forEach((chunk) => controller.enqueue(new TextEncoder().encode(chunk)));
+      controller.close();
+    },
+  });
+
+  const { file, sharing } = await pressExport(new Response(body));
+
+  await waitFor(() => expect(file.share).toHaveBeenCalled());
+  expect(sharing.createSharedFile).toHaveBeenCalledWith({
+    name: expect.stringMatching(/^etal-export-\d{4}-\d\d-\d\d\.json$/),
+    mimeType: 'application/json',
+  });
+  expect(file.append.mock.calls.map(([chunk]) => String.fromCharCode(...chunk))).toEqual(chunks);
 });
 
 test('SettingsScreen shows the error and shares nothing when the export fails', async () => {
-  const failure = createErrorResponse(503, { message: 'Etal is busy' });
-  const { services } = await renderScreen(SettingsScreen, {
-    api: new FakeApi().on('get', '/me/export', failure),
-  });
-
-  await pressButton('Export my data');
+  const { file } = await pressExport(createErrorResponse(503, { message: 'Etal is busy' }));
 
   expect(await screen.findByText('Etal is busy')).toBeOnTheScreen();
-  expect(services.sharing.shareFile).not.toHaveBeenCalled();
+  expect(file.share).not.toHaveBeenCalled();
+});
+
+test('SettingsScreen asks for free space and shares nothing when the file cannot be written', async () => {
+  const append = jest.fn().mockRejectedValue(new Error('ENOSPC'));
+
+  const { file } = await pressExport(new Response('{}'), append);
+
+  expect(await screen.findByText(/free space/)).toBeOnTheScreen();
+  expect(file.share).not.toHaveBeenCalled();
 });

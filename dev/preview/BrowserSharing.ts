@@ -1,4 +1,4 @@
-import type { FileContent, Sharing } from '@/services';
+import type { FileContent, SharedFile, Sharing } from '@/services';
 
 /** Records shared links and downloads shared files. */
 export class BrowserSharing implements Sharing {
@@ -19,6 +19,17 @@ export class BrowserSharing implements Sharing {
     anchor.download = file.name;
     anchor.click();
     URL.revokeObjectURL(anchor.href);
+  }
+
+  async createSharedFile(properties: Omit<FileContent, 'bytes'>): Promise<SharedFile> {
+    const chunks: Uint8Array<ArrayBuffer>[] = [];
+    return {
+      append: async (chunk) => void chunks.push(chunk),
+      share: async () => {
+        const bytes = new Uint8Array(await new Blob(chunks).arrayBuffer());
+        await this.shareFile({ ...properties, bytes });
+      },
+    };
   }
 
   openFile(file: FileContent): Promise<void> {

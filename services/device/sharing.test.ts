@@ -64,3 +64,14 @@ test('shareText passes the text as the message, which both platforms share', asy
 
   expect(share).toHaveBeenCalledWith({ message: 'Terms: Second author' });
 });
+
+test('createSharedFile shares the chunks that were appended, in order', async () => {
+  const file = await sharing.createSharedFile({ name: 'data.json', mimeType: 'application/json' });
+
+  await file.append(new Uint8Array([1, 2]));
+  await file.append(new Uint8Array([3]));
+  await file.share();
+
+  const sharedFile = new File(String(jest.mocked(shareAsync).mock.lastCall?.[0]));
+  expect([...(await sharedFile.bytes())]).toEqual([1, 2, 3]);
+});

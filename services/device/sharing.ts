@@ -42,7 +42,7 @@ async function writeSharedFile({ name, bytes }: FileContent): Promise<File> {
   return file;
 }
 
-function showShareSheet(file: File, { name, mimeType }: FileContent): Promise<void> {
+function showShareSheet(file: File, { name, mimeType }: Omit<FileContent, 'bytes'>): Promise<void> {
   return shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 
@@ -60,6 +60,14 @@ export const sharing: Sharing = {
 
   async shareFile(content) {
     await showShareSheet(await writeSharedFile(content), content);
+  },
+
+  async createSharedFile(properties) {
+    const file = await writeSharedFile({ ...properties, bytes: new Uint8Array() });
+    return {
+      append: async (chunk) => file.write(chunk, { append: true }),
+      share: () => showShareSheet(file, properties),
+    };
   },
 
   async openFile(content) {

@@ -8,13 +8,15 @@ import { BYTES_PER_MB, type Attachment } from './schemas.ts';
 
 export const CHUNK_BYTES = BYTES_PER_MB;
 
-async function* generateChunks(
+/** Runs one query for each chunk. Throws a 404 if the file is deleted between two of them. */
+export async function* generateContentChunks(
   { db }: Context,
-  { id, byteCount }: Attachment,
-): AsyncGenerator<Uint8Array> {
-  for (let offset = 0; offset < byteCount; offset += CHUNK_BYTES) {
+  { id, byteCount }: Pick<Attachment, 'id' | 'byteCount'>,
+  chunkBytes: number,
+): AsyncGenerator<Buffer> {
+  for (let offset = 0; offset < byteCount; offset += chunkBytes) {
     const [row] = await db
-      .select({ chunk: sql<Buffer>`substr(${attachments.content}, ${offset + 1}, ${CHUNK_BYTES})` })
+      .select({ chunk: sql<Buffer>`substr(${attachments.content}, ${offset + 1}, ${chunkBytes})` })
       .from(attachments)
       .where(eq(attachments.id, id));
     if (!row) {
@@ -32,7 +34,7 @@ export function streamAttachmentContent(
   context: Context,
   attachment: Attachment,
 ): globalThis.ReadableStream<Uint8Array> {
-  const chunks = generateChunks(context, attachment);
+  const chunks = generateContentChunks(context, attachment, CHUNK_BYTES);
   return ReadableStream.from(chunks) as globalThis.ReadableStream<Uint8Array>;
 }
 

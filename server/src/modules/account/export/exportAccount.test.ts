@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createAccountFixture, MARKERS, PARTNER_MARKER } from '../../../../test/accountFixtures.ts';
 import {
@@ -7,6 +8,8 @@ import {
 import { createBlock, createUser } from '../../../../test/factories.ts';
 import { createReviewTarget } from '../../../../test/moderationFactories.ts';
 import { setUpTestServer } from '../../../../test/testServer.ts';
+import { storeAttachment } from '../../attachments/storeAttachment.ts';
+import { exportAccount, FILE_CHUNK_BYTES } from './exportAccount.ts';
 
 const server = setUpTestServer();
 
@@ -97,4 +100,17 @@ test('GET /me/export returns a download when the user is suspended', async () =>
   expect(status).toBe(200);
   expect(headers.get('content-disposition')).toBe('attachment; filename="etal-export.json"');
   expect(body).toMatchObject({ profile: { email: user.email }, files: [] });
+});
+
+test('exportAccount streams a large file whole, in chunks of bounded size', async () => {
+  const user = await createUser(server.context);
+  const content = randomBytes(5 * FILE_CHUNK_BYTES + 1);
+  const file = { fileName: 'data.bin', mediaType: 'application/octet-stream', content };
+  await storeAttachment(server.context, user.id, file);
+
+  const chunks = await Array.fromAsync(await exportAccount(server.context, user.id));
+
+  const { files } = JSON.parse(Buffer.concat(chunks).toString());
+  expect(files[0].base64Content).toBe(content.toString('base64'));
+  expect(Math.max(...chunks.map((chunk) => chunk.length))).toBe((FILE_CHUNK_BYTES * 4) / 3);
 });

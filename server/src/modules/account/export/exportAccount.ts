@@ -7,6 +7,7 @@ import {
   proposalAttachments,
   taskAttachments,
 } from '../../../db/schema/index.ts';
+import { generateContentChunks } from '../../attachments/streamAttachmentContent.ts';
 import { ACCOUNT_SECTIONS } from './accountSections.ts';
 import { COLLABORATION_SECTIONS } from './collaborationSections.ts';
 import { CONTACT_SECTIONS } from './contactSections.ts';
@@ -19,8 +20,14 @@ const SECTIONS = {
   ...CONTACT_SECTIONS,
 };
 
-function formatJson(value: unknown): string {
-  return JSON.stringify(value, null, 2);
+// A multiple of 3, so that the Base64 of each chunk has no padding and the chunks concatenate.
+export const FILE_CHUNK_BYTES = 3 * 256 * 1024;
+
+/** Formats the start of a JSON object's content. Another property must follow. */
+function formatProperties(properties: Record<string, unknown>): string {
+  return Object.entries(properties)
+    .map(([name, value]) => `"${name}": ${JSON.stringify(value, null, 2)},\n`)
+    .join('');
 }
 
 function selectFileTasks(attachmentId: string): SQL {
@@ -37,15 +44,16 @@ function selectFileProposalIds(attachmentId: string): SQL {
   return sql`coalesce((${query}), '[]')`;
 }
 
-/** Yields the items of a JSON array. It reads one file at a time and holds no connection between. */
-async function* generateFileItems({ db }: Context, viewerId: string): AsyncGenerator<string> {
+/** Yields the items of a JSON array. It holds one chunk of one file, and no connection between chunks. */
+async function* generateFileItems(context: Context, viewerId: string): AsyncGenerator<string> {
+  const { db } = context;
   const fileIds = await db
-    .select({ id: attachments.id })
+    .select({ id: attachments.id, byteCount: attachments.byteCount })
     .from(attachments)
     .where(eq(attachments.uploaderId, viewerId))
     .orderBy(attachments.createdAt);
   let separator = '';
-  for (const { id } of fileIds) {
+  for (const { id, byteCount } of fileIds) {
     const [file] = await db
       .select({
         conversationId: conversationAttachments.conversationId,
@@ -55,15 +63,17 @@ async function* generateFileItems({ db }: Context, viewerId: string): AsyncGener
         fileName: attachments.fileName,
         mediaType: attachments.mediaType,
         createdAt: attachments.createdAt,
-        content: attachments.content,
       })
       .from(attachments)
       .leftJoin(conversationAttachments, eq(conversationAttachments.attachmentId, attachments.id))
       .where(eq(attachments.id, id));
     // The user can delete a file during the download.
     if (file) {
-      const { content, ...properties } = file;
-      yield separator + formatJson({ ...properties, base64Content: content.toString('base64') });
+      yield `${separator}{\n${formatProperties(file)}"base64Content": "`;
+      for await (const chunk of generateContentChunks(context, { id, byteCount }, FILE_CHUNK_BYTES)) {
+        yield chunk.toString('base64');
+      }
+      yield '"\n}';
       separator = ',\n';
     }
   }
@@ -73,11 +83,7 @@ async function* generateDocument(
   records: Record<string, unknown>,
   fileItems: AsyncIterable<string>,
 ): AsyncGenerator<Uint8Array> {
-  yield Buffer.from('{\n');
-  for (const [name, value] of Object.entries(records)) {
-    yield Buffer.from(`"${name}": ${formatJson(value)},\n`);
-  }
-  yield Buffer.from('"files": [');
+  yield Buffer.from(`{\n${formatProperties(records)}"files": [`);
   for await (const item of fileItems) {
     yield Buffer.from(item);
   }
