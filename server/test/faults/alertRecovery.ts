@@ -63,7 +63,8 @@ export async function killAlertJob(deployment: Deployment): Promise<AlertCase[]>
 }
 
 export async function checkAlertDelivery({ db }: Context, alertCases: AlertCase[]): Promise<void> {
-  await waitUntil('no task is due', async () => (await db.$count(tasks, tasks.isAlertDue)) === 0);
+  const isDue = and(tasks.isAlertDue, eq(tasks.ownerId, alertCases[0].task.ownerId));
+  await waitUntil('no task is due', async () => (await db.$count(tasks, isDue)) === 0);
   for (const { task, experts } of alertCases) {
     const rows = await db
       .select()
