@@ -12,7 +12,12 @@ import { setUpSession, TEST_TOKEN } from '@/test/session';
 import { subscribeToFrames } from './frames';
 import { addOutboxEntry, queueReadSequence, retryOutboxEntry, useOutboxStore } from './outbox';
 import { ACK_TIMEOUT_MS, RESEND_DELAY_MS } from './OutboxSender';
-import { HEARTBEAT_INTERVAL_MS, MAX_RECONNECT_DELAY_MS, REPLY_TIMEOUT_MS, TOO_MANY_SOCKETS_CLOSE_CODE } from './SocketClient';
+import {
+  HEARTBEAT_INTERVAL_MS,
+  MAX_RECONNECT_DELAY_MS,
+  REPLY_TIMEOUT_MS,
+  TOO_MANY_SOCKETS_CLOSE_CODE,
+} from './SocketClient';
 import { startRealtime } from './startRealtime';
 
 let socketServer: FakeSocketServer;

@@ -14,5 +14,8 @@ export function useExportData(): { run(): Promise<boolean>; isPending: boolean }
     file.share().catch(() => showToast(t('export.shareFailed'), { tone: 'error' }));
   }
 
-  return { run: () => run(`etal-export-${getToday()}.json`, { onSuccess: shareExport }), isPending };
+  return {
+    run: () => run(`etal-export-${getToday()}.json`, { onSuccess: shareExport }),
+    isPending,
+  };
 }

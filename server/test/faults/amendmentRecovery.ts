@@ -36,7 +36,11 @@ export async function createAmendmentCases({ context, url }: Deployment): Promis
 }
 
 /** Repeats the request, with one idempotency key, while it gets no response or a 503. */
-async function postWithRetries(api: ApiClient, path: string, body?: object): Promise<{ id: string }> {
+async function postWithRetries(
+  api: ApiClient,
+  path: string,
+  body?: object,
+): Promise<{ id: string }> {
   const headers = { 'idempotency-key': randomUUID() };
   let response: { status: number; body: { id: string } };
   await waitUntil(`POST ${path} is answered`, async () => {
@@ -68,7 +72,10 @@ export function addAmendments(fault: Fault, amendmentCases: AmendmentCase[]): Fa
   };
 }
 
-export async function checkAmendments({ db }: Context, amendmentCases: AmendmentCase[]): Promise<void> {
+export async function checkAmendments(
+  { db }: Context,
+  amendmentCases: AmendmentCase[],
+): Promise<void> {
   for (const { collaborationId, termsHistory } of amendmentCases) {
     const rows = await db
       .select()

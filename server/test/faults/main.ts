@@ -29,7 +29,11 @@ await waitForEmailFailure(deployment);
 const alertCases = await killAlertJob(deployment);
 
 const amendmentCases = await createAmendmentCases(deployment);
-await checkDeliveryUnderFaults(deployment, faults.map((fault) => addAmendments(fault, amendmentCases)), messageCount);
+await checkDeliveryUnderFaults(
+  deployment,
+  faults.map((fault) => addAmendments(fault, amendmentCases)),
+  messageCount,
+);
 await checkAmendments(deployment.context, amendmentCases);
 await checkProcessRecovery(deployment);
 

@@ -30,7 +30,9 @@ export async function checkStalledReaders(deployment: Deployment): Promise<void>
   const serverProcess = deployment.getProcess(0);
   const { ada, ben, conversationId } = await createConversationPair(deployment.context);
   const sockets = await Promise.all(
-    Array.from({ length: SOCKET_COUNT }, (_, index) => openStalledSocket(serverProcess.url, [ada, ben][index % 2].token)),
+    Array.from({ length: SOCKET_COUNT }, (_, index) =>
+      openStalledSocket(serverProcess.url, [ada, ben][index % 2].token),
+    ),
   );
   const initialMetrics = await scrapeMetrics(serverProcess);
   assert.ok(initialMetrics.etal_open_sockets >= SOCKET_COUNT, 'the server closed a socket early');

@@ -70,7 +70,11 @@ async function* generateFileItems(context: Context, viewerId: string): AsyncGene
     // The user can delete a file during the download.
     if (file) {
       yield `${separator}{\n${formatProperties(file)}"base64Content": "`;
-      for await (const chunk of generateContentChunks(context, { id, byteCount }, FILE_CHUNK_BYTES)) {
+      for await (const chunk of generateContentChunks(
+        context,
+        { id, byteCount },
+        FILE_CHUNK_BYTES,
+      )) {
         yield chunk.toString('base64');
       }
       yield '"\n}';
