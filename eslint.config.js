@@ -3,8 +3,8 @@ const expoConfig = require('eslint-config-expo/flat');
 const accessibilityPlugin = require('eslint-plugin-react-native-a11y');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
-const TOOLING_FILES = ['dev/**', 'scripts/**', '*.config.{js,ts}'];
-const NON_PRODUCTION_DIRECTORIES = ['dev', 'test', 'e2e', 'scripts', 'server'];
+const TOOLING_FILES = ['dev/**', 'plugins/**', 'scripts/**', '*.config.{js,ts}'];
+const NON_PRODUCTION_DIRECTORIES = ['dev', 'test', 'e2e', 'plugins', 'scripts', 'server'];
 
 /** Highest layer first. A directory may import from its own layer and the layers below it. */
 const LAYERS = [
