@@ -5,6 +5,7 @@ import { createResearcher } from '@/test/fixtures/search';
 import { createTask } from '@/test/fixtures/tasks';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
+import { TAB_ROLE } from '@/ui/accessibility/tabRole';
 
 import { SearchScreen } from './SearchScreen';
 
@@ -66,7 +67,7 @@ test('SearchScreen lists a submitted text under Recent until it is cleared', asy
 
 test('SearchScreen opens the profile of a researcher', async () => {
   const { getCurrentRoute } = await renderSearch();
-  await fireEvent.press(screen.getByRole('tab', { name: 'Researchers' }));
+  await fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'Researchers' }));
 
   await pressButton(/^Lena Brandt/);
 
@@ -77,7 +78,7 @@ test('SearchScreen applies a task filter to tasks only', async () => {
   const { listQueries } = await renderSearch();
   await filterByCoauthor();
 
-  await fireEvent.press(screen.getByRole('tab', { name: 'Researchers' }));
+  await fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'Researchers' }));
 
   await waitFor(() =>
     expect(listQueries().slice(1)).toEqual([

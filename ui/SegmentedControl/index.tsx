@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TAB_ROLE } from '@/ui/accessibility/tabRole';
 import { Badge, useBadgeLabel } from '@/ui/Badge';
 import { PressableScale } from '@/ui/PressableScale';
 import { Text } from '@/ui/Text';
@@ -33,7 +34,7 @@ function Segment({ label, badgeCount = 0, isSelected, onPress }: SegmentProps): 
   const accessibilityLabel = useBadgeLabel(label, badgeCount);
   return (
     <PressableScale
-      role="tab"
+      role={TAB_ROLE}
       accessibilityLabel={accessibilityLabel}
       aria-selected={isSelected}
       onPress={onPress}

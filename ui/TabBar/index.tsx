@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TAB_ROLE } from '@/ui/accessibility/tabRole';
 import { Badge, useBadgeLabel } from '@/ui/Badge';
 import { Icon, type IconName } from '@/ui/Icon';
 import { PressableScale } from '@/ui/PressableScale';
@@ -41,7 +42,7 @@ function Tab({ item, isSelected, onPress }: TabProps): ReactElement {
   const accessibilityLabel = useBadgeLabel(label, badgeCount);
   return (
     <PressableScale
-      role="tab"
+      role={TAB_ROLE}
       accessibilityLabel={accessibilityLabel}
       aria-selected={isSelected}
       onPress={onPress}
