@@ -16,8 +16,12 @@ type Message = Schemas['Message'];
 
 export const MESSAGE_PAGE_SIZE = 40;
 
-export function useConversations(kind?: Conversation['kind']): PagedList<Conversation> {
-  return usePagedList('/conversations', { query: { kind } });
+export function useConversations(
+  kind: Conversation['kind'] | undefined,
+  text: string,
+): PagedList<Conversation> {
+  const query = { kind, q: text || undefined };
+  return usePagedList('/conversations', { query }, { keepPreviousData: text !== '' });
 }
 
 /** Returns the list's copy until the conversation has loaded, so that a thread opens at once. */

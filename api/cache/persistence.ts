@@ -3,7 +3,14 @@ import { unload } from 'swr';
 
 import { SCHEMA_HASH } from '../generated/schemaHash';
 import type { Page, QueryPath } from '../types';
-import { cache, findCacheKeys, readCacheData, writeCacheData } from './entries';
+import {
+  cache,
+  createListKey,
+  createQueryKey,
+  findCacheKeys,
+  readCacheData,
+  writeCacheData,
+} from './entries';
 
 const STORAGE_KEY = 'apiCache';
 
@@ -12,16 +19,19 @@ const CACHE_VERSION = `2:${SCHEMA_HASH}`;
 
 /** At 3 bytes a UTF-16 code unit, this is under the 2 MB that Android can read from one row. */
 const MAX_CACHE_LENGTH = 600_000;
-/** Leaves room for a page of each of `TAB_PATHS`. */
+/** Leaves room for a page of each of `TAB_KEYS`. */
 const MAX_PAGE_LENGTH = MAX_CACHE_LENGTH / 6;
 const SAVE_DELAY_MS = 500;
 
-const TAB_PATHS: QueryPath[] = [
-  '/me',
+const TAB_LIST_PATHS: QueryPath[] = [
   '/feed',
   '/conversations',
   '/collaborations',
   '/notifications',
+];
+const TAB_KEYS = [
+  createQueryKey('/me', {}),
+  ...TAB_LIST_PATHS.map((path) => createListKey(path, {})),
 ];
 const TYPEAHEAD_PATHS: QueryPath[] = ['/search', '/tags', '/audience'];
 
@@ -47,7 +57,7 @@ function fitPage(page: Page): Page {
 function selectEntriesToStore(): StoredEntry[] {
   const typeaheadKeys = new Set(findCacheKeys(TYPEAHEAD_PATHS).reverse());
   const otherKeys = findCacheKeys().filter((key) => !typeaheadKeys.has(key));
-  const keys = new Set([...findCacheKeys(TAB_PATHS), ...otherKeys.reverse(), ...typeaheadKeys]);
+  const keys = new Set([...TAB_KEYS, ...otherKeys.reverse(), ...typeaheadKeys]);
   const entries: StoredEntry[] = [];
   let remainingLength = MAX_CACHE_LENGTH;
   for (const key of keys) {

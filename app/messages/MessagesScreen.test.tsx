@@ -39,7 +39,10 @@ const CONVERSATIONS = [
 async function renderMessages() {
   const socketServer = new FakeSocketServer();
   const api = new FakeApi().on('get', '/conversations', ({ query }) => ({
-    items: CONVERSATIONS.filter(({ kind }) => !query.kind || kind === query.kind),
+    items: CONVERSATIONS.filter(
+      ({ kind, otherMember }) =>
+        (!query.kind || kind === query.kind) && otherMember.displayName.includes(query.q ?? ''),
+    ),
     nextCursor: null,
   }));
   const rendered = await renderScreen(withRealtime(MessagesScreen), {
@@ -52,6 +55,24 @@ async function renderMessages() {
 }
 
 describe('MessagesScreen', () => {
+  test('lists only the conversations that match a search', async () => {
+    await renderMessages();
+
+    await fireEvent.changeText(screen.getByRole('searchbox'), 'Aditi');
+
+    await waitFor(() => expect(screen.queryByText('Lena Brandt')).not.toBeOnTheScreen());
+    expect(screen.getByText('Aditi Nair')).toBeOnTheScreen();
+  });
+
+  test('returns to all conversations from a search without matches', async () => {
+    await renderMessages();
+    await fireEvent.changeText(screen.getByRole('searchbox'), 'Kwame');
+
+    await fireEvent.press(await screen.findByRole('button', { name: 'Show all conversations' }));
+
+    expect(await screen.findByText('Lena Brandt')).toBeOnTheScreen();
+  });
+
   test('opens a conversation from its row, which names its kind and unread count', async () => {
     const { getCurrentRoute } = await renderMessages();
 

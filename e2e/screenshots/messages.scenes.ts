@@ -135,6 +135,15 @@ defineScenes('messages', [
     },
   },
   {
+    name: 'inbox-no-match',
+    isStatic: true,
+    setup: setUpInbox,
+    steps: async (app) => {
+      await app.getByRole('searchbox').fill('coral');
+      await app.getByText('No conversation matches').waitFor();
+    },
+  },
+  {
     name: 'thread',
     setup: setUpThread,
     variants: { empty: setUpEmptyThread, long: setUpThreadWithImage },

@@ -16,7 +16,11 @@ import {
 import { agreementTextColumns, isProposalVisible, isTaskVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { attachmentColumns } from '../attachments/schemas.ts';
-import { buildParticipant, selectParticipantColumns } from '../users/userSummary.ts';
+import {
+  buildParticipant,
+  selectParticipantColumns,
+  selectParticipantName,
+} from '../users/userSummary.ts';
 import { buildMessage } from './getMessages.ts';
 import { readOnlyReason } from './readOnlyReason.ts';
 import type { Conversation, ConversationQuery } from './schemas.ts';
@@ -38,6 +42,16 @@ function selectProposalId(viewerId: string): SQL<string | null> {
     order by ${proposals.createdAt} desc limit 1) end`;
 }
 
+const taskTitle = sql<string | null>`case when ${collaborations.id} is null
+  then ${tasks.title} else ${agreementTextColumns.title} end`;
+
+/** Matches the name and title as the viewer reads them, so that a search discloses no hidden text. */
+function matchesText(viewerId: string, text: string): SQL {
+  const content = sql`concat_ws(' ', ${selectParticipantName(viewerId)}, ${taskTitle})`;
+  return sql`fold_text(${text}) <> '' and fold_text(${content}) like all (array(
+    select '%' || word || '%' from regexp_split_to_table(fold_text(${text}), '[ -]') word))`;
+}
+
 /** Returns the viewer's conversations that satisfy `condition`, most recently active first. */
 async function listConversations(
   context: Context,
@@ -51,13 +65,13 @@ async function listConversations(
       kind: conversations.kind,
       otherUser: selectParticipantColumns(viewerId),
       otherLastReadSequence,
-      task: { id: tasks.id, title: tasks.title },
+      taskId: tasks.id,
+      taskTitle,
       collaboration: {
         id: collaborations.id,
         status: collaborations.status,
         deliveredAt: collaborations.deliveredAt,
       },
-      collaborationTitle: agreementTextColumns.title,
       proposalId: selectProposalId(viewerId),
       message: messages,
       attachment: attachmentColumns,
@@ -88,8 +102,8 @@ async function listConversations(
       kind: row.kind,
       memberIds: otherMember.id === null ? [viewerId] : [viewerId, otherMember.id],
       otherMember,
-      taskId: row.task?.id ?? null,
-      taskTitle: row.collaboration ? row.collaborationTitle : (row.task?.title ?? null),
+      taskId: row.taskId,
+      taskTitle: row.taskTitle,
       collaborationId: row.collaboration?.id ?? null,
       collaborationStatus: row.collaboration?.status ?? null,
       isDelivered: Boolean(row.collaboration?.deliveredAt),
@@ -120,10 +134,11 @@ export async function getConversation(
 export async function getConversationPage(
   context: Context,
   viewerId: string,
-  { cursor, limit, kind }: ConversationQuery,
+  { cursor, limit, kind, q }: ConversationQuery,
 ): Promise<Page<Conversation>> {
   const condition = and(
     kind && eq(conversations.kind, kind),
+    q ? matchesText(viewerId, q) : undefined,
     isAfterTimeCursor(
       cursor,
       conversationMembers.lastMessageAt,

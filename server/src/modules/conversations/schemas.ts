@@ -1,6 +1,12 @@
 import { z } from '@hono/zod-openapi';
 import { collaborationStatus, conversationKind } from '../../db/schema/index.ts';
-import { idSchema, instantSchema, pageQuerySchema, MAX_INTEGER } from '../../http/schemas.ts';
+import {
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+  MAX_INTEGER,
+} from '../../http/schemas.ts';
 import { attachmentSchema } from '../attachments/schemas.ts';
 import { participantSchema } from '../users/userSummary.ts';
 import { READ_ONLY_REASONS } from './readOnlyReason.ts';
@@ -66,7 +72,11 @@ export const openConversationRequestSchema = z
   )
   .openapi('OpenConversationRequest', { description: 'Send exactly one of the properties.' });
 
-export const conversationQuerySchema = pageQuerySchema.extend({ kind: kindSchema.optional() });
+export const conversationQuerySchema = pageQuerySchema.extend({
+  kind: kindSchema.optional(),
+  /** Each word must occur in the other member's name or in the task's title. */
+  q: createTextSchema(0, 100).optional(),
+});
 
 export const messageQuerySchema = pageQuerySchema.extend({
   /** Limits the list to the messages that a client has missed. */
