@@ -111,7 +111,9 @@ export function usePagedList(
   }, [needsNextPage, pageCount, setSize]);
   // State would not yet be updated for a second call in the same frame.
   const loadingPagesRef = useRef<Page[]>(undefined);
-  const isPrevious = key !== null && pages !== undefined && !cache.get(key)?.data;
+  // SWR renders a response that equals the previous key's data only if `isLoading` has been read.
+  const isPrevious =
+    key !== null && pages !== undefined && (swr.isLoading || !cache.get(key)?.data);
   const hasMore = !isPrevious && Boolean(data?.nextCursor);
   const isPageMissing = hasMore && size > pageCount;
 

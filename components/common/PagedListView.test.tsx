@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
 
 import type { ListItem } from '@/api/types';
 import { invalidate } from '@/api/cache/revalidation';
@@ -6,6 +7,7 @@ import { updateListItems } from '@/api/cache/updates';
 import { usePagedList } from '@/api/usePagedList';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { renderScreen } from '@/test/renderScreen';
+import { Button } from '@/ui/Button';
 import { RowsSkeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 
@@ -29,10 +31,12 @@ function createTagApi(labels: string[], api = new FakeApi()) {
 }
 
 function ExampleList() {
-  const list = usePagedList('/tags', { query: { kind: 'field' } });
+  const [q, setQ] = useState<string>();
+  const list = usePagedList('/tags', { query: { kind: 'field', q } }, { keepPreviousData: true });
   return (
     <PagedListView
       list={list}
+      header={<Button label="Search" onPress={() => setQ('bot')} />}
       keyExtractor={({ label }) => label}
       renderItem={({ item }) => <Text>{item.label}</Text>}
       skeleton={<RowsSkeleton count={1} />}
@@ -89,4 +93,18 @@ test('updateListItems removes an item from a later page without a request', asyn
 
   expect(screen.queryByText('Geology')).not.toBeOnTheScreen();
   expect(api.getRequests('get', '/tags')).toHaveLength(2);
+});
+
+test('PagedListView stops dimming when new parameters return the same items', async () => {
+  const api = createTagApi(['Botany']);
+  await renderScreen(ExampleList, { api });
+  await screen.findByText('Botany');
+  const reply = Promise.withResolvers<ReturnType<typeof getPage>>();
+  api.on('get', '/tags', () => reply.promise);
+  await fireEvent.press(screen.getByRole('button', { name: 'Search' }));
+  await screen.findByTestId('previous-results');
+
+  await act(async () => reply.resolve(getPage(['Botany'])));
+
+  await waitFor(() => expect(screen.queryByTestId('previous-results')).toBeNull());
 });
