@@ -40,7 +40,7 @@ function scrollToText(text: string): (app: Device) => Promise<void> {
   return (app) =>
     app
       .getByText(text, { exact: true })
-      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+      .evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
 
 function setUpTask(role: 'owner' | 'visitor', privateName?: string): SceneSetup {
