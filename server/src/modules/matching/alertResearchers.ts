@@ -88,7 +88,9 @@ export function alertResearchers(
       actorId: ownerId,
       taskId,
     });
-    await publishChanges(context, [{ resource: 'task', id: taskId, userIds: [ownerId] }]);
+    await publishChanges(context, [
+      { resource: 'task', id: taskId, userIds: [ownerId, ...recipientIds] },
+    ]);
     return recipientIds;
   });
 }

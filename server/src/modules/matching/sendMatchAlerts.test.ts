@@ -9,6 +9,7 @@ import {
 } from '../../../test/factories.ts';
 import { createTestOffering } from '../../../test/offeringFactories.ts';
 import { waitForBlockedQueries } from '../../../test/overlap.ts';
+import { connectSocket } from '../../../test/socketClient.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { matchAlerts, notifications, tasks } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
@@ -43,6 +44,17 @@ async function runJob(): Promise<string[]> {
 }
 
 describe('sendMatchAlerts', () => {
+  test('tells a recipient’s devices to refetch their task lists', async () => {
+    const task = await createMethodTask();
+    const socket = await connectSocket(server.url, expert);
+
+    await sendMatchAlerts(server.context);
+
+    expect(await socket.waitForFrames('resource.changed')).toMatchObject([
+      { resource: 'task', id: task.id },
+    ]);
+  });
+
   test.each([
     [true, [{ title: 'Lena Brandt posted a task that matches Glovebox' }]],
     [false, []],
