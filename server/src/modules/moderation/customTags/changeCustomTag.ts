@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../../context.ts';
 import { getFirstRow } from '../../../db/database.ts';
 import { lockActor } from '../../../db/locks.ts';
@@ -20,6 +20,10 @@ type TagAuditEntry = Pick<
   'action' | 'reason' | 'newTagLabel'
 >;
 
+// Every write queues behind a pending `lockTagWriters`, so the tag change must time out well before
+// those writes reach `REQUEST_TIMEOUTS.lockMs`.
+const TAG_LOCK_TIMEOUT = '1s';
+
 /** Locks the tag, applies `change`, which returns the ids of the tag's users, and logs it. */
 function changeCustomTag(
   context: Context,
@@ -28,6 +32,7 @@ function changeCustomTag(
   change: (context: Context, tag: TagRow) => Promise<TagAuditEntry & { userIds: string[] }>,
 ): Promise<void> {
   return runTransaction(context, async (context) => {
+    await context.db.execute(sql`select set_config('lock_timeout', ${TAG_LOCK_TIMEOUT}, true)`);
     await lockTagWriters(context.db);
     await lockActor(context, viewerId);
     const [tag] = await context.db

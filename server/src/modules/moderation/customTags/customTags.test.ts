@@ -3,7 +3,9 @@ import { afterEach, expect, test } from 'vitest';
 import { createTask, createUser } from '../../../../test/factories.ts';
 import { createModerator } from '../../../../test/moderationFactories.ts';
 import { setUpTestServer } from '../../../../test/testServer.ts';
+import { lockUsers } from '../../../db/locks.ts';
 import { tags } from '../../../db/schema/index.ts';
+import { runTransaction } from '../../../db/transaction.ts';
 import { loadVocabulary } from '../../tags/loadVocabulary.ts';
 import { findTagIds, resolveTags } from '../../tags/resolveTags.ts';
 
@@ -128,4 +130,16 @@ test('removeCustomTag returns 404 for a tag of the vocabulary', async () => {
   const { changeTag } = await setUp();
 
   expect((await changeTag('remove', undefined, await findFieldId('Ecology'))).status).toBe(404);
+});
+
+test('removeCustomTag returns 503 and keeps the tag while a write holds its lock', async () => {
+  const { task, changeTag } = await setUp();
+
+  const response = await runTransaction(server.context, async (context) => {
+    await lockUsers(context, [task.ownerId]);
+    return changeTag('remove');
+  });
+
+  expect(response.status).toBe(503);
+  expect(await findFieldId(LABEL)).toBeDefined();
 });
