@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Collaboration } from '@/api/collaborations';
 import { useBlockUser } from '@/components/moderation/useBlockUser';
+import { useStaffActions } from '@/components/moderation/useStaffActions';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { IconButton } from '@/ui/IconButton';
 
@@ -19,6 +20,7 @@ export function CollaborationMenu({
   const navigation = useNavigation();
   const menu = useActionMenu();
   const blockUser = useBlockUser();
+  const listStaffActions = useStaffActions();
   const [isCancelling, setIsCancelling] = useState(false);
   const sharing = useAgreementSharing(collaboration.id);
   const { id: collaborationId, taskId, proposalId, allowedActions } = collaboration;
@@ -52,6 +54,9 @@ export function CollaborationMenu({
         icon: 'block',
         onPress: () => blockUser({ id: partnerId, displayName: name }),
       },
+    ...(partnerId !== null && collaboration.isPartnerVisible
+      ? listStaffActions({ targetType: 'user', targetId: partnerId, authorId: partnerId, authorName: name })
+      : []),
     allowedActions.includes('cancel') && {
       label: t('cancellation.action'),
       icon: 'cancel',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api';
 import { useBlockUser } from '@/components/moderation/useBlockUser';
+import { useStaffActions } from '@/components/moderation/useStaffActions';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { Avatar } from '@/ui/Avatar';
 import { Icon } from '@/ui/Icon';
@@ -21,8 +22,10 @@ export function ConversationHeader({
   const navigation = useNavigation();
   const actionMenu = useActionMenu();
   const blockUser = useBlockUser();
-  const { id: conversationId, taskId, taskTitle, collaborationId } = conversation;
+  const listStaffActions = useStaffActions();
+  const { id: conversationId, taskId, taskTitle, collaborationId, readOnlyReason } = conversation;
   const { id: userId, displayName: name } = conversation.otherMember;
+  const isProfileVisible = userId !== null && readOnlyReason !== 'blocked' && readOnlyReason !== 'unavailable';
   const subtitle = [t(`kinds.${getDisplayKind(conversation)}`), taskTitle]
     .filter(Boolean)
     .join(' · ');
@@ -45,7 +48,7 @@ export function ConversationHeader({
             icon: 'article',
             onPress: () => navigation.navigate('Task', { taskId }),
           },
-        userId !== null && {
+        isProfileVisible && {
           label: t('actions.viewProfile'),
           icon: 'person',
           onPress: () => navigation.navigate('Profile', { userId }),
@@ -61,12 +64,15 @@ export function ConversationHeader({
           onPress: () => navigation.navigate('Report', { targetType: 'user', targetId: userId }),
         },
         userId !== null &&
-          conversation.readOnlyReason !== 'blocked' && {
+          readOnlyReason !== 'blocked' && {
             label: t('actions.block', { name }),
             icon: 'block',
             destructive: true,
             onPress: () => blockUser({ id: userId, displayName: name }),
           },
+        ...(isProfileVisible
+          ? listStaffActions({ targetType: 'user', targetId: userId, authorId: userId, authorName: name })
+          : []),
       ],
     });
   }
