@@ -12,6 +12,7 @@ import {
   DecisionFields,
   EMPTY_DECISION,
 } from '@/components/moderation/DecisionFields';
+import { describeAction } from '@/components/moderation/describeAction';
 import { showToast } from '@/ui/Toast';
 
 /** Hides or suspends without a report, and then shows the case, where that can be undone. */
@@ -36,7 +37,7 @@ export function StaffActionScreen({ route, navigation }: ScreenProps<'StaffActio
       modal
       overline={t('staff.title')}
       title={t(`actions.${action}.title`, names)}
-      subtitle={t(`actions.${action}.message`, names)}
+      subtitle={describeAction(t, action, targetType, authorName)}
       footer={
         <SubmitButton
           submission={submission}

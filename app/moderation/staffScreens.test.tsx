@@ -133,3 +133,16 @@ test.each([
     ...expected,
   });
 });
+
+test.each([
+  ['user', /can’t post, propose or message/],
+  ['task', /Pending proposals go on hold/],
+  ['review', /will no longer see it\. You can restore/],
+] as const)('StaffAction states the effect of hiding a %s', async (targetType, expectedText) => {
+  await renderScreen(getScreenComponent('StaffAction'), {
+    params: { targetType, targetId: 'target-1', action: 'hide', authorName: 'Victor Hale' },
+    me,
+  });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});

@@ -55,7 +55,12 @@ export function CollaborationMenu({
         onPress: () => blockUser({ id: partnerId, displayName: name }),
       },
     ...(partnerId !== null && collaboration.isPartnerVisible
-      ? listStaffActions({ targetType: 'user', targetId: partnerId, authorId: partnerId, authorName: name })
+      ? listStaffActions({
+          targetType: 'user',
+          targetId: partnerId,
+          authorId: partnerId,
+          authorName: name,
+        })
       : []),
     allowedActions.includes('cancel') && {
       label: t('cancellation.action'),

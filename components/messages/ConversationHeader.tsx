@@ -25,7 +25,8 @@ export function ConversationHeader({
   const listStaffActions = useStaffActions();
   const { id: conversationId, taskId, taskTitle, collaborationId, readOnlyReason } = conversation;
   const { id: userId, displayName: name } = conversation.otherMember;
-  const isProfileVisible = userId !== null && readOnlyReason !== 'blocked' && readOnlyReason !== 'unavailable';
+  const isProfileVisible =
+    userId !== null && readOnlyReason !== 'blocked' && readOnlyReason !== 'unavailable';
   const subtitle = [t(`kinds.${getDisplayKind(conversation)}`), taskTitle]
     .filter(Boolean)
     .join(' · ');
@@ -71,7 +72,12 @@ export function ConversationHeader({
             onPress: () => blockUser({ id: userId, displayName: name }),
           },
         ...(isProfileVisible
-          ? listStaffActions({ targetType: 'user', targetId: userId, authorId: userId, authorName: name })
+          ? listStaffActions({
+              targetType: 'user',
+              targetId: userId,
+              authorId: userId,
+              authorName: name,
+            })
           : []),
       ],
     });

@@ -14,6 +14,7 @@ import { showToast } from '@/ui/Toast';
 
 import { ACTION_APPEARANCE } from './appearance';
 import { buildDecision, DecisionFields, EMPTY_DECISION } from './DecisionFields';
+import { describeAction } from './describeAction';
 
 interface CaseActionSheetProps {
   moderationCase: ModerationCase;
@@ -43,7 +44,7 @@ export function CaseActionSheet({
 
   return (
     <Sheet isOpen onClose={onClose} title={t(`actions.${action}.title`, names)}>
-      <Text>{t(`actions.${action}.message`, names)}</Text>
+      <Text>{describeAction(t, action, targetType, author.displayName)}</Text>
       <DraftNotices form={form} />
       <DecisionFields
         control={form.control}

@@ -19,20 +19,29 @@ const collaboration = createCollaboration();
 
 test.each([
   ['chat', <ConversationHeader key="chat" conversation={conversation} />, conversation.otherMember],
-  ['collaboration', <CollaborationMenu key="collaboration" collaboration={collaboration} />, collaboration.partner],
-])('the %s menu offers a moderator to hide the other member’s profile', async (_name, element, member) => {
-  const { getCurrentRoute } = await openMenu(element);
+  [
+    'collaboration',
+    <CollaborationMenu key="collaboration" collaboration={collaboration} />,
+    collaboration.partner,
+  ],
+])(
+  'the %s menu offers a moderator to hide the other member’s profile',
+  async (_name, element, member) => {
+    const { getCurrentRoute } = await openMenu(element);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Hide profile' }));
+    await fireEvent.press(screen.getByRole('button', { name: 'Hide profile' }));
 
-  expect(getCurrentRoute()).toMatchObject({
-    name: 'StaffAction',
-    params: { targetType: 'user', targetId: member.id, action: 'hide' },
-  });
-});
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'StaffAction',
+      params: { targetType: 'user', targetId: member.id, action: 'hide' },
+    });
+  },
+);
 
 test('the chat menu has no profile link or staff action for an unavailable member', async () => {
-  await openMenu(<ConversationHeader conversation={createConversation({ readOnlyReason: 'unavailable' })} />);
+  await openMenu(
+    <ConversationHeader conversation={createConversation({ readOnlyReason: 'unavailable' })} />,
+  );
 
   expect(screen.queryByRole('button', { name: /profile|Suspend/ })).toBeNull();
 });
