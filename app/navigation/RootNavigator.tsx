@@ -1,6 +1,5 @@
-import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { RealtimeConnection } from '@/components/messages/RealtimeConnection';
@@ -9,6 +8,7 @@ import { NotificationListener } from '@/components/notifications/NotificationLis
 
 import type { AccountState } from './accountState';
 import { usePendingDeepLink } from './linking';
+import { getScreenOptions } from './screenOptions';
 import { getScreens } from './screens';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -21,14 +21,6 @@ const INITIAL_ROUTE_NAMES: Record<AccountState, keyof RootStackParamList> = {
   profileIncomplete: 'ProfileSetup',
   active: 'Tabs',
 };
-
-function getScreenOptions(isModal: boolean, isMotionReduced: boolean): StackNavigationOptions {
-  const options: StackNavigationOptions = isModal
-    ? { animation: 'slide_from_bottom', gestureEnabled: false }
-    : // By default, `animation: 'none'` also disables swiping back.
-      { gestureEnabled: Platform.OS === 'ios' };
-  return isMotionReduced ? { ...options, animation: 'none' } : options;
-}
 
 /** Makes `navigate` from one task to another open a new screen instead of replacing the params. */
 function getScreenId({ params }: { params?: object }): string | undefined {
