@@ -1,7 +1,10 @@
 import type { StackNavigationOptions } from '@react-navigation/stack';
 import { Platform } from 'react-native';
 
-export function getScreenOptions(isModal: boolean, isMotionReduced: boolean): StackNavigationOptions {
+export function getScreenOptions(
+  isModal: boolean,
+  isMotionReduced: boolean,
+): StackNavigationOptions {
   const options: StackNavigationOptions = isModal
     ? { animation: 'slide_from_bottom', gestureEnabled: false }
     : // By default, `animation: 'none'` also disables swiping back.
