@@ -36,13 +36,16 @@ export function convertToApiError(error: unknown): ApiError {
   });
 }
 
-/** Node fails the read of a body with ECONNRESET when the client disconnects before its end. */
+/**
+ * Node fails the read of a body with ECONNRESET when the client disconnects before its end. If it
+ * disconnects before the read starts, the body is empty and so invalid.
+ */
 function isCancelledUpload(error: unknown, c: RequestContext): boolean {
   return (
     c.req.raw.signal.aborted &&
     error instanceof Error &&
     'code' in error &&
-    error.code === 'ECONNRESET'
+    (error.code === 'ECONNRESET' || error.code === 'invalid_input')
   );
 }
 

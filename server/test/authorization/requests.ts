@@ -152,7 +152,7 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
   withdrawProposal: createRequestBuilder('proposalId'),
 
   getCollaboration: createRequestBuilder('activeCollaborationId'),
-  confirmCompletion: createRequestBuilder('activeCollaborationId'),
+  confirmCompletion: createRequestBuilder('activeCollaborationId', {}),
   withdrawConfirmation: async ({ context, users, activeCollaborationId }) => {
     await confirmCompletion(context, users.owner.id, activeCollaborationId);
     return { path: { id: activeCollaborationId } };

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
+import { addInvitees } from '../../src/modules/tasks/addInvitees.ts';
 import { createApiClient } from '../apiClient.ts';
 import { createMessage } from '../conversationFactories.ts';
-import { createTask } from '../factories.ts';
+import { createTask, createUser } from '../factories.ts';
 import { findDefects, findValidRequest, setUpHarness, type Harness } from './harness.ts';
 import { DEEPLY_NESTED_JSON } from './jsonCases.ts';
 import { OPERATIONS } from './openApi.ts';
@@ -70,6 +71,8 @@ async function collectPositions(harness: Harness): Promise<void> {
   const { owner, member } = dataset.users;
   await createTask(context, member);
   await createTask(context, member);
+  const invitee = await createUser(context);
+  await addInvitees(context, { id: dataset.taskId, ownerId: owner.id }, [invitee.id]);
   await createMessage(context, dataset.conversationId, owner);
   await createApiClient(harness.url, owner.token).post('/me/publications', {
     title: 'Tides',

@@ -24,13 +24,13 @@ type TagAuditEntry = Pick<
 // those writes reach `REQUEST_TIMEOUTS.lockMs`.
 const TAG_LOCK_TIMEOUT = '1s';
 
-/** Locks the tag, applies `change`, which returns the ids of the tag's users, and logs it. */
+/** Applies `change`, which returns the ids of the tag's users, and returns the audit entry's id. */
 function changeCustomTag(
   context: Context,
   viewerId: string,
   tagId: number,
   change: (context: Context, tag: TagRow) => Promise<TagAuditEntry & { userIds: string[] }>,
-): Promise<void> {
+): Promise<string> {
   return runTransaction(context, async (context) => {
     await context.db.execute(sql`select set_config('lock_timeout', ${TAG_LOCK_TIMEOUT}, true)`);
     await lockTagWriters(context.db);
@@ -56,6 +56,7 @@ function changeCustomTag(
       { resource: 'moderation', id, userIds: await findModeratorIds(context) },
       ...userIds.map((userId) => ({ resource: 'user' as const, id: userId, userIds: [userId] })),
     ]);
+    return id;
   });
 }
 
@@ -79,7 +80,7 @@ export function mergeCustomTag(
   viewerId: string,
   tagId: number,
   { label, reason }: TagChange,
-): Promise<void> {
+): Promise<string> {
   return changeCustomTag(context, viewerId, tagId, async (context, tag) => {
     const [targetId] = await findTagIds(context, tag.kind, [label], 'label');
     if (targetId === undefined) {
@@ -98,7 +99,7 @@ export function renameCustomTag(
   viewerId: string,
   tagId: number,
   { label, reason }: TagChange,
-): Promise<void> {
+): Promise<string> {
   return changeCustomTag(context, viewerId, tagId, async (context, tag) => {
     if (label === tag.label) {
       throw createFieldError('label', 'This is already its spelling');
@@ -122,7 +123,7 @@ export function removeCustomTag(
   viewerId: string,
   tagId: number,
   { reason }: Pick<TagChange, 'reason'>,
-): Promise<void> {
+): Promise<string> {
   return changeCustomTag(context, viewerId, tagId, async ({ db }) => ({
     action: 'remove_tag',
     reason,

@@ -1,3 +1,4 @@
+import { createOnce, idempotencyHeadersSchema } from '../../../http/idempotency.ts';
 import { createRouter, defineRoute, describeJson, describeJsonBody } from '../../../http/router.ts';
 import { createPageSchema } from '../../../http/schemas.ts';
 import { mergeCustomTag, removeCustomTag, renameCustomTag } from './changeCustomTag.ts';
@@ -35,12 +36,17 @@ customTagsRouter.openapi(
     method: 'post',
     path: '/moderation/tags/{id}/merge',
     access: 'moderator',
-    request: { params: tagParamsSchema, body: describeJsonBody(tagChangeSchema) },
+    request: {
+      params: tagParamsSchema,
+      headers: idempotencyHeadersSchema,
+      body: describeJsonBody(tagChangeSchema),
+    },
     responses: { 204: { description: 'The tag is merged' } },
   }),
   async (c) => {
-    const { context, viewer } = c.var;
-    await mergeCustomTag(context, viewer.id, c.req.valid('param').id, c.req.valid('json'));
+    await createOnce(c, (context) =>
+      mergeCustomTag(context, c.var.viewer.id, c.req.valid('param').id, c.req.valid('json')),
+    );
     return c.body(null, 204);
   },
 );
@@ -52,12 +58,17 @@ customTagsRouter.openapi(
     method: 'post',
     path: '/moderation/tags/{id}/rename',
     access: 'moderator',
-    request: { params: tagParamsSchema, body: describeJsonBody(tagChangeSchema) },
+    request: {
+      params: tagParamsSchema,
+      headers: idempotencyHeadersSchema,
+      body: describeJsonBody(tagChangeSchema),
+    },
     responses: { 204: { description: 'The tag is renamed' } },
   }),
   async (c) => {
-    const { context, viewer } = c.var;
-    await renameCustomTag(context, viewer.id, c.req.valid('param').id, c.req.valid('json'));
+    await createOnce(c, (context) =>
+      renameCustomTag(context, c.var.viewer.id, c.req.valid('param').id, c.req.valid('json')),
+    );
     return c.body(null, 204);
   },
 );
@@ -69,12 +80,17 @@ customTagsRouter.openapi(
     method: 'post',
     path: '/moderation/tags/{id}/remove',
     access: 'moderator',
-    request: { params: tagParamsSchema, body: describeJsonBody(tagRemovalSchema) },
+    request: {
+      params: tagParamsSchema,
+      headers: idempotencyHeadersSchema,
+      body: describeJsonBody(tagRemovalSchema),
+    },
     responses: { 204: { description: 'The tag is removed' } },
   }),
   async (c) => {
-    const { context, viewer } = c.var;
-    await removeCustomTag(context, viewer.id, c.req.valid('param').id, c.req.valid('json'));
+    await createOnce(c, (context) =>
+      removeCustomTag(context, c.var.viewer.id, c.req.valid('param').id, c.req.valid('json')),
+    );
     return c.body(null, 204);
   },
 );

@@ -1,3 +1,4 @@
+import { createOnce, idempotencyHeadersSchema } from '../../../http/idempotency.ts';
 import { createRouter, defineRoute, describeJson, describeJsonBody } from '../../../http/router.ts';
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '../../../http/schemas.ts';
 import { getOverview } from './getOverview.ts';
@@ -58,13 +59,19 @@ overviewRouter.openapi(
     method: 'post',
     path: '/moderation/tasks/{id}/alerts',
     access: 'moderator',
-    request: { params: idParamsSchema, body: describeJsonBody(alertInputSchema) },
+    request: {
+      params: idParamsSchema,
+      headers: idempotencyHeadersSchema,
+      body: describeJsonBody(alertInputSchema),
+    },
     responses: { 200: describeJson(alertResultSchema, 'How many were alerted') },
   }),
   async (c) => {
-    const { context, viewer } = c.var;
     const { id } = c.req.valid('param');
-    const alertedCount = await sendStaffAlerts(context, viewer.id, id, c.req.valid('json').userIds);
-    return c.json({ alertedCount }, 200);
+    const { userIds } = c.req.valid('json');
+    const result = await createOnce(c, async (context) =>
+      String(await sendStaffAlerts(context, c.var.viewer.id, id, userIds)),
+    );
+    return c.json({ alertedCount: Number(result) }, 200);
   },
 );
