@@ -24,7 +24,7 @@ function buildContent(config: Config, { action, reason }: LoggedAction): EmailCo
       subject: 'Your Etal account is reinstated',
       heading: 'You can use Etal again',
       paragraphs: [
-        'Etal staff lifted your suspension. Your profile, tasks and proposals are back, except anything that staff hid.',
+        'Etal staff lifted your suspension. Your profile, tasks, offers and proposals are back, except anything that staff hid.',
       ],
       action: { label: 'Open Etal', url: buildWebUrl(config, 'feed') },
     };
@@ -34,7 +34,7 @@ function buildContent(config: Config, { action, reason }: LoggedAction): EmailCo
     heading: 'Your account is suspended',
     paragraphs: [
       `Reason from Etal staff: ${reason}`,
-      'Your profile, tasks and proposals are unlisted, and you can’t post or message. You can still export your data or delete your account in the app.',
+      'Your profile, tasks, offers and proposals are unlisted, and you can’t post or message. You can still export your data or delete your account in the app.',
       'If you think this is a mistake, contact us.',
     ],
     action: { label: 'Contact Etal staff', url: buildWebUrl(config, 'contact') },
