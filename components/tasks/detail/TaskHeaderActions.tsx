@@ -44,7 +44,8 @@ export function TaskHeaderActions({ task }: { task: Task }): ReactElement {
   const actionMenu = useActionMenu();
   const blockUser = useBlockUser();
   const listStaffActions = useStaffActions();
-  const isOwner = useMe().id === task.ownerId;
+  const viewerId = useMe().id;
+  const isOwner = viewerId === task.ownerId;
   // Sharing passes on the title, which only the owner of an invited-only task may disclose.
   const isShareable = task.hiddenReason === null && (isOwner || task.visibility !== 'invited');
 
@@ -67,6 +68,7 @@ export function TaskHeaderActions({ task }: { task: Task }): ReactElement {
           targetId: task.id,
           authorId: task.owner.id,
           authorName: task.owner.displayName,
+          otherPartyId: task.viewerProposal?.status === 'accepted' ? viewerId : null,
         }),
       ],
     });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createTask, createUser } from '../../../test/factories.ts';
+import { createCollaboration, createTask, createUser } from '../../../test/factories.ts';
 import {
   createModerator,
   createOpenCase,
@@ -93,6 +93,16 @@ test.each(['message', 'proposal', 'review', 'question', 'answer', 'amendment', '
     expect(await server.context.db.$count(reports)).toBe(0);
   },
 );
+
+test('actDirectly returns 403 for a task on which the moderator collaborates', async () => {
+  const moderator = await createModerator(server.context);
+  const task = await createTask(server.context, await createUser(server.context));
+  await createCollaboration(server.context, task, moderator);
+
+  const response = await postAction(moderator, { targetType: 'task', targetId: task.id });
+
+  expect(response.status).toBe(403);
+});
 
 test.each(['message', 'proposal'])(
   'actDirectly returns 404 for a %s that the moderator cannot read',
