@@ -25,7 +25,7 @@ test('every screen of the other party opens after a deletion', async ({
     ),
     [`proposals/${declinedProposal?.id}`]: 'Declined',
     [`tasks/${ids.partnerTaskId}`]: 'Task about oxides',
-    [`tasks/${ids.reopeningTaskId}/proposals`]: 'No proposals',
+    [`tasks/${ids.reopeningTaskId}/proposals`]: 'No pending proposals',
     [`tasks/${ids.userTaskId}`]: 'no longer available',
     [`users/${user.id}`]: 'available',
     network: 'No connections',
