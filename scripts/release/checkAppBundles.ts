@@ -5,7 +5,7 @@ import { assertNoDevelopmentCode, type SourceFile } from './developmentCode';
 import { runCommand } from './runCommand';
 
 const PLATFORMS = ['ios', 'android'];
-const MAX_BYTECODE_BYTES = 9_000_000;
+const MAX_BYTECODE_BYTES = 7_500_000;
 
 /** Exports the Hermes bytecode of both platforms and checks its size and its sources. */
 export function checkAppBundles(outputDirectory: string): void {
