@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { invalidate } from '@/api/cache/revalidation';
 import type { Collaboration } from '@/api/collaborations';
-import { saveDraft, useDraftStore } from '@/stores/drafts';
+import { saveDraft } from '@/stores/drafts';
 import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import {
   createCollaboration,
@@ -151,18 +151,18 @@ test('CollaborationScreen opens Report for the review of the partner', async () 
 });
 
 test.each([
-  { outcome: 'keeps', status: 'unreleased', releasedAt: null, draftCount: 1 },
-  { outcome: 'deletes', status: 'released', releasedAt: '2099-01-10T09:00:00.000Z', draftCount: 0 },
+  { outcome: 'hides', status: 'unreleased', releasedAt: null, noticeCount: 0 },
+  { outcome: 'shows', status: 'released', releasedAt: '2099-01-10T09:00:00.000Z', noticeCount: 1 },
 ])(
   'CollaborationScreen $outcome the review draft when the review is $status',
-  async ({ releasedAt, draftCount }) => {
+  async ({ releasedAt, noticeCount }) => {
     await renderCollaboration({ ...REVIEW_DUE, viewerReview: createReview({ releasedAt }) });
 
     await act(() =>
       saveDraft('review:collaboration-1', { values: { comment: 'An unsent edit.' } }),
     );
 
-    expect(Object.keys(useDraftStore.getState().drafts)).toHaveLength(draftCount);
+    expect(screen.queryAllByText('An unsent edit.')).toHaveLength(noticeCount);
   },
 );
 

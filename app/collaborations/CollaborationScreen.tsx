@@ -19,7 +19,6 @@ import { ObsoleteDrafts } from '@/components/collaborations/ObsoleteDrafts';
 import { ReviewsSection } from '@/components/collaborations/ReviewsSection';
 import { StatusNotices } from '@/components/collaborations/StatusNotices';
 import { useMilestones } from '@/components/collaborations/useMilestones';
-import { useReviewDraftCleanup } from '@/components/collaborations/useReviewDraftCleanup';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { StackScrollScreen } from '@/components/common/StackScreen';
 import { ConversationFilesSection } from '@/components/messages/ConversationFilesSection';
@@ -30,7 +29,6 @@ interface CollaborationDetailProps {
 }
 
 function CollaborationDetail({ collaboration, query }: CollaborationDetailProps): ReactElement {
-  useReviewDraftCleanup(collaboration);
   const milestoneControls = useMilestones(collaboration);
   const openMilestoneCount = milestoneControls.milestones.filter(({ done }) => !done).length;
   const { pendingAmendment } = collaboration;

@@ -21,7 +21,7 @@ import { PrivateDetailsField } from '@/components/tasks/form/PrivateDetailsField
 import { TaskFilesField } from '@/components/tasks/form/TaskFilesField';
 import { buildTaskRequest, getTaskValues } from '@/components/tasks/form/taskFormValues';
 import { VisibilityField } from '@/components/tasks/form/VisibilityField';
-import { getTaskEditDraftId } from '@/components/tasks/useTaskDraftCleanup';
+import { getTaskEditDraftId } from '@/components/tasks/taskDrafts';
 import { Field } from '@/ui/Field';
 import { Notice } from '@/ui/Notice';
 import { showToast } from '@/ui/Toast';

@@ -154,15 +154,33 @@ test('TaskScreen explains that a task is gone when the server returns 404', asyn
 });
 
 test.each([
-  ['closed', false],
-  ['in_progress', true],
-])('TaskScreen keeps the edit of a task that is %s: %s', async (status, isKept) => {
+  { outcome: 'hides', status: 'in_progress', noticeCount: 0 },
+  { outcome: 'shows', status: 'closed', noticeCount: 1 },
+] as const)('TaskScreen $outcome the unsaved edit of a task that is $status', async ({ status, noticeCount }) => {
   const task = createOwnedTask({ status, allowedActions: [] });
   await renderTask(task);
 
   await act(async () => saveDraft(`task:${task.id}`, { values: { title: 'A new title' } }));
 
-  expect(getDraft(`task:${task.id}`) !== undefined).toBe(isKept);
+  expect(screen.queryAllByText('A new title')).toHaveLength(noticeCount);
+});
+
+test('TaskScreen deletes the edit of a closed task if the server has its text', async () => {
+  const task = createOwnedTask({ status: 'closed', allowedActions: [] });
+  await renderTask(task);
+
+  await act(async () => saveDraft(`task:${task.id}`, { values: { title: task.title } }));
+
+  expect(getDraft(`task:${task.id}`)).toBeUndefined();
+});
+
+test('TaskScreen shows the unsent question on a closed task', async () => {
+  const task = createTask({ status: 'closed', allowedActions: [] });
+  await renderTask(task);
+
+  await act(async () => saveDraft(`question:${task.id}`, { values: { text: 'Is it dry?' } }));
+
+  expect(screen.getByText('Is it dry?')).toBeOnTheScreen();
 });
 
 test('TaskScreen offers an invitee no way to share an invited-only task', async () => {

@@ -14,14 +14,15 @@ import { SuggestedResearchersSection } from '@/components/matching/SuggestedRese
 import { TaskQuestions } from '@/components/questions/TaskQuestions';
 import { PrivateDetailsSection } from '@/components/tasks/access/PrivateDetailsSection';
 import { AlertCount } from '@/components/tasks/detail/AlertCount';
+import { ObsoleteTaskDrafts } from '@/components/tasks/detail/ObsoleteTaskDrafts';
 import { hasOwnerActions, OwnerActions } from '@/components/tasks/detail/OwnerActions';
 import { TaskDescription } from '@/components/tasks/detail/TaskDescription';
 import { TaskHeaderActions } from '@/components/tasks/detail/TaskHeaderActions';
 import { OwnerNotices, VisitorNotices } from '@/components/tasks/detail/TaskNotices';
 import { VisitorActions } from '@/components/tasks/detail/VisitorActions';
+import { hasTaskEnded } from '@/components/tasks/taskDrafts';
 import { TaskFacts } from '@/components/tasks/TaskFacts';
 import { TaskTypeChip } from '@/components/tasks/TaskTypeChip';
-import { useTaskDraftCleanup } from '@/components/tasks/useTaskDraftCleanup';
 import { VisibilityChip } from '@/components/tasks/VisibilityChip';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -51,7 +52,6 @@ function TaskDetail({ task, query }: { task: Task; query: Query<Task> }): ReactE
   const { t } = useTranslation('tasks');
   const isOwner = useMe().id === task.ownerId;
   const footer = useFooter(task, isOwner);
-  useTaskDraftCleanup(task);
   // Inviting is the owner's next step until a proposal arrives, so the suggestions start higher up.
   const hasProposals = task.proposalCount > 0;
   const suggestions = task.allowedActions.includes('invite') && (
@@ -77,6 +77,7 @@ function TaskDetail({ task, query }: { task: Task; query: Query<Task> }): ReactE
           <VisitorNotices task={task} />
         </>
       )}
+      {hasTaskEnded(task) && <ObsoleteTaskDrafts task={task} />}
       <TaskFacts task={task} showsDeadline={task.status === 'open'} />
       {isOwner && <SimilarIdeaCount task={task} />}
       <AlertCount task={task} />

@@ -1,19 +1,23 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Collaboration } from '@/api/collaborations';
 import { ObsoleteDraftNotice } from '@/components/forms/ObsoleteDraftNotice';
+import { useLostCreateLookup } from '@/components/forms/useLostCreateLookup';
 import { useDraftStore } from '@/stores/drafts';
 
 import {
   getAmendmentDraftId,
   getCancellationDraftId,
   getMilestoneDraftId,
+  getReviewDraftId,
   getStatementDraftId,
 } from './collaborationDrafts';
 
-/** The user's drafts that the end of the collaboration, a milestone or an escalation made unsendable. */
+/** The user's drafts that the end of the collaboration, a milestone, an escalation or a review made unsendable. */
 export function ObsoleteDrafts({ collaboration }: { collaboration: Collaboration }): ReactElement {
-  const { id, status, milestones, cancellation, escalation, allowedActions } = collaboration;
+  const { t } = useTranslation('collaborations');
+  const { id, status, milestones, cancellation, escalation, allowedActions, viewerReview, partner } = collaboration;
   const drafts = useDraftStore((state) => state.drafts);
   const hasEnded = status !== 'active';
   const newMilestoneDraftId = getMilestoneDraftId(id);
@@ -30,6 +34,8 @@ export function ObsoleteDrafts({ collaboration }: { collaboration: Collaboration
     (hasEnded || escalation !== null) &&
     !allowedActions.includes('escalate') &&
     !allowedActions.includes('give_statement');
+  const isReviewObsolete = Boolean(viewerReview?.releasedAt) || partner.id === null;
+  useLostCreateLookup(getReviewDraftId(id), { sentMessage: t('reviewForm.wentThrough') });
 
   return (
     <>
@@ -52,7 +58,7 @@ export function ObsoleteDrafts({ collaboration }: { collaboration: Collaboration
             draftId={getCancellationDraftId(id)}
             kind="cancellation"
             fieldNames={['reason']}
-            sentText={cancellation?.reason}
+            sentTexts={[cancellation?.reason]}
           />
         </>
       )}
@@ -61,8 +67,11 @@ export function ObsoleteDrafts({ collaboration }: { collaboration: Collaboration
           draftId={getStatementDraftId(id)}
           kind="statement"
           fieldNames={['details']}
-          sentText={escalation?.viewerStatement}
+          sentTexts={[escalation?.viewerStatement]}
         />
+      )}
+      {isReviewObsolete && (
+        <ObsoleteDraftNotice draftId={getReviewDraftId(id)} kind="review" fieldNames={['comment']} sentTexts={[viewerReview?.comment]} />
       )}
     </>
   );

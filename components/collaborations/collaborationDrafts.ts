@@ -8,6 +8,10 @@ export function getCancellationDraftId(collaborationId: string): DraftId {
   return `cancellation:${collaborationId}`;
 }
 
+export function getReviewDraftId(collaborationId: string): DraftId {
+  return `review:${collaborationId}`;
+}
+
 export function getStatementDraftId(collaborationId: string): DraftId {
   return `statement:${collaborationId}`;
 }

@@ -10,7 +10,7 @@ import { useSubmit, type Submission } from '@/components/forms/useSubmit';
 import { playHeavyHaptic } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
 
-import { getReviewDraftId } from './useReviewDraftCleanup';
+import { getReviewDraftId } from './collaborationDrafts';
 
 export type ReviewValues = Schemas['NewReview'];
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { copyText } from '@/components/messages/copyText';
+import type common from '@/locales/en/common.json';
 import { deleteDraft, useDraft, type DraftId } from '@/stores/drafts';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -14,27 +15,27 @@ import { useObsoleteDraftCleanup } from './useObsoleteDraftCleanup';
 
 interface ObsoleteDraftNoticeProps {
   draftId: DraftId;
-  kind: 'proposalEdit' | 'milestone' | 'amendment' | 'cancellation' | 'statement';
+  kind: keyof (typeof common)['drafts']['obsolete'];
   /** The names of the form's text fields. */
   fieldNames: string[];
-  /** What the server holds from this form. A draft with the same text was sent. */
-  sentText?: string | null;
+  /** What the server holds from this form. A field with one of these texts was sent. */
+  sentTexts?: (string | null | undefined)[];
 }
 
-/** Shows the text of a draft whose form can no longer be opened. A draft without any is deleted. */
+/** Shows the unsent text of a draft whose form can no longer be opened. A draft without any is deleted. */
 export function ObsoleteDraftNotice({
   draftId,
   kind,
   fieldNames,
-  sentText,
+  sentTexts = [],
 }: ObsoleteDraftNoticeProps): ReactElement | null {
   const { t } = useTranslation(['common', 'messages']);
   const draft = useDraft(draftId);
   const text = fieldNames
     .map((name) => String(draft?.values[name] ?? '').trim())
-    .filter(Boolean)
+    .filter((fieldText) => fieldText !== '' && !sentTexts.includes(fieldText))
     .join('\n\n');
-  const hasUnsentText = text !== '' && text !== sentText;
+  const hasUnsentText = text !== '';
   useObsoleteDraftCleanup(draftId, !hasUnsentText);
   useDraftExpiry(draftId, hasUnsentText);
   if (!hasUnsentText) return null;

@@ -8,7 +8,7 @@ import { useTask } from '@/api/tasks';
 import { PagedListView } from '@/components/common/PagedListView';
 import { useDraftExpiry } from '@/components/forms/useDraftExpiry';
 import { useLostCreateLookup } from '@/components/forms/useLostCreateLookup';
-import { hasTaskEnded } from '@/components/tasks/useTaskDraftCleanup';
+import { hasTaskEnded } from '@/components/tasks/taskDrafts';
 import { useDraftStore } from '@/stores/drafts';
 import { IconAvatar } from '@/ui/Avatar';
 import { Card } from '@/ui/Card';

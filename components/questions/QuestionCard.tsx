@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useMe } from '@/api';
 import { useDeleteQuestion, type Question } from '@/api/questions';
-import { useObsoleteDraftCleanup } from '@/components/forms/useObsoleteDraftCleanup';
+import { ObsoleteDraftNotice } from '@/components/forms/ObsoleteDraftNotice';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { ReportButton } from '@/components/moderation/ReportButton';
 import { useStaffActions } from '@/components/moderation/useStaffActions';
@@ -123,7 +123,6 @@ export function QuestionCard({ question, isTaskOpen, onAnswer }: QuestionCardPro
   const { t } = useTranslation('questions');
   const { asker, answeredAt, hiddenReason } = question;
   const isAsker = useMe().id === asker.id;
-  useObsoleteDraftCleanup(getAnswerDraftId(question.id), answeredAt !== null);
   return (
     <Card testID="question-card">
       <Row align="flex-start">
@@ -144,6 +143,7 @@ export function QuestionCard({ question, isTaskOpen, onAnswer }: QuestionCardPro
         <>
           <Divider />
           <Answer question={question} />
+          <ObsoleteDraftNotice draftId={getAnswerDraftId(question.id)} kind="answer" fieldNames={['text']} sentTexts={[question.answer]} />
         </>
       )}
       {answeredAt === null && isAsker && hiddenReason === null && (

@@ -55,11 +55,20 @@ test('TaskQuestions shows an unanswered question that is beyond the first page',
   expect(await screen.findByText('Still open?')).toBeOnTheScreen();
 });
 
-test('TaskQuestions deletes the draft of an answer once the question has one', async () => {
+test('TaskQuestions deletes the draft of an answer once the question has that answer', async () => {
   await renderQuestions({ items: answeredQuestions, nextCursor: null, canAsk: false });
   await screen.findByText('First?');
 
   await act(async () => saveDraft('answer:First?', { values: { text: 'Yes.' } }));
 
   expect(getDraft('answer:First?')).toBeUndefined();
+});
+
+test('TaskQuestions shows the draft of an answer when the question has another answer', async () => {
+  await renderQuestions({ items: answeredQuestions, nextCursor: null, canAsk: false });
+  await screen.findByText('First?');
+
+  await act(async () => saveDraft('answer:First?', { values: { text: 'Only in May.' } }));
+
+  expect(screen.getByText('Only in May.')).toBeOnTheScreen();
 });
