@@ -94,6 +94,14 @@ test('ProposalScreen tells the proposer why a proposal was declined and offers t
   expect(screen.getByRole('button', { name: 'Send again' })).toBeOnTheScreen();
 });
 
+test('ProposalScreen tells the proposer that an unavailable task may have been deleted', async () => {
+  await renderProposal(
+    createProposal({ proposerId: 'user-me', status: 'declined', declineCause: 'task_closed', task: null, allowedActions: [] }),
+  );
+
+  expect(await screen.findByText(/The task was closed or deleted/)).toBeOnTheScreen();
+});
+
 test('ProposalScreen shows the unsent edit of a declined proposal, which is not unsent work', async () => {
   const proposal = createProposal({ status: 'declined', allowedActions: [] });
   await renderProposal(proposal);

@@ -50,7 +50,9 @@ export function ProposalDetails({
 }: ProposalProps & { unreadEdits: UnreadChanges }): ReactElement {
   const { t } = useTranslation('proposals');
   const isProposer = useMe().id === proposal.proposerId;
-  const { declineCause, hiddenReason, sharedTags } = proposal;
+  const { hiddenReason, sharedTags } = proposal;
+  // The API does not tell a deleted task from a closed one that is hidden or whose owner blocks.
+  const declineCause = proposal.declineCause === 'task_closed' && proposal.task === null ? 'taskUnavailable' : proposal.declineCause;
   return (
     <>
       <Row wrap>
