@@ -8,6 +8,7 @@ import {
 import { getDraft, saveDraft } from '@/stores/drafts';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createOwnedTask } from '@/test/fixtures/tasks';
+import { createUserSummary } from '@/test/fixtures/users';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import { setOnline } from '@/test/session';
@@ -37,6 +38,14 @@ test('TaskWizardScreen stays on step 1 with errors when it is empty', async () =
   expect(await screen.findByText('Use at least 5 characters')).toBeOnTheScreen();
   expect(screen.getByText('Choose a task type')).toBeOnTheScreen();
   expect(getDraft('newTask')).toBeUndefined();
+});
+
+test('TaskWizardScreen names the invitee of a prefill on step 1', async () => {
+  const invitees = [createUserSummary({ displayName: 'Lena Brandt' })];
+
+  await renderScreen(TaskWizardScreen, { params: { prefill: { invitees } } });
+
+  expect(screen.getByText('Lena Brandt is invited when you publish.')).toBeOnTheScreen();
 });
 
 test('TaskWizardScreen stores the typed text and the step in the draft', async () => {

@@ -78,6 +78,8 @@ export function TaskWizard({ prefill, onPublished }: TaskWizardProps): ReactElem
     step === 'review'
       ? t('wizard.reviewStep')
       : t('wizard.step', { number: stepNumber, total: STEP_COUNT });
+  const [firstInvitee] = values.invitees;
+  const inviteeLabel = firstInvitee && t('wizard.invitees', { name: firstInvitee.displayName, count: values.invitees.length });
   const [timelineError] = Object.values(findTimelineErrors(values));
 
   const footer = (
@@ -119,6 +121,7 @@ export function TaskWizard({ prefill, onPublished }: TaskWizardProps): ReactElem
       }
       overline={hasDraft ? t('wizard.draftSaved', { step: stepLabel }) : stepLabel}
       title={t(`wizard.questions.${step}`)}
+      subtitle={step === 'basics' ? inviteeLabel : undefined}
       contentKey={step}
       footer={footer}
     >
