@@ -134,6 +134,16 @@ test.each([
   });
 });
 
+test('StaffCase names the author in the message of a suspension, not in its title', async () => {
+  await renderScreen(StaffCase, { params, api: createCaseApi(createCase()), me });
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Decide' }));
+  await fireEvent.press(await screen.findByRole('button', { name: 'Suspend account' }));
+
+  expect(await screen.findByText('Suspend this account?')).toBeOnTheScreen();
+  expect(screen.getByText(/proposals of “Victor Hale” are unlisted/)).toBeOnTheScreen();
+});
+
 test.each([
   ['user', /can’t post, propose or message/],
   ['task', /Pending proposals go on hold/],
