@@ -55,9 +55,13 @@ export interface DraftsState {
   drafts: Record<DraftId, Draft>;
 }
 
-function isUnsentWork({ values, expiresAt }: Draft): boolean {
-  const isExpired = expiresAt && new Date(expiresAt) <= new Date();
-  return !isExpired && Object.values(values).some((value) => String(value).trim() !== '');
+export function isDraftExpired({ expiresAt }: Draft): boolean {
+  return expiresAt ? new Date(expiresAt) <= new Date() : false;
+}
+
+function isUnsentWork(draft: Draft): boolean {
+  const hasText = Object.values(draft.values).some((value) => String(value).trim() !== '');
+  return hasText && !isDraftExpired(draft);
 }
 
 /** Forms write to it through `useDraftForm`. */

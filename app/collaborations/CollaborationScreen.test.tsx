@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { invalidate } from '@/api/cache/revalidation';
 import type { Collaboration } from '@/api/collaborations';
-import { saveDraft } from '@/stores/drafts';
+import { getDraft, isDraftExpired, saveDraft } from '@/stores/drafts';
 import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import {
   createCollaboration,
@@ -165,6 +165,20 @@ test.each([
     expect(screen.queryAllByText('An unsent edit.')).toHaveLength(noticeCount);
   },
 );
+
+test('CollaborationScreen expires the draft of a released review before the review deadline', async () => {
+  const expiresAt = '2099-01-10T09:00:00.000Z';
+  await renderCollaboration({
+    ...REVIEW_DUE,
+    viewerReview: createReview({ releasedAt: expiresAt }),
+  });
+
+  await act(() =>
+    saveDraft('review:collaboration-1', { values: { comment: 'An unsent edit.' }, expiresAt }),
+  );
+
+  expect(isDraftExpired(getDraft('review:collaboration-1'))).toBe(true);
+});
 
 /** Opens the completion dialog, after which the partner confirms on the server. */
 async function openDialogBeforePartnerConfirms() {

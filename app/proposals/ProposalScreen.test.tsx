@@ -96,7 +96,13 @@ test('ProposalScreen tells the proposer why a proposal was declined and offers t
 
 test('ProposalScreen tells the proposer that an unavailable task may have been deleted', async () => {
   await renderProposal(
-    createProposal({ proposerId: 'user-me', status: 'declined', declineCause: 'task_closed', task: null, allowedActions: [] }),
+    createProposal({
+      proposerId: 'user-me',
+      status: 'declined',
+      declineCause: 'task_closed',
+      task: null,
+      allowedActions: [],
+    }),
   );
 
   expect(await screen.findByText(/The task was closed or deleted/)).toBeOnTheScreen();

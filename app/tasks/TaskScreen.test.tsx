@@ -156,14 +156,17 @@ test('TaskScreen explains that a task is gone when the server returns 404', asyn
 test.each([
   { outcome: 'hides', status: 'in_progress', noticeCount: 0 },
   { outcome: 'shows', status: 'closed', noticeCount: 1 },
-] as const)('TaskScreen $outcome the unsaved edit of a task that is $status', async ({ status, noticeCount }) => {
-  const task = createOwnedTask({ status, allowedActions: [] });
-  await renderTask(task);
+] as const)(
+  'TaskScreen $outcome the unsaved edit of a task that is $status',
+  async ({ status, noticeCount }) => {
+    const task = createOwnedTask({ status, allowedActions: [] });
+    await renderTask(task);
 
-  await act(async () => saveDraft(`task:${task.id}`, { values: { title: 'A new title' } }));
+    await act(async () => saveDraft(`task:${task.id}`, { values: { title: 'A new title' } }));
 
-  expect(screen.queryAllByText('A new title')).toHaveLength(noticeCount);
-});
+    expect(screen.queryAllByText('A new title')).toHaveLength(noticeCount);
+  },
+);
 
 test('TaskScreen deletes the edit of a closed task if the server has its text', async () => {
   const task = createOwnedTask({ status: 'closed', allowedActions: [] });

@@ -17,7 +17,16 @@ import {
 /** The user's drafts that the end of the collaboration, a milestone, an escalation or a review made unsendable. */
 export function ObsoleteDrafts({ collaboration }: { collaboration: Collaboration }): ReactElement {
   const { t } = useTranslation('collaborations');
-  const { id, status, milestones, cancellation, escalation, allowedActions, viewerReview, partner } = collaboration;
+  const {
+    id,
+    status,
+    milestones,
+    cancellation,
+    escalation,
+    allowedActions,
+    viewerReview,
+    partner,
+  } = collaboration;
   const drafts = useDraftStore((state) => state.drafts);
   const hasEnded = status !== 'active';
   const newMilestoneDraftId = getMilestoneDraftId(id);
@@ -71,7 +80,12 @@ export function ObsoleteDrafts({ collaboration }: { collaboration: Collaboration
         />
       )}
       {isReviewObsolete && (
-        <ObsoleteDraftNotice draftId={getReviewDraftId(id)} kind="review" fieldNames={['comment']} sentTexts={[viewerReview?.comment]} />
+        <ObsoleteDraftNotice
+          draftId={getReviewDraftId(id)}
+          kind="review"
+          fieldNames={['comment']}
+          sentTexts={[viewerReview?.comment]}
+        />
       )}
     </>
   );

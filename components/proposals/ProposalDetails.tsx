@@ -52,7 +52,10 @@ export function ProposalDetails({
   const isProposer = useMe().id === proposal.proposerId;
   const { hiddenReason, sharedTags } = proposal;
   // The API does not tell a deleted task from a closed one that is hidden or whose owner blocks.
-  const declineCause = proposal.declineCause === 'task_closed' && proposal.task === null ? 'taskUnavailable' : proposal.declineCause;
+  const declineCause =
+    proposal.declineCause === 'task_closed' && proposal.task === null
+      ? 'taskUnavailable'
+      : proposal.declineCause;
   return (
     <>
       <Row wrap>

@@ -143,7 +143,12 @@ export function QuestionCard({ question, isTaskOpen, onAnswer }: QuestionCardPro
         <>
           <Divider />
           <Answer question={question} />
-          <ObsoleteDraftNotice draftId={getAnswerDraftId(question.id)} kind="answer" fieldNames={['text']} sentTexts={[question.answer]} />
+          <ObsoleteDraftNotice
+            draftId={getAnswerDraftId(question.id)}
+            kind="answer"
+            fieldNames={['text']}
+            sentTexts={[question.answer]}
+          />
         </>
       )}
       {answeredAt === null && isAsker && hiddenReason === null && (

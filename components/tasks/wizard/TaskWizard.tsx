@@ -79,7 +79,9 @@ export function TaskWizard({ prefill, onPublished }: TaskWizardProps): ReactElem
       ? t('wizard.reviewStep')
       : t('wizard.step', { number: stepNumber, total: STEP_COUNT });
   const [firstInvitee] = values.invitees;
-  const inviteeLabel = firstInvitee && t('wizard.invitees', { name: firstInvitee.displayName, count: values.invitees.length });
+  const inviteeLabel =
+    firstInvitee &&
+    t('wizard.invitees', { name: firstInvitee.displayName, count: values.invitees.length });
   const [timelineError] = Object.values(findTimelineErrors(values));
 
   const footer = (
