@@ -6,6 +6,7 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { LinkedText } from '@/components/common/LinkedText';
 import { PersonRow } from '@/components/common/PersonRow';
 import { QueryScreen } from '@/components/common/QueryScreen';
+import { SelectableText } from '@/components/common/SelectableText';
 import { StackScrollScreen } from '@/components/common/StackScreen';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { OfferingButton } from '@/components/offerings/OfferingButton';
@@ -15,7 +16,6 @@ import { TagSection } from '@/components/profile/detailSections';
 import { Card } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
 import { Section } from '@/ui/Section';
-import { Text } from '@/ui/Text';
 
 export function OfferingScreen({ route }: ScreenProps<'Offering'>): ReactElement {
   const { t } = useTranslation('offerings');
@@ -32,9 +32,7 @@ export function OfferingScreen({ route }: ScreenProps<'Offering'>): ReactElement
             footer={hasButton ? <OfferingButton offering={offering} /> : undefined}
           >
             {offering.hiddenReason !== null && <HiddenNotice reason={offering.hiddenReason} />}
-            <Text variant="title" selectable>
-              {offering.title}
-            </Text>
+            <SelectableText variant="title">{offering.title}</SelectableText>
             <OfferingFacts offering={offering} />
             <Card>
               <PersonRow

@@ -1,3 +1,4 @@
+import { SelectableText } from '@/components/common/SelectableText';
 import { SimilarIdeaCount } from '@/components/tasks/detail/SimilarIdeaCount';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -27,7 +28,6 @@ import { VisibilityChip } from '@/components/tasks/VisibilityChip';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Chip, ChipRow } from '@/ui/Chip';
-import { Text } from '@/ui/Text';
 
 function useFooter(task: Task, isOwner: boolean): ReactElement | undefined {
   const { t } = useTranslation('tasks');
@@ -64,9 +64,7 @@ function TaskDetail({ task, query }: { task: Task; query: Query<Task> }): ReactE
         <Chip label={t(`statuses.${task.status}`)} />
         <VisibilityChip visibility={task.visibility} />
       </ChipRow>
-      <Text variant="title" selectable>
-        {task.title}
-      </Text>
+      <SelectableText variant="title">{task.title}</SelectableText>
       {isOwner ? (
         <OwnerNotices task={task} />
       ) : (

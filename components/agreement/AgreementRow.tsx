@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LinkedText } from '@/components/common/LinkedText';
+import { SelectableText } from '@/components/common/SelectableText';
 import { Column } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import type { Hue } from '@/ui/theme';
@@ -55,9 +56,9 @@ export function AgreementChangeRow({
       >
         {previousText}
       </Text>
-      <Text selectable hue={hue} weight="semibold" aria-label={t('change.after', { value: text })}>
+      <SelectableText hue={hue} weight="semibold" aria-label={t('change.after', { value: text })}>
         {text}
-      </Text>
+      </SelectableText>
     </Column>
   );
 }

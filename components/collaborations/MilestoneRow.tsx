@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Milestone } from '@/api/collaborations';
 import { Checkbox } from '@/ui/Checkbox';
 import { IconButton } from '@/ui/IconButton';
 import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/theme';
 import { formatDate, getDaysUntil } from '@/utils/dates';
+
+/** The checkbox and the gap before its label. */
+const TITLE_INDENT = 35;
 
 interface MilestoneRowProps {
   milestone: Milestone;
@@ -26,9 +31,16 @@ export function MilestoneRow({
 }: MilestoneRowProps): ReactElement {
   const { t } = useTranslation('collaborations');
   const isOverdue = mode !== 'readOnly' && !done && dueDate !== null && getDaysUntil(dueDate) < 0;
+  const isLargeText = useIsLargeText();
+  const isEditing = mode === 'editing' && onEdit !== undefined;
+  const dateText = !isEditing && dueDate !== null && (
+    <Text variant="secondary" tone={isOverdue ? 'danger' : 'secondary'}>
+      {isOverdue ? t('dates.overdue', { date: formatDate(dueDate) }) : formatDate(dueDate)}
+    </Text>
+  );
   return (
     <Row gap="xs">
-      <Column grow>
+      <Column grow gap="none">
         <Checkbox
           strikesThrough
           label={title}
@@ -37,8 +49,9 @@ export function MilestoneRow({
           onChange={onChange}
           onLongPress={onEdit}
         />
+        {isLargeText && <View style={styles.dateLine}>{dateText}</View>}
       </Column>
-      {mode === 'editing' && onEdit ? (
+      {isEditing && (
         <>
           <IconButton
             icon="edit"
@@ -53,13 +66,10 @@ export function MilestoneRow({
             onPress={onDelete}
           />
         </>
-      ) : (
-        dueDate !== null && (
-          <Text variant="secondary" tone={isOverdue ? 'danger' : 'secondary'}>
-            {isOverdue ? t('dates.overdue', { date: formatDate(dueDate) }) : formatDate(dueDate)}
-          </Text>
-        )
       )}
+      {!isLargeText && dateText}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ dateLine: { paddingLeft: TITLE_INDENT } });

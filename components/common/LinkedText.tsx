@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Text } from '@/ui/Text';
 import { openExternalUrl } from '@/utils/openExternalUrl';
 
+import { getSelectionProps } from './SelectableText';
 import { splitLinks } from './splitLinks';
 
 interface LinkedTextProps extends Pick<
@@ -18,12 +19,13 @@ interface LinkedTextProps extends Pick<
 /** A user's text, whose web addresses, email addresses and DOIs can be tapped. */
 export function LinkedText({
   children,
+  selectable,
   onLinkLongPress,
   ...textProps
 }: LinkedTextProps): ReactElement {
   const { variant, tone, hue } = textProps;
   return (
-    <Text {...textProps}>
+    <Text {...textProps} {...(selectable && getSelectionProps(children))}>
       {splitLinks(children).map(({ text, url }, index) =>
         url ? (
           <Text

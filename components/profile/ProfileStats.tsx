@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '@/ui/Layout';
 import { PressableScale } from '@/ui/PressableScale';
 import { Text } from '@/ui/Text';
-import { sizes, spacing, useIsNarrowScreen } from '@/ui/theme';
+import { sizes, spacing, useIsLargeText, useIsNarrowScreen } from '@/ui/theme';
 
 import type { ProfileFigure } from './useProfileFigures';
 
 function Stat({ value, label, onPress }: ProfileFigure): ReactElement {
   const isNarrow = useIsNarrowScreen();
+  const style = [styles.stat, useIsLargeText() && styles.largeTextStat];
   const accessibilityLabel = `${value}, ${label}`;
   const content = (
     <>
@@ -21,13 +22,13 @@ function Stat({ value, label, onPress }: ProfileFigure): ReactElement {
   );
   if (!onPress) {
     return (
-      <View accessible aria-label={accessibilityLabel} style={styles.stat}>
+      <View accessible aria-label={accessibilityLabel} style={style}>
         {content}
       </View>
     );
   }
   return (
-    <PressableScale accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.stat}>
+    <PressableScale accessibilityLabel={accessibilityLabel} onPress={onPress} style={style}>
       {content}
     </PressableScale>
   );
@@ -46,4 +47,5 @@ export function ProfileStats({ figures }: { figures: ProfileFigure[] }): ReactEl
 const styles = StyleSheet.create({
   row: { alignSelf: 'stretch', paddingTop: spacing.sm },
   stat: { flexGrow: 1, alignItems: 'center', minHeight: sizes.touchTarget },
+  largeTextStat: { minWidth: '48%', paddingHorizontal: spacing.xs },
 });

@@ -10,7 +10,7 @@ import { Chip, ChipRow } from '@/ui/Chip';
 import { IconLine } from '@/ui/IconLine';
 import { Column, Divider, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/theme';
+import { spacing, useIsLargeText } from '@/ui/theme';
 import { formatDateRange } from '@/utils/dates';
 
 import { formatProposalCount } from './formatTask';
@@ -61,12 +61,15 @@ function TaskTerms({ task: { openTo, workMode, country } }: TaskCardProps): Reac
 }
 
 function TaskCardFooter({ task }: TaskCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <Row gap="sm">
-      <Avatar id={task.owner.id} name={task.owner.displayName} size={26} />
-      <Text variant="secondary" numberOfLines={1} grow>
-        {task.owner.displayName}
-      </Text>
+    <Row gap="sm" wrap={isLargeText} justify="space-between">
+      <Row gap="sm" grow={!isLargeText} style={isLargeText && styles.fullWidth}>
+        <Avatar id={task.owner.id} name={task.owner.displayName} size={26} />
+        <Text variant="secondary" numberOfLines={1} grow>
+          {task.owner.displayName}
+        </Text>
+      </Row>
       <Row accessible role="img" aria-label={formatProposalCount(task.proposalCount)}>
         <IconLine icon="description">{task.proposalCount}</IconLine>
       </Row>
@@ -108,4 +111,7 @@ export const TaskCard = memo(function TaskCard({ task }: TaskCardProps): ReactEl
   );
 });
 
-const styles = StyleSheet.create({ terms: { columnGap: spacing.lg } });
+const styles = StyleSheet.create({
+  terms: { columnGap: spacing.lg },
+  fullWidth: { width: '100%' },
+});

@@ -21,6 +21,10 @@
       textarea {
         outline: none;
       }
+      /* Each font file holds its own weight, which a phone reads and its @font-face rule omits. */
+      html {
+        font-synthesis-weight: none;
+      }
       * {
         scrollbar-width: none;
       }

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '@/ui/Icon';
 import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
-import { type Hue, typography, useTheme } from '@/ui/theme';
+import { type Hue, MAX_FONT_SCALE, typography, useTheme } from '@/ui/theme';
 
 interface IconLineProps {
   icon: IconName;
@@ -21,9 +21,11 @@ export function IconLine({
   numberOfLines,
 }: IconLineProps): ReactElement {
   const { hues } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const lineHeight = typography.secondary.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <Row gap="xs" align="flex-start" style={styles.line}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon name={icon} size={17} color={hues[hue].icon} />
       </View>
       <Text variant="secondary" hue={hue} numberOfLines={numberOfLines}>
@@ -35,5 +37,5 @@ export function IconLine({
 
 const styles = StyleSheet.create({
   line: { flexShrink: 1 },
-  icon: { height: typography.secondary.lineHeight, justifyContent: 'center' },
+  icon: { justifyContent: 'center' },
 });

@@ -32,3 +32,30 @@ test('Text keeps numberOfLines when it limits its own font scale', async () => {
   );
   expect(screen.getByText('Search')).toHaveProp('numberOfLines', 1);
 });
+
+test.each([
+  { props: { variant: 'title' }, expected: '700' },
+  { props: { variant: 'name' }, expected: '300' },
+  { props: { variant: 'button', weight: 'medium' }, expected: '500' },
+] as const)(
+  'Text requests the fallback weight $expected for $props',
+  async ({ props, expected }) => {
+    await renderUi(<Text {...props}>Ελληνικά</Text>);
+    expect(screen.getByText('Ελληνικά')).toHaveStyle({ fontWeight: expected });
+  },
+);
+
+test.each([
+  { text: 'مخطوطات 1694–1702', expected: 'مخطوطات \u20661694–1702\u2069' },
+  { text: 'טווח 1.5 - 2.5 mm', expected: 'טווח \u20661.5 - 2.5\u2069 mm' },
+  { text: 'مخطوطات 1694', expected: 'مخطوطات 1694' },
+  { text: 'Letters, 1694–1702', expected: 'Letters, 1694–1702' },
+])('Text isolates only number ranges in right-to-left text: $text', async ({ text, expected }) => {
+  await renderUi(<Text>{text}</Text>);
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('Text adds no control characters to selectable text', async () => {
+  await renderUi(<Text selectable>مخطوطات 1694–1702</Text>);
+  expect(screen.getByText('مخطوطات 1694–1702')).toBeOnTheScreen();
+});

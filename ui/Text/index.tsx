@@ -6,7 +6,9 @@ import {
   StyleSheet,
 } from 'react-native';
 
-import { fontFamilies, type Hue, type Theme, typography, useTheme } from '@/ui/theme';
+import { fontFaces, type Hue, MAX_FONT_SCALE, type Theme, typography, useTheme } from '@/ui/theme';
+
+import { isolateNumberRanges } from './isolateNumberRanges';
 
 type TextVariant = keyof typeof typography;
 type TextTone = 'default' | 'secondary' | 'danger' | 'onPrimary';
@@ -17,7 +19,7 @@ interface TextProps extends NativeTextProps {
   tone?: TextTone;
   /** The hue of the background, when it is not mint. */
   hue?: Hue;
-  weight?: keyof typeof fontFamilies;
+  weight?: keyof typeof fontFaces;
   align?: 'left' | 'center' | 'right';
   /** Fills the free width of a row and wraps inside it. */
   grow?: boolean;
@@ -25,7 +27,6 @@ interface TextProps extends NativeTextProps {
 
 const SECONDARY_VARIANTS: readonly TextVariant[] = ['secondary', 'caption', 'label'];
 const HEADING_VARIANTS: readonly TextVariant[] = ['hero', 'title', 'name', 'heading'];
-const MAX_FONT_SCALE = 2;
 /** At 200%, one long word of a heading is wider than a phone. */
 const MAX_HEADING_FONT_SCALE = 1.4;
 const MAX_SCALED_LINE_COUNT = 5;
@@ -56,6 +57,7 @@ export function Text({
   numberOfLines,
   maxFontSizeMultiplier,
   style,
+  children,
   ...textProps
 }: TextProps): ReactElement {
   const theme = useTheme();
@@ -72,20 +74,23 @@ export function Text({
         typography[variant],
         grow ? styles.grow : styles.shrink,
         { color: getTextColor(theme, tone, hue), textAlign: align },
-        weight && { fontFamily: fontFamilies[weight] },
+        weight && fontFaces[weight],
         style,
       ]}
-    />
+    >
+      {/* The platform copies selectable text as rendered, control characters included. */}
+      {textProps.selectable ? children : isolateNumberRanges(children)}
+    </NativeText>
   );
 }
 
 /** Emphasis inside a `Text`, whose size and color it inherits. */
 export function Strong({ children }: { children?: ReactNode }): ReactElement {
-  return <NativeText style={styles.strong}>{children}</NativeText>;
+  return <NativeText style={styles.strong}>{isolateNumberRanges(children)}</NativeText>;
 }
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },
-  strong: { fontFamily: fontFamilies.semibold },
+  strong: fontFaces.semibold,
 });

@@ -2,7 +2,7 @@ import { type ReactElement, use } from 'react';
 import { TextInput as NativeTextInput } from 'react-native';
 
 import { IsInsideSheetContext } from '@/ui/Sheet/context';
-import { createStyles, fontFamilies, typography, useTheme } from '@/ui/theme';
+import { createStyles, fontFaces, typography, useTheme } from '@/ui/theme';
 import {
   type SheetTextInputProps,
   usePlatformComponents,
@@ -32,7 +32,7 @@ const useStyles = createStyles(({ colors }) => ({
   // No lineHeight: iOS misaligns the text of a single-line input that has one.
   input: {
     minWidth: 0,
-    fontFamily: fontFamilies.regular,
+    ...fontFaces.regular,
     fontSize: typography.body.fontSize,
     color: colors.text,
     outlineStyle: 'solid',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Amendment } from '@/api/amendments';
 import { AgreementChangeRow } from '@/components/agreement/AgreementRow';
+import { SelectableText } from '@/components/common/SelectableText';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -51,11 +52,7 @@ export function AmendmentCard({
           {formatShortTimestamp(createdAt)}
         </Text>
       </Row>
-      {note !== null && (
-        <Text selectable hue={hue}>
-          {t('amendments.note', { note })}
-        </Text>
-      )}
+      {note !== null && <SelectableText hue={hue}>{t('amendments.note', { note })}</SelectableText>}
       {listAmendmentChanges(amendment).map((change) => (
         <AgreementChangeRow key={change.label} {...change} hue={hue} />
       ))}

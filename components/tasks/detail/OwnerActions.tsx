@@ -6,6 +6,7 @@ import { useCloseTask, type Task } from '@/api/tasks';
 import { Button } from '@/ui/Button';
 import { useDialog } from '@/ui/Dialog';
 import { Row } from '@/ui/Layout';
+import { useIsLargeText } from '@/ui/theme';
 
 import { useCopyTask } from './useCopyTask';
 
@@ -24,6 +25,7 @@ export function OwnerActions({ task }: { task: Task }): ReactElement {
   const dialog = useDialog();
   const closeTask = useCloseTask(task.id);
   const copier = useCopyTask(task.id);
+  const isLargeText = useIsLargeText();
 
   function confirmClose(): void {
     void dialog.confirm({
@@ -38,7 +40,7 @@ export function OwnerActions({ task }: { task: Task }): ReactElement {
   }
 
   return (
-    <Row>
+    <Row wrap={isLargeText}>
       {task.allowedActions.includes('close') && (
         <Button grow variant="outlined" label={t('detail.close')} onPress={confirmClose} />
       )}

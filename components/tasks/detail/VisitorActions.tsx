@@ -6,14 +6,16 @@ import type { Task } from '@/api/tasks';
 import { SimilarIdeaButton } from '@/components/similarIdea/SimilarIdeaButton';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Layout';
-import { useIsNarrowScreen } from '@/ui/theme';
+import { useIsLargeText, useIsNarrowScreen } from '@/ui/theme';
 
 export function VisitorActions({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
   const isPending = task.viewerProposal?.status === 'pending';
   const hasProposalButton = isPending || task.allowedActions.includes('propose');
-  const isCompact = useIsNarrowScreen() && hasProposalButton;
+  const isNarrow = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
+  const isCompact = (isNarrow || isLargeText) && hasProposalButton;
 
   function openProposalForm(): void {
     navigation.navigate('ProposalForm', {
