@@ -1,26 +1,12 @@
 import { t } from 'i18next';
 
 import type { Schemas } from '@/api';
+import { limits } from '@/api/generated/limits';
 
 export type ContributionRole = Schemas['ContributionRole'];
 
 /** The roles of CRediT (ANSI/NISO Z39.104-2022), in the order in which the server returns them. */
-export const CONTRIBUTION_ROLES: ContributionRole[] = [
-  'conceptualization',
-  'data_curation',
-  'formal_analysis',
-  'funding_acquisition',
-  'investigation',
-  'methodology',
-  'project_administration',
-  'resources',
-  'software',
-  'supervision',
-  'validation',
-  'visualization',
-  'writing_original_draft',
-  'writing_review_editing',
-];
+export const CONTRIBUTION_ROLES = limits.Agreement.contributionRoles.items.values;
 
 /** "Formal analysis, Investigation", or an empty string for no roles. */
 export function formatContributionRoles(roles: ContributionRole[]): string {
