@@ -27,6 +27,7 @@ export function openDeepLink(url: string): void {
 
 export function clearPendingDeepLink(): void {
   useDeepLinkStore.setState({ pendingUrl: null });
+  useDeepLinkStore.persist.clearStorage();
 }
 
 /** Loads the link that an earlier launch could not open, and deletes it if it has expired. */

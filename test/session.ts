@@ -7,7 +7,7 @@ import type { Schemas } from '@/api';
 import { eraseSession, restoreSession, startSession } from '@/api/session';
 import type { Services } from '@/services';
 import { useConnectivityStore } from '@/stores/connectivity';
-import { useDeepLinkStore } from '@/stores/deepLinks';
+import { clearPendingDeepLink } from '@/stores/deepLinks';
 
 import { createTestServices } from './createTestServices';
 import { FakeApi } from './FakeApi';
@@ -48,7 +48,7 @@ afterEach(async () => {
   toast.dismiss();
   await eraseSession(createTestServices(new FakeApi()));
   useConnectivityStore.setState({ isOnline: true });
-  useDeepLinkStore.setState({ pendingUrl: null });
+  clearPendingDeepLink();
 });
 
 afterAll(clearPendingTimers);
