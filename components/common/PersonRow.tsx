@@ -7,6 +7,7 @@ import { Avatar } from '@/ui/Avatar';
 import { ListRow } from '@/ui/ListRow';
 import { StarRating } from '@/ui/StarRating';
 import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/theme';
 
 /** A `UserSummary` or a `Participant`, whose id is null once the account is deleted. */
 export type Person = Pick<
@@ -56,13 +57,16 @@ export function PersonRow({
   const { id: userId, displayName } = person;
   const openProfile = userId ? () => navigation.navigate('Profile', { userId }) : undefined;
   const labelParts = [displayName, subtitle, showsRating && describeRating(person)];
+  const isLargeText = useIsLargeText();
+  const rating = showsRating && <PersonRating person={person} />;
   return (
     <ListRow
       title={displayName}
       subtitle={subtitle}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       leading={<Avatar id={userId} name={displayName} size={avatarSize} />}
-      trailing={showsRating ? <PersonRating person={person} /> : undefined}
+      details={isLargeText && rating}
+      trailing={!isLargeText && rating}
       onPress={onPress === null ? undefined : (onPress ?? openProfile)}
       {...rowProps}
     />

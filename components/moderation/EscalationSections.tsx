@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api';
 import { AgreementCard } from '@/components/collaborations/amendments/AgreementCard';
 import { PersonRow } from '@/components/common/PersonRow';
+import { SelectableText } from '@/components/common/SelectableText';
 import { Card } from '@/ui/Card';
 import { IconLine } from '@/ui/IconLine';
 import { Column } from '@/ui/Layout';
@@ -26,9 +27,9 @@ function StatementCard({ person, subtitle, text, placeholder }: StatementCardPro
   return (
     <Card>
       <PersonRow compact person={person} avatarSize={36} subtitle={subtitle} />
-      <Text selectable tone={text === null ? 'secondary' : 'default'}>
+      <SelectableText tone={text === null ? 'secondary' : 'default'}>
         {text ?? placeholder}
-      </Text>
+      </SelectableText>
     </Card>
   );
 }

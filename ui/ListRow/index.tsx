@@ -13,6 +13,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Follows the title on its line, such as a small `Chip`. */
   titleAccessory?: ReactNode;
+  /** A line below the subtitle. */
+  details?: ReactNode;
   /** Content that is part of the row's button, such as a time or a `Badge`. */
   trailing?: ReactNode;
   /** Controls of their own, rendered outside the row's button. */
@@ -36,6 +38,7 @@ export function ListRow({
   subtitle,
   leading,
   titleAccessory,
+  details,
   trailing,
   actions,
   emphasized = false,
@@ -68,6 +71,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {details}
       </Column>
       {trailing}
     </>
