@@ -195,12 +195,10 @@ export async function createBlock(
   blocker: { id: string },
   blocked: { id: string },
 ): Promise<void> {
-  await context.db
-    .insert(blocks)
-    .values({
-      blockerId: blocker.id,
-      blockedId: blocked.id,
-      blockedName: sql`(select display_name from ${users} where id = ${blocked.id})`,
-      createdAt: context.clock.now(),
-    });
+  await context.db.insert(blocks).values({
+    blockerId: blocker.id,
+    blockedId: blocked.id,
+    blockedName: sql`(select display_name from ${users} where id = ${blocked.id})`,
+    createdAt: context.clock.now(),
+  });
 }

@@ -53,7 +53,7 @@ export const MARKED_TEXTS = {
   statement: { table: 'reports', columns: 'statement', authorId: 'target_user_id', condition: "target_type = 'collaboration'" },
 } satisfies Record<string, MarkedText>;
 
-export type TextName = keyof typeof MARKED_TEXTS;
+type TextName = keyof typeof MARKED_TEXTS;
 
 /** The text columns without a marker, as patterns of `table.column`, each with its reason. */
 export const UNMARKED_COLUMNS: [pattern: RegExp, reason: string][] = [
