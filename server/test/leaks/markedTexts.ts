@@ -53,8 +53,6 @@ export const MARKED_TEXTS = {
   statement: { table: 'reports', columns: 'statement', authorId: 'target_user_id', condition: "target_type = 'collaboration'" },
 } satisfies Record<string, MarkedText>;
 
-type TextName = keyof typeof MARKED_TEXTS;
-
 /** The text columns without a marker, as patterns of `table.column`, each with its reason. */
 export const UNMARKED_COLUMNS: [pattern: RegExp, reason: string][] = [
   [/_hash$|^(rate_limits|idempotency_keys)\.|\.direct_key$/, 'A hash, key or id'],
