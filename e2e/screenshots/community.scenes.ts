@@ -42,7 +42,7 @@ defineScenes('community', [
   createScene(
     'thread',
     () => 'messages',
-    (app) => app.getByRole('button', { name: /^Lena Brandt, Collaboration, 2 unread/ }).click(),
+    (app) => app.getByRole('button', { name: /^Lena Brandt, Collaboration, .*2 unread/ }).click(),
   ),
   createScene('collaborations', () => 'collaborations'),
   createScene('profile', () => `users/${community.getUser('hiro').id}`),
