@@ -1,4 +1,4 @@
-import createClient, { type Middleware } from 'openapi-fetch';
+import createClient, { type Client, type Middleware } from 'openapi-fetch';
 
 import type { Services } from '@/services';
 import { useHiddenProfileStore } from '@/stores/hiddenProfile';
@@ -113,11 +113,16 @@ const sessionMiddleware: Middleware = {
 };
 
 /** Every method rejects with an `ApiError` unless the status is 2xx. */
-export const client = createClient<paths>({
-  Request: ApiRequest,
-  fetch: (request) => config.fetch(request),
-});
-client.use(sessionMiddleware, timeoutMiddleware);
+export function createApiClient<Paths extends object>(): Client<Paths> {
+  const apiClient = createClient<Paths>({
+    Request: ApiRequest,
+    fetch: (request) => config.fetch(request),
+  });
+  apiClient.use(sessionMiddleware, timeoutMiddleware);
+  return apiClient;
+}
+
+export const client = createApiClient<paths>();
 
 /** Spread into a call to `client`, to pass its body to `saveChunk` instead of holding it in memory. */
 export function createStreamOptions(saveChunk: (chunk: Uint8Array<ArrayBuffer>) => Promise<void>): {

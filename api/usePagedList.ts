@@ -11,7 +11,7 @@ import {
 import { createReadConfig, type ReadOptions } from './cache/readConfig';
 import { useRevalidation } from './cache/revalidation';
 import { getItemId } from './cache/updates';
-import { client } from './client';
+import { createApiClient } from './client';
 import type { ApiError } from './errors';
 import type {
   ListItem,
@@ -37,10 +37,7 @@ export interface PagedList<Item, Data = Page<Item>> extends Query<Data & Page<It
 
 type ListOptions = Pick<ReadOptions<unknown>, 'keepPreviousData'>;
 
-const useApiPages = createInfiniteHook<UntypedPaths<Page>, 'application/json', 'page'>(
-  client,
-  'page',
-);
+const useApiPages = createInfiniteHook(createApiClient<UntypedPaths<Page>>(), 'page');
 
 /** Lists each item once, and reuses the unchanged ones of `previous` so that their rows skip rendering. */
 function mergePages(pages: Page[] | undefined, previous?: Page): Page | undefined {

@@ -3,7 +3,7 @@ import { createQueryHook } from 'swr-openapi';
 import { createQueryKey } from './cache/entries';
 import { createReadConfig, type ReadOptions } from './cache/readConfig';
 import { useRevalidation } from './cache/revalidation';
-import { client } from './client';
+import { createApiClient } from './client';
 import type { ApiError } from './errors';
 import type { QueryData, QueryParams, QueryPath, UntypedParams, UntypedPaths } from './types';
 
@@ -16,10 +16,7 @@ export interface Query<Data> {
   refresh(): Promise<void>;
 }
 
-const useApiQuery = createQueryHook<UntypedPaths<unknown>, 'application/json', 'query'>(
-  client,
-  'query',
-);
+const useApiQuery = createQueryHook(createApiClient<UntypedPaths<unknown>>(), 'query');
 
 /** Reads one resource through the persisted cache. Null `params` disable the request. */
 export function useQuery<Path extends QueryPath>(
