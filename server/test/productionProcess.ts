@@ -18,8 +18,9 @@ export interface ProductionProcess {
 /** Runs the production entry in a process of its own and resolves once it listens. */
 export async function startProductionProcess(
   environment: { DATABASE_URL: string } & Record<string, string>,
+  mainPath = MAIN_PATH,
 ): Promise<ProductionProcess> {
-  const child = spawn(process.execPath, [MAIN_PATH], {
+  const child = spawn(process.execPath, [mainPath], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       SMTP_URL: 'smtp://127.0.0.1:1',
