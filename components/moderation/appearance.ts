@@ -39,5 +39,6 @@ export const ACTION_APPEARANCE: Record<AuditEntry['action'], { icon: IconName; h
   merge_tag: { icon: 'link', hue: 'sky' },
   rename_tag: { icon: 'edit', hue: 'sky' },
   remove_tag: { icon: 'delete', hue: 'red' },
+  remove_photo: { icon: 'delete', hue: 'red' },
   close_as_delivered: { icon: 'task_alt', hue: 'mint' },
 };

@@ -27,10 +27,12 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
       method_ids instrument_ids skills capabilities review_count completed_count publication_count
       follower_count is_moderator`,
     exportedOnly: 'id created_at',
-    erasedOnly: 'tag_ids rating_sum following_count hidden_reason is_listed',
+    erasedOnly: 'photo_id tag_ids rating_sum following_count hidden_reason is_listed',
     // A suspension outlasts the account, so that signing up again does not lift it.
     retained: 'profile_completed_at hidden_at suspended_at suspension_reason deleted_at',
   },
+  { table: 'profile_photos', retained: 'user_id content' },
+  { table: 'attachment_thumbnails', retained: 'attachment_id content' },
   {
     table: 'education_entries',
     userIds: 'user_id',

@@ -21,6 +21,15 @@ export const attachments = pgTable(
   (table) => [index('attachments_uploader_id_index').on(table.uploaderId)],
 );
 
+/** Created when an image's thumbnail is first requested. */
+export const attachmentThumbnails = pgTable('attachment_thumbnails', {
+  attachmentId: uuid()
+    .primaryKey()
+    .references(() => attachments.id, { onDelete: 'cascade' }),
+  /** Null if the image cannot be decoded, so that it is tried only once. */
+  content: createByteaColumn(),
+});
+
 // A copy of a task or proposal refers to the same stored files, so it uses no quota.
 
 export const taskAttachments = pgTable(

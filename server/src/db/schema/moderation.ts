@@ -105,6 +105,7 @@ export const moderationActionType = pgEnum('moderation_action_type', [
   'merge_tag',
   'rename_tag',
   'remove_tag',
+  'remove_photo',
 ]);
 
 /** The audit log. */

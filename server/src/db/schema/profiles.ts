@@ -1,6 +1,17 @@
 import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { createIdColumn, createInstantColumn, createTextListColumn } from './columns.ts';
+import {
+  createByteaColumn,
+  createIdColumn,
+  createInstantColumn,
+  createTextListColumn,
+} from './columns.ts';
 import { createUserIdColumn } from './users.ts';
+
+/** The resized photo. The upload itself is not kept. */
+export const profilePhotos = pgTable('profile_photos', {
+  userId: createUserIdColumn().primaryKey(),
+  content: createByteaColumn().notNull(),
+});
 
 export const educationEntries = pgTable(
   'education_entries',

@@ -36,6 +36,8 @@ export const users = pgTable(
     /** The domain shown as a badge; null unless the user opted in. */
     emailDomain: text(),
     displayName: text().notNull().default(''),
+    /** Identifies the current content of the user's row in `profile_photos`. Null without one. */
+    photoId: uuid(),
     careerStage: careerStage(),
     affiliation: text(),
     /** An ISO 3166-1 alpha-2 code. */

@@ -205,7 +205,7 @@ const hideContentSchema = z.boolean().optional().describe('With `suspend`: hide 
 
 export const resolutionSchema = z
   .object({
-    action: z.enum(['dismiss', 'hide', 'suspend', 'close_as_delivered']),
+    action: z.enum(['dismiss', 'hide', 'remove_photo', 'suspend', 'close_as_delivered']),
     reason: actionReasonSchema,
     hideContent: hideContentSchema,
   })
