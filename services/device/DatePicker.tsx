@@ -1,3 +1,5 @@
+// The alternative, react-native-date-picker 5, does not build with Android Gradle Plugin 9 and
+// crashes at launch on iOS with this version of React Native.
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

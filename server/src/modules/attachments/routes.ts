@@ -21,6 +21,11 @@ attachmentsRouter.openapi(
   defineRoute({
     operationId: 'putAttachment',
     summary: 'Upload a file, under a new UUID, for a task or proposal to carry',
+    description:
+      'List the id in a task’s `files` or a proposal’s `fileIds`. Several of them can share it, ' +
+      'and it counts once towards the quota. It is erased when the last one drops it, or after ' +
+      '7 days if none lists it. An upload that exceeds the quota first evicts such unused files ' +
+      'that are over an hour old.',
     method: 'put',
     path: '/attachments/{id}',
     access: 'member',

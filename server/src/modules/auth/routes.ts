@@ -11,6 +11,11 @@ authRouter.openapi(
   defineRoute({
     operationId: 'requestSignInCode',
     summary: 'Email a sign-in code',
+    description:
+      'Earlier codes stay valid, up to 20 for an address, and a code that is used stops ' +
+      'counting towards the rate limits. An IPv6 /64 counts as one IP address. The address may ' +
+      'have a name or `mailto:`, and is stored in lowercase ASCII. One with a misplaced dot is ' +
+      'refused once and passes when repeated.',
     method: 'post',
     path: '/auth/code',
     access: 'public',

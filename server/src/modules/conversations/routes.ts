@@ -22,6 +22,9 @@ conversationsRouter.openapi(
   defineRoute({
     operationId: 'listConversations',
     summary: 'List the viewer’s conversations, most recently active first',
+    description:
+      'A participant who is hidden, suspended or blocked has no details but `id` and ' +
+      '`displayName`.',
     method: 'get',
     path: '/conversations',
     access: 'member',

@@ -60,6 +60,9 @@ matchingRouter.openapi(
   defineRoute({
     operationId: 'listSuggestedOfferings',
     summary: 'List the available offerings that match an open task of the viewer',
+    description:
+      'An offering matches if it shares a method or an instrument with the task, or a field if ' +
+      'either names neither.',
     method: 'get',
     path: '/tasks/{id}/suggested-offerings',
     access: 'member',
@@ -79,6 +82,7 @@ matchingRouter.openapi(
   defineRoute({
     operationId: 'inviteResearcher',
     summary: 'Invite a researcher to an open task of the viewer',
+    description: 'A person can be invited once to a task.',
     method: 'post',
     path: '/tasks/{id}/invitations',
     access: 'listed',

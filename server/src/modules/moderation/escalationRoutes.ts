@@ -13,6 +13,9 @@ escalationsRouter.openapi(
   defineRoute({
     operationId: 'escalateCollaboration',
     summary: 'Ask staff about work that you delivered and the owner has not confirmed',
+    description:
+      'A confirmation can be escalated once. Both statements are erased with the report’s ' +
+      'snapshot.',
     method: 'post',
     path: '/collaborations/{id}/escalate',
     access: 'member',

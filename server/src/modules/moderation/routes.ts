@@ -53,6 +53,7 @@ moderationRouter.openapi(
     operationId: 'createReport',
     summary:
       'Report a task, user, message, proposal, review, reply, question, answer, offering or amendment',
+    description: 'To report a reply, use the target type `review_reply` with the id of its review.',
     method: 'post',
     path: '/reports',
     access: 'member',
@@ -191,6 +192,7 @@ moderationRouter.openapi(
   defineRoute({
     operationId: 'listAuditLog',
     summary: 'List moderators’ actions, newest first',
+    description: 'An entry about a tag has `tagLabel` instead of a target.',
     method: 'get',
     path: '/moderation/audit-log',
     access: 'moderator',

@@ -47,6 +47,9 @@ networkRouter.openapi(
   defineRoute({
     operationId: 'requestConnection',
     summary: 'Request a connection',
+    description:
+      'Two people who ask each other are connected at once. A declined request still looks ' +
+      'pending to its requester.',
     method: 'post',
     path: '/connections',
     access: 'listed',

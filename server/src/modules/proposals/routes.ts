@@ -79,6 +79,9 @@ proposalsRouter.openapi(
   defineRoute({
     operationId: 'getProposal',
     summary: 'Read a proposal, as its proposer or the task’s owner',
+    description:
+      'An accepted proposal stays `accepted`. `collaborationStatus` and `isDelivered` say what ' +
+      'became of the work.',
     method: 'get',
     path: '/proposals/{id}',
     access: 'member',
@@ -111,6 +114,10 @@ proposalsRouter.openapi(
   defineRoute({
     operationId: 'acceptProposal',
     summary: 'Accept a proposal, decline the others and start the collaboration',
+    description:
+      '`version` must be the proposal’s current one, or the answer is 409 `stale_version`. If ' +
+      'an invited-only task is published again, its pending proposers become invitees of the ' +
+      'copy.',
     method: 'post',
     path: '/proposals/{id}/accept',
     access: 'listed',

@@ -34,6 +34,7 @@ importRouter.openapi(
   defineRoute({
     operationId: 'parsePublications',
     summary: 'Read a BibTeX, RIS or PubMed file without storing anything',
+    description: 'A user can have one file parsed at a time.',
     method: 'post',
     path: '/me/publications/parse',
     access: 'unsuspended',
@@ -57,6 +58,7 @@ importRouter.openapi(
   defineRoute({
     operationId: 'importPublications',
     summary: 'Add many publications; a duplicate only fills in missing fields',
+    description: 'A user can send 120 batches an hour.',
     method: 'post',
     path: '/me/publications/import',
     access: 'unsuspended',

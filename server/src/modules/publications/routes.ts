@@ -106,6 +106,9 @@ publicationsRouter.openapi(
   defineRoute({
     operationId: 'suggestProfileTags',
     summary: 'Suggest tags from the viewer’s publications',
+    description:
+      'It reads the titles, keywords and venues of about 300 latest publications, and orders ' +
+      'the tags by how many show each.',
     method: 'get',
     path: '/me/tag-suggestions',
     access: 'unsuspended',

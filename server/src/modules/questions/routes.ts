@@ -17,6 +17,7 @@ questionsRouter.openapi(
   defineRoute({
     operationId: 'listQuestions',
     summary: 'List the questions on a task',
+    description: 'A hidden answer is null although `answeredAt` is set.',
     method: 'get',
     path: '/tasks/{id}/questions',
     access: 'member',

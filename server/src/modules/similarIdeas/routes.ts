@@ -13,6 +13,9 @@ similarIdeasRouter.openapi(
   defineRoute({
     operationId: 'setSimilarIdea',
     summary: 'Tap or untap "Similar idea" on a task',
+    description:
+      'Nobody is paired twice on one task, unless their partner deletes their account. ' +
+      'Untapping lowers the count and keeps the conversation.',
     method: 'post',
     path: '/tasks/{id}/similar',
     access: 'listed',

@@ -30,6 +30,10 @@ tagsRouter.openapi(
   defineRoute({
     operationId: 'suggestTags',
     summary: 'Find the vocabulary’s tags in a text, without storing anything',
+    description:
+      'It returns up to 12, the most mentioned first. A longer term hides those inside it, and ' +
+      'a short acronym needs its capitals unless it has no vowel. An ambiguous alias gives each ' +
+      'meaning, unless the text spells one out.',
     method: 'post',
     path: '/tags/suggestions',
     access: 'unsuspended',

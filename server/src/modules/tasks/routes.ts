@@ -16,6 +16,7 @@ tasksRouter.openapi(
   defineRoute({
     operationId: 'publishTask',
     summary: 'Publish a task',
+    description: 'The start date must not have ended in every time zone.',
     method: 'post',
     path: '/tasks',
     access: 'listed',
@@ -48,6 +49,9 @@ tasksRouter.openapi(
   defineRoute({
     operationId: 'updateTask',
     summary: 'Edit an open task',
+    description:
+      'A date that has since passed can be kept. A list of files replaces the previous one. ' +
+      'Opening an invited-only task to members sends its match alerts, and no other edit does.',
     method: 'patch',
     path: '/tasks/{id}',
     access: 'member',
@@ -84,6 +88,9 @@ tasksRouter.openapi(
   defineRoute({
     operationId: 'deleteTask',
     summary: 'Erase a task that never had a collaboration, and decline its pending proposals',
+    description:
+      'Its text, files and questions are erased. Proposers keep their proposals, and ' +
+      'conversations and reports stay.',
     method: 'delete',
     path: '/tasks/{id}',
     access: 'member',

@@ -64,6 +64,8 @@ attachmentsRouter.openapi(
   defineRoute({
     operationId: 'deleteAttachment',
     summary: 'Delete a file that the viewer sent in a conversation or has not used yet',
+    description:
+      'A message that carried the file keeps its caption and gets `isAttachmentDeleted`.',
     method: 'delete',
     path: '/attachments/{id}',
     access: 'member',

@@ -33,6 +33,7 @@ customTagsRouter.openapi(
   defineRoute({
     operationId: 'mergeCustomTag',
     summary: 'Replace a custom tag everywhere with the tag named `label`, and make it an alias',
+    description: 'The alias survives upgrades unless the vocabulary claims it.',
     method: 'post',
     path: '/moderation/tags/{id}/merge',
     access: 'moderator',
@@ -55,6 +56,7 @@ customTagsRouter.openapi(
   defineRoute({
     operationId: 'renameCustomTag',
     summary: 'Correct the spelling of a custom tag',
+    description: 'The old spelling becomes an alias.',
     method: 'post',
     path: '/moderation/tags/{id}/rename',
     access: 'moderator',
@@ -77,6 +79,7 @@ customTagsRouter.openapi(
   defineRoute({
     operationId: 'removeCustomTag',
     summary: 'Remove a custom tag from every profile, task and offering',
+    description: 'A user can add it again.',
     method: 'post',
     path: '/moderation/tags/{id}/remove',
     access: 'moderator',

@@ -16,6 +16,9 @@ overviewRouter.openapi(
   defineRoute({
     operationId: 'getModerationOverview',
     summary: 'Get sign-ups, the progress of the last 30 days’ tasks, and the tasks still waiting',
+    description:
+      'Invited-only tasks are included and hidden ones are not. The median leaves out tasks ' +
+      'without a proposal.',
     method: 'get',
     path: '/moderation/overview',
     access: 'moderator',
@@ -56,6 +59,9 @@ overviewRouter.openapi(
   defineRoute({
     operationId: 'sendStaffAlerts',
     summary: 'Alert suggested researchers about an open task, each at most once',
+    description:
+      'They get the usual match alert, under its limits and their settings. It does not mention ' +
+      'staff.',
     method: 'post',
     path: '/moderation/tasks/{id}/alerts',
     access: 'moderator',
