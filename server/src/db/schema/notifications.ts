@@ -35,9 +35,7 @@ export const notifications = pgTable(
     uniqueIndex('notifications_unread_key')
       .on(table.userId, table.type, table.refId)
       .where(sql`not read`),
-    index('notifications_unread_ref_id_index')
-      .on(table.refId)
-      .where(sql`not read`),
+    index('notifications_ref_id_index').on(table.refId),
     index('notifications_user_id_index').on(table.userId, table.createdAt, table.id),
     index('notifications_email_due_at_index')
       .on(table.emailDueAt)

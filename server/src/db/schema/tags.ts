@@ -4,6 +4,9 @@ import { createCounterColumn, createTextListColumn } from './columns.ts';
 
 export const tagKind = pgEnum('tag_kind', ['field', 'method', 'instrument']);
 
+/** Whether a row of `tags` is suggested to everyone, which a custom tag is from its third user on. */
+export const isTagPublic = sql`(not is_custom or user_count >= 3)`;
+
 export const tags = pgTable(
   'tags',
   {
@@ -24,6 +27,7 @@ export const tags = pgTable(
   },
   (table) => [
     unique('tags_kind_key_key').on(table.kind, table.key),
+    index('tags_public_index').on(table.kind).where(isTagPublic),
     index('tags_alias_keys_index').using('gin', table.aliasKeys),
     index('tags_vocabulary_keys_index')
       .using('gin', sql`(alias_keys || key)`)

@@ -115,6 +115,9 @@ export const tasks = pgTable(
     index('tasks_open_tag_ids_index')
       .using('gin', table.tagIds.op('gin__int_ops'))
       .where(sql`status = 'open'`),
+    index('tasks_not_open_tag_ids_index')
+      .using('gin', table.tagIds.op('gin__int_ops'))
+      .where(sql`status <> 'open'`),
   ],
 );
 

@@ -85,6 +85,7 @@ export const users = pgTable(
     index('users_unlisted_index')
       .on(table.id)
       .where(sql`not is_listed`),
+    index('users_created_at_index').on(table.createdAt),
     index('users_country_index')
       .on(table.country, table.id)
       .where(sql`is_listed`),

@@ -25,12 +25,20 @@ export function listConnectionRows(
   limit: number,
 ): Promise<{ connection: ConnectionRow; user: UserSummaryRow }[]> {
   const isMember = or(eq(connections.requesterId, viewerId), eq(connections.addresseeId, viewerId));
+  // Sorted before the joins, so that they stop at the end of the page.
+  const sorted = context.db
+    .select({ id: connections.id, createdAt: connections.createdAt })
+    .from(connections)
+    .where(and(isMember, condition))
+    .orderBy(desc(connections.createdAt), desc(connections.id))
+    .as('sorted');
   return context.db
     .select({ connection: connections, user: userSummaryColumns })
-    .from(connections)
+    .from(sorted)
+    .innerJoin(connections, eq(connections.id, sorted.id))
     .innerJoin(users, eq(users.id, selectOtherMemberId(viewerId)))
-    .where(and(isMember, isUserListed(viewerId, users.id), condition))
-    .orderBy(desc(connections.createdAt), desc(connections.id))
+    .where(isUserListed(viewerId, users.id))
+    .orderBy(desc(sorted.createdAt), desc(sorted.id))
     .limit(limit);
 }
 

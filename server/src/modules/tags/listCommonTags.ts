@@ -1,11 +1,10 @@
 import { and, count, desc, eq, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { tags, users } from '../../db/schema/index.ts';
+import { isTagPublic, tags, users } from '../../db/schema/index.ts';
 import { findTagIds } from './resolveTags.ts';
 import type { TagReference } from './schemas.ts';
 import { getStarterLabels } from './starterTags.ts';
 import { hasAnyTag } from './tagOverlap.ts';
-import { isTagPublic } from './tagUsage.ts';
 
 const SAMPLE_USER_COUNT = 500;
 const MAX_COUNTS = { method: 8, instrument: 4 };

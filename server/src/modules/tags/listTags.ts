@@ -3,11 +3,11 @@ import { z } from 'zod';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { buildPage, decodeCursor, type Page } from '../../db/pagination.ts';
-import { tags } from '../../db/schema/index.ts';
+import { isTagPublic, tags } from '../../db/schema/index.ts';
 import type { Tag, TagQuery } from './schemas.ts';
 import { getStarterLabels } from './starterTags.ts';
 import { selectTagKey } from './tagKeys.ts';
-import { isTagPublic, isTagUsedByOthers } from './tagUsage.ts';
+import { isTagUsedByOthers } from './tagUsage.ts';
 
 /** Longer than any label. */
 const MAX_TEXT_LENGTH = 100;
@@ -68,7 +68,7 @@ export async function listTags(
   const hasText = sql`(strpos(array_to_string(${tags.key} || ${tags.aliasKeys}, ','), ${key}) > 0
     or strpos(translate(array_to_string(${tags.foldedNames}, ','), ' -', ''), ${letters}) > 0)`;
   // Saving the text would store this tag's label, so the picker has to show it.
-  const isSharedSpelling = sql`case when ${tags.key} = ${key} then ${isTagUsedByOthers(viewerId)} end`;
+  const isSharedSpelling = sql`${tags.key} = ${key} and ${isTagUsedByOthers(viewerId)}`;
   const starterLabels = key === '' ? getStarterLabels(query.kind) : [];
 
   const rows = await context.db

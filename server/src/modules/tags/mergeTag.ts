@@ -2,6 +2,7 @@ import { and, arrayContains, eq, sql, type SQL, type SQLWrapper } from 'drizzle-
 import type { Database } from '../../db/database.ts';
 import { offerings, tags, tasks, users } from '../../db/schema/index.ts';
 import { applyStaffAliases, type Queries } from './applyStaffAliases.ts';
+import { isTaskWithTag, isUserWithTag } from './tagUsage.ts';
 
 export type TagMerge = { sourceId: number; targetId: number };
 
@@ -52,7 +53,7 @@ export async function replaceTag(
       methodIds: replaceId(users.methodIds),
       instrumentIds: replaceId(users.instrumentIds),
     })
-    .where(arrayContains(users.tagIds, [sourceId]))
+    .where(isUserWithTag(sourceId))
     .returning({ userId: users.id });
   const changedTasks = await transaction
     .update(tasks)
@@ -61,7 +62,7 @@ export async function replaceTag(
       techniqueIds: replaceId(tasks.techniqueIds),
       instrumentIds: replaceId(tasks.instrumentIds),
     })
-    .where(arrayContains(tasks.tagIds, [sourceId]))
+    .where(isTaskWithTag(sourceId))
     .returning({ userId: tasks.ownerId });
   const changedOfferings = await transaction
     .update(offerings)

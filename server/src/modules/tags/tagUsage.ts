@@ -1,17 +1,25 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { offerings, tags, tasks, users } from '../../db/schema/index.ts';
 
-const MIN_CUSTOM_TAG_USER_COUNT = 3;
+// Users and tasks each have two partial indexes that cover all rows between them. The planner uses
+// them only if the condition names both predicates, and would otherwise scan the table.
 
-/** Whether a row of `tags` is suggested to everyone. */
-export const isTagPublic = sql`(not ${tags.isCustom} or ${tags.userCount} >= ${MIN_CUSTOM_TAG_USER_COUNT})`;
+export function isUserWithTag(tagId: number | SQL): SQL {
+  return sql`(${users.tagIds} @> array[${tagId}::int] and (${users.isListed} or not ${users.isListed}))`;
+}
 
-/** Whether anyone but `userId` has a row of `tags`. It can scan tables, so test other conditions first. */
+export function isTaskWithTag(tagId: number | SQL): SQL {
+  return sql`(${tasks.tagIds} @> array[${tagId}::int] and (${tasks.status} = 'open' or ${tasks.status} <> 'open'))`;
+}
+
+/** Whether anyone but `userId` has a row of `tags`. */
 export function isTagUsedByOthers(userId: string): SQL {
-  return sql`exists (
-    select from ${users} holder where holder.id <> ${userId} and ${tags}.id = any(holder.tag_ids)
+  const tagId = sql`${tags}.id`;
+  // With `exists`, the planner expects an early match and scans the tables, all of them for a rare tag.
+  return sql`${userId} <> any(array(
+    select ${users.id} from ${users} where ${isUserWithTag(tagId)}
     union all
-    select from ${offerings} offering where offering.owner_id <> ${userId} and ${tags}.id = any(offering.tag_ids)
+    select ${offerings.ownerId} from ${offerings} where ${offerings.tagIds} @> array[${tagId}]
     union all
-    select from ${tasks} task where task.owner_id <> ${userId} and ${tags}.id = any(task.tag_ids))`;
+    select ${tasks.ownerId} from ${tasks} where ${isTaskWithTag(tagId)}))`;
 }

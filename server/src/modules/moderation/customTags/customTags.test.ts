@@ -1,10 +1,10 @@
-import { and, ne, not } from 'drizzle-orm';
+import { and, eq, ne, not } from 'drizzle-orm';
 import { afterEach, expect, test } from 'vitest';
 import { createTask, createUser } from '../../../../test/factories.ts';
 import { createModerator } from '../../../../test/moderationFactories.ts';
 import { setUpTestServer } from '../../../../test/testServer.ts';
 import { lockUsers } from '../../../db/locks.ts';
-import { tags } from '../../../db/schema/index.ts';
+import { tags, tasks } from '../../../db/schema/index.ts';
 import { runTransaction } from '../../../db/transaction.ts';
 import { loadVocabulary } from '../../tags/loadVocabulary.ts';
 import { findTagIds, resolveTags } from '../../tags/resolveTags.ts';
@@ -83,6 +83,20 @@ test.each([
 
   expect((await staff.get('/moderation/audit-log')).body.items).toMatchObject([
     { action: `${operation}_tag`, tagLabel: LABEL, newTagLabel: label ?? null, reason: 'A typo.' },
+  ]);
+});
+
+test('removeCustomTag also changes an unlisted profile and a closed task', async () => {
+  const { task: openTask, changeTag } = await setUp();
+  const { fieldIds } = openTask;
+  const user = await createUser(server.context, { fieldIds, profileCompletedAt: null });
+  const task = await createTask(server.context, user, { fieldIds, status: 'closed' });
+
+  await changeTag('remove', undefined);
+
+  expect((await server.as(user).get('/me')).body.fields).toEqual([]);
+  expect(await server.context.db.select().from(tasks).where(eq(tasks.id, task.id))).toMatchObject([
+    { fieldIds: [] },
   ]);
 });
 

@@ -9,8 +9,8 @@ import type { CustomTag, CustomTagQuery } from './schemas.ts';
 /** The number of `table`'s rows that have each tag, as the columns `id` and `row_count`. */
 function selectUseCounts(table: typeof tasks | typeof offerings): SQL {
   return sql`(
-    select tag_id as id, count(*)::int as row_count
-    from ${table}, unnest(${table.tagIds}) tag_id group by tag_id)`;
+    select id, count(*)::int as row_count
+    from (select unnest(${table.tagIds}) as id from ${table}) uses group by id)`;
 }
 
 /** Lists the custom tags whose key contains that of `q`, the most used first. */

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../../context.ts';
 import {
@@ -8,7 +8,7 @@ import {
   type Page,
   type PageRequest,
 } from '../../../db/pagination.ts';
-import { tasks, users } from '../../../db/schema/index.ts';
+import { blocks, tags, tasks, users } from '../../../db/schema/index.ts';
 import { isTaskListed, isUnblocked } from '../../../db/visibility.ts';
 import { isTaskAlertable } from '../../matching/alertResearchers.ts';
 import type { Overview, WaitingTask } from './schemas.ts';
@@ -20,6 +20,25 @@ const cursorSchema = z.tuple([cursorInstantSchema, z.guid()]);
 
 const isWaiting = sql`${tasks.status} = 'open' and ${tasks.proposalCount} = 0`;
 
+/**
+ * The listed users who share a tag with the row of `tasks`, up to `MAX_MATCH_COUNT`. An index scan
+ * reads all users of a tag before the limit applies, so a common tag's stored count decides first.
+ */
+function selectMatchCount(): SQL<number> {
+  const largestUserCount = sql`(
+    select max(${tags.userCount}) from ${tags} where ${tags.id} = any(${tasks.tagIds}))`;
+  const blockCount = sql`(
+    select count(*) from ${blocks} where ${tasks.ownerId} in (${blocks.blockerId}, ${blocks.blockedId}))`;
+  const matchingUsers = sql`
+    select from ${users}
+    where ${users.isListed} and ${users.tagIds} && ${tasks.tagIds} and ${users.id} <> ${tasks.ownerId}
+      and ${isUnblocked(tasks.ownerId, users.id)}
+    limit ${MAX_MATCH_COUNT}`;
+  // The owner can be one of the tag's users, hence `>`.
+  return sql<number>`case when ${largestUserCount} - ${blockCount} > ${MAX_MATCH_COUNT} then ${MAX_MATCH_COUNT}
+    else (select count(*)::int from (${matchingUsers}) matches) end`;
+}
+
 /** Lists the open tasks without a pending proposal, oldest first. */
 async function listWaitingTasks(
   { db }: Context,
@@ -27,17 +46,12 @@ async function listWaitingTasks(
   { cursor, limit }: PageRequest,
 ): Promise<Page<WaitingTask>> {
   const after = cursor === undefined ? undefined : decodeCursor(cursor, cursorSchema);
-  const matchingUsers = sql`
-    select from ${users}
-    where ${users.isListed} and ${users.tagIds} && ${tasks.tagIds} and ${users.id} <> ${tasks.ownerId}
-      and ${isUnblocked(tasks.ownerId, users.id)}
-    limit ${MAX_MATCH_COUNT}`;
   const rows = await db
     .select({
       id: tasks.id,
       title: tasks.title,
       createdAt: tasks.createdAt,
-      matchCount: sql<number>`(select count(*)::int from (${matchingUsers}) matches)`,
+      matchCount: selectMatchCount(),
     })
     .from(tasks)
     .where(

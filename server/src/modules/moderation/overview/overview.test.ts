@@ -117,6 +117,23 @@ test('getModerationOverview counts the researchers who match a waiting task', as
   expect((await getOverview()).items).toMatchObject([{ matchCount: 1 }]);
 });
 
+test.each([
+  { blockCount: 0, matchCount: 100 },
+  { blockCount: 2, matchCount: 99 },
+])(
+  'getModerationOverview counts $matchCount of 101 matching researchers after $blockCount blocks',
+  async ({ blockCount, matchCount }) => {
+    const owner = await createUser(server.context, { fields: ['Ecology'] });
+    await createTask(server.context, owner, { fields: ['Ecology'] });
+    for (let index = 0; index < 101; index += 1) {
+      const researcher = await createUser(server.context, { fields: ['Ecology'] });
+      if (index < blockCount) await createBlock(server.context, researcher, owner);
+    }
+
+    expect((await getOverview()).items).toMatchObject([{ matchCount }]);
+  },
+);
+
 test('sendStaffAlerts notifies a suggested researcher once', async () => {
   const { researcher, moderator, path } = await createMatch();
   const body = { userIds: [researcher.id] };
