@@ -1,5 +1,12 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { Transform } from 'node:stream';
+
+function createDelayStream(delayMs: number): Transform {
+  return new Transform({
+    transform: (chunk, _encoding, callback) => setTimeout(callback, delayMs, null, chunk),
+  });
+}
 
 /** Forwards loopback connections to the address that `getTarget` returns, or resets them if none. */
 export class TcpProxy {
@@ -8,9 +15,11 @@ export class TcpProxy {
     this.forwardConnection(client),
   );
   private readonly getTarget: () => { host?: string; port: number } | undefined;
+  private readonly responseDelayMs: number;
 
-  constructor(getTarget: TcpProxy['getTarget']) {
+  constructor(getTarget: TcpProxy['getTarget'], { responseDelayMs = 0 } = {}) {
     this.getTarget = getTarget;
+    this.responseDelayMs = responseDelayMs;
   }
 
   /** Resolves to the port. */
@@ -41,7 +50,10 @@ export class TcpProxy {
     }
     const upstream = connect({ host: '127.0.0.1', noDelay: true, ...target });
     this.upstreamsByClient.set(client, upstream);
-    client.pipe(upstream).pipe(client);
+    client.pipe(upstream);
+    const responses =
+      this.responseDelayMs === 0 ? upstream : upstream.pipe(createDelayStream(this.responseDelayMs));
+    responses.pipe(client);
     upstream.on('error', () => client.destroy());
     client.on('error', () => upstream.destroy());
     client.on('close', () => {

@@ -19,6 +19,8 @@ export interface SmtpBehavior {
   dataRefusal?: string;
   /** Awaited between storing a message and acknowledging it. */
   beforeAcknowledgement?: () => Promise<unknown>;
+  /** Makes the client wait for each reply before it sends the next command. */
+  isPipeliningDisabled?: boolean;
 }
 
 function createRefusal(reply: string): Error {
@@ -27,13 +29,14 @@ function createRefusal(reply: string): Error {
 
 export async function startSmtpServer(
   requestedPort = 0,
-  { recipientRefusals = {}, dataRefusal, beforeAcknowledgement }: SmtpBehavior = {},
+  { recipientRefusals = {}, dataRefusal, beforeAcknowledgement, isPipeliningDisabled }: SmtpBehavior = {},
 ): Promise<TestSmtpServer> {
   const receivedEmails: ParsedMail[] = [];
   const connectionIds = new Set<string>();
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    hidePIPELINING: isPipeliningDisabled,
     onRcptTo({ address }, _session, callback) {
       const reply = recipientRefusals[address];
       callback(reply ? createRefusal(reply) : undefined);
