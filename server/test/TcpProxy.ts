@@ -52,7 +52,9 @@ export class TcpProxy {
     this.upstreamsByClient.set(client, upstream);
     client.pipe(upstream);
     const responses =
-      this.responseDelayMs === 0 ? upstream : upstream.pipe(createDelayStream(this.responseDelayMs));
+      this.responseDelayMs === 0
+        ? upstream
+        : upstream.pipe(createDelayStream(this.responseDelayMs));
     responses.pipe(client);
     upstream.on('error', () => client.destroy());
     client.on('error', () => upstream.destroy());

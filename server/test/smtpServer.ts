@@ -29,7 +29,12 @@ function createRefusal(reply: string): Error {
 
 export async function startSmtpServer(
   requestedPort = 0,
-  { recipientRefusals = {}, dataRefusal, beforeAcknowledgement, isPipeliningDisabled }: SmtpBehavior = {},
+  {
+    recipientRefusals = {},
+    dataRefusal,
+    beforeAcknowledgement,
+    isPipeliningDisabled,
+  }: SmtpBehavior = {},
 ): Promise<TestSmtpServer> {
   const receivedEmails: ParsedMail[] = [];
   const connectionIds = new Set<string>();
