@@ -79,6 +79,8 @@ const RESOURCES_BY_PATH: Record<QueryPath, Resource[] | 'not cached'> = {
   '/moderation/tags': ['moderation', 'task', 'user'],
 
   '/attachments/{id}/content': 'not cached',
+  '/attachments/{id}/thumbnail': 'not cached',
+  '/users/{id}/photos/{photoId}': 'not cached',
   '/moderation/reports/{id}/attachment': 'not cached',
   '/me/idempotency-key': 'not cached',
   '/me/export': 'not cached',

@@ -4,6 +4,7 @@ import { idempotencyRouter } from './http/idempotencyRoutes.ts';
 import { createRouter } from './http/router.ts';
 import { accountRouter } from './modules/account/routes.ts';
 import { attachmentsRouter } from './modules/attachments/routes.ts';
+import { thumbnailsRouter } from './modules/attachments/thumbnailRoutes.ts';
 import { authRouter } from './modules/auth/routes.ts';
 import { blocksRouter } from './modules/blocks/routes.ts';
 import { collaborationsRouter } from './modules/collaborations/routes.ts';
@@ -48,6 +49,7 @@ const MODULE_ROUTERS = [
   similarIdeasRouter,
   tagsRouter,
   tasksRouter,
+  thumbnailsRouter,
   webRouter,
 ];
 

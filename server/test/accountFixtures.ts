@@ -7,6 +7,7 @@ import { createUpload } from './attachmentFactories.ts';
 import { createMessage } from './conversationFactories.ts';
 import { createTask, createUser, getFutureDate, type TestUser } from './factories.ts';
 import type { FakeMailer } from './fakes.ts';
+import { createImageMessage, createProfilePhoto } from './imageFactories.ts';
 
 interface Server {
   url: string;
@@ -137,6 +138,7 @@ async function fillProfile(server: Server, user: TestUser): Promise<void> {
     capabilities: [MARKERS.skill],
     education: [{ degree: 'PhD', institution: MARKERS.education, startYear: 2019 }],
   });
+  await createProfilePhoto(server.context, user);
   await api.post('/me/offerings', {
     title: `Time on ${MARKERS.offering}`,
     description: `Fridays are free on ${MARKERS.offering}.`,
@@ -228,6 +230,9 @@ async function createNetworkActivity(
     mediaType: 'text/plain',
     content: Buffer.from(MARKERS.fileContent),
   };
+  await userApi.get(
+    `/attachments/${await createImageMessage(context, conversationId, user)}/thumbnail`,
+  );
   await uploadAttachment(context, user.id, file);
   const attachmentId = await uploadAttachment(context, user.id, file);
   await createMessage(context, conversationId, user, MARKERS.message, attachmentId);

@@ -28,6 +28,11 @@ const RATE_LIMITS = {
   },
   questions: { points: 20, windowMs: DAY_MS, message: 'You can ask up to 20 questions a day' },
   amendments: { points: 30, windowMs: DAY_MS, message: 'You can propose up to 30 changes a day' },
+  profilePhotos: {
+    points: 20,
+    windowMs: HOUR_MS,
+    message: 'You can upload up to 20 photos an hour',
+  },
   profileReviews: {
     points: 3,
     windowMs: DAY_MS,

@@ -33,6 +33,8 @@ export const EXPECTED_STATUSES = {
   // Account                    anonymous unrelated member    owner     blocked   suspended moderator
   getMe:                       [401,      200,      200,      200,      200,      200,      200],
   updateMe:                    [401,      200,      200,      200,      200,      403,      200],
+  setProfilePhoto:             [401,      200,      200,      200,      200,      403,      200],
+  deleteProfilePhoto:          [401,      200,      200,      200,      200,      403,      200],
   listSessions:                [401,      200,      200,      200,      200,      403,      200],
   revokeSession:               [401,      404,      404,      204,      404,      403,      404],
   revokeOtherSessions:         [401,      204,      204,      204,      204,      403,      204],
@@ -44,6 +46,7 @@ export const EXPECTED_STATUSES = {
 
   // Profiles                   anonymous unrelated member    owner     blocked   suspended moderator
   getProfile:                  [401,      200,      200,      200,      404,      403,      200],
+  downloadProfilePhoto:        [401,      200,      200,      200,      404,      403,      200],
   listUserTasks:               [401,      200,      200,      200,      404,      403,      200],
   listUserReviews:             [401,      200,      200,      200,      404,      403,      200],
   listUserCollaborations:      [401,      200,      200,      200,      404,      403,      200],
@@ -150,6 +153,7 @@ export const EXPECTED_STATUSES = {
   putAttachment:               [401,      200,      200,      200,      200,      403,      200],
   getAttachment:               [401,      404,      200,      200,      200,      403,      404],
   downloadAttachment:          [401,      404,      200,      200,      200,      403,      404],
+  downloadThumbnail:           [401,      404,      200,      200,      200,      403,      404],
   deleteAttachment:            [401,      404,      403,      204,      403,      403,      404],
 
   // Notifications              anonymous unrelated member    owner     blocked   suspended moderator

@@ -9,6 +9,7 @@ import { REVIEW_INPUT } from '../collaborationFixtures.ts';
 import { getFutureDate } from '../factories.ts';
 import { resolveTags } from '../../src/modules/tags/resolveTags.ts';
 import type { FakeMailer } from '../fakes.ts';
+import { createImageMessage, createProfilePhoto, PNG_CONTENT } from '../imageFactories.ts';
 import { buildTaskRequest } from '../taskRequest.ts';
 import { OFFERING_INPUT } from '../offeringFactories.ts';
 import { AGREEMENT_REQUEST_BUILDERS } from './agreementRequests.ts';
@@ -68,11 +69,19 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
   requestSignInCode: () => ({ body: { email: NEW_EMAIL } }),
   signIn: enterEmailCode('sign_in'),
   updateMe: () => ({ body: { bio: 'Solid-state chemist.' } }),
+  setProfilePhoto: () => ({ body: PNG_CONTENT }),
+  async deleteProfilePhoto({ context, users }) {
+    await createProfilePhoto(context, users.owner);
+    return {};
+  },
   revokeSession: createRequestBuilder('sessionId'),
   requestEmailChange: () => ({ body: { email: NEW_EMAIL } }),
   changeEmail: enterEmailCode('change_email'),
 
   getProfile: buildOwnerRequest,
+  downloadProfilePhoto: async ({ context, users: { owner } }) => ({
+    path: { id: owner.id, photoId: await createProfilePhoto(context, owner) },
+  }),
   listUserTasks: buildOwnerRequest,
   listUserReviews: buildOwnerRequest,
   listUserCollaborations: buildOwnerRequest,
@@ -185,6 +194,9 @@ export const REQUEST_BUILDERS: Partial<Record<OperationId, RequestBuilder>> = {
   }),
   getAttachment: createRequestBuilder('attachmentId'),
   downloadAttachment: createRequestBuilder('attachmentId'),
+  downloadThumbnail: async ({ context, conversationId, users }) => ({
+    path: { id: await createImageMessage(context, conversationId, users.owner) },
+  }),
   deleteAttachment: createRequestBuilder('attachmentId'),
 
   markNotificationsRead: () => ({ body: {} }),

@@ -21,6 +21,9 @@ const server = setUpDatasetServer();
 
 const TEXT_NAMES = Object.keys(MARKED_TEXTS);
 
+/** The id of the author's photo, which the scan counts as part of the profile. */
+const PHOTO_ID = crypto.randomUUID();
+
 /** What a partner keeps of their shared work when the author is hidden, suspended or blocked. */
 const SHARED_WORK = [
   'agreedTask',
@@ -50,12 +53,19 @@ async function expectReadableTexts(change, viewerName, expectedNames) {
     async setUp() {
       const ids = await writeEveryText(context, dataset);
       await markTexts(context, dataset.users.owner.id);
+      await context.db.execute(
+        sql`update users set photo_id = ${PHOTO_ID} where id = ${dataset.users.owner.id}`,
+      );
       await change(context, dataset.users);
       return ids;
     },
   });
   const findSources = (name) =>
-    [...outputs].filter(([, text]) => text.includes(getMarker(name))).map(([source]) => source);
+    [...outputs]
+      .filter(([, text]) =>
+        text.replaceAll(PHOTO_ID, getMarker('profile')).includes(getMarker(name)),
+      )
+      .map(([source]) => source);
   const names = TEXT_NAMES.filter((name) => findSources(name).length > 0);
   const leaks = names
     .filter((name) => !expectedNames.includes(name))

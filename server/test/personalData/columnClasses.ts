@@ -25,14 +25,13 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
     userIds: 'id',
     exportedAndErased: `email email_domain display_name career_stage affiliation country bio orcid field_ids
       method_ids instrument_ids skills capabilities review_count completed_count publication_count
-      follower_count is_moderator`,
+      follower_count is_moderator photo_id`,
     exportedOnly: 'id created_at',
-    erasedOnly: 'photo_id tag_ids rating_sum following_count hidden_reason is_listed',
+    erasedOnly: 'tag_ids rating_sum following_count hidden_reason is_listed',
     // A suspension outlasts the account, so that signing up again does not lift it.
     retained: 'profile_completed_at hidden_at suspended_at suspension_reason deleted_at',
   },
-  { table: 'profile_photos', retained: 'user_id content' },
-  { table: 'attachment_thumbnails', retained: 'attachment_id content' },
+  { table: 'profile_photos', userIds: 'user_id', exportedAndErased: 'user_id content' },
   {
     table: 'education_entries',
     userIds: 'user_id',
@@ -209,6 +208,7 @@ export const COLUMN_CLASSES: ColumnClasses[] = [
     exportedAndErased: 'file_name media_type content created_at',
     erasedOnly: 'id uploader_id byte_count is_claimed',
   },
+  { table: 'attachment_thumbnails', erasedOnly: 'attachment_id content' },
   {
     table: 'conversation_attachments',
     userIds: 'select uploader_id from attachments where attachments.id = attachment_id',

@@ -9,6 +9,7 @@ import type { CaseState } from './caseState.ts';
 import { decideEscalation } from './escalations.ts';
 import { hideTarget, restoreTarget } from './hideTarget.ts';
 import { resolveProfileReview } from './profileReview.ts';
+import { removePhoto } from './removePhoto.ts';
 import type { ModerationAction, Target } from './schemas.ts';
 import { scheduleSuspensionNotice } from './suspensionNotices.ts';
 import { reinstateUser, suspendUser } from './suspendUser.ts';
@@ -103,6 +104,9 @@ export async function applyAction(
         await hideTarget(context, loggedAction, reason);
         await notifyAuthor(context, authorIds, loggedAction, 'content_hidden');
       }
+      return resolveReports(context, loggedAction, 'report_actioned');
+    case 'remove_photo':
+      await removePhoto(context, targetId, id);
       return resolveReports(context, loggedAction, 'report_actioned');
     case 'suspend':
       if (author && !author.suspendedAt) {

@@ -102,15 +102,18 @@ const captureUser: Capture = async (context, viewerId, id) => {
     .limit(PUBLICATION_COUNT);
   return {
     authorId: id,
-    snapshot: buildSnapshot(user.displayName, {
-      affiliation: user.affiliation,
-      orcid: user.orcid,
-      bio: user.bio,
-      tags: tags.join(', '),
-      skills: [...user.skills, ...user.capabilities].join(', '),
-      education: education.map((entry) => `${entry.degree}, ${entry.institution}`).join('\n'),
-      publications: latestPublications.map(({ title, year }) => `${title} (${year})`).join('\n'),
-    }),
+    snapshot: {
+      ...buildSnapshot(user.displayName, {
+        affiliation: user.affiliation,
+        orcid: user.orcid,
+        bio: user.bio,
+        tags: tags.join(', '),
+        skills: [...user.skills, ...user.capabilities].join(', '),
+        education: education.map((entry) => `${entry.degree}, ${entry.institution}`).join('\n'),
+        publications: latestPublications.map(({ title, year }) => `${title} (${year})`).join('\n'),
+      }),
+      photoId: user.photoId ?? undefined,
+    },
   };
 };
 

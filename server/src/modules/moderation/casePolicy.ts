@@ -21,6 +21,7 @@ function getApplicableActions({
     // A user who asked for another look is owed a restored profile or a reason.
     dismiss: isOpen && !isReviewRequested,
     hide: target !== undefined && (isOpen || !isHidden),
+    remove_photo: targetType === 'user' && Boolean(author?.photoId) && !isReviewRequested,
     restore: isHidden,
     suspend: author !== undefined && (isOpen || !isSuspended),
     reinstate: isSuspended,

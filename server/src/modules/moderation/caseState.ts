@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { users, type ReportRow } from '../../db/schema/index.ts';
+import { users, type ReportRow, type UserRow } from '../../db/schema/index.ts';
 import { getStatementDeadline } from '../collaborations/escalation.ts';
 import type { Target } from './schemas.ts';
 import { findTargetState, type TargetState } from './targetState.ts';
@@ -14,7 +14,7 @@ export interface CaseState extends Target {
   /** Undefined once the target is deleted. */
   target: TargetState | undefined;
   /** Undefined for a review that had lost its author when it was reported. */
-  author: { id: string; suspendedAt: Date | null; suspensionReason: string | null } | undefined;
+  author: Pick<UserRow, 'id' | 'photoId' | 'suspendedAt' | 'suspensionReason'> | undefined;
 }
 
 /** Takes the case's latest report, which has the case's status. */
@@ -23,6 +23,7 @@ export async function getCaseState(context: Context, report: ReportRow): Promise
     ? await context.db
         .select({
           id: users.id,
+          photoId: users.photoId,
           suspendedAt: users.suspendedAt,
           suspensionReason: users.suspensionReason,
         })

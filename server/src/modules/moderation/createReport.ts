@@ -10,7 +10,7 @@ import { assertAllowed } from '../../policy.ts';
 import { publishChanges } from '../../realtime/events.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { reportPolicy } from '../users/reportPolicy.ts';
-import { selectParticipantName } from '../users/userSummary.ts';
+import { selectParticipantName, selectParticipantPhotoId } from '../users/userSummary.ts';
 import { captureTarget } from './captureTarget.ts';
 import { findModeratorIds } from './findModeratorIds.ts';
 import { copyReportedFiles } from './reportedFiles.ts';
@@ -119,7 +119,11 @@ export async function getOwnReport(
         reason: reports.reason,
         status: reports.status,
         createdAt: reports.createdAt,
-        blockableUser: { id: users.id, displayName: selectParticipantName(viewerId) },
+        blockableUser: {
+          id: users.id,
+          displayName: selectParticipantName(viewerId),
+          photoId: selectParticipantPhotoId(viewerId),
+        },
       })
       .from(reports)
       .leftJoin(

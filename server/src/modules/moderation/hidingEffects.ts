@@ -19,7 +19,7 @@ export async function publishAgreementChanges(context: Context, condition: SQL):
   );
 }
 
-/** Makes the people who have a conversation with the user refetch their name. */
+/** Makes the people who have a conversation with the user refetch their name and photo. */
 export async function publishNameChange(context: Context, userId: string): Promise<void> {
   const { conversationId, otherUserId } = conversationMembers;
   const rows = await context.db

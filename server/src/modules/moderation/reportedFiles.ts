@@ -1,6 +1,6 @@
 import { and, eq, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { attachments, reportAttachments, reports } from '../../db/schema/index.ts';
+import { attachments, profilePhotos, reportAttachments, reports } from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../errors.ts';
 import type { Attachment } from '../attachments/schemas.ts';
 import { isOwnCase } from './caseConditions.ts';
@@ -13,12 +13,20 @@ function listReportedFiles({ files, messages }: Snapshot): Attachment[] {
   );
 }
 
-/** The caller holds the lock of the files' uploader. */
+/** The caller holds the lock of the files' uploader, or of the photo's user. */
 export async function copyReportedFiles(
   { db }: Context,
   reportId: string,
   snapshot: Snapshot,
 ): Promise<void> {
+  if (snapshot.photoId) {
+    await db.execute(sql`
+      insert into ${reportAttachments} (report_id, content)
+      select ${reports.id}, ${profilePhotos.content}
+      from ${reports} join ${profilePhotos} on ${profilePhotos.userId} = ${reports.targetId}
+      where ${reports.id} = ${reportId}`);
+    return;
+  }
   const fileIds = listReportedFiles(snapshot).map((file) => file.id);
   await db.execute(sql`
     insert into ${reportAttachments} (report_id, file_index, content)
@@ -27,12 +35,16 @@ export async function copyReportedFiles(
     join ${attachments} on ${attachments.id} = file.id`);
 }
 
+function findFileName(snapshot: Snapshot, fileIndex: number): string | undefined {
+  return snapshot.photoId ? 'photo.webp' : listReportedFiles(snapshot)[fileIndex]?.fileName;
+}
+
 export async function getReportedFile(
   { db }: Context,
   viewerId: string,
   reportId: string,
   fileIndex: number,
-): Promise<{ attachment: Attachment; content: Buffer }> {
+): Promise<{ attachment: Pick<Attachment, 'fileName'>; content: Buffer }> {
   const [row] = await db
     .select({ snapshot: reports.snapshot, content: reportAttachments.content })
     .from(reports)
@@ -44,11 +56,11 @@ export async function getReportedFile(
         not(isOwnCase(viewerId, reports)),
       ),
     );
-  const attachment = row?.snapshot
-    ? listReportedFiles(snapshotSchema.parse(row.snapshot))[fileIndex]
+  const fileName = row?.snapshot
+    ? findFileName(snapshotSchema.parse(row.snapshot), fileIndex)
     : undefined;
-  if (!row || !attachment) {
+  if (!row || !fileName) {
     throw createNotFoundError('file', reportId);
   }
-  return { attachment, content: row.content };
+  return { attachment: { fileName }, content: row.content };
 }

@@ -15,7 +15,7 @@ import {
 } from '../../http/schemas.ts';
 import { attachmentSchema } from '../attachments/schemas.ts';
 import { agreementSchema } from '../collaborations/amendments/schemas.ts';
-import { participantSchema } from '../users/userSummary.ts';
+import { participantSchema, photoIdSchema } from '../users/userSummary.ts';
 
 const targetTypeSchema = z.enum(reportTargetType.enumValues).openapi('ReportTargetType');
 const reportReasonSchema = z.enum(reportReason.enumValues).openapi('ReportReason');
@@ -63,7 +63,9 @@ export const reportSchema = targetSchema
     status: reportStatusSchema,
     createdAt: instantSchema,
     /** The target's author, unless they are deleted or the reporter has blocked them. */
-    blockableUser: z.object({ id: idSchema, displayName: z.string() }).nullable(),
+    blockableUser: z
+      .object({ id: idSchema, displayName: z.string(), photoId: photoIdSchema })
+      .nullable(),
   })
   .openapi('Report');
 
@@ -116,6 +118,8 @@ export const snapshotSchema = z
     messages: z.array(snapshotMessageSchema),
     /** Those of a task's or proposal's files that the reporter could read. */
     files: z.array(attachmentSchema).optional(),
+    /** The photo of a reported profile. The report's copy has `fileIndex` 0. */
+    photoId: idSchema.optional(),
     /** Present if the target is a collaboration. */
     agreement: agreementSchema.optional(),
   })
@@ -214,7 +218,7 @@ export const resolutionSchema = z
 export const directActionSchema = reportInputSchema
   .pick({ targetType: true, targetId: true })
   .extend({
-    action: z.enum(['hide', 'suspend']),
+    action: z.enum(['hide', 'remove_photo', 'suspend']),
     reason: actionReasonSchema,
     hideContent: hideContentSchema,
   })

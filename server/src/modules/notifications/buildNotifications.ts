@@ -51,7 +51,9 @@ function buildNotification(loaded: LoadedNotification): Notification {
     refId: loaded.refId,
     read: loaded.read,
     createdAt: loaded.createdAt.toISOString(),
-    actor: actor?.isListed ? { id: actor.id, displayName: actor.displayName } : null,
+    actor: actor?.isListed
+      ? { id: actor.id, displayName: actor.displayName, photoId: actor.photoId }
+      : null,
     title: definition.formatTitle(getActorName(loaded), loaded),
     taskTitle: loaded.subject?.taskTitle ?? loaded.taskTitle,
     link: target.link,

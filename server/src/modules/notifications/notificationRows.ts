@@ -25,6 +25,7 @@ export function buildNotificationQuery(db: Database) {
       actor: {
         id: users.id,
         displayName: users.displayName,
+        photoId: users.photoId,
         isListed: users.isListed,
         deletedAt: users.deletedAt,
       },

@@ -260,6 +260,13 @@ const DEFINITIONS = {
     formatExplanation: (notification) =>
       `It was hidden from other researchers for this reason: ${notification.subject?.reason}`,
   },
+  photo_removed: {
+    category: 'moderation',
+    subjectKind: 'moderationAction',
+    formatTitle: () => 'Etal staff removed your photo',
+    formatExplanation: (notification) =>
+      `It was removed from your profile for this reason: ${notification.subject?.reason}`,
+  },
   content_restored: {
     category: 'moderation',
     subjectKind: 'moderationAction',

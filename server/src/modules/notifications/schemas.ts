@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { notificationCategory, taskOffer } from '../../db/schema/index.ts';
 import { idSchema, instantSchema } from '../../http/schemas.ts';
+import { photoIdSchema } from '../users/userSummary.ts';
 import { NOTIFICATION_TYPE_NAMES } from './notificationTypes.ts';
 
 const categorySchema = z.enum(notificationCategory.enumValues).openapi('NotificationCategory');
@@ -16,7 +17,7 @@ export const notificationSchema = z
     read: z.boolean(),
     createdAt: instantSchema,
     /** Null for a notice from Etal, and if the actor is no longer listed. */
-    actor: z.object({ id: idSchema, displayName: z.string() }).nullable(),
+    actor: z.object({ id: idSchema, displayName: z.string(), photoId: photoIdSchema }).nullable(),
     /** What happened, as a sentence. It never quotes a message or a proposal. */
     title: z.string(),
     taskTitle: z.string().nullable(),

@@ -2,10 +2,13 @@ import { createRouter, defineRoute, describeJson, describeJsonBody } from '../..
 import { idParamsSchema } from '../../http/schemas.ts';
 import { getMe } from './getMe.ts';
 import { getProfile } from './getProfile.ts';
+import { photosRouter } from './photoRoutes.ts';
 import { meSchema, profileSchema, profileUpdateSchema } from './schemas.ts';
 import { updateProfile } from './updateProfile.ts';
 
 export const profilesRouter = createRouter();
+
+profilesRouter.route('/', photosRouter);
 
 profilesRouter.openapi(
   defineRoute({

@@ -6,9 +6,14 @@ import { idSchema } from '../../http/schemas.ts';
 
 export const careerStageSchema = z.enum(careerStage.enumValues);
 
+export const photoIdSchema = idSchema
+  .nullable()
+  .describe('For `GET /users/{id}/photos/{photoId}`. It changes with the photo.');
+
 export const userSummaryShape = {
   id: idSchema,
   displayName: z.string(),
+  photoId: photoIdSchema,
   careerStage: careerStageSchema.nullable(),
   affiliation: z.string().nullable(),
   emailDomain: z.string().nullable(),
@@ -31,6 +36,7 @@ export type Participant = z.infer<typeof participantSchema>;
 export const userSummaryColumns = {
   id: users.id,
   displayName: users.displayName,
+  photoId: users.photoId,
   careerStage: users.careerStage,
   affiliation: users.affiliation,
   emailDomain: users.emailDomain,
@@ -52,6 +58,12 @@ export function selectParticipantName(viewerId: string): SQL<string> {
   return sql`(${expression})`;
 }
 
+/** The id of the user's photo, or null if the viewer may not see the user. */
+export function selectParticipantPhotoId(viewerId: string): SQL<string | null> {
+  const expression = sql`case when ${isUserVisible(viewerId, users.id)} then ${users.photoId} end`;
+  return sql`(${expression})`;
+}
+
 export type ParticipantRow = UserSummaryRow & { isVisible: boolean; participantName: string };
 
 /** The columns to select for `buildParticipant`. */
@@ -68,6 +80,7 @@ export function selectParticipantColumns(
 export const DELETED_PARTICIPANT: Participant = {
   id: null,
   displayName: 'Former researcher',
+  photoId: null,
   careerStage: null,
   affiliation: null,
   emailDomain: null,
@@ -79,6 +92,7 @@ export function buildUserSummary(row: UserSummaryRow): UserSummary {
   return {
     id: row.id,
     displayName: row.displayName,
+    photoId: row.photoId,
     careerStage: row.careerStage,
     affiliation: row.affiliation,
     emailDomain: row.emailDomain,

@@ -7,10 +7,11 @@ import { selectTagLabels } from '../tags/tagLabels.ts';
 /** All that a visitor without an account can read. The privacy page lists it. */
 export interface PublicTask extends Pick<
   TaskRow,
-  'id' | 'title' | 'type' | 'status' | 'objective' | 'startDate' | 'dueDate' | 'openTo'
+  'id' | 'ownerId' | 'title' | 'type' | 'status' | 'objective' | 'startDate' | 'dueDate' | 'openTo'
 > {
   ownerName: string;
   ownerAffiliation: string | null;
+  ownerPhotoId: string | null;
   tagLabels: string[];
 }
 
@@ -21,6 +22,7 @@ export async function findPublicTask(
   const [task] = await context.db
     .select({
       id: tasks.id,
+      ownerId: tasks.ownerId,
       title: tasks.title,
       type: tasks.type,
       status: tasks.status,
@@ -30,6 +32,7 @@ export async function findPublicTask(
       openTo: tasks.openTo,
       ownerName: users.displayName,
       ownerAffiliation: users.affiliation,
+      ownerPhotoId: users.photoId,
       tagLabels: selectTagLabels(tasks.tagIds),
     })
     .from(tasks)

@@ -1,7 +1,9 @@
 import { renderPage } from '../../http/renderPage.ts';
+import { sendResizedImage } from '../../http/resizedImage.ts';
 import { createRouter } from '../../http/router.ts';
 import { idSchema } from '../../http/schemas.ts';
 import { TITLES_BY_LINK_PATTERN } from '../../mail/appLinks.ts';
+import { findProfilePhoto } from '../profiles/profilePhoto.ts';
 import { ASSETS } from './assets.ts';
 import { associationRouter } from './associationRoutes.ts';
 import { findPublicTask } from './findPublicTask.ts';
@@ -22,6 +24,14 @@ webRouter.get('/web/tasks/:id', async (c, next) => {
   const taskId = idSchema.safeParse(c.req.param('id')).data;
   const task = taskId && (await findPublicTask(c.var.context, taskId));
   return task ? renderTaskPage(c, task) : next();
+});
+
+webRouter.get('/web/tasks/:id/photo', async (c, next) => {
+  const { context } = c.var;
+  const taskId = idSchema.safeParse(c.req.param('id')).data;
+  const task = taskId && (await findPublicTask(context, taskId));
+  const photo = task && (await findProfilePhoto(context, task.ownerId));
+  return photo ? sendResizedImage(c, photo) : next();
 });
 
 for (const [name, { contentType, content }] of Object.entries(ASSETS)) {

@@ -31,6 +31,7 @@ a:focus-visible { outline: 2px solid var(--accent); outline-offset: 3px; }
 .chips .other { background: light-dark(#eef1f0, #202221); color: light-dark(#5f6563, #adb5b2); }
 .owner { display: flex; align-items: center; gap: 10px; margin-bottom: 14px; }
 .owner svg { flex: none; width: 44px; height: 44px; padding: 9px; border-radius: 50%; background: var(--fill); fill: var(--accent); }
+.owner img { flex: none; width: 44px; height: 44px; border-radius: 50%; background: var(--fill); object-fit: cover; }
 .owner b { display: block; font-weight: 600; }
 .owner small, .fact, aside p { color: var(--accent); font-size: 0.9375rem; }
 .fact { display: flex; gap: 6px; margin-bottom: 4px; }

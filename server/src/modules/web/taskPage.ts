@@ -54,7 +54,7 @@ function renderTask(task: PublicTask): Html {
     </ul>
     <h1 dir="auto">${task.title}</h1>
     <p class="owner">
-      ${renderIcon('person')}
+      ${task.ownerPhotoId ? html`<img src="/web/tasks/${task.id}/photo" alt="" />` : renderIcon('person')}
       <span><b>${task.ownerName}</b><small>${task.ownerAffiliation}</small></span>
     </p>
     <p class="fact">${renderIcon('event')}${formatDates(task)}</p>

@@ -9,6 +9,7 @@ import {
   notificationPreferences,
   notifications,
   offerings,
+  profilePhotos,
   publications,
   reports,
   savedTasks,
@@ -26,6 +27,7 @@ export async function eraseProfile(context: Context, { user }: LockedAccount): P
     email: null,
     emailDomain: null,
     displayName: '',
+    photoId: null,
     careerStage: null,
     affiliation: null,
     country: null,
@@ -45,6 +47,7 @@ export async function eraseProfile(context: Context, { user }: LockedAccount): P
     isModerator: false,
     hiddenReason: null,
   });
+  await context.db.delete(profilePhotos).where(eq(profilePhotos.userId, user.id));
   await context.db.delete(educationEntries).where(eq(educationEntries.userId, user.id));
   await context.db.delete(offerings).where(eq(offerings.ownerId, user.id));
   await context.db.delete(publications).where(eq(publications.userId, user.id));

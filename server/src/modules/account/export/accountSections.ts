@@ -7,13 +7,22 @@ import {
   reports,
   sessions,
 } from '../../../db/schema/index.ts';
+import { RESIZED_MEDIA_TYPE } from '../../../utils/resizeImage.ts';
 import { getPreferences } from '../../notifications/preferences.ts';
 import { listUserOfferings } from '../../offerings/getOfferings.ts';
 import { getMe } from '../../profiles/getMe.ts';
+import { findProfilePhoto } from '../../profiles/profilePhoto.ts';
 import { selectTask, type SectionLoader } from './section.ts';
 
 export const ACCOUNT_SECTIONS: Record<string, SectionLoader> = {
   profile: getMe,
+
+  photo: async (context, userId) => {
+    const content = await findProfilePhoto(context, userId);
+    return content
+      ? { mediaType: RESIZED_MEDIA_TYPE, base64Content: content.toString('base64') }
+      : null;
+  },
 
   publications: ({ db }, userId) =>
     db
