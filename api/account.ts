@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { useServices, type SharedFile } from '@/services';
+import { useServices } from '@/services';
 import {
   clearPendingSignIn,
   setHasUnansweredAttempt,
@@ -9,7 +9,7 @@ import {
 } from '@/stores/pendingSignIn';
 
 import { setQueryData } from './cache/updates';
-import { client, createStreamOptions, readData } from './client';
+import { client, readData } from './client';
 import { ApiError } from './errors';
 import { deleteAccount, startSession } from './session';
 import type { Schemas } from './types';
@@ -84,29 +84,6 @@ export function useCheckAccount(): Write<void, Me> {
     changes: [],
     updateCache: (me) => setQueryData('/me', {}, me),
   });
-}
-
-function throwExportFileError(cause: unknown): never {
-  const userMessage = t('settings:export.shareFailed');
-  throw new ApiError({ status: 0, code: 'write_failed', userMessage }, { cause });
-}
-
-/** Downloads the export into a file with the name that `run` receives. */
-export function useExportAccount(): Write<string, SharedFile> {
-  const { sharing } = useServices();
-  return useWrite(
-    async (name: string) => {
-      const file = await sharing
-        .createSharedFile({ name, mimeType: 'application/json' })
-        .catch(throwExportFileError);
-      await client.GET(
-        '/me/export',
-        createStreamOptions((chunk) => file.append(chunk).catch(throwExportFileError)),
-      );
-      return { data: file };
-    },
-    { action: 'download', changes: [] },
-  );
 }
 
 export function useDeleteAccount(): Write {

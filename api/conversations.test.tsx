@@ -6,6 +6,7 @@ import { CONVERSATION_ID, createMessage, createMessagePage } from '@/test/fixtur
 import { createMe } from '@/test/fixtures/users';
 import { setUpSession } from '@/test/session';
 
+import { CacheProvider } from './cache/CacheProvider';
 import { MESSAGE_PAGE_SIZE, useMessages } from './conversations';
 import type { Schemas } from './types';
 
@@ -31,7 +32,7 @@ beforeEach(async () => {
 });
 
 async function openThread() {
-  const thread = await renderHook(() => useMessages(CONVERSATION_ID));
+  const thread = await renderHook(() => useMessages(CONVERSATION_ID), { wrapper: CacheProvider });
   await waitFor(() => expect(thread.result.current.hasMore).toBe(true));
   return thread;
 }

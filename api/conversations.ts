@@ -35,7 +35,7 @@ export function useConversation(id: string): Query<Conversation> {
     },
   );
   if (query.data || query.error?.isUnavailable) return query;
-  return { ...query, data: findListItem(['/conversations'], id) };
+  return { ...query, data: findListItem('/conversations', id) };
 }
 
 export function seedConversation(conversation: Conversation): void {

@@ -21,7 +21,7 @@ export class ApiError extends Error {
   readonly userMessage: string;
   /** User-facing messages by the dotted path of the request property. */
   readonly fieldErrors: Record<string, string>;
-  readonly retryAfterSeconds: number | undefined;
+  private readonly retryAtMs: number;
   /** With `idempotency_key_reused`: the id of what the earlier request created. */
   readonly createdId: string | undefined;
 
@@ -31,8 +31,13 @@ export class ApiError extends Error {
     this.code = details.code;
     this.userMessage = details.userMessage;
     this.fieldErrors = details.fieldErrors ?? {};
-    this.retryAfterSeconds = details.retryAfterSeconds;
+    this.retryAtMs = Date.now() + (details.retryAfterSeconds ?? 0) * 1_000;
     this.createdId = details.createdId;
+  }
+
+  /** What remains of the response's Retry-After delay, or 0. */
+  get backoffMs(): number {
+    return Math.max(0, this.retryAtMs - Date.now());
   }
 
   /** True when repeating the same request can succeed. */
@@ -70,7 +75,8 @@ function isErrorBody(body: unknown): body is ErrorBody {
   return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
 }
 
-export function createResponseError(response: Response, body: unknown): ApiError {
+export async function readResponseError(response: Response): Promise<ApiError> {
+  const body: unknown = await response.json().catch(() => undefined);
   const { code, message, fieldErrors, createdId }: ErrorBody = isErrorBody(body)
     ? body
     : { code: 'unexpected_response', message: t('common:errors.unexpected') };

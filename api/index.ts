@@ -1,4 +1,4 @@
-export { startCacheRevalidation } from './cache/revalidation';
+export { CacheProvider } from './cache/CacheProvider';
 export { ApiError, getUserMessage } from './errors';
 export { useMe } from './me';
 export type { Schemas } from './types';

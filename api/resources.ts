@@ -19,7 +19,7 @@ const CONVERSATION: Resource[] = [
  * The resources whose change can alter the response of each GET path. Writes and
  * `resource.changed` frames both refetch by this table. A new path needs a row to compile.
  */
-const RESOURCES_BY_PATH: Record<QueryPath, Resource[] | 'not cached'> = {
+const RESOURCES_BY_PATH: Record<QueryPath, Resource[]> = {
   '/me': ['account', 'user'],
   '/me/sessions': ['account'],
   '/notification-preferences': ['account'],
@@ -78,21 +78,15 @@ const RESOURCES_BY_PATH: Record<QueryPath, Resource[] | 'not cached'> = {
   '/moderation/tasks/{id}/researchers': ['moderation', ...TASK_LIST],
   '/moderation/tags': ['moderation', 'task', 'user'],
 
-  '/attachments/{id}/content': 'not cached',
-  '/attachments/{id}/thumbnail': 'not cached',
-  '/users/{id}/photos/{photoId}': 'not cached',
-  '/moderation/reports/{id}/attachment': 'not cached',
-  '/me/idempotency-key': 'not cached',
-  '/me/export': 'not cached',
-  '/healthz': 'not cached',
-  '/readyz': 'not cached',
+  '/me/idempotency-key': [],
+  '/healthz': [],
+  '/readyz': [],
 };
 
 /** Refetches every query that depends on one of `resources`. An unknown resource matches none. */
 export function invalidateResources(resources: Resource[]): Promise<void> {
-  const rows = Object.entries(RESOURCES_BY_PATH).filter(
-    (row): row is [QueryPath, Resource[]] =>
-      row[1] !== 'not cached' && row[1].some((resource) => resources.includes(resource)),
+  const rows = Object.entries(RESOURCES_BY_PATH).filter((row): row is [QueryPath, Resource[]] =>
+    row[1].some((resource) => resources.includes(resource)),
   );
   return invalidate(...rows.map(([path]) => path));
 }

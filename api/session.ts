@@ -3,6 +3,7 @@ import { t } from 'i18next';
 
 import type { Services } from '@/services';
 import { useAccountDeletionStore } from '@/stores/accountDeletion';
+import { useHiddenProfileStore } from '@/stores/hiddenProfile';
 import { useSessionStore } from '@/stores/session';
 import { deleteUnreferencedFiles } from '@/stores/storedFiles';
 import { eraseUserStores, loadUserStores } from '@/stores/userStores';
@@ -117,14 +118,19 @@ function handleUnauthorized(services: Services): Promise<void> {
     : closeSession(services, true);
 }
 
+function handleSessionResponse(services: Services, error: ApiError | undefined): void {
+  if (!error) forgetFailedDeletion();
+  else if (error.status === 401) void handleUnauthorized(services);
+  else if (error.code === 'account_suspended') void invalidate('/me');
+  else if (error.code === 'profile_hidden') useHiddenProfileStore.setState({ hasRefusal: true });
+}
+
 /** Connects the API client to `services` and resumes the stored session, if there is one. */
 export async function restoreSession(services: Services): Promise<void> {
   configureClient({
     apiUrl: services.apiUrl,
     fetch: services.fetch,
-    onAuthorized: forgetFailedDeletion,
-    onUnauthorized: () => void handleUnauthorized(services),
-    onSuspended: () => void invalidate('/me'),
+    onSessionResponse: (error) => handleSessionResponse(services, error),
   });
   void revokeQueuedTokens(services);
 

@@ -5,6 +5,7 @@ import { createTask } from '@/test/fixtures/tasks';
 import { renderReads } from '@/test/renderReads';
 import { setOnline, setUpSession } from '@/test/session';
 
+import { CacheProvider } from './cache/CacheProvider';
 import { seedTask, setTaskSaved, useFeed, useSavedTasks, useTask } from './tasks';
 
 const task = createTask({ similarCount: 3 });
@@ -13,7 +14,7 @@ const createPage = (...items) => ({ items, nextCursor: null });
 
 function openCard() {
   seedTask(task);
-  return renderHook(() => useTask(task.id));
+  return renderHook(() => useTask(task.id), { wrapper: CacheProvider });
 }
 
 /** Opens the feed's card, whose detail the server answers with `reply`. */
@@ -67,7 +68,9 @@ test.each([
 async function openSavedTasksOffline(api) {
   api.on('get', '/me/saved-tasks', createPendingReply);
   await setOnline(false);
-  return (await renderHook(useSavedTasks)).result.current.data.items.map(({ id }) => id);
+  return (
+    await renderHook(useSavedTasks, { wrapper: CacheProvider })
+  ).result.current.data.items.map(({ id }) => id);
 }
 
 test('setTaskSaved adds the task to a list of saved tasks that was opened before', async () => {

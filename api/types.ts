@@ -1,33 +1,12 @@
-import type { ApiError } from './errors';
 import type { components, paths } from './generated/schema';
 
 export type Schemas = components['schemas'];
 
 export type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
-/** The OpenAPI path templates that support `Method`, such as `/tasks/{id}`. */
-export type PathFor<Method extends HttpMethod> = {
-  [Path in keyof paths]: paths[Path][Method] extends { responses: unknown } ? Path : never;
-}[keyof paths];
-
-type JsonContent<Message> = Message extends { content: { 'application/json': infer Body } }
-  ? Body
-  : undefined;
-
-export type ResponseBody<
-  Method extends HttpMethod,
-  Path extends keyof paths,
-> = paths[Path][Method] extends { responses: infer Responses }
-  ? JsonContent<Responses[keyof Responses & (200 | 201 | 202 | 204)]>
-  : never;
-
-/** The `path` and `query` parameters of an operation. */
-export type RequestParams<
-  Method extends HttpMethod,
-  Path extends keyof paths,
-> = paths[Path][Method] extends { parameters: infer Params }
-  ? Omit<Params, 'header' | 'cookie'>
-  : never;
+type JsonMessage<Body> = { content: { 'application/json': Body } };
+type JsonOperation<Data> = { responses: { 200: JsonMessage<Data> } };
+export type JsonContent<Message> = Message extends JsonMessage<infer Body> ? Body : undefined;
 
 export type RequestBody<
   Method extends HttpMethod,
@@ -36,41 +15,34 @@ export type RequestBody<
   ? JsonContent<NonNullable<Body>>
   : never;
 
-export interface UntypedParams {
-  path?: Record<string, unknown>;
-  query?: Record<string, unknown>;
-}
+/** The path templates, such as `/tasks/{id}`, whose GET returns `Data` as JSON. */
+type PathReturning<Data> = {
+  [Path in keyof paths]: paths[Path]['get'] extends JsonOperation<Data> ? Path : never;
+}[keyof paths];
 
-/** The GET operations as `useQuery` and `usePagedList` implement them, all alike. */
-export type UntypedPaths<Data> = Record<
-  string,
-  {
-    get: {
-      parameters: UntypedParams;
-      responses: {
-        200: { content: { 'application/json': Data } };
-        default: { content: { 'application/json': ApiError } };
-      };
-    };
-  }
+export type QueryPath = PathReturning<unknown>;
+export type QueryParams<Path extends QueryPath> = Omit<
+  paths[Path]['get']['parameters'],
+  'header' | 'cookie'
 >;
-
-export type QueryPath = PathFor<'get'>;
-export type QueryParams<Path extends QueryPath> = RequestParams<'get', Path>;
-export type QueryData<Path extends QueryPath> = ResponseBody<'get', Path>;
+export type QueryData<Path extends QueryPath> = JsonContent<paths[Path]['get']['responses'][200]>;
 
 export interface Page<Item = unknown> {
   items: Item[];
   nextCursor: string | null;
 }
 
-/** The paths that return `{items, nextCursor}`. */
-export type ListPath = {
-  [Path in QueryPath]: QueryData<Path> extends Page ? Path : never;
-}[QueryPath];
-
+export type ListPath = PathReturning<Page>;
 export type ListItem<Path extends ListPath> =
   QueryData<Path> extends Page<infer Item> ? Item : never;
+
+export type UntypedParams = Partial<Record<'path' | 'query', Record<string, unknown>>>;
+
+/** Widens every GET that returns `Data` to one type, so that one hook can implement them all. */
+export type UntypedPaths<Data> = Record<
+  PathReturning<Data>,
+  { get: JsonOperation<Data> & { parameters: UntypedParams } }
+>;
 
 /** The input of a write that creates or edits: a creation sends `values`, and an edit `changes`. */
 export interface SaveInput<Body> {

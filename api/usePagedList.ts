@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { createInfiniteHook } from 'swr-openapi';
 
 import {
@@ -8,10 +8,9 @@ import {
   deleteCachedPages,
   isDeepEqual,
 } from './cache/entries';
-import { createReadConfig, type ReadOptions } from './cache/readConfig';
-import { useRevalidation } from './cache/revalidation';
 import { getItemId } from './cache/updates';
-import { createApiClient } from './client';
+import { useReadConfig, type ReadOptions } from './cache/useReadConfig';
+import { client } from './client';
 import type { ApiError } from './errors';
 import type {
   ListItem,
@@ -37,7 +36,8 @@ export interface PagedList<Item, Data = Page<Item>> extends Query<Data & Page<It
 
 type ListOptions = Pick<ReadOptions<unknown>, 'keepPreviousData'>;
 
-const useApiPages = createInfiniteHook(createApiClient<UntypedPaths<Page>>(), 'page');
+type Paths = UntypedPaths<Page>;
+const useApiPages = createInfiniteHook<Paths, 'application/json', 'page', ApiError>(client, 'page');
 
 /** Lists each item once, and reuses the unchanged ones of `previous` so that their rows skip rendering. */
 function mergePages(pages: Page[] | undefined, previous?: Page): Page | undefined {
@@ -97,28 +97,24 @@ export function usePagedList(
     path,
     (_index: number, previous: Page | null) =>
       params && previous?.nextCursor !== null ? createPageInit(params, previous?.nextCursor) : null,
-    { ...createReadConfig<Page[]>(options), revalidateFirstPage: false },
+    { ...useReadConfig<Page[]>(key, options), revalidateFirstPage: false },
   );
-  const { data: pages, error, size, setSize } = swr;
-  const refresh = useRevalidation(path, key);
+  const { data: pages, error, size, setSize, mutate } = swr;
+  const refresh = useCallback(() => mutate(), [mutate]);
   const { list: data, needsNextPage } = useMergedPages(pages, !error);
   const pageCount = pages?.length ?? 0;
   useEffect(() => {
     if (needsNextPage) void setSize(pageCount + 1);
   }, [needsNextPage, pageCount, setSize]);
-  // State would not yet be updated for a second call in the same frame.
-  const loadingPagesRef = useRef<Page[]>(undefined);
   // SWR renders a response that equals the previous key's data only if `isLoading` has been read.
   const isPrevious =
     key !== null && pages !== undefined && (swr.isLoading || !cache.get(key)?.data);
   const hasMore = !isPrevious && Boolean(data?.nextCursor);
   const isPageMissing = hasMore && size > pageCount;
+  const isLoadingMore = isPageMissing && !error;
 
   async function loadMore(): Promise<void> {
-    if (!pages || !hasMore || loadingPagesRef.current === pages) return;
-    loadingPagesRef.current = pages;
-    await setSize(pages.length + 1);
-    if (loadingPagesRef.current === pages) loadingPagesRef.current = undefined;
+    if (hasMore && !isLoadingMore) await setSize(pageCount + 1);
   }
 
   return {
@@ -127,7 +123,7 @@ export function usePagedList(
     refresh,
     isPrevious,
     hasMore,
-    isLoadingMore: isPageMissing && !error,
+    isLoadingMore,
     loadMoreError: isPageMissing ? error : undefined,
     loadMore,
   };

@@ -1,9 +1,9 @@
+import { useCallback } from 'react';
 import { createQueryHook } from 'swr-openapi';
 
 import { createQueryKey } from './cache/entries';
-import { createReadConfig, type ReadOptions } from './cache/readConfig';
-import { useRevalidation } from './cache/revalidation';
-import { createApiClient } from './client';
+import { useReadConfig, type ReadOptions } from './cache/useReadConfig';
+import { client } from './client';
 import type { ApiError } from './errors';
 import type { QueryData, QueryParams, QueryPath, UntypedParams, UntypedPaths } from './types';
 
@@ -13,10 +13,11 @@ export interface Query<Data> {
   /** The latest request's failure. `data` can still hold an earlier response. */
   error: ApiError | undefined;
   /** Refetches, resolves when the request has settled and never rejects. */
-  refresh(): Promise<void>;
+  refresh(): Promise<unknown>;
 }
 
-const useApiQuery = createQueryHook(createApiClient<UntypedPaths<unknown>>(), 'query');
+type Paths = UntypedPaths<unknown>;
+const useApiQuery = createQueryHook<Paths, 'application/json', 'query', ApiError>(client, 'query');
 
 /** Reads one resource through the persisted cache. Null `params` disable the request. */
 export function useQuery<Path extends QueryPath>(
@@ -29,7 +30,8 @@ export function useQuery(
   params: UntypedParams | null,
   options?: ReadOptions<unknown>,
 ): Query<unknown> {
-  const { data, error } = useApiQuery(path, params && { params }, createReadConfig(options));
-  const refresh = useRevalidation(path, params && createQueryKey(path, params));
+  const config = useReadConfig(params && createQueryKey(path, params), options);
+  const { data, error, mutate } = useApiQuery(path, params && { params }, config);
+  const refresh = useCallback(() => mutate(), [mutate]);
   return { data: error?.isUnavailable ? undefined : data, error, refresh };
 }

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CacheProvider } from '@/api';
 import { ServicesContext, type Services } from '@/services';
 import { usePreferencesStore } from '@/stores/preferences';
 import { ThemeContext, themes } from '@/ui/theme';
@@ -29,7 +30,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
-            <ThemeContext value={theme}>{children}</ThemeContext>
+            <ThemeContext value={theme}>
+              <CacheProvider>{children}</CacheProvider>
+            </ThemeContext>
           </ServicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>

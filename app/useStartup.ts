@@ -1,7 +1,6 @@
 import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 
-import { startCacheRevalidation } from '@/api';
 import { restoreSession } from '@/api/session';
 import { startTokenRevocation } from '@/api/tokenRevocation';
 import type { Services } from '@/services';
@@ -33,7 +32,6 @@ export function useStartup(services: Services): boolean {
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => startConnectivityMonitor(services), [services]);
-  useEffect(() => startCacheRevalidation(), []);
   useEffect(() => startTokenRevocation(services), [services]);
   useEffect(() => startDeepLinkListener(), []);
   useEffect(() => services.pushGateway.onTap(openPushMessage), [services]);

@@ -10,7 +10,7 @@ type Message = Schemas['Message'];
 
 function findConversation(id: string): Conversation | undefined {
   return (
-    getQueryData('/conversations/{id}', { path: { id } }) ?? findListItem(['/conversations'], id)
+    getQueryData('/conversations/{id}', { path: { id } }) ?? findListItem('/conversations', id)
   );
 }
 

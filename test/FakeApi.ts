@@ -1,4 +1,16 @@
-import type { HttpMethod, PathFor, RequestBody, ResponseBody } from '@/api/types';
+import type { paths } from '@/api/generated/schema';
+import type { HttpMethod, JsonContent, RequestBody } from '@/api/types';
+
+type PathFor<Method extends HttpMethod> = {
+  [Path in keyof paths]: paths[Path][Method] extends { responses: unknown } ? Path : never;
+}[keyof paths];
+
+type ResponseBody<
+  Method extends HttpMethod,
+  Path extends keyof paths,
+> = paths[Path][Method] extends { responses: infer Responses }
+  ? JsonContent<Responses[keyof Responses & (200 | 201 | 202 | 204)]>
+  : never;
 
 export const FAKE_API_URL = 'https://api.etal.test';
 

@@ -1,10 +1,21 @@
-import { mutate, SWRConfig, unstable_serialize as serializeKey } from 'swr';
+import { SWRConfig, unstable_serialize as serializeKey, type State, type useSWRConfig } from 'swr';
 import { unstable_serialize as serializeListKey } from 'swr/infinite';
 
+import type { ApiError } from '../errors';
 import type { QueryPath, UntypedParams } from '../types';
 
-// The app uses SWR's default cache, so that code outside React can read and update it.
-export const { cache, compare: isDeepEqual } = SWRConfig.defaultValue;
+/** The content of SWR's cache provider, in the order of latest use. */
+export const cache = new Map<string, State<unknown, ApiError>>();
+
+/** Lets code outside React reach the mounted hooks. It is unset while no provider is mounted. */
+export const provider: { swr?: ReturnType<typeof useSWRConfig> } = {};
+
+export const { compare: isDeepEqual } = SWRConfig.defaultValue;
+
+export function storeState(key: string, state: State): void {
+  cache.delete(key);
+  cache.set(key, state);
+}
 
 export function createPageInit(params: UntypedParams, cursor?: string): { params: UntypedParams } {
   return { params: { ...params, query: { ...params.query, cursor } } };
@@ -19,41 +30,31 @@ export function createListKey(path: QueryPath, params: UntypedParams): string {
   return serializeListKey(() => ['page', path, createPageInit(params)]);
 }
 
-function findKeys(prefixes: string[]): string[] {
+function findKeys(...prefixes: string[]): string[] {
   return [...cache.keys()].filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
 }
 
-/** Finds the cached queries and lists at `paths`, or at any path, in the cache's order. */
-export function findCacheKeys(paths?: readonly QueryPath[]): string[] {
-  return findKeys(
-    (paths?.map((path) => [path]) ?? [[]]).flatMap((parts) => [
-      serializeKey(['query', ...parts]),
-      serializeListKey(() => ['page', ...parts]),
-    ]),
-  );
+/** Finds the cached queries and lists at `path`, or at any path. */
+export function findCacheKeys(...path: [QueryPath?]): string[] {
+  const listPrefix = serializeListKey(() => ['page', ...path]);
+  return findKeys(serializeKey(['query', ...path]), listPrefix);
 }
 
-/** SWR fetches only the pages of a list that it has not cached by themselves. */
-export function deleteCachedPages(path: QueryPath): void {
-  for (const key of findKeys([serializeKey(['page', path])])) cache.delete(key);
+/** SWR refetches only those pages of a list that it has not cached by themselves. */
+export function deleteCachedPages(...path: [QueryPath?]): void {
+  for (const key of findKeys(serializeKey(['page', ...path]))) cache.delete(key);
 }
 
 /** Returns undefined after a 403 or 404, although SWR still holds the earlier data. */
 export function readCacheData<Data>(key: string): Data | undefined {
-  const { data, error } = cache.get(key) ?? {};
+  const { data, error }: State = cache.get(key) ?? {};
   return error?.isUnavailable ? undefined : data;
 }
 
 export function writeCacheData(key: string, data: unknown): void {
+  if (isDeepEqual(data, readCacheData(key))) return;
   // SWR discards the response of a request that overlaps a write, so such a request is repeated.
-  void mutate(key, data, { revalidate: cache.get(key)?.isValidating === true });
-}
-
-/** A list opens at its start, so reopening it takes one request. */
-export function dropLaterPages(key: string): void {
-  const pages = readCacheData(key);
-  if (!Array.isArray(pages) || pages.length <= 1) return;
-  // Deleting the key also resets the page count.
-  cache.delete(key);
-  void mutate(key, pages.slice(0, 1));
+  const revalidate = cache.get(key)?.isValidating === true;
+  if (provider.swr) void provider.swr.mutate(key, data, { revalidate });
+  else storeState(key, { data });
 }

@@ -3,8 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fillCache } from '@/test/fillCache';
 import { createTask } from '@/test/fixtures/tasks';
 
-import { cache, createListKey, createQueryKey, writeCacheData } from './entries';
-import { eraseCache, loadCache, markUsed, saveCache } from './persistence';
+import { cache, createListKey, createQueryKey, storeState, writeCacheData } from './entries';
+import { eraseCache, loadCache, saveCache } from './persistence';
 import { getQueryData, setQueryData } from './updates';
 
 const ANDROID_ROW_LIMIT_BYTES = 2_000_000;
@@ -114,7 +114,8 @@ test('saveCache keeps the more recently used of two old entries', async () => {
   storeTask('task-1');
   storeTask('task-2');
   fillCache();
-  markUsed(createQueryKey('/tasks/{id}', { path: { id: 'task-1' } }));
+  const key = createQueryKey('/tasks/{id}', { path: { id: 'task-1' } });
+  storeState(key, cache.get(key));
 
   await saveAndReload();
 

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { unload } from 'swr';
 
 import { SCHEMA_HASH } from '../generated/schemaHash';
 import type { Page, QueryPath } from '../types';
@@ -8,8 +7,9 @@ import {
   createListKey,
   createQueryKey,
   findCacheKeys,
+  provider,
   readCacheData,
-  writeCacheData,
+  storeState,
 } from './entries';
 
 const STORAGE_KEY = 'apiCache';
@@ -23,29 +23,14 @@ const MAX_CACHE_LENGTH = 600_000;
 const MAX_PAGE_LENGTH = MAX_CACHE_LENGTH / 6;
 const SAVE_DELAY_MS = 500;
 
-const TAB_LIST_PATHS: QueryPath[] = [
-  '/feed',
-  '/conversations',
-  '/collaborations',
-  '/notifications',
-];
-const TAB_KEYS = [
-  createQueryKey('/me', {}),
-  ...TAB_LIST_PATHS.map((path) => createListKey(path, {})),
-];
+const TAB_PATHS: QueryPath[] = ['/feed', '/conversations', '/collaborations', '/notifications'];
+const TAB_KEYS = [createQueryKey('/me', {}), ...TAB_PATHS.map((path) => createListKey(path, {}))];
 const TYPEAHEAD_PATHS: QueryPath[] = ['/search', '/tags', '/audience'];
 
 type StoredEntry = [key: string, data: unknown];
 
 let ownerId: string | null = null;
 let saveTimer: ReturnType<typeof setTimeout> | undefined;
-
-/** Moves `key` to the end of the cache, whose order is that of latest use. */
-export function markUsed(key: string): void {
-  const state = cache.get(key) ?? {};
-  cache.delete(key);
-  cache.set(key, state);
-}
 
 /** Halves a page of long items until it fits, so that its first items still open offline. */
 function fitPage(page: Page): Page {
@@ -55,7 +40,7 @@ function fitPage(page: Page): Page {
 
 /** The tabs come first, searches last and the rest by latest use, with one page of each list. */
 function selectEntriesToStore(): StoredEntry[] {
-  const typeaheadKeys = new Set(findCacheKeys(TYPEAHEAD_PATHS).reverse());
+  const typeaheadKeys = new Set(TYPEAHEAD_PATHS.flatMap((path) => findCacheKeys(path)).reverse());
   const otherKeys = findCacheKeys().filter((key) => !typeaheadKeys.has(key));
   const keys = new Set([...TAB_KEYS, ...otherKeys.reverse(), ...typeaheadKeys]);
   const entries: StoredEntry[] = [];
@@ -73,7 +58,6 @@ function selectEntriesToStore(): StoredEntry[] {
 }
 
 export async function saveCache(): Promise<void> {
-  clearTimeout(saveTimer);
   saveTimer = undefined;
   if (!ownerId) return;
   const storedCache = { version: CACHE_VERSION, userId: ownerId, entries: selectEntriesToStore() };
@@ -97,9 +81,8 @@ async function readStoredEntries(userId: string): Promise<StoredEntry[]> {
 /** Empties the in-memory cache, discards requests in flight and stops saving. */
 export function unloadCache(): void {
   ownerId = null;
-  clearTimeout(saveTimer);
-  saveTimer = undefined;
-  unload({ revalidate: false });
+  provider.swr?.unload({ revalidate: false });
+  cache.clear();
 }
 
 /** Replaces the in-memory cache with the entries stored for `userId`. */
@@ -107,7 +90,7 @@ export async function loadCache(userId: string): Promise<void> {
   const entries = await readStoredEntries(userId);
   unloadCache();
   ownerId = userId;
-  for (const [key, data] of entries) writeCacheData(key, data);
+  for (const [key, data] of entries) storeState(key, { data });
 }
 
 export async function eraseCache(): Promise<void> {

@@ -4,17 +4,9 @@ import {
   createListKey,
   createQueryKey,
   findCacheKeys,
-  isDeepEqual,
   readCacheData,
   writeCacheData,
 } from './entries';
-import { scheduleSave } from './persistence';
-
-function storeData(key: string, data: unknown): void {
-  if (isDeepEqual(data, readCacheData(key))) return;
-  writeCacheData(key, data);
-  scheduleSave();
-}
 
 export function getQueryData<Path extends QueryPath>(
   path: Path,
@@ -29,7 +21,7 @@ export function setQueryData<Path extends QueryPath>(
   params: QueryParams<Path>,
   data: QueryData<Path>,
 ): void {
-  storeData(createQueryKey(path, params), data);
+  writeCacheData(createQueryKey(path, params), data);
 }
 
 /** Changes what `useQuery(path, params)` returns, if it is cached. */
@@ -60,7 +52,7 @@ export async function prefetchList<Path extends ListPath>(
 ): Promise<void> {
   const key = createListKey(path, params);
   const page = cache.get(key)?.data ? undefined : await fetchPage().catch(() => undefined);
-  if (page) storeData(key, [page]);
+  if (page) writeCacheData(key, [page]);
 }
 
 /** Replaces the loaded items of the list with `params`, or of every list at `path` for 'all'. */
@@ -69,7 +61,7 @@ export function updateListItems<Path extends ListPath>(
   params: QueryParams<Path> | 'all',
   update: (items: ListItem<Path>[]) => ListItem<Path>[],
 ): void {
-  for (const key of params === 'all' ? findCacheKeys([path]) : [createListKey(path, params)]) {
+  for (const key of params === 'all' ? findCacheKeys(path) : [createListKey(path, params)]) {
     const pages = readCacheData<Page<ListItem<Path>>[]>(key);
     if (!pages) continue;
     const items = [...update(pages.flatMap((page) => page.items))];
@@ -78,7 +70,7 @@ export function updateListItems<Path extends ListPath>(
       ...page,
       items: index < pages.length - 1 ? items.splice(0, page.items.length) : items,
     }));
-    storeData(key, nextPages);
+    writeCacheData(key, nextPages);
   }
 }
 
@@ -87,10 +79,10 @@ export function getItemId(item: unknown): unknown {
 }
 
 export function findListItem<Path extends ListPath>(
-  paths: Path[],
+  path: Path,
   id: string,
 ): ListItem<Path> | undefined {
-  return findCacheKeys(paths)
+  return findCacheKeys(path)
     .flatMap((key) => readCacheData<Page<ListItem<Path>>[]>(key) ?? [])
     .flatMap((page) => page.items)
     .find((item) => getItemId(item) === id);

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { unloadCache } from '@/api/cache/persistence';
-import { invalidate, startCacheRevalidation } from '@/api/cache/revalidation';
+import { invalidate } from '@/api/cache/revalidation';
 import { useQuery } from '@/api/useQuery';
 import { createErrorResponse, createPendingReply, FakeApi } from '@/test/FakeApi';
 import { createMe } from '@/test/fixtures/users';
@@ -65,7 +65,6 @@ test('QueryScreen keeps cached data under the offline banner', async () => {
 });
 
 test('QueryScreen loads uncached data when the connection returns', async () => {
-  const stopRevalidation = startCacheRevalidation();
   const api = new FakeApi().on('get', '/me', new Error('Offline'));
   await setOnline(false);
   await renderWithEmptyCache(api);
@@ -75,7 +74,6 @@ test('QueryScreen loads uncached data when the connection returns', async () => 
   await setOnline(true);
 
   expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
-  stopRevalidation();
 });
 
 test('QueryScreen shows new data after its path is invalidated', async () => {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useExportAccount } from '@/api/account';
+import { useExportAccount } from '@/api/accountExport';
 import type { SharedFile } from '@/services';
 import { showToast } from '@/ui/Toast';
 import { getToday } from '@/utils/dates';

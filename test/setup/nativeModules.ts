@@ -31,3 +31,10 @@ jest.mock('expo-crypto', () => ({
 
 // The real sheet needs layout events to open, and Reanimated warns about its dependency arrays.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+
+// React Native builds this on setTimeout, which Jest can fake. Node uses an internal timer.
+AbortSignal.timeout = (delayMs) => {
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), delayMs);
+  return controller.signal;
+};
