@@ -156,7 +156,7 @@ const ON_PROFILE: SetupOptions = {
 };
 const openCase = pressButton(/^Collaboration, Powder/);
 
-defineScenes('agreements', [
+defineScenes('amendmentsAndDisputes', [
   {
     ...createStaticScene('amendment', createSetup([proposeChange])),
     variants: {

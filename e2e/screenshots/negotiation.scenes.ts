@@ -65,7 +65,7 @@ async function createFormVisit(fixtures: Fixtures) {
   return { ...negotiation, user, link: negotiation.taskLink };
 }
 
-defineScenes('agreement', [
+defineScenes('negotiation', [
   {
     name: 'accept-sheet',
     isStatic: true,
