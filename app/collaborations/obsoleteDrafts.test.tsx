@@ -58,3 +58,9 @@ test('a cancellation draft is deleted when the server holds its text', async () 
 
   expect(getDraft(draftId)).toBeUndefined();
 });
+
+test('a completed collaboration shows the draft of a review once reviewing has closed', async () => {
+  await renderWithDraft({ status: 'completed', allowedActions: [] }, 'review:collaboration-1', { comment: TEXT });
+
+  expect(screen.getByText(TEXT)).toBeOnTheScreen();
+});

@@ -8,6 +8,7 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { DraftFormScreen } from '@/components/forms/DraftFormScreen';
 import { pickChanges } from '@/components/forms/formValues';
+import { HiddenProfileNotice } from '@/components/forms/HiddenProfileNotice';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
@@ -49,6 +50,7 @@ function OfferingForm({ offering }: { offering?: Offering }): ReactElement {
       title={t(offering ? 'form.editTitle' : 'add')}
       footer={<SubmitButton submission={submission} label={t('common:actions.save')} />}
     >
+      {!offering && <HiddenProfileNotice />}
       <OfferingFields form={form} />
     </DraftFormScreen>
   );

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { REFRESH_INTERVAL_MS } from '@/components/offerings/usePeriodicRefresh';
 import { FakeApi } from '@/test/FakeApi';
 import { createOffering } from '@/test/fixtures/offerings';
 import { pressButton } from '@/test/pressButton';
@@ -43,6 +44,19 @@ test('OfferingScreen has no Request button when the offering is unavailable', as
 
   expect(await screen.findByText('Not available')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Request/ })).toBeNull();
+});
+
+test('OfferingScreen shows a change by the owner while it stays open', async () => {
+  jest.useFakeTimers();
+  const api = createApi();
+  await renderScreen(OfferingScreen, { params, api });
+  await screen.findByText('Available');
+
+  api.on('get', '/offerings/{id}', createOffering({ isAvailable: false }));
+  await act(() => jest.advanceTimersByTimeAsync(REFRESH_INTERVAL_MS));
+
+  expect(await screen.findByText('Not available')).toBeOnTheScreen();
+  jest.useRealTimers();
 });
 
 test('OfferingScreen opens Report for the offering', async () => {

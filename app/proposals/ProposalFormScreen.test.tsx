@@ -5,6 +5,7 @@ import { getDraft, saveDraft } from '@/stores/drafts';
 import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createProposal } from '@/test/fixtures/proposals';
 import { createTask } from '@/test/fixtures/tasks';
+import { createMe } from '@/test/fixtures/users';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 
@@ -37,6 +38,14 @@ test('ProposalFormScreen shows an error and sends nothing when the approach is t
 
   expect(await screen.findByText(/at least 50/)).toBeOnTheScreen();
   expect(api.getRequests('post', '/tasks/{id}/proposals')).toEqual([]);
+});
+
+test('ProposalFormScreen says on opening that a hidden profile cannot send', async () => {
+  const me = createMe({ hiding: { reason: 'Spam', isReviewRequested: false } });
+
+  await renderScreen(ProposalFormScreen, { params: { taskId: task.id }, api: createApi(), me });
+
+  expect(await screen.findByText('Your profile is hidden')).toBeOnTheScreen();
 });
 
 test('ProposalFormScreen stores typed text as a draft', async () => {

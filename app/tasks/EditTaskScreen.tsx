@@ -11,6 +11,7 @@ import { pickChanges } from '@/components/forms/formValues';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
+import { ObsoleteTaskDrafts } from '@/components/tasks/detail/ObsoleteTaskDrafts';
 import { BasicsFields } from '@/components/tasks/form/BasicsFields';
 import { DateFields } from '@/components/tasks/form/DateFields';
 import { DeliverablesFields } from '@/components/tasks/form/DeliverablesFields';
@@ -80,6 +81,6 @@ function EditTaskForm({ task }: { task: Task }): ReactElement {
 }
 
 export function EditTaskScreen({ route }: ScreenProps<'EditTask'>): ReactElement {
-  const query = useTask(route.params.taskId);
-  return <QueryScreen query={query}>{(task) => <EditTaskForm task={task} />}</QueryScreen>;
+  const { taskId } = route.params;
+  return <QueryScreen query={useTask(taskId)} unavailableContent={<ObsoleteTaskDrafts taskId={taskId} />}>{(task) => <EditTaskForm task={task} />}</QueryScreen>;
 }

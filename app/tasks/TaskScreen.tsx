@@ -1,5 +1,3 @@
-import { SelectableText } from '@/components/common/SelectableText';
-import { SimilarIdeaCount } from '@/components/tasks/detail/SimilarIdeaCount';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +7,7 @@ import { useTask, type Task } from '@/api/tasks';
 import type { ScreenProps } from '@/app/navigation/types';
 import { PersonRow } from '@/components/common/PersonRow';
 import { QueryScreen } from '@/components/common/QueryScreen';
+import { SelectableText } from '@/components/common/SelectableText';
 import { StackScrollScreen } from '@/components/common/StackScreen';
 import { FilesSection } from '@/components/files/FilesSection';
 import { SuggestedResearchersSection } from '@/components/matching/SuggestedResearchersSection';
@@ -17,6 +16,7 @@ import { PrivateDetailsSection } from '@/components/tasks/access/PrivateDetailsS
 import { AlertCount } from '@/components/tasks/detail/AlertCount';
 import { ObsoleteTaskDrafts } from '@/components/tasks/detail/ObsoleteTaskDrafts';
 import { hasOwnerActions, OwnerActions } from '@/components/tasks/detail/OwnerActions';
+import { SimilarIdeaCount } from '@/components/tasks/detail/SimilarIdeaCount';
 import { TaskDescription } from '@/components/tasks/detail/TaskDescription';
 import { TaskHeaderActions } from '@/components/tasks/detail/TaskHeaderActions';
 import { OwnerNotices, VisitorNotices } from '@/components/tasks/detail/TaskNotices';
@@ -75,7 +75,7 @@ function TaskDetail({ task, query }: { task: Task; query: Query<Task> }): ReactE
           <VisitorNotices task={task} />
         </>
       )}
-      {hasTaskEnded(task) && <ObsoleteTaskDrafts task={task} />}
+      {hasTaskEnded(task) && <ObsoleteTaskDrafts taskId={task.id} task={task} />}
       <TaskFacts task={task} showsDeadline={task.status === 'open'} />
       {isOwner && <SimilarIdeaCount task={task} />}
       <AlertCount task={task} />
@@ -91,9 +91,10 @@ function TaskDetail({ task, query }: { task: Task; query: Query<Task> }): ReactE
 
 export function TaskScreen({ route }: ScreenProps<'Task'>): ReactElement {
   const { t } = useTranslation('tasks');
-  const query = useTask(route.params.taskId);
+  const { taskId } = route.params;
+  const query = useTask(taskId);
   return (
-    <QueryScreen query={query} unavailableTitle={t('detail.unavailable')}>
+    <QueryScreen query={query} unavailableTitle={t('detail.unavailable')} unavailableContent={<ObsoleteTaskDrafts taskId={taskId} />}>
       {(task) => <TaskDetail task={task} query={query} />}
     </QueryScreen>
   );

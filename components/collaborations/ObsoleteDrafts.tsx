@@ -13,6 +13,7 @@ import {
   getReviewDraftId,
   getStatementDraftId,
 } from './collaborationDrafts';
+import { canWriteReview } from './describeCollaboration';
 
 /** The user's drafts that the end of the collaboration, a milestone, an escalation or a review made unsendable. */
 export function ObsoleteDrafts({ collaboration }: { collaboration: Collaboration }): ReactElement {
@@ -25,7 +26,6 @@ export function ObsoleteDrafts({ collaboration }: { collaboration: Collaboration
     escalation,
     allowedActions,
     viewerReview,
-    partner,
   } = collaboration;
   const drafts = useDraftStore((state) => state.drafts);
   const hasEnded = status !== 'active';
@@ -43,7 +43,7 @@ export function ObsoleteDrafts({ collaboration }: { collaboration: Collaboration
     (hasEnded || escalation !== null) &&
     !allowedActions.includes('escalate') &&
     !allowedActions.includes('give_statement');
-  const isReviewObsolete = Boolean(viewerReview?.releasedAt) || partner.id === null;
+  const isReviewObsolete = hasEnded && !canWriteReview(collaboration);
   useLostCreateLookup(getReviewDraftId(id), { sentMessage: t('reviewForm.wentThrough') });
 
   return (

@@ -5,6 +5,7 @@ import { limits } from '@/api/generated/limits';
 import { useReplyToReview, type Review } from '@/api/reviews';
 import { DraftNotices } from '@/components/forms/DraftNotices';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { HiddenProfileNotice } from '@/components/forms/HiddenProfileNotice';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
@@ -41,6 +42,7 @@ export function ReviewReplySheet({ review, onClose }: ReviewReplySheetProps): Re
         <StarRating rating={review.rating} />
         <Text>{review.comment}</Text>
       </Card>
+      <HiddenProfileNotice />
       <DraftNotices form={form} />
       <FormTextField
         control={form.control}

@@ -13,6 +13,8 @@ interface QueryScreenProps<Data> {
   modal?: boolean;
   unavailableTitle?: string;
   unavailableMessage?: string;
+  /** Follows the explanation of the unavailable state. */
+  unavailableContent?: ReactElement;
   /** Returns the whole screen, including its frame. */
   children(data: Data): ReactElement;
 }
@@ -24,12 +26,13 @@ export function QueryScreen<Data>({
   modal,
   unavailableTitle,
   unavailableMessage,
+  unavailableContent,
   children,
 }: QueryScreenProps<Data>): ReactElement {
   if (query.data !== undefined) return children(query.data);
   if (query.error?.isUnavailable) {
     return (
-      <UnavailableScreen modal={modal} title={unavailableTitle} message={unavailableMessage} />
+      <UnavailableScreen modal={modal} title={unavailableTitle} message={unavailableMessage}>{unavailableContent}</UnavailableScreen>
     );
   }
   return (

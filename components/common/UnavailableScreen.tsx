@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/ui/EmptyState';
@@ -10,9 +10,10 @@ interface UnavailableScreenProps {
   modal?: boolean;
   title?: string;
   message?: string;
+  children?: ReactNode;
 }
 
-export function UnavailableScreen({ modal, title, message }: UnavailableScreenProps): ReactElement {
+export function UnavailableScreen({ modal, title, message, children }: UnavailableScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBackAction = { label: t('actions.goBack'), onPress: () => navigation.goBack() };
@@ -24,6 +25,7 @@ export function UnavailableScreen({ modal, title, message }: UnavailableScreenPr
         message={message ?? t('states.unavailableMessage')}
         action={navigation.canGoBack() ? goBackAction : undefined}
       />
+      {children}
     </StackScrollScreen>
   );
 }

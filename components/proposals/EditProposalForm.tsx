@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { fetchProposal, useEditProposal, type Proposal } from '@/api/proposals';
 import { DraftFormScreen } from '@/components/forms/DraftFormScreen';
 import { pickChanges } from '@/components/forms/formValues';
+import { HiddenProfileNotice } from '@/components/forms/HiddenProfileNotice';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
@@ -46,6 +47,7 @@ export function EditProposalForm({ proposal }: { proposal: Proposal }): ReactEle
         </>
       }
     >
+      <HiddenProfileNotice />
       <ProposalFields
         control={form.control}
         taskDueDate={proposal.task?.dueDate}

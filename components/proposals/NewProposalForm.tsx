@@ -7,6 +7,7 @@ import type { Task } from '@/api/tasks';
 import { AgreementRow } from '@/components/agreement/AgreementRow';
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { AttemptNotice, DiscardDraftButton } from '@/components/forms/DraftNotices';
+import { HiddenProfileNotice } from '@/components/forms/HiddenProfileNotice';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { getDraft, saveDraft } from '@/stores/drafts';
 import type { ButtonProps } from '@/ui/Button';
@@ -87,6 +88,7 @@ export function NewProposalForm({
         />
       }
     >
+      <HiddenProfileNotice />
       <AttemptNotice draftId={form.draftId} getAction={getEditAction} />
       {isTaskClosed && (
         <Notice icon="lock" hue="gray" title={t('form.closedTitle')}>

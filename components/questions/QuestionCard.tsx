@@ -123,6 +123,7 @@ export function QuestionCard({ question, isTaskOpen, onAnswer }: QuestionCardPro
   const { t } = useTranslation('questions');
   const { asker, answeredAt, hiddenReason } = question;
   const isAsker = useMe().id === asker.id;
+  const canAnswer = question.allowedActions.includes('answer');
   return (
     <Card testID="question-card">
       <Row align="flex-start">
@@ -143,20 +144,22 @@ export function QuestionCard({ question, isTaskOpen, onAnswer }: QuestionCardPro
         <>
           <Divider />
           <Answer question={question} />
-          <ObsoleteDraftNotice
-            draftId={getAnswerDraftId(question.id)}
-            kind="answer"
-            fieldNames={['text']}
-            sentTexts={[question.answer]}
-          />
         </>
+      )}
+      {!canAnswer && (
+        <ObsoleteDraftNotice
+          draftId={getAnswerDraftId(question.taskId, question.id)}
+          kind="answer"
+          fieldNames={['text']}
+          sentTexts={[question.answer]}
+        />
       )}
       {answeredAt === null && isAsker && hiddenReason === null && (
         <IconLine icon={isTaskOpen ? 'hourglass_top' : 'info'}>
           {t(isTaskOpen ? 'waitingForAnswer' : 'neverAnswered')}
         </IconLine>
       )}
-      {question.allowedActions.includes('answer') && (
+      {canAnswer && (
         <Button
           size="small"
           variant="amber"

@@ -6,6 +6,7 @@ import { limits } from '@/api/generated/limits';
 import { useAnswerQuestion, useAskQuestion, type Question } from '@/api/questions';
 import { DraftNotices } from '@/components/forms/DraftNotices';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { HiddenProfileNotice } from '@/components/forms/HiddenProfileNotice';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
@@ -51,6 +52,7 @@ function TextSheet({ mode, draftId, question, write, onClose }: TextSheetProps):
           <Text>{question.body}</Text>
         </Card>
       )}
+      <HiddenProfileNotice />
       <DraftNotices form={form} />
       <FormTextField
         control={form.control}
@@ -88,7 +90,7 @@ export function AnswerSheet({
     <TextSheet
       {...sheetProps}
       mode="answer"
-      draftId={getAnswerDraftId(question.id)}
+      draftId={getAnswerDraftId(question.taskId, question.id)}
       question={question}
       write={useAnswerQuestion(question.id)}
     />

@@ -59,16 +59,36 @@ test('TaskQuestions deletes the draft of an answer once the question has that an
   await renderQuestions({ items: answeredQuestions, nextCursor: null, canAsk: false });
   await screen.findByText('First?');
 
-  await act(async () => saveDraft('answer:First?', { values: { text: 'Yes.' } }));
+  await act(async () => saveDraft(`answer:${task.id}:First?`, { values: { text: 'Yes.' } }));
 
-  expect(getDraft('answer:First?')).toBeUndefined();
+  expect(getDraft(`answer:${task.id}:First?`)).toBeUndefined();
 });
 
 test('TaskQuestions shows the draft of an answer when the question has another answer', async () => {
   await renderQuestions({ items: answeredQuestions, nextCursor: null, canAsk: false });
   await screen.findByText('First?');
 
-  await act(async () => saveDraft('answer:First?', { values: { text: 'Only in May.' } }));
+  await act(async () => saveDraft(`answer:${task.id}:First?`, { values: { text: 'Only in May.' } }));
 
   expect(screen.getByText('Only in May.')).toBeOnTheScreen();
+});
+
+test('TaskQuestions shows the draft of an answer to a deleted question', async () => {
+  await renderQuestions({ items: [], nextCursor: null, canAsk: false });
+
+  await act(async () => saveDraft(`answer:${task.id}:deleted`, { values: { text: 'In May.' } }));
+
+  expect(await screen.findByText('In May.')).toBeOnTheScreen();
+});
+
+test.each([
+  [[], 1],
+  [['answer'], 0],
+])('TaskQuestions with the allowed actions %j shows an answer draft %i times', async (allowedActions, expectedCount) => {
+  await renderQuestions({ items: [{ ...unansweredQuestion, allowedActions }], nextCursor: null, canAsk: false });
+  await screen.findByText('Still open?');
+
+  await act(async () => saveDraft(`answer:${task.id}:Still open?`, { values: { text: 'In May.' } }));
+
+  expect(screen.queryAllByText('In May.')).toHaveLength(expectedCount);
 });

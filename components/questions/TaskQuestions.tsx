@@ -8,6 +8,7 @@ import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
+import { ObsoleteAnswerDrafts } from './ObsoleteAnswerDrafts';
 import { QuestionCard } from './QuestionCard';
 import { useQuestionSheets } from './useQuestionSheets';
 
@@ -15,7 +16,7 @@ const ANSWERED_PREVIEW_COUNT = 2;
 
 /**
  * The unanswered questions that the viewer may read, then the newest answered ones. It renders
- * nothing if there are no questions and the viewer cannot ask.
+ * no section if there are no questions and the viewer cannot ask.
  */
 export function TaskQuestions({ task }: { task: Task }): ReactElement | null {
   const { t } = useTranslation('questions');
@@ -30,7 +31,11 @@ export function TaskQuestions({ task }: { task: Task }): ReactElement | null {
     ...questions.filter((question) => question.answer !== null).slice(0, ANSWERED_PREVIEW_COUNT),
   ];
   const canAsk = data?.canAsk ?? task.allowedActions.includes('ask');
-  if (questions.length === 0 && !canAsk) return null;
+  const hasAllUnanswered = (hasMore ? unansweredPage : data)?.nextCursor === null;
+  const obsoleteDrafts = hasAllUnanswered ? (
+    <ObsoleteAnswerDrafts taskId={task.id} questions={[...previewedQuestions, ...questions]} />
+  ) : null;
+  if (questions.length === 0 && !canAsk) return obsoleteDrafts;
 
   const seeAllAction = {
     label: t('seeAll'),
@@ -42,6 +47,7 @@ export function TaskQuestions({ task }: { task: Task }): ReactElement | null {
       action={hasMore || questions.length > previewedQuestions.length ? seeAllAction : undefined}
     >
       {questions.length === 0 && <Text variant="secondary">{t('noneYet')}</Text>}
+      {obsoleteDrafts}
       {previewedQuestions.map((question) => (
         <QuestionCard
           key={question.id}

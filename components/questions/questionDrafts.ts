@@ -4,6 +4,7 @@ export function getQuestionDraftId(taskId: string): DraftId {
   return `question:${taskId}`;
 }
 
-export function getAnswerDraftId(questionId: string): DraftId {
-  return `answer:${questionId}`;
+/** Without `questionId`, it is the prefix of the ids of all answer drafts on the task. */
+export function getAnswerDraftId(taskId: string, questionId = ''): DraftId {
+  return `answer:${taskId}:${questionId}`;
 }

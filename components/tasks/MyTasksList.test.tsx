@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { saveDraft } from '@/stores/drafts';
-import { FakeApi } from '@/test/FakeApi';
+import { createErrorResponse, FakeApi } from '@/test/FakeApi';
 import { createOwnedTask } from '@/test/fixtures/tasks';
 import { renderComponent } from '@/test/renderScreen';
 
@@ -37,4 +37,18 @@ test('MyTasksList opens the wizard when the draft is pressed', async () => {
   await fireEvent.press(screen.getByRole('button', { name: /^Half a task/ }));
 
   expect(getCurrentRoute()?.name).toBe('TaskWizard');
+});
+
+test.each([
+  ['task:deleted', { objective: 'Unsent text' }],
+  ['question:deleted', { text: 'Unsent text' }],
+  ['answer:deleted:question-1', { text: 'Unsent text' }],
+])('MyTasksList shows the draft %s when its task is unavailable', async (draftId, values) => {
+  const api = new FakeApi()
+    .on('get', '/me/tasks', { items: [], nextCursor: null })
+    .on('get', '/tasks/{id}', () => createErrorResponse(404, { code: 'not_found' }));
+
+  await renderComponent(<MyTasksList />, { api, beforeRender: () => saveDraft(draftId, { values }) });
+
+  expect(await screen.findByText('Unsent text')).toBeOnTheScreen();
 });

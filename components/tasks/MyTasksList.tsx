@@ -19,6 +19,7 @@ import { spacing } from '@/ui/theme';
 
 import { OwnTaskCard } from './OwnTaskCard';
 import { getRowType, insertSectionRows } from './sectionRows';
+import { UnavailableTaskDrafts } from './UnavailableTaskDrafts';
 import { NEW_TASK_DRAFT_ID } from './wizard/useTaskWizard';
 
 function DraftCard(): ReactElement | null {
@@ -59,7 +60,7 @@ export function MyTasksList(): ReactElement {
         )
       }
       ItemSeparatorComponent={CardSeparator}
-      header={<DraftCard />}
+      header={<><DraftCard /><UnavailableTaskDrafts /></>}
       skeleton={<CardsSkeleton count={3} />}
       empty={
         <EmptyState

@@ -11,6 +11,7 @@ import { DraftFormScreen } from '@/components/forms/DraftFormScreen';
 import { FormDateField } from '@/components/forms/FormDateField';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { pickChanges } from '@/components/forms/formValues';
+import { HiddenProfileNotice } from '@/components/forms/HiddenProfileNotice';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDraftForm } from '@/components/forms/useDraftForm';
 import { useSubmit } from '@/components/forms/useSubmit';
@@ -64,6 +65,7 @@ export function AmendmentForm({ collaboration }: { collaboration: Collaboration 
         <SubmitButton submission={submission} icon="send" label={t('amendmentForm.submit')} />
       }
     >
+      <HiddenProfileNotice />
       {isUnavailable && (
         <Notice icon="lock" hue="amber">
           {t(`amendmentForm.${getUnavailableReason(collaboration)}`, { name })}

@@ -27,8 +27,8 @@ export function DetailGrantButton({
 
   function confirmChange(): void {
     void dialog.confirm({
-      title: t(`${action}.title`, { name }),
-      message: t(`${action}.message`),
+      title: t(`${action}.title`),
+      message: t(`${action}.message`, { name }),
       confirmLabel: t(`${action}.confirm`),
       destructive: hasDetailGrant,
       onConfirm: () =>

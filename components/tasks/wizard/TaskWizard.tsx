@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Task } from '@/api/tasks';
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { AttemptNotice } from '@/components/forms/DraftNotices';
+import { HiddenProfileNotice } from '@/components/forms/HiddenProfileNotice';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { deleteDraft } from '@/stores/drafts';
 import { useActionMenu } from '@/ui/ActionMenu';
@@ -127,6 +128,7 @@ export function TaskWizard({ prefill, onPublished }: TaskWizardProps): ReactElem
       contentKey={step}
       footer={footer}
     >
+      <HiddenProfileNotice />
       <AttemptNotice
         draftId={NEW_TASK_DRAFT_ID}
         getAction={(taskId) => ({

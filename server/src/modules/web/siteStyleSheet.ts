@@ -23,15 +23,15 @@ a:focus-visible { outline: 2px solid var(--accent); outline-offset: 3px; }
 .task h1 { margin: 14px 0; text-wrap: pretty; }
 .chips { display: flex; flex-wrap: wrap; gap: 8px; margin: 0; padding: 0; list-style: none; }
 .chips li { padding: 4px 11px; border: 1px solid var(--border); border-radius: 13px; color: var(--accent); font-size: 0.875rem; font-weight: 500; }
-.chips [class] { border-color: transparent; }
+.chips [class] { display: flex; align-items: center; gap: 5px; border-color: transparent; }
+.chips svg { width: 16px; height: 16px; fill: currentColor; }
 .chips .instrument_run { background: light-dark(#e1f6fd, #112840); color: light-dark(#00749e, #75c7f0); }
 .chips .methods_review { background: light-dark(#ffefd6, #331e0b); color: light-dark(#582d1d, #ffa057); }
 .chips .statistical_analysis { background: light-dark(#f0f1fe, #202248); color: light-dark(#5753c6, #b1a9ff); }
 .chips .coauthor { background: light-dark(#fbebfb, #351a35); color: light-dark(#953ea3, #e796f3); }
 .chips .other { background: light-dark(#eef1f0, #202221); color: light-dark(#5f6563, #adb5b2); }
 .owner { display: flex; align-items: center; gap: 10px; margin-bottom: 14px; }
-.owner svg { flex: none; width: 44px; height: 44px; padding: 9px; border-radius: 50%; background: var(--fill); fill: var(--accent); }
-.owner img { flex: none; width: 44px; height: 44px; border-radius: 50%; background: var(--fill); object-fit: cover; }
+.avatar { flex: none; width: 44px; height: 44px; border-radius: 50%; background: var(--border); font-weight: 600; line-height: 44px; text-align: center; object-fit: cover; }
 .owner b { display: block; font-weight: 600; }
 .owner small, .fact, aside p { color: var(--accent); font-size: 0.9375rem; }
 .fact { display: flex; gap: 6px; margin-bottom: 4px; }

@@ -39,6 +39,7 @@ test('GET /web/tasks/{id} shows a task that is shared by link', async () => {
     task.title,
     task.objective,
     'Aditi Nair',
+    '>AN</span>',
     'Example University',
     'X-ray diffraction',
     '18 Jan – 12 Mar 2031',

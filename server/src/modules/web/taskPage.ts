@@ -3,7 +3,7 @@ import { html } from 'hono/html';
 import type { Config } from '../../config.ts';
 import { renderDocument, type Html, type RequestContext } from '../../http/renderDocument.ts';
 import type { PublicTask } from './findPublicTask.ts';
-import { renderIcon } from './icons.ts';
+import { renderIcon, type IconName } from './icons.ts';
 import { renderAppButtons, renderSiteLayout } from './siteLayout.ts';
 
 const MAX_PREVIEW_LENGTH = 200;
@@ -14,6 +14,14 @@ const TYPE_LABELS: Record<PublicTask['type'], string> = {
   statistical_analysis: 'Statistical analysis',
   coauthor: 'Co-author',
   other: 'Other',
+};
+
+const TYPE_ICONS: Record<PublicTask['type'], IconName> = {
+  instrument_run: 'biotech',
+  methods_review: 'fact_check',
+  statistical_analysis: 'monitoring',
+  coauthor: 'history_edu',
+  other: 'category',
 };
 
 const STATUS_LABELS: Record<PublicTask['status'], string> = {
@@ -45,16 +53,28 @@ function formatPreview(objective: string): string {
   return characters.slice(0, MAX_PREVIEW_LENGTH).join('') + ending;
 }
 
+/** Returns the first letter or digit of the first and last words of `name`. */
+function formatInitials(name: string): string {
+  const [first = '', ...others] = name.match(/(?<=^|\s)[\p{L}\p{N}]/gu) ?? [];
+  return (first + (others.at(-1) ?? '')).toUpperCase();
+}
+
+function renderAvatar({ id, ownerName, ownerPhotoId }: PublicTask): Html {
+  return ownerPhotoId
+    ? html`<img src="/web/tasks/${id}/photo" alt="" class="avatar" />`
+    : html`<span class="avatar" aria-hidden="true">${formatInitials(ownerName)}</span>`;
+}
+
 function renderTask(task: PublicTask): Html {
   const offers = ALTERNATIVES_FORMAT.format(task.openTo.map((offer) => OFFER_LABELS[offer]));
   return html`<article>
     <ul class="chips">
-      <li class="${task.type}">${TYPE_LABELS[task.type]}</li>
+      <li class="${task.type}">${renderIcon(TYPE_ICONS[task.type])}${TYPE_LABELS[task.type]}</li>
       <li>${STATUS_LABELS[task.status]}</li>
     </ul>
     <h1 dir="auto">${task.title}</h1>
     <p class="owner">
-      ${task.ownerPhotoId ? html`<img src="/web/tasks/${task.id}/photo" alt="" />` : renderIcon('person')}
+      ${renderAvatar(task)}
       <span><b>${task.ownerName}</b><small>${task.ownerAffiliation}</small></span>
     </p>
     <p class="fact">${renderIcon('event')}${formatDates(task)}</p>
