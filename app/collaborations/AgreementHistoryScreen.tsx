@@ -14,7 +14,7 @@ import { IconButton } from '@/ui/IconButton';
 import { IconLine } from '@/ui/IconLine';
 import { CardSeparator, Column } from '@/ui/Layout';
 import { Section } from '@/ui/Section';
-import { CardsSkeleton } from '@/ui/Skeleton';
+import { TextCardsSkeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { formatLongDate } from '@/utils/dates';
 
@@ -67,7 +67,7 @@ function AgreementHistory({ collaboration }: { collaboration: Collaboration }): 
           </Column>
         )}
         ItemSeparatorComponent={CardSeparator}
-        skeleton={<CardsSkeleton count={2} />}
+        skeleton={<TextCardsSkeleton count={2} />}
         empty={
           <Column>
             <OriginalAgreement agreement={collaboration} agreedAt={createdAt} />

@@ -8,7 +8,7 @@ import { ContributionStatement } from '@/components/agreement/ContributionStatem
 import { AgreementSection, ApproachSection } from '@/components/collaborations/AgreementSections';
 import { PendingAmendmentCard } from '@/components/collaborations/amendments/PendingAmendmentCard';
 import {
-  CollaborationFooter,
+  CollaborationFooter, CompletionHint,
   hasFooterAction,
 } from '@/components/collaborations/CollaborationFooter';
 import { CollaborationHeader } from '@/components/collaborations/CollaborationHeader';
@@ -57,6 +57,7 @@ function CollaborationDetail({ collaboration, query }: CollaborationDetailProps)
       )}
       <ReviewsSection collaboration={collaboration} />
       <MilestonesSection collaboration={collaboration} controls={milestoneControls} />
+      <CompletionHint collaboration={collaboration} />
       {!pendingAmendment && <AgreementSection collaboration={collaboration} />}
       <ContributionStatement collaboration={collaboration} />
       <ApproachSection collaboration={collaboration} />

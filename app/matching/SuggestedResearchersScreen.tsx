@@ -9,7 +9,7 @@ import { SuggestedResearcherCard } from '@/components/matching/SuggestedResearch
 import { useInviteColleague } from '@/components/network/useInviteColleague';
 import { EmptyState } from '@/ui/EmptyState';
 import { CardSeparator } from '@/ui/Layout';
-import { CardsSkeleton } from '@/ui/Skeleton';
+import { PersonCardsSkeleton } from '@/ui/Skeleton';
 
 export function SuggestedResearchersScreen({
   route,
@@ -38,7 +38,7 @@ export function SuggestedResearchersScreen({
         list={list}
         renderItem={({ item }) => <SuggestedResearcherCard taskId={taskId} researcher={item} />}
         ItemSeparatorComponent={CardSeparator}
-        skeleton={<CardsSkeleton count={4} />}
+        skeleton={<PersonCardsSkeleton count={4} />}
         empty={
           <EmptyState
             icon="person_search"

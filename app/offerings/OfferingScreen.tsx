@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useOffering } from '@/api/offerings';
 import type { ScreenProps } from '@/app/navigation/types';
+import { DetailTitle } from '@/components/common/DetailTitle';
 import { LinkedText } from '@/components/common/LinkedText';
 import { PersonRow } from '@/components/common/PersonRow';
 import { QueryScreen } from '@/components/common/QueryScreen';
-import { SelectableText } from '@/components/common/SelectableText';
 import { StackScrollScreen } from '@/components/common/StackScreen';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { OfferingButton } from '@/components/offerings/OfferingButton';
@@ -34,9 +34,9 @@ export function OfferingScreen({ route }: ScreenProps<'Offering'>): ReactElement
             footer={hasButton ? <OfferingButton offering={offering} /> : undefined}
           >
             {offering.hiddenReason !== null && <HiddenNotice reason={offering.hiddenReason} />}
-            <SelectableText variant="title">{offering.title}</SelectableText>
+            <DetailTitle>{offering.title}</DetailTitle>
             <OfferingFacts offering={offering} />
-            <Card>
+            <Card variant="filled">
               <PersonRow
                 compact
                 person={offering.owner}

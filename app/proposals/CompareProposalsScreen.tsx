@@ -9,7 +9,7 @@ import { StackScrollScreen } from '@/components/common/StackScreen';
 import { ComparisonTable } from '@/components/proposals/ComparisonTable';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { CardsSkeleton } from '@/ui/Skeleton';
+import { PersonCardsSkeleton } from '@/ui/Skeleton';
 
 export function CompareProposalsScreen({
   route,
@@ -24,7 +24,7 @@ export function CompareProposalsScreen({
 
   return (
     <StackScrollScreen query={list} title={t('compare.title')} subtitle={task?.title}>
-      <QueryView query={list} skeleton={<CardsSkeleton count={2} />}>
+      <QueryView query={list} skeleton={<PersonCardsSkeleton count={2} />}>
         {() =>
           pendingProposals.length > 0 ? (
             <ComparisonTable proposals={pendingProposals} />

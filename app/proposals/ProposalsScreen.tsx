@@ -12,7 +12,7 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { FilterChips } from '@/ui/FilterChips';
 import { CardSeparator } from '@/ui/Layout';
-import { CardsSkeleton } from '@/ui/Skeleton';
+import { PersonCardsSkeleton } from '@/ui/Skeleton';
 
 const FILTERS = ['pending', 'all'] as const;
 
@@ -87,7 +87,7 @@ export function ProposalsScreen({ route, navigation }: ScreenProps<'Proposals'>)
         list={list}
         renderItem={({ item }) => <ProposalCard proposal={item} />}
         ItemSeparatorComponent={CardSeparator}
-        skeleton={<CardsSkeleton count={3} />}
+        skeleton={<PersonCardsSkeleton count={3} />}
         empty={<NoProposals task={task} filter={filter} />}
       />
     </StackScreen>

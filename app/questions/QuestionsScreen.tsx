@@ -12,7 +12,7 @@ import { useQuestionSheets } from '@/components/questions/useQuestionSheets';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { CardSeparator } from '@/ui/Layout';
-import { CardsSkeleton } from '@/ui/Skeleton';
+import { TextCardsSkeleton } from '@/ui/Skeleton';
 
 export function QuestionsScreen({ route, navigation }: ScreenProps<'Questions'>): ReactElement {
   const { t } = useTranslation('questions');
@@ -49,7 +49,7 @@ export function QuestionsScreen({ route, navigation }: ScreenProps<'Questions'>)
           <QuestionCard question={item} isTaskOpen={isTaskOpen} onAnswer={openAnswerSheet} />
         )}
         ItemSeparatorComponent={CardSeparator}
-        skeleton={<CardsSkeleton count={3} />}
+        skeleton={<TextCardsSkeleton count={3} />}
         empty={
           <EmptyState
             icon="help"

@@ -14,10 +14,11 @@ import { useSubmit } from '@/components/forms/useSubmit';
 import { ObsoleteTaskDrafts } from '@/components/tasks/detail/ObsoleteTaskDrafts';
 import { BasicsFields } from '@/components/tasks/form/BasicsFields';
 import { DateFields } from '@/components/tasks/form/DateFields';
-import { DeliverablesFields } from '@/components/tasks/form/DeliverablesFields';
-import { DescriptionField } from '@/components/tasks/form/DescriptionField';
+import { DeliverablesField } from '@/components/tasks/form/DeliverablesField';
 import { ExpertiseFields } from '@/components/tasks/form/ExpertiseFields';
 import { LocationFields } from '@/components/tasks/form/LocationFields';
+import { ObjectiveField } from '@/components/tasks/form/ObjectiveField';
+import { OpenToField } from '@/components/tasks/form/OpenToField';
 import { PrivateDetailsField } from '@/components/tasks/form/PrivateDetailsField';
 import { TaskFilesField } from '@/components/tasks/form/TaskFilesField';
 import { buildTaskRequest, getTaskValues } from '@/components/tasks/form/taskFormValues';
@@ -61,9 +62,9 @@ function EditTaskForm({ task }: { task: Task }): ReactElement {
       {task.proposalCount > 0 && <Notice icon="info">{t('edit.proposersNote')}</Notice>}
       {wasOverdue && dateFields}
       <BasicsFields control={control} />
-      <DescriptionField control={control} name="objective" />
+      <ObjectiveField control={control} />
       <ExpertiseFields form={form} />
-      <DeliverablesFields control={control} />
+      <DeliverablesField form={form} /><OpenToField control={control} />
       {!wasOverdue && dateFields}
       <LocationFields control={control} />
       <Field label={t('taskAccess:visibility.label')}>

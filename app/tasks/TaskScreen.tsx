@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useMe, type Query } from '@/api';
 import { useTask, type Task } from '@/api/tasks';
 import type { ScreenProps } from '@/app/navigation/types';
+import { DetailTitle } from '@/components/common/DetailTitle';
 import { PersonRow } from '@/components/common/PersonRow';
 import { QueryScreen } from '@/components/common/QueryScreen';
-import { SelectableText } from '@/components/common/SelectableText';
 import { StackScrollScreen } from '@/components/common/StackScreen';
 import { FilesSection } from '@/components/files/FilesSection';
 import { SuggestedResearchersSection } from '@/components/matching/SuggestedResearchersSection';
@@ -28,6 +28,7 @@ import { VisibilityChip } from '@/components/tasks/VisibilityChip';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Chip, ChipRow } from '@/ui/Chip';
+import { Column } from '@/ui/Layout';
 
 function useFooter(task: Task, isOwner: boolean): ReactElement | undefined {
   const { t } = useTranslation('tasks');
@@ -64,7 +65,7 @@ function TaskDetail({ task, query }: { task: Task; query: Query<Task> }): ReactE
         <Chip label={t(`statuses.${task.status}`)} />
         <VisibilityChip visibility={task.visibility} />
       </ChipRow>
-      <SelectableText variant="title">{task.title}</SelectableText>
+      <DetailTitle>{task.title}</DetailTitle>
       {isOwner ? (
         <OwnerNotices task={task} />
       ) : (
@@ -76,9 +77,11 @@ function TaskDetail({ task, query }: { task: Task; query: Query<Task> }): ReactE
         </>
       )}
       {hasTaskEnded(task) && <ObsoleteTaskDrafts taskId={task.id} task={task} />}
+      <Column gap="sm">
       <TaskFacts task={task} showsDeadline={task.status === 'open'} />
       {isOwner && <SimilarIdeaCount task={task} />}
       <AlertCount task={task} />
+      </Column>
       {!hasProposals && suggestions}
       <TaskDescription task={task} />
       <FilesSection files={task.files} />

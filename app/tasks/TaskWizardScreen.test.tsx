@@ -64,6 +64,14 @@ test('TaskWizardScreen shows the hint of the chosen task type', async () => {
   expect(screen.getByText(/the design and the size of the data/)).toBeOnTheScreen();
 });
 
+test('TaskWizardScreen appends a suggested deliverable as a line', async () => {
+  await renderDraft('deliverables', { type: 'instrument_run', deliverables: 'Peak lists' });
+
+  await pressButton('Add Raw data files');
+
+  expect(getDraft('newTask')?.values.deliverables).toBe('Peak lists\nRaw data files');
+});
+
 test('TaskWizardScreen requires a field on step 3', async () => {
   await renderDraft('expertise', { fields: [], techniques: [] });
 

@@ -6,7 +6,6 @@ import { useWithdrawConfirmation, type Collaboration } from '@/api/collaboration
 import { Button } from '@/ui/Button';
 import { useDialog } from '@/ui/Dialog';
 import { IconLine } from '@/ui/IconLine';
-import { Row } from '@/ui/Layout';
 import { showToast } from '@/ui/Toast';
 
 import { canWriteReview } from './describeCollaboration';
@@ -21,6 +20,13 @@ export function hasFooterAction(collaboration: Collaboration): boolean {
   return collaboration.status === 'active' || canWriteReview(collaboration);
 }
 
+export function CompletionHint({ collaboration }: { collaboration: Collaboration }): ReactElement | null {
+  const { t } = useTranslation('collaborations');
+  const { allowedActions, nextAction } = collaboration;
+  if (!allowedActions.includes('confirm') || nextAction === 'confirm') return null;
+  return <IconLine icon="hourglass_top">{t('completion.hint')}</IconLine>;
+}
+
 /** The main action of a collaboration for which `hasFooterAction` is true. */
 export function CollaborationFooter({
   collaboration,
@@ -29,7 +35,7 @@ export function CollaborationFooter({
   const { t } = useTranslation('collaborations');
   const navigation = useNavigation();
   const dialog = useDialog();
-  const { id, allowedActions, nextAction, escalation } = collaboration;
+  const { id, allowedActions, escalation } = collaboration;
   const confirmCompletion = useConfirmCompletion(collaboration, openMilestoneCount);
   const withdrawal = useWithdrawConfirmation(id);
 
@@ -51,14 +57,7 @@ export function CollaborationFooter({
 
   if (allowedActions.includes('confirm')) {
     return (
-      <>
-        {nextAction !== 'confirm' && (
-          <Row justify="center">
-            <IconLine icon="hourglass_top">{t('completion.hint')}</IconLine>
-          </Row>
-        )}
         <Button label={t('completion.confirm')} icon="check" onPress={confirmCompletion} />
-      </>
     );
   }
   if (allowedActions.includes('withdraw_confirmation')) {

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Collaboration } from '@/api/collaborations';
+import { DetailTitle } from '@/components/common/DetailTitle';
 import { PersonRow } from '@/components/common/PersonRow';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { IconLine } from '@/ui/IconLine';
 import { Row } from '@/ui/Layout';
-import { Text } from '@/ui/Text';
 import { formatDate } from '@/utils/dates';
 
 import { formatStatusDate } from './describeCollaboration';
@@ -39,7 +39,7 @@ export function CollaborationHeader({
           {endedAt ? formatDate(endedAt) : formatStatusDate(collaboration)}
         </IconLine>
       </Row>
-      <Text variant="title">{collaboration.title}</Text>
+      <DetailTitle>{collaboration.title}</DetailTitle>
       <PersonRow
         compact
         person={collaboration.partner}

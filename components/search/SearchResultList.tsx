@@ -13,7 +13,7 @@ import type { SearchFilters } from '@/stores/searchFilters';
 import { IconLine } from '@/ui/IconLine';
 import { CardSeparator, Column } from '@/ui/Layout';
 import { SectionLabel } from '@/ui/Section';
-import { CardsSkeleton } from '@/ui/Skeleton';
+import { CardsSkeleton, PersonCardsSkeleton, TextCardsSkeleton } from '@/ui/Skeleton';
 
 import { ResearcherCard } from './ResearcherCard';
 import { listActiveFilters } from './searchFilters';
@@ -26,6 +26,12 @@ interface SearchResultListProps {
   empty: ReactElement;
   onSelectShortcut: (text: string) => void;
 }
+
+const SKELETONS: Record<SearchScope, ReactElement> = {
+  tasks: <CardsSkeleton />,
+  researchers: <PersonCardsSkeleton />,
+  offerings: <TextCardsSkeleton />,
+};
 
 type ResultRow = SearchResult | SectionRow<'full' | 'partial'>;
 
@@ -94,7 +100,7 @@ export function SearchResultList({
       header={renderHeader()}
       renderItem={renderResult}
       ItemSeparatorComponent={CardSeparator}
-      skeleton={<CardsSkeleton count={3} />}
+      skeleton={SKELETONS[scope]}
       empty={empty}
     />
   );

@@ -35,6 +35,12 @@ test('TaskCard says what is offered', async () => {
   expect(screen.getByText('Co-authorship · Paid work')).toBeOnTheScreen();
 });
 
+test('TaskCard counts the offers that do not fit its line', async () => {
+  await renderCard({ openTo: ['coauthorship', 'acknowledgement', 'paid_work'] });
+
+  expect(screen.getByText('Co-authorship · Acknowledgement +1')).toBeOnTheScreen();
+});
+
 test('TaskCard says how the work happens', async () => {
   await renderCard({ workMode: 'samples_by_post', country: 'SE' });
 

@@ -20,6 +20,8 @@ import { TaskTagLine } from './TaskTagLine';
 import { useOpenTask } from './useOpenTask';
 import { VisibilityChip } from './VisibilityChip';
 
+const VISIBLE_OFFER_COUNT = 2;
+
 interface TaskCardProps {
   task: TaskSummary;
 }
@@ -46,13 +48,16 @@ function TaskMarks({ task }: TaskCardProps): ReactElement | null {
 
 /** What is offered and how the work happens. */
 function TaskTerms({ task: { openTo, workMode, country } }: TaskCardProps): ReactElement | null {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation(['tasks', 'tags']);
   if (openTo.length === 0 && !workMode && !country) return null;
+  const offers = openTo.slice(0, VISIBLE_OFFER_COUNT).map((offer) => t(`offers.${offer}`));
+  const omittedCount = openTo.length - offers.length;
   return (
     <Row wrap gap="xs" style={styles.terms}>
       {openTo.length > 0 && (
-        <IconLine icon="handshake" numberOfLines={1}>
-          {openTo.map((offer) => t(`offers.${offer}`)).join(' · ')}
+        <IconLine icon="handshake">
+          {offers.join(' · ')}
+{omittedCount > 0 && ` ${t('tags:more', { count: omittedCount })}`}
         </IconLine>
       )}
       <LocationLine compact workMode={workMode} country={country} />

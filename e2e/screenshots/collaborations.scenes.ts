@@ -149,6 +149,7 @@ defineScenes('collaborations', [
     setup: createSetup(stage),
     isStatic: true,
   })),
+  createOverlayScene('menu', createButtonStep('More')),
   createOverlayScene('edit-milestones', createButtonStep('Edit milestones')),
   createOverlayScene('add-milestone', createButtonStep('Add milestone')),
   createOverlayScene('confirm-completion', createButtonStep('Confirm completion')),

@@ -132,6 +132,18 @@ defineScenes('proposals', [
     })),
   },
   {
+    name: 'decline-dialog',
+    isStatic: true,
+    setup: createSetups(({ owner, proposal }) => ({ user: owner, link: `proposals/${proposal.id}` })).setup,
+    steps: (app) => app.getByRole('button', { name: 'Decline' }).click(),
+  },
+  {
+    name: 'edit-form',
+    isStatic: true,
+    setup: createSetups(({ proposer, proposal }) => ({ user: proposer, link: `proposals/${proposal.id}` })).setup,
+    steps: (app) => app.getByRole('button', { name: 'Edit' }).click(),
+  },
+  {
     name: 'mine',
     ...createSetups(
       ({ proposer }) => ({ user: proposer, link: 'collaborations?segment=proposals' }),
@@ -156,6 +168,12 @@ defineScenes('proposals', [
       ({ owner, task }) => ({ user: owner, link: `tasks/${task.id}/questions` }),
       openEmptyTask('questions'),
     ),
+  },
+  {
+    name: 'answer-sheet',
+    isStatic: true,
+    setup: createSetups(({ owner, task }) => ({ user: owner, link: `tasks/${task.id}/questions` })).setup,
+    steps: (app) => app.getByRole('button', { name: 'Answer', exact: true }).click(),
   },
   {
     name: 'ask-sheet',

@@ -45,6 +45,18 @@ defineScenes('tags', [
     },
   },
   {
+    name: 'picker-above-footer',
+    isStatic: true,
+    setup: async ({ server }) => ({ user: await createUser(server.context) }),
+    steps: async (app) => {
+      await startTask(app);
+      await app.getByRole('textbox', { name: 'Objective' }).fill('Identify the blue pigment.');
+      await openNextStep(app);
+      await app.getByRole('button', { name: 'Add to Instruments' }).click();
+      await app.getByRole('searchbox', { name: 'Search Instruments' }).fill('spectro');
+    },
+  },
+  {
     name: 'picker-without-usage',
     isStatic: true,
     setup: setUpNewUser,

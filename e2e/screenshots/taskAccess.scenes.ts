@@ -109,6 +109,15 @@ defineScenes('taskAccess', [
     },
   },
   {
+    name: 'revoke-dialog',
+    isStatic: true,
+    setup: setUpOwnTask,
+    steps: async (app) => {
+      await pressButton(app, /^Who has access/);
+      await pressButton(app, 'Revoke access for Hiro Tanaka');
+    },
+  },
+  {
     name: 'invite-confirmation',
     isStatic: true,
     setup: setUpOwnTask,

@@ -10,7 +10,7 @@ import Animated, {
 
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/Layout';
-import { radii, spacing, useTheme } from '@/ui/theme';
+import { radii, sizes, spacing, useTheme } from '@/ui/theme';
 
 const PULSE_DURATION_MS = 900;
 const PULSE_OPACITY = 0.55;
@@ -55,6 +55,17 @@ export function SkeletonBlock({
   );
 }
 
+function TextLinesSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonBlock height={12} />
+      <SkeletonBlock width="85%" height={12} />
+      <SkeletonBlock width="50%" height={12} />
+    </>
+  );
+}
+
+/** For cards that begin with a chip and a title. */
 export function CardsSkeleton({ count = 3 }: { count?: number }): ReactElement {
   return (
     <Skeleton>
@@ -66,14 +77,45 @@ export function CardsSkeleton({ count = 3 }: { count?: number }): ReactElement {
           </Row>
           <SkeletonBlock height={18} />
           <SkeletonBlock width="60%" height={18} />
-          <Row gap="sm">
-            <SkeletonBlock width="42%" height={30} />
-            <SkeletonBlock width="32%" height={30} />
-          </Row>
+          <TextLinesSkeleton />
           <Row>
             <SkeletonBlock width={26} height={26} radius="pill" />
             <SkeletonBlock width="35%" />
           </Row>
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
+/** For cards that begin with an avatar and a name. */
+export function PersonCardsSkeleton({ count = 3 }: { count?: number }): ReactElement {
+  return (
+    <Skeleton>
+      {Array.from({ length: count }, (_, index) => (
+        <Card key={index}>
+          <Row>
+            <SkeletonBlock width={sizes.touchTarget} height={sizes.touchTarget} radius="pill" />
+            <Column grow gap="sm">
+              <SkeletonBlock width="50%" height={16} />
+              <SkeletonBlock width="70%" height={12} />
+            </Column>
+          </Row>
+          <TextLinesSkeleton />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
+/** For cards that hold a heading and text. */
+export function TextCardsSkeleton({ count = 3 }: { count?: number }): ReactElement {
+  return (
+    <Skeleton>
+      {Array.from({ length: count }, (_, index) => (
+        <Card key={index}>
+          <SkeletonBlock width="75%" height={18} />
+          <TextLinesSkeleton />
         </Card>
       ))}
     </Skeleton>

@@ -34,6 +34,7 @@ export function OwnerActions({ task }: { task: Task }): ReactElement {
         task.proposalCount > 0 ? 'closeDialog.messageWithProposals' : 'closeDialog.message',
       ),
       confirmLabel: t('closeDialog.confirm'),
+      cancelLabel: t('closeDialog.cancel'),
       destructive: true,
       onConfirm: () => closeTask.run(),
     });

@@ -3,10 +3,11 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import { BasicsFields } from '../form/BasicsFields';
 import { DateFields } from '../form/DateFields';
-import { DeliverablesFields } from '../form/DeliverablesFields';
-import { DescriptionField } from '../form/DescriptionField';
+import { DeliverablesField } from '../form/DeliverablesField';
 import { ExpertiseFields } from '../form/ExpertiseFields';
 import { LocationFields } from '../form/LocationFields';
+import { ObjectiveField } from '../form/ObjectiveField';
+import { OpenToField } from '../form/OpenToField';
 import type { StepName } from './steps';
 import type { TaskFormValues } from '../form/taskFormValues';
 
@@ -21,11 +22,11 @@ export function StepFields({ form, step }: StepFieldsProps): ReactElement {
     case 'basics':
       return <BasicsFields control={control} />;
     case 'objective':
-      return <DescriptionField control={control} name="objective" />;
+      return <ObjectiveField control={control} />;
     case 'expertise':
       return <ExpertiseFields form={form} />;
     case 'deliverables':
-      return <DeliverablesFields control={control} />;
+      return <><DeliverablesField form={form} /><OpenToField control={control} /></>;
     case 'timeline':
       return (
         <>

@@ -6,12 +6,11 @@ import { limits } from '@/api/generated/limits';
 import { Chip, ChipRow } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 
-import { DescriptionField } from './DescriptionField';
 import type { TaskFormValues } from './taskFormValues';
 
 const OFFERS = limits.CreateTaskRequest.openTo.items.values;
 
-export function DeliverablesFields({
+export function OpenToField({
   control,
 }: {
   control: Control<TaskFormValues>;
@@ -26,8 +25,6 @@ export function DeliverablesFields({
   }
 
   return (
-    <>
-      <DescriptionField control={control} name="deliverables" />
       <Field label={t('labels.openTo')} hint={t('hints.openTo')} optional>
         <ChipRow>
           {OFFERS.map((offer) => (
@@ -42,6 +39,5 @@ export function DeliverablesFields({
           ))}
         </ChipRow>
       </Field>
-    </>
   );
 }

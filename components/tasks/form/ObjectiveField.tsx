@@ -7,26 +7,20 @@ import { FormTextField } from '@/components/forms/FormTextField';
 
 import type { TaskFormValues } from './taskFormValues';
 
-const MIN_LINES = { objective: 8, deliverables: 4 };
-
-interface DescriptionFieldProps {
-  control: Control<TaskFormValues>;
-  name: 'objective' | 'deliverables';
-}
-
-/** A multiline field with a hint that fits the chosen task type. */
-export function DescriptionField({ control, name }: DescriptionFieldProps): ReactElement {
+/** Its example and hint fit the chosen task type. */
+export function ObjectiveField({ control }: { control: Control<TaskFormValues> }): ReactElement {
   const { t } = useTranslation('tasks');
   const type = useWatch({ control, name: 'type' }) ?? 'other';
   return (
     <FormTextField
       control={control}
-      name={name}
-      label={t(`labels.${name}`)}
-      hint={t(`hints.${type}.${name}`)}
-      limits={limits.CreateTaskRequest[name]}
+      name="objective"
+      label={t('labels.objective')}
+      placeholder={t(`hints.${type}.objectiveExample`)}
+      hint={t(`hints.${type}.objective`)}
+      limits={limits.CreateTaskRequest.objective}
       multiline
-      minLines={MIN_LINES[name]}
+      minLines={8}
     />
   );
 }
