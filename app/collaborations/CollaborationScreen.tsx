@@ -8,7 +8,8 @@ import { ContributionStatement } from '@/components/agreement/ContributionStatem
 import { AgreementSection, ApproachSection } from '@/components/collaborations/AgreementSections';
 import { PendingAmendmentCard } from '@/components/collaborations/amendments/PendingAmendmentCard';
 import {
-  CollaborationFooter, CompletionHint,
+  CollaborationFooter,
+  CompletionHint,
   hasFooterAction,
 } from '@/components/collaborations/CollaborationFooter';
 import { CollaborationHeader } from '@/components/collaborations/CollaborationHeader';

@@ -60,7 +60,9 @@ test('a cancellation draft is deleted when the server holds its text', async () 
 });
 
 test('a completed collaboration shows the draft of a review once reviewing has closed', async () => {
-  await renderWithDraft({ status: 'completed', allowedActions: [] }, 'review:collaboration-1', { comment: TEXT });
+  await renderWithDraft({ status: 'completed', allowedActions: [] }, 'review:collaboration-1', {
+    comment: TEXT,
+  });
 
   expect(screen.getByText(TEXT)).toBeOnTheScreen();
 });

@@ -64,7 +64,8 @@ function EditTaskForm({ task }: { task: Task }): ReactElement {
       <BasicsFields control={control} />
       <ObjectiveField control={control} />
       <ExpertiseFields form={form} />
-      <DeliverablesField form={form} /><OpenToField control={control} />
+      <DeliverablesField form={form} />
+      <OpenToField control={control} />
       {!wasOverdue && dateFields}
       <LocationFields control={control} />
       <Field label={t('taskAccess:visibility.label')}>
@@ -83,5 +84,12 @@ function EditTaskForm({ task }: { task: Task }): ReactElement {
 
 export function EditTaskScreen({ route }: ScreenProps<'EditTask'>): ReactElement {
   const { taskId } = route.params;
-  return <QueryScreen query={useTask(taskId)} unavailableContent={<ObsoleteTaskDrafts taskId={taskId} />}>{(task) => <EditTaskForm task={task} />}</QueryScreen>;
+  return (
+    <QueryScreen
+      query={useTask(taskId)}
+      unavailableContent={<ObsoleteTaskDrafts taskId={taskId} />}
+    >
+      {(task) => <EditTaskForm task={task} />}
+    </QueryScreen>
+  );
 }

@@ -78,9 +78,9 @@ function TaskDetail({ task, query }: { task: Task; query: Query<Task> }): ReactE
       )}
       {hasTaskEnded(task) && <ObsoleteTaskDrafts taskId={task.id} task={task} />}
       <Column gap="sm">
-      <TaskFacts task={task} showsDeadline={task.status === 'open'} />
-      {isOwner && <SimilarIdeaCount task={task} />}
-      <AlertCount task={task} />
+        <TaskFacts task={task} showsDeadline={task.status === 'open'} />
+        {isOwner && <SimilarIdeaCount task={task} />}
+        <AlertCount task={task} />
       </Column>
       {!hasProposals && suggestions}
       <TaskDescription task={task} />
@@ -97,7 +97,11 @@ export function TaskScreen({ route }: ScreenProps<'Task'>): ReactElement {
   const { taskId } = route.params;
   const query = useTask(taskId);
   return (
-    <QueryScreen query={query} unavailableTitle={t('detail.unavailable')} unavailableContent={<ObsoleteTaskDrafts taskId={taskId} />}>
+    <QueryScreen
+      query={query}
+      unavailableTitle={t('detail.unavailable')}
+      unavailableContent={<ObsoleteTaskDrafts taskId={taskId} />}
+    >
       {(task) => <TaskDetail task={task} query={query} />}
     </QueryScreen>
   );

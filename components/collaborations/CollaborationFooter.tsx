@@ -20,7 +20,11 @@ export function hasFooterAction(collaboration: Collaboration): boolean {
   return collaboration.status === 'active' || canWriteReview(collaboration);
 }
 
-export function CompletionHint({ collaboration }: { collaboration: Collaboration }): ReactElement | null {
+export function CompletionHint({
+  collaboration,
+}: {
+  collaboration: Collaboration;
+}): ReactElement | null {
   const { t } = useTranslation('collaborations');
   const { allowedActions, nextAction } = collaboration;
   if (!allowedActions.includes('confirm') || nextAction === 'confirm') return null;
@@ -56,9 +60,7 @@ export function CollaborationFooter({
   }
 
   if (allowedActions.includes('confirm')) {
-    return (
-        <Button label={t('completion.confirm')} icon="check" onPress={confirmCompletion} />
-    );
+    return <Button label={t('completion.confirm')} icon="check" onPress={confirmCompletion} />;
   }
   if (allowedActions.includes('withdraw_confirmation')) {
     return (

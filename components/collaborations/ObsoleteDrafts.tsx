@@ -18,15 +18,8 @@ import { canWriteReview } from './describeCollaboration';
 /** The user's drafts that the end of the collaboration, a milestone, an escalation or a review made unsendable. */
 export function ObsoleteDrafts({ collaboration }: { collaboration: Collaboration }): ReactElement {
   const { t } = useTranslation('collaborations');
-  const {
-    id,
-    status,
-    milestones,
-    cancellation,
-    escalation,
-    allowedActions,
-    viewerReview,
-  } = collaboration;
+  const { id, status, milestones, cancellation, escalation, allowedActions, viewerReview } =
+    collaboration;
   const drafts = useDraftStore((state) => state.drafts);
   const hasEnded = status !== 'active';
   const newMilestoneDraftId = getMilestoneDraftId(id);

@@ -32,7 +32,9 @@ export function QueryScreen<Data>({
   if (query.data !== undefined) return children(query.data);
   if (query.error?.isUnavailable) {
     return (
-      <UnavailableScreen modal={modal} title={unavailableTitle} message={unavailableMessage}>{unavailableContent}</UnavailableScreen>
+      <UnavailableScreen modal={modal} title={unavailableTitle} message={unavailableMessage}>
+        {unavailableContent}
+      </UnavailableScreen>
     );
   }
   return (

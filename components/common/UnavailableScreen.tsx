@@ -13,7 +13,12 @@ interface UnavailableScreenProps {
   children?: ReactNode;
 }
 
-export function UnavailableScreen({ modal, title, message, children }: UnavailableScreenProps): ReactElement {
+export function UnavailableScreen({
+  modal,
+  title,
+  message,
+  children,
+}: UnavailableScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBackAction = { label: t('actions.goBack'), onPress: () => navigation.goBack() };

@@ -13,7 +13,10 @@ interface ObsoleteAnswerDraftsProps {
 }
 
 /** Shows the user's drafts of answers to questions that were deleted or hidden. */
-export function ObsoleteAnswerDrafts({ taskId, questions }: ObsoleteAnswerDraftsProps): ReactElement {
+export function ObsoleteAnswerDrafts({
+  taskId,
+  questions,
+}: ObsoleteAnswerDraftsProps): ReactElement {
   const drafts = useDraftStore((state) => state.drafts);
   const currentDraftIds = questions.map(({ id }) => getAnswerDraftId(taskId, id));
   const draftIds = Object.keys(drafts).filter(

@@ -68,7 +68,9 @@ test('TaskQuestions shows the draft of an answer when the question has another a
   await renderQuestions({ items: answeredQuestions, nextCursor: null, canAsk: false });
   await screen.findByText('First?');
 
-  await act(async () => saveDraft(`answer:${task.id}:First?`, { values: { text: 'Only in May.' } }));
+  await act(async () =>
+    saveDraft(`answer:${task.id}:First?`, { values: { text: 'Only in May.' } }),
+  );
 
   expect(screen.getByText('Only in May.')).toBeOnTheScreen();
 });
@@ -84,11 +86,20 @@ test('TaskQuestions shows the draft of an answer to a deleted question', async (
 test.each([
   [[], 1],
   [['answer'], 0],
-])('TaskQuestions with the allowed actions %j shows an answer draft %i times', async (allowedActions, expectedCount) => {
-  await renderQuestions({ items: [{ ...unansweredQuestion, allowedActions }], nextCursor: null, canAsk: false });
-  await screen.findByText('Still open?');
+])(
+  'TaskQuestions with the allowed actions %j shows an answer draft %i times',
+  async (allowedActions, expectedCount) => {
+    await renderQuestions({
+      items: [{ ...unansweredQuestion, allowedActions }],
+      nextCursor: null,
+      canAsk: false,
+    });
+    await screen.findByText('Still open?');
 
-  await act(async () => saveDraft(`answer:${task.id}:Still open?`, { values: { text: 'In May.' } }));
+    await act(async () =>
+      saveDraft(`answer:${task.id}:Still open?`, { values: { text: 'In May.' } }),
+    );
 
-  expect(screen.queryAllByText('In May.')).toHaveLength(expectedCount);
-});
+    expect(screen.queryAllByText('In May.')).toHaveLength(expectedCount);
+  },
+);

@@ -93,7 +93,7 @@ export function TagPicker({
           label={t('searchIn', { label: fieldProps.label })}
           input={text}
           error={error}
-          autoFocus={isActive}
+          isActive={isActive}
           onInputChange={onTextChange}
           onFocus={openPicker}
           chosenLabels={value}

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import type { Schemas } from '@/api';
@@ -7,19 +8,22 @@ import { useTagSuggestions } from '@/api/tags';
 import { useIsOnline } from '@/stores/connectivity';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { useScrollToView } from '@/ui/Field/ErrorScrollArea';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import { useSuggestionClearance } from '@/ui/Screen/caretClearance';
 import { SearchField } from '@/ui/SearchField';
 import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
-import { playLightHaptic } from '@/ui/theme';
+import { playLightHaptic, spacing } from '@/ui/theme';
 import { countCharacters } from '@/utils/text';
 
 import { TagSuggestionRow } from './TagSuggestionRow';
 
 const DEBOUNCE_MS = 150;
 const VISIBLE_SUGGESTION_COUNT = 5;
+/** Leaves the label, or the last row of chosen tags, visible above the search field. */
+const TOP_CLEARANCE = 72;
 const MAX_LABEL_LENGTH = 80;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
@@ -28,7 +32,8 @@ interface TagSearchProps {
   label: string;
   input: string;
   error: string | undefined;
-  autoFocus: boolean;
+  /** False while the user works in another picker. */
+  isActive: boolean;
   chosenLabels: string[];
   onInputChange: (input: string) => void;
   onFocus: () => void;
@@ -42,7 +47,7 @@ export function TagSearch({
   label,
   input,
   error,
-  autoFocus,
+  isActive,
   chosenLabels,
   onInputChange,
   onFocus,
@@ -107,9 +112,15 @@ export function TagSearch({
     return t(isUnused ? `starters.${kind}` : 'suggested');
   }
 
+  const viewRef = useRef<ViewInstance>(null);
+  const scrollToView = useScrollToView();
+  function revealSuggestions(): void {
+    if (isActive && viewRef.current) void scrollToView?.(viewRef.current, TOP_CLEARANCE);
+  }
+
   const caption = getCaption();
   return (
-    <>
+    <View ref={viewRef} style={styles.container} onLayout={revealSuggestions}>
       <SearchField
         label={label}
         placeholder={t(`placeholders.${kind}`)}
@@ -117,7 +128,7 @@ export function TagSearch({
         onChangeText={onInputChange}
         onFocus={onFocus}
         error={isTooLong ? t('tooLong', { limit: MAX_LABEL_LENGTH }) : error}
-        autoFocus={autoFocus}
+        autoFocus={isActive}
         enterKeyHint="done"
         submitBehavior="submit"
         onSubmitEditing={submitText}
@@ -154,6 +165,8 @@ export function TagSearch({
         )}
         {!isSettled && suggestions.length === 0 && <Spinner />}
       </Card>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { gap: spacing.sm + spacing.xxs } });

@@ -48,7 +48,10 @@ test.each([
     .on('get', '/me/tasks', { items: [], nextCursor: null })
     .on('get', '/tasks/{id}', () => createErrorResponse(404, { code: 'not_found' }));
 
-  await renderComponent(<MyTasksList />, { api, beforeRender: () => saveDraft(draftId, { values }) });
+  await renderComponent(<MyTasksList />, {
+    api,
+    beforeRender: () => saveDraft(draftId, { values }),
+  });
 
   expect(await screen.findByText('Unsent text')).toBeOnTheScreen();
 });

@@ -60,7 +60,12 @@ export function MyTasksList(): ReactElement {
         )
       }
       ItemSeparatorComponent={CardSeparator}
-      header={<><DraftCard /><UnavailableTaskDrafts /></>}
+      header={
+        <>
+          <DraftCard />
+          <UnavailableTaskDrafts />
+        </>
+      }
       skeleton={<CardsSkeleton count={3} />}
       empty={
         <EmptyState

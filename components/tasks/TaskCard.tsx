@@ -57,7 +57,7 @@ function TaskTerms({ task: { openTo, workMode, country } }: TaskCardProps): Reac
       {openTo.length > 0 && (
         <IconLine icon="handshake">
           {offers.join(' · ')}
-{omittedCount > 0 && ` ${t('tags:more', { count: omittedCount })}`}
+          {omittedCount > 0 && ` ${t('tags:more', { count: omittedCount })}`}
         </IconLine>
       )}
       <LocationLine compact workMode={workMode} country={country} />

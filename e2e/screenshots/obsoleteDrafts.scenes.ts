@@ -16,11 +16,19 @@ import { defineScenes, type SceneSetup } from './harness/defineScenes';
 const TEXT = 'Two of the eight powders are air-sensitive, so they travel under argon.';
 
 /** Opens a form with the button `buttonName`, types in `fieldName` and leaves without sending. */
-async function leaveDraft(app: Device, buttonName: string, fieldName: string, text = TEXT): Promise<void> {
+async function leaveDraft(
+  app: Device,
+  buttonName: string,
+  fieldName: string,
+  text = TEXT,
+): Promise<void> {
   const field = app.getByRole('textbox', { name: fieldName });
   await app.getByRole('button', { name: buttonName, exact: true }).click();
   await field.fill(text);
-  await app.getByRole('button', { name: /^(Close|Back)$/ }).last().click();
+  await app
+    .getByRole('button', { name: /^(Close|Back)$/ })
+    .last()
+    .click();
   await field.waitFor({ state: 'detached' });
 }
 

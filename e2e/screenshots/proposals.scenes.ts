@@ -134,13 +134,19 @@ defineScenes('proposals', [
   {
     name: 'decline-dialog',
     isStatic: true,
-    setup: createSetups(({ owner, proposal }) => ({ user: owner, link: `proposals/${proposal.id}` })).setup,
+    setup: createSetups(({ owner, proposal }) => ({
+      user: owner,
+      link: `proposals/${proposal.id}`,
+    })).setup,
     steps: (app) => app.getByRole('button', { name: 'Decline' }).click(),
   },
   {
     name: 'edit-form',
     isStatic: true,
-    setup: createSetups(({ proposer, proposal }) => ({ user: proposer, link: `proposals/${proposal.id}` })).setup,
+    setup: createSetups(({ proposer, proposal }) => ({
+      user: proposer,
+      link: `proposals/${proposal.id}`,
+    })).setup,
     steps: (app) => app.getByRole('button', { name: 'Edit' }).click(),
   },
   {
@@ -172,7 +178,8 @@ defineScenes('proposals', [
   {
     name: 'answer-sheet',
     isStatic: true,
-    setup: createSetups(({ owner, task }) => ({ user: owner, link: `tasks/${task.id}/questions` })).setup,
+    setup: createSetups(({ owner, task }) => ({ user: owner, link: `tasks/${task.id}/questions` }))
+      .setup,
     steps: (app) => app.getByRole('button', { name: 'Answer', exact: true }).click(),
   },
   {

@@ -14,6 +14,15 @@ const FIELD_CLEARANCE_RATIO = 0.25;
 
 const ErrorViewsContext = createContext<Set<ViewInstance> | null>(null);
 
+type ScrollToView = (view: ViewInstance, clearance: number) => Promise<void>;
+
+const ScrollToViewContext = createContext<ScrollToView | null>(null);
+
+/** Returns a function that scrolls the enclosing area until `view` is `clearance` below its top. */
+export function useScrollToView(): ScrollToView | null {
+  return use(ScrollToViewContext);
+}
+
 const mountedScrollFunctions = new Set<() => Promise<void>>();
 
 /** Scrolls each mounted form to its topmost `FieldError`. Call it once the errors have rendered. */
@@ -59,10 +68,18 @@ export function ErrorScrollArea({ scrollRef, ...viewProps }: ErrorScrollAreaProp
     return () => void mountedScrollFunctions.delete(scroll);
   }, [errorViews, scrollRef]);
 
+  async function scrollToView(view: ViewInstance, clearance: number): Promise<void> {
+    if (!containerRef.current) return;
+    const top = await measureTop(view, containerRef.current);
+    scrollRef.current?.scrollTo({ y: Math.max(top - clearance, 0) });
+  }
+
   return (
     <ErrorViewsContext value={errorViews}>
-      {/* Android cannot measure against a view that it has flattened. */}
-      <View {...viewProps} ref={containerRef} collapsable={false} />
+      <ScrollToViewContext value={scrollToView}>
+        {/* Android cannot measure against a view that it has flattened. */}
+        <View {...viewProps} ref={containerRef} collapsable={false} />
+      </ScrollToViewContext>
     </ErrorViewsContext>
   );
 }

@@ -16,12 +16,14 @@ export function DeliverablesField({ form }: { form: UseFormReturn<TaskFormValues
   const { t } = useTranslation(['tasks', 'tags']);
   const { control } = form;
   const [type, text] = useWatch({ control, name: ['type', 'deliverables'] });
-  const suggestions = SUGGESTION_KEYS.map((key) => t(`hints.${type ?? 'other'}.deliverables.${key}`)).filter(
-    (suggestion) => !text.includes(suggestion),
-  );
+  const suggestions = SUGGESTION_KEYS.map((key) =>
+    t(`hints.${type ?? 'other'}.deliverables.${key}`),
+  ).filter((suggestion) => !text.includes(suggestion));
 
   function appendLine(line: string): void {
-    form.setValue('deliverables', `${text.trimEnd()}\n${line}`.trimStart(), { shouldValidate: true });
+    form.setValue('deliverables', `${text.trimEnd()}\n${line}`.trimStart(), {
+      shouldValidate: true,
+    });
   }
 
   return (

@@ -10,11 +10,7 @@ import type { TaskFormValues } from './taskFormValues';
 
 const OFFERS = limits.CreateTaskRequest.openTo.items.values;
 
-export function OpenToField({
-  control,
-}: {
-  control: Control<TaskFormValues>;
-}): ReactElement {
+export function OpenToField({ control }: { control: Control<TaskFormValues> }): ReactElement {
   const { t } = useTranslation('tasks');
   const { field } = useController({ control, name: 'openTo' });
 
@@ -25,19 +21,19 @@ export function OpenToField({
   }
 
   return (
-      <Field label={t('labels.openTo')} hint={t('hints.openTo')} optional>
-        <ChipRow>
-          {OFFERS.map((offer) => (
-            <Chip
-              key={offer}
-              role="checkbox"
-              size="large"
-              label={t(`offers.${offer}`)}
-              ticked={field.value.includes(offer)}
-              onPress={() => toggleOffer(offer)}
-            />
-          ))}
-        </ChipRow>
-      </Field>
+    <Field label={t('labels.openTo')} hint={t('hints.openTo')} optional>
+      <ChipRow>
+        {OFFERS.map((offer) => (
+          <Chip
+            key={offer}
+            role="checkbox"
+            size="large"
+            label={t(`offers.${offer}`)}
+            ticked={field.value.includes(offer)}
+            onPress={() => toggleOffer(offer)}
+          />
+        ))}
+      </ChipRow>
+    </Field>
   );
 }

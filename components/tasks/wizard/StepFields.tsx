@@ -26,7 +26,12 @@ export function StepFields({ form, step }: StepFieldsProps): ReactElement {
     case 'expertise':
       return <ExpertiseFields form={form} />;
     case 'deliverables':
-      return <><DeliverablesField form={form} /><OpenToField control={control} /></>;
+      return (
+        <>
+          <DeliverablesField form={form} />
+          <OpenToField control={control} />
+        </>
+      );
     case 'timeline':
       return (
         <>
