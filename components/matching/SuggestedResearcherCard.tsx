@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api';
 import { PersonRating, PersonRow } from '@/components/common/PersonRow';
-import { TagChips } from '@/components/tags/TagChips';
+import { TagLine } from '@/components/tags/TagLine';
 import { Card } from '@/ui/Card';
 
 import { InviteButton } from './InviteButton';
@@ -23,6 +23,7 @@ export function SuggestedResearcherCard({
       <PersonRow
         compact
         person={researcher}
+        details={researcher.reviewCount > 0 && <PersonRating person={researcher} />}
         actions={
           <InviteButton
             key={researcher.id}
@@ -34,8 +35,7 @@ export function SuggestedResearcherCard({
           />
         }
       />
-      <TagChips tags={researcher.sharedTags} sharedTags={researcher.sharedTags} />
-      {researcher.reviewCount > 0 && <PersonRating person={researcher} />}
+      <TagLine labels={researcher.sharedTags} sharedTags={researcher.sharedTags} />
     </Card>
   );
 }

@@ -8,7 +8,7 @@ import { formatPersonDetails, PersonRating } from '@/components/common/PersonRow
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { IconLine } from '@/ui/IconLine';
-import { Row } from '@/ui/Layout';
+import { Divider, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { createStyles, radii, spacing, useIsNarrowScreen } from '@/ui/theme';
 import { formatDate } from '@/utils/dates';
@@ -45,13 +45,17 @@ function TableRow({ proposals, label, edge, children }: TableRowProps): ReactEle
           style={[styles.cell, isNarrow && styles.narrowCell, edge && styles[edge], { width }]}
         >
           {label && (
-            <Text
-              variant="label"
-              tone="secondary"
-              aria-label={t('compare.cellLabel', { name: proposal.proposer.displayName, label })}
-            >
-              {label}
-            </Text>
+            <>
+              <Divider />
+              <Text
+                style={styles.label}
+                variant="label"
+                tone="secondary"
+                aria-label={t('compare.cellLabel', { name: proposal.proposer.displayName, label })}
+              >
+                {label}
+              </Text>
+            </>
           )}
           {children(proposal)}
         </View>
@@ -156,12 +160,13 @@ const useStyles = createStyles(({ colors }) => ({
   cell: {
     gap: spacing.xxs,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingBottom: spacing.md,
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  label: { marginTop: spacing.sm },
   narrowCell: { paddingHorizontal: spacing.md },
   top: {
     paddingTop: spacing.card,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Proposal } from '@/api/proposals';
 import { PersonRow } from '@/components/common/PersonRow';
-import { TagChips } from '@/components/tags/TagChips';
+import { TagLine } from '@/components/tags/TagLine';
 import { Card } from '@/ui/Card';
 import { IconLine } from '@/ui/IconLine';
 import { Row } from '@/ui/Layout';
@@ -30,7 +30,7 @@ export function ProposalCard({ proposal }: { proposal: Proposal }): ReactElement
     >
       <PersonRow compact showsRating person={proposer} onPress={null} />
       <Text numberOfLines={2}>{proposal.approach}</Text>
-      <TagChips tags={sharedTags} sharedTags={sharedTags} maxCount={4} />
+      <TagLine labels={sharedTags} sharedTags={sharedTags} />
       <Row wrap>
         {status !== 'pending' && <ProposalStatusChip proposal={proposal} />}
         <IconLine icon="event_available">{dueBy}</IconLine>

@@ -99,12 +99,12 @@ export function ProposalDetails({
       {!isProposer && (
         <Card variant="filled">
           <PersonRow compact showsRating person={proposal.proposer} />
+          {proposal.proposerPublicationCount + proposal.proposerCompletedCount > 0 && (
+            <Row wrap>
+              <TrackRecord proposal={proposal} />
+            </Row>
+          )}
         </Card>
-      )}
-      {!isProposer && proposal.proposerPublicationCount + proposal.proposerCompletedCount > 0 && (
-        <Row wrap>
-          <TrackRecord proposal={proposal} />
-        </Row>
       )}
       <Section label={t('detail.approach')}>
         <LinkedText selectable>{proposal.approach}</LinkedText>

@@ -39,12 +39,6 @@ export function ProposalFields({
         minLines={5}
         alwaysShowsCounter
       />
-      <FormFilesField
-        control={control}
-        name="files"
-        maxCount={MAX_FILE_COUNT}
-        hint={t('files:field.proposalHint', { count: MAX_FILE_COUNT })}
-      />
       <FormDateField
         control={control}
         name="estimatedDate"
@@ -67,6 +61,12 @@ export function ProposalFields({
         minLines={2}
       />
       <FormRolesField control={control} name="contributionRoles" />
+      <FormFilesField
+        control={control}
+        name="files"
+        maxCount={MAX_FILE_COUNT}
+        hint={t('files:field.proposalHint', { count: MAX_FILE_COUNT })}
+      />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { LinkedText } from '@/components/common/LinkedText';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useMe } from '@/api';
 import { useDeleteQuestion, type Question } from '@/api/questions';
@@ -18,6 +19,7 @@ import { IconButton } from '@/ui/IconButton';
 import { IconLine } from '@/ui/IconLine';
 import { Column, Divider, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
 import { formatDate } from '@/utils/dates';
 
@@ -100,17 +102,19 @@ function Answer({ question }: { question: Question }): ReactElement {
           <IconLine icon="reply">{t('ownerAnswer')}</IconLine>
         </Column>
         {allowedActions.includes('report_answer') && (
-          <ReportButton
-            variant="text"
-            label={t('reportAnswer')}
-            target={{
-              targetType: 'answer',
-              targetId: id,
-              authorId: taskOwnerId,
-              authorName: t('moderation:staff.authorFallback'),
-              otherPartyId: asker.id,
-            }}
-          />
+          <View style={styles.iconButton}>
+            <ReportButton
+              variant="text"
+              label={t('reportAnswer')}
+              target={{
+                targetType: 'answer',
+                targetId: id,
+                authorId: taskOwnerId,
+                authorName: t('moderation:staff.authorFallback'),
+                otherPartyId: asker.id,
+              }}
+            />
+          </View>
         )}
       </Row>
       <LinkedText selectable>{answer}</LinkedText>
@@ -130,7 +134,9 @@ export function QuestionCard({ question, isTaskOpen, onAnswer }: QuestionCardPro
         <LinkedText variant="rowTitle" selectable grow>
           {question.body}
         </LinkedText>
-        <QuestionMenuButton question={question} />
+        <View style={styles.iconButton}>
+          <QuestionMenuButton question={question} />
+        </View>
       </Row>
       <Row gap="sm">
         <Avatar id={asker.id} name={asker.displayName} size={26} />
@@ -171,3 +177,8 @@ export function QuestionCard({ question, isTaskOpen, onAnswer }: QuestionCardPro
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the icon, not its touch target, with the text and the card's padding.
+  iconButton: { marginVertical: -spacing.md, marginRight: -spacing.md },
+});

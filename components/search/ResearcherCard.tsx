@@ -3,11 +3,9 @@ import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api';
 import { formatPersonDetails, PersonRow } from '@/components/common/PersonRow';
-import { TagChips } from '@/components/tags/TagChips';
+import { TagLine } from '@/components/tags/TagLine';
 import { Card } from '@/ui/Card';
 import { getCountryName } from '@/utils/countries';
-
-const VISIBLE_TAG_COUNT = 3;
 
 interface ResearcherCardProps {
   researcher: Schemas['ResearcherSummary'];
@@ -35,10 +33,9 @@ export function ResearcherCard({ researcher }: ResearcherCardProps): ReactElemen
         showsRating={researcher.reviewCount > 0}
         onPress={null}
       />
-      <TagChips
-        tags={[...fields, ...methods, ...instruments]}
+      <TagLine
+        labels={[...new Set([...sharedTags, ...fields, ...methods, ...instruments])]}
         sharedTags={sharedTags}
-        maxCount={VISIBLE_TAG_COUNT}
       />
     </Card>
   );

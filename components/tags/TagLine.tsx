@@ -1,0 +1,42 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/Layout';
+import { Strong, Text } from '@/ui/Text';
+import { useTheme } from '@/ui/theme';
+
+const VISIBLE_TAG_COUNT = 2;
+
+interface TagLineProps {
+  /** In order of importance. */
+  labels: string[];
+  sharedTags: string[];
+}
+
+/** "Materials chemistry, X-ray diffraction +2", with the tags that the viewer shares in bold. */
+export function TagLine({ labels, sharedTags }: TagLineProps): ReactElement | null {
+  const { t } = useTranslation('tags');
+  const { colors } = useTheme();
+  if (labels.length === 0) return null;
+  const omittedCount = labels.length - VISIBLE_TAG_COUNT;
+  const isMatch = sharedTags.length > 0;
+  return (
+    <Row gap="xs">
+      <Icon name={isMatch ? 'check_circle-fill' : 'school'} size={17} color={colors.accent} />
+      <Text variant="secondary" tone={isMatch ? 'default' : 'secondary'} numberOfLines={1}>
+        {labels.slice(0, VISIBLE_TAG_COUNT).map((label, index) => (
+          <Fragment key={label}>
+            {index > 0 && ', '}
+            {sharedTags.includes(label) ? <Strong>{label}</Strong> : label}
+          </Fragment>
+        ))}
+      </Text>
+      {omittedCount > 0 && (
+        <Row>
+          <Text variant="secondary">{t('more', { count: omittedCount })}</Text>
+        </Row>
+      )}
+    </Row>
+  );
+}
