@@ -1,4 +1,4 @@
-import { DrizzleQueryError } from 'drizzle-orm';
+import { DrizzleQueryError, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { DatabaseError, Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
@@ -65,7 +65,10 @@ export function createDatabase(client: Pool | PoolClient): Database {
   return drizzle({ client, casing: 'snake_case' });
 }
 
-/** Caches the result of `prepare` per `Database`, so that a hot query's SQL is built once. */
+/**
+ * Caches the result of `prepare` per `Database`, so that a hot query's SQL is built once. PostgreSQL
+ * then reuses one plan for all values, so prepare no query whose best plan depends on them.
+ */
 export function cachePreparedQuery<Query>(
   prepare: (db: Database) => Query,
 ): (db: Database) => Query {
@@ -75,6 +78,14 @@ export function cachePreparedQuery<Query>(
     queries.set(db, query);
     return query;
   };
+}
+
+/**
+ * `id` is in the array that a prepared query receives as `placeholderName`. The subquery hides its
+ * length, because PostgreSQL would plan again for each array that is shorter than it assumes.
+ */
+export function isInIdList(id: SQLWrapper, placeholderName: string): SQL {
+  return sql`${id} = any((select ${sql.placeholder(placeholderName)}::uuid[])::uuid[])`;
 }
 
 /** Returns the row of a statement that always yields one, such as INSERT … RETURNING. */

@@ -1,19 +1,34 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { ApiError, createNotFoundError } from '../errors.ts';
+import { cachePreparedQuery, isInIdList } from './database.ts';
 import { tasks, users, type TaskRow, type UserRow } from './schema/index.ts';
 
 // Lock order, which prevents deadlocks: users by id, then tasks, then a proposal, collaboration or
 // conversation, then tags by id.
 
-/** Locks every user that the transaction depends on. Call it once, before any other lock. */
-export function lockUsers(context: Context, userIds: string[]): Promise<UserRow[]> {
-  return context.db
+const getLockUsersQuery = cachePreparedQuery((db) =>
+  db
     .select()
     .from(users)
-    .where(sql`${users.id} = any(${sql.param(userIds)})`)
+    .where(isInIdList(users.id, 'userIds'))
     .orderBy(users.id)
-    .for('no key update');
+    .for('no key update')
+    .prepare('lock_users'),
+);
+
+const getLockTaskQuery = cachePreparedQuery((db) =>
+  db
+    .select()
+    .from(tasks)
+    .where(eq(tasks.id, sql.placeholder('taskId')))
+    .for('no key update')
+    .prepare('lock_task'),
+);
+
+/** Locks every user that the transaction depends on. Call it once, before any other lock. */
+export function lockUsers(context: Context, userIds: string[]): Promise<UserRow[]> {
+  return getLockUsersQuery(context.db).execute({ userIds });
 }
 
 /**
@@ -42,11 +57,7 @@ export async function lockActor(
 
 /** Locks a task without checking its visibility. */
 export async function lockTask(context: Context, taskId: string): Promise<TaskRow> {
-  const [task] = await context.db
-    .select()
-    .from(tasks)
-    .where(eq(tasks.id, taskId))
-    .for('no key update');
+  const [task] = await getLockTaskQuery(context.db).execute({ taskId });
   if (!task) {
     throw createNotFoundError('task', taskId);
   }

@@ -2,9 +2,16 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { createFieldError } from '../errors.ts';
 
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+
 export interface PageRequest {
   cursor?: string;
   limit: number;
+}
+
+interface TimeCursor {
+  cursorTime: string;
+  cursorId: string;
 }
 
 export interface Page<Item> {
@@ -47,15 +54,34 @@ export function buildPage<Row, Item>(
   };
 }
 
+function isAfterPosition(
+  time: SQLWrapper,
+  id: SQLWrapper,
+  { cursorTime, cursorId }: Record<keyof TimeCursor, string | SQLWrapper>,
+): SQL {
+  return sql`(${time}, ${id}) < (${cursorTime}::timestamptz, ${cursorId}::uuid)`;
+}
+
+/** Without `cursor`, it returns a position before every row. */
+export function decodeTimeCursor(cursor: string | undefined): TimeCursor {
+  const [cursorTime, cursorId] =
+    cursor === undefined ? ['infinity', NIL_UUID] : decodeCursor(cursor, timeCursorSchema);
+  return { cursorTime, cursorId };
+}
+
 /** Selects the rows after `cursor` in a list ordered by `time` and `id`, both descending. */
 export function isAfterTimeCursor(
   cursor: string | undefined,
   time: SQLWrapper,
   id: SQLWrapper,
 ): SQL | undefined {
-  if (cursor === undefined) {
-    return undefined;
-  }
-  const [cursorTime, cursorId] = decodeCursor(cursor, timeCursorSchema);
-  return sql`(${time}, ${id}) < (${cursorTime}::timestamptz, ${cursorId}::uuid)`;
+  return cursor === undefined ? undefined : isAfterPosition(time, id, decodeTimeCursor(cursor));
+}
+
+/** `isAfterTimeCursor` for a prepared query, which takes the values of `decodeTimeCursor`. */
+export function isAfterTimeCursorPlaceholder(time: SQLWrapper, id: SQLWrapper): SQL {
+  return isAfterPosition(time, id, {
+    cursorTime: sql.placeholder('cursorTime'),
+    cursorId: sql.placeholder('cursorId'),
+  });
 }

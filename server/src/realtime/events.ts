@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
+import { cachePreparedQuery } from '../db/database.ts';
 
 export const EVENT_CHANNEL = 'etal_events';
 
@@ -54,15 +55,20 @@ function buildPayloads(event: ServerEvent): string[] {
   return payloads;
 }
 
+const getNotifyQuery = cachePreparedQuery((db) =>
+  db
+    .select({ result: sql`pg_notify(${EVENT_CHANNEL}, payload)` })
+    .from(sql`unnest(${sql.placeholder('payloads')}::text[]) payload`)
+    .prepare('notify_events'),
+);
+
 /** Delivers `events` to every server process when the current transaction commits. */
 export async function publishEvents(context: Context, events: ServerEvent[]): Promise<void> {
   const payloads = events.flatMap(buildPayloads);
   if (payloads.length === 0) {
     return;
   }
-  await context.db.execute(
-    sql`select pg_notify(${EVENT_CHANNEL}, payload) from unnest(${sql.param(payloads)}::text[]) payload`,
-  );
+  await getNotifyQuery(context.db).execute({ payloads });
 }
 
 /** Sends `resource.changed` to every device of each change's `userIds`, in one statement. */

@@ -1,5 +1,6 @@
-import { and, eq, exists, or, type SQL } from 'drizzle-orm';
+import { and, eq, exists, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
+import { cachePreparedQuery, type Database } from '../../db/database.ts';
 import {
   attachments,
   conversationAttachments,
@@ -14,11 +15,12 @@ import {
   isMessageContentVisible,
   isProposalVisible,
   isTaskFileVisible,
+  type UserIdExpression,
 } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { attachmentColumns, buildAttachment, type Attachment } from './schemas.ts';
 
-function isInVisibleMessage({ db }: Context, viewerId: string): SQL {
+function isInVisibleMessage(db: Database, viewerId: UserIdExpression): SQL {
   return exists(
     db
       .select({ id: messages.id })
@@ -38,7 +40,7 @@ function isInVisibleMessage({ db }: Context, viewerId: string): SQL {
   );
 }
 
-function isOnVisibleTask({ db }: Context, viewerId: string): SQL {
+function isOnVisibleTask(db: Database, viewerId: UserIdExpression): SQL {
   return exists(
     db
       .select({ id: tasks.id })
@@ -48,7 +50,7 @@ function isOnVisibleTask({ db }: Context, viewerId: string): SQL {
   );
 }
 
-function isOnVisibleProposal({ db }: Context, viewerId: string): SQL {
+function isOnVisibleProposal(db: Database, viewerId: UserIdExpression): SQL {
   return exists(
     db
       .select({ id: proposals.id })
@@ -61,26 +63,32 @@ function isOnVisibleProposal({ db }: Context, viewerId: string): SQL {
   );
 }
 
+const getAttachmentQuery = cachePreparedQuery((db) => {
+  const viewerId = sql.placeholder('viewerId');
+  return db
+    .select(attachmentColumns)
+    .from(attachments)
+    .where(
+      and(
+        eq(attachments.id, sql.placeholder('attachmentId')),
+        or(
+          and(eq(attachments.uploaderId, viewerId), eq(attachments.isClaimed, false)),
+          isInVisibleMessage(db, viewerId),
+          isOnVisibleTask(db, viewerId),
+          isOnVisibleProposal(db, viewerId),
+        ),
+      ),
+    )
+    .prepare('get_attachment');
+});
+
 /** A file is as visible as what carries it. Until something does, only its uploader can read it. */
 export async function getAttachment(
   context: Context,
   viewerId: string,
   attachmentId: string,
 ): Promise<Attachment> {
-  const [row] = await context.db
-    .select(attachmentColumns)
-    .from(attachments)
-    .where(
-      and(
-        eq(attachments.id, attachmentId),
-        or(
-          and(eq(attachments.uploaderId, viewerId), eq(attachments.isClaimed, false)),
-          isInVisibleMessage(context, viewerId),
-          isOnVisibleTask(context, viewerId),
-          isOnVisibleProposal(context, viewerId),
-        ),
-      ),
-    );
+  const [row] = await getAttachmentQuery(context.db).execute({ viewerId, attachmentId });
   if (!row) {
     throw createNotFoundError('file', attachmentId);
   }

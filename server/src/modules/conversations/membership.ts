@@ -1,5 +1,6 @@
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
+import { cachePreparedQuery } from '../../db/database.ts';
 import { conversationMembers } from '../../db/schema/index.ts';
 import type { UserIdExpression } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
@@ -27,16 +28,21 @@ export async function getMemberIds(context: Context, conversationId: string): Pr
   return rows.map((row) => row.userId);
 }
 
+const getOtherMemberQuery = cachePreparedQuery((db) =>
+  db
+    .select({ otherUserId: conversationMembers.otherUserId })
+    .from(conversationMembers)
+    .where(isMemberRow(sql.placeholder('viewerId'), sql.placeholder('conversationId')))
+    .prepare('get_other_member'),
+);
+
 /** Throws a 404 unless the viewer is a member. */
 export async function getOtherMemberId(
   context: Context,
   viewerId: string,
   conversationId: string,
 ): Promise<string> {
-  const [member] = await context.db
-    .select({ otherUserId: conversationMembers.otherUserId })
-    .from(conversationMembers)
-    .where(isMemberRow(viewerId, conversationId));
+  const [member] = await getOtherMemberQuery(context.db).execute({ viewerId, conversationId });
   if (!member) {
     throw createNotFoundError('conversation', conversationId);
   }

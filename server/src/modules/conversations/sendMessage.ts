@@ -18,7 +18,8 @@ import type { AttachmentRow } from '../attachments/schemas.ts';
 import { claimAttachment } from '../attachments/storeAttachment.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { conversationPolicy } from './conversationPolicy.ts';
-import { buildMessage, findSentMessage, type MessageRow } from './getMessages.ts';
+import { buildMessage, findSentMessage } from './getMessages.ts';
+import { insertMessage, type StoredMessage } from './insertMessage.ts';
 import { getOtherMemberId, isMemberRow } from './membership.ts';
 import { readOnlyReason } from './readOnlyReason.ts';
 import type { Message } from './schemas.ts';
@@ -32,9 +33,6 @@ interface NewMessage {
   attachmentId?: string;
 }
 
-type StoredMessage = MessageRow['message'];
-
-// Prepared, because planning `readOnlyReason` takes longer than running it.
 const getConversationStateQuery = cachePreparedQuery((db) =>
   db
     .select({ id: conversations.id, taskId: conversations.taskId, readOnlyReason })
@@ -45,15 +43,28 @@ const getConversationStateQuery = cachePreparedQuery((db) =>
     .prepare('get_conversation_state'),
 );
 
-async function assertBelowRateLimit(context: Context, viewerId: string): Promise<void> {
-  const windowStart = addMilliseconds(context.clock.now(), -MINUTE_MS);
-  const [oldestCounted] = await context.db
+const getOldestCountedQuery = cachePreparedQuery((db) =>
+  db
     .select({ sentAt: messages.sentAt })
     .from(messages)
-    .where(and(eq(messages.senderId, viewerId), gt(messages.sentAt, windowStart)))
+    .where(
+      and(
+        eq(messages.senderId, sql.placeholder('viewerId')),
+        gt(messages.sentAt, sql.placeholder('windowStart')),
+      ),
+    )
     .orderBy(desc(messages.sentAt))
     .offset(MAX_MESSAGES_PER_MINUTE - 1)
-    .limit(1);
+    .limit(1)
+    .prepare('get_oldest_counted_message'),
+);
+
+async function assertBelowRateLimit(context: Context, viewerId: string): Promise<void> {
+  const windowStart = addMilliseconds(context.clock.now(), -MINUTE_MS);
+  const [oldestCounted] = await getOldestCountedQuery(context.db).execute({
+    viewerId,
+    windowStart,
+  });
   if (oldestCounted) {
     const remainingMs = oldestCounted.sentAt.getTime() - windowStart.getTime();
     throw new ApiError(
@@ -62,37 +73,6 @@ async function assertBelowRateLimit(context: Context, viewerId: string): Promise
       { retryAfterSeconds: Math.ceil(remainingMs / 1000) },
     );
   }
-}
-
-/** Appends the message to its conversation and updates both members' counters. */
-async function insertMessage(
-  { db, clock }: Context,
-  viewerId: string,
-  { clientId, conversationId, body }: NewMessage,
-): Promise<StoredMessage> {
-  const sentAt = clock.now();
-  const { sequence } = getFirstRow(
-    await db
-      .update(conversations)
-      .set({ lastSequence: sql`${conversations.lastSequence} + 1` })
-      .where(eq(conversations.id, conversationId))
-      .returning({ sequence: conversations.lastSequence }),
-  );
-  // The first message replaces the unread mark of a similar-idea match.
-  const previousUnreadCount = sequence === 1 ? sql`0` : conversationMembers.unreadCount;
-  await db
-    .update(conversationMembers)
-    .set({
-      lastMessageAt: sentAt,
-      unreadCount: sql`${previousUnreadCount} + (${conversationMembers.userId} <> ${viewerId})::int`,
-    })
-    .where(eq(conversationMembers.conversationId, conversationId));
-  return getFirstRow(
-    await db
-      .insert(messages)
-      .values({ conversationId, senderId: viewerId, clientId, sequence, body, sentAt })
-      .returning(),
-  );
 }
 
 /** Refuses a file that the sender did not upload to this conversation, or has already sent. */
@@ -121,9 +101,8 @@ async function attachFile(
 export function sendMessage(
   context: Context,
   viewerId: string,
-  newMessage: NewMessage,
+  { clientId, conversationId, body, attachmentId }: NewMessage,
 ): Promise<Message> {
-  const { clientId, conversationId, attachmentId } = newMessage;
   return runTransaction(context, async (context) => {
     const recipientId = await getOtherMemberId(context, viewerId, conversationId);
     // The locks last until commit, so sequences and their events have the same order.
@@ -138,7 +117,12 @@ export function sendMessage(
     assertAllowed(conversationPolicy, conversation, 'send');
     await assertBelowRateLimit(context, viewerId);
 
-    const message = await insertMessage(context, viewerId, newMessage);
+    const message = await insertMessage(context, {
+      conversationId,
+      senderId: viewerId,
+      clientId,
+      body,
+    });
     const attachment = attachmentId ? await attachFile(context, message, attachmentId) : null;
     await publishEvents(context, [
       { type: 'message.new', userIds: [viewerId, recipientId], messageId: message.id },

@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { connections, type ConnectionRow } from '../../db/schema/index.ts';
+import type { UserIdExpression } from '../../db/visibility.ts';
 import { listAllowedActions } from '../../policy.ts';
 import { connectionPolicy } from './connectionPolicy.ts';
 import type { ConnectionFilter, ConnectionState } from './schemas.ts';
@@ -7,7 +8,7 @@ import type { ConnectionFilter, ConnectionState } from './schemas.ts';
 // A decline is silent: to its requester, a declined request behaves exactly like a pending one.
 
 /** Matches the one row of a pair, through the index `connections_pair_key`. */
-export function isConnectionBetween(userId: string, otherUserId: string): SQL {
+export function isConnectionBetween(userId: UserIdExpression, otherUserId: UserIdExpression): SQL {
   const pair = sql`${userId}::uuid, ${otherUserId}::uuid`;
   const members = sql`${connections.requesterId}, ${connections.addresseeId}`;
   return sql`least(${members}) = least(${pair}) and greatest(${members}) = greatest(${pair})`;

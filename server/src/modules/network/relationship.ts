@@ -1,5 +1,6 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
+import { cachePreparedQuery } from '../../db/database.ts';
 import { connections, follows, users } from '../../db/schema/index.ts';
 import type { UserIdExpression } from '../../db/visibility.ts';
 import { getConnectionState, isConnectionBetween } from './connectionState.ts';
@@ -23,13 +24,10 @@ export function selectIsFollowing(
   return sql<boolean>`exists (${query})`;
 }
 
-/** It does not check that the user exists or that the viewer may see them. */
-export async function getRelationship(
-  context: Context,
-  viewerId: string,
-  userId: string,
-): Promise<Relationship> {
-  const [row] = await context.db
+const getRelationshipQuery = cachePreparedQuery((db) => {
+  const viewerId = sql.placeholder('viewerId');
+  const userId = sql.placeholder('userId');
+  return db
     .select({
       isFollowing: selectIsFollowing(viewerId, userId),
       connection: connections,
@@ -37,7 +35,17 @@ export async function getRelationship(
     })
     .from(users)
     .leftJoin(connections, isConnectionBetween(viewerId, userId))
-    .where(eq(users.id, userId));
+    .where(eq(users.id, userId))
+    .prepare('get_relationship');
+});
+
+/** It does not check that the user exists or that the viewer may see them. */
+export async function getRelationship(
+  context: Context,
+  viewerId: string,
+  userId: string,
+): Promise<Relationship> {
+  const [row] = await getRelationshipQuery(context.db).execute({ viewerId, userId });
   return {
     viewerId,
     userId,

@@ -1,10 +1,11 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { conversationMembers, conversations, proposals, tasks } from '../../db/schema/index.ts';
+import type { UserIdExpression } from '../../db/visibility.ts';
 
 /** Selects the task of a pending proposal from either user to the other, or null. */
 export function selectPendingProposalTaskId(
-  userId: string,
-  otherUserId: string,
+  userId: UserIdExpression,
+  otherUserId: UserIdExpression,
 ): SQL<string | null> {
   const query = sql`
     select ${proposals.taskId} from ${proposals} join ${tasks} on ${tasks.id} = ${proposals.taskId}
@@ -15,7 +16,10 @@ export function selectPendingProposalTaskId(
 }
 
 /** A collaboration, a similar-idea match or a pending proposal lets two users talk unconnected. */
-export function selectHasSharedWork(userId: string, otherUserId: string): SQL<boolean> {
+export function selectHasSharedWork(
+  userId: UserIdExpression,
+  otherUserId: UserIdExpression,
+): SQL<boolean> {
   const conversationQuery = sql`
     select from ${conversationMembers}
     join ${conversations} on ${conversations.id} = ${conversationMembers.conversationId}

@@ -1,34 +1,31 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
+import { cachePreparedQuery, isInIdList } from '../../db/database.ts';
 import type { NotificationRow } from './notificationRows.ts';
 import { NOTIFICATION_TYPES } from './notificationTypes.ts';
 import { notificationTypeSchema, type Notification } from './schemas.ts';
 import { SUBJECT_KINDS, type LoadedNotification, type SubjectDetails } from './subjectKinds.ts';
 
-/** Reads each kind's subjects from that kind's table, in one statement for all kinds in `rows`. */
+const getSubjectsQuery = cachePreparedQuery((db) => {
+  const queries = Object.values(SUBJECT_KINDS).flatMap(
+    (kind) => kind.buildQuery?.(sql.placeholder('viewerId')) ?? [],
+  );
+  return db
+    .select({ id: sql<string>`id`, details: sql<SubjectDetails>`details` })
+    .from(sql`(${sql.join(queries, sql` union all `)}) subject (id, details)`)
+    .where(isInIdList(sql`id`, 'refIds'))
+    .prepare('get_notification_subjects');
+});
+
+/** Looks up the subjects in the tables of all kinds, whose ids are distinct. */
 async function loadSubjects(
   context: Context,
   viewerId: string,
   rows: NotificationRow[],
 ): Promise<Map<string, SubjectDetails>> {
-  const rowsByKind = Map.groupBy(
-    rows,
-    (row) => NOTIFICATION_TYPES[notificationTypeSchema.parse(row.type)].subjectKind,
-  );
-  const queries = [...rowsByKind].flatMap(([kind, kindRows]) => {
-    const query = SUBJECT_KINDS[kind].buildQuery?.(viewerId);
-    const ids = sql.param(kindRows.map((row) => row.refId));
-    return query
-      ? [sql`select * from (${query}) subject (id, details) where id = any(${ids})`]
-      : [];
-  });
-  if (queries.length === 0) {
-    return new Map();
-  }
-  const subjects = await context.db.execute<{ id: string; details: SubjectDetails }>(
-    sql.join(queries, sql` union all `),
-  );
-  return new Map(subjects.rows.map(({ id, details }) => [id, details]));
+  const refIds = rows.map((row) => row.refId);
+  const subjects = await getSubjectsQuery(context.db).execute({ viewerId, refIds });
+  return new Map(subjects.map(({ id, details }) => [id, details]));
 }
 
 function getActorName({ actor }: NotificationRow): string {

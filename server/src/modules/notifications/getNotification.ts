@@ -1,7 +1,13 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { cachePreparedQuery } from '../../db/database.ts';
-import { buildPage, isAfterTimeCursor, type Page, type PageRequest } from '../../db/pagination.ts';
+import {
+  buildPage,
+  decodeTimeCursor,
+  isAfterTimeCursorPlaceholder,
+  type Page,
+  type PageRequest,
+} from '../../db/pagination.ts';
 import { notifications } from '../../db/schema/index.ts';
 import { buildNotifications } from './buildNotifications.ts';
 import { buildNotificationQuery, isNotificationVisible } from './notificationRows.ts';
@@ -31,21 +37,30 @@ export async function getNotification(
   return notification;
 }
 
+const getNotificationPageQuery = cachePreparedQuery((db) =>
+  buildNotificationQuery(db)
+    .where(
+      and(
+        eq(notifications.userId, sql.placeholder('userId')),
+        isNotificationVisible(),
+        isAfterTimeCursorPlaceholder(notifications.createdAt, notifications.id),
+      ),
+    )
+    .orderBy(desc(notifications.createdAt), desc(notifications.id))
+    .limit(sql.placeholder('rowCount'))
+    .prepare('get_notification_page'),
+);
+
 export async function listNotifications(
   context: Context,
   viewerId: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<Notification>> {
-  const rows = await buildNotificationQuery(context.db)
-    .where(
-      and(
-        eq(notifications.userId, viewerId),
-        isNotificationVisible(),
-        isAfterTimeCursor(cursor, notifications.createdAt, notifications.id),
-      ),
-    )
-    .orderBy(desc(notifications.createdAt), desc(notifications.id))
-    .limit(limit + 1);
+  const rows = await getNotificationPageQuery(context.db).execute({
+    ...decodeTimeCursor(cursor),
+    userId: viewerId,
+    rowCount: limit + 1,
+  });
   const page = buildPage(
     rows,
     limit,

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
+import { cachePreparedQuery } from '../../db/database.ts';
 import { notifications, users } from '../../db/schema/index.ts';
 import { isUnblocked } from '../../db/visibility.ts';
 import { publishEvents } from '../../realtime/events.ts';
@@ -18,20 +19,11 @@ export interface NewNotification {
 
 export type UserNotification = NewNotification & { userId: string };
 
-/** Like `notifyUsers` for notifications that differ. No `userId`, `type` and `refId` may repeat. */
-export async function sendNotifications(
-  context: Context,
-  newNotifications: UserNotification[],
-): Promise<void> {
-  if (newNotifications.length === 0) {
-    return;
-  }
-  const now = context.clock.now();
-  const emailDueAt = addMilliseconds(now, EMAIL_DELAY_MS);
-  const { rows } = await context.db.execute<{ id: string; userId: string }>(sql`
+const getUpsertQuery = cachePreparedQuery((db) => {
+  const stored = db.$with('stored', { id: notifications.id, userId: notifications.userId }).as(sql`
     insert into ${notifications} (user_id, type, ref_id, actor_id, task_id, created_at, email_due_at)
-    select "userId", type, "refId", "actorId", "taskId", ${now}, ${emailDueAt}
-    from json_to_recordset(${JSON.stringify(newNotifications)})
+    select "userId", type, "refId", "actorId", "taskId", ${sql.placeholder('now')}, ${sql.placeholder('emailDueAt')}
+    from json_to_recordset(${sql.placeholder('items')})
       as item ("userId" uuid, type text, "refId" uuid, "actorId" uuid, "taskId" uuid)
     join ${users} on ${users.id} = "userId"
     where ${users.deletedAt} is null and ${isUnblocked(sql`"actorId"`, users.id)}
@@ -41,7 +33,24 @@ export async function sendNotifications(
       created_at = excluded.created_at,
       event_count = notifications.event_count + 1,
       email_due_at = coalesce(notifications.email_due_at, excluded.email_due_at)
-    returning id, user_id as "userId"`);
+    returning id, user_id`);
+  return db.with(stored).select().from(stored).prepare('upsert_notifications');
+});
+
+/** Like `notifyUsers` for notifications that differ. No `userId`, `type` and `refId` may repeat. */
+export async function sendNotifications(
+  context: Context,
+  newNotifications: UserNotification[],
+): Promise<void> {
+  if (newNotifications.length === 0) {
+    return;
+  }
+  const now = context.clock.now();
+  const rows = await getUpsertQuery(context.db).execute({
+    items: JSON.stringify(newNotifications),
+    now,
+    emailDueAt: addMilliseconds(now, EMAIL_DELAY_MS),
+  });
 
   await publishEvents(
     context,

@@ -13,6 +13,7 @@ import {
   isProposalVisible,
   isQuestionVisible,
   isTaskVisible,
+  type UserIdExpression,
 } from '../../db/visibility.ts';
 import { selectTagLabels } from '../tags/tagLabels.ts';
 import { selectMatchedTagIds } from '../users/matchedTags.ts';
@@ -43,7 +44,7 @@ export interface LoadedNotification extends NotificationRow {
 
 interface SubjectKind {
   /** Selects `id` and a JSON object of `SubjectDetails` for each subject that the viewer may see. */
-  buildQuery?(viewerId: string): SQL;
+  buildQuery?(viewerId: UserIdExpression): SQL;
   getTarget(notification: LoadedNotification): Target;
 }
 

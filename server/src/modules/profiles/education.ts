@@ -1,16 +1,22 @@
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
+import { cachePreparedQuery } from '../../db/database.ts';
 import { educationEntries } from '../../db/schema/index.ts';
 import type { Education, EducationInput } from './schemas.ts';
 
-/** Lists a user's education, ongoing entries first and then the most recent. */
-export function listEducation(context: Context, userId: string): Promise<Education[]> {
+const getEducationQuery = cachePreparedQuery((db) => {
   const { id, degree, institution, startYear, endYear } = educationEntries;
-  return context.db
+  return db
     .select({ id, degree, institution, startYear, endYear })
     .from(educationEntries)
-    .where(eq(educationEntries.userId, userId))
-    .orderBy(desc(endYear), desc(startYear), degree);
+    .where(eq(educationEntries.userId, sql.placeholder('userId')))
+    .orderBy(desc(endYear), desc(startYear), degree)
+    .prepare('list_education');
+});
+
+/** Lists a user's education, ongoing entries first and then the most recent. */
+export function listEducation(context: Context, userId: string): Promise<Education[]> {
+  return getEducationQuery(context.db).execute({ userId });
 }
 
 /** The caller holds the user's lock. */

@@ -1,5 +1,6 @@
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
+import { cachePreparedQuery, type Database } from '../../db/database.ts';
 import { lockActor, lockTask } from '../../db/locks.ts';
 import {
   collaborations,
@@ -11,7 +12,7 @@ import {
   type TaskRow,
   type UserRow,
 } from '../../db/schema/index.ts';
-import { isProposalVisible, isTaskVisible } from '../../db/visibility.ts';
+import { isProposalVisible, isTaskVisible, type UserIdExpression } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
 import type { Attachment } from '../attachments/schemas.ts';
 import { selectProposalFiles } from '../attachments/sharedAttachments.ts';
@@ -41,7 +42,7 @@ export interface ProposalRecord {
   deliveredAt: Date | null;
 }
 
-function selectOpenNextTask(viewerId: string): SQL<OpenNextTask | null> {
+function selectOpenNextTask(viewerId: UserIdExpression): SQL<OpenNextTask | null> {
   const takesProposal = sql`${tasks.status} = 'open' and ${tasks.ownerId} <> ${viewerId} and not exists (
     select from ${proposals} sent where sent.task_id = ${tasks.id} and sent.proposer_id = ${viewerId})`;
   return selectFromNextTask(
@@ -51,14 +52,9 @@ function selectOpenNextTask(viewerId: string): SQL<OpenNextTask | null> {
   );
 }
 
-/** Lists, newest first, the proposals that match `condition` and that the viewer may read. */
-export async function listProposalRecords(
-  context: Context,
-  viewerId: string,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<ProposalRecord[]> {
-  const rows = await context.db
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the row type.
+function buildRecordQuery(db: Database, viewerId: UserIdExpression, condition: SQL | undefined) {
+  return db
     .select({
       proposal: proposals,
       task: tasks,
@@ -83,25 +79,49 @@ export async function listProposalRecords(
     .innerJoin(tasks, eq(tasks.id, proposals.taskId))
     .innerJoin(users, eq(users.id, proposals.proposerId))
     .leftJoin(collaborations, eq(collaborations.proposalId, proposals.id))
-    .where(and(condition, isProposalVisible(viewerId)))
+    .where(and(condition, isProposalVisible(viewerId)));
+}
+
+type RecordRow = Awaited<ReturnType<typeof buildRecordQuery>>[number];
+
+function buildRecord(
+  { task, viewerProposal, hasCollaboration, ...row }: RecordRow,
+  viewerId: string,
+): ProposalRecord {
+  return { ...row, task: { ...task, viewerId, viewerProposal, hasCollaboration } };
+}
+
+/** Lists, newest first, the proposals that match `condition` and that the viewer may read. */
+export async function listProposalRecords(
+  context: Context,
+  viewerId: string,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<ProposalRecord[]> {
+  const rows = await buildRecordQuery(context.db, viewerId, condition)
     .orderBy(desc(proposals.createdAt), desc(proposals.id))
     .limit(limit);
-  return rows.map(({ task, viewerProposal, hasCollaboration, ...row }) => ({
-    ...row,
-    task: { ...task, viewerId, viewerProposal, hasCollaboration },
-  }));
+  return rows.map((row) => buildRecord(row, viewerId));
 }
+
+const getRecordQuery = cachePreparedQuery((db) =>
+  buildRecordQuery(
+    db,
+    sql.placeholder('viewerId'),
+    eq(proposals.id, sql.placeholder('proposalId')),
+  ).prepare('get_proposal_record'),
+);
 
 export async function getProposalRecord(
   context: Context,
   viewerId: string,
   proposalId: string,
 ): Promise<ProposalRecord> {
-  const [record] = await listProposalRecords(context, viewerId, eq(proposals.id, proposalId), 1);
-  if (!record) {
+  const [row] = await getRecordQuery(context.db).execute({ viewerId, proposalId });
+  if (!row) {
     throw createNotFoundError('proposal', proposalId);
   }
-  return record;
+  return buildRecord(row, viewerId);
 }
 
 /** Locks both parties and the task, whose lock guards all of its proposals. Call it first. */

@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { eq, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { Context } from '../../context.ts';
-import { cachePreparedQuery } from '../../db/database.ts';
+import { cachePreparedQuery, isInIdList } from '../../db/database.ts';
 import { savedTasks, similarIdeaTaps, tasks, users } from '../../db/schema/index.ts';
 import type { UserIdExpression } from '../../db/visibility.ts';
 import { createPageSchema, dateSchema, idSchema, instantSchema } from '../../http/schemas.ts';
@@ -165,7 +165,7 @@ const getTaskSummariesQuery = cachePreparedQuery((db) =>
     .select(getTaskSummaryColumns(sql.placeholder('viewerId')))
     .from(tasks)
     .innerJoin(users, eq(users.id, tasks.ownerId))
-    .where(sql`${tasks.id} = any(${sql.placeholder('taskIds')})`)
+    .where(isInIdList(tasks.id, 'taskIds'))
     .prepare('get_task_summaries'),
 );
 

@@ -1,5 +1,6 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
+import { cachePreparedQuery } from '../../db/database.ts';
 import { lockActor, lockTask } from '../../db/locks.ts';
 import { collaborations, tasks, type TaskRow } from '../../db/schema/index.ts';
 import { isTaskVisible, type UserIdExpression } from '../../db/visibility.ts';
@@ -13,20 +14,26 @@ export function selectHasCollaboration(viewerId: UserIdExpression): SQL<boolean>
   return sql<boolean>`(${tasks.ownerId} = ${viewerId} and exists (${collaboration}))`;
 }
 
-/** Reads a task without locking it. Throws a 404 if the viewer may not see it. */
-export async function getVisibleTask(
-  context: Context,
-  viewerId: string,
-  taskId: string,
-): Promise<ViewedTask<TaskRow>> {
-  const [row] = await context.db
+const getVisibleTaskQuery = cachePreparedQuery((db) => {
+  const viewerId = sql.placeholder('viewerId');
+  return db
     .select({
       task: tasks,
       viewerProposal: selectViewerProposal(viewerId),
       hasCollaboration: selectHasCollaboration(viewerId),
     })
     .from(tasks)
-    .where(and(eq(tasks.id, taskId), isTaskVisible(viewerId)));
+    .where(and(eq(tasks.id, sql.placeholder('taskId')), isTaskVisible(viewerId)))
+    .prepare('get_visible_task');
+});
+
+/** Reads a task without locking it. Throws a 404 if the viewer may not see it. */
+export async function getVisibleTask(
+  context: Context,
+  viewerId: string,
+  taskId: string,
+): Promise<ViewedTask<TaskRow>> {
+  const [row] = await getVisibleTaskQuery(context.db).execute({ viewerId, taskId });
   if (!row) {
     throw createNotFoundError('task', taskId);
   }

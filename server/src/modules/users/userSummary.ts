@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { sql, type SQL } from 'drizzle-orm';
 import { careerStage, users, type UserRow } from '../../db/schema/index.ts';
-import { isUserVisible, selectBlockedName } from '../../db/visibility.ts';
+import { isUserVisible, selectBlockedName, type UserIdExpression } from '../../db/visibility.ts';
 import { idSchema } from '../../http/schemas.ts';
 
 export const careerStageSchema = z.enum(careerStage.enumValues);
@@ -51,7 +51,7 @@ export type UserSummaryRow = Pick<UserRow, keyof typeof userSummaryColumns>;
 const NEUTRAL_NAME = 'Unavailable researcher';
 
 /** The name of the user, as the viewer may read it. */
-export function selectParticipantName(viewerId: string): SQL<string> {
+export function selectParticipantName(viewerId: UserIdExpression): SQL<string> {
   const expression = sql`case
     when ${isUserVisible(viewerId, users.id)} then ${users.displayName}
     else coalesce(${selectBlockedName(viewerId)}, ${NEUTRAL_NAME}) end`;
@@ -68,7 +68,7 @@ export type ParticipantRow = UserSummaryRow & { isVisible: boolean; participantN
 
 /** The columns to select for `buildParticipant`. */
 export function selectParticipantColumns(
-  viewerId: string,
+  viewerId: UserIdExpression,
 ): typeof userSummaryColumns & { isVisible: SQL<boolean>; participantName: SQL<string> } {
   return {
     ...userSummaryColumns,
