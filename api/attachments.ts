@@ -1,7 +1,4 @@
-import { useMemo } from 'react';
-
 import { useServices, type FileContent } from '@/services';
-import { useSessionStore } from '@/stores/session';
 
 import { seedQueryData } from './cache/updates';
 import { client, readData } from './client';
@@ -16,13 +13,6 @@ type Attachment = Schemas['Attachment'];
 
 export function useAttachment(id: string): Query<Attachment> {
   return useQuery('/attachments/{id}', { path: { id } });
-}
-
-/** The `source` of an image component that shows the attachment. */
-export function useAttachmentSource(id: string): { uri: string; headers: Record<string, string> } {
-  const uri = `${useServices().apiUrl}/attachments/${id}/content`;
-  const token = useSessionStore((state) => state.token);
-  return useMemo(() => ({ uri, headers: { Authorization: `Bearer ${token}` } }), [uri, token]);
 }
 
 export function useConversationFiles(conversationId: string): PagedList<Attachment> {

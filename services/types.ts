@@ -57,7 +57,7 @@ export interface PickedFile {
 export interface FilePicker {
   pickDocument(mimeTypes?: string[]): Promise<PickedFile | null>;
   /** The image is re-encoded, which removes metadata such as its location. */
-  pickImage(): Promise<PickedFile | null>;
+  pickImage(options?: { cropsToSquare?: boolean }): Promise<PickedFile | null>;
 }
 
 /** Private storage that outlives a restart and that the system never purges. */

@@ -60,6 +60,7 @@ function ImagePreview({ attachment }: { attachment: Schemas['Attachment'] }): Re
         <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={styles.fill}>
           <AttachmentImage
             attachment={attachment}
+            resolution="original"
             contentFit="contain"
             style={styles.fill}
             onLoad={() => setStatus('loaded')}

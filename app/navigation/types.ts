@@ -66,7 +66,7 @@ export type RootStackParamList = {
 
   Report: ReportTarget;
   Staff: { section: 'overview' | 'cases' | 'tags' } | undefined;
-  StaffAction: ReportTarget & { action: 'hide' | 'suspend'; authorName: string };
+  StaffAction: ReportTarget & { action: 'hide' | 'remove_photo' | 'suspend'; authorName: string };
   StaffAlerts: { taskId: string; title: string };
   StaffCase: CaseTarget;
   AuditLog: undefined;

@@ -7,6 +7,7 @@ import { DraftFormScreen } from '@/components/forms/DraftFormScreen';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useDraftForm } from '@/components/forms/useDraftForm';
 import { EducationField } from '@/components/profile/EducationField';
+import { PhotoField } from '@/components/profile/PhotoField';
 import {
   AffiliationField,
   BioField,
@@ -39,6 +40,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       title={t('edit.title')}
       footer={<SubmitButton submission={submission} label={t('edit.save')} />}
     >
+      <PhotoField />
       <NameField control={control} />
       <TagListField control={control} name="fields" />
       <TagListField control={control} name="methods" />

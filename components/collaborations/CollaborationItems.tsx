@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CollaborationSummary } from '@/api/collaborations';
+import { PersonAvatar } from '@/components/common/PersonAvatar';
 import { TaskTypeChip } from '@/components/tasks/TaskTypeChip';
-import { Avatar } from '@/ui/Avatar';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { IconLine } from '@/ui/IconLine';
@@ -91,7 +91,7 @@ export function ActionableCollaborationCard({ collaboration }: ItemProps): React
         hue="amber"
         title={title}
         subtitle={subtitle}
-        leading={<Avatar id={partner.id} name={partner.displayName} />}
+        leading={<PersonAvatar person={partner} />}
       />
     </Card>
   );
@@ -129,7 +129,7 @@ export function ActiveCollaborationCard({ collaboration }: ItemProps): ReactElem
         />
       )}
       <Row>
-        <Avatar id={partner.id} name={name} size={26} />
+        <PersonAvatar person={partner} size={26} />
         <Text variant="secondary" grow numberOfLines={1}>
           {t('list.with', { name })}
         </Text>
@@ -156,7 +156,7 @@ export function FinishedCollaborationRow({ collaboration }: ItemProps): ReactEle
       title={title}
       subtitle={statusDate}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
-      leading={<Avatar id={partner.id} name={partner.displayName} />}
+      leading={<PersonAvatar person={partner} />}
       trailing={receivedRating !== null && <StarRating rating={receivedRating} />}
       onPress={useOpenCollaboration(collaboration.id)}
     />

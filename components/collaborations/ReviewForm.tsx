@@ -3,11 +3,11 @@ import { Trans, useTranslation } from 'react-i18next';
 
 import type { Collaboration } from '@/api/collaborations';
 import { limits } from '@/api/generated/limits';
+import { PersonAvatar } from '@/components/common/PersonAvatar';
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { AttemptNotice, DiscardDraftButton } from '@/components/forms/DraftNotices';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { Avatar } from '@/ui/Avatar';
 import { IconLine } from '@/ui/IconLine';
 import { Column, Row } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
@@ -72,7 +72,7 @@ export function ReviewForm({ collaboration }: { collaboration: Collaboration }):
     >
       <AttemptNotice draftId={form.draftId} />
       <Column align="center">
-        <Avatar id={partner.id} name={partner.displayName} size={72} />
+        <PersonAvatar person={partner} size={72} />
         <Text variant="title" align="center">
           {t('reviewForm.title', { name: partner.displayName })}
         </Text>

@@ -3,16 +3,23 @@ import { t } from 'i18next';
 import type { ComponentProps, ReactElement } from 'react';
 
 import type { Schemas } from '@/api';
-import { Avatar } from '@/ui/Avatar';
 import { ListRow } from '@/ui/ListRow';
 import { StarRating } from '@/ui/StarRating';
 import { Text } from '@/ui/Text';
 import { useIsLargeText } from '@/ui/theme';
 
+import { PersonAvatar } from './PersonAvatar';
+
 /** A `UserSummary` or a `Participant`, whose id is null once the account is deleted. */
 export type Person = Pick<
   Schemas['Me'],
-  'displayName' | 'careerStage' | 'affiliation' | 'emailDomain' | 'ratingAvg' | 'reviewCount'
+  | 'displayName'
+  | 'photoId'
+  | 'careerStage'
+  | 'affiliation'
+  | 'emailDomain'
+  | 'ratingAvg'
+  | 'reviewCount'
 > & { id: string | null };
 
 /** "Postdoc · example.edu". The affiliation is used when there is no email domain. */
@@ -64,7 +71,7 @@ export function PersonRow({
       title={displayName}
       subtitle={subtitle}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
-      leading={<Avatar id={userId} name={displayName} size={avatarSize} />}
+      leading={<PersonAvatar person={person} size={avatarSize} />}
       details={isLargeText && rating}
       trailing={!isLargeText && rating}
       onPress={onPress === null ? undefined : (onPress ?? openProfile)}

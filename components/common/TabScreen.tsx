@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useMe } from '@/api';
 import { useUnreadNotificationCount } from '@/api/notifications';
-import { Avatar } from '@/ui/Avatar';
 import { IconButton } from '@/ui/IconButton';
 import { PressableScale } from '@/ui/PressableScale';
 import { Screen } from '@/ui/Screen';
 
+import { PersonAvatar } from './PersonAvatar';
 import { useOfflineBanner } from './connectionBanners';
 
 function TabHeaderActions(): ReactElement {
@@ -28,7 +28,7 @@ function TabHeaderActions(): ReactElement {
         accessibilityLabel={t('header.profile')}
         onPress={() => navigation.navigate('Profile', { userId: me.id })}
       >
-        <Avatar id={me.id} name={me.displayName} />
+        <PersonAvatar person={me} />
       </PressableScale>
     </>
   );

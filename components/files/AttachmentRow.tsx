@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '@/api';
 
 import { FileRow, type FileRowProps } from './FileRow';
+import { FileThumbnail } from './FileThumbnail';
 import { useAttachmentActions } from './useAttachmentActions';
 
 interface AttachmentRowProps extends Pick<FileRowProps, 'detail' | 'actions'> {
@@ -15,6 +16,7 @@ export function AttachmentRow({ attachment, ...rowProps }: AttachmentRowProps): 
   return (
     <FileRow
       file={attachment}
+      thumbnail={attachment.isImage ? <FileThumbnail attachment={attachment} /> : undefined}
       isBusy={isDownloading}
       onPress={() => openFile(attachment)}
       {...rowProps}

@@ -10,12 +10,21 @@ export interface FileRowProps {
   file: Omit<StoredFile, 'id'>;
   /** Follows the size. */
   detail?: string;
+  /** Replaces the icon. */
+  thumbnail?: ReactNode;
   isBusy?: boolean;
   onPress?(): void;
   actions?: ReactNode;
 }
 
-export function FileRow({ file, detail, isBusy, onPress, actions }: FileRowProps): ReactElement {
+export function FileRow({
+  file,
+  detail,
+  thumbnail,
+  isBusy,
+  onPress,
+  actions,
+}: FileRowProps): ReactElement {
   const size = formatFileSize(file.byteCount);
   return (
     <ListRow
@@ -23,7 +32,11 @@ export function FileRow({ file, detail, isBusy, onPress, actions }: FileRowProps
       // No limit: an ellipsis would hide the version and the extension.
       titleLines={0}
       subtitle={detail ? `${size} · ${detail}` : size}
-      leading={<IconAvatar icon={file.mediaType.startsWith('image/') ? 'image' : 'description'} />}
+      leading={
+        thumbnail ?? (
+          <IconAvatar icon={file.mediaType.startsWith('image/') ? 'image' : 'description'} />
+        )
+      }
       trailing={isBusy && <Spinner />}
       onPress={onPress}
       actions={actions}

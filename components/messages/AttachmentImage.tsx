@@ -2,19 +2,23 @@ import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api';
-import { useAttachmentSource } from '@/api/attachments';
+import { useAttachmentSource, type ImageResolution } from '@/api/images';
 
 type AttachmentImageProps = Pick<ImageProps, 'style' | 'contentFit' | 'onError' | 'onLoad'> & {
   attachment: Schemas['Attachment'];
+  resolution: ImageResolution;
 };
 
-export function AttachmentImage({ attachment, ...imageProps }: AttachmentImageProps): ReactElement {
-  const source = useAttachmentSource(attachment.id);
+export function AttachmentImage({
+  attachment,
+  resolution,
+  ...imageProps
+}: AttachmentImageProps): ReactElement {
+  const source = useAttachmentSource(attachment.id, resolution);
   return (
     <Image
       source={source}
-      // A disk cache would keep private images after sign-out.
-      cachePolicy="memory"
+      cachePolicy="memory-disk"
       recyclingKey={attachment.id}
       accessibilityLabel={attachment.fileName}
       accessibilityIgnoresInvertColors

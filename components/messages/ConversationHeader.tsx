@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api';
+import { PersonAvatar } from '@/components/common/PersonAvatar';
 import { useBlockUser } from '@/components/moderation/useBlockUser';
 import { useStaffActions } from '@/components/moderation/useStaffActions';
 import { useActionMenu } from '@/ui/ActionMenu';
-import { Avatar } from '@/ui/Avatar';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 
@@ -90,7 +90,7 @@ export function ConversationHeader({
       subtitle={subtitle}
       titleLines={1}
       subtitleLines={1}
-      leading={<Avatar id={userId} name={name} />}
+      leading={<PersonAvatar person={conversation.otherMember} />}
       titleAccessory={<Icon name="keyboard_arrow_down" size={18} />}
       accessibilityLabel={`${t('thread.details', { name })}, ${subtitle}`}
       onPress={showMenu}

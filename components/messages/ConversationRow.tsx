@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { useMe, type Schemas } from '@/api';
 import { seedConversation } from '@/api/conversations';
+import { PersonAvatar } from '@/components/common/PersonAvatar';
 import { useOutboxStore, type OutboxEntry } from '@/realtime/outbox';
-import { Avatar } from '@/ui/Avatar';
 import { Badge } from '@/ui/Badge';
 import { Chip } from '@/ui/Chip';
 import { Column, Row } from '@/ui/Layout';
@@ -93,7 +93,7 @@ export const ConversationRow = memo(function ConversationRow({
       onPress={openThread}
       style={styles.row}
     >
-      <Avatar id={otherMember.id} name={otherMember.displayName} size={52} />
+      <PersonAvatar person={otherMember} size={52} />
       <Column grow gap="xxs">
         <Row>
           <Row grow gap="sm">

@@ -106,6 +106,7 @@ export const MessageRow = memo(function MessageRow({
           {showsImage ? (
             <AttachmentImage
               attachment={attachment}
+              resolution="thumbnail"
               style={styles.image}
               onError={() => setBrokenImageId(attachment.id)}
             />

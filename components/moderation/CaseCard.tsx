@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CaseSummary } from '@/api/moderation';
-import { Avatar } from '@/ui/Avatar';
+import { PersonAvatar } from '@/components/common/PersonAvatar';
 import { Card } from '@/ui/Card';
 import { IconLine } from '@/ui/IconLine';
 import { Row } from '@/ui/Layout';
@@ -32,7 +32,7 @@ export function CaseCard({ summary }: { summary: CaseSummary }): ReactElement {
         {reasons}
       </IconLine>
       <Row gap="sm">
-        <Avatar id={author.id} name={author.displayName} size={26} />
+        <PersonAvatar person={author} size={26} />
         <Text variant="secondary" grow numberOfLines={1}>
           {author.displayName}
         </Text>

@@ -31,7 +31,7 @@ export function DecisionFields({
 }: DecisionFieldsProps): ReactElement {
   const { t } = useTranslation('moderation');
   const { field } = useController({ control, name: 'hideContent' });
-  const isReasonShownToAuthor = action === 'hide' || action === 'suspend';
+  const isReasonShownToAuthor = ['hide', 'remove_photo', 'suspend'].includes(action);
   return (
     <>
       <FormTextField

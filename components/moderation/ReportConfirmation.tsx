@@ -2,17 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Schemas } from '@/api';
+import { PersonAvatar } from '@/components/common/PersonAvatar';
 import { StackScrollScreen } from '@/components/common/StackScreen';
-import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
 
-import { useBlockUser, type BlockableUser } from './useBlockUser';
+import { useBlockUser } from './useBlockUser';
 
 interface ReportConfirmationProps {
-  blockableUser: BlockableUser | null;
+  blockableUser: Schemas['Report']['blockableUser'];
 }
 
 export function ReportConfirmation({ blockableUser }: ReportConfirmationProps): ReactElement {
@@ -34,7 +35,7 @@ export function ReportConfirmation({ blockableUser }: ReportConfirmationProps): 
             title={blockableUser.displayName}
             subtitle={t('report.blockOffer')}
             subtitleLines={3}
-            leading={<Avatar id={blockableUser.id} name={blockableUser.displayName} />}
+            leading={<PersonAvatar person={blockableUser} />}
           />
           <Button
             size="small"

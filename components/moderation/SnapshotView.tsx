@@ -9,6 +9,7 @@ import { Text } from '@/ui/Text';
 
 import { SnapshotFileRow } from './SnapshotFileRow';
 import { SnapshotMessage } from './SnapshotMessage';
+import { SnapshotPhoto } from './SnapshotPhoto';
 
 interface SnapshotViewProps {
   report: Schemas['CaseReport'];
@@ -44,6 +45,7 @@ export function SnapshotView({ report, authorName }: SnapshotViewProps): ReactEl
   return (
     <Card>
       {!isHeadlineRepeated && <Text variant="cardTitle">{snapshot.headline}</Text>}
+      {snapshot.photoId && <SnapshotPhoto reportId={report.id} />}
       {snapshot.properties.map(({ name, text }) => (
         <Column key={name} gap="none">
           <Text variant="secondary">{t(`properties.${name}`)}</Text>

@@ -6,7 +6,7 @@ import { useBlock } from '@/api/moderation';
 import { useDialog } from '@/ui/Dialog';
 import { showToast } from '@/ui/Toast';
 
-export interface BlockableUser {
+interface BlockableUser {
   id: string;
   displayName: string;
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useMe } from '@/api';
-import type { ReportTarget } from '@/api/moderation';
+import type { DirectAction, ReportTarget } from '@/api/moderation';
 import type { MenuAction } from '@/ui/ActionMenu';
 
 import { ACTION_APPEARANCE } from './appearance';
@@ -13,10 +13,12 @@ export interface StaffTarget extends ReportTarget {
   authorName: string;
   /** Such as the subject of a review, or the owner of a question's task. */
   otherPartyId?: string | null;
+  /** The target is a profile with a photo. */
+  hasPhoto?: boolean;
 }
 
 /**
- * Returns a function that lists a moderator's Hide and Suspend for a menu. The list is empty for
+ * Returns a function that lists a moderator's actions for a menu. The list is empty for
  * other users and for a party, which whoever can read a message, proposal or amendment is.
  */
 export function useStaffActions(): (target: StaffTarget) => MenuAction[] {
@@ -24,9 +26,9 @@ export function useStaffActions(): (target: StaffTarget) => MenuAction[] {
   const navigation = useNavigation();
   const me = useMe();
 
-  return ({ targetType, targetId, authorId, authorName, otherPartyId }) => {
+  return ({ targetType, targetId, authorId, authorName, otherPartyId, hasPhoto }) => {
     if (!me.isModerator || me.id === authorId || me.id === otherPartyId) return [];
-    const buildAction = (action: 'hide' | 'suspend', label: string): MenuAction => ({
+    const buildAction = (action: DirectAction['action'], label: string): MenuAction => ({
       label,
       icon: ACTION_APPEARANCE[action].icon,
       destructive: true,
@@ -38,6 +40,8 @@ export function useStaffActions(): (target: StaffTarget) => MenuAction[] {
       t('actions.hide.label', { target: t(`targetNouns.${targetType}`) }),
     );
     const suspend = buildAction('suspend', t('actions.suspend.menuLabel', { name: authorName }));
-    return authorId === null ? [hide] : [hide, suspend];
+    if (authorId === null) return [hide];
+    const removePhoto = buildAction('remove_photo', t('actions.remove_photo.label'));
+    return hasPhoto ? [removePhoto, hide, suspend] : [hide, suspend];
   };
 }

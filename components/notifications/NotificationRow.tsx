@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Notification } from '@/api/notifications';
-import { Avatar, IconAvatar } from '@/ui/Avatar';
+import { PersonAvatar } from '@/components/common/PersonAvatar';
+import { IconAvatar } from '@/ui/Avatar';
 import { Column } from '@/ui/Layout';
 import { PressableScale } from '@/ui/PressableScale';
 import { Strong, Text } from '@/ui/Text';
@@ -20,7 +21,7 @@ function NotificationAvatar({ actor, category }: Notification): ReactElement {
   if (!actor) return <IconAvatar {...CATEGORY_STYLES[category]} size={AVATAR_SIZE} />;
   return (
     <View>
-      <Avatar id={actor.id} name={actor.displayName} size={AVATAR_SIZE} />
+      <PersonAvatar person={actor} size={AVATAR_SIZE} />
       <View style={styles.categoryBadge}>
         <IconAvatar {...CATEGORY_STYLES[category]} size={CATEGORY_BADGE_SIZE} />
       </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '@/api/users';
-import { Avatar } from '@/ui/Avatar';
+import { PersonAvatar } from '@/components/common/PersonAvatar';
 import { Chip, ChipRow } from '@/ui/Chip';
 import { Column, Row } from '@/ui/Layout';
 import { Skeleton, SkeletonBlock } from '@/ui/Skeleton';
@@ -23,7 +23,7 @@ const MAX_NEWCOMER_AGE_DAYS = 90;
 
 export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
-  const { id, displayName, careerStage, affiliation, emailDomain, orcid, country } = profile;
+  const { displayName, careerStage, affiliation, emailDomain, orcid, country } = profile;
   const figures = useProfileFigures(profile);
   const hasTrackRecord = profile.reviewCount > 0 || profile.completedCount > 0;
   const isNewcomer = !hasTrackRecord && -getDaysUntil(profile.createdAt) <= MAX_NEWCOMER_AGE_DAYS;
@@ -38,7 +38,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
 
   return (
     <Column align="center" gap="sm">
-      <Avatar id={id} name={displayName} size={AVATAR_SIZE} />
+      <PersonAvatar person={profile} size={AVATAR_SIZE} />
       <Text
         variant={displayName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'name'}
         weight="displayLight"

@@ -52,6 +52,7 @@ export function ProfileMenuButton({
           targetId: profile.id,
           authorId: profile.id,
           authorName: profile.displayName,
+          hasPhoto: profile.photoId !== null,
         }),
       ],
     });

@@ -4,6 +4,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { PublicationLinks } from '@/components/publications/PublicationLinks';
 
 import { EducationField } from './EducationField';
+import { PhotoField } from './PhotoField';
 import {
   AffiliationField,
   BioField,
@@ -34,7 +35,10 @@ export const SETUP_STEPS: [SetupStep, ...SetupStep[]] = [
     key: 'name',
     fieldNames: ['displayName'],
     Fields: ({ form: { control }, onNext }) => (
-      <NameField control={control} autoFocus onSubmitEditing={onNext} />
+      <>
+        <NameField control={control} autoFocus onSubmitEditing={onNext} />
+        <PhotoField />
+      </>
     ),
   },
   {

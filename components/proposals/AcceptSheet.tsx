@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api';
 import { useAcceptProposal, type Proposal } from '@/api/proposals';
-import { Avatar } from '@/ui/Avatar';
+import { PersonAvatar } from '@/components/common/PersonAvatar';
 import { Button } from '@/ui/Button';
 import { Checkbox } from '@/ui/Checkbox';
 import { IconLine } from '@/ui/IconLine';
@@ -51,7 +51,7 @@ export function AcceptSheet({ proposal, unreadEdits, onClose }: AcceptSheetProps
   return (
     <Sheet isOpen hidesTitle title={title} onClose={onClose}>
       <Row>
-        <Avatar id={proposer.id} name={name} size={52} />
+        <PersonAvatar person={proposer} size={52} />
         <Text variant="heading" grow>
           {title}
         </Text>

@@ -4,8 +4,8 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { Proposal } from '@/api/proposals';
 import { formatContributionRoles } from '@/components/agreement/contributionRoles';
+import { PersonAvatar } from '@/components/common/PersonAvatar';
 import { formatPersonDetails, PersonRating } from '@/components/common/PersonRow';
-import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { IconLine } from '@/ui/IconLine';
 import { Divider, Row } from '@/ui/Layout';
@@ -73,7 +73,7 @@ export function ComparisonTable({ proposals }: { proposals: Proposal[] }): React
       <TableRow proposals={proposals} edge="top">
         {({ proposer }) => (
           <>
-            <Avatar id={proposer.id} name={proposer.displayName} />
+            <PersonAvatar person={proposer} />
             <Text variant="rowTitle" numberOfLines={2}>
               {proposer.displayName}
             </Text>

@@ -6,12 +6,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useMe } from '@/api';
 import { useDeleteQuestion, type Question } from '@/api/questions';
+import { PersonAvatar } from '@/components/common/PersonAvatar';
 import { ObsoleteDraftNotice } from '@/components/forms/ObsoleteDraftNotice';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { ReportButton } from '@/components/moderation/ReportButton';
 import { useStaffActions } from '@/components/moderation/useStaffActions';
 import { useActionMenu } from '@/ui/ActionMenu';
-import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { useDialog } from '@/ui/Dialog';
@@ -139,7 +139,7 @@ export function QuestionCard({ question, isTaskOpen, onAnswer }: QuestionCardPro
         </View>
       </Row>
       <Row gap="sm">
-        <Avatar id={asker.id} name={asker.displayName} size={26} />
+        <PersonAvatar person={asker} size={26} />
         <Text variant="secondary" numberOfLines={1} grow>
           {asker.displayName}
         </Text>

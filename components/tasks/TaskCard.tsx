@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { TaskSummary } from '@/api/tasks';
+import { PersonAvatar } from '@/components/common/PersonAvatar';
 import { SimilarIdeaButton } from '@/components/similarIdea/SimilarIdeaButton';
-import { Avatar } from '@/ui/Avatar';
 import { Card } from '@/ui/Card';
 import { Chip, ChipRow } from '@/ui/Chip';
 import { IconLine } from '@/ui/IconLine';
@@ -70,7 +70,7 @@ function TaskCardFooter({ task }: TaskCardProps): ReactElement {
   return (
     <Row gap="sm" wrap={isLargeText} justify="space-between">
       <Row gap="sm" grow={!isLargeText} style={isLargeText && styles.fullWidth}>
-        <Avatar id={task.owner.id} name={task.owner.displayName} size={26} />
+        <PersonAvatar person={task.owner} size={26} />
         <Text variant="secondary" numberOfLines={1} grow>
           {task.owner.displayName}
         </Text>

@@ -29,7 +29,7 @@ function insertIds(text: string, ids: Ids): string {
 async function sendWrite(
   server: TestServer,
   user: TestUser,
-  { write, body }: WriteCase,
+  { write, body, file }: WriteCase,
   ids: Ids,
 ): Promise<string> {
   const [method, path] = insertIds(write, ids).split(' ');
@@ -39,8 +39,9 @@ async function sendWrite(
     headers: {
       Authorization: `Bearer ${user.token}`,
       ...(json && { 'Content-Type': 'application/json' }),
+      ...(file && { 'Content-Type': 'application/octet-stream' }),
     },
-    body: json && insertIds(JSON.stringify(json), ids),
+    body: file ? new Uint8Array(file) : json && insertIds(JSON.stringify(json), ids),
   });
   const text = await response.text();
   if (!response.ok) throw new Error(`${write} returned ${response.status}: ${text}`);

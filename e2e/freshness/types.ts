@@ -18,6 +18,8 @@ export interface WriteCase {
   write: `${'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
   /** A function builds the body from what earlier writes left on the server. */
   body?: Record<string, unknown> | ((server: TestServer) => object | Promise<object>);
+  /** Sent as bytes, instead of `body`. */
+  file?: Buffer;
   /** The name by which later cases refer to the `id` of the response. */
   creates?: string;
   /** A case without screens only prepares a later one, and does not count as covered. */

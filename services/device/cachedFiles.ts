@@ -9,5 +9,5 @@ export async function deleteCachedFiles(): Promise<void> {
     const directory = new Directory(Paths.cache, name);
     if (directory.exists) directory.delete();
   }
-  await Image.clearMemoryCache();
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }

@@ -8,6 +8,7 @@ const ORIGINAL_BYTES = new Uint8Array([1, 2, 3]);
 const ENCODED_BYTES = new Uint8Array([9]);
 const original = new File(Paths.cache, 'original');
 const encoded = new File(Paths.cache, 'encoded');
+const mockResize = jest.fn();
 const mockSaveAsync = jest.fn(async (_options: unknown) => ({ uri: encoded.uri }));
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -19,6 +20,7 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   ImageManipulator: {
     manipulate: () => ({
+      resize: mockResize,
       renderAsync: async () => ({ saveAsync: mockSaveAsync, release: jest.fn() }),
       release: jest.fn(),
     }),
@@ -30,12 +32,16 @@ beforeAll(async () => {
   await encoded.write(ENCODED_BYTES);
 });
 
-function pickImage(fileName: string | null, mimeType: string) {
+function pickImage(
+  fileName: string | null,
+  mimeType: string,
+  options?: { cropsToSquare: boolean },
+) {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({
     canceled: false,
-    assets: [{ uri: original.uri, width: 4, height: 3, fileName, mimeType }],
+    assets: [{ uri: original.uri, width: 4000, height: 3000, fileName, mimeType }],
   });
-  return filePicker.pickImage();
+  return filePicker.pickImage(options);
 }
 
 test('pickImage returns the re-encoded bytes and their size', async () => {
@@ -54,6 +60,15 @@ test.each([
 
   expect(mockSaveAsync).toHaveBeenLastCalledWith(expect.objectContaining({ format }));
   expect(file).toMatchObject({ name, mimeType: `image/${format}` });
+});
+
+test('pickImage crops and reduces a square', async () => {
+  await pickImage('me.jpg', 'image/jpeg', { cropsToSquare: true });
+
+  expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ allowsEditing: true, aspect: [1, 1] }),
+  );
+  expect(mockResize).toHaveBeenCalledWith({ width: 1024 });
 });
 
 test('pickDocument returns an image byte for byte', async () => {

@@ -27,6 +27,9 @@ const PNG_ENCODING: ImageEncoding = {
   saveOptions: { format: SaveFormat.PNG },
 };
 
+/** Keeps the upload of a square crop small. The server reduces it further. */
+const MAX_SQUARE_WIDTH = 1024;
+
 function toPickedFile(uri: string, name: string, mimeType?: string): PickedFile {
   const file = new File(uri);
   return {
@@ -38,8 +41,9 @@ function toPickedFile(uri: string, name: string, mimeType?: string): PickedFile 
 }
 
 /** Writes the pixels, upright, to a new file without EXIF data, and returns that file's URI. */
-async function encodeImage(uri: string, saveOptions: SaveOptions): Promise<string> {
+async function encodeImage(uri: string, saveOptions: SaveOptions, width?: number): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
+  if (width) context.resize({ width });
   const image = await context.renderAsync();
   const result = await image.saveAsync(saveOptions);
   image.release();
@@ -54,9 +58,12 @@ export const filePicker: FilePicker = {
     return asset ? toPickedFile(asset.uri, asset.name, asset.mimeType) : null;
   },
 
-  async pickImage() {
+  async pickImage({ cropsToSquare = false } = {}) {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: 'images',
+      allowsEditing: cropsToSquare,
+      // Only Android reads it. The crop of iOS is always square.
+      aspect: [1, 1],
       // Makes iOS convert HEIC photos to JPEG.
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
     });
@@ -66,8 +73,9 @@ export const filePicker: FilePicker = {
     const { extension, mimeType, saveOptions } =
       asset.mimeType === PNG_ENCODING.mimeType ? PNG_ENCODING : JPEG_ENCODING;
     const stem = (asset.fileName ?? 'photo').replace(/\.\w+$/, '');
+    const width = cropsToSquare && asset.width > MAX_SQUARE_WIDTH ? MAX_SQUARE_WIDTH : undefined;
     return toPickedFile(
-      await encodeImage(asset.uri, saveOptions),
+      await encodeImage(asset.uri, saveOptions, width),
       `${stem}.${extension}`,
       mimeType,
     );

@@ -1,3 +1,4 @@
+import { Image, type ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,11 +12,13 @@ interface AvatarProps {
   /** Selects the hue. `null` shows a gray person icon. */
   id: string | null;
   name: string;
+  /** Covers the initials once it has loaded. */
+  photo?: ImageSource;
   size?: number;
 }
 
 /** Decorative: the name must also appear as text or in the enclosing control's label. */
-export function Avatar({ id, name, size = sizes.touchTarget }: AvatarProps): ReactElement {
+export function Avatar({ id, name, photo, size = sizes.touchTarget }: AvatarProps): ReactElement {
   const { hues } = useTheme();
   const hue = id === null ? 'gray' : getAvatarHue(id);
   const initials = id === null ? '' : getInitials(name);
@@ -36,6 +39,15 @@ export function Avatar({ id, name, size = sizes.touchTarget }: AvatarProps): Rea
         </Text>
       ) : (
         <Icon name="person" size={size * 0.6} color={hues[hue].icon} />
+      )}
+      {photo && (
+        <Image
+          source={photo}
+          cachePolicy="memory-disk"
+          recyclingKey={photo.uri}
+          accessibilityIgnoresInvertColors
+          style={styles.photo}
+        />
       )}
     </View>
   );
@@ -66,4 +78,5 @@ export function IconAvatar({
 
 const styles = StyleSheet.create({
   circle: { borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center' },
+  photo: { position: 'absolute', inset: 0, borderRadius: radii.pill },
 });

@@ -5,10 +5,10 @@ import { useDebounce } from 'use-debounce';
 import { useMe } from '@/api';
 import { limits } from '@/api/generated/limits';
 import { useSearch, type SearchResult } from '@/api/search';
+import { PersonAvatar } from '@/components/common/PersonAvatar';
 import { formatPersonDetails } from '@/components/common/PersonRow';
 import { QueryView } from '@/components/common/QueryView';
 import { ShowMoreButton } from '@/components/common/ShowMoreButton';
-import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { Checkbox } from '@/ui/Checkbox';
 import { EmptyState } from '@/ui/EmptyState';
@@ -57,7 +57,7 @@ export function InviteePickerSheet({
         key={researcher.id}
         label={researcher.displayName}
         description={formatPersonDetails(researcher)}
-        trailing={<Avatar id={researcher.id} name={researcher.displayName} />}
+        trailing={<PersonAvatar person={researcher} />}
         checked={isChosen}
         disabled={!isChosen && invitees.length >= MAX_INVITEE_COUNT}
         onChange={() => onToggle(researcher)}

@@ -1,11 +1,13 @@
 import { createSession } from '../../../server/src/modules/auth/sessions';
 import { createApiClient } from '../../../server/test/apiClient';
 import { createTask } from '../../../server/test/factories';
+import { PNG_CONTENT } from '../../../server/test/imageFactories';
 import type { TestServer } from '../../support/startTestServer';
 import type { Scenario } from '../types';
 
 const PROFILE = 'users/:ada';
 const PUBLICATIONS = 'users/:ada > Publication';
+const EDIT_PROFILE = 'users/:ada > Edit profile';
 const DEVICES = 'settings > devices';
 const NEW_EMAIL = 'ada@lund.example';
 
@@ -37,6 +39,8 @@ export const profiles: Scenario = {
       ada: [PROFILE, PUBLICATIONS],
     },
     { by: 'ada', write: 'DELETE /me/publications/:paper', ada: [PROFILE, PUBLICATIONS] },
+    { by: 'ada', write: 'PUT /me/photo', file: PNG_CONTENT, ada: [EDIT_PROFILE] },
+    { by: 'ada', write: 'DELETE /me/photo', ada: [EDIT_PROFILE] },
   ],
 };
 

@@ -4,9 +4,11 @@ import { deleteAccount } from '../../src/modules/account/deletion/deleteAccount.
 import { setModeratorRole } from '../../src/modules/moderation/moderatorRole.ts';
 import { importPublications } from '../../src/modules/publications/savePublications.ts';
 import { publicationInputSchema } from '../../src/modules/publications/schemas.ts';
+import { setProfilePhoto } from '../../src/modules/profiles/profilePhoto.ts';
 import { profileUpdateSchema } from '../../src/modules/profiles/schemas.ts';
 import { updateProfile } from '../../src/modules/profiles/updateProfile.ts';
 import type { SeedResearcher } from './data/types.ts';
+import { drawPortrait } from './drawPortrait.ts';
 import type { Timeline } from './Timeline.ts';
 
 export function scheduleResearcher(timeline: Timeline, researcher: SeedResearcher): void {
@@ -20,6 +22,9 @@ export function scheduleResearcher(timeline: Timeline, researcher: SeedResearche
     );
     timeline.userIds.set(key, user.id);
     await updateProfile(context, user.id, profileUpdateSchema.parse(profile));
+    if (timeline.userIds.size % 3 !== 0) {
+      await setProfilePhoto(context, user.id, drawPortrait(timeline.userIds.size));
+    }
     await importPublications(context, user.id, publicationInputSchema.array().parse(publications));
     if (isModerator) {
       await setModeratorRole(context, email, true);

@@ -44,7 +44,7 @@ export async function getReportedFile(
   viewerId: string,
   reportId: string,
   fileIndex: number,
-): Promise<{ attachment: Pick<Attachment, 'fileName'>; content: Buffer }> {
+): Promise<{ fileName: string; content: Buffer }> {
   const [row] = await db
     .select({ snapshot: reports.snapshot, content: reportAttachments.content })
     .from(reports)
@@ -62,5 +62,5 @@ export async function getReportedFile(
   if (!row || !fileName) {
     throw createNotFoundError('file', reportId);
   }
-  return { attachment: { fileName }, content: row.content };
+  return { fileName, content: row.content };
 }

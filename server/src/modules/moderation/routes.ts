@@ -99,7 +99,7 @@ moderationRouter.openapi(
   defineRoute({
     operationId: 'resolveReport',
     summary:
-      'Dismiss, hide, suspend or close as delivered, resolving every open report of the same target',
+      'Dismiss, hide, remove a photo, suspend or close as delivered, resolving every open report of the same target',
     method: 'post',
     path: '/moderation/reports/{id}/resolve',
     access: 'moderator',
@@ -121,7 +121,8 @@ moderationRouter.openapi(
 moderationRouter.openapi(
   defineRoute({
     operationId: 'actDirectly',
-    summary: 'Hide something that you can see, or suspend its author, without a report',
+    summary:
+      'Hide something that you can see, remove a photo or suspend an author, without a report',
     method: 'post',
     path: '/moderation/actions',
     access: 'moderator',
@@ -161,7 +162,8 @@ moderationRouter.openapi(
 moderationRouter.openapi(
   defineRoute({
     operationId: 'downloadReportedAttachment',
-    summary: 'Download a file of a reported message, task or proposal',
+    summary:
+      'Download a file of a reported message, task or proposal, or a reported profile’s photo',
     method: 'get',
     path: '/moderation/reports/{id}/attachment',
     access: 'moderator',
@@ -175,7 +177,7 @@ moderationRouter.openapi(
   }),
   async (c) => {
     const { context, viewer } = c.var;
-    const { attachment, content } = await getReportedFile(
+    const { fileName, content } = await getReportedFile(
       context,
       viewer.id,
       c.req.valid('param').id,
@@ -183,7 +185,7 @@ moderationRouter.openapi(
     );
     return c.body(new Uint8Array(content), 200, {
       'Content-Type': 'application/octet-stream',
-      'Content-Disposition': createContentDisposition(attachment.fileName),
+      'Content-Disposition': createContentDisposition(fileName),
     });
   },
 );

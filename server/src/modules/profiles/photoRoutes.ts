@@ -13,6 +13,8 @@ photosRouter.openapi(
   defineRoute({
     operationId: 'setProfilePhoto',
     summary: 'Add or replace your photo, from a JPEG, PNG, WebP or GIF file',
+    description:
+      'Up to 10 MB and 50 megapixels, 20 times an hour. Only a small square copy without metadata is kept.',
     method: 'put',
     path: '/me/photo',
     access: 'unsuspended',
