@@ -67,7 +67,6 @@ export function EscalationNotice({
       {key && (
         <Notice
           {...NOTICE_PROPS[key]}
-          variant={canWrite ? 'outlined' : 'filled'}
           title={t(`escalation.${key}.title`, values)}
           action={canWrite ? action : undefined}
         >

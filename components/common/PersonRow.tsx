@@ -6,7 +6,7 @@ import type { Schemas } from '@/api';
 import { ListRow } from '@/ui/ListRow';
 import { StarRating } from '@/ui/StarRating';
 import { Text } from '@/ui/Text';
-import { useIsLargeText } from '@/ui/theme';
+import { useIsLargeText, useIsNarrowScreen } from '@/ui/theme';
 
 import { PersonAvatar } from './PersonAvatar';
 
@@ -65,6 +65,8 @@ export function PersonRow({
   const openProfile = userId ? () => navigation.navigate('Profile', { userId }) : undefined;
   const labelParts = [displayName, subtitle, showsRating && describeRating(person)];
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowScreen();
+  const isRatingBelow = isLargeText || isNarrow;
   const rating = showsRating && <PersonRating person={person} />;
   return (
     <ListRow
@@ -72,8 +74,8 @@ export function PersonRow({
       subtitle={subtitle}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       leading={<PersonAvatar person={person} size={avatarSize} />}
-      details={isLargeText && rating}
-      trailing={!isLargeText && rating}
+      details={isRatingBelow && rating}
+      trailing={!isRatingBelow && rating}
       onPress={onPress === null ? undefined : (onPress ?? openProfile)}
       {...rowProps}
     />

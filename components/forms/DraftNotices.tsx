@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useDraftStore, type DraftId } from '@/stores/drafts';
 import { Button, type ButtonProps } from '@/ui/Button';
@@ -8,6 +9,7 @@ import { useDialog } from '@/ui/Dialog';
 import { IconLine } from '@/ui/IconLine';
 import { Column, Row } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
+import { spacing } from '@/ui/theme';
 
 import type { DraftForm } from './useDraftForm';
 
@@ -52,7 +54,7 @@ export function DiscardDraftButton({ onDiscard }: { onDiscard(): void }): ReactE
   }
 
   return (
-    <Button label={t('drafts.discard')} variant="text" size="small" onPress={confirmDiscard} />
+    <Button label={t('drafts.discard')} variant="text" size="small" style={styles.discardButton} onPress={confirmDiscard} />
   );
 }
 
@@ -77,3 +79,8 @@ export function DraftNotices<Values extends FieldValues>({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Cancels the button's padding, so that its label ends at the gutter.
+  discardButton: { marginRight: -spacing.card },
+});

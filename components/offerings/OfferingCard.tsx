@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { seedOffering, type Offering } from '@/api/offerings';
-import { PersonRow } from '@/components/common/PersonRow';
+import { PersonRating, PersonRow } from '@/components/common/PersonRow';
 import { LocationLine } from '@/components/tasks/LocationLine';
 import { Card } from '@/ui/Card';
-import { Column, Row } from '@/ui/Layout';
+import { Column, Divider, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 
 import { OfferingButton } from './OfferingButton';
@@ -32,22 +32,30 @@ export function OfferingCard({
     navigation.navigate('Offering', { offeringId });
   }
 
+  const button = action ?? <OfferingButton offering={offering} size="small" variant="secondary" />;
+  const footer = showsOwner ? (
+    <PersonRow
+      compact
+      person={owner}
+      avatarSize={36}
+      details={owner.reviewCount > 0 && <PersonRating person={owner} />}
+      actions={button}
+      onPress={null}
+    />
+  ) : (
+    <Row>
+      <Column grow>
+        <OfferingFacts offering={offering} compact />
+      </Column>
+      {button}
+    </Row>
+  );
+
   return (
     <Card
       accessibilityLabel={showsOwner ? `${title}, ${owner.displayName}` : title}
       onPress={openOffering}
-      footer={
-        <Row>
-          <Column grow>
-            {showsOwner ? (
-              <LocationLine workMode={offering.workMode} country={offering.country} />
-            ) : (
-              <OfferingFacts offering={offering} compact />
-            )}
-          </Column>
-          {action ?? <OfferingButton offering={offering} size="small" variant="secondary" />}
-        </Row>
-      }
+      footer={footer}
     >
       <Column gap="xs">
         <Text variant="cardTitle" numberOfLines={3}>
@@ -56,13 +64,10 @@ export function OfferingCard({
         <Text numberOfLines={2}>{description}</Text>
       </Column>
       {showsOwner && (
-        <PersonRow
-          compact
-          person={owner}
-          avatarSize={36}
-          showsRating={owner.reviewCount > 0}
-          onPress={null}
-        />
+        <>
+          <LocationLine compact workMode={offering.workMode} country={offering.country} />
+          <Divider />
+        </>
       )}
     </Card>
   );

@@ -73,12 +73,12 @@ export function SearchResultList({
 
   function renderHeader(): ReactElement | null {
     if (text === '' && listActiveFilters(filters).length === 0) {
+      // No shortcut can find anything in an empty scope.
+      if (list.data?.items.length === 0) return null;
       return (
         <Column>
           <SearchShortcuts onSelect={onSelectShortcut} />
-          {list.data?.items.length !== 0 && (
             <SectionLabel padded>{t(`browseTitles.${scope}`)}</SectionLabel>
-          )}
         </Column>
       );
     }

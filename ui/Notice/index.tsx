@@ -22,8 +22,9 @@ export function Notice({
   title,
   children,
   hue = 'mint',
-  variant = 'filled',
   action,
+  // An amber button is too close in tone to a filled amber card.
+  variant = hue === 'amber' && action ? 'outlined' : 'filled',
 }: NoticeProps): ReactElement {
   const { hues } = useTheme();
   return (
