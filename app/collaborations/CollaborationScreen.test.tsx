@@ -156,7 +156,11 @@ test.each([
 ])(
   'CollaborationScreen $outcome the review draft when the review is $status',
   async ({ releasedAt, noticeCount }) => {
-    await renderCollaboration({ ...REVIEW_DUE, viewerReview: createReview({ releasedAt }) });
+    await renderCollaboration({
+      ...REVIEW_DUE,
+      viewerReview: createReview({ releasedAt }),
+      allowedActions: releasedAt ? [] : ['edit_review'],
+    });
 
     await act(() =>
       saveDraft('review:collaboration-1', { values: { comment: 'An unsent edit.' } }),
@@ -171,6 +175,7 @@ test('CollaborationScreen expires the draft of a released review before the revi
   await renderCollaboration({
     ...REVIEW_DUE,
     viewerReview: createReview({ releasedAt: expiresAt }),
+    allowedActions: [],
   });
 
   await act(() =>

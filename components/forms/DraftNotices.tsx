@@ -54,7 +54,13 @@ export function DiscardDraftButton({ onDiscard }: { onDiscard(): void }): ReactE
   }
 
   return (
-    <Button label={t('drafts.discard')} variant="text" size="small" style={styles.discardButton} onPress={confirmDiscard} />
+    <Button
+      label={t('drafts.discard')}
+      variant="text"
+      size="small"
+      style={styles.discardButton}
+      onPress={confirmDiscard}
+    />
   );
 }
 

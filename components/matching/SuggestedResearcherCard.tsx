@@ -35,7 +35,7 @@ export function SuggestedResearcherCard({
           />
         }
       />
-      <TagLine labels={researcher.sharedTags} sharedTags={researcher.sharedTags} />
+      <TagLine labels={researcher.sharedTags} sharedTags={researcher.sharedTags} lineCount={2} />
     </Card>
   );
 }

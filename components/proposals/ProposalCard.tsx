@@ -30,7 +30,7 @@ export function ProposalCard({ proposal }: { proposal: Proposal }): ReactElement
     >
       <PersonRow compact showsRating person={proposer} onPress={null} />
       <Text numberOfLines={2}>{proposal.approach}</Text>
-      <TagLine labels={sharedTags} sharedTags={sharedTags} />
+      <TagLine labels={sharedTags} sharedTags={sharedTags} lineCount={2} />
       <Row wrap>
         {status !== 'pending' && <ProposalStatusChip proposal={proposal} />}
         <IconLine icon="event_available">{dueBy}</IconLine>

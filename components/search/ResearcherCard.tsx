@@ -36,6 +36,7 @@ export function ResearcherCard({ researcher }: ResearcherCardProps): ReactElemen
       <TagLine
         labels={[...new Set([...sharedTags, ...fields, ...methods, ...instruments])]}
         sharedTags={sharedTags}
+        lineCount={2}
       />
     </Card>
   );

@@ -78,7 +78,7 @@ export function SearchResultList({
       return (
         <Column>
           <SearchShortcuts onSelect={onSelectShortcut} />
-            <SectionLabel padded>{t(`browseTitles.${scope}`)}</SectionLabel>
+          <SectionLabel padded>{t(`browseTitles.${scope}`)}</SectionLabel>
         </Column>
       );
     }

@@ -6,26 +6,28 @@ import { Row } from '@/ui/Layout';
 import { Strong, Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 
-const VISIBLE_TAG_COUNT = 2;
+const TAG_COUNT_PER_LINE = 2;
 
 interface TagLineProps {
   /** In order of importance. */
   labels: string[];
   sharedTags: string[];
+  lineCount?: number;
 }
 
 /** "Materials chemistry, X-ray diffraction +2", with the tags that the viewer shares in bold. */
-export function TagLine({ labels, sharedTags }: TagLineProps): ReactElement | null {
+export function TagLine({ labels, sharedTags, lineCount = 1 }: TagLineProps): ReactElement | null {
   const { t } = useTranslation('tags');
   const { colors } = useTheme();
   if (labels.length === 0) return null;
-  const omittedCount = labels.length - VISIBLE_TAG_COUNT;
+  const visibleCount = lineCount * TAG_COUNT_PER_LINE;
+  const omittedCount = labels.length - visibleCount;
   const isMatch = sharedTags.length > 0;
   return (
     <Row gap="xs">
       <Icon name={isMatch ? 'check_circle-fill' : 'school'} size={17} color={colors.accent} />
-      <Text variant="secondary" tone={isMatch ? 'default' : 'secondary'} numberOfLines={1}>
-        {labels.slice(0, VISIBLE_TAG_COUNT).map((label, index) => (
+      <Text variant="secondary" tone={isMatch ? 'default' : 'secondary'} numberOfLines={lineCount}>
+        {labels.slice(0, visibleCount).map((label, index) => (
           <Fragment key={label}>
             {index > 0 && ', '}
             {sharedTags.includes(label) ? <Strong>{label}</Strong> : label}
