@@ -15,6 +15,8 @@ export interface Context {
   clock: Clock;
   mailer: Mailer;
   logger: Logger;
+  /** Transactions that share a key wait for each other in `TransactionQueue`, without a connection. */
+  queueKeys?: string[];
 }
 
 export const systemClock: Clock = { now: () => new Date() };

@@ -1,37 +1,10 @@
-import PQueue from 'p-queue';
 import { Pool, type PoolClient } from 'pg';
 import type { Context } from '../context.ts';
-import { createUnavailableError } from '../errors.ts';
 import { createDatabase, type Database } from './database.ts';
-
-// Transactions can all be waiting for one row's lock. The rest of the pool stays free for reads.
-const MAX_TRANSACTION_SHARE = 0.7;
+import { TransactionQueue } from './TransactionQueue.ts';
 
 const databasesByClient = new WeakMap<PoolClient, Database>();
-const queuesByPool = new WeakMap<Pool, PQueue>();
-
-function getTransactionQueue(pool: Pool): PQueue {
-  const concurrency = Math.max(1, Math.floor(pool.options.max * MAX_TRANSACTION_SHARE));
-  const queue = queuesByPool.get(pool) ?? new PQueue({ concurrency });
-  queuesByPool.set(pool, queue);
-  return queue;
-}
-
-/** Waits in the pool's transaction queue for at most the pool's connection timeout. */
-function enqueueTransaction<Result>(pool: Pool, run: () => Promise<Result>): Promise<Result> {
-  const timeoutMs = pool.options.connectionTimeoutMillis;
-  const controller = new AbortController();
-  const timer = setTimeout(() => {
-    controller.abort(createUnavailableError({ detail: `transaction queued for ${timeoutMs} ms` }));
-  }, timeoutMs);
-  return getTransactionQueue(pool).add(
-    () => {
-      clearTimeout(timer);
-      return run();
-    },
-    { signal: controller.signal },
-  );
-}
+const queuesByPool = new WeakMap<Pool, TransactionQueue>();
 
 /**
  * Runs `callback` with a context whose `db` is inside a transaction. If `context` is already inside
@@ -46,7 +19,9 @@ export async function runTransaction<Result>(
   if (!(pool instanceof Pool)) {
     return callback(context);
   }
-  return enqueueTransaction(pool, async () => {
+  const queue = queuesByPool.get(pool) ?? new TransactionQueue(pool);
+  queuesByPool.set(pool, queue);
+  return queue.enqueue(context.queueKeys ?? [], async () => {
     // Drizzle never releases a client that it checked out itself if BEGIN fails.
     const client = await pool.connect();
     const db = databasesByClient.get(client) ?? createDatabase(client);

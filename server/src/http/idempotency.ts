@@ -5,7 +5,7 @@ import { getFirstRow } from '../db/database.ts';
 import { idempotencyKeys } from '../db/schema/index.ts';
 import { runTransaction } from '../db/transaction.ts';
 import { ApiError } from '../errors.ts';
-import { computeKeyedHash } from '../utils/hash.ts';
+import { computeRequestHash } from '../utils/hash.ts';
 import type { RequestContext } from './environment.ts';
 
 export const MAX_KEY_LENGTH = 200;
@@ -52,19 +52,19 @@ export async function getIdempotencyKeyStatus(
 /**
  * Runs `create` once per Idempotency-Key and returns its result, normally the new resource's id. A
  * repeated request gets the stored result. The key commits with what `create` wrote, and a
- * concurrent repeat waits on the key's row.
+ * concurrent repeat waits on the key's row. Pass `body` if the route has consumed the request's stream.
  */
 export async function createOnce(
   c: RequestContext,
   create: (context: Context) => Promise<string>,
+  body?: Buffer,
 ): Promise<string> {
   const key = c.req.header('idempotency-key');
   if (key === undefined) {
     return runTransaction(c.var.context, create);
   }
   const userId = c.var.viewer.id;
-  const body = Buffer.from(await c.req.arrayBuffer()).toString('base64');
-  const requestHash = computeKeyedHash(c.var.context.config, 'request', c.req.path, body);
+  const requestHash = await computeRequestHash(c.var.context.config, c.req.path, body ?? Buffer.from(await c.req.arrayBuffer()));
   const isKeyRow = matchKey(userId, key);
 
   return runTransaction(c.var.context, async (context) => {

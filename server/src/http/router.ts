@@ -6,6 +6,7 @@ import { requireAccess, type AccessLevel } from './access.ts';
 import type { Environment } from './environment.ts';
 import { createValidationError } from './errorResponses.ts';
 import { errorSchema } from './schemas.ts';
+import { setQueueKeys } from './setQueueKeys.ts';
 
 export interface BodySizeLimit {
   maxBytes: number;
@@ -79,7 +80,7 @@ export function defineRoute<const Definition extends RouteDefinition>(
     ...route,
     security: access === 'public' ? [] : [{ bearer: [] }],
     middleware: [
-      ...(access === 'public' ? [] : [requireAccess(access)]),
+      ...(access === 'public' ? [] : [requireAccess(access), setQueueKeys]),
       ...(route.method === 'get' ? [] : [limitBodySize(bodySizeLimit)]),
       ...middleware,
     ],

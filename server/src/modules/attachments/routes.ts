@@ -2,6 +2,7 @@ import { createRouter, defineRoute, describeJson } from '../../http/router.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { getAttachment } from './getAttachment.ts';
 import { putAttachment } from './putAttachment.ts';
+import { receiveUpload } from './receiveUpload.ts';
 import {
   attachmentSchema,
   binaryContent,
@@ -11,7 +12,6 @@ import {
 } from './schemas.ts';
 import { assertFileNameAllowed } from './storeAttachment.ts';
 import { buildDownloadHeaders, streamAttachmentContent } from './streamAttachmentContent.ts';
-import { uploadQueue } from './uploadQueue.ts';
 
 export const attachmentsRouter = createRouter();
 
@@ -41,8 +41,7 @@ attachmentsRouter.openapi(
     const { context, viewer } = c.var;
     const file = { ...c.req.valid('query'), id: c.req.valid('param').id };
     assertFileNameAllowed(file.fileName);
-    const content = Buffer.from(await c.req.arrayBuffer());
-    const attachment = await uploadQueue.add(() =>
+    const attachment = await receiveUpload(c.req.raw, (content) =>
       putAttachment(context, viewer.id, { ...file, content }),
     );
     return c.json(attachment, 200);

@@ -2,13 +2,13 @@ import { createOnce, idempotencyHeadersSchema } from '../../../http/idempotency.
 import { createRouter, defineRoute, describeJson } from '../../../http/router.ts';
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '../../../http/schemas.ts';
 import { getAttachment } from '../../attachments/getAttachment.ts';
+import { receiveUpload } from '../../attachments/receiveUpload.ts';
 import {
   attachmentSchema,
   binaryContent,
   UPLOAD_SIZE_LIMIT,
   uploadQuerySchema,
 } from '../../attachments/schemas.ts';
-import { uploadQueue } from '../../attachments/uploadQueue.ts';
 import { deleteAttachment } from './deleteAttachment.ts';
 import { getAttachmentPage } from './getAttachments.ts';
 import { assertCanUpload, uploadAttachment } from './uploadAttachment.ts';
@@ -35,9 +35,8 @@ attachmentsRouter.openapi(
     const { context, viewer } = c.var;
     const file = { ...c.req.valid('query'), conversationId: c.req.valid('param').id };
     await assertCanUpload(context, viewer.id, file);
-    const content = Buffer.from(await c.req.arrayBuffer());
-    const id = await uploadQueue.add(() =>
-      createOnce(c, (context) => uploadAttachment(context, viewer.id, { ...file, content })),
+    const id = await receiveUpload(c.req.raw, (content) =>
+      createOnce(c, (context) => uploadAttachment(context, viewer.id, { ...file, content }), content),
     );
     return c.json(await getAttachment(context, viewer.id, id), 201);
   },
