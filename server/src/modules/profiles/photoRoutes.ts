@@ -2,6 +2,7 @@ import { resizedImageContent, sendResizedImage } from '../../http/resizedImage.t
 import { createRouter, defineRoute, describeJson } from '../../http/router.ts';
 import { idParamsSchema, idSchema } from '../../http/schemas.ts';
 import { createNotFoundError } from '../../errors.ts';
+import { receiveUpload } from '../attachments/receiveUpload.ts';
 import { binaryContent, UPLOAD_SIZE_LIMIT } from '../attachments/schemas.ts';
 import { getMe } from './getMe.ts';
 import { deleteOwnProfilePhoto, getProfilePhoto, setProfilePhoto } from './profilePhoto.ts';
@@ -24,7 +25,7 @@ photosRouter.openapi(
   }),
   async (c) => {
     const { context, viewer } = c.var;
-    await setProfilePhoto(context, viewer.id, Buffer.from(await c.req.arrayBuffer()));
+    await receiveUpload(c.req.raw, (content) => setProfilePhoto(context, viewer.id, content));
     return c.json(await getMe(context, viewer.id), 200);
   },
 );
