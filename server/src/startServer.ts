@@ -1,11 +1,12 @@
 import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { serve } from '@hono/node-server';
+import { createAdaptorServer } from '@hono/node-server';
 import type { MiddlewareHandler } from 'hono';
 import { WebSocketServer } from 'ws';
 import { createApp } from './app.ts';
 import type { Context } from './context.ts';
+import { AcceptQueueGate } from './http/AcceptQueueGate.ts';
 import { startEventListener } from './realtime/eventListener.ts';
 import { MAX_FRAME_BYTES } from './realtime/frames.ts';
 import { SocketHub } from './realtime/SocketHub.ts';
@@ -13,6 +14,8 @@ import { SocketHub } from './realtime/SocketHub.ts';
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 // Frees a response that the client never reads. ws disables it on upgraded connections.
 const INACTIVITY_TIMEOUT_MS = 120_000;
+// Past Node's default of 511, the kernel drops connections and clients retry seconds later.
+const LISTEN_BACKLOG = 4_096;
 const SOCKET_OPTIONS = { noServer: true, maxPayload: MAX_FRAME_BYTES, closeTimeout: 5_000 };
 
 export interface RunningServer {
@@ -24,19 +27,21 @@ export interface RunningServer {
 
 export async function startServer(
   context: Context,
-  entryMiddleware?: MiddlewareHandler[],
+  entryMiddleware: MiddlewareHandler[] = [],
 ): Promise<RunningServer> {
   const socketHub = new SocketHub(context);
   const eventListener = await startEventListener(context, socketHub);
-  const app = createApp(context, socketHub, entryMiddleware);
+  const gate = new AcceptQueueGate();
+  const app = createApp(context, socketHub, [...entryMiddleware, gate.holdRequest]);
   const socketServer = new WebSocketServer(SOCKET_OPTIONS);
-  const server = serve({
+  const server = createAdaptorServer({
     fetch: app.fetch,
     hostname: context.config.HOST,
-    port: context.config.PORT,
     websocket: { server: socketServer },
   }) as Server;
   server.timeout = INACTIVITY_TIMEOUT_MS;
+  server.on('connection', gate.handleConnection);
+  server.listen({ host: context.config.HOST, port: context.config.PORT, backlog: LISTEN_BACKLOG });
   await once(server, 'listening');
 
   return {
