@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { MiddlewareHandler } from 'hono';
 import { ApiError } from '../errors.ts';
 
@@ -26,6 +27,8 @@ export function limitJsonValueCount(maxValueCount: number, userMessage: string):
         detail: `request body has over ${maxValueCount} JSON values`,
       });
     }
+    // Parsing follows, and other requests should not have to wait for both.
+    await setImmediate();
     await next();
   };
 }

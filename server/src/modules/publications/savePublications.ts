@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
@@ -7,6 +6,7 @@ import { publications, users } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
 import { publishChanges } from '../../realtime/events.ts';
+import { iterateInBatches } from '../../utils/iterateInBatches.ts';
 import { DuplicateIndex, type Work } from './DuplicateIndex.ts';
 import { MAX_PUBLICATION_COUNT, PUBLICATION_LIMIT_MESSAGE } from './limits.ts';
 import { getOwnPublication, listAllPublications } from './publicationQueries.ts';
@@ -16,8 +16,6 @@ import type {
   PublicationInput,
   PublicationUpdate,
 } from './schemas.ts';
-
-const BATCH_SIZE = 100;
 
 // The user's lock guards their publications: the limit, the count and the duplicate checks.
 
@@ -89,14 +87,6 @@ export function createPublication(
     return getFirstRow(await insertPublications(context, viewerId, existingRows.length, [input]))
       .id;
   });
-}
-
-/** Lets other requests run between batches, since folding thousands of long titles is slow. */
-async function* iterateInBatches<Item>(items: Item[]): AsyncGenerator<Item> {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    await setImmediate();
-    yield* items.slice(start, start + BATCH_SIZE);
-  }
 }
 
 /**

@@ -11,6 +11,7 @@ import {
   questions,
   similarIdeaTaps,
   tasks,
+  users,
   type TaskRow,
   type UserRow,
 } from '../../../db/schema/index.ts';
@@ -40,19 +41,30 @@ async function findRelatedUserIds({ db }: Context, userId: string): Promise<stri
   return rows.map((row) => row.id);
 }
 
+/** As `lockUsers`, without the rows: decoding those of thousands of followers blocks the event loop. */
+async function lockUserIds({ db }: Context, userIds: string[]): Promise<Set<string>> {
+  const rows = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(sql`${users.id} = any(${sql.param(userIds)})`)
+    .orderBy(users.id)
+    .for('no key update');
+  return new Set(rows.map((row) => row.id));
+}
+
 /** Returns the user, or undefined if another user became related while the locks were awaited. */
 async function tryLockRelatedUsers(context: Context, userId: string): Promise<UserRow | undefined> {
-  const lockedUsers = await lockUsers(context, [
+  const lockedIds = await lockUserIds(context, [
     userId,
     ...(await findRelatedUserIds(context, userId)),
   ]);
-  const lockedIds = new Set(lockedUsers.map((user) => user.id));
-  if (!lockedIds.has(userId)) {
+  const [user] = await lockUsers(context, [userId]);
+  if (!user) {
     throw new Error(`user ${userId} does not exist`);
   }
   const currentIds = await findRelatedUserIds(context, userId);
   return currentIds.every((id) => lockedIds.has(id))
-    ? lockedUsers.find((user) => user.id === userId)
+    ? user
     : undefined;
 }
 

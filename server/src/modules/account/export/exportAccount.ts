@@ -7,6 +7,7 @@ import {
   proposalAttachments,
   taskAttachments,
 } from '../../../db/schema/index.ts';
+import { iterateInBatches } from '../../../utils/iterateInBatches.ts';
 import { generateContentChunks } from '../../attachments/streamAttachmentContent.ts';
 import { ACCOUNT_SECTIONS } from './accountSections.ts';
 import { COLLABORATION_SECTIONS } from './collaborationSections.ts';
@@ -28,6 +29,18 @@ function formatProperties(properties: Record<string, unknown>): string {
   return Object.entries(properties)
     .map(([name, value]) => `"${name}": ${JSON.stringify(value, null, 2)},\n`)
     .join('');
+}
+
+/** A list can have tens of thousands of records, too many to format in one turn of the event loop. */
+async function formatSection(section: unknown): Promise<string> {
+  if (!Array.isArray(section)) {
+    return JSON.stringify(section, null, 2);
+  }
+  const records: string[] = [];
+  for await (const record of iterateInBatches<unknown>(section)) {
+    records.push(JSON.stringify(record, null, 2));
+  }
+  return `[${records.join(',\n')}]`;
 }
 
 function selectFileTasks(attachmentId: string): SQL {
@@ -87,7 +100,11 @@ async function* generateDocument(
   records: Record<string, unknown>,
   fileItems: AsyncIterable<string>,
 ): AsyncGenerator<Uint8Array> {
-  yield Buffer.from(`{\n${formatProperties(records)}"files": [`);
+  yield Buffer.from('{\n');
+  for (const [name, section] of Object.entries(records)) {
+    yield Buffer.from(`"${name}": ${await formatSection(section)},\n`);
+  }
+  yield Buffer.from('"files": [');
   for await (const item of fileItems) {
     yield Buffer.from(item);
   }
