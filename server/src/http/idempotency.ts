@@ -64,7 +64,11 @@ export async function createOnce(
     return runTransaction(c.var.context, create);
   }
   const userId = c.var.viewer.id;
-  const requestHash = await computeRequestHash(c.var.context.config, c.req.path, body ?? Buffer.from(await c.req.arrayBuffer()));
+  const requestHash = await computeRequestHash(
+    c.var.context.config,
+    c.req.path,
+    body ?? Buffer.from(await c.req.arrayBuffer()),
+  );
   const isKeyRow = matchKey(userId, key);
 
   return runTransaction(c.var.context, async (context) => {

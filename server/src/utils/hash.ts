@@ -16,7 +16,11 @@ export function computeKeyedHash(config: Config, purpose: string, ...parts: stri
  * Equals `computeKeyedHash(config, 'request', path, body.toString('base64'))`, but lets other requests
  * run between the chunks of a large `body`.
  */
-export async function computeRequestHash(config: Config, path: string, body: Buffer): Promise<string> {
+export async function computeRequestHash(
+  config: Config,
+  path: string,
+  body: Buffer,
+): Promise<string> {
   const hmac = createHmac('sha256', config.AUTH_SECRET);
   hmac.update(`["request",${JSON.stringify(path)},"`);
   for (let offset = 0; offset < body.byteLength; offset += CHUNK_BYTES) {

@@ -63,9 +63,7 @@ async function tryLockRelatedUsers(context: Context, userId: string): Promise<Us
     throw new Error(`user ${userId} does not exist`);
   }
   const currentIds = await findRelatedUserIds(context, userId);
-  return currentIds.every((id) => lockedIds.has(id))
-    ? user
-    : undefined;
+  return currentIds.every((id) => lockedIds.has(id)) ? user : undefined;
 }
 
 /**

@@ -36,7 +36,11 @@ attachmentsRouter.openapi(
     const file = { ...c.req.valid('query'), conversationId: c.req.valid('param').id };
     await assertCanUpload(context, viewer.id, file);
     const id = await receiveUpload(c.req.raw, (content) =>
-      createOnce(c, (context) => uploadAttachment(context, viewer.id, { ...file, content }), content),
+      createOnce(
+        c,
+        (context) => uploadAttachment(context, viewer.id, { ...file, content }),
+        content,
+      ),
     );
     return c.json(await getAttachment(context, viewer.id, id), 201);
   },
