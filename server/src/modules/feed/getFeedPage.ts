@@ -7,6 +7,7 @@ import {
   type Page,
   type PageRequest,
 } from '../../db/pagination.ts';
+import { listTagFrequencies } from '../tags/tagOverlap.ts';
 import { addTaskSummaries, taskSummaryShape } from '../tasks/taskSummary.ts';
 import { getUserTagIds } from '../users/userTagIds.ts';
 import { rankFeed } from './rankFeed.ts';
@@ -35,8 +36,14 @@ export async function getFeedPage(
     cursor === undefined
       ? { rankedAt: context.clock.now(), after: undefined }
       : decodeCursor(cursor, feedCursorSchema);
-  const tagIds = await getUserTagIds(context, viewerId);
-  const rows = await rankFeed(context, { viewerId, tagIds, rankedAt, after, rowCount: limit + 1 });
+  const viewerTags = await listTagFrequencies(context, await getUserTagIds(context, viewerId));
+  const rows = await rankFeed(context, {
+    viewerId,
+    viewerTags,
+    rankedAt,
+    after,
+    rowCount: limit + 1,
+  });
   const page = buildPage(
     rows,
     limit,

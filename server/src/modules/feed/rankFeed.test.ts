@@ -34,17 +34,18 @@ interface FeedEntry {
   score: number;
 }
 
-async function createTagIdsArbitrary(kind: TagKind): Promise<fc.Arbitrary<number[]>> {
+async function listTagIds(kind: TagKind, tagCount: number): Promise<number[]> {
   const rows = await server.context.db
     .select({ id: tags.id })
     .from(tags)
     .where(eq(tags.kind, kind))
     .orderBy(tags.id)
-    .limit(TAG_COUNT_PER_KIND);
-  return fc.shuffledSubarray(
-    rows.map((row) => row.id),
-    { maxLength: 2 },
-  );
+    .limit(tagCount);
+  return rows.map((row) => row.id);
+}
+
+async function createTagIdsArbitrary(kind: TagKind): Promise<fc.Arbitrary<number[]>> {
+  return fc.shuffledSubarray(await listTagIds(kind, TAG_COUNT_PER_KIND), { maxLength: 2 });
 }
 
 /** Returns owners whose tasks `viewer` must not see. */
@@ -172,3 +173,29 @@ test('getFeedPage equals the formula over all pages for any tasks, expertise and
 
   await fc.assert(property, { seed: 20_300_601, numRuns: 100 });
 }, 120_000);
+
+test('getFeedPage equals the formula for a viewer with too many tags to look up one by one', async () => {
+  const fieldIds = await listTagIds('field', 1);
+  const methodIds = await listTagIds('method', 30);
+  const viewer = await createUser(server.context, { fieldIds, methodIds, instrumentIds: [] });
+  const owner = await createUser(server.context);
+  const listedTasks = Array.from({ length: 12 }, (_, index): GeneratedTask => ({
+    id: crypto.randomUUID(),
+    ownerId: owner.id,
+    status: 'open',
+    hiddenAt: null,
+    visibility: 'members',
+    isInvited: false,
+    createdAt: addMilliseconds(NOW, index < 6 ? 0 : -2 * WEEK_MS),
+    fieldIds: index % 2 === 0 ? fieldIds : [],
+    techniqueIds: methodIds.slice(index, index + (index % 5)),
+    instrumentIds: [],
+  }));
+  await replaceTasks(listedTasks, viewer.id);
+
+  const entries = await readAllPages(viewer.id, 2);
+
+  expect(entries).toEqual(
+    rankByFormula(listedTasks, { fieldIds, techniqueIds: methodIds, instrumentIds: [] }),
+  );
+});

@@ -1,13 +1,13 @@
 import { and, desc, gte, lt, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { tasks } from '../../db/schema/index.ts';
+import { tasks, type TagKind } from '../../db/schema/index.ts';
 import { isTaskListed } from '../../db/visibility.ts';
 import { addMilliseconds, HOUR_MS } from '../../utils/time.ts';
 import {
   getRequiredTagIds,
   hasAnyTag,
-  selectOverlapScore,
-  listTagFrequencies,
+  selectTagArray,
+  selectTotalWeight,
   TAG_WEIGHTS,
   type TagFrequency,
 } from '../tags/tagOverlap.ts';
@@ -23,6 +23,9 @@ const TAG_COLUMNS = {
 const RECENCY_BONUS = 1;
 const RECENCY_WINDOW_MS = 168 * HOUR_MS;
 
+/** With more conditions, their index lookups take longer than a pass over all open tasks. */
+const MAX_CANDIDATE_CONDITION_COUNT = 20;
+
 export interface RankedTask {
   id: string;
   score: number;
@@ -31,8 +34,8 @@ export interface RankedTask {
 
 export interface FeedRequest {
   viewerId: string;
-  /** The viewer's fields, methods and instruments. */
-  tagIds: number[];
+  /** The viewer's fields, methods and instruments, the most common first. */
+  viewerTags: TagFrequency[];
   /** The instant at which recency is judged. Tasks published after it are left out. */
   rankedAt: Date;
   /** The last task of the previous page. */
@@ -42,6 +45,26 @@ export interface FeedRequest {
 
 function getRecencyCutoff({ rankedAt }: FeedRequest): Date {
   return addMilliseconds(rankedAt, -RECENCY_WINDOW_MS);
+}
+
+function hasSharedTag({ viewerTags }: FeedRequest): SQL {
+  return hasAnyTag(
+    tasks.tagIds,
+    viewerTags.map((tag) => tag.id),
+  );
+}
+
+/** Each column meets only the tags of its kind, because an intersection's time grows with them. */
+function selectSharedWeight({ viewerTags }: FeedRequest): SQL<number> {
+  const selectShared = (kind: TagKind): SQL => {
+    const tagIds = viewerTags.filter((tag) => tag.kind === kind).map((tag) => tag.id);
+    return sql`${TAG_COLUMNS[kind]} & ${selectTagArray(tagIds)}`;
+  };
+  return selectTotalWeight({
+    field: selectShared('field'),
+    method: selectShared('method'),
+    instrument: selectShared('instrument'),
+  });
 }
 
 function isCandidate({ viewerId, rankedAt }: FeedRequest): SQL | undefined {
@@ -75,8 +98,8 @@ function rankRecentMatches(context: Context, request: FeedRequest): Promise<Rank
   return listTopScores(
     context,
     request,
-    sql<number>`${selectOverlapScore(TAG_COLUMNS, request.tagIds)} + ${RECENCY_BONUS}`,
-    and(gte(tasks.createdAt, getRecencyCutoff(request)), hasAnyTag(tasks.tagIds, request.tagIds)),
+    sql<number>`${selectSharedWeight(request)} + ${RECENCY_BONUS}`,
+    and(gte(tasks.createdAt, getRecencyCutoff(request)), hasSharedTag(request)),
   );
 }
 
@@ -105,19 +128,21 @@ async function rankOlderMatches(
   request: FeedRequest,
   threshold: number,
 ): Promise<RankedTask[]> {
-  const viewerTags = await listTagFrequencies(context, request.tagIds);
-  const candidateConditions = getCandidateConditions(viewerTags, threshold);
+  const candidateConditions = getCandidateConditions(request.viewerTags, threshold);
   if (candidateConditions.length === 0) {
     return [];
   }
-  const score = selectOverlapScore(TAG_COLUMNS, request.tagIds);
+  const score = selectSharedWeight(request);
   return listTopScores(
     context,
     request,
     score,
     and(
       lt(tasks.createdAt, getRecencyCutoff(request)),
-      or(...candidateConditions),
+      candidateConditions.length > MAX_CANDIDATE_CONDITION_COUNT
+        ? undefined
+        : or(...candidateConditions),
+      sql`${selectTotalWeight(TAG_COLUMNS)} > ${threshold}`,
       sql`${score} > ${threshold}`,
     ),
   );
@@ -135,7 +160,7 @@ async function rankMatches(context: Context, request: FeedRequest): Promise<Rank
 
 /** Without overlap the score is the recency bonus or 0, so the order by score is newest first. */
 function rankNonMatches(context: Context, request: FeedRequest): Promise<RankedTask[]> {
-  const { tagIds, after, rowCount } = request;
+  const { after, rowCount } = request;
   const isRecent = gte(tasks.createdAt, getRecencyCutoff(request));
   return context.db
     .select({
@@ -147,7 +172,7 @@ function rankNonMatches(context: Context, request: FeedRequest): Promise<RankedT
     .where(
       and(
         isCandidate(request),
-        sql`not ${hasAnyTag(tasks.tagIds, tagIds)}`,
+        sql`not ${hasSharedTag(request)}`,
         after && sql`(${tasks.createdAt}, ${tasks.id}) < (${after.createdAt}, ${after.id})`,
       ),
     )

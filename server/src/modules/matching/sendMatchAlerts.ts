@@ -4,15 +4,22 @@ import { lockTask, lockUsers } from '../../db/locks.ts';
 import { tasks, users, type TaskRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { processEach } from '../../jobs/job.ts';
-import { selectOverlapScore } from '../tags/tagOverlap.ts';
+import { hasAnyTag, selectOverlapScore } from '../tags/tagOverlap.ts';
 import { hasMatchedTag, selectMatchedTagIds } from '../users/matchedTags.ts';
 import { alertResearchers, canReceiveAlert, isTaskAlertable } from './alertResearchers.ts';
+import { rankByOverlap } from './rankByOverlap.ts';
 
 const MAX_RECIPIENTS_PER_TASK = 50;
 const MAX_TASKS_PER_RUN = 500;
 
+type Match = { id: string; score: number };
+
 /** A field counts towards the score, but qualifies only if the task has no method or instrument. */
-async function findBestMatchIds(context: Context, task: TaskRow): Promise<string[]> {
+async function listTopMatches(
+  context: Context,
+  task: TaskRow,
+  candidateTagIds: number[],
+): Promise<Match[]> {
   const specificTagIds = [...task.techniqueIds, ...task.instrumentIds];
   const score = selectOverlapScore(
     {
@@ -24,18 +31,28 @@ async function findBestMatchIds(context: Context, task: TaskRow): Promise<string
   );
   const qualifyingTagIds = specificTagIds.length > 0 ? specificTagIds : task.fieldIds;
   // `offset 0` computes a user's tags once. Sorting first lets the eligibility checks stop at the limit.
-  const { rows } = await context.db.execute<{ id: string }>(sql`
-    select ranked.id from (
+  const { rows } = await context.db.execute<Match>(sql`
+    select ranked.id, ranked.score from (
       select ${users.id}, ${score} as score, ${users.completedCount}
       from ${users}, lateral (select ${selectMatchedTagIds()} as tag_ids offset 0) matched
-      where ${users.isListed} and ${hasMatchedTag(qualifyingTagIds)}
+      where ${users.isListed} and ${hasMatchedTag(candidateTagIds)}
+        and ${hasAnyTag(sql`matched.tag_ids`, qualifyingTagIds)}
       order by score desc, completed_count desc, id desc
     ) ranked
     join ${users} on ${users.id} = ranked.id
     where ${canReceiveAlert(task, context.clock.now())}
     order by ranked.score desc, ranked.completed_count desc, ranked.id desc
     limit ${MAX_RECIPIENTS_PER_TASK}`);
-  return rows.map((row) => row.id);
+  return rows;
+}
+
+async function findBestMatchIds(context: Context, task: TaskRow): Promise<string[]> {
+  const matches = await rankByOverlap(context, {
+    tagIds: task.tagIds,
+    rowCount: MAX_RECIPIENTS_PER_TASK,
+    listTopUsers: (candidateTagIds) => listTopMatches(context, task, candidateTagIds),
+  });
+  return matches.map((match) => match.id);
 }
 
 /** The alerts commit with `isAlertDue`, so an interrupted run neither loses nor repeats any. */

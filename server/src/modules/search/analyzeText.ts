@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { cachePreparedQuery, getFirstRow } from '../../db/database.ts';
 import { searchDocuments, tags, type SearchScope } from '../../db/schema/index.ts';
@@ -7,6 +7,9 @@ const MAX_TEXT_LENGTH = 400;
 
 /** In a scope with fewer documents, every match is ranked against every other. */
 export const LARGE_SCOPE_SIZE = 5_000;
+
+/** In a large scope, words are counted in this many of the newest documents, and otherwise in all. */
+export const SAMPLE_SIZE = 1_000;
 
 export interface Word {
   text: string;
@@ -31,6 +34,8 @@ export interface TextAnalysis {
   /** Null when no document has the text as its title or name. */
   titleKey: string | null;
   isLargeScope: boolean;
+  /** The creation time of the oldest document of the sample, or null if there are too few. */
+  sampleStart: string | null;
 }
 
 const words = sql<Word[]>`array(
@@ -49,6 +54,13 @@ const synonyms = sql<TextAnalysis['synonyms']>`array(
   from find_tag_mentions(typed_text), unnest((
     select case when is_label then folded_names else folded_names[1:1] end from ${tags} where id = tag_id)) name)`;
 
+/** The creation time of the scope's document at `position`, counted from 1 and the newest. */
+function selectCreatedAt(position: number): SQL<string | null> {
+  return sql`(
+    select created_at from ${searchDocuments} where scope = ${sql.placeholder('scope')}
+    order by created_at desc offset ${sql.raw(String(position - 1))} limit 1)`;
+}
+
 const getAnalysisQuery = cachePreparedQuery((db) =>
   db
     .select({
@@ -58,9 +70,8 @@ const getAnalysisQuery = cachePreparedQuery((db) =>
       synonyms,
       titleKey: sql<string | null>`(
         select title_key from ${searchDocuments} where title_key = typed_key order by title_key limit 1)`,
-      isLargeScope: sql<boolean>`(
-        select true from ${searchDocuments} where scope = ${sql.placeholder('scope')}
-        order by created_at desc offset ${sql.raw(String(LARGE_SCOPE_SIZE - 1))} limit 1) is not null`,
+      isLargeScope: sql<boolean>`${selectCreatedAt(LARGE_SCOPE_SIZE)} is not null`,
+      sampleStart: selectCreatedAt(SAMPLE_SIZE),
     })
     .from(
       sql`cast(${sql.placeholder('text')} as text) typed_text,

@@ -62,11 +62,21 @@ function selectVisibleOfferings(viewerId: string, filters: (SQL | undefined)[]):
     and ${searchDocuments.id} in (select ${offerings.id} from ${offerings} where ${isMatchingOffering})`;
 }
 
-/** Selects the documents of `scope` that the viewer may see. */
-export function buildVisibilityCondition(viewerId: string, scope: SearchScope): SQL {
+/**
+ * Selects the documents of `scope` that the viewer may see. If the query reads no document older
+ * than `oldestCreatedAt`, passing it replaces a lookup for each task with one range scan.
+ */
+export function buildVisibilityCondition(
+  viewerId: string,
+  scope: SearchScope,
+  oldestCreatedAt: string | null = null,
+): SQL {
   switch (scope) {
     case 'tasks':
-      return selectVisibleTasks(viewerId, []);
+      return selectVisibleTasks(
+        viewerId,
+        oldestCreatedAt === null ? [] : [sql`${tasks.createdAt} >= ${oldestCreatedAt}`],
+      );
     case 'researchers':
       return selectVisibleResearchers(viewerId, []);
     case 'offerings':

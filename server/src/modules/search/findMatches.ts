@@ -87,10 +87,12 @@ export async function findMatches(
     }
   }
   const { scope } = query;
+  const { isLargeScope, sampleStart } = analysis;
   const corpus = {
     scope,
-    isLargeScope: analysis.isLargeScope,
+    isLargeScope,
     visibility: buildVisibilityCondition(viewerId, scope),
+    sampleVisibility: buildVisibilityCondition(viewerId, scope, isLargeScope ? sampleStart : null),
   };
   const { terms, statistics } = await weighTerms(context, corpus, typedTerms);
   return rankTerms(terms, statistics);

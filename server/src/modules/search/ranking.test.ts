@@ -4,9 +4,8 @@ import { createBlock, createTask, createUser, type TestUser } from '../../../tes
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { searchDocuments, tasks } from '../../db/schema/index.ts';
 import { addMilliseconds } from '../../utils/time.ts';
-import { LARGE_SCOPE_SIZE } from './analyzeText.ts';
+import { LARGE_SCOPE_SIZE, SAMPLE_SIZE } from './analyzeText.ts';
 import { RANKED_WINDOW_SIZE } from './rankMatches.ts';
-import { SAMPLE_SIZE } from './weighTerms.ts';
 
 const server = setUpTestServer();
 let viewer: TestUser;

@@ -3,13 +3,10 @@ import { z } from 'zod';
 import type { Context } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { searchDocuments, type SearchScope } from '../../db/schema/index.ts';
-import { LARGE_SCOPE_SIZE } from './analyzeText.ts';
+import { LARGE_SCOPE_SIZE, SAMPLE_SIZE } from './analyzeText.ts';
 import { MAX_TERM_COUNT, type Term } from './buildTerms.ts';
 import { findCorrections } from './findCorrections.ts';
 import { hasMatch, matchAny, matchLexeme } from './tsquery.ts';
-
-/** In a large scope, words are counted in this many of the newest documents, and otherwise in all. */
-export const SAMPLE_SIZE = 1_000;
 
 /** What weighs the terms. A cursor carries it, so that new documents do not reorder later pages. */
 export const statisticsSchema = z.object({
@@ -27,6 +24,8 @@ interface Corpus {
   scope: SearchScope;
   isLargeScope: boolean;
   visibility: SQL;
+  /** Equals `visibility` for the documents of the sample, and is faster to check. */
+  sampleVisibility: SQL;
 }
 
 type SampleCounts = Pick<Statistics, 'sampleSize' | 'matchCounts'>;
@@ -34,7 +33,7 @@ type SampleCounts = Pick<Statistics, 'sampleSize' | 'matchCounts'>;
 /** Counts the exact matches of each term, or its loose matches if it has no exact one. */
 async function countInSample(
   context: Context,
-  { scope, isLargeScope, visibility }: Corpus,
+  { scope, isLargeScope, sampleVisibility }: Corpus,
   terms: Term[],
 ): Promise<SampleCounts> {
   const selectCount = (tsquery: string): SQL => sql`count(*) filter (where ${hasMatch(tsquery)})`;
@@ -47,7 +46,7 @@ async function countInSample(
       select * from ${searchDocuments} where scope = ${scope}
       order by created_at desc, id desc limit ${isLargeScope ? SAMPLE_SIZE : LARGE_SCOPE_SIZE}
     ) ${searchDocuments}
-    where ${visibility}`);
+    where ${sampleVisibility}`);
   return getFirstRow(rows);
 }
 
