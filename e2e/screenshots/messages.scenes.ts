@@ -16,6 +16,7 @@ import {
 import { attachFirstFile, sendMessage } from '../steps/messages';
 import type { Device } from '../support/Device';
 import { defineScenes, type SceneSetup } from './harness/defineScenes';
+import { pressButtons } from './harness/pressButtons';
 
 const LONG_NAME = 'Maria de los Ángeles Featherstonehaugh-Кузнецова 王小明';
 const DAY_MS = 86_400_000;
@@ -245,5 +246,17 @@ defineScenes('messages', [
       await openDetails(app);
       await app.getByRole('button', { name: 'Files' }).click();
     },
+  },
+  {
+    name: 'delete-file-dialog',
+    isStatic: true,
+    setup: setUpThreadWithImage,
+    steps: pressButtons(/conversation details/, 'Files', /^Delete a-very/),
+  },
+  {
+    name: 'attach-menu',
+    isStatic: true,
+    setup: setUpThread,
+    steps: pressButtons('Attach a file', 'Yes, choose a file'),
   },
 ]);

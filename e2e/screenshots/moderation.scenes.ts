@@ -15,6 +15,7 @@ import { createFileMessage, createModerator } from '../../server/test/moderation
 import { openActionSheet, openStaffCase } from '../steps/moderation';
 import type { Device } from '../support/Device';
 import { defineScenes, type SceneSetup } from './harness/defineScenes';
+import { pressButtons } from './harness/pressButtons';
 
 const LONG_NAME = 'Αλεξάνδρα Παπαδοπούλου-Κωνσταντινίδη de Montmorency 王小明';
 
@@ -108,12 +109,8 @@ const setUpPartnerProfile: SceneSetup = async ({ server }) => {
   return { user: owner, link: `users/${collaborator.id}` };
 };
 
-async function pressButtons(app: Device, ...names: string[]): Promise<void> {
-  for (const name of names) await app.getByRole('button', { name, exact: true }).click();
-}
-
 async function chooseReason(app: Device): Promise<void> {
-  await pressButtons(app, 'More actions', 'Report');
+  await pressButtons('More actions', /^Report$/)(app);
   await app.getByRole('radio', { name: 'Harassment' }).click();
 }
 
@@ -127,7 +124,7 @@ defineScenes('moderation', [
     setup: setUpPartnerProfile,
     steps: async (app) => {
       await chooseReason(app);
-      await pressButtons(app, 'Send report');
+      await pressButtons('Send report')(app);
       await app.getByText('Thanks for telling us').waitFor();
     },
     isStatic: true,
@@ -135,7 +132,7 @@ defineScenes('moderation', [
   {
     name: 'block-dialog',
     setup: setUpPartnerProfile,
-    steps: (app) => pressButtons(app, 'More actions', 'Block'),
+    steps: pressButtons('More actions', /^Block$/),
     isStatic: true,
   },
   {
@@ -179,7 +176,7 @@ defineScenes('moderation', [
   {
     name: 'audit-log',
     setup: setUpResolvedCases(),
-    steps: (app) => pressButtons(app, 'Audit log'),
+    steps: pressButtons('Audit log'),
     variants: { empty: setUpNoCases, long: setUpResolvedCases(LONG_NAME) },
   },
   {
@@ -205,6 +202,18 @@ defineScenes('moderation', [
         suspensionReason: 'Offering authorship for money, after a warning.',
       }),
     }),
+    isStatic: true,
+  },
+  {
+    name: 'unblock-dialog',
+    setup: setUpBlocks(['Victor Hale']),
+    steps: pressButtons(/^Blocked/, 'Unblock Victor Hale'),
+    isStatic: true,
+  },
+  {
+    name: 'case-menu',
+    setup: setUpOpenCases(),
+    steps: pressButtons(/^Task,/, 'Decide'),
     isStatic: true,
   },
 ]);

@@ -1,5 +1,6 @@
 import { createConnection, createUser } from '../../server/test/factories';
 import { defineScenes, type SceneSetup } from './harness/defineScenes';
+import { pressButtons } from './harness/pressButtons';
 
 const PEOPLE = [
   { displayName: 'Lena Brandt', careerStage: 'phd', emailDomain: 'example.se' },
@@ -36,4 +37,11 @@ defineScenes('network', [
   { name: 'connections', setup: openNetwork('connections'), variants: { empty: openEmptyNetwork } },
   { name: 'requests', setup: openNetwork('requests'), isStatic: true },
   { name: 'followers', setup: openNetwork('followers'), isStatic: true },
+  { name: 'following', setup: openNetwork('following'), isStatic: true },
+  {
+    name: 'remove-dialog',
+    setup: openNetwork('connections'),
+    steps: pressButtons('Remove Lena Brandt'),
+    isStatic: true,
+  },
 ]);

@@ -7,6 +7,7 @@ import {
 import { addTag } from '../steps/tags';
 import type { Device } from '../support/Device';
 import { defineScenes, type SceneSetup } from './harness/defineScenes';
+import { pressButtons } from './harness/pressButtons';
 
 type SceneFixtures = Parameters<SceneSetup>[0];
 
@@ -113,6 +114,22 @@ const openEmptyProfile: SceneSetup = async ({ server }) => {
   return { user, link: `users/${user.id}` };
 };
 
+const visitNewcomer: SceneSetup = async ({ server: { context } }) => {
+  const owner = await createUser(context, { displayName: 'Aditi Nair', careerStage: 'phd' });
+  return { user: await createUser(context), link: `users/${owner.id}` };
+};
+
+const visitRequester: SceneSetup = async (fixtures) => {
+  const { owner, visitor } = await createProfile(fixtures);
+  await fixtures.apiAs(owner).POST('/connections', { body: { addresseeId: visitor.id } });
+  return { user: visitor, link: `users/${owner.id}` };
+};
+
+const visitUnavailableProfile: SceneSetup = async ({ server: { context } }) => {
+  const owner = await createUser(context, { suspendedAt: context.clock.now() });
+  return { user: await createUser(context), link: `users/${owner.id}` };
+};
+
 const openSetup: SceneSetup = async ({ server }) => ({
   user: await createUser(server.context, {
     email: 'maya@example.edu',
@@ -121,12 +138,6 @@ const openSetup: SceneSetup = async ({ server }) => ({
     profileCompletedAt: null,
   }),
 });
-
-const pressButtons =
-  (...names: (string | RegExp)[]) =>
-  async (app: Device): Promise<void> => {
-    for (const name of names) await app.getByRole('button', { name }).first().click();
-  };
 
 const advanceSetup =
   (stepNumber: number) =>
@@ -145,7 +156,16 @@ defineScenes('profile', [
     steps: advanceSetup(stepNumber),
     isStatic: true,
   })),
-  { name: 'profile', setup: visitProfile(), variants: { long: visitProfile(LONG_NAME) } },
+  {
+    name: 'profile',
+    setup: visitProfile(),
+    variants: {
+      long: visitProfile(LONG_NAME),
+      newcomer: visitNewcomer,
+      requested: visitRequester,
+      unavailable: visitUnavailableProfile,
+    },
+  },
   {
     name: 'own-profile',
     setup: openOwnProfile,
@@ -155,7 +175,7 @@ defineScenes('profile', [
   { name: 'menu', setup: visitProfile(), steps: pressButtons('More actions'), isStatic: true },
   {
     name: 'connect-to-message',
-    setup: visitProfile(),
+    setup: visitNewcomer,
     steps: pressButtons('More actions', 'Message'),
     isStatic: true,
   },
@@ -207,4 +227,23 @@ defineScenes('profile', [
     },
     isStatic: true,
   },
+  {
+    name: 'publication-delete-dialog',
+    setup: openOwnProfile,
+    steps: pressButtons(/, Publications$/, 'Edit Moisture', 'Delete publication'),
+    isStatic: true,
+  },
+  {
+    name: 'tasks',
+    async setup({ server: { context } }) {
+      const owner = await createUser(context, { displayName: 'Hiro Tanaka' });
+      for (const sampleCount of [6, 12, 24]) {
+        await createTask(context, owner, { title: `Raman maps of ${sampleCount} oxide films` });
+      }
+      return { user: await createUser(context), link: `users/${owner.id}` };
+    },
+    steps: pressButtons(/^See all/),
+    isStatic: true,
+  },
+  { name: 'setup-menu', setup: openSetup, steps: pressButtons('Account options'), isStatic: true },
 ]);

@@ -1,8 +1,8 @@
 import { createSession } from '../../server/src/modules/auth/sessions';
 import { createUser } from '../../server/test/factories';
 import { requestEmailChange } from '../steps/settings';
-import type { Device } from '../support/Device';
 import { defineScenes, type SceneSetup } from './harness/defineScenes';
+import { pressButtons } from './harness/pressButtons';
 
 const DAY_MS = 86_400_000;
 const LONG_EMAIL = 'maria.fernanda.de-albuquerque.cavalcanti@physical-chemistry.example.edu';
@@ -30,12 +30,6 @@ function createDevicesSetup(deviceNames: string[]): SceneSetup {
     server.clock.reset();
     const token = await createSession(server.context, user.id, 'iPhone 17');
     return { user: { ...user, token }, link: 'settings' };
-  };
-}
-
-function pressButtons(...names: string[]): (app: Device) => Promise<void> {
-  return async (app) => {
-    for (const name of names) await app.getByRole('button', { name }).click();
   };
 }
 
@@ -71,4 +65,11 @@ defineScenes('settings', [
     setup,
     steps: pressButtons('Data deletion request', 'Delete account'),
   },
+  {
+    name: 'device-dialog',
+    isStatic: true,
+    setup: createDevicesSetup(['Pixel 9']),
+    steps: pressButtons('Signed-in devices', 'Sign out Pixel 9'),
+  },
+  { name: 'sign-out', isStatic: true, setup, steps: pressButtons('Sign out') },
 ]);

@@ -11,8 +11,8 @@ import {
   createSpamReport,
   createTarget,
 } from '../../server/test/moderationFactories';
-import type { Device } from '../support/Device';
 import { defineScenes, type SceneSetup } from './harness/defineScenes';
+import { pressButtons } from './harness/pressButtons';
 
 const LONG_TEXT = 'Φασματοσκοπία εγγύς υπερύθρου 近红外光谱分析 of very small otolith cores';
 const SIGN_UP_COUNTS = [1, 2, 1, 4, 3, 6, 5];
@@ -70,12 +70,6 @@ const setUpAnswer: SceneSetup = async ({ server: { context } }) => {
   const { taskId } = await createTarget(context, 'answer');
   return { user: await createModerator(context), link: `tasks/${taskId}/questions` };
 };
-
-function pressButtons(...names: (string | RegExp)[]): (app: Device) => Promise<void> {
-  return async (app) => {
-    for (const name of names) await app.getByRole('button', { name }).click();
-  };
-}
 
 defineScenes('staff', [
   {
@@ -164,6 +158,12 @@ defineScenes('staff', [
       });
       return { user, link: `users/${targetId}` };
     },
+    isStatic: true,
+  },
+  {
+    name: 'tag-menu',
+    setup: setUpPilot('tags'),
+    steps: pressButtons(/^Otolith/),
     isStatic: true,
   },
 ]);

@@ -17,13 +17,15 @@ export const SELECTED_PHONES = [DEFAULT_PHONE, SMALL_PHONE].filter(({ width }) =
   isSelected(settings.widths, String(width)),
 );
 
-/** Gives `page` the default phone's size and safe area, and returns a function that changes them. */
+/** Gives `page` the first selected phone's size and safe area, and returns a function that changes them. */
 export async function createPhoneResizer(page: Page): Promise<(phone: Phone) => Promise<void>> {
   const session = await page.context().newCDPSession(page);
   async function applyPhoneSize({ width, height, insets }: Phone): Promise<void> {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height: Number(settings.height ?? height) });
   }
-  await applyPhoneSize(DEFAULT_PHONE);
+  // A phone falls back to a sans-serif font for scripts that the app's fonts lack.
+  await session.send('Page.setFontFamilies', { fontFamilies: { standard: 'Arial' } });
+  await applyPhoneSize(SELECTED_PHONES[0] ?? DEFAULT_PHONE);
   return applyPhoneSize;
 }
