@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { markConversationRead } from '../server/src/modules/conversations/markConversationRead';
 import { createConversationPair, createMessage } from '../server/test/conversationFactories';
+import { createBlock } from '../server/test/factories';
 import { attachFirstFile, sendMessage } from './steps/messages';
 import { createApiClient } from './support/createApiClient';
 import { expect, test, type Device } from './support/fixtures';
@@ -144,18 +145,32 @@ test('Conversation leaves a message unread until a reader who scrolled up return
   await expect.poll(getUnreadCount).toBe(0);
 });
 
-test('Conversation opens at the divider and reads only what is in view of 110 unread', async ({
+test('Conversation opens at the divider and reads only what is in view of 450 unread', async ({
   server,
   openApp,
 }) => {
   const { app, getUnreadCount } = await openLongThread(
     { server, openApp },
-    { readCount: 60, unreadCount: 110 },
+    { readCount: 60, unreadCount: 450 },
   );
 
-  await expect.poll(getUnreadCount).toBeLessThan(110);
+  await expect.poll(getUnreadCount).toBeLessThan(450);
 
   await expect(app.getByRole('heading', { name: 'New messages' })).toBeInViewport();
   await expect(app.getByText('Sample 61.')).toBeInViewport();
-  expect(await getUnreadCount()).toBeGreaterThan(90);
+  expect(await getUnreadCount()).toBeGreaterThan(430);
+});
+
+test('Conversation offers to block “this researcher” when the name is masked', async ({
+  server,
+  openApp,
+}) => {
+  const { ada, ben, conversationId } = await createConversationPair(server.context);
+  await createBlock(server.context, ben, ada);
+  const app = await openApp({ user: ada, link: `conversations/${conversationId}` });
+
+  await app.getByRole('button', { name: /conversation details/ }).click();
+  await app.getByRole('button', { name: 'Block this researcher' }).click();
+
+  await expect(app.getByRole('dialog', { name: 'Block this researcher?' })).toBeVisible();
 });

@@ -7,6 +7,7 @@ import { useBlockUser } from '@/components/moderation/useBlockUser';
 import { useStaffActions } from '@/components/moderation/useStaffActions';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { IconButton } from '@/ui/IconButton';
+import { formatNameAsObject } from '@/utils/formatNameAsObject';
 
 import { useAgreementSharing } from './amendments/useAgreementSharing';
 import { CancellationSheet } from './CancellationSheet';
@@ -44,7 +45,7 @@ export function CollaborationMenu({
       onPress: () => navigation.navigate('Proposal', { proposalId }),
     },
     partnerId !== null && {
-      label: t('detail.report', { name }),
+      label: t('detail.report', { name: formatNameAsObject(name) }),
       icon: 'flag',
       onPress: () => navigation.navigate('Report', { targetType: 'user', targetId: partnerId }),
     },

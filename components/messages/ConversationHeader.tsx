@@ -9,6 +9,8 @@ import { useStaffActions } from '@/components/moderation/useStaffActions';
 import { useActionMenu } from '@/ui/ActionMenu';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
+import { useIsNarrowScreen } from '@/ui/theme';
+import { formatNameAsObject } from '@/utils/formatNameAsObject';
 
 import { getDisplayKind } from './getDisplayKind';
 
@@ -22,14 +24,14 @@ export function ConversationHeader({
   const navigation = useNavigation();
   const actionMenu = useActionMenu();
   const blockUser = useBlockUser();
+  const isNarrow = useIsNarrowScreen();
   const listStaffActions = useStaffActions();
   const { id: conversationId, taskId, taskTitle, collaborationId, readOnlyReason } = conversation;
   const { id: userId, displayName: name } = conversation.otherMember;
   const isProfileVisible =
     userId !== null && readOnlyReason !== 'blocked' && readOnlyReason !== 'unavailable';
-  const subtitle = [t(`kinds.${getDisplayKind(conversation)}`), taskTitle]
-    .filter(Boolean)
-    .join(' · ');
+  const kindLabel = t(`kinds.${getDisplayKind(conversation)}`);
+  const subject = [kindLabel, taskTitle].filter(Boolean).join(' · ');
 
   function showMenu(): void {
     const description = taskTitle ?? undefined;
@@ -60,13 +62,13 @@ export function ConversationHeader({
           onPress: () => navigation.navigate('ConversationFiles', { conversationId }),
         },
         userId !== null && {
-          label: t('actions.reportPerson', { name }),
+          label: t('actions.reportPerson', { name: formatNameAsObject(name) }),
           icon: 'flag',
           onPress: () => navigation.navigate('Report', { targetType: 'user', targetId: userId }),
         },
         userId !== null &&
           readOnlyReason !== 'blocked' && {
-            label: t('actions.block', { name }),
+            label: t('actions.block', { name: formatNameAsObject(name) }),
             icon: 'block',
             destructive: true,
             onPress: () => blockUser({ id: userId, displayName: name }),
@@ -87,12 +89,12 @@ export function ConversationHeader({
     <ListRow
       compact
       title={name}
-      subtitle={subtitle}
+      subtitle={isNarrow ? kindLabel : subject}
       titleLines={1}
       subtitleLines={1}
       leading={<PersonAvatar person={conversation.otherMember} />}
       titleAccessory={<Icon name="keyboard_arrow_down" size={18} />}
-      accessibilityLabel={`${t('thread.details', { name })}, ${subtitle}`}
+      accessibilityLabel={`${t('thread.details', { name })}, ${subject}`}
       onPress={showMenu}
     />
   );

@@ -9,9 +9,6 @@ import { useIsInBackground } from '@/utils/useIsInBackground';
 
 type Message = Schemas['Message'];
 
-/** A thread with more unread messages than this opens at the oldest of those that are loaded. */
-const MAX_PRELOADED_MESSAGE_COUNT = 400;
-
 export interface UnreadMessages {
   /** How many of the loaded messages are unread. */
   unreadCount: number;
@@ -47,7 +44,6 @@ export function useUnreadMessages(
   const hasEarlierUnread =
     messages.hasMore &&
     oldestSequence > readSequence + 1 &&
-    items.length < MAX_PRELOADED_MESSAGE_COUNT &&
     (unreadMessages.length < conversation.unreadCount || unreadMessages.length === items.length);
   const isLoading = hasEarlierUnread && isOnline && !messages.loadMoreError;
 

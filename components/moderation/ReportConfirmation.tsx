@@ -9,6 +9,7 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
+import { formatNameAsObject } from '@/utils/formatNameAsObject';
 
 import { useBlockUser } from './useBlockUser';
 
@@ -42,7 +43,9 @@ export function ReportConfirmation({ blockableUser }: ReportConfirmationProps): 
             variant="destructive"
             icon="block"
             label={t('block.confirm')}
-            accessibilityLabel={t('block.action', { name: blockableUser.displayName })}
+            accessibilityLabel={t('block.action', {
+              name: formatNameAsObject(blockableUser.displayName),
+            })}
             onPress={() => blockUser(blockableUser, goBack)}
           />
         </Card>

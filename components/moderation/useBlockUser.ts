@@ -5,6 +5,7 @@ import { useCancelCollaboration } from '@/api/collaborations';
 import { useBlock } from '@/api/moderation';
 import { useDialog } from '@/ui/Dialog';
 import { showToast } from '@/ui/Toast';
+import { formatNameAsObject } from '@/utils/formatNameAsObject';
 
 interface BlockableUser {
   id: string;
@@ -37,15 +38,16 @@ export function useBlockUser(): (user: BlockableUser, onBlocked?: () => void) =>
   }
 
   return (user, onBlocked) => {
+    const name = formatNameAsObject(user.displayName);
     void dialog.confirm({
-      title: t('block.title', { name: user.displayName }),
+      title: t('block.title', { name }),
       message: t('block.message'),
       confirmLabel: t('block.confirm'),
       destructive: true,
       onConfirm: () =>
         block.run(user.id, {
           onSuccess: ({ activeCollaborations }) => {
-            showToast(t('block.done', { name: user.displayName }), { icon: 'block' });
+            showToast(t('block.done', { name }), { icon: 'block' });
             onBlocked?.();
             void offerCancellations(activeCollaborations);
           },
