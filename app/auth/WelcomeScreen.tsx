@@ -13,33 +13,37 @@ import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Layout';
 import { PressableScale } from '@/ui/PressableScale';
 import { Text } from '@/ui/Text';
-import { sizes, spacing } from '@/ui/theme';
+import { sizes, spacing, useIsLargeText } from '@/ui/theme';
 import { openExternalUrl } from '@/utils/openExternalUrl';
+
+function Separator(): ReactElement {
+  return (
+    <Text aria-hidden variant="secondary">
+      ·
+    </Text>
+  );
+}
 
 function LegalLink({ label, path }: { label: string; path: string }): ReactElement {
   const { apiUrl } = useServices();
   return (
-    <>
-      <Text aria-hidden variant="secondary">
-        ·
+    <PressableScale
+      role="link"
+      accessibilityLabel={label}
+      onPress={() => openExternalUrl(apiUrl + path)}
+      style={styles.link}
+    >
+      <Text variant="secondary" weight="medium">
+        {label}
       </Text>
-      <PressableScale
-        role="link"
-        accessibilityLabel={label}
-        onPress={() => openExternalUrl(apiUrl + path)}
-        style={styles.link}
-      >
-        <Text variant="secondary" weight="medium">
-          {label}
-        </Text>
-      </PressableScale>
-    </>
+    </PressableScale>
   );
 }
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const hasExpired = useSessionStore((state) => state.hasExpired);
   const hasPendingLink = useDeepLinkStore((state) => state.pendingUrl !== null);
 
@@ -54,8 +58,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
     >
       {hasExpired && <Banner icon="lock" message={t('welcome.sessionExpired')} />}
       {hasPendingLink && !hasExpired && <Banner icon="link" message={t('welcome.pendingLink')} />}
-      <WelcomeIllustration />
-      <Column style={styles.copy}>
+      {!isLargeText && <WelcomeIllustration />}
+      <Column justify="center" style={[styles.copy, isLargeText && styles.fill]}>
         <Text variant="hero">
           {t('welcome.titleStart')}
           {'\n'}
@@ -74,10 +78,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           onPress={() => navigation.navigate('SignInEmail')}
         />
         <Row gap="none" justify="center" wrap>
-          <Text variant="secondary" style={styles.pilot}>
+          <Text
+            variant="secondary"
+            align="center"
+            style={[styles.pilot, isLargeText && styles.fullWidth]}
+          >
             {t('welcome.pilot')}
           </Text>
+          {!isLargeText && <Separator />}
           <LegalLink label={t('welcome.terms')} path="/web/terms" />
+          <Separator />
           <LegalLink label={t('welcome.privacy')} path="/web/privacy" />
         </Row>
       </Column>
@@ -92,7 +102,9 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingHorizontal: spacing.gutter,
   },
+  fill: { flexGrow: 1 },
   copy: { paddingBottom: spacing.md },
+  fullWidth: { width: '100%', paddingTop: spacing.md },
   pilot: { paddingHorizontal: spacing.sm },
   link: {
     paddingHorizontal: spacing.sm,

@@ -43,7 +43,7 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<'BlockedUsers'>):
           <ListRow
             title={item.displayName}
             subtitle={t('blocked.since', { date: formatDate(item.blockedAt) })}
-            leading={<Avatar id={item.id} name={item.displayName} size={52} />}
+            leading={<Avatar id={item.id} name={item.displayName} />}
             actions={
               <Button
                 size="small"

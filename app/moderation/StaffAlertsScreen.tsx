@@ -7,6 +7,7 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { PagedListView } from '@/components/common/PagedListView';
 import { PersonRow } from '@/components/common/PersonRow';
 import { StackScreen } from '@/components/common/StackScreen';
+import { useInviteColleague } from '@/components/network/useInviteColleague';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
@@ -78,6 +79,7 @@ function CandidateRow({
 
 export function StaffAlertsScreen({ route, navigation }: ScreenProps<'StaffAlerts'>): ReactElement {
   const { t } = useTranslation('moderation');
+  const inviteColleague = useInviteColleague();
   const { taskId, title } = route.params;
   const list = useAlertCandidates(taskId);
   const candidates = list.data?.items ?? [];
@@ -122,6 +124,7 @@ export function StaffAlertsScreen({ route, navigation }: ScreenProps<'StaffAlert
             icon="person_search"
             title={t('alerts.emptyTitle')}
             message={t('alerts.emptyMessage')}
+            action={inviteColleague}
           />
         }
       />

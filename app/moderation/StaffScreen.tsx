@@ -32,7 +32,7 @@ export function StaffScreen({ route, navigation }: ScreenProps<'Staff'>): ReactE
         />
       }
       toolbar={
-        <Column>
+        <Column gap="lg">
           <SegmentedControl
             accessibilityLabel={t('staff.sectionLabel')}
             options={SECTIONS.map((value) => ({ value, label: t(`staff.sections.${value}`) }))}

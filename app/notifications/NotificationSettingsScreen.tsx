@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { setPreference, useNotificationPreferences } from '@/api/notifications';
 import { QueryView } from '@/components/common/QueryView';
@@ -10,6 +11,7 @@ import { PermissionNotice } from '@/components/notifications/PermissionNotice';
 import { Column, Row } from '@/ui/Layout';
 import { SettingsGroup, SettingsSwitchRow } from '@/ui/Settings';
 import { Skeleton, SkeletonBlock } from '@/ui/Skeleton';
+import { spacing } from '@/ui/theme';
 
 const SKELETON_ROW_COUNT = 8;
 
@@ -17,16 +19,18 @@ function PreferencesSkeleton(): ReactElement {
   return (
     <Skeleton>
       <SkeletonBlock width={90} height={14} />
-      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-        <Row key={index}>
-          <Column grow gap="sm">
-            <SkeletonBlock width="50%" height={16} />
-            <SkeletonBlock width="75%" height={12} />
-          </Column>
-          <SkeletonBlock width={50} height={30} />
-          <SkeletonBlock width={50} height={30} />
-        </Row>
-      ))}
+      <SettingsGroup>
+        {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+          <Row key={index} style={styles.skeletonRow}>
+            <Column grow gap="sm">
+              <SkeletonBlock width="50%" height={16} />
+              <SkeletonBlock width="75%" height={12} />
+            </Column>
+            <SkeletonBlock width={50} height={30} radius="pill" />
+            <SkeletonBlock width={50} height={30} radius="pill" />
+          </Row>
+        ))}
+      </SettingsGroup>
     </Skeleton>
   );
 }
@@ -56,3 +60,5 @@ export function NotificationSettingsScreen(): ReactElement {
     </StackScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ skeletonRow: { paddingVertical: spacing.lg } });

@@ -1,5 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   markNotificationRead,
@@ -19,6 +20,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
 import { SectionLabel } from '@/ui/Section';
 import { RowsSkeleton } from '@/ui/Skeleton';
+import { spacing } from '@/ui/theme';
 import { getDaysUntil } from '@/utils/dates';
 
 function getSection({ createdAt }: Notification): 'today' | 'week' | 'earlier' {
@@ -64,9 +66,11 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
         list={list}
         rows={list.data && insertSectionRows(list.data.items, getSection)}
         getItemType={getRowType}
-        renderItem={({ item }) =>
+        renderItem={({ item, index }) =>
           'section' in item ? (
-            <SectionLabel padded>{t(`sections.${item.section}`)}</SectionLabel>
+            <View style={index > 0 && styles.laterSection}>
+              <SectionLabel>{t(`sections.${item.section}`)}</SectionLabel>
+            </View>
           ) : (
             <NotificationRow notification={item} onPress={openNotification} />
           )
@@ -93,3 +97,5 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({ laterSection: { paddingTop: spacing.lg } });

@@ -9,7 +9,7 @@ import { StackScreen } from '@/components/common/StackScreen';
 import { CompletedCollaborationCard } from '@/components/profile/CompletedCollaborationCard';
 import { EmptyState } from '@/ui/EmptyState';
 import { CardSeparator } from '@/ui/Layout';
-import { CardsSkeleton } from '@/ui/Skeleton';
+import { TextCardsSkeleton } from '@/ui/Skeleton';
 
 export function ProfileCollaborationsScreen({
   route,
@@ -23,7 +23,7 @@ export function ProfileCollaborationsScreen({
         list={list}
         renderItem={({ item }) => <CompletedCollaborationCard collaboration={item} />}
         ItemSeparatorComponent={CardSeparator}
-        skeleton={<CardsSkeleton count={3} />}
+        skeleton={<TextCardsSkeleton count={3} />}
         empty={
           <EmptyState
             icon="handshake"

@@ -9,7 +9,7 @@ import { PagedListView } from '@/components/common/PagedListView';
 import { StackScreen } from '@/components/common/StackScreen';
 import { EmptyState } from '@/ui/EmptyState';
 import { CardSeparator } from '@/ui/Layout';
-import { CardsSkeleton } from '@/ui/Skeleton';
+import { PersonCardsSkeleton } from '@/ui/Skeleton';
 
 export function ProfileReviewsScreen({ route }: ScreenProps<'ProfileReviews'>): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
@@ -30,7 +30,7 @@ export function ProfileReviewsScreen({ route }: ScreenProps<'ProfileReviews'>): 
           <ReviewCard review={item} subjectName={profile?.displayName ?? ''} />
         )}
         ItemSeparatorComponent={CardSeparator}
-        skeleton={<CardsSkeleton count={3} />}
+        skeleton={<PersonCardsSkeleton count={3} />}
         empty={
           <EmptyState
             icon="star"

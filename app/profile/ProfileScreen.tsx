@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Query } from '@/api';
 import { useUserCollaborations } from '@/api/collaborations';
@@ -29,6 +30,7 @@ import { TaskCard } from '@/components/tasks/TaskCard';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
 
 interface ProfileViewProps {
   profile: Profile;
@@ -143,7 +145,7 @@ function ProfileView({ profile, query, navigation }: ProfileViewProps): ReactEle
         onSeeAll={() => navigation.navigate('ProfileTasks', { userId })}
       />
       <EducationSection education={profile.education} />
-      <Text variant="secondary" align="center">
+      <Text variant="secondary" align="center" style={styles.memberSince}>
         {t('memberSince', { date: dayjs(profile.createdAt).format('MMMM YYYY') })}
       </Text>
       {isInviting && <InviteToTaskSheet user={profile} onClose={() => setIsInviting(false)} />}
@@ -166,3 +168,5 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({ memberSince: { paddingTop: spacing.lg } });

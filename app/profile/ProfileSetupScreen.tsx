@@ -26,6 +26,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Column, Row } from '@/ui/Layout';
 import { ProgressPills } from '@/ui/Progress';
 import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/theme';
 import { useAndroidBack } from '@/ui/useAndroidBack';
 
 function getDraftStepIndex(): number {
@@ -90,10 +91,12 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
     });
   }
 
+  const isLargeText = useIsLargeText();
   const stepPosition = { number: stepIndex + 1, total: SETUP_STEPS.length };
+  const canFinish = stepIndex >= REQUIRED_STEP_COUNT - 1;
   const footer = (
     <Row align="flex-end">
-      {stepIndex >= REQUIRED_STEP_COUNT - 1 && (
+      {canFinish && (
         <SubmitButton
           grow
           submission={{ ...submission, submit: finishSetup }}
@@ -102,7 +105,7 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
         />
       )}
       {!isLastStep && (
-        <Column grow>
+        <Column grow={!isLargeText || !canFinish}>
           <Button
             label={t('common:actions.next')}
             trailingIcon="arrow_forward"

@@ -14,7 +14,7 @@ import {
 import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
 import { CardSeparator } from '@/ui/Layout';
-import { CardsSkeleton } from '@/ui/Skeleton';
+import { TextCardsSkeleton } from '@/ui/Skeleton';
 
 export function PublicationsScreen({
   route,
@@ -65,7 +65,7 @@ export function PublicationsScreen({
           )
         }
         ItemSeparatorComponent={CardSeparator}
-        skeleton={<CardsSkeleton count={4} />}
+        skeleton={<TextCardsSkeleton count={4} />}
         empty={
           <EmptyState
             icon="menu_book"

@@ -64,8 +64,8 @@ const useStyles = createStyles(({ colors }) => ({
   box: {
     flex: 1,
     width: 'auto',
-    height: 66,
-    borderRadius: radii.card,
+    height: 62,
+    borderRadius: radii.chip,
     borderWidth: 2,
     borderColor: colors.control,
     backgroundColor: colors.control,

@@ -15,6 +15,8 @@ import { createStyles, radii, spacing, useTheme } from '@/ui/theme';
 
 const ARTWORK_WIDTH = 350;
 const MAX_SCALE = 1.15;
+/** A lower frame shows the task alone, because the whole collage would be too small to read. */
+const MIN_COLLAGE_FRAME_HEIGHT = 300;
 
 function TaskSample(): ReactElement {
   const { t } = useTranslation('auth', { keyPrefix: 'illustration' });
@@ -43,13 +45,37 @@ function TaskSample(): ReactElement {
   );
 }
 
-/** A decorative collage that scales to the space that the screen's text leaves. */
-export function WelcomeIllustration(): ReactElement {
+function ResponseSamples(): ReactElement {
   const { t } = useTranslation('auth', { keyPrefix: 'illustration' });
   const styles = useStyles();
-  const { colors, hues } = useTheme();
+  const { hues } = useTheme();
+  return (
+    <>
+      <View style={[styles.card, styles.proposal]}>
+        <ListRow
+          compact
+          title={t('proposal')}
+          subtitle={t('proposerDetails')}
+          leading={<Avatar id="maya" name={t('proposer')} />}
+        />
+      </View>
+      <Row style={styles.similarIdea}>
+        <Icon name="lightbulb-fill" size={22} color={hues.amber.icon} />
+        <Text hue="amber" weight="medium">
+          {t('similarIdea')}
+        </Text>
+      </Row>
+    </>
+  );
+}
+
+/** A decorative collage that scales to the space that the screen's text leaves. */
+export function WelcomeIllustration(): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const [frame, setFrame] = useState<LayoutRectangle>();
   const [artworkHeight, setArtworkHeight] = useState<number>();
+  const isFrameLow = frame !== undefined && frame.height < MIN_COLLAGE_FRAME_HEIGHT;
   const scale =
     frame && artworkHeight
       ? Math.min(frame.width / ARTWORK_WIDTH, frame.height / artworkHeight, MAX_SCALE)
@@ -68,20 +94,7 @@ export function WelcomeIllustration(): ReactElement {
         onLayout={(event) => setArtworkHeight(event.nativeEvent.layout.height)}
       >
         <TaskSample />
-        <View style={[styles.card, styles.proposal]}>
-          <ListRow
-            compact
-            title={t('proposal')}
-            subtitle={t('proposerDetails')}
-            leading={<Avatar id="maya" name={t('proposer')} />}
-          />
-        </View>
-        <Row style={styles.similarIdea}>
-          <Icon name="lightbulb-fill" size={22} color={hues.amber.icon} />
-          <Text hue="amber" weight="medium">
-            {t('similarIdea')}
-          </Text>
-        </Row>
+        {!isFrameLow && <ResponseSamples />}
       </View>
     </View>
   );
@@ -90,7 +103,7 @@ export function WelcomeIllustration(): ReactElement {
 const useStyles = createStyles(({ colors, hues }) => ({
   frame: {
     flex: 1,
-    minHeight: 200,
+    minHeight: 160,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 36,
@@ -102,8 +115,7 @@ const useStyles = createStyles(({ colors, hues }) => ({
     width: ARTWORK_WIDTH,
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xl,
-    paddingBottom: spacing.gutter,
+    paddingVertical: 24,
   },
   card: {
     padding: spacing.lg,

@@ -12,7 +12,7 @@ import { Chip } from '@/ui/Chip';
 import { Column, Row } from '@/ui/Layout';
 import { PressableScale } from '@/ui/PressableScale';
 import { Text } from '@/ui/Text';
-import { spacing, useIsNarrowScreen, type Hue } from '@/ui/theme';
+import { spacing, useIsLargeText, useIsNarrowScreen, type Hue } from '@/ui/theme';
 import { formatShortTimestamp } from '@/utils/dates';
 
 import { describeMessage } from './describeMessage';
@@ -54,7 +54,8 @@ export const ConversationRow = memo(function ConversationRow({
 }): ReactElement {
   const navigation = useNavigation();
   const me = useMe();
-  const isNarrow = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
+  const isKindBelow = useIsNarrowScreen() || isLargeText;
   const { id, otherMember, taskTitle, unreadCount } = conversation;
   const kind = getDisplayKind(conversation);
   const { text, file } = useMessageDraft(id);
@@ -100,19 +101,23 @@ export const ConversationRow = memo(function ConversationRow({
             <Text variant="rowTitle" numberOfLines={1}>
               {otherMember.displayName}
             </Text>
-            {!isNarrow && kindChip}
+            {!isKindBelow && kindChip}
           </Row>
           <Text variant="secondary" style={styles.fixed}>
             {time}
           </Text>
         </Row>
-        {taskTitle ? (
-          <Text variant="secondary" tone="default" weight="medium" numberOfLines={1}>
-            {taskTitle}
-          </Text>
-        ) : null}
+        {(isKindBelow || Boolean(taskTitle)) && (
+          <Row gap="sm" wrap={isLargeText}>
+            {isKindBelow && kindChip}
+            {taskTitle ? (
+              <Text variant="secondary" tone="default" weight="medium" numberOfLines={1}>
+                {taskTitle}
+              </Text>
+            ) : null}
+          </Row>
+        )}
         <Row gap="sm">
-          {isNarrow && kindChip}
           <Text
             variant="secondary"
             tone={unsentEntry?.status === 'failed' ? 'danger' : defaultTone}

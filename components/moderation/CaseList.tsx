@@ -72,4 +72,4 @@ export function CaseList(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.lg } });

@@ -38,6 +38,7 @@ export function DecisionFields({
         control={control}
         name="reason"
         label={t('case.reasonLabel')}
+        placeholder={t('case.reasonPlaceholder')}
         hint={t(isReasonShownToAuthor ? 'case.sharedReasonHint' : 'case.privateReasonHint', names)}
         limits={limits.ResolutionInput.reason}
         multiline

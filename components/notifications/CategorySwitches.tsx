@@ -7,7 +7,7 @@ import { Column, Row } from '@/ui/Layout';
 import { SettingsGroup } from '@/ui/Settings';
 import { Switch } from '@/ui/Switch';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/theme';
+import { COMPACT_FONT_SCALE, spacing } from '@/ui/theme';
 
 type Categories = NotificationPreferences['categories'];
 
@@ -52,7 +52,9 @@ export function CategorySwitches({ categories }: { categories: Categories }): Re
         </Text>
         {CHANNELS.map((channel) => (
           <View key={channel} aria-hidden style={styles.channel}>
-            <Text variant="label">{t(`settings.channels.${channel}`)}</Text>
+            <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {t(`settings.channels.${channel}`)}
+            </Text>
           </View>
         ))}
       </Row>

@@ -13,7 +13,7 @@ import { formatShortTimestamp } from '@/utils/dates';
 
 import { CATEGORY_STYLES } from './categoryStyles';
 
-const AVATAR_SIZE = 52;
+const AVATAR_SIZE = 46;
 const CATEGORY_BADGE_SIZE = 22;
 
 function NotificationAvatar({ actor, category }: Notification): ReactElement {
@@ -61,23 +61,23 @@ export const NotificationRow = memo(function NotificationRow({
     >
       <NotificationAvatar {...notification} />
       <Column grow gap="xxs">
-        <Text weight={read ? 'regular' : 'medium'}>{renderTitle(notification)}</Text>
-        {subtitle ? (
-          <Text variant="secondary" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <Text>{renderTitle(notification)}</Text>
+        <Text variant="secondary" numberOfLines={1}>
+          {[time, subtitle].filter(Boolean).join(' · ')}
+        </Text>
       </Column>
-      <Column gap="sm" align="flex-end" style={styles.status}>
-        <Text variant="secondary">{time}</Text>
-        {!read && <View style={styles.unreadDot} />}
-      </Column>
+      {!read && <View style={styles.unreadDot} />}
     </PressableScale>
   );
 });
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   categoryBadge: {
     position: 'absolute',
     right: -spacing.sm,
@@ -86,6 +86,11 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.page,
   },
-  status: { flexShrink: 0 },
-  unreadDot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.accent },
+  unreadDot: {
+    width: 10,
+    height: 10,
+    marginTop: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
 }));

@@ -5,7 +5,7 @@ import type { PagedList } from '@/api';
 import { useIsOnline } from '@/stores/connectivity';
 import { IconLine } from '@/ui/IconLine';
 import { Section } from '@/ui/Section';
-import { CardsSkeleton } from '@/ui/Skeleton';
+import { TextCardsSkeleton } from '@/ui/Skeleton';
 
 interface PreviewSectionProps<Item> {
   label: string;
@@ -45,7 +45,7 @@ export function PreviewSection<Item extends { id: string }>({
     );
   }
   if (!items?.length) {
-    const content = !items && expectsItems ? <CardsSkeleton count={1} /> : empty;
+    const content = !items && expectsItems ? <TextCardsSkeleton count={1} /> : empty;
     return content ? <Section label={label}>{content}</Section> : null;
   }
 

@@ -6,6 +6,7 @@ import { PersonAvatar } from '@/components/common/PersonAvatar';
 import { Chip, ChipRow } from '@/ui/Chip';
 import { Column, Row } from '@/ui/Layout';
 import { Skeleton, SkeletonBlock } from '@/ui/Skeleton';
+import { StatRow } from '@/ui/StatRow';
 import { Text } from '@/ui/Text';
 import { sizes } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
@@ -13,7 +14,6 @@ import { getCountryName } from '@/utils/countries';
 import { getDaysUntil } from '@/utils/dates';
 import { openExternalUrl } from '@/utils/openExternalUrl';
 
-import { ProfileStats } from './ProfileStats';
 import { useProfileFigures } from './useProfileFigures';
 
 const AVATAR_SIZE = 88;
@@ -82,7 +82,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
           {profile.followsViewer && <Chip label={t('followsYou')} hue="gray" />}
         </ChipRow>
       )}
-      {hasTrackRecord && <ProfileStats figures={figures} />}
+      {hasTrackRecord && <StatRow stats={figures} />}
     </Column>
   );
 }

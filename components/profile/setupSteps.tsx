@@ -68,9 +68,9 @@ export const SETUP_STEPS: [SetupStep, ...SetupStep[]] = [
     fieldNames: ['bio', 'orcid'],
     Fields: ({ form: { control } }) => (
       <>
+        <PublicationLinks />
         <BioField control={control} />
         <OrcidField control={control} />
-        <PublicationLinks />
       </>
     ),
   },

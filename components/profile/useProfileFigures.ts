@@ -7,6 +7,7 @@ export interface ProfileFigure {
   name: 'reviews' | 'completed' | 'publications' | 'followers';
   value: string;
   label: string;
+  isRating: boolean;
   /** The figure as a phrase, such as "61 publications". */
   summary: string;
   onPress: (() => void) | undefined;
@@ -47,6 +48,7 @@ export function useProfileFigures(profile: Profile): ProfileFigure[] {
       const rating = name === 'reviews' ? profile.ratingAvg?.toFixed(1) : undefined;
       const value = rating ?? count.toLocaleString('en');
       const label = t(`stats.${name}`, { count });
-      return { name, value, label, summary: `${value} ${label.toLowerCase()}`, onPress };
+      const summary = `${value} ${label.toLowerCase()}`;
+      return { name, value, label, isRating: rating !== undefined, summary, onPress };
     });
 }

@@ -61,6 +61,7 @@ export function TagSuggestionCard({
             label={tag.label}
             count={tag.publicationCount}
             icon="add"
+            size="large"
             raised
             accessibilityLabel={
               tag.publicationCount === undefined

@@ -6,7 +6,7 @@ import { Button, type ButtonProps } from '@/ui/Button';
 import type { IconName } from '@/ui/Icon';
 import { Column } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
-import { type Hue, spacing } from '@/ui/theme';
+import { type Hue, spacing, useIsNarrowScreen } from '@/ui/theme';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -25,9 +25,15 @@ export function EmptyState({
   secondaryAction,
   hue,
 }: EmptyStateProps): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   return (
-    <Column align="center" justify="center" gap="gutter" style={styles.container}>
-      <IconAvatar icon={icon} hue={hue} size={88} />
+    <Column
+      align="center"
+      justify="center"
+      gap={isNarrow ? 'lg' : 'gutter'}
+      style={[styles.container, isNarrow && styles.narrowContainer]}
+    >
+      <IconAvatar icon={icon} hue={hue} size={isNarrow ? 64 : 88} />
       <Column gap="sm" style={styles.copy}>
         <Text variant="heading" align="center">
           {title}
@@ -50,6 +56,7 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: 2 * spacing.gutter },
+  narrowContainer: { paddingVertical: spacing.card },
   copy: { width: '100%', maxWidth: 310 },
   action: { minWidth: 150 },
 });

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/ui/IconButton';
 import { Column, Row } from '@/ui/Layout';
-import { Text } from '@/ui/Text';
-import { sizes, spacing } from '@/ui/theme';
+import { MaxFontScaleContext, Text } from '@/ui/Text';
+import { COMPACT_FONT_SCALE, sizes, spacing } from '@/ui/theme';
 import { useBannerClearance } from '@/ui/Toast/bannerClearance';
 
 export interface ScreenHeaderProps {
@@ -37,7 +37,9 @@ export function ScreenHeader({
             <IconButton icon="arrow_back" accessibilityLabel={t('back')} onPress={onBack} />
           )}
           {onClose && <IconButton icon="close" accessibilityLabel={t('close')} onPress={onClose} />}
-          <View style={styles.headerContent}>{headerContent}</View>
+          <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+            <View style={styles.headerContent}>{headerContent}</View>
+          </MaxFontScaleContext>
           {actions}
         </Row>
       )}
@@ -56,7 +58,7 @@ export interface ScreenTitleProps {
 export function ScreenTitle({ title, overline, subtitle }: ScreenTitleProps): ReactElement | null {
   if (!title) return null;
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       {overline ? (
         <Text variant="label" style={styles.overline}>
           {overline}
@@ -72,5 +74,5 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
   topRow: { minHeight: sizes.touchTarget },
   headerContent: { flex: 1 },
-  overline: { marginBottom: spacing.md },
+  overline: { marginBottom: spacing.sm },
 });

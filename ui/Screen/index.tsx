@@ -17,7 +17,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@/ui/accessibility/useAnnouncement';
 import { ErrorScrollArea } from '@/ui/Field/ErrorScrollArea';
 import { Text } from '@/ui/Text';
-import { COMPACT_FONT_SCALE, createStyles, spacing, useIsNarrowScreen, useTheme } from '@/ui/theme';
+import { createStyles, spacing, useIsNarrowScreen, useTheme } from '@/ui/theme';
 
 import { CARET_CLEARANCE, SetCaretClearanceContext } from './caretClearance';
 import { ScreenFooter } from './ScreenFooter';
@@ -95,12 +95,7 @@ export function Screen({
   const hasInlineTitle = Boolean(title) && !headerProps.onBack && !headerProps.onClose;
   const stackedTitle = hasInlineTitle ? undefined : title;
   const inlineTitle = (
-    <Text
-      variant={isNarrow ? 'heading' : 'title'}
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-    >
+    <Text variant={isNarrow ? 'heading' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
       {title}
     </Text>
   );

@@ -12,8 +12,11 @@ import {
   radii,
   sizes,
   spacing,
+  useIsLargeText,
   useIsNarrowScreen,
 } from '@/ui/theme';
+
+const MAX_LARGE_TEXT_COLUMN_COUNT = 3;
 
 interface SegmentOption<Value extends string> {
   value: Value;
@@ -25,10 +28,17 @@ interface SegmentProps {
   label: string;
   badgeCount?: number;
   isSelected: boolean;
+  isHalfWidth: boolean;
   onPress: () => void;
 }
 
-function Segment({ label, badgeCount = 0, isSelected, onPress }: SegmentProps): ReactElement {
+function Segment({
+  label,
+  badgeCount = 0,
+  isSelected,
+  isHalfWidth,
+  onPress,
+}: SegmentProps): ReactElement {
   const styles = useStyles();
   const isNarrow = useIsNarrowScreen();
   const accessibilityLabel = useBadgeLabel(label, badgeCount);
@@ -38,7 +48,7 @@ function Segment({ label, badgeCount = 0, isSelected, onPress }: SegmentProps): 
       accessibilityLabel={accessibilityLabel}
       aria-selected={isSelected}
       onPress={onPress}
-      style={styles.segment}
+      style={[styles.segment, isHalfWidth && styles.halfWidth]}
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
         <Text
@@ -71,14 +81,20 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isGrid = useIsLargeText() && options.length > MAX_LARGE_TEXT_COLUMN_COUNT;
   return (
-    <View role="tablist" aria-label={accessibilityLabel} style={styles.track}>
+    <View
+      role="tablist"
+      aria-label={accessibilityLabel}
+      style={[styles.track, isGrid && styles.grid]}
+    >
       {options.map((option) => (
         <Segment
           key={option.value}
           label={option.label}
           badgeCount={option.badgeCount}
           isSelected={option.value === value}
+          isHalfWidth={isGrid}
           onPress={() => {
             playLightHaptic();
             onChange(option.value);
@@ -96,6 +112,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.control,
   },
+  grid: { flexWrap: 'wrap', borderRadius: radii.sheet },
+  halfWidth: { width: '50%' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

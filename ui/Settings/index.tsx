@@ -15,6 +15,7 @@ import {
   radii,
   sizes,
   spacing,
+  useIsLargeText,
   useTheme,
 } from '@/ui/theme';
 
@@ -95,9 +96,10 @@ export function SettingsRow({
   const { label, description, destructive, disabled } = contentProps;
   const defaultIcon = onPress && !destructive ? 'chevron_right' : null;
   const endIcon = trailingIcon === undefined ? defaultIcon : trailingIcon;
+  const isValueBelow = useIsLargeText() && !description;
   const content = (
-    <RowContent {...contentProps}>
-      {value ? (
+    <RowContent {...contentProps} description={isValueBelow ? value : description}>
+      {value && !isValueBelow ? (
         <Text variant="secondary" numberOfLines={1} style={styles.value}>
           {value}
         </Text>

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type DimensionValue, View } from 'react-native';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -126,8 +126,8 @@ export function RowsSkeleton({ count = 6 }: { count?: number }): ReactElement {
   return (
     <Skeleton>
       {Array.from({ length: count }, (_, index) => (
-        <Row key={index} gap="lg">
-          <SkeletonBlock width={50} height={50} radius="pill" />
+        <Row key={index} gap="lg" style={styles.row}>
+          <SkeletonBlock width={46} height={46} radius="pill" />
           <Column grow>
             <SkeletonBlock width="50%" height={16} />
             <SkeletonBlock width="80%" height={12} />
@@ -151,3 +151,5 @@ export function DetailSkeleton(): ReactElement {
     </Skeleton>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingTop: spacing.md } });

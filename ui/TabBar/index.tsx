@@ -8,7 +8,6 @@ import { Icon, type IconName } from '@/ui/Icon';
 import { PressableScale } from '@/ui/PressableScale';
 import { Text } from '@/ui/Text';
 import {
-  COMPACT_FONT_SCALE,
   createStyles,
   playLightHaptic,
   radii,
@@ -19,6 +18,8 @@ import {
 
 /** On a narrow phone, the longest label is wider than its column. */
 const LABEL_OVERHANG = 8;
+/** Larger labels would touch. At accessibility sizes, iOS enlarges a label on a long press. */
+const MAX_LABEL_FONT_SCALE = 1.1;
 
 export interface TabBarItem {
   key: string;
@@ -45,6 +46,8 @@ function Tab({ item, isSelected, onPress }: TabProps): ReactElement {
       role={TAB_ROLE}
       accessibilityLabel={accessibilityLabel}
       aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={styles.column}
     >
@@ -65,7 +68,7 @@ function Tab({ item, isSelected, onPress }: TabProps): ReactElement {
           weight={isSelected ? 'bold' : 'medium'}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           style={isNarrow ? styles.narrowLabel : styles.label}
         >
           {label}

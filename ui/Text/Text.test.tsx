@@ -3,7 +3,7 @@ import { PixelRatio } from 'react-native';
 
 import { renderUi } from '@/test/ui/renderUi';
 
-import { Text } from '.';
+import { MaxFontScaleContext, Text } from '.';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -31,6 +31,15 @@ test('Text keeps numberOfLines when it limits its own font scale', async () => {
     </Text>,
   );
   expect(screen.getByText('Search')).toHaveProp('numberOfLines', 1);
+});
+
+test('Text scales no further than MaxFontScaleContext allows', async () => {
+  await renderUi(
+    <MaxFontScaleContext value={1.2}>
+      <Text>Lena Brandt</Text>
+    </MaxFontScaleContext>,
+  );
+  expect(screen.getByText('Lena Brandt')).toHaveProp('maxFontSizeMultiplier', 1.2);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -31,6 +31,9 @@ const HEADING_VARIANTS: readonly TextVariant[] = ['hero', 'title', 'name', 'head
 const MAX_HEADING_FONT_SCALE = 1.4;
 const MAX_SCALED_LINE_COUNT = 5;
 
+/** Limits the font scale of every `Text` below it, in a bar that must not grow. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
 /** Raises a small line limit with the font scale, so that larger text is not truncated earlier. */
 function scaleLineCount(lineCount: number, maxFontScale: number): number {
   const fontScale = Math.min(PixelRatio.getFontScale(), maxFontScale);
@@ -62,8 +65,10 @@ export function Text({
 }: TextProps): ReactElement {
   const theme = useTheme();
   const isHeading = HEADING_VARIANTS.includes(variant);
-  const maxFontScale =
-    maxFontSizeMultiplier ?? (isHeading ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE);
+  const maxFontScale = Math.min(
+    use(MaxFontScaleContext),
+    maxFontSizeMultiplier ?? (isHeading ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE),
+  );
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}

@@ -6,6 +6,7 @@ import { limits } from '@/api/generated/limits';
 import { useCustomTags, type CustomTag, type TagAction } from '@/api/staff';
 import { PagedListView } from '@/components/common/PagedListView';
 import { useActionMenu } from '@/ui/ActionMenu';
+import { IconAvatar } from '@/ui/Avatar';
 import { EmptyState } from '@/ui/EmptyState';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
@@ -58,6 +59,7 @@ export function CustomTagList({ text }: { text: string }): ReactElement {
             title={item.label}
             titleLines={2}
             subtitle={describeUse(item)}
+            leading={<IconAvatar icon="label" />}
             trailing={<Icon name="more_horiz" />}
             onPress={() => showMenu(item)}
           />

@@ -73,6 +73,7 @@ export function TagActionSheet({ tag, action, onClose }: TagActionSheetProps): R
         control={form.control}
         name="reason"
         label={t('case.reasonLabel')}
+        placeholder={t('case.reasonPlaceholder')}
         hint={t('case.privateReasonHint')}
         limits={limits.TagChangeInput.reason}
         multiline

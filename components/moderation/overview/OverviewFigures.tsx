@@ -6,8 +6,9 @@ import type { Overview } from '@/api/staff';
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/Layout';
 import { SectionLabel } from '@/ui/Section';
+import { Skeleton, SkeletonBlock } from '@/ui/Skeleton';
+import { StatRow } from '@/ui/StatRow';
 import { Text } from '@/ui/Text';
-import { useIsNarrowScreen } from '@/ui/theme';
 
 import { SignUpChart } from './SignUpChart';
 
@@ -34,7 +35,6 @@ function FigureCard({ value, caption }: { value: string | null; caption: string 
 }
 
 export function OverviewFigures({ overview }: { overview: Overview }): ReactElement {
-  const isNarrow = useIsNarrowScreen();
   const { tasks, signUps } = overview;
   const { shareProposedWithinWeek: share, medianSecondsToFirstProposal: median } = tasks;
   return (
@@ -56,18 +56,32 @@ export function OverviewFigures({ overview }: { overview: Overview }): ReactElem
           )}
         />
       </Row>
-      <Row gap="none" align="flex-start">
-        {STAGES.map((stage) => (
-          <Column key={stage} grow gap="none" align="center" accessible>
-            <Text variant="cardTitle">{tasks[stage]}</Text>
-            <Text variant={isNarrow ? 'caption' : 'secondary'} align="center">
-              {t(`moderation:overview.stages.${stage}`)}
-            </Text>
-          </Column>
-        ))}
-      </Row>
+      <StatRow
+        stats={STAGES.map((stage) => ({
+          value: tasks[stage],
+          label: t(`moderation:overview.stages.${stage}`),
+        }))}
+      />
       <SignUpChart weeks={signUps} />
     </Column>
+  );
+}
+
+export function OverviewSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock width={100} />
+      <Row justify="space-between">
+        <SkeletonBlock width="48%" height={106} radius="card" />
+        <SkeletonBlock width="48%" height={106} radius="card" />
+      </Row>
+      <Row justify="space-around">
+        {STAGES.map((stage) => (
+          <SkeletonBlock key={stage} width={54} height={44} />
+        ))}
+      </Row>
+      <SkeletonBlock height={138} radius="card" />
+    </Skeleton>
   );
 }
 

@@ -11,11 +11,10 @@ import { IconLine } from '@/ui/IconLine';
 import { Column } from '@/ui/Layout';
 import { ListRow } from '@/ui/ListRow';
 import { SectionLabel } from '@/ui/Section';
-import { CardsSkeleton } from '@/ui/Skeleton';
 import { spacing } from '@/ui/theme';
 import { getDaysUntil } from '@/utils/dates';
 
-import { OverviewFigures } from './OverviewFigures';
+import { OverviewFigures, OverviewSkeleton } from './OverviewFigures';
 
 /** The server stops counting here. */
 const MAX_MATCH_COUNT = 100;
@@ -59,7 +58,7 @@ export function OverviewList(): ReactElement {
       list={list}
       header={list.data && <OverviewHeader overview={list.data} />}
       renderItem={({ item }) => <WaitingTaskRow task={item} />}
-      skeleton={<CardsSkeleton count={3} />}
+      skeleton={<OverviewSkeleton />}
       empty={<IconLine icon="check_circle">{t('overview.noneWaiting')}</IconLine>}
     />
   );

@@ -38,7 +38,7 @@ export function SignUpChart({ weeks }: { weeks: Schemas['SignUpWeek'][] }): Reac
             style={styles.week}
           >
             <Text variant="caption" align="center" numberOfLines={1}>
-              {week.userCount}
+              {week.userCount > 0 && week.userCount}
             </Text>
             <View
               style={{

@@ -1,20 +1,31 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Layout';
 import { PressableScale } from '@/ui/PressableScale';
 import { Text } from '@/ui/Text';
-import { sizes, spacing, useIsLargeText, useIsNarrowScreen } from '@/ui/theme';
+import { sizes, spacing, useIsLargeText, useIsNarrowScreen, useTheme } from '@/ui/theme';
 
-import type { ProfileFigure } from './useProfileFigures';
+interface StatProps {
+  value: string | number;
+  label: string;
+  /** Puts a star before the value. */
+  isRating?: boolean;
+  onPress?: () => void;
+}
 
-function Stat({ value, label, onPress }: ProfileFigure): ReactElement {
+function Stat({ value, label, isRating = false, onPress }: StatProps): ReactElement {
+  const { colors } = useTheme();
   const isNarrow = useIsNarrowScreen();
   const style = [styles.stat, useIsLargeText() && styles.largeTextStat];
   const accessibilityLabel = `${value}, ${label}`;
   const content = (
     <>
-      <Text variant="cardTitle">{value}</Text>
+      <Row gap="xxs">
+        {isRating && <Icon name="star-fill" size={18} color={colors.star} />}
+        <Text variant="cardTitle">{value}</Text>
+      </Row>
       <Text variant={isNarrow ? 'caption' : 'secondary'} align="center">
         {label}
       </Text>
@@ -34,11 +45,12 @@ function Stat({ value, label, onPress }: ProfileFigure): ReactElement {
   );
 }
 
-export function ProfileStats({ figures }: { figures: ProfileFigure[] }): ReactElement {
+/** Figures above their labels, side by side, or two to a line at a large text size. */
+export function StatRow({ stats }: { stats: StatProps[] }): ReactElement {
   return (
     <Row wrap gap="sm" align="flex-start" style={styles.row}>
-      {figures.map((figure) => (
-        <Stat key={figure.name} {...figure} />
+      {stats.map((stat) => (
+        <Stat key={stat.label} {...stat} />
       ))}
     </Row>
   );
