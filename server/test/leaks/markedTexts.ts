@@ -59,6 +59,7 @@ export const UNMARKED_COLUMNS: [pattern: RegExp, reason: string][] = [
   [/\.country$|^notifications\.type$|^attachments\.media_type$/, 'A code, not free text'],
   [/(hidden|suspension)_reason$|^moderation_actions\./, 'Written by staff'],
   [/^(reports\.snapshot|report_attachments\.content)$/, 'Evidence that staff keep on purpose'],
+  [/^(profile_photos|attachment_thumbnails)\./, 'Pixels, as visible as their profile or file'],
   [/^search_(documents|words)\./, 'Triggers derive it from marked columns'],
   [/^(tags|word_forms)\./, 'Shared vocabulary without an author; staff remove an abusive tag'],
   [/^email_changes\.previous_email$/, 'Read only by its user’s export and notice'],

@@ -4,7 +4,6 @@ import { getFirstRow } from '../../db/database.ts';
 import { users } from '../../db/schema/index.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { deleteProfilePhoto } from '../profiles/profilePhoto.ts';
-import { publishNameChange } from './hidingEffects.ts';
 
 /** Deletes the photo of a locked user, and tells them the reason of the logged action `actionId`. */
 export async function removePhoto(
@@ -14,6 +13,5 @@ export async function removePhoto(
 ): Promise<void> {
   const user = getFirstRow(await context.db.select().from(users).where(eq(users.id, userId)));
   await deleteProfilePhoto(context, user);
-  await publishNameChange(context, userId);
   await notifyUsers(context, [userId], { type: 'photo_removed', refId: actionId });
 }

@@ -3,15 +3,33 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { lockActor } from '../../db/locks.ts';
 import { consumeRateLimit } from '../../db/rateLimits.ts';
-import { profilePhotos, users, type UserRow } from '../../db/schema/index.ts';
+import { conversationMembers, profilePhotos, users, type UserRow } from '../../db/schema/index.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { isProfileVisible } from '../../db/visibility.ts';
+import { isProfileVisible, isUserVisible } from '../../db/visibility.ts';
 import { createNotFoundError } from '../../errors.ts';
+import { publishChanges } from '../../realtime/events.ts';
 import { resizeImage } from '../../utils/resizeImage.ts';
 import { updateUser } from '../users/updateUser.ts';
 
 /** Covers the app's largest avatar at three pixels a point. */
 const PHOTO_SIDE_LENGTH = 384;
+
+/** Tells the devices of the user, and of everyone who sees them in a conversation. */
+async function updatePhotoId(
+  context: Context,
+  user: UserRow,
+  photoId: string | null,
+): Promise<void> {
+  await updateUser(context, user, { photoId });
+  const { userId, otherUserId } = conversationMembers;
+  const partners = await context.db
+    .selectDistinct({ id: otherUserId })
+    .from(conversationMembers)
+    .where(and(eq(userId, user.id), isUserVisible(otherUserId, userId)));
+  await publishChanges(context, [
+    { resource: 'user', id: user.id, userIds: partners.map((partner) => partner.id) },
+  ]);
+}
 
 /** Each photo gets a new id, so a device can cache it without revalidation. */
 export async function setProfilePhoto(
@@ -28,14 +46,17 @@ export async function setProfilePhoto(
       .insert(profilePhotos)
       .values({ userId: viewerId, content })
       .onConflictDoUpdate({ target: profilePhotos.userId, set: { content } });
-    await updateUser(context, user, { photoId: randomUUID() });
+    await updatePhotoId(context, user, randomUUID());
   });
 }
 
 /** The caller holds the lock of `user`. */
 export async function deleteProfilePhoto(context: Context, user: UserRow): Promise<void> {
+  if (user.photoId === null) {
+    return;
+  }
   await context.db.delete(profilePhotos).where(eq(profilePhotos.userId, user.id));
-  await updateUser(context, user, { photoId: null });
+  await updatePhotoId(context, user, null);
 }
 
 export function deleteOwnProfilePhoto(context: Context, viewerId: string): Promise<void> {
