@@ -11,7 +11,7 @@ import { IconLine } from '@/ui/IconLine';
 import { Column, Row } from '@/ui/Layout';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { playHeavyHaptic } from '@/ui/theme';
+import { playHeavyHaptic, useIsNarrowScreen } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
 
 import { OutdatedDeliverablesNotice, UnreadEditsNotice } from './ProposalNotices';
@@ -30,6 +30,8 @@ export function AcceptSheet({ proposal, unreadEdits, onClose }: AcceptSheetProps
   const navigation = useNavigation();
   const acceptance = useAcceptProposal();
   const [shouldRepublishTask, setShouldRepublishTask] = useState(false);
+  // On a small phone the terms fill the sheet, so its buttons are pinned below them.
+  const isNarrow = useIsNarrowScreen();
   const { id, version, proposer, task } = proposal;
   const name = proposer.displayName;
   const otherProposerCount = Math.max((task?.proposalCount ?? 0) - 1, 0);
@@ -48,8 +50,37 @@ export function AcceptSheet({ proposal, unreadEdits, onClose }: AcceptSheetProps
     navigation.navigate('Collaboration', { collaborationId });
   }
 
+  const acceptButton = (
+    <Button
+      grow={isNarrow}
+      label={t('accept.confirm')}
+      busy={acceptance.isPending}
+      disabled={hasUnreadEdits}
+      onPress={() =>
+        void acceptance.run({ id, version, shouldRepublishTask }, { onSuccess: openCollaboration })
+      }
+    />
+  );
+  const cancelButton = (
+    <Button grow={isNarrow} variant="outlined" label={t('accept.cancel')} onPress={onClose} />
+  );
+
   return (
-    <Sheet isOpen hidesTitle title={title} onClose={onClose}>
+    <Sheet
+      isOpen
+      hidesTitle
+      title={title}
+      onClose={onClose}
+      fullHeight={isNarrow}
+      footer={
+        isNarrow && (
+          <Row>
+            {cancelButton}
+            {acceptButton}
+          </Row>
+        )
+      }
+    >
       <Row>
         <PersonAvatar person={proposer} size={52} />
         <Text variant="heading" grow>
@@ -74,20 +105,12 @@ export function AcceptSheet({ proposal, unreadEdits, onClose }: AcceptSheetProps
           />
         </>
       )}
-      <Column>
-        <Button
-          label={t('accept.confirm')}
-          busy={acceptance.isPending}
-          disabled={hasUnreadEdits}
-          onPress={() =>
-            void acceptance.run(
-              { id, version, shouldRepublishTask },
-              { onSuccess: openCollaboration },
-            )
-          }
-        />
-        <Button variant="outlined" label={t('accept.cancel')} onPress={onClose} />
-      </Column>
+      {!isNarrow && (
+        <Column>
+          {acceptButton}
+          {cancelButton}
+        </Column>
+      )}
     </Sheet>
   );
 }

@@ -25,6 +25,8 @@ interface CheckboxProps {
   onChange: (checked: boolean) => void;
   /** Strikes the label through while checked, as in a to-do list. */
   strikesThrough?: boolean;
+  /** Goes between the mark and the label, such as an avatar. */
+  leading?: ReactNode;
   trailing?: ReactNode;
   disabled?: boolean;
   onLongPress?: () => void;
@@ -36,6 +38,7 @@ export function Checkbox({
   checked,
   onChange,
   strikesThrough = false,
+  leading,
   trailing,
   disabled,
   onLongPress,
@@ -57,6 +60,7 @@ export function Checkbox({
       style={styles.row}
     >
       <CheckIndicator checked={checked} />
+      {leading}
       <Column grow gap="none">
         <Text tone={isStruck ? 'secondary' : 'default'} style={isStruck && styles.struck}>
           {label}

@@ -57,7 +57,7 @@ export function InviteePickerSheet({
         key={researcher.id}
         label={researcher.displayName}
         description={formatPersonDetails(researcher)}
-        trailing={<PersonAvatar person={researcher} />}
+        leading={<PersonAvatar person={researcher} />}
         checked={isChosen}
         disabled={!isChosen && invitees.length >= MAX_INVITEE_COUNT}
         onChange={() => onToggle(researcher)}
