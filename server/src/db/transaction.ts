@@ -6,6 +6,12 @@ import { TransactionQueue } from './TransactionQueue.ts';
 const databasesByClient = new WeakMap<PoolClient, Database>();
 const queuesByPool = new WeakMap<Pool, TransactionQueue>();
 
+/** Names the rows that a user's write locks: their own and, as a rule, that of `resourceId`. */
+export function addQueueKeys(context: Context, viewerId: string, resourceId?: string): Context {
+  const resourceKeys = resourceId === undefined ? [] : [`resource ${resourceId}`];
+  return { ...context, queueKeys: [`viewer ${viewerId}`, ...resourceKeys] };
+}
+
 /**
  * Runs `callback` with a context whose `db` is inside a transaction. If `context` is already inside
  * one, `callback` joins it. Name the callback's parameter `context` too, so that the outer context

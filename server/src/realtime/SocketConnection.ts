@@ -1,5 +1,6 @@
 import type { WebSocket } from 'ws';
 import type { Context } from '../context.ts';
+import { addQueueKeys } from '../db/transaction.ts';
 import type { ErrorCode } from '../errors.ts';
 import type { Viewer } from '../http/viewer.ts';
 import { CLOSE_CODES, type ServerFrame } from './frames.ts';
@@ -26,7 +27,7 @@ export class SocketConnection {
 
   /** No client frame is handled until `ready` resolves. */
   constructor(context: Context, socket: WebSocket, viewer: Viewer, ready: Promise<void>) {
-    this.context = context;
+    this.context = addQueueKeys(context, viewer.id);
     this.socket = socket;
     this.viewer = viewer;
     this.inboundQueue = ready;
