@@ -38,7 +38,7 @@ describe('PUT /me/photo', () => {
   test('invalidates the id of the photo that it replaces', async () => {
     const { ada, path } = await createUserWithPhoto();
 
-    await putPhoto(ada);
+    await putPhoto(ada, await createImage(8, 8, 'red').png().toBuffer());
 
     expect((await server.as(ada).get(path)).status).toBe(404);
   });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { lockActor } from '../../db/locks.ts';
 import { consumeRateLimit } from '../../db/rateLimits.ts';
@@ -31,7 +31,7 @@ async function updatePhotoId(
   ]);
 }
 
-/** Each photo gets a new id, so a device can cache it without revalidation. */
+/** New content gets a new id, so a device can cache it for good. A repeat changes nothing. */
 export async function setProfilePhoto(
   context: Context,
   viewerId: string,
@@ -42,11 +42,17 @@ export async function setProfilePhoto(
   const content = await resizeImage(upload, PHOTO_SIDE_LENGTH);
   await runTransaction(context, async (context) => {
     const user = await lockActor(context, viewerId);
-    await context.db
+    const { rowCount } = await context.db
       .insert(profilePhotos)
       .values({ userId: viewerId, content })
-      .onConflictDoUpdate({ target: profilePhotos.userId, set: { content } });
-    await updatePhotoId(context, user, randomUUID());
+      .onConflictDoUpdate({
+        target: profilePhotos.userId,
+        set: { content },
+        setWhere: ne(profilePhotos.content, content),
+      });
+    if (rowCount !== 0) {
+      await updatePhotoId(context, user, randomUUID());
+    }
   });
 }
 
