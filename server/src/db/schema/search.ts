@@ -26,6 +26,8 @@ export const searchDocuments = pgTable(
     ...searchScope.enumValues.map((scope) =>
       index(`search_documents_${scope}_lexemes_index`)
         .using('gin', table.lexemes)
+        // In kB. Each search reads the whole pending list.
+        .with({ gin_pending_list_limit: 512 })
         .where(sql.raw(`scope = '${scope}'`)),
     ),
   ],

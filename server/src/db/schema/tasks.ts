@@ -112,8 +112,10 @@ export const tasks = pgTable(
     index('tasks_alert_due_index')
       .on(table.createdAt)
       .where(sql`is_alert_due and status = 'open' and visibility <> 'invited'`),
+    // Each lookup reads the whole pending list, which by default grows to 4,096 kB.
     index('tasks_open_tag_ids_index')
       .using('gin', table.tagIds.op('gin__int_ops'))
+      .with({ gin_pending_list_limit: 64 })
       .where(sql`status = 'open'`),
     index('tasks_not_open_tag_ids_index')
       .using('gin', table.tagIds.op('gin__int_ops'))
