@@ -94,7 +94,8 @@ async function createProposalGrid(size) {
 async function countQueries(runUseCase) {
   using query = vi.spyOn(Client.prototype, 'query');
   await runUseCase();
-  return query.mock.calls.length;
+  // Drizzle passes an object. A string is the listener's health check or a new connection's settings.
+  return query.mock.calls.filter(([statement]) => typeof statement !== 'string').length;
 }
 
 test.each([
