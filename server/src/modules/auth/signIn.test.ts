@@ -1,15 +1,11 @@
-import { randomInt } from 'node:crypto';
-import { expect, test, vi } from 'vitest';
+import crypto from 'node:crypto';
+import { syncBuiltinESMExports } from 'node:module';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createUser } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { emailCodes, sessions } from '../../db/schema/index.ts';
 import { runDailyJobs } from '../../jobs/scheduledJobs.ts';
 import { DAY_MS, MINUTE_MS } from '../../utils/time.ts';
-
-vi.mock('node:crypto', async (importOriginal) => {
-  const original = await importOriginal();
-  return { ...original, randomInt: vi.fn(original.randomInt) };
-});
 
 const EMAIL = 'ada@example.org';
 const server = setUpTestServer({ TRUSTED_PROXY_COUNT: '1' });
@@ -25,6 +21,15 @@ async function requestCode() {
 
 function verifyCode(code, headers = {}) {
   return server.anonymous.post('/auth/verify', { email: EMAIL, code }, headers);
+}
+
+function mockNextRandomInt(value) {
+  const randomInt = vi.spyOn(crypto, 'randomInt').mockReturnValueOnce(value);
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    randomInt.mockRestore();
+    syncBuiltinESMExports();
+  });
 }
 
 function getWrongCode(code) {
@@ -56,7 +61,7 @@ test('signIn finds the same account when the email differs in case and spacing',
 });
 
 test('signIn keeps the leading zeros of a code', async () => {
-  vi.mocked(randomInt).mockReturnValueOnce(4217);
+  mockNextRandomInt(4217);
 
   expect(await requestCode()).toBe('004217');
   expect((await verifyCode('004217')).status).toBe(200);
