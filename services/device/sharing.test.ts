@@ -42,9 +42,26 @@ test('openFile previews a file that the system can show', async () => {
 
   await sharing.openFile(CONTENT);
 
-  expect(preview).toHaveBeenCalledWith({ title: 'report.pdf' });
+  expect(preview).toHaveBeenCalledWith(expect.objectContaining({ title: 'report.pdf' }));
   expect(shareAsync).not.toHaveBeenCalled();
 });
+
+test.each(['Smith [2024].pdf', 'Αποτελέσματα.pdf'])(
+  'openFile selects the viewer of %s by its extension',
+  async (name) => {
+    // Android's `MimeTypeMap.getFileExtensionFromUrl` reads only names of these characters.
+    jest.spyOn(File.prototype, 'type', 'get').mockImplementation(function (this: File) {
+      return /^[\w.()%-]+\.pdf$/.test(this.name) ? 'application/pdf' : '';
+    });
+    const canPreview = jest.spyOn(File.prototype, 'canPreview');
+    const preview = jest.spyOn(File.prototype, 'preview');
+
+    await sharing.openFile({ ...CONTENT, name, mimeType: 'application/octet-stream' });
+
+    expect(canPreview).toHaveBeenCalledWith({ title: name, mimeType: 'application/pdf' });
+    expect(preview).toHaveBeenCalledWith({ title: name, mimeType: 'application/pdf' });
+  },
+);
 
 test('openFile shares a file that the system cannot show', async () => {
   jest.spyOn(File.prototype, 'canPreview').mockResolvedValue(false);

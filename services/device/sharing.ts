@@ -13,13 +13,22 @@ const EXTENSION_PATTERN = /\.\w{1,16}$/;
  */
 const UNSAFE_NAME_PATTERN = /^\.+|[/\\%?#[\]|^]/g;
 
+function getExtension(name: string): string {
+  return EXTENSION_PATTERN.exec(name)?.[0] ?? '';
+}
+
 function buildLocalName(name: string): string {
   const safeName = name.replace(UNSAFE_NAME_PATTERN, '_');
-  const extension = EXTENSION_PATTERN.exec(safeName)?.[0] ?? '';
+  const extension = getExtension(safeName);
   const stem = [...safeName.replace(EXTENSION_PATTERN, '')];
   const encoder = new TextEncoder();
   while (encoder.encode(stem.join('') + extension).length > MAX_NAME_BYTES) stem.pop();
   return stem.join('') + extension;
+}
+
+/** On Android, `File.type` is null for a name with a space or a non-ASCII character. */
+function getMimeTypeByExtension(name: string): string {
+  return new File(Paths.cache, `file${getExtension(name)}`).type;
 }
 
 function getShareDirectory(): Directory {
@@ -72,8 +81,9 @@ export const sharing: Sharing = {
 
   async openFile(content) {
     const file = await writeSharedFile(content);
-    // The extension selects the viewer. `mimeType` is the sender's, and could select an installer.
-    if (await file.canPreview()) await file.preview({ title: content.name });
+    // `content.mimeType` is the sender's, and could select an installer as the viewer.
+    const options = { title: content.name, mimeType: getMimeTypeByExtension(content.name) };
+    if (await file.canPreview(options)) await file.preview(options);
     else await showShareSheet(file, content);
   },
 };
