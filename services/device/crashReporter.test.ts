@@ -37,6 +37,8 @@ test('createCrashReporter with a DSN redacts events and enables no native crash 
     dsn,
     sendDefaultPii: false,
     enableNativeCrashHandling: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
     maxBreadcrumbs: 0,
     attachScreenshot: false,
     attachViewHierarchy: false,

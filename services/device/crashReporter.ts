@@ -19,8 +19,10 @@ export function createCrashReporter(dsn: string | undefined): CrashReporter {
   Sentry.init({
     dsn,
     sendDefaultPii: false,
-    // A native crash report bypasses `beforeSend` and quotes the exception's message.
+    // Native reports bypass `beforeSend`, and that of a crash quotes the exception's message.
     enableNativeCrashHandling: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
     // Breadcrumbs hold request URLs and control labels. This option also covers the native SDKs.
     maxBreadcrumbs: 0,
     attachScreenshot: false,
