@@ -13,6 +13,7 @@ import { ListRow } from '@/ui/ListRow';
 import { ProgressPills } from '@/ui/Progress';
 import { StarRating } from '@/ui/StarRating';
 import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/theme';
 import { formatRelativeDate } from '@/utils/dates';
 
 import { formatStatusDate, isAwaitingPartner } from './describeCollaboration';
@@ -106,6 +107,8 @@ export function ActiveCollaborationCard({ collaboration }: ItemProps): ReactElem
     milestoneCount > 0
       ? t('list.progress', { done: doneMilestoneCount, count: milestoneCount })
       : t('list.noMilestones');
+  const progressText = <Text variant="secondary">{progress}</Text>;
+  const isLargeText = useIsLargeText();
   const waitingText = isAwaitingPartner(collaboration) && t('completion.waitingFor', { name });
   const labelParts = [title, t('list.with', { name }), statusDate, progress, waitingText];
 
@@ -133,8 +136,9 @@ export function ActiveCollaborationCard({ collaboration }: ItemProps): ReactElem
         <Text variant="secondary" grow numberOfLines={1}>
           {t('list.with', { name })}
         </Text>
-        <Text variant="secondary">{progress}</Text>
+        {!isLargeText && progressText}
       </Row>
+      {isLargeText && progressText}
       {waitingText && <IconLine icon="hourglass_top">{waitingText}</IconLine>}
     </Card>
   );

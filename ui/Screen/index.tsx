@@ -95,7 +95,13 @@ export function Screen({
   const hasInlineTitle = Boolean(title) && !headerProps.onBack && !headerProps.onClose;
   const stackedTitle = hasInlineTitle ? undefined : title;
   const inlineTitle = (
-    <Text variant={isNarrow ? 'heading' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
+    // Any larger, "Collaborations" does not fit beside the buttons.
+    <Text
+      variant={isNarrow ? 'heading' : 'title'}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1}
+    >
       {title}
     </Text>
   );
