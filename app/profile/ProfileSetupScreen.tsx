@@ -93,19 +93,19 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
 
   const isLargeText = useIsLargeText();
   const stepPosition = { number: stepIndex + 1, total: SETUP_STEPS.length };
-  const canFinish = stepIndex >= REQUIRED_STEP_COUNT - 1;
+  const FooterLayout = isLargeText ? Column : Row;
   const footer = (
-    <Row align="flex-end">
-      {canFinish && (
+    <FooterLayout align={isLargeText ? 'stretch' : 'flex-end'}>
+      {stepIndex >= REQUIRED_STEP_COUNT - 1 && (
         <SubmitButton
-          grow
+          grow={!isLargeText}
           submission={{ ...submission, submit: finishSetup }}
           label={t(isLastStep ? 'setup.finish' : 'setup.finishNow')}
           variant={isLastStep ? 'primary' : 'secondary'}
         />
       )}
       {!isLastStep && (
-        <Column grow={!isLargeText || !canFinish}>
+        <Column grow={!isLargeText}>
           <Button
             label={t('common:actions.next')}
             trailingIcon="arrow_forward"
@@ -113,7 +113,7 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
           />
         </Column>
       )}
-    </Row>
+    </FooterLayout>
   );
 
   return (

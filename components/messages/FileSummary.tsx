@@ -5,7 +5,7 @@ import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/Layout';
 import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
-import { useTheme } from '@/ui/theme';
+import { useIsLargeText, useTheme } from '@/ui/theme';
 import { formatFileSize } from '@/utils/formatFileSize';
 
 import type { BubbleVariant } from './Bubble';
@@ -19,6 +19,7 @@ interface FileSummaryProps {
 
 export function FileSummary({ file, variant, isBusy = false }: FileSummaryProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const tone = variant === 'sent' ? 'onPrimary' : 'default';
   const iconColor = variant === 'sent' ? colors.onPrimary : colors.accent;
   return (
@@ -29,7 +30,12 @@ export function FileSummary({ file, variant, isBusy = false }: FileSummaryProps)
         <Icon name="description" size={28} color={iconColor} />
       )}
       <Column gap="none" style={styles.shrink}>
-        <Text variant="rowTitle" tone={tone} numberOfLines={1} ellipsizeMode="middle">
+        <Text
+          variant="rowTitle"
+          tone={tone}
+          numberOfLines={isLargeText ? 0 : 1}
+          ellipsizeMode="middle"
+        >
           {file.fileName}
         </Text>
         <Text variant="secondary" tone={variant === 'received' ? 'secondary' : tone}>

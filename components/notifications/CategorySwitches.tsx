@@ -7,7 +7,7 @@ import { Column, Row } from '@/ui/Layout';
 import { SettingsGroup } from '@/ui/Settings';
 import { Switch } from '@/ui/Switch';
 import { Text } from '@/ui/Text';
-import { COMPACT_FONT_SCALE, spacing } from '@/ui/theme';
+import { COMPACT_FONT_SCALE, spacing, useIsLargeText } from '@/ui/theme';
 
 type Categories = NotificationPreferences['categories'];
 
@@ -15,11 +15,12 @@ const CHANNELS = ['alert', 'email'] as const;
 
 function CategoryRow({ channels }: { channels: Categories[number] }): ReactElement {
   const { t } = useTranslation('notifications');
+  const isLargeText = useIsLargeText();
   const { category } = channels;
   const label = t(`settings.categories.${category}.label`);
   return (
-    <Row style={styles.row}>
-      <Column grow gap="none">
+    <Row wrap justify="flex-end" style={styles.row}>
+      <Column grow gap="none" style={isLargeText && styles.fullWidth}>
         <Text weight="medium">{label}</Text>
         <Text variant="secondary">{t(`settings.categories.${category}.description`)}</Text>
       </Column>
@@ -70,5 +71,6 @@ export function CategorySwitches({ categories }: { categories: Categories }): Re
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.xs, paddingRight: spacing.card },
   row: { paddingVertical: spacing.md },
+  fullWidth: { minWidth: '100%' },
   channel: { minWidth: 50, alignItems: 'center' },
 });

@@ -13,8 +13,8 @@ import { formatShortTimestamp } from '@/utils/dates';
 
 import { CATEGORY_STYLES } from './categoryStyles';
 
-const AVATAR_SIZE = 46;
-const CATEGORY_BADGE_SIZE = 22;
+const AVATAR_SIZE = 50;
+const CATEGORY_BADGE_SIZE = 20;
 
 function NotificationAvatar({ actor, category }: Notification): ReactElement {
   const styles = useStyles();

@@ -5,7 +5,6 @@ import { useParsePublications, type ImportPreview } from '@/api/publications';
 import { DraftFormScreen } from '@/components/forms/DraftFormScreen';
 import { FormTextField } from '@/components/forms/FormTextField';
 import type { DraftForm } from '@/components/forms/useDraftForm';
-import { useErrorScroll } from '@/components/forms/useErrorScroll';
 import { useServices, type PickedFile } from '@/services';
 import { useAnnouncement } from '@/ui/accessibility/useAnnouncement';
 import { Button } from '@/ui/Button';
@@ -31,8 +30,8 @@ export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps)
   const { filePicker } = useServices();
   const [source, setSource] = useState<Source>();
   const [failure, setFailure] = useState<{ message: string; canRetry: boolean }>();
-  const scrollToError = useErrorScroll();
-  const isTooLongForDraft = !pasteForm.hasDraft && pasteForm.watch('text') !== '';
+  const hasPastedText = pasteForm.watch('text').trim() !== '';
+  const isTooLongForDraft = hasPastedText && !pasteForm.hasDraft;
   const parsing = useParsePublications();
 
   function startParsing(nextSource: Source): void {
@@ -73,13 +72,14 @@ export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps)
       subtitle={t('source.subtitle')}
       contentKey={failure?.message}
       footer={
-        <Button
-          label={t('source.preview')}
-          variant="secondary"
-          trailingIcon="arrow_forward"
-          busy={parsing.isPending}
-          onPress={() => void parsePastedText().then(scrollToError)}
-        />
+        hasPastedText && (
+          <Button
+            label={t('source.preview')}
+            trailingIcon="arrow_forward"
+            busy={parsing.isPending}
+            onPress={() => void parsePastedText()}
+          />
+        )
       }
     >
       {failure && (
@@ -99,7 +99,12 @@ export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps)
         </Card>
       ) : (
         <Card variant="filled">
-          <Button label={t('source.chooseFile')} icon="upload_file" onPress={parsePickedFile} />
+          <Button
+            label={t('source.chooseFile')}
+            icon="upload_file"
+            variant={hasPastedText ? 'secondary' : 'primary'}
+            onPress={parsePickedFile}
+          />
           <Text variant="secondary" align="center">
             {t('source.fileLimit')}
           </Text>
@@ -112,7 +117,6 @@ export function ImportSourceForm({ pasteForm, onParsed }: ImportSourceFormProps)
         label={t('source.paste')}
         placeholder={t('source.pastePlaceholder')}
         hint={isTooLongForDraft ? t('source.tooLongForDraft') : undefined}
-        validate={(text) => (text.trim() === '' ? t('source.nothingPasted') : undefined)}
         multiline
         minLines={6}
         autoCapitalize="none"

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { TagReference } from '@/api/tags';
 import { Card } from '@/ui/Card';
-import { Chip, ChipRow } from '@/ui/Chip';
+import { Chip } from '@/ui/Chip';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Row } from '@/ui/Layout';
 import { SectionActionButton } from '@/ui/Section';
@@ -54,14 +54,13 @@ export function TagSuggestionCard({
           <SectionActionButton label={t('addAll')} onPress={() => addTags(offeredTags)} />
         )}
       </Row>
-      <ChipRow>
+      <View style={styles.chips}>
         {offeredTags.map((tag) => (
           <Chip
             key={`${tag.kind}:${tag.label}`}
             label={tag.label}
             count={tag.publicationCount}
             icon="add"
-            size="large"
             raised
             accessibilityLabel={
               tag.publicationCount === undefined
@@ -71,10 +70,14 @@ export function TagSuggestionCard({
             onPress={() => addTags([tag])}
           />
         ))}
-      </ChipRow>
+      </View>
       {note && <Text variant="secondary">{note}</Text>}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.lg } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  // The row gap keeps the 44 pt touch targets of adjacent lines from overlapping.
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.lg },
+});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/ui/Layout';
 import { PressableScale } from '@/ui/PressableScale';
 import { Text } from '@/ui/Text';
-import { type Hue, sizes, spacing } from '@/ui/theme';
+import { type Hue, sizes, spacing, useIsLargeText } from '@/ui/theme';
 
 interface ListRowProps {
   title: string;
@@ -50,7 +50,12 @@ export function ListRow({
   onLongPress,
   accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
 }: ListRowProps): ReactElement {
-  const contentStyle = [styles.content, !compact && styles.padded];
+  const wrapsActions = useIsLargeText() && Boolean(actions);
+  const contentStyle = [
+    styles.content,
+    !compact && styles.padded,
+    wrapsActions && styles.wideContent,
+  ];
   const content = (
     <>
       {leading}
@@ -77,7 +82,12 @@ export function ListRow({
     </>
   );
   return (
-    <Row gap="sm">
+    <Row
+      gap="sm"
+      wrap={wrapsActions}
+      justify="flex-end"
+      style={wrapsActions && !compact && styles.wrappedRow}
+    >
       {onPress ? (
         <PressableScale
           accessibilityLabel={accessibilityLabel}
@@ -90,7 +100,7 @@ export function ListRow({
       ) : (
         <View style={contentStyle}>{content}</View>
       )}
-      {actions}
+      {actions ? <Row gap="sm">{actions}</Row> : null}
     </Row>
   );
 }
@@ -103,6 +113,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
   },
+  // Sends actions that need more of the width to a line of their own.
+  wideContent: { minWidth: '70%' },
+  wrappedRow: { paddingBottom: spacing.lg },
   title: { minWidth: 0 },
   padded: { paddingVertical: spacing.md },
 });

@@ -5,7 +5,7 @@ import { Card } from '@/ui/Card';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
-import { type Hue, useTheme } from '@/ui/theme';
+import { type Hue, useIsLargeText, useTheme } from '@/ui/theme';
 
 interface NoticeProps {
   icon: IconName;
@@ -27,10 +27,11 @@ export function Notice({
   variant = hue === 'amber' && action ? 'outlined' : 'filled',
 }: NoticeProps): ReactElement {
   const { hues } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Card variant={variant} hue={hue}>
       <Row role={hue === 'red' ? 'alert' : undefined} align={children ? 'flex-start' : 'center'}>
-        <Icon name={icon} size={title ? 26 : 22} color={hues[hue].icon} />
+        {!isLargeText && <Icon name={icon} size={title ? 26 : 22} color={hues[hue].icon} />}
         <Column grow gap="xs">
           {title ? (
             <Text variant="cardTitle" hue={hue}>

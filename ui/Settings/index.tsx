@@ -62,9 +62,12 @@ function RowContent({
 }: RowContentProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Row gap="lg" style={[styles.row, disabled && styles.disabled]}>
-      {icon && <Icon name={icon} color={destructive ? colors.danger : colors.accent} />}
+      {icon && !isLargeText && (
+        <Icon name={icon} color={destructive ? colors.danger : colors.accent} />
+      )}
       <Column grow gap="none">
         <Text weight="medium" tone={destructive ? 'danger' : 'default'}>
           {label}

@@ -68,7 +68,7 @@ function Tab({ item, isSelected, onPress }: TabProps): ReactElement {
           weight={isSelected ? 'bold' : 'medium'}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          maxFontSizeMultiplier={isNarrow ? 1 : MAX_LABEL_FONT_SCALE}
           style={isNarrow ? styles.narrowLabel : styles.label}
         >
           {label}

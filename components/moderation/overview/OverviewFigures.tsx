@@ -9,6 +9,7 @@ import { SectionLabel } from '@/ui/Section';
 import { Skeleton, SkeletonBlock } from '@/ui/Skeleton';
 import { StatRow } from '@/ui/StatRow';
 import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/theme';
 
 import { SignUpChart } from './SignUpChart';
 
@@ -22,8 +23,9 @@ function formatDuration(seconds: number): string {
 }
 
 function FigureCard({ value, caption }: { value: string | null; caption: string }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <Card variant="filled" style={styles.figure}>
+    <Card variant="filled" style={isLargeText ? styles.largeTextFigure : styles.figure}>
       <Column gap="none" accessible>
         <Text variant="title" role="none">
           {value ?? t('moderation:overview.noValue')}
@@ -40,7 +42,7 @@ export function OverviewFigures({ overview }: { overview: Overview }): ReactElem
   return (
     <Column gap="lg">
       <SectionLabel>{t('moderation:overview.period')}</SectionLabel>
-      <Row align="stretch">
+      <Row wrap align="stretch">
         <FigureCard
           value={
             share === null
@@ -85,4 +87,4 @@ export function OverviewSkeleton(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ figure: { flex: 1 } });
+const styles = StyleSheet.create({ figure: { flex: 1 }, largeTextFigure: { width: '100%' } });
