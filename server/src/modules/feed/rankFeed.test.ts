@@ -177,7 +177,8 @@ test('getFeedPage equals the formula over all pages for any tasks, expertise and
 test('getFeedPage equals the formula for a viewer with too many tags to look up one by one', async () => {
   const fieldIds = await listTagIds('field', 1);
   const methodIds = await listTagIds('method', 30);
-  const viewer = await createUser(server.context, { fieldIds, methodIds, instrumentIds: [] });
+  const instrumentIds = await listTagIds('instrument', 30);
+  const viewer = await createUser(server.context, { fieldIds, methodIds, instrumentIds });
   const owner = await createUser(server.context);
   const listedTasks = Array.from({ length: 12 }, (_, index): GeneratedTask => ({
     id: crypto.randomUUID(),
@@ -196,6 +197,6 @@ test('getFeedPage equals the formula for a viewer with too many tags to look up 
   const entries = await readAllPages(viewer.id, 2);
 
   expect(entries).toEqual(
-    rankByFormula(listedTasks, { fieldIds, techniqueIds: methodIds, instrumentIds: [] }),
+    rankByFormula(listedTasks, { fieldIds, techniqueIds: methodIds, instrumentIds }),
   );
 });

@@ -24,7 +24,7 @@ const RECENCY_BONUS = 1;
 const RECENCY_WINDOW_MS = 168 * HOUR_MS;
 
 /** With more conditions, their index lookups take longer than a pass over all open tasks. */
-const MAX_CANDIDATE_CONDITION_COUNT = 20;
+const MAX_CANDIDATE_CONDITION_COUNT = 45;
 
 export interface RankedTask {
   id: string;
