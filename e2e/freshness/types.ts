@@ -22,7 +22,10 @@ export interface WriteCase {
   file?: Buffer;
   /** The name by which later cases refer to the `id` of the response. */
   creates?: string;
-  /** A case without screens only prepares a later one, and does not count as covered. */
+  /**
+   * A case without screens only prepares a later one, and does not count as covered. Nothing waits
+   * for open screens to show it, so a case that the next one undoes needs that one's screens.
+   */
   ada?: DeviceScreens;
   ben?: DeviceScreens;
 }

@@ -42,7 +42,7 @@ export const agreements: Scenario = {
   cases: [
     { ...proposeAmendment, ada: [PROJECT], ben: [PROJECT, 'collaborations'] },
     { by: 'ada', write: 'POST /amendments/:amendment/withdraw', ...onBothProjects },
-    proposeAmendment,
+    { ...proposeAmendment, ...onBothProjects },
     { by: 'ben', write: 'POST /amendments/:amendment/decline', ...onBothProjects },
     proposeAmendment,
     { by: 'ben', write: 'POST /amendments/:amendment/accept', ...onBothProjects },

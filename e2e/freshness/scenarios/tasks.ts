@@ -76,6 +76,8 @@ export const tasks: Scenario = {
       write: 'POST /tasks/:task/questions',
       body: { body: 'Are they mounted in resin?' },
       creates: 'question',
+      ada: [TASK],
+      ben: [QUESTIONS],
     },
     { by: 'ben', write: 'DELETE /questions/:question', ada: [TASK], ben: [QUESTIONS] },
     { by: 'ben', write: 'POST /tasks/:task/proposals', body: buildProposal },
