@@ -13,11 +13,15 @@ export async function receiveUpload<Result>(
   store: (content: Buffer) => Promise<Result>,
 ): Promise<Result> {
   const chunks: Uint8Array[] = [];
-  for await (const chunk of request.body ?? []) {
-    chunks.push(chunk);
-    // One turn of the event loop would otherwise read megabytes from each uploading socket.
-    await setImmediate();
-  }
+  await request.body?.pipeTo(
+    new WritableStream({
+      async write(chunk) {
+        chunks.push(chunk);
+        // One turn of the event loop would otherwise read megabytes from each uploading socket.
+        await setImmediate();
+      },
+    }),
+  );
   // Joined inside the queue, so that uploads which end together are not all copied in one turn.
   return uploadQueue.add(() => store(Buffer.concat(chunks.splice(0))));
 }
