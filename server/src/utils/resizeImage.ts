@@ -41,15 +41,19 @@ async function assertWithinPixelLimit(content: Buffer): Promise<void> {
 }
 
 /**
- * Returns the centre of the image, upright, opaque and without metadata, at most `sideLength` pixels
- * each way. Throws an `InvalidImageError` unless `content` is an intact JPEG, PNG, WebP or GIF.
+ * Returns the centre of the image, upright, opaque and without metadata, at most `width` by `height`
+ * pixels. Throws an `InvalidImageError` unless `content` is an intact JPEG, PNG, WebP or GIF.
  */
-export async function resizeImage(content: Buffer, sideLength: number): Promise<Buffer> {
+export async function resizeImage(
+  content: Buffer,
+  width: number,
+  height: number = width,
+): Promise<Buffer> {
   try {
     await assertWithinPixelLimit(content);
     return await decodingQueue.add(() =>
       sharp(content, { limitInputPixels: MAX_INPUT_PIXELS, autoOrient: true })
-        .resize(sideLength, sideLength, { withoutEnlargement: true })
+        .resize(width, height, { withoutEnlargement: true })
         .flatten({ background: 'white' })
         .webp({ effort: 2 })
         .toBuffer(),

@@ -19,7 +19,7 @@ test('getThumbnail resizes an image that was stored without a thumbnail', async 
 
   const thumbnail = await downloadBytes(server.url + path, ada);
 
-  expect(await sharp(thumbnail).metadata()).toMatchObject({ width: 660, height: 660 });
+  expect(await sharp(thumbnail).metadata()).toMatchObject({ width: 660, height: 495 });
 });
 
 test('getThumbnail does not decode the original again', async () => {

@@ -9,8 +9,9 @@ import { getAttachment } from './getAttachment.ts';
 import type { Attachment } from './schemas.ts';
 import { CHUNK_BYTES, generateContentChunks } from './streamAttachmentContent.ts';
 
-/** The app's largest thumbnail has 220 points, at up to three pixels each. */
-const THUMBNAIL_SIDE_LENGTH = 660;
+/** A chat shows 220 by 165 points, at up to three pixels each. Another shape would be cropped twice. */
+const WIDTH = 660;
+const HEIGHT = 495;
 
 /** Holds one original in memory at a time, and lets requests for one image share its thumbnail. */
 const creationQueue = new PQueue({ concurrency: 1 });
@@ -27,7 +28,7 @@ async function findThumbnail({ db }: Context, id: string): Promise<Thumbnail | u
 
 async function createThumbnail(context: Context, attachment: Attachment): Promise<Thumbnail> {
   const original = await buffer(generateContentChunks(context, attachment, CHUNK_BYTES));
-  const content = await resizeImage(original, THUMBNAIL_SIDE_LENGTH).catch((error: unknown) => {
+  const content = await resizeImage(original, WIDTH, HEIGHT).catch((error: unknown) => {
     if (error instanceof InvalidImageError) {
       return null;
     }
