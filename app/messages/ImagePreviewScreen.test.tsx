@@ -7,11 +7,15 @@ import { setOnline } from '@/test/session';
 
 import { ImagePreviewScreen } from './ImagePreviewScreen';
 
-async function failImage(isOnline: boolean) {
+async function renderImage() {
   const attachment = createAttachment({ fileName: 'gel.png', isImage: true });
   const api = new FakeApi().on('get', '/attachments/{id}', attachment);
   await renderScreen(ImagePreviewScreen, { params: { attachmentId: attachment.id }, api });
-  const image = await screen.findByLabelText('gel.png');
+  return screen.findByLabelText('gel.png');
+}
+
+async function failImage(isOnline: boolean) {
+  const image = await renderImage();
   await setOnline(isOnline);
   await fireEvent(image, 'error', { nativeEvent: { error: 'failed' } });
 }
@@ -27,4 +31,12 @@ test('ImagePreviewScreen names the connection for an image that fails offline', 
   await failImage(false);
 
   expect(screen.getByText(/connection/)).toBeOnTheScreen();
+});
+
+test('ImagePreviewScreen puts a backdrop behind an image that has loaded', async () => {
+  const image = await renderImage();
+
+  await fireEvent(image, 'load', { nativeEvent: { source: { width: 1600, height: 900 } } });
+
+  expect(screen.getByTestId('image-backdrop', { includeHiddenElements: true })).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import { QueryScreen } from '@/components/common/QueryScreen';
 import { StackScreen } from '@/components/common/StackScreen';
 import { useAttachmentActions } from '@/components/files/useAttachmentActions';
 import { AttachmentImage } from '@/components/messages/AttachmentImage';
+import { ImageBackdrop, type ImageSize } from '@/components/messages/ImageBackdrop';
 import { useIsOnline } from '@/stores/connectivity';
 import { Button } from '@/ui/Button';
 import { ErrorState } from '@/ui/ErrorState';
@@ -22,12 +23,13 @@ function ImagePreview({ attachment }: { attachment: Schemas['Attachment'] }): Re
   const { t } = useTranslation('messages');
   const { isDownloading, shareFile } = useAttachmentActions();
   const isOnline = useIsOnline();
-  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const [hasFailed, setHasFailed] = useState(false);
+  const [loadedSize, setLoadedSize] = useState<ImageSize>();
 
   return (
     <StackScreen
       modal
-      padded={status === 'failed'}
+      padded={hasFailed}
       headerContent={
         <ListRow
           compact
@@ -45,26 +47,27 @@ function ImagePreview({ attachment }: { attachment: Schemas['Attachment'] }): Re
         />
       }
     >
-      {status === 'loading' && (
+      {!loadedSize && !hasFailed && (
         <View style={styles.spinner}>
           <Spinner />
         </View>
       )}
-      {status === 'failed' ? (
+      {hasFailed ? (
         <ErrorState
           title={t('files.imageFailed')}
           message={isOnline ? t('files.imageDamaged') : undefined}
-          onRetry={() => setStatus('loading')}
+          onRetry={() => setHasFailed(false)}
         />
       ) : (
         <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={styles.fill}>
+          {loadedSize && <ImageBackdrop {...loadedSize} />}
           <AttachmentImage
             attachment={attachment}
             resolution="original"
             contentFit="contain"
             style={styles.fill}
-            onLoad={() => setStatus('loaded')}
-            onError={() => setStatus('failed')}
+            onLoad={({ source }) => setLoadedSize(source)}
+            onError={() => setHasFailed(true)}
           />
         </ScrollView>
       )}
