@@ -19,7 +19,7 @@ interface AvatarProps {
 
 /** Decorative: the name must also appear as text or in the enclosing control's label. */
 export function Avatar({ id, name, photo, size = sizes.touchTarget }: AvatarProps): ReactElement {
-  const { hues } = useTheme();
+  const { colors, hues } = useTheme();
   const hue = id === null ? 'gray' : getAvatarHue(id);
   const initials = id === null ? '' : getInitials(name);
   const fontSize = Math.round(size * 0.38);
@@ -46,7 +46,7 @@ export function Avatar({ id, name, photo, size = sizes.touchTarget }: AvatarProp
           cachePolicy="memory-disk"
           recyclingKey={photo.uri}
           accessibilityIgnoresInvertColors
-          style={styles.photo}
+          style={[styles.photo, { borderColor: colors.border }]}
         />
       )}
     </View>
@@ -78,5 +78,11 @@ export function IconAvatar({
 
 const styles = StyleSheet.create({
   circle: { borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center' },
-  photo: { position: 'absolute', inset: 0, borderRadius: radii.pill },
+  // The border outlines a photo with a white background.
+  photo: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.pill,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
 });
