@@ -71,3 +71,22 @@ test('a connection serves the next request after its body was refused with 413',
 
   expect([await postBody('a'.repeat(500_000)), await postBody('{}')]).toEqual([413, 422]);
 });
+
+test('a connection serves the next request after a handler refused an unread upload', async () => {
+  const { token } = await createUser(server.context);
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+  onTestFinished(() => agent.destroy());
+  const url = `${server.url}/conversations/${crypto.randomUUID()}/attachments?fileName=data.bin`;
+  async function postFile() {
+    const clientRequest = request(url, {
+      agent,
+      method: 'POST',
+      headers: { authorization: `Bearer ${token}`, 'content-type': 'application/octet-stream' },
+    }).end(Buffer.alloc(500_000));
+    const [response] = await once(clientRequest, 'response');
+    await once(response.resume(), 'end');
+    return response.statusCode;
+  }
+
+  expect([await postFile(), await postFile()]).toEqual([404, 404]);
+});

@@ -66,9 +66,14 @@ export function limitBodySize({
   }
   const limitStreamedBody = bodyLimit({ maxSize: maxBytes, onError: refuseBody });
   // `bodyLimit` opens the body's stream before it reads Content-Length. Node then cannot discard a
-  // refused body, and closes the connection while the client may be sending its next request on it.
-  return async (c, next) =>
-    Number(c.req.header('content-length')) > maxBytes ? refuseBody() : limitStreamedBody(c, next);
+  // body that this or a handler refuses, and closes the connection during the client's next request.
+  return async (c, next) => {
+    const contentLength = c.req.header('content-length');
+    if (contentLength === undefined) {
+      return limitStreamedBody(c, next);
+    }
+    return Number(contentLength) > maxBytes ? refuseBody() : next();
+  };
 }
 
 /** Adds to a route its access check, its body size limit and the error response. */
