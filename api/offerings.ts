@@ -12,6 +12,9 @@ type OfferingInput = SaveInput<Schemas['OfferingInput']>;
 
 const LIST_PATHS = ['/users/{id}/offerings', '/search', '/tasks/{id}/suggested-offerings'] as const;
 
+/** The server sends `resource.changed` only to the owner, so other viewers poll. */
+export const REFRESH_INTERVAL_MS = 15_000;
+
 export function useUserOfferings(userId: string): OfferingList {
   return usePagedList('/users/{id}/offerings', { path: { id: userId } });
 }
@@ -25,6 +28,7 @@ export function useOffering(id: string): Query<Offering> {
     '/offerings/{id}',
     { path: { id } },
     {
+      refreshInterval: REFRESH_INTERVAL_MS,
       onFetched: (offering) => updateListItem(LIST_PATHS, id, offering),
       onUnavailable: () => removeListItem(LIST_PATHS, id),
     },

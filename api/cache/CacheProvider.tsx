@@ -26,8 +26,13 @@ const config: ComponentProps<typeof SWRConfig>['value'] = {
   dedupingInterval: THROTTLE_MS,
   shouldRetryOnError: (error: ApiError) => error.isTransient,
   // SWR's exponential backoff starts when the response's Retry-After has passed.
-  onErrorRetry(error: ApiError, ...rest) {
-    setTimeout(() => SWRConfig.defaultValue.onErrorRetry(error, ...rest), error.backoffMs);
+  onErrorRetry(error: ApiError, key, swrConfig, revalidate, options) {
+    // SWR schedules a retry for every failure, so a later failure of `key` cancels this one.
+    function retry(): void {
+      if ((cache.get(key)?.error ?? error) === error) void revalidate(options);
+    }
+    const { onErrorRetry } = SWRConfig.defaultValue;
+    setTimeout(() => onErrorRetry(error, key, swrConfig, retry, options), error.backoffMs);
   },
 };
 

@@ -12,9 +12,10 @@ export const provider: { swr?: ReturnType<typeof useSWRConfig> } = {};
 
 export const { compare: isDeepEqual } = SWRConfig.defaultValue;
 
+/** Drops the data at a 403 or 404, because SWR would return it again after another error. */
 export function storeState(key: string, state: State): void {
   cache.delete(key);
-  cache.set(key, state);
+  cache.set(key, state.error?.isUnavailable ? { ...state, data: undefined } : state);
 }
 
 export function createPageInit(params: UntypedParams, cursor?: string): { params: UntypedParams } {
@@ -45,10 +46,9 @@ export function deleteCachedPages(...path: [QueryPath?]): void {
   for (const key of findKeys(serializeKey(['page', ...path]))) cache.delete(key);
 }
 
-/** Returns undefined after a 403 or 404, although SWR still holds the earlier data. */
 export function readCacheData<Data>(key: string): Data | undefined {
-  const { data, error }: State = cache.get(key) ?? {};
-  return error?.isUnavailable ? undefined : data;
+  const { data }: State = cache.get(key) ?? {};
+  return data;
 }
 
 export function writeCacheData(key: string, data: unknown): void {

@@ -14,6 +14,8 @@ import { RECONNECT_JITTER_MS, THROTTLE_MS } from './revalidation';
 
 const task = createTask();
 const RETRY_AFTER_MS = 60_000;
+/** SWR's delay when `Math.random` returns 0.5. */
+const FIRST_RETRY_DELAY_MS = 10_000;
 
 let api;
 let navigation;
@@ -131,4 +133,35 @@ test('a read is retried after Retry-After', async () => {
   await advanceTime(2 * RETRY_AFTER_MS);
 
   expect(screen.getByText('New title')).toBeOnTheScreen();
+});
+
+test('several failures of a read are followed by one retry', async () => {
+  api.on('get', '/feed', createErrorResponse(500));
+  for (let count = 0; count < 3; count += 1) await act(() => invalidateResources(['task']));
+
+  await advanceTime(FIRST_RETRY_DELAY_MS + 1);
+
+  expect(countRefetches()).toBe(3 + 1);
+});
+
+test('a read is retried after a 503 that arrived while its screen was covered', async () => {
+  await coverScreen();
+  await shedLoad();
+  await advanceTime(THROTTLE_MS + 1);
+  await returnToScreen();
+  api.on('get', '/feed', { items: [{ ...task, title: 'New title' }], nextCursor: null });
+
+  await advanceTime(2 * RETRY_AFTER_MS);
+
+  expect(screen.getByText('New title')).toBeOnTheScreen();
+});
+
+test('the content that a 404 removed stays removed when the next request fails', async () => {
+  api.on('get', '/feed', createErrorResponse(404));
+  await act(() => invalidateResources(['task']));
+
+  api.on('get', '/feed', createErrorResponse(500));
+  await act(() => invalidateResources(['task']));
+
+  expect(screen.queryByText(task.title)).toBeNull();
 });

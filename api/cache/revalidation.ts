@@ -21,13 +21,10 @@ export function emitEvent(name: keyof typeof swrListeners): void {
   swrListeners[name]?.();
 }
 
-/** Until a response's Retry-After has passed, only the user refetches. */
-export function isBackingOff(key: string): boolean {
-  return Boolean(cache.get(key)?.error?.backoffMs);
-}
-
+/** Skips a key until its Retry-After has passed. A retry or a focus event then refetches it. */
 async function refetchKeys(keys: string[]): Promise<void> {
-  await Promise.all(keys.map((key) => !isBackingOff(key) && provider.swr?.mutate(key)));
+  const dueKeys = keys.filter((key) => !cache.get(key)?.error?.backoffMs);
+  await Promise.all(dueKeys.map((key) => provider.swr?.mutate(key)));
 }
 
 /** Refetches the queries and lists at `paths`: mounted ones now, the others when they mount. */

@@ -5,23 +5,21 @@ import type { SWRConfiguration } from 'swr';
 import type { ApiError } from '../errors';
 import { applyPendingToggles } from '../toggle';
 import { readCacheData, storeState } from './entries';
-import { emitEvent, isBackingOff, THROTTLE_MS } from './revalidation';
+import { emitEvent, THROTTLE_MS } from './revalidation';
 
 /** Every navigation is a focus event, which a query outside all screens need not follow. */
 const APP_FOCUS_THROTTLE_MS = 60_000;
 
-export interface ReadOptions<Data> {
-  /** Keeps returning the previous parameters' data while the new data loads, as a search does. */
-  keepPreviousData?: boolean;
+type ForwardedOptions = Pick<SWRConfiguration, 'keepPreviousData' | 'refreshInterval'>;
+
+export interface ReadOptions<Data> extends ForwardedOptions {
   /** Runs for each response, to update the lists that show the same resource. */
   onFetched?(data: Data): void;
   onUnavailable?(): void;
 }
 
-type ReadConfig<Data> = Pick<
-  SWRConfiguration,
-  'keepPreviousData' | 'focusThrottleInterval' | 'isVisible'
-> & { onSuccess(data: Data): void; onError(error: ApiError): void };
+type ReadConfig<Data> = Pick<SWRConfiguration, 'focusThrottleInterval' | 'isVisible'> &
+  ForwardedOptions & { onSuccess(data: Data): void; onError(error: ApiError): void };
 
 type MountedHook = { key: string; isFocused(): boolean };
 
@@ -38,7 +36,7 @@ function dropLaterPages(key: string): void {
 /** The SWR options that `useQuery` and `usePagedList` share. */
 export function useReadConfig<Data>(
   key: string | null,
-  { keepPreviousData, onFetched, onUnavailable }: ReadOptions<Data> = {},
+  { onFetched, onUnavailable, ...swrOptions }: ReadOptions<Data> = {},
 ): ReadConfig<Data> {
   const navigation = use(NavigationContext);
 
@@ -55,10 +53,10 @@ export function useReadConfig<Data>(
   }, [key, navigation]);
 
   return {
-    keepPreviousData,
+    ...swrOptions,
     focusThrottleInterval: navigation ? THROTTLE_MS : APP_FOCUS_THROTTLE_MS,
     // SWR asks only the first hook of a key, which can be on a covered screen.
-    isVisible: () => findHooks(key).some((hook) => hook.isFocused() && !isBackingOff(hook.key)),
+    isVisible: () => findHooks(key).some((hook) => hook.isFocused()),
     onSuccess(data) {
       onFetched?.(data);
       // SWR stores `data` after this callback.

@@ -12,7 +12,6 @@ import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { OfferingButton } from '@/components/offerings/OfferingButton';
 import { OfferingFacts } from '@/components/offerings/OfferingFacts';
 import { OfferingHeaderAction } from '@/components/offerings/OfferingHeaderAction';
-import { usePeriodicRefresh } from '@/components/offerings/usePeriodicRefresh';
 import { TagSection } from '@/components/profile/detailSections';
 import { Card } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
@@ -21,7 +20,6 @@ import { Section } from '@/ui/Section';
 export function OfferingScreen({ route }: ScreenProps<'Offering'>): ReactElement {
   const { t } = useTranslation('offerings');
   const query = useOffering(route.params.offeringId);
-  usePeriodicRefresh(query);
   return (
     <QueryScreen query={query} unavailableTitle={t('unavailableTitle')}>
       {(offering) => {

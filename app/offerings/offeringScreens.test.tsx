@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { REFRESH_INTERVAL_MS } from '@/components/offerings/usePeriodicRefresh';
+import { REFRESH_INTERVAL_MS } from '@/api/offerings';
 import { FakeApi } from '@/test/FakeApi';
 import { createOffering } from '@/test/fixtures/offerings';
 import { pressButton } from '@/test/pressButton';
