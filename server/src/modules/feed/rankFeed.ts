@@ -26,6 +26,9 @@ const RECENCY_WINDOW_MS = 168 * HOUR_MS;
 /** With more conditions, their index lookups take longer than a pass over all open tasks. */
 const MAX_CANDIDATE_CONDITION_COUNT = 45;
 
+/** Most tasks are older, so a page of them usually exceeds the overlap of this recent match. */
+const LIKELY_THRESHOLD_INDEX = 5;
+
 export interface RankedTask {
   id: string;
   score: number;
@@ -150,12 +153,22 @@ async function rankOlderMatches(
 
 async function rankMatches(context: Context, request: FeedRequest): Promise<RankedTask[]> {
   const recentMatches = await rankRecentMatches(context, request);
-  const threshold = recentMatches[request.rowCount - 1]?.score ?? 0;
-  const olderMatches = await rankOlderMatches(context, request, threshold);
   // The sort is stable, so equal scores stay newest first.
-  return [...recentMatches, ...olderMatches]
-    .sort((first, second) => second.score - first.score)
-    .slice(0, request.rowCount);
+  const rankWithOlder = async (threshold: number): Promise<RankedTask[]> =>
+    [...recentMatches, ...(await rankOlderMatches(context, request, threshold))]
+      .sort((first, second) => second.score - first.score)
+      .slice(0, request.rowCount);
+  const getLastScore = (matches: RankedTask[]): number => matches[request.rowCount - 1]?.score ?? 0;
+
+  // A higher threshold reads fewer tasks, and gives the same page if the page's last score reaches it.
+  const likelyThreshold = (recentMatches[LIKELY_THRESHOLD_INDEX]?.score ?? 0) - RECENCY_BONUS;
+  if (likelyThreshold > getLastScore(recentMatches)) {
+    const matches = await rankWithOlder(likelyThreshold);
+    if (getLastScore(matches) >= likelyThreshold) {
+      return matches;
+    }
+  }
+  return rankWithOlder(getLastScore(recentMatches));
 }
 
 /** Without overlap the score is the recency bonus or 0, so the order by score is newest first. */
