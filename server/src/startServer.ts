@@ -14,6 +14,9 @@ import { SocketHub } from './realtime/SocketHub.ts';
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 // Frees a response that the client never reads. ws disables it on upgraded connections.
 const INACTIVITY_TIMEOUT_MS = 120_000;
+// A request that arrives as an idle connection closes is lost. Proxies commonly keep one for 60
+// seconds, and must be the side that closes it.
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 // Past Node's default of 511, the kernel drops connections and clients retry seconds later.
 const LISTEN_BACKLOG = 4_096;
 const SOCKET_OPTIONS = { noServer: true, maxPayload: MAX_FRAME_BYTES, closeTimeout: 5_000 };
@@ -40,6 +43,7 @@ export async function startServer(
     websocket: { server: socketServer },
   }) as Server;
   server.timeout = INACTIVITY_TIMEOUT_MS;
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   server.on('connection', gate.handleConnection);
   server.listen({ host: context.config.HOST, port: context.config.PORT, backlog: LISTEN_BACKLOG });
   await once(server, 'listening');

@@ -55,6 +55,12 @@ test.each(['/healthz', '/readyz', '/openapi.json'])(
   },
 );
 
+test('the keep-alive timeout exceeds the 60 seconds for which a proxy reuses a connection', async () => {
+  const { headers } = await server.anonymous.get('/healthz');
+
+  expect(headers.get('keep-alive')).toBe('timeout=75');
+});
+
 test('a connection serves the next request after its body was refused with 413', async () => {
   const agent = new Agent({ keepAlive: true, maxSockets: 1 });
   onTestFinished(() => agent.destroy());
