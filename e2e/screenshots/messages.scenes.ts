@@ -19,6 +19,7 @@ import { defineScenes, type SceneSetup } from './harness/defineScenes';
 import { pressButtons } from './harness/pressButtons';
 
 const LONG_NAME = 'Maria de los Ángeles Featherstonehaugh-Кузнецова 王小明';
+const QUEUED_TEXT = 'On my way to the instrument room.';
 const DAY_MS = 86_400_000;
 
 async function sendFile(
@@ -127,6 +128,12 @@ async function openDetails(app: Device) {
   await app.getByRole('button', { name: /conversation details/ }).click();
 }
 
+async function queueMessage(app: Device) {
+  await app.getByText('That suits us well.').waitFor();
+  await app.goOffline();
+  await sendMessage(app, QUEUED_TEXT);
+}
+
 defineScenes('messages', [
   {
     name: 'inbox',
@@ -169,14 +176,14 @@ defineScenes('messages', [
     },
     steps: (app) => app.getByRole('button', { name: /latest message, 1\d unread/ }).waitFor(),
   },
+  { name: 'thread-queued', isStatic: true, setup: setUpThread, steps: queueMessage },
   {
-    name: 'thread-queued',
+    name: 'outbox-menu',
     isStatic: true,
     setup: setUpThread,
     steps: async (app) => {
-      await app.getByText('That suits us well.').waitFor();
-      await app.goOffline();
-      await sendMessage(app, 'On my way to the instrument room.');
+      await queueMessage(app);
+      await app.getByText(QUEUED_TEXT).click({ delay: 900 });
     },
   },
   {

@@ -136,6 +136,17 @@ defineScenes('moderation', [
     isStatic: true,
   },
   {
+    name: 'block-cancellation-dialog',
+    setup: setUpPartnerProfile,
+    steps: async (app) => {
+      await pressButtons('More actions', /^Block$/)(app);
+      await app.getByRole('button', { name: 'Report' }).waitFor({ state: 'hidden' });
+      await pressButtons(/^Block$/)(app);
+      await app.getByRole('button', { name: 'Keep it active' }).waitFor();
+    },
+    isStatic: true,
+  },
+  {
     name: 'blocked-users',
     setup: setUpBlocks(['Victor Hale', 'Dana Whitlock']),
     steps: (app) => app.getByRole('button', { name: /^Blocked/ }).click(),

@@ -130,6 +130,34 @@ const visitUnavailableProfile: SceneSetup = async ({ server: { context } }) => {
   return { user: await createUser(context), link: `users/${owner.id}` };
 };
 
+/** The counters are above zero, because only then does a profile link to its lists. */
+const visitEmptyLists: SceneSetup = async ({ server: { context } }) => {
+  const owner = await createUser(context, {
+    displayName: 'Hiro Tanaka',
+    ratingSum: 5,
+    reviewCount: 1,
+    completedCount: 1,
+    publicationCount: 1,
+  });
+  return { user: await createUser(context), link: `users/${owner.id}` };
+};
+
+const setUpTasks = ({ closesTasks }: { closesTasks: boolean }): SceneSetup => async ({ server: { context }, apiAs }) => {
+  const user = await createUser(context, { displayName: 'Hiro Tanaka' });
+  const taskIds: string[] = [];
+  for (const sampleCount of [6, 12, 24]) {
+    const title = `Raman maps of ${sampleCount} oxide films`;
+    taskIds.push((await createTask(context, user, { title })).id);
+  }
+  async function steps(app: Device): Promise<void> {
+    await pressButtons(/^See all/)(app);
+    for (const id of closesTasks ? taskIds : []) {
+      await apiAs(user).POST('/tasks/{id}/close', { params: { path: { id } } });
+    }
+  }
+  return { user, link: `users/${user.id}`, steps };
+};
+
 const openSetup: SceneSetup = async ({ server }) => ({
   user: await createUser(server.context, {
     email: 'maya@example.edu',
@@ -190,19 +218,22 @@ defineScenes('profile', [
     name: 'reviews',
     setup: visitProfile(),
     steps: pressButtons(/^5\.0, 1 review/),
-    isStatic: true,
+    variants: { empty: visitEmptyLists },
+    requests: /\/reviews$/,
   },
   {
     name: 'collaborations',
     setup: visitProfile(),
     steps: pressButtons(/, Completed$/),
-    isStatic: true,
+    variants: { empty: visitEmptyLists },
+    requests: /^\/users\/.+\/collaborations$/,
   },
   {
     name: 'publications',
     setup: openOwnProfile,
-    steps: pressButtons(/, Publications$/),
-    isStatic: true,
+    steps: pressButtons(/, Publications?$/),
+    variants: { empty: visitEmptyLists },
+    requests: /\/publications$/,
   },
   {
     name: 'publication-form',
@@ -235,15 +266,15 @@ defineScenes('profile', [
   },
   {
     name: 'tasks',
-    async setup({ server: { context } }) {
-      const owner = await createUser(context, { displayName: 'Hiro Tanaka' });
-      for (const sampleCount of [6, 12, 24]) {
-        await createTask(context, owner, { title: `Raman maps of ${sampleCount} oxide films` });
-      }
-      return { user: await createUser(context), link: `users/${owner.id}` };
-    },
-    steps: pressButtons(/^See all/),
+    setup: setUpTasks({ closesTasks: false }),
+    variants: { empty: setUpTasks({ closesTasks: true }) },
     isStatic: true,
+  },
+  {
+    name: 'sections',
+    setup: visitProfile(),
+    steps: (app) => app.getByText('Python', { exact: true }).evaluate((chip) => chip.scrollIntoView({ block: 'center' })),
+    requests: /^\/users\/.+\//,
   },
   { name: 'setup-menu', setup: openSetup, steps: pressButtons('Account options'), isStatic: true },
 ]);

@@ -71,5 +71,11 @@ defineScenes('settings', [
     setup: createDevicesSetup(['Pixel 9']),
     steps: pressButtons('Signed-in devices', 'Sign out Pixel 9'),
   },
+  {
+    name: 'other-devices-dialog',
+    isStatic: true,
+    setup: createDevicesSetup(['Pixel 9', 'iPad Air']),
+    steps: pressButtons('Signed-in devices', 'Sign out other devices'),
+  },
   { name: 'sign-out', isStatic: true, setup, steps: pressButtons('Sign out') },
 ]);

@@ -102,6 +102,18 @@ defineScenes('staff', [
     isStatic: true,
   },
   {
+    name: 'tag-rename',
+    setup: setUpPilot('tags'),
+    steps: pressButtons(/^Otolith/, 'Correct spelling'),
+    isStatic: true,
+  },
+  {
+    name: 'tag-removal',
+    setup: setUpPilot('tags'),
+    steps: pressButtons(/^Otolith/, 'Remove tag'),
+    isStatic: true,
+  },
+  {
     name: 'tag-audit',
     setup: async ({ server: { context } }) => {
       const user = await createModerator(context);
