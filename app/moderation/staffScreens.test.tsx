@@ -141,7 +141,7 @@ test('StaffCase names the author in the message of a suspension, not in its titl
   await fireEvent.press(await screen.findByRole('button', { name: 'Suspend account' }));
 
   expect(await screen.findByText('Suspend this account?')).toBeOnTheScreen();
-  expect(screen.getByText(/proposals of “Victor Hale” are unlisted/)).toBeOnTheScreen();
+  expect(screen.getByText(/proposals of Victor Hale are unlisted/)).toBeOnTheScreen();
 });
 
 test.each([

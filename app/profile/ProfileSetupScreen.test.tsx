@@ -29,6 +29,33 @@ test('ProfileSetupScreen stays on the first step while the name is too short', a
   expect(await screen.findByText('Use at least 2 characters')).toBeOnTheScreen();
 });
 
+test('ProfileSetupScreen shows no error when the blank name loses the focus', async () => {
+  await renderScreen(ProfileSetupScreen, { me });
+
+  await fireEvent(await screen.findByLabelText('Name'), 'blur');
+
+  expect(screen.queryByText('Use at least 2 characters')).not.toBeOnTheScreen();
+});
+
+test('ProfileSetupScreen shows the error when a name that is too short loses the focus', async () => {
+  await renderScreen(ProfileSetupScreen, { me });
+  await fireEvent.changeText(await screen.findByLabelText('Name'), 'A');
+
+  await fireEvent(screen.getByLabelText('Name'), 'blur');
+
+  expect(await screen.findByText('Use at least 2 characters')).toBeOnTheScreen();
+});
+
+test('ProfileSetupScreen clears the error of a blank name once a name is typed', async () => {
+  await renderScreen(ProfileSetupScreen, { me });
+  await pressButton('Next');
+  await screen.findByText('Use at least 2 characters');
+
+  await fireEvent.changeText(screen.getByLabelText('Name'), 'Ada');
+
+  expect(screen.queryByText('Use at least 2 characters')).not.toBeOnTheScreen();
+});
+
 test('ProfileSetupScreen stores typed text in the draft', async () => {
   await renderScreen(ProfileSetupScreen, { me });
 

@@ -35,13 +35,24 @@ export function FormTextField<Values extends FieldValues>({
     fieldState,
   } = useController({ control, name, rules: { validate: validateValue } });
 
+  function handleChangeText(text: string): void {
+    onChange(text);
+    // The form validates a change only in a touched field, and `trigger` touches none.
+    if (fieldState.invalid && !fieldState.isTouched) onBlur();
+  }
+
+  // A blank field is reported on submit: it may have lost its automatic focus to a menu.
+  function handleBlur(): void {
+    if (value) onBlur();
+  }
+
   return (
     <TextField
       {...fieldProps}
       ref={ref}
       value={value ?? ''}
-      onChangeText={onChange}
-      onBlur={onBlur}
+      onChangeText={handleChangeText}
+      onBlur={handleBlur}
       error={fieldState.error?.message}
       characterLimit={limits.maxLength}
     />

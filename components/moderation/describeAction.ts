@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { ModerationAction, ModerationCase } from '@/api/moderation';
+import { formatNameAsObject } from '@/utils/formatNameAsObject';
 
 /** Returns the text that states the effect of `action`, which for "hide" depends on `targetType`. */
 export function describeAction(
@@ -9,7 +10,9 @@ export function describeAction(
   targetType: ModerationCase['targetType'],
   name: string,
 ): string {
-  if (action !== 'hide') return t(`actions.${action}.message`, { name });
+  if (action !== 'hide') {
+    return t(`actions.${action}.message`, { name: formatNameAsObject(name) });
+  }
   switch (targetType) {
     case 'user':
     case 'task':

@@ -28,16 +28,19 @@ const openNetwork =
     return { user, link: `network?segment=${segment}` };
   };
 
-const openEmptyNetwork: SceneSetup = async ({ server }) => ({
-  user: await createUser(server.context),
-  link: 'network',
-});
+const openEmptyNetwork =
+  (segment: string): SceneSetup =>
+  async ({ server }) => ({
+    user: await createUser(server.context),
+    link: `network?segment=${segment}`,
+  });
 
 defineScenes('network', [
-  { name: 'connections', setup: openNetwork('connections'), variants: { empty: openEmptyNetwork } },
-  { name: 'requests', setup: openNetwork('requests'), isStatic: true },
-  { name: 'followers', setup: openNetwork('followers'), isStatic: true },
-  { name: 'following', setup: openNetwork('following'), isStatic: true },
+  ...['connections', 'requests', 'followers', 'following'].map((segment) => ({
+    name: segment,
+    setup: openNetwork(segment),
+    variants: { empty: openEmptyNetwork(segment) },
+  })),
   {
     name: 'remove-dialog',
     setup: openNetwork('connections'),

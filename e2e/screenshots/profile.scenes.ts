@@ -142,21 +142,23 @@ const visitEmptyLists: SceneSetup = async ({ server: { context } }) => {
   return { user: await createUser(context), link: `users/${owner.id}` };
 };
 
-const setUpTasks = ({ closesTasks }: { closesTasks: boolean }): SceneSetup => async ({ server: { context }, apiAs }) => {
-  const user = await createUser(context, { displayName: 'Hiro Tanaka' });
-  const taskIds: string[] = [];
-  for (const sampleCount of [6, 12, 24]) {
-    const title = `Raman maps of ${sampleCount} oxide films`;
-    taskIds.push((await createTask(context, user, { title })).id);
-  }
-  async function steps(app: Device): Promise<void> {
-    await pressButtons(/^See all/)(app);
-    for (const id of closesTasks ? taskIds : []) {
-      await apiAs(user).POST('/tasks/{id}/close', { params: { path: { id } } });
+const setUpTasks =
+  ({ closesTasks }: { closesTasks: boolean }): SceneSetup =>
+  async ({ server: { context }, apiAs }) => {
+    const user = await createUser(context, { displayName: 'Hiro Tanaka' });
+    const taskIds: string[] = [];
+    for (const sampleCount of [6, 12, 24]) {
+      const title = `Raman maps of ${sampleCount} oxide films`;
+      taskIds.push((await createTask(context, user, { title })).id);
     }
-  }
-  return { user, link: `users/${user.id}`, steps };
-};
+    async function steps(app: Device): Promise<void> {
+      await pressButtons(/^See all/)(app);
+      for (const id of closesTasks ? taskIds : []) {
+        await apiAs(user).POST('/tasks/{id}/close', { params: { path: { id } } });
+      }
+    }
+    return { user, link: `users/${user.id}`, steps };
+  };
 
 const openSetup: SceneSetup = async ({ server }) => ({
   user: await createUser(server.context, {
@@ -273,7 +275,10 @@ defineScenes('profile', [
   {
     name: 'sections',
     setup: visitProfile(),
-    steps: (app) => app.getByText('Python', { exact: true }).evaluate((chip) => chip.scrollIntoView({ block: 'center' })),
+    steps: (app) =>
+      app
+        .getByText('Python', { exact: true })
+        .evaluate((chip) => chip.scrollIntoView({ block: 'center' })),
     requests: /^\/users\/.+\//,
   },
   { name: 'setup-menu', setup: openSetup, steps: pressButtons('Account options'), isStatic: true },
