@@ -1,6 +1,6 @@
 import PQueue from 'p-queue';
 import type { Pool } from 'pg';
-import { createUnavailableError } from '../errors.ts';
+import { enqueueWithTimeout } from '../utils/enqueueWithTimeout.ts';
 
 // Transactions can all be waiting for locks. The rest of the pool stays free for reads.
 const MAX_TRANSACTION_SHARE = 0.7;
@@ -25,15 +25,11 @@ export class TransactionQueue {
    * 503 if that takes longer than the pool's connection timeout.
    */
   enqueue<Result>(keys: string[], run: () => Promise<Result>): Promise<Result> {
-    const controller = new AbortController();
-    const timer = setTimeout(() => {
-      const detail = `transaction queued for ${this.timeoutMs} ms`;
-      controller.abort(createUnavailableError({ detail }));
-    }, this.timeoutMs);
-    return this.acquireSlots(keys, controller.signal, () => {
-      clearTimeout(timer);
-      return run();
-    });
+    return enqueueWithTimeout(
+      this.timeoutMs,
+      (start, signal) => this.acquireSlots(keys, signal, start),
+      run,
+    );
   }
 
   private acquireSlots<Result>(

@@ -46,7 +46,7 @@ function buildErrorFrame(context: Context, error: unknown, input: unknown): Serv
     type: 'message.error',
     clientId: clientIdSchema.safeParse(input).data?.clientId ?? null,
     error: { code, message: userMessage, fieldErrors },
-    retryAfterSeconds: status >= 500 ? FAILURE_RETRY_SECONDS : retryAfterSeconds,
+    retryAfterSeconds: retryAfterSeconds ?? (status >= 500 ? FAILURE_RETRY_SECONDS : undefined),
   };
 }
 

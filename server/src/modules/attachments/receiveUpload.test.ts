@@ -1,5 +1,5 @@
-import { expect, test, vi } from 'vitest';
-import { receiveUpload } from './receiveUpload.ts';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { receiveUpload, UPLOAD_QUEUE_TIMEOUT_MS } from './receiveUpload.ts';
 
 function createRequest(chunks) {
   const body = ReadableStream.from(chunks);
@@ -29,4 +29,20 @@ test('stores an upload while other bodies are incomplete', async () => {
   await Promise.all(slowUploads);
 
   expect(content).toBe('a');
+});
+
+test('rejects with 503 an upload that waits for a slot until the timeout', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  const insert = Promise.withResolvers();
+  onTestFinished(() => {
+    vi.useRealTimers();
+    insert.resolve();
+  });
+  const startUpload = () => receiveUpload(createRequest([]), () => insert.promise);
+  const uploads = [startUpload(), startUpload(), startUpload().catch((error) => error)];
+
+  await vi.advanceTimersToNextTimerAsync();
+  await vi.advanceTimersByTimeAsync(UPLOAD_QUEUE_TIMEOUT_MS);
+
+  expect(await uploads[2]).toMatchObject({ status: 503 });
 });

@@ -1,8 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 import PQueue from 'p-queue';
+import { enqueueWithTimeout } from '../../utils/enqueueWithTimeout.ts';
 
 // The inserts of uploads are slow, and must not occupy the whole connection pool.
 const uploadQueue = new PQueue({ concurrency: 2 });
+
+/** Longer than other requests wait, because a retry sends the whole body again. */
+export const UPLOAD_QUEUE_TIMEOUT_MS = 10_000;
 
 /**
  * Reads the body of `request` and passes it to `store`, at most two uploads at a time. A slow client
@@ -23,5 +27,9 @@ export async function receiveUpload<Result>(
     }),
   );
   // Joined inside the queue, so that uploads which end together are not all copied in one turn.
-  return uploadQueue.add(() => store(Buffer.concat(chunks.splice(0))));
+  return enqueueWithTimeout(
+    UPLOAD_QUEUE_TIMEOUT_MS,
+    (start, signal) => uploadQueue.add(start, { signal }),
+    () => store(Buffer.concat(chunks.splice(0))),
+  );
 }
