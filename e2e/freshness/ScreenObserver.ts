@@ -10,6 +10,9 @@ const CACHE_STORAGE_KEY = 'apiCache';
 /** Two devices that rendered a minute apart word the same instant differently. */
 const RECENT_TIME_PATTERN = /just now|\b(a|\d+) (minutes?|min) ago/gi;
 
+/** FlashList positions each row with an inline style. */
+const LIST_ROW_SELECTOR = '[style*="flex-direction"][style*="position: absolute"]:not([role])';
+
 const BOX_PATTERN = / \[box=-?\d+,(-?\d+),[^\]]*\]/;
 
 /** A list recycles its rows, so their order in the document is not the order on the screen. */
@@ -62,7 +65,12 @@ export class ScreenObserver {
 
   /** Returns the accessibility tree of the current screen, without toasts. */
   async readScreen(): Promise<string> {
-    const snapshot = await this.device.page.locator('#root').ariaSnapshot({ boxes: true });
+    const root = this.device.page.locator('#root');
+    // Without a role a row has no box, and its text merges with that of the row before it.
+    await root
+      .locator(LIST_ROW_SELECTOR)
+      .evaluateAll((rows) => rows.forEach((row) => row.setAttribute('role', 'listitem')));
+    const snapshot = await root.ariaSnapshot({ boxes: true });
     const withoutToasts = snapshot.replace(/\n- status\b.*(\n .*)*/g, '');
     return sortByPosition(withoutToasts).replace(RECENT_TIME_PATTERN, 'recently');
   }
