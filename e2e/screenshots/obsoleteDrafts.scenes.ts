@@ -1,4 +1,5 @@
 import { cancelCollaboration } from '../../server/src/modules/collaborations/cancelCollaboration';
+import { confirmCompletion } from '../../server/src/modules/collaborations/confirmCompletion';
 import { declineProposal } from '../../server/src/modules/proposals/endProposal';
 import { askQuestion, deleteQuestion } from '../../server/src/modules/questions/writeQuestion';
 import { closeTask } from '../../server/src/modules/tasks/closeTask';
@@ -99,6 +100,20 @@ const setUpCancellation: SceneSetup = async ({ server: { context } }) => {
   return { user: collaborator, link: `collaborations/${collaboration.id}`, steps };
 };
 
+const setUpLateConfirmation: SceneSetup = async ({ server: { context, clock } }) => {
+  const { owner, collaborator, collaboration } = await createActiveCollaboration(context);
+  await confirmCompletion(context, collaborator.id, collaboration.id);
+  clock.advance(15 * DAY_MS);
+  async function steps(app: Device): Promise<void> {
+    await leaveDraft(app, 'Ask Etal staff', 'What you delivered', 'I sent all eight patterns.');
+    await app.getByRole('button', { name: 'More' }).click();
+    await leaveDraft(app, 'Cancel collaboration', 'Reason', 'I have had no answer for two weeks.');
+    await confirmCompletion(context, owner.id, collaboration.id);
+    await app.getByText('Your reason for cancelling wasn’t sent').scrollIntoViewIfNeeded();
+  }
+  return { user: collaborator, link: `collaborations/${collaboration.id}`, steps };
+};
+
 const setUpReview: SceneSetup = async ({ server: { context, clock } }) => {
   const { collaborator, collaboration } = await createCompletedCollaboration(context);
   const link = `collaborations/${collaboration.id}`;
@@ -122,5 +137,6 @@ defineScenes('obsoleteDrafts', [
   { name: 'deleted-question', isStatic: true, setup: setUpAnswer },
   { name: 'proposal-edit', isStatic: true, setup: setUpProposalEdit },
   { name: 'cancelled-collaboration', isStatic: true, setup: setUpCancellation },
+  { name: 'late-confirmation', isStatic: true, setup: setUpLateConfirmation },
   { name: 'review', isStatic: true, setup: setUpReview },
 ]);

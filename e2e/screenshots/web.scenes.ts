@@ -9,8 +9,16 @@ import { DAY_MS } from '../../server/src/utils/time';
 import { createConversationPair, createMessage } from '../../server/test/conversationFactories';
 import { createTask, createUser } from '../../server/test/factories';
 import { createProposalNotification } from '../../server/test/notificationFactories';
+import type { Device } from '../support/Device';
 import { test } from '../support/fixtures';
 import { captureScreen } from './harness/captureScreen';
+
+async function captureAtEachWidth(device: Device, fileStem: string): Promise<void> {
+  for (const width of [320, 390, 1280]) {
+    await device.page.setViewportSize({ width, height: 844 });
+    await captureScreen(device, `web/${fileStem}.${width}`);
+  }
+}
 
 // Emails and the server's pages are not screens of the app, so they have no states to declare.
 test('web emails and pages', async ({ server, createDevice }) => {
@@ -28,20 +36,20 @@ test('web emails and pages', async ({ server, createDevice }) => {
   await sendWeeklyEmails(context);
   await sendMatchEmails(context);
 
-  const device = await createDevice({ contextOptions: { viewport: { width: 390, height: 760 } } });
+  const device = await createDevice();
   const { page } = device;
   for (const [index, name] of ['activity-email', 'weekly-email', 'match-email'].entries()) {
     await page.setContent(mailer.sentEmails[index]?.html ?? '');
-    await captureScreen(device, `web/${name}.filled.390`);
+    await captureAtEachWidth(device, `${name}.filled`);
   }
   await page.getByRole('link', { name: 'Unsubscribe' }).click();
   await page.getByRole('heading', { name: 'Unsubscribe?' }).waitFor();
-  await captureScreen(device, 'web/unsubscribe.filled.390');
+  await captureAtEachWidth(device, 'unsubscribe.filled');
   await page.getByRole('button', { name: 'Unsubscribe' }).click();
   await page.getByRole('heading', { name: 'You’re unsubscribed' }).waitFor();
-  await captureScreen(device, 'web/unsubscribed.filled.390');
+  await captureAtEachWidth(device, 'unsubscribed.filled');
   await page.goto(`${server.url}/web/tasks/${randomUUID()}`);
-  await captureScreen(device, 'web/open-task.filled.390');
+  await captureAtEachWidth(device, 'open-task.filled');
 });
 
 test('web landing and task pages', async ({ server, createDevice }) => {
@@ -83,9 +91,6 @@ test('web landing and task pages', async ({ server, createDevice }) => {
   };
   for (const [name, path] of Object.entries(pathsByName)) {
     await device.page.goto(server.url + path);
-    for (const width of [320, 390, 1280]) {
-      await device.page.setViewportSize({ width, height: 844 });
-      await captureScreen(device, `web/${name}.${width}`);
-    }
+    await captureAtEachWidth(device, name);
   }
 });
