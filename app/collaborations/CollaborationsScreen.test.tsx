@@ -49,7 +49,7 @@ test('CollaborationsScreen warns that completion is final when the partner has c
 test('CollaborationsScreen leads to the feed when there is no collaboration', async () => {
   const { getCurrentRoute } = await renderList([]);
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Find a task' }));
+  await fireEvent.press(await screen.findByRole('button', { name: 'Browse tasks' }));
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Tabs', params: { screen: 'ForYou' } });
 });

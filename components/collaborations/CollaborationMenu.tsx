@@ -17,7 +17,7 @@ export function CollaborationMenu({
 }: {
   collaboration: Collaboration;
 }): ReactElement {
-  const { t } = useTranslation('collaborations');
+  const { t } = useTranslation(['collaborations', 'ui']);
   const navigation = useNavigation();
   const menu = useActionMenu();
   const blockUser = useBlockUser();
@@ -76,7 +76,7 @@ export function CollaborationMenu({
       <IconButton
         icon="more_horiz"
         accessibilityLabel={t('detail.more')}
-        onPress={() => menu.show({ actions })}
+        onPress={() => menu.show({ actions, cancelLabel: t('ui:close') })}
       />
       {isCancelling && (
         <CancellationSheet collaboration={collaboration} onClose={() => setIsCancelling(false)} />

@@ -3,6 +3,7 @@ import { Trans, useTranslation } from 'react-i18next';
 
 import type { Collaboration } from '@/api/collaborations';
 import { limits } from '@/api/generated/limits';
+import { DetailTitle } from '@/components/common/DetailTitle';
 import { PersonAvatar } from '@/components/common/PersonAvatar';
 import { StackFormScreen } from '@/components/common/StackScreen';
 import { AttemptNotice, DiscardDraftButton } from '@/components/forms/DraftNotices';
@@ -11,7 +12,7 @@ import { SubmitButton } from '@/components/forms/SubmitButton';
 import { IconLine } from '@/ui/IconLine';
 import { Column, Row } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
-import { Strong, Text } from '@/ui/Text';
+import { Strong } from '@/ui/Text';
 import { formatLongDate } from '@/utils/dates';
 
 import { canWriteReview, getReviewUnavailableReason } from './describeCollaboration';
@@ -73,9 +74,9 @@ export function ReviewForm({ collaboration }: { collaboration: Collaboration }):
       <AttemptNotice draftId={form.draftId} />
       <Column align="center">
         <PersonAvatar person={partner} size={72} />
-        <Text variant="title" align="center">
+        <DetailTitle align="center">
           {t('reviewForm.title', { name: partner.displayName })}
-        </Text>
+        </DetailTitle>
         <RatingField control={form.control} />
       </Column>
       <Column gap="lg">

@@ -11,7 +11,7 @@ import { IconLine } from '@/ui/IconLine';
 import { Column, Row } from '@/ui/Layout';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { playHeavyHaptic, useIsNarrowScreen } from '@/ui/theme';
+import { playHeavyHaptic, useIsLargeText, useIsNarrowScreen } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
 
 import { OutdatedDeliverablesNotice, UnreadEditsNotice } from './ProposalNotices';
@@ -32,6 +32,7 @@ export function AcceptSheet({ proposal, unreadEdits, onClose }: AcceptSheetProps
   const [shouldRepublishTask, setShouldRepublishTask] = useState(false);
   // On a small phone the terms fill the sheet, so its buttons are pinned below them.
   const isNarrow = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   const { id, version, proposer, task } = proposal;
   const name = proposer.displayName;
   const otherProposerCount = Math.max((task?.proposalCount ?? 0) - 1, 0);
@@ -83,7 +84,7 @@ export function AcceptSheet({ proposal, unreadEdits, onClose }: AcceptSheetProps
     >
       <Row>
         <PersonAvatar person={proposer} size={52} />
-        <Text variant="heading" grow>
+        <Text variant={isNarrow && !isLargeText ? 'cardTitle' : 'heading'} role="heading" grow>
           {title}
         </Text>
       </Row>
@@ -91,8 +92,8 @@ export function AcceptSheet({ proposal, unreadEdits, onClose }: AcceptSheetProps
         <UnreadEditsNotice proposal={proposal} unreadEdits={unreadEdits} />
       ) : (
         <>
-          <ProposedAgreement proposal={proposal} />
           <OutdatedDeliverablesNotice proposal={proposal} />
+          <ProposedAgreement proposal={proposal} />
           {task?.hasPrivateDetails && !proposal.hasDetailGrant && (
             <IconLine icon="lock">{t('taskAccess:accept.detailsNote', { name })}</IconLine>
           )}

@@ -66,7 +66,7 @@ export function ProposalDetails({
           })}
         </Text>
       </Row>
-      <Column gap="xxs">
+      <Column gap="sm">
         <Text variant="title">{t(isProposer ? 'detail.ownTitle' : 'detail.title')}</Text>
         <TaskLink proposal={proposal} />
       </Column>

@@ -154,6 +154,14 @@ test('SimilarIdeaButton keeps its accessible name when the footer is compact', a
   expect(screen.getByText('4')).toBeOnTheScreen();
 });
 
+test('SimilarIdeaButton omits a count of zero when the footer is compact', async () => {
+  const task = createTask({ similarCount: 0 });
+  await renderComponent(<SimilarIdeaButton task={task} variant="compactFooter" />);
+
+  expect(screen.getByRole('button', { name: /^Similar idea/ })).toBeOnTheScreen();
+  expect(screen.queryByText('0')).toBeNull();
+});
+
 test('SimilarIdeaStatus opens the conversation of a match', async () => {
   const task = createTask({ similarIdea: { active: true, conversationId: 'conversation-1' } });
   const { getCurrentRoute } = await renderComponent(<SimilarIdeaStatus task={task} />);

@@ -6,6 +6,7 @@ import { type SimilarIdeaTask, toggleSimilarIdea } from '@/api/similarIdeas';
 import { acceptSimilarIdeaExplanation, useSimilarIdeaStore } from '@/stores/similarIdea';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
+import { IconButton } from '@/ui/IconButton';
 import { playHeavyHaptic } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
 
@@ -13,7 +14,7 @@ import { SimilarIdeaSheet } from './SimilarIdeaSheet';
 
 interface SimilarIdeaButtonProps {
   task: SimilarIdeaTask;
-  /** `compactFooter` shows only the lightbulb and the count. */
+  /** `compactFooter` shows only the lightbulb and a count above zero. */
   variant: 'card' | 'footer' | 'compactFooter';
 }
 
@@ -67,6 +68,8 @@ export function SimilarIdeaButton({ task, variant }: SimilarIdeaButtonProps): Re
     accessibilityLabel: t('buttonLabel', { count }),
     onPress: handlePress,
   } as const;
+  const buttonVariant = similarIdea.active ? 'amber' : 'outlined';
+  const isIconOnly = variant === 'compactFooter' && count === 0;
   return (
     <>
       {variant === 'card' ? (
@@ -75,11 +78,13 @@ export function SimilarIdeaButton({ task, variant }: SimilarIdeaButtonProps): Re
           label={String(count)}
           hue={similarIdea.active ? 'amber' : undefined}
         />
+      ) : isIconOnly ? (
+        <IconButton {...controlProps} size="large" variant={buttonVariant} />
       ) : (
         <Button
           {...controlProps}
           label={variant === 'footer' ? t('footerLabel', { count }) : String(count)}
-          variant={similarIdea.active ? 'amber' : 'outlined'}
+          variant={buttonVariant}
           grow={variant === 'footer'}
         />
       )}

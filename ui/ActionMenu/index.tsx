@@ -17,6 +17,8 @@ export interface MenuAction {
 
 export interface ActionMenu {
   title?: string;
+  /** Replaces "Cancel" in a menu that has an action of that name. */
+  cancelLabel?: string;
   /** Falsy entries are skipped, so that a caller can write `canEdit && editAction`. */
   actions: readonly (MenuAction | false | null | undefined)[];
 }
@@ -58,7 +60,7 @@ export function ActionMenuSheet({ menu, onClose }: ActionMenuSheetProps): ReactE
           />
         ))}
       </SettingsGroup>
-      <Button variant="outlined" label={t('cancel')} onPress={onClose} />
+      <Button variant="outlined" label={menu.cancelLabel ?? t('cancel')} onPress={onClose} />
     </Sheet>
   );
 }

@@ -24,8 +24,8 @@ export function getButtonColors(
 ): ButtonColors {
   switch (variant) {
     case 'disabled':
-      // The gray icon distinguishes a disabled IconButton from a tonal one.
-      return { background: colors.control, label: colors.textSecondary, icon: hues.gray.icon };
+      // The gray label and icon distinguish a disabled button from a tonal one.
+      return { background: colors.control, label: hues.gray.label, icon: hues.gray.icon };
     case 'primary':
       return { background: colors.primary, label: colors.onPrimary, icon: colors.onPrimary };
     case 'secondary':

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Amendment } from '@/api/amendments';
 import type { IconName } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { IconLine } from '@/ui/IconLine';
 import { Row } from '@/ui/Layout';
+import { spacing } from '@/ui/theme';
 import { formatLongDate } from '@/utils/dates';
 
 import { AmendmentCard, HUE_BY_STATUS } from './AmendmentCard';
@@ -35,14 +37,23 @@ export function AmendmentHistoryCard(props: AmendmentHistoryCardProps): ReactEle
           {t(`amendments.outcome.${status}`, { date: resolvedAt && formatLongDate(resolvedAt) })}
         </IconLine>
         {allowedActions.includes('report') && (
-          <IconButton
-            icon="flag"
-            variant="text"
-            accessibilityLabel={t('amendments.report')}
-            onPress={() => navigation.navigate('Report', { targetType: 'amendment', targetId: id })}
-          />
+          <View style={styles.reportButton}>
+            <IconButton
+              icon="flag"
+              variant="text"
+              accessibilityLabel={t('amendments.report')}
+              onPress={() =>
+                navigation.navigate('Report', { targetType: 'amendment', targetId: id })
+              }
+            />
+          </View>
         )}
       </Row>
     </AmendmentCard>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target extends into the card's padding.
+  reportButton: { marginVertical: -spacing.md, marginRight: -spacing.md },
+});
