@@ -79,7 +79,7 @@ test('The app stays signed in when it restarts offline', async ({ server, openAp
   await app.launch();
 
   await expect(app.getByRole('tab', { name: 'For You' })).toBeVisible();
-  await expect(app.getByText(/You're offline/)).toBeVisible();
+  await expect(app.getByText(/You’re offline/)).toBeVisible();
 });
 
 test('The app returns to Welcome when its session has been revoked', async ({

@@ -75,7 +75,7 @@ test('ForYouScreen keeps its tasks under a banner when offline', async () => {
 
   await act(() => setOnline(false));
 
-  expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+  expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
   expect(screen.getByText('Matching task')).toBeOnTheScreen();
 });
 

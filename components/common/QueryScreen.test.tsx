@@ -60,7 +60,7 @@ test('QueryScreen keeps cached data under the offline banner', async () => {
 
   await setOnline(false);
 
-  expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+  expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
   expect(screen.getByText('Maya Okafor')).toBeOnTheScreen();
 });
 

@@ -2,7 +2,7 @@ import { createTask, createUser } from '../../server/test/factories';
 import { expect, test, type Device } from '../support/fixtures';
 import { createScreenVisits, type ScreenVisit } from './screenVisits';
 
-const OFFLINE_BANNER = /^You're offline\./;
+const OFFLINE_BANNER = /^You’re offline\./;
 const OFFLINE_STATE_TITLE = 'Not saved on this phone yet';
 
 async function openScreen(
