@@ -72,6 +72,6 @@ test('SignInEmailScreen shows the offline toast and sends nothing while offline'
 
   await submitEmail('ada@example.org');
 
-  expect(await screen.findByText("You’re offline. No code was sent.")).toBeOnTheScreen();
+  expect(await screen.findByText('You’re offline. No code was sent.')).toBeOnTheScreen();
   expect(api.getRequests('post', '/auth/code')).toHaveLength(0);
 });

@@ -74,7 +74,7 @@ test('CollaborationScreen refuses a tick when the device is offline', async () =
 
   await fireEvent.press(getCheckbox());
 
-  expect(await screen.findByText("You’re offline. Your change wasn’t saved.")).toBeOnTheScreen();
+  expect(await screen.findByText('You’re offline. Your change wasn’t saved.')).toBeOnTheScreen();
   expect(getCheckbox()).not.toBeChecked();
 });
 

@@ -62,7 +62,10 @@ function TaskDetail({ task, query }: { task: Task; query: Query<Task> }): ReactE
     <StackScrollScreen query={query} actions={<TaskHeaderActions task={task} />} footer={footer}>
       <ChipRow>
         <TaskTypeChip type={task.type} />
-        <Chip label={t(`statuses.${task.status}`)} />
+        <Chip
+          label={t(`statuses.${task.status}`)}
+          hue={task.status === 'closed' ? 'gray' : undefined}
+        />
         <VisibilityChip visibility={task.visibility} />
       </ChipRow>
       <DetailTitle>{task.title}</DetailTitle>

@@ -130,7 +130,7 @@ test('TaskWizardScreen sends nothing when offline', async () => {
 
   await pressButton('Publish');
 
-  expect(await screen.findByText("You’re offline. Nothing was published.")).toBeOnTheScreen();
+  expect(await screen.findByText('You’re offline. Nothing was published.')).toBeOnTheScreen();
   expect(api.getRequests('post', '/tasks')).toEqual([]);
 });
 

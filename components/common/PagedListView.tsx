@@ -10,7 +10,7 @@ import { Column } from '@/ui/Layout';
 import { useListContentStyle } from '@/ui/Screen';
 import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
-import { spacing, useTheme } from '@/ui/theme';
+import { radii, spacing, useTheme } from '@/ui/theme';
 
 import { useStaleDataBanner } from './connectionBanners';
 import { QueryFallback } from './QueryView';
@@ -125,6 +125,7 @@ function ListContent<Item, Row = Item>({
 export function PagedListView<Item, Row = Item>(
   props: PagedListViewProps<Item, Row>,
 ): ReactElement {
+  const { colors } = useTheme();
   const { isPrevious } = props.list;
   return (
     <View style={styles.frame}>
@@ -136,8 +137,8 @@ export function PagedListView<Item, Row = Item>(
         <ListContent {...props} />
       </View>
       {isPrevious && (
-        <View style={styles.spinner}>
-          <Spinner padded />
+        <View style={[styles.spinner, { backgroundColor: colors.control }]}>
+          <Spinner />
         </View>
       )}
     </View>
@@ -147,7 +148,14 @@ export function PagedListView<Item, Row = Item>(
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   dimmed: { opacity: 0.35 },
-  spinner: { position: 'absolute', top: spacing.gutter, left: 0, right: 0, pointerEvents: 'none' },
+  spinner: {
+    position: 'absolute',
+    top: spacing.gutter,
+    alignSelf: 'center',
+    padding: spacing.lg,
+    borderRadius: radii.pill,
+    pointerEvents: 'none',
+  },
   fill: { flexGrow: 1 },
   banner: { paddingBottom: spacing.lg },
   footer: { paddingVertical: spacing.gutter },

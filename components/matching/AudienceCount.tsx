@@ -34,7 +34,7 @@ export function AudienceCount(tags: AudienceTags): ReactElement | null {
     <View aria-live="polite">
       <Notice
         icon="groups"
-        action={isUnmatched ? { ...inviteColleague, variant: 'outlined' } : undefined}
+        action={isUnmatched ? { ...inviteColleague, variant: 'secondary' } : undefined}
       >
         {renderMessage()}
       </Notice>

@@ -44,6 +44,7 @@ export function OfferingButton({
       <Button
         {...buttonProps}
         label={t('edit')}
+        icon={buttonProps.size === 'small' ? undefined : 'edit'}
         accessibilityLabel={t('editLabel', { title })}
         onPress={openForm}
       />

@@ -73,8 +73,8 @@ export function SearchResultList({
 
   function renderHeader(): ReactElement | null {
     if (text === '' && listActiveFilters(filters).length === 0) {
-      // No shortcut can find anything in an empty scope.
-      if (list.data?.items.length === 0) return null;
+      // Shortcuts find nothing in an empty scope, and would push Retry off a small screen.
+      if (list.data ? !hasResults : list.error) return null;
       return (
         <Column>
           <SearchShortcuts onSelect={onSelectShortcut} />

@@ -131,7 +131,7 @@ test('SimilarIdeaButton sends nothing while offline', async () => {
   await pressLightbulb();
 
   expect(
-    await screen.findByText("You’re offline. Your lightbulb wasn’t changed."),
+    await screen.findByText('You’re offline. Your lightbulb wasn’t changed.'),
   ).toBeOnTheScreen();
   expect(api.getRequests('post', SIMILAR_PATH)).toHaveLength(0);
 });

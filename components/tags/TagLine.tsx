@@ -1,10 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/ui/Icon';
+import { LineIcon } from '@/ui/IconLine';
 import { Row } from '@/ui/Layout';
 import { Strong, Text } from '@/ui/Text';
-import { useTheme } from '@/ui/theme';
 
 const TAG_COUNT_PER_LINE = 2;
 
@@ -18,14 +18,13 @@ interface TagLineProps {
 /** "Materials chemistry, X-ray diffraction +2", with the tags that the viewer shares in bold. */
 export function TagLine({ labels, sharedTags, lineCount = 1 }: TagLineProps): ReactElement | null {
   const { t } = useTranslation('tags');
-  const { colors } = useTheme();
   if (labels.length === 0) return null;
   const visibleCount = lineCount * TAG_COUNT_PER_LINE;
   const omittedCount = labels.length - visibleCount;
   const isMatch = sharedTags.length > 0;
   return (
-    <Row gap="xs">
-      <Icon name={isMatch ? 'check_circle-fill' : 'school'} size={17} color={colors.accent} />
+    <Row gap="xs" align="flex-start">
+      <LineIcon name={isMatch ? 'check_circle-fill' : 'school'} />
       <Text variant="secondary" tone={isMatch ? 'default' : 'secondary'} numberOfLines={lineCount}>
         {labels.slice(0, visibleCount).map((label, index) => (
           <Fragment key={label}>
@@ -35,10 +34,12 @@ export function TagLine({ labels, sharedTags, lineCount = 1 }: TagLineProps): Re
         ))}
       </Text>
       {omittedCount > 0 && (
-        <Row>
+        <Row style={styles.omittedCount}>
           <Text variant="secondary">{t('more', { count: omittedCount })}</Text>
         </Row>
       )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ omittedCount: { alignSelf: 'flex-end' } });

@@ -79,5 +79,5 @@ export function TagSuggestionCard({
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   // The row gap keeps the 44 pt touch targets of adjacent lines from overlapping.
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.lg },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.lg },
 });

@@ -68,7 +68,7 @@ function TaskTerms({ task: { openTo, workMode, country } }: TaskCardProps): Reac
 function TaskCardFooter({ task }: TaskCardProps): ReactElement {
   const isLargeText = useIsLargeText();
   return (
-    <Row gap="sm" wrap={isLargeText} justify="space-between">
+    <Row wrap={isLargeText} justify="space-between">
       <Row gap="sm" grow={!isLargeText} style={isLargeText && styles.fullWidth}>
         <PersonAvatar person={task.owner} size={26} />
         <Text variant="secondary" numberOfLines={1} grow>

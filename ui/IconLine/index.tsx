@@ -6,6 +6,18 @@ import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { type Hue, MAX_FONT_SCALE, typography, useTheme } from '@/ui/theme';
 
+/** An icon as tall as one line of secondary text, which aligns it with the first of several. */
+export function LineIcon({ name, hue = 'mint' }: { name: IconName; hue?: Hue }): ReactElement {
+  const { hues } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const lineHeight = typography.secondary.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  return (
+    <View style={[styles.icon, { height: lineHeight }]}>
+      <Icon name={name} size={17} color={hues[hue].icon} />
+    </View>
+  );
+}
+
 interface IconLineProps {
   icon: IconName;
   children: ReactNode;
@@ -20,14 +32,9 @@ export function IconLine({
   hue = 'mint',
   numberOfLines,
 }: IconLineProps): ReactElement {
-  const { hues } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const lineHeight = typography.secondary.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <Row gap="xs" align="flex-start" style={styles.line}>
-      <View style={[styles.icon, { height: lineHeight }]}>
-        <Icon name={icon} size={17} color={hues[hue].icon} />
-      </View>
+      <LineIcon name={icon} hue={hue} />
       <Text variant="secondary" hue={hue} numberOfLines={numberOfLines}>
         {children}
       </Text>

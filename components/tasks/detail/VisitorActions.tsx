@@ -15,7 +15,8 @@ export function VisitorActions({ task }: { task: Task }): ReactElement {
   const hasProposalButton = isPending || task.allowedActions.includes('propose');
   const isNarrow = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
-  const isCompact = (isNarrow || isLargeText) && hasProposalButton;
+  // The pending label is too long to share the row with the full lightbulb label.
+  const isCompact = hasProposalButton && (isNarrow || isLargeText || isPending);
 
   function openProposalForm(): void {
     navigation.navigate('ProposalForm', {

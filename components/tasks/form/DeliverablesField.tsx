@@ -42,6 +42,7 @@ export function DeliverablesField({ form }: { form: UseFormReturn<TaskFormValues
           {suggestions.map((suggestion) => (
             <Chip
               key={suggestion}
+              size="large"
               hue="mint"
               icon="add"
               label={suggestion}

@@ -40,12 +40,17 @@ export function InviteesField({
         {invitees.map((invitee) => (
           <Chip
             key={invitee.id}
-            selected
+            size="large"
             label={invitee.displayName}
             onRemove={() => toggleInvitee(invitee)}
           />
         ))}
-        <Chip icon="person_add" label={t('invitees.add')} onPress={() => setIsPicking(true)} />
+        <Chip
+          size="large"
+          icon="person_add"
+          label={t('invitees.add')}
+          onPress={() => setIsPicking(true)}
+        />
       </ChipRow>
       {isPicking && (
         <InviteePickerSheet

@@ -85,34 +85,33 @@ export function TaskWizard({ prefill, onPublished }: TaskWizardProps): ReactElem
     t('wizard.invitees', { name: firstInvitee.displayName, count: values.invitees.length });
   const [timelineError] = Object.values(findTimelineErrors(values));
 
-  const footer = (
-    <Row align="flex-end">
-      {goBack && (
-        <IconButton
-          icon="arrow_back"
-          size="large"
-          variant="outlined"
-          accessibilityLabel={t('wizard.previous')}
-          disabled={wizard.submission.isPending}
-          onPress={goBack}
-        />
-      )}
-      {nextStep ? (
-        <Button
-          grow
-          label={nextStep === 'review' ? t('wizard.review') : t('common:actions.next')}
-          trailingIcon="arrow_forward"
-          onPress={wizard.goForward}
-        />
-      ) : (
-        <SubmitButton
-          grow
-          submission={wizard.submission}
-          label={t('wizard.publish')}
-          disabled={timelineError !== undefined}
-        />
-      )}
+  const backButton = goBack && (
+    <IconButton
+      icon="arrow_back"
+      size="large"
+      variant="outlined"
+      accessibilityLabel={t('wizard.previous')}
+      disabled={wizard.submission.isPending}
+      onPress={goBack}
+    />
+  );
+  const footer = nextStep ? (
+    <Row>
+      {backButton}
+      <Button
+        grow
+        label={nextStep === 'review' ? t('wizard.review') : t('common:actions.next')}
+        trailingIcon="arrow_forward"
+        onPress={wizard.goForward}
+      />
     </Row>
+  ) : (
+    <SubmitButton
+      leading={backButton}
+      submission={wizard.submission}
+      label={t('wizard.publish')}
+      disabled={timelineError !== undefined}
+    />
   );
 
   return (
