@@ -36,7 +36,12 @@ export type ListPath = PathReturning<Page>;
 export type ListItem<Path extends ListPath> =
   QueryData<Path> extends Page<infer Item> ? Item : never;
 
-export type UntypedParams = Partial<Record<'path' | 'query', Record<string, unknown>>>;
+export interface UntypedParams {
+  path?: Record<string, unknown>;
+  query?: Record<string, unknown>;
+  /** Only changes the cache key, and is not sent. */
+  version?: number;
+}
 
 /** Widens every GET that returns `Data` to one type, so that one hook can implement them all. */
 export type UntypedPaths<Data> = Record<

@@ -96,7 +96,9 @@ export function usePagedList(
   const swr = useApiPages(
     path,
     (_index: number, previous: Page | null) =>
-      params && previous?.nextCursor !== null ? createPageInit(params, previous?.nextCursor) : null,
+      params && previous?.nextCursor !== null
+        ? createPageInit(path, params, previous?.nextCursor)
+        : null,
     { ...useReadConfig<Page[]>(key, options), revalidateFirstPage: false },
   );
   const { data: pages, error, size, setSize, mutate } = swr;

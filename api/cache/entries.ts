@@ -18,8 +18,16 @@ export function storeState(key: string, state: State): void {
   cache.set(key, state.error?.isUnavailable ? { ...state, data: undefined } : state);
 }
 
-export function createPageInit(params: UntypedParams, cursor?: string): { params: UntypedParams } {
-  return { params: { ...params, query: { ...params.query, cursor } } };
+/** Part of later pages' keys, so that a page requested before a change is not reused after it. */
+const pageVersionsByPath = new Map<QueryPath | undefined, number>();
+
+export function createPageInit(
+  path: QueryPath,
+  params: UntypedParams,
+  cursor?: string,
+): { params: UntypedParams } {
+  const version = cursor ? pageVersionsByPath.get(path) : undefined;
+  return { params: { ...params, query: { ...params.query, cursor }, version } };
 }
 
 export function createQueryKey(path: QueryPath, params: UntypedParams): string {
@@ -28,7 +36,7 @@ export function createQueryKey(path: QueryPath, params: UntypedParams): string {
 
 /** The data at a list's key is the array of its pages. SWR also caches each page by itself. */
 export function createListKey(path: QueryPath, params: UntypedParams): string {
-  return serializeListKey(() => ['page', path, createPageInit(params)]);
+  return serializeListKey(() => ['page', path, createPageInit(path, params)]);
 }
 
 function findKeys(...prefixes: string[]): string[] {
@@ -43,6 +51,7 @@ export function findCacheKeys(...path: [QueryPath?]): string[] {
 
 /** SWR refetches only those pages of a list that it has not cached by themselves. */
 export function deleteCachedPages(...path: [QueryPath?]): void {
+  pageVersionsByPath.set(path[0], (pageVersionsByPath.get(path[0]) ?? 0) + 1);
   for (const key of findKeys(serializeKey(['page', ...path]))) cache.delete(key);
 }
 

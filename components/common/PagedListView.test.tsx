@@ -84,6 +84,24 @@ test('invalidate refetches every loaded page of a list', async () => {
   expect(screen.getByText('Zoology')).toBeOnTheScreen();
 });
 
+test('invalidate refetches a later page whose earlier request was still pending', async () => {
+  const api = createTagApi(['Botany', 'Geology']);
+  await renderScreen(ExampleList, { api });
+  await screen.findByText('Geology');
+  const [outdatedPage, firstPage] = [Promise.withResolvers(), Promise.withResolvers()];
+  const labels = ['Botany', 'Zoology'];
+  api.on('get', '/tags', ({ query }) => (query.cursor ? outdatedPage.promise : getPage(labels)));
+  await act(async () => void invalidate('/tags'));
+  await waitFor(() => expect(api.getRequests('get', '/tags')).toHaveLength(4));
+  api.on('get', '/tags', ({ query }) => (query.cursor ? getPage(labels, '1') : firstPage.promise));
+
+  await act(async () => void invalidate('/tags'));
+  await act(async () => outdatedPage.resolve(getPage(['Botany', 'Geology'], '1')));
+  await act(async () => firstPage.resolve(getPage(labels)));
+
+  expect(await screen.findByText('Zoology')).toBeOnTheScreen();
+});
+
 test('updateListItems removes an item from a later page without a request', async () => {
   const api = createTagApi(['Botany', 'Geology']);
   await renderScreen(ExampleList, { api });
